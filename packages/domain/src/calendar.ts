@@ -1,0 +1,21 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+const DAY_FORMAT = 'yyyy-MM-dd';
+
+/** The `YYYY-MM-DD` date that a moment falls on in a time zone. */
+export function dayOf(at: number, timeZone: string): string {
+  return lightFormat(new TZDate(at, timeZone), DAY_FORMAT);
+}
+
+/** The moment at which a `YYYY-MM-DD` date begins in a time zone. */
+export function dayStart(day: string, timeZone: string): number {
+  const date = parseISO(day);
+  return new TZDate(date.getFullYear(), date.getMonth(), date.getDate(), timeZone).getTime();
+}
+
+export function shiftDay(day: string, days: number): string {
+  return lightFormat(addDays(parseISO(day), days), DAY_FORMAT);
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+export const reductionTypeSchema = z.enum(['amount', 'percent']);
+export const couponScopeSchema = z.enum(['product', 'cart', 'bogo']);
+export const couponOwnerSchema = z.enum(['consultant', 'corporate']);
+
+export const couponSchema = z
+  .object({
+    id: z.string(),
+    owner: couponOwnerSchema,
+    code: z.string(),
+    scope: couponScopeSchema,
+    productIds: z.array(z.string()),
+    type: reductionTypeSchema,
+    value: z.number(),
+    startsAt: z.iso.date().nullable(),
+    endsAt: z.iso.date().nullable(),
+    active: z.boolean(),
+    shared: z.boolean().describe('From the operator, so that no account can change it'),
+  })
+  .meta({ id: 'Coupon' });
+export type Coupon = z.infer<typeof couponSchema>;
+
+/** Why a coupon cannot be used on this kind of order today, or null if it can. */
+export function couponObstacle(coupon: Coupon, kind: 'customer' | 'wholesale', today: string): string | null {
+  const { code, owner, startsAt, endsAt } = coupon;
+  if (owner === 'corporate' && kind === 'customer') return `${code} is a corporate coupon, for wholesale orders.`;
+  if (owner === 'consultant' && kind === 'wholesale') return `${code} is your own coupon, for customer orders.`;
+  if (!coupon.active) return `${code} is switched off.`;
+  if (startsAt && today < startsAt) return `${code} starts on ${startsAt}.`;
+  if (endsAt && today > endsAt) return `${code} ended on ${endsAt}.`;
+  return null;
+}

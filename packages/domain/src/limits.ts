@@ -1,0 +1,5 @@
+export const MAX_QTY = 1_000_000;
+export const MAX_PRICE_CENTS = 100_000_000;
+export const MAX_ORDER_CENTS = 1_000_000_000;
+export const MAX_ORDER_LINES = 500;
+export const MAX_ORDER_PAYMENTS = 200;

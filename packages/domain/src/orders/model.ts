@@ -1,0 +1,142 @@
+import { z } from 'zod';
+import { componentSchema, productSourceSchema } from '../catalog';
+import { reductionTypeSchema } from '../coupons';
+
+export const fulfillmentSchema = z.enum(['inventory', 'dropship', 'openOrder']);
+export type Fulfillment = z.infer<typeof fulfillmentSchema>;
+
+export const cartTagSchema = z.enum(['customerOrder', 'partyOwed', 'minStock', 'manual']);
+export type CartTag = z.infer<typeof cartTagSchema>;
+
+export const orderKindSchema = z.enum(['customer', 'wholesale']);
+export type OrderKind = z.infer<typeof orderKindSchema>;
+
+export const orderStatusSchema = z.enum(['draft', 'awaitingPayment', 'paid', 'fulfilling', 'completed', 'cancelled']);
+export type OrderStatus = z.infer<typeof orderStatusSchema>;
+
+/** `company` records an all-dropship order that the company charged for itself. */
+export const paymentMethodSchema = z.enum(['card', 'payLater', 'cash', 'check', 'other', 'company']);
+export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
+
+const discountSchema = z.object({ type: reductionTypeSchema, value: z.number() });
+export type Discount = z.infer<typeof discountSchema>;
+
+const lineAmountsSchema = z.object({
+  discountCents: z.int(),
+  totalCents: z.int().describe('qty × unitCents − discountCents'),
+  couponCents: z.int(),
+  creditCents: z.int(),
+  netCents: z.int().describe('After coupons and host credit, before tax'),
+  taxCents: z.int(),
+});
+export type LineAmounts = z.infer<typeof lineAmountsSchema>;
+
+/** The customer's line that some units of a wholesale line are bought for. */
+const buyerSchema = z.object({ orderId: z.string(), lineId: z.string(), qty: z.int() });
+
+const shipToSchema = z.object({
+  orderId: z.string(),
+  orderNumber: z.int(),
+  name: z.string().nullable(),
+  address: z.string().nullable(),
+});
+
+const orderLineSchema = z
+  .object({
+    id: z.string(),
+    productId: z.string(),
+    sku: z.string(),
+    name: z.string(),
+    source: productSourceSchema,
+    components: z.array(componentSchema),
+    qty: z.int(),
+    unitCents: z.int(),
+    discount: discountSchema.nullable(),
+    halfPriceQty: z.int(),
+    fulfillment: fulfillmentSchema,
+    tag: cartTagSchema.nullable(),
+    ...lineAmountsSchema.shape,
+    costCents: z.int().nullable().describe('What the whole line cost her, frozen when the order is paid'),
+    delivered: z.boolean(),
+    deliveredQty: z.int().describe('Handed to the customer or, on a wholesale order, arrived in good condition'),
+    returnedQty: z.int(),
+    withdrawnQty: z.int().describe('Never to be delivered: returned before delivery, or damaged or short on arrival'),
+    restockedQty: z.int().describe('Returned units that went back into stock'),
+    damagedQty: z.int().optional().describe('Wholesale only'),
+    buyers: z.array(buyerSchema).optional().describe('Wholesale only'),
+    shipTo: shipToSchema.optional().describe('Wholesale dropship lines only'),
+  })
+  .meta({ id: 'OrderLine' });
+export type OrderLine = z.infer<typeof orderLineSchema>;
+
+export const paymentSchema = z
+  .object({
+    id: z.string(),
+    orderId: z.string(),
+    method: paymentMethodSchema,
+    label: z.string().nullable().describe('Venmo, Visa 4242, a check number'),
+    amountCents: z.int(),
+    status: z.enum(['pending', 'succeeded', 'failed', 'voided']),
+    viaGateway: z.boolean(),
+    providerRef: z.string().nullable(),
+    failure: z.string().nullable(),
+    at: z.iso.datetime(),
+  })
+  .meta({ id: 'Payment' });
+export type Payment = z.infer<typeof paymentSchema>;
+
+const refundSchema = z.object({
+  id: z.string(),
+  paymentId: z.string(),
+  amountCents: z.int(),
+  status: z.enum(['pending', 'due', 'succeeded']).describe('`pending` is with the gateway; `due` is hers to hand back'),
+  at: z.iso.datetime(),
+});
+export type Refund = z.infer<typeof refundSchema>;
+
+export const orderSchema = z
+  .object({
+    id: z.string(),
+    number: z.int().describe('A running number; 0 for the wholesale cart'),
+    revision: z.int(),
+    kind: orderKindSchema,
+    status: orderStatusSchema,
+    priority: z.int().describe('Its group in the fulfillment queue, lowest first'),
+    frozen: z.boolean().describe('Its lines and prices can no longer change'),
+    contactId: z.string().nullable(),
+    contactName: z.string().nullable(),
+    partyId: z.string().nullable(),
+    linkId: z.string().nullable(),
+    conversationId: z.string().nullable(),
+    invoiceId: z.string().nullable(),
+    invoiceSent: z.boolean(),
+    lines: z.array(orderLineSchema),
+    couponIds: z.array(z.string()),
+    coupons: z.array(z.object({ code: z.string(), savedCents: z.int() })),
+    handOver: z.boolean(),
+    address: z.string().nullable(),
+    note: z.string().nullable(),
+    confirmationNumber: z.string().nullable(),
+    taxPercent: z.number(),
+    shippingRateCents: z.int(),
+    overrides: z
+      .object({ taxPercent: z.number().optional(), shippingRateCents: z.int().optional() })
+      .describe('The rates that this order sets itself; the others follow her settings until it is frozen'),
+    subtotalCents: z.int(),
+    discountCents: z.int(),
+    couponCents: z.int(),
+    creditCents: z.int(),
+    taxCents: z.int(),
+    shippingCents: z.int(),
+    totalCents: z.int(),
+    paidCents: z.int(),
+    pendingCents: z.int(),
+    balanceCents: z.int().describe('totalCents − paidCents; pending payments hold their part of it'),
+    refundedCents: z.int(),
+    payments: z.array(paymentSchema),
+    refunds: z.array(refundSchema),
+    createdAt: z.iso.datetime(),
+    paidAt: z.iso.datetime().nullable(),
+  })
+  .meta({ id: 'Order' });
+export type Order = z.infer<typeof orderSchema>;

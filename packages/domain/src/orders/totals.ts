@@ -1,0 +1,106 @@
+import { allocate, percentOf, sumOf } from '../money';
+import { applyCoupons, reductionOf, type CouponOutcome, type CouponTerms } from './coupon-savings';
+import type { Discount, Fulfillment, LineAmounts } from './model';
+
+export interface PriceableLine {
+  productId: string;
+  qty: number;
+  unitCents: number;
+  fulfillment: Fulfillment;
+  discount?: Discount | null;
+  /** Units at half price, in place of the line's discount. */
+  halfPriceQty?: number;
+}
+
+export interface TotalsInput<Line extends PriceableLine> {
+  lines: readonly Line[];
+  coupons?: readonly CouponTerms[];
+  creditCents?: number;
+  taxPercent?: number;
+  /** Tax as an amount, in place of a rate: what the company charges on a wholesale order. */
+  taxCents?: number;
+  shippingRateCents?: number;
+  minShippingCents?: number;
+  handOver?: boolean;
+}
+
+export interface Totals<Line = PriceableLine> {
+  lines: (Line & LineAmounts)[];
+  coupons: CouponOutcome[];
+  subtotalCents: number;
+  discountCents: number;
+  couponCents: number;
+  creditCents: number;
+  taxCents: number;
+  shippingCents: number;
+  totalCents: number;
+}
+
+function discounted<Line extends PriceableLine>(line: Line): Line & LineAmounts {
+  const grossCents = line.qty * line.unitCents;
+  let discountCents = 0;
+  if (line.halfPriceQty) discountCents = Math.min(line.halfPriceQty, line.qty) * percentOf(line.unitCents, 50);
+  else if (line.discount) discountCents = reductionOf(grossCents, line.discount);
+  const totalCents = grossCents - discountCents;
+  return { ...line, discountCents, totalCents, couponCents: 0, creditCents: 0, netCents: totalCents, taxCents: 0 };
+}
+
+/** Takes a reduction or a charge across the lines in proportion to what each still costs. */
+function spread(lines: LineAmounts[], part: 'creditCents' | 'taxCents', cents: number): void {
+  const parts = allocate(
+    cents,
+    lines.map((line) => line.netCents),
+  );
+  lines.forEach((line, index) => (line[part] = parts[index] ?? 0));
+}
+
+/** The one calculator, for the app, the server and the public pages: discounts, coupons, credit, tax, shipping. */
+export function computeTotals<Line extends PriceableLine>(input: TotalsInput<Line>): Totals<Line> {
+  const lines = input.lines.map(discounted);
+
+  const coupons = applyCoupons(lines, input.coupons ?? []);
+  for (const line of lines) line.netCents -= line.couponCents;
+
+  const beforeCreditCents = sumOf(lines, (line) => line.netCents);
+  const creditCents = Math.min(input.creditCents ?? 0, beforeCreditCents);
+  spread(lines, 'creditCents', creditCents);
+  for (const line of lines) line.netCents -= line.creditCents;
+
+  const goodsCents = beforeCreditCents - creditCents;
+  const taxCents = lines.length > 0 ? (input.taxCents ?? percentOf(goodsCents, input.taxPercent ?? 0)) : 0;
+  spread(lines, 'taxCents', taxCents);
+
+  const ships = lines.some((line) => line.fulfillment === 'dropship' || !input.handOver);
+  const shippingCents = ships ? Math.max(input.shippingRateCents ?? 0, input.minShippingCents ?? 0) : 0;
+
+  return {
+    lines,
+    coupons,
+    subtotalCents: sumOf(lines, (line) => line.qty * line.unitCents),
+    discountCents: sumOf(lines, (line) => line.discountCents),
+    couponCents: sumOf(lines, (line) => line.couponCents),
+    creditCents,
+    taxCents,
+    shippingCents,
+    totalCents: goodsCents + taxCents + shippingCents,
+  };
+}
+
+export interface TotalStep {
+  label: string;
+  cents: number;
+}
+
+/** The steps from subtotal to total, as a footer, a receipt or a page lists them. Steps worth nothing are left out. */
+export function totalSteps(
+  totals: Omit<Totals, 'lines' | 'coupons'> & { coupons: readonly { code: string; savedCents: number }[] },
+): TotalStep[] {
+  const steps = [
+    { label: 'Line discounts', cents: -totals.discountCents },
+    ...totals.coupons.map(({ code, savedCents }) => ({ label: `Coupon ${code}`, cents: -savedCents })),
+    { label: 'Host credit', cents: -totals.creditCents },
+    { label: 'Tax', cents: totals.taxCents },
+    { label: 'Shipping', cents: totals.shippingCents },
+  ];
+  return [{ label: 'Subtotal', cents: totals.subtotalCents }, ...steps.filter((step) => step.cents !== 0)];
+}
