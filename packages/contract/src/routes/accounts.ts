@@ -1,0 +1,135 @@
+import { fulfillmentSchema, merchantStatusSchema } from '@direct-sales/domain';
+import { z } from 'zod';
+import { emailField, optionalText, percentField, priceField, requiredText, text, wholeNumber } from '../fields';
+import { defineRoutes } from '../route';
+
+function isTimeZone(name: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en-US', { timeZone: name }));
+  } catch {
+    return false;
+  }
+}
+
+const timeZoneField = text(64).refine(isTimeZone, 'Enter a time zone, like America/Chicago.');
+const displayNameField = requiredText(80, 'Enter your name.');
+const typedPasswordField = z.string('Enter your password.').min(1, 'Enter your password.').max(200);
+
+export const newPasswordField = z
+  .string('Choose a password.')
+  .min(8, 'Use at least 8 characters.')
+  .max(200, 'Use at most 200 characters.');
+
+const chatBlockSchema = z
+  .object({
+    day: wholeNumber(0, 6).describe('0 is Sunday'),
+    start: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time, like 09:00.'),
+    end: z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Enter a time, like 17:00.'),
+  })
+  .refine((block) => block.start < block.end, { path: ['end'], error: 'The end must come after the start.' });
+
+export const settingsSchema = z
+  .object({
+    displayName: displayNameField,
+    timeZone: timeZoneField,
+    defaultOrderMode: fulfillmentSchema,
+    fulfillmentOptions: z.array(fulfillmentSchema).min(1, 'Offer at least one way.').max(3),
+    minShippingCents: priceField,
+    shippingRateCents: priceField,
+    taxPercent: percentField,
+    paymentInstructions: optionalText(1000).unwrap(),
+    chatBlocks: z.array(chatBlockSchema).max(70),
+    biometricEnabled: z.boolean(),
+  })
+  .meta({ id: 'Settings' });
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const userSchema = settingsSchema
+  .extend({
+    id: z.string(),
+    email: z.string(),
+    emailConfirmed: z.boolean(),
+    slug: z.string(),
+    practice: z.boolean(),
+    gatewayConnected: z.boolean(),
+    merchantStatus: merchantStatusSchema,
+    merchantAccountId: z.string().nullable(),
+    expiresAt: z.iso.datetime().nullable().describe('When a sample-data account is removed'),
+  })
+  .meta({ id: 'User' });
+export type User = z.infer<typeof userSchema>;
+
+const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const accountRoutes = defineRoutes({
+  signUp: {
+    method: 'POST',
+    path: '/auth/signup',
+    summary: 'Open an account',
+    open: true,
+    body: z.object({
+      email: emailField,
+      password: newPasswordField,
+      displayName: displayNameField,
+      timeZone: timeZoneField.default('UTC'),
+      practice: z.boolean().default(false),
+    }),
+    response: sessionSchema,
+  },
+  signIn: {
+    method: 'POST',
+    path: '/auth/signin',
+    summary: 'Sign in',
+    open: true,
+    body: z.object({ email: emailField, password: typedPasswordField }),
+    response: sessionSchema,
+  },
+  openSampleAccount: {
+    method: 'POST',
+    path: '/auth/sample',
+    summary: 'Open a practice account that holds a month of sample business, and expires',
+    open: true,
+    body: z.object({ timeZone: timeZoneField.default('UTC') }),
+    response: sessionSchema,
+  },
+  signOut: { method: 'POST', path: '/auth/signout', summary: 'End this session' },
+  changePassword: {
+    method: 'POST',
+    path: '/auth/password',
+    summary: 'Change the password and end every other session',
+    body: z.object({ password: typedPasswordField, newPassword: newPasswordField }),
+  },
+  getAccount: { method: 'GET', path: '/account', summary: 'The signed-in user', response: userSchema },
+  deleteAccount: {
+    method: 'DELETE',
+    path: '/account',
+    summary: 'Delete the account and all its data. A sample-data account needs no password',
+    body: z.object({ password: typedPasswordField.optional() }),
+  },
+  getSettings: { method: 'GET', path: '/settings', summary: 'Her settings', response: settingsSchema },
+  updateSettings: {
+    method: 'PATCH',
+    path: '/settings',
+    summary: 'Change some settings',
+    body: settingsSchema.partial(),
+    response: settingsSchema,
+  },
+  getHome: {
+    method: 'GET',
+    path: '/home',
+    summary: 'The counts on the Home tiles',
+    response: z.object({
+      ordersToFulfill: z.int(),
+      lowStock: z.int(),
+      unpaidInvoices: z.int(),
+      todaysParties: z.int(),
+      unreadChats: z.int(),
+      wholesaleCartProducts: z.int(),
+      wholesaleOrdersDue: z.int(),
+      firstWholesaleOrderDueId: z.string().nullable(),
+      messagesToSend: z.int(),
+      unreadNotifications: z.int(),
+    }),
+  },
+});

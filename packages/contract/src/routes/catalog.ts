@@ -1,0 +1,90 @@
+import { cleanSku, componentSchema, productSchema, productSourceSchema } from '@direct-sales/domain';
+import { z } from 'zod';
+import { flagField, idField, optionalText, priceField, qtyField, requiredText, text, wholeNumber } from '../fields';
+import { pageOf, searchQuery } from '../paging';
+import { defineRoutes } from '../route';
+
+export const MAX_PICTURE_BYTES = 15 * 1024 * 1024;
+
+export const productInputSchema = z.object({
+  source: productSourceSchema.default('custom'),
+  sku: text(64).overwrite(cleanSku).min(1, 'Enter a SKU.'),
+  name: requiredText(200, 'Enter a name.'),
+  description: optionalText(2000),
+  barcode: optionalText(64),
+  priceCents: priceField,
+  wholesaleCents: priceField.optional(),
+  components: z
+    .array(z.object({ productId: idField, qty: qtyField }))
+    .max(50, 'A bundle holds at most 50 items.')
+    .optional(),
+  discontinued: z.boolean().optional(),
+});
+export type ProductInput = z.output<typeof productInputSchema>;
+
+const productChangeSchema = productInputSchema.extend({ source: productSourceSchema }).partial();
+export type ProductChange = z.output<typeof productChangeSchema>;
+
+const catalogItemSchema = productSchema
+  .extend({ available: z.int().describe('Units free to sell; for a bundle, how many can be made') })
+  .meta({ id: 'CatalogItem' });
+export type CatalogItem = z.infer<typeof catalogItemSchema>;
+
+const productDetailSchema = catalogItemSchema.extend({
+  parts: z.array(componentSchema.extend({ name: z.string(), sku: z.string(), available: z.int() })),
+});
+export type ProductDetail = z.infer<typeof productDetailSchema>;
+
+const productQuery = searchQuery.extend({
+  source: productSourceSchema.optional(),
+  stocked: flagField.optional().describe('Leave bundles out'),
+  code: text(64).optional().describe('An exact barcode or SKU'),
+  ids: text(20_000).optional().describe('Ids, separated by commas'),
+});
+export type ProductQuery = z.output<typeof productQuery>;
+
+export const catalogRoutes = defineRoutes({
+  listProducts: {
+    method: 'GET',
+    path: '/products',
+    summary: 'Search the catalog by name, SKU or barcode',
+    query: productQuery,
+    response: pageOf(catalogItemSchema),
+  },
+  listRecentProducts: {
+    method: 'GET',
+    path: '/recent-products',
+    summary: 'The products on her latest customer orders',
+    query: z.object({ limit: z.coerce.number<number>().pipe(wholeNumber(1, 50)).default(8) }),
+    response: pageOf(catalogItemSchema),
+  },
+  getProduct: { method: 'GET', path: '/products/:id', summary: 'One product', response: productDetailSchema },
+  createProduct: {
+    method: 'POST',
+    path: '/products',
+    summary: 'Add a product or bundle',
+    body: productInputSchema,
+    response: productSchema,
+  },
+  updateProduct: {
+    method: 'PATCH',
+    path: '/products/:id',
+    summary: 'Change one of her own products',
+    body: productChangeSchema,
+    response: productSchema,
+  },
+  deleteProduct: { method: 'DELETE', path: '/products/:id', summary: 'Delete a product that nothing open uses' },
+  setProductPicture: {
+    method: 'PUT',
+    path: '/products/:id/picture',
+    summary: 'Upload a picture, which is resized and stripped of its metadata',
+    uploadBytes: MAX_PICTURE_BYTES,
+    response: productSchema,
+  },
+  removeProductPicture: {
+    method: 'DELETE',
+    path: '/products/:id/picture',
+    summary: 'Remove the picture',
+    response: productSchema,
+  },
+});

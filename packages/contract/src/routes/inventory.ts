@@ -1,0 +1,119 @@
+import { adjustmentCauseSchema, MAX_QTY, productSourceSchema } from '@direct-sales/domain';
+import { z } from 'zod';
+import { flagField, idField, optionalText, timeField, unitsField, wholeNumber } from '../fields';
+import { pageOf, pageQuery, searchQuery } from '../paging';
+import { defineRoutes } from '../route';
+
+const inventoryItemSchema = z
+  .object({
+    productId: z.string(),
+    source: productSourceSchema,
+    sku: z.string(),
+    name: z.string(),
+    barcode: z.string().nullable(),
+    imageUrl: z.string().nullable(),
+    discontinued: z.boolean(),
+    priceCents: z.int(),
+    costCents: z.int().describe('The moving average cost of a unit'),
+    qty: z.int().describe('Unsold units, held ones included'),
+    minQty: z.int(),
+    held: z.int(),
+    incoming: z.int(),
+    owed: z.int(),
+    inCart: z.int().describe('Units for her shelf in the wholesale cart'),
+    setAside: z.int().describe('Here for paid orders: a count leaves them out'),
+    handedOver: z.int().describe('In hand-over carts not yet paid: a count takes them in'),
+    updatedAt: z.iso.datetime(),
+  })
+  .meta({ id: 'InventoryItem' });
+export type InventoryItem = z.infer<typeof inventoryItemSchema>;
+
+export const stockMoveSchema = z
+  .object({
+    id: z.string(),
+    productId: z.string(),
+    delta: z.int(),
+    reason: z.enum(['retail', 'wholesale', 'adjust', 'party']),
+    kind: z.enum(['sale', 'putBack', 'arrival', 'count', 'adjust']),
+    cause: adjustmentCauseSchema.nullable(),
+    counted: z.int().nullable(),
+    note: z.string().nullable(),
+    refId: z.string().nullable().describe('The order behind the move'),
+    orderNumber: z.int().nullable(),
+    at: z.iso.datetime(),
+  })
+  .meta({ id: 'StockMove' });
+export type StockMove = z.infer<typeof stockMoveSchema>;
+
+export const countInputSchema = z.object({
+  productId: idField,
+  kind: z.literal('count'),
+  counted: unitsField,
+  countedAt: timeField.optional(),
+  note: optionalText(200),
+});
+export type CountInput = z.output<typeof countInputSchema>;
+
+export const adjustmentInputSchema = z.object({
+  productId: idField,
+  kind: z.literal('adjust'),
+  delta: wholeNumber(-MAX_QTY).refine((delta) => delta !== 0, 'Enter how many units.'),
+  cause: adjustmentCauseSchema,
+  note: optionalText(200),
+});
+export type AdjustmentInput = z.output<typeof adjustmentInputSchema>;
+
+const inventoryQuery = searchQuery.extend({
+  low: flagField.optional().describe('Below the minimum'),
+  owed: flagField.optional(),
+  out: flagField.optional().describe('None on hand'),
+});
+export type InventoryQuery = z.output<typeof inventoryQuery>;
+
+const moveQuery = pageQuery.extend({ productId: idField.optional() });
+export type MoveQuery = z.output<typeof moveQuery>;
+
+export const inventoryRoutes = defineRoutes({
+  listInventory: {
+    method: 'GET',
+    path: '/inventory',
+    summary: 'Her items by name',
+    query: inventoryQuery,
+    response: pageOf(inventoryItemSchema),
+  },
+  getInventoryItem: {
+    method: 'GET',
+    path: '/inventory/:productId',
+    summary: 'One item',
+    response: inventoryItemSchema,
+  },
+  setMinimum: {
+    method: 'PATCH',
+    path: '/inventory/:productId',
+    summary: 'Set the minimum of one item',
+    body: z.object({ minQty: unitsField }),
+    response: inventoryItemSchema,
+  },
+  setMinimums: {
+    method: 'PATCH',
+    path: '/inventory',
+    summary: 'Set one minimum for many items',
+    body: z.object({ productIds: z.array(idField).min(1).max(1000), minQty: unitsField }),
+  },
+  listStockMoves: {
+    method: 'GET',
+    path: '/stock-moves',
+    summary: 'The stock ledger, newest first. For one product, each move has the balance after it',
+    query: moveQuery,
+    response: pageOf(stockMoveSchema.extend({ balance: z.int().nullable() })),
+  },
+  addStockMove: {
+    method: 'POST',
+    path: '/stock-moves',
+    summary: 'Count or adjust an item. A count older than one already applied is a 409 `countSuperseded`',
+    body: z.discriminatedUnion('kind', [countInputSchema, adjustmentInputSchema], 'Choose a count or an adjustment.'),
+    response: stockMoveSchema.extend({
+      notice: z.string().nullable().describe('What the count did to a customer’s order, to be shown to her'),
+    }),
+  },
+});
