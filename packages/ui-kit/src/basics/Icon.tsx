@@ -1,0 +1,45 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '../theme/themes';
+import { useTheme } from '../theme/useTheme';
+
+export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+  color?: string;
+}
+
+/** A Material Community icon. Screen readers skip it, so its meaning must also be in words. */
+export function Icon({ name, size = 24, tone = 'primary', color }: IconProps): ReactNode {
+  const { tones } = useTheme();
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      <MaterialCommunityIcons name={name} size={size} color={color ?? tones[tone].color} selectable={false} />
+    </View>
+  );
+}
+
+/** An icon on a solid disc, as at the start of a row. */
+export function RoundIcon({ name, size = 36, tone = 'accent' }: Omit<IconProps, 'color'>): ReactNode {
+  const { tones, colors } = useTheme();
+  const { mark, onColor } = tones[tone];
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size / 2,
+        backgroundColor: mark,
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
+    >
+      <Icon name={name} size={Math.round(size * 0.56)} color={tone === 'accent' ? colors.white : onColor} />
+    </View>
+  );
+}

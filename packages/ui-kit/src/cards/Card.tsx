@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Button, type Action } from '../basics/Button';
+import { layout } from '../basics/layout';
+import { Text } from '../basics/Text';
+import { makeStyles } from '../theme/useTheme';
+
+interface CardProps {
+  children?: ReactNode;
+  title?: string;
+  /** A text button beside the title. */
+  action?: Action;
+  /** No padding, for a card of `ListRow`s. */
+  flush?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A white panel that groups what belongs together. */
+export function Card({ children, title, action, flush, style }: CardProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.card, style]}>
+      {title ? (
+        <View style={styles.head}>
+          <Text variant="strong" role="heading" aria-level={2} style={layout.fill}>
+            {title}
+          </Text>
+          {action && <Button {...action} variant="text" />}
+        </View>
+      ) : null}
+      <View style={flush ? styles.rows : [styles.padded, title ? styles.underTitle : null]}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing, radius }) => ({
+  card: {
+    backgroundColor: colors.card,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    overflow: 'hidden',
+  },
+  head: { flexDirection: 'row', alignItems: 'center', minHeight: 44, paddingLeft: spacing.md },
+  padded: { padding: spacing.md, gap: spacing.xs },
+  underTitle: { paddingTop: 0 },
+  // Hides the last row's rule under the card's own border.
+  rows: { marginBottom: -1 },
+}));

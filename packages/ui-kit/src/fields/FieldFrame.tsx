@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { layout } from '../basics/layout';
+import { Text } from '../basics/Text';
+import { radius, spacing } from '../theme/themes';
+import { useTheme } from '../theme/useTheme';
+
+export interface FieldProps {
+  label: string;
+  error?: string | null;
+  /** Under the field while it has no error. */
+  hint?: string;
+  disabled?: boolean;
+}
+
+export function FieldMessage({ error, hint, id }: Pick<FieldProps, 'error' | 'hint'> & { id?: string }): ReactNode {
+  if (!error && !hint) return null;
+  return (
+    <Text
+      id={id}
+      variant="caption"
+      tone={error ? 'danger' : 'secondary'}
+      role={error ? 'alert' : undefined}
+      aria-live="polite"
+      style={styles.message}
+    >
+      {error || hint}
+    </Text>
+  );
+}
+
+/** A piece of the outline's top edge, which runs through the middle of the label's line. */
+function TopEdge({ width, style }: { width?: number; style: StyleProp<ViewStyle> }): ReactNode {
+  return (
+    <View style={width ? { width } : styles.rest}>
+      <View style={layout.fill} />
+      <View style={[layout.fill, style]} />
+    </View>
+  );
+}
+
+interface FieldFrameProps extends FieldProps {
+  focused?: boolean;
+  messageId?: string;
+  children: ReactNode;
+}
+
+/** An outline with a real gap for its label, so that it sits on any ground and grows with the text. */
+export function FieldFrame({ label, error, hint, disabled, focused, messageId, children }: FieldFrameProps): ReactNode {
+  const { colors, tones } = useTheme();
+  const resting = disabled ? colors.border : colors.outline;
+  const line = {
+    borderColor: error ? tones.danger.color : focused ? colors.highlight : resting,
+    borderWidth: focused ? 2 : 1,
+  };
+  return (
+    <View>
+      <View aria-hidden style={styles.top}>
+        <TopEdge width={spacing.sm + 1} style={[line, styles.leftCorner]} />
+        <Text variant="caption" tone={error ? 'danger' : 'secondary'} style={styles.label}>
+          {label}
+        </Text>
+        <TopEdge style={[line, styles.rightCorner]} />
+      </View>
+      <View style={styles.body}>
+        <View style={[StyleSheet.absoluteFill, line, styles.sides]} />
+        <View style={styles.content}>{children}</View>
+      </View>
+      <FieldMessage error={error} hint={hint} id={messageId} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row' },
+  rest: { flexGrow: 1, minWidth: spacing.sm },
+  leftCorner: { borderRightWidth: 0, borderBottomWidth: 0, borderTopLeftRadius: radius.control },
+  rightCorner: { borderLeftWidth: 0, borderBottomWidth: 0, borderTopRightRadius: radius.control },
+  label: { flexShrink: 1, paddingHorizontal: 3 },
+  body: { paddingBottom: 2 },
+  sides: { borderTopWidth: 0, borderBottomLeftRadius: radius.control, borderBottomRightRadius: radius.control },
+  content: { flexDirection: 'row', alignItems: 'center', marginTop: -5 },
+  message: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+});

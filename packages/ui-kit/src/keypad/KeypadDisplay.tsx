@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '../basics/Text';
+import { FieldMessage, type FieldProps } from '../fields/FieldFrame';
+import { makeStyles } from '../theme/useTheme';
+
+interface KeypadDisplayProps extends Omit<FieldProps, 'disabled'> {
+  value: string;
+  prefix?: string;
+  suffix?: string;
+}
+
+/** The large figure that a `Keypad` edits, with its hint or error. */
+export function KeypadDisplay({ label, value, prefix = '', suffix = '', error, hint }: KeypadDisplayProps): ReactNode {
+  const styles = useStyles();
+  const figure = `${prefix}${value || '0'}${suffix}`;
+  return (
+    <View style={styles.display}>
+      <Text
+        variant="display"
+        role="status"
+        aria-label={`${label}, ${figure}`}
+        aria-live="polite"
+        tone={value ? undefined : 'neutral'}
+        maxFontSizeMultiplier={1.4}
+      >
+        {figure}
+      </Text>
+      <View style={styles.message}>
+        <FieldMessage error={error} hint={hint} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({ display: { alignItems: 'center' }, message: { minHeight: 22 } }));

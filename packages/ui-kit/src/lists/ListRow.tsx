@@ -1,0 +1,131 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Badge, type BadgeProps } from '../basics/Badge';
+import { Icon, RoundIcon, type IconName } from '../basics/Icon';
+import { Text, type TextTone } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
+import type { Tone } from '../theme/themes';
+import { makeStyles } from '../theme/useTheme';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  icon?: IconName;
+  iconTone?: Tone;
+  /** In place of the round icon, such as a picture of about 40 points. */
+  leading?: ReactNode;
+  /** Statuses and tags under the subtitle. */
+  badges?: readonly BadgeProps[];
+  /** More under the subtitle, such as a `ProgressBar`. No buttons here: they go in `trailing` or `below`. */
+  children?: ReactNode;
+  figure?: string | number;
+  figureTone?: TextTone;
+  /** Under the figure. */
+  caption?: string | null;
+  captionTone?: TextTone;
+  /** At the right, outside the row's own target, so it may hold buttons or a `Stepper`. */
+  trailing?: ReactNode;
+  /** A second line of controls, outside the row's own target. */
+  below?: ReactNode;
+  chevron?: boolean;
+  /** Given at all, makes the row a checkbox, as in selection mode. */
+  selected?: boolean;
+  disabled?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  /** By default the row is named by all its text. */
+  accessibilityLabel?: string;
+}
+
+/** A dense row: round icon, bold title, subtitle, and a figure at the right. */
+export const ListRow = memo(function ListRow(props: ListRowProps): ReactNode {
+  const { title, subtitle, icon, badges, figure, caption, trailing, below, selected, disabled, onPress, onLongPress } =
+    props;
+  const styles = useStyles();
+  const content = (
+    <>
+      {selected ? (
+        <RoundIcon name="check-bold" tone="success" />
+      ) : (
+        (props.leading ?? (icon && <RoundIcon name={icon} tone={disabled ? 'neutral' : props.iconTone} />))
+      )}
+      <View style={styles.words}>
+        <Text variant="strong" tone={disabled ? 'neutral' : undefined} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+        {badges && badges.length > 0 && (
+          <View style={styles.badges}>
+            {badges.map((badge, index) => (
+              <Badge key={index} {...badge} />
+            ))}
+          </View>
+        )}
+        {props.children}
+      </View>
+      {figure !== undefined || caption ? (
+        <View style={styles.figures}>
+          {figure !== undefined && (
+            <Text variant="strong" tone={props.figureTone} align="right">
+              {figure}
+            </Text>
+          )}
+          {caption ? (
+            <Text variant="caption" tone={props.captionTone ?? 'secondary'} align="right">
+              {caption}
+            </Text>
+          ) : null}
+        </View>
+      ) : null}
+      {props.chevron && <Icon name="chevron-right" size={20} tone="neutral" />}
+    </>
+  );
+  return (
+    <View style={[styles.row, selected && styles.selected]}>
+      <View style={styles.line}>
+        {onPress || onLongPress ? (
+          <Touchable
+            role={selected === undefined ? 'button' : 'checkbox'}
+            aria-checked={selected}
+            aria-label={props.accessibilityLabel}
+            disabled={disabled}
+            onPress={onPress && (() => onPress())}
+            onLongPress={onLongPress && (() => onLongPress())}
+            style={styles.main}
+          >
+            {content}
+          </Touchable>
+        ) : (
+          <View style={styles.main}>{content}</View>
+        )}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </View>
+      {below ? <View style={styles.below}>{below}</View> : null}
+    </View>
+  );
+});
+
+const useStyles = makeStyles(({ colors, tones, spacing }) => ({
+  row: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.border },
+  selected: { backgroundColor: tones.primary.soft },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  words: { flex: 1, gap: 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: 2 },
+  figures: { maxWidth: '45%', gap: 2 },
+  trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  below: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Text } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
+import { makeStyles } from '../theme/useTheme';
+
+interface SegmentedFilterProps<Value extends string> {
+  options: readonly { value: Value; label: string; count?: number }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Read by screen readers; not shown. */
+  label?: string;
+}
+
+/** Joined tabs that choose what a list shows. They scroll sideways when they do not fit. */
+export function SegmentedFilter<Value extends string>({
+  options,
+  value,
+  onChange,
+  label = 'Filter',
+}: SegmentedFilterProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
+      <View role="tablist" aria-label={label} style={styles.segments}>
+        {options.map((option, index) => {
+          const selected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="tab"
+              aria-selected={selected}
+              filled={selected}
+              onPress={() => onChange(option.value)}
+              style={[styles.segment, index > 0 && styles.divided, selected && styles.selected]}
+            >
+              <Text variant="label" style={[styles.label, selected && styles.selectedLabel]}>
+                {option.count === undefined ? option.label : `${option.label} (${option.count})`}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, tones, spacing, radius }) => ({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  content: { flexGrow: 1 },
+  segments: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  segment: { flexGrow: 1, minWidth: 60, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.md },
+  divided: { borderLeftWidth: 1, borderColor: colors.outline },
+  selected: { backgroundColor: colors.primary },
+  label: { fontSize: 14 },
+  selectedLabel: { color: tones.primary.onColor },
+}));

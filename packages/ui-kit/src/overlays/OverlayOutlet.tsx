@@ -1,0 +1,30 @@
+import { use, useEffect, useId, type ReactNode } from 'react';
+
+import { ActionMenu } from './ActionMenu';
+import { ConfirmDialog } from './ConfirmDialog';
+import { ShownOverlaysContext } from './OverlayProvider';
+import { useOverlayCommands } from './requests';
+import { Toast } from './Toast';
+
+/**
+ * Draws the toast, the question and the action sheet, if its layer is the one in front. Every modal has an outlet,
+ * because it covers the app's own, and because iOS presents a second modal only from inside the first.
+ */
+export function OverlayOutlet({ layer }: { layer?: string }): ReactNode {
+  const { layers, toast, question, menu } = use(ShownOverlaysContext);
+  if (layers.at(-1) !== layer) return null;
+  return (
+    <>
+      {toast && <Toast toast={toast} />}
+      {menu && <ActionMenu {...menu} />}
+      {question && <ConfirmDialog {...question} />}
+    </>
+  );
+}
+
+export function ModalOutlet(): ReactNode {
+  const layer = useId();
+  const { raiseLayer } = useOverlayCommands();
+  useEffect(() => raiseLayer(layer), [raiseLayer, layer]);
+  return <OverlayOutlet layer={layer} />;
+}

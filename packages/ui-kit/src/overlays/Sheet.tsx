@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../basics/IconButton';
+import { layout } from '../basics/layout';
+import { Text } from '../basics/Text';
+import { spacing } from '../theme/themes';
+import { ModalLayer } from './ModalLayer';
+import { ModalOutlet } from './OverlayOutlet';
+import { SheetPanel } from './SheetPanel';
+
+interface SheetProps {
+  visible: boolean;
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** No padding or spacing, for `ListRow`s. */
+  flush?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet for a short form: a dialog named by its title. Its children exist only while it is visible. */
+export function Sheet({ visible, title, subtitle, onClose, flush, children }: SheetProps): ReactNode {
+  if (!visible) return null;
+  return (
+    <ModalLayer label={title} onClose={onClose}>
+      <SheetPanel onClose={onClose}>
+        <View style={styles.head}>
+          <View style={layout.fill}>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" tone="secondary">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          <IconButton icon="close" label="Close" tone="neutral" onPress={onClose} />
+        </View>
+        <View style={!flush && styles.padded}>{children}</View>
+      </SheetPanel>
+      <ModalOutlet />
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  padded: { padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
+});

@@ -1,0 +1,72 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { makeStyles } from '../theme/useTheme';
+
+const SLIDE = { duration: 160 };
+
+function Grip(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.gripArea}>
+      <View style={styles.grip} />
+    </View>
+  );
+}
+
+function Ground(): ReactNode {
+  return <View style={useStyles().ground} />;
+}
+
+/** The sliding panel of a sheet, as tall as its content. The keyboard shrinks the room that it slides in. */
+export function SheetPanel({ onClose, children }: { onClose: () => void; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const sheet = useRef<BottomSheet>(null);
+
+  function draggedAway(): void {
+    onClose();
+    // Its owner may keep it open, as when asking about unsaved text.
+    sheet.current?.expand();
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.room}>
+      <View style={styles.room}>
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          topInset={top + 24}
+          animationConfigs={SLIDE}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          handleComponent={Grip}
+          backgroundComponent={Ground}
+          onClose={draggedAway}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom: bottom }}>
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  room: { flex: 1, pointerEvents: 'box-none' },
+  ground: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  gripArea: { alignItems: 'center', paddingVertical: 8 },
+  grip: { width: 36, height: 4, borderRadius: 2, backgroundColor: colors.border },
+}));
