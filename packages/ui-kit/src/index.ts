@@ -29,7 +29,8 @@ export { StatusCard } from './cards/StatusCard';
 export { Tile, TileGrid } from './cards/Tile';
 export { ValueRow, type ValueRowProps } from './cards/ValueRow';
 
-export { DateField, TimeField, type CalendarFieldProps } from './fields/calendarFields';
+export { DateField, type CalendarFieldProps } from './fields/DateField';
+export { TimeField } from './fields/TimeField';
 export { ChoiceChips, RadioList, type Choice, type ChoiceProps } from './fields/choices';
 export { PickerField } from './fields/PickerField';
 export { SelectField } from './fields/SelectField';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { makeStyles, useTheme } from '../theme/useTheme';
 import type { Action } from './Button';
@@ -15,10 +15,11 @@ interface ChipProps extends Action {
   /** Shows a cross, for a chip whose press removes it. Its name becomes "Remove …". */
   removable?: boolean;
   role?: 'radio';
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A small pressable pill: a shortcut, a toggle, or something chosen that can be removed. */
-export function Chip({ label, icon, onPress, selected, disabled, removable, role }: ChipProps): ReactNode {
+export function Chip({ label, icon, onPress, selected, disabled, removable, role, style }: ChipProps): ReactNode {
   const styles = useStyles();
   const { primary } = useTheme().tones;
   const ink = selected ? primary.onColor : primary.color;
@@ -30,7 +31,7 @@ export function Chip({ label, icon, onPress, selected, disabled, removable, role
       aria-label={removable ? `Remove ${label}` : label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.target, disabled && styles.dimmed]}
+      style={[styles.target, disabled && styles.dimmed, style]}
     >
       <View style={[styles.pill, selected && styles.selected]}>
         {icon && <Icon name={icon} size={18} color={ink} />}
@@ -51,7 +52,7 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: 36,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: 18,
     borderWidth: 1,

@@ -14,7 +14,12 @@ export interface FieldProps {
   disabled?: boolean;
 }
 
-export function FieldMessage({ error, hint, id }: Pick<FieldProps, 'error' | 'hint'> & { id?: string }): ReactNode {
+interface FieldMessageProps extends Pick<FieldProps, 'error' | 'hint'> {
+  id?: string;
+  indented?: boolean;
+}
+
+export function FieldMessage({ error, hint, id, indented }: FieldMessageProps): ReactNode {
   if (!error && !hint) return null;
   return (
     <Text
@@ -23,7 +28,7 @@ export function FieldMessage({ error, hint, id }: Pick<FieldProps, 'error' | 'hi
       tone={error ? 'danger' : 'secondary'}
       role={error ? 'alert' : undefined}
       aria-live="polite"
-      style={styles.message}
+      style={indented && styles.message}
     >
       {error || hint}
     </Text>
@@ -50,24 +55,24 @@ interface FieldFrameProps extends FieldProps {
 export function FieldFrame({ label, error, hint, disabled, focused, messageId, children }: FieldFrameProps): ReactNode {
   const { colors, tones } = useTheme();
   const resting = disabled ? colors.border : colors.outline;
-  const line = {
-    borderColor: error ? tones.danger.color : focused ? colors.highlight : resting,
-    borderWidth: focused ? 2 : 1,
-  };
+  const borderColor = error ? tones.danger.color : focused ? colors.highlight : resting;
+  const weight = focused ? 2 : 1;
+  const top = { borderColor, borderTopWidth: weight };
+  const sides = { borderColor, borderLeftWidth: weight, borderRightWidth: weight, borderBottomWidth: weight };
   return (
     <View>
       <View aria-hidden style={styles.top}>
-        <TopEdge width={spacing.sm + 1} style={[line, styles.leftCorner]} />
+        <TopEdge width={spacing.sm + 1} style={[top, styles.leftCorner, { borderLeftWidth: weight }]} />
         <Text variant="caption" tone={error ? 'danger' : 'secondary'} style={styles.label}>
           {label}
         </Text>
-        <TopEdge style={[line, styles.rightCorner]} />
+        <TopEdge style={[top, styles.rightCorner, { borderRightWidth: weight }]} />
       </View>
       <View style={styles.body}>
-        <View style={[StyleSheet.absoluteFill, line, styles.sides]} />
+        <View style={[StyleSheet.absoluteFill, sides, styles.bottomCorners]} />
         <View style={styles.content}>{children}</View>
       </View>
-      <FieldMessage error={error} hint={hint} id={messageId} />
+      <FieldMessage error={error} hint={hint} id={messageId} indented />
     </View>
   );
 }
@@ -75,11 +80,11 @@ export function FieldFrame({ label, error, hint, disabled, focused, messageId, c
 const styles = StyleSheet.create({
   top: { flexDirection: 'row' },
   rest: { flexGrow: 1, minWidth: spacing.sm },
-  leftCorner: { borderRightWidth: 0, borderBottomWidth: 0, borderTopLeftRadius: radius.control },
-  rightCorner: { borderLeftWidth: 0, borderBottomWidth: 0, borderTopRightRadius: radius.control },
+  leftCorner: { borderTopLeftRadius: radius.control },
+  rightCorner: { borderTopRightRadius: radius.control },
   label: { flexShrink: 1, paddingHorizontal: 3 },
-  body: { paddingBottom: 2 },
-  sides: { borderTopWidth: 0, borderBottomLeftRadius: radius.control, borderBottomRightRadius: radius.control },
+  body: { paddingBottom: 3 },
+  bottomCorners: { borderBottomLeftRadius: radius.control, borderBottomRightRadius: radius.control },
   content: { flexDirection: 'row', alignItems: 'center', marginTop: -5 },
   message: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
 });

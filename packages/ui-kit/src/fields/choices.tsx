@@ -47,21 +47,23 @@ function ChoiceGroup({
   );
 }
 
-/** One of a few short options, as chips. */
+/** One of a few short options, as chips: flowing, or in equal `columns`. */
 export function ChoiceChips<Value extends string | number>({
   options,
   value,
   onChange,
+  columns,
   ...field
-}: ChoiceProps<Value>): ReactNode {
+}: ChoiceProps<Value> & { columns?: number }): ReactNode {
   const reasons = new Set(options.map((option) => option.disabledReason).filter(Boolean));
   return (
     <ChoiceGroup {...field} hint={[field.hint, ...reasons].filter(Boolean).join('\n')}>
-      <View style={styles.chips}>
+      <View style={[styles.chips, columns ? styles.grid : styles.flowing]}>
         {options.map((option) => (
           <Chip
             key={option.value}
             role="radio"
+            style={columns ? [styles.cell, { minWidth: `${99.9 / columns}%` }] : null}
             label={option.label}
             icon={option.icon}
             selected={option.value === value}
@@ -98,4 +100,9 @@ export function RadioList<Value extends string | number>({
   );
 }
 
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap' },
+  flowing: { columnGap: spacing.sm },
+  grid: { marginHorizontal: -2 },
+  cell: { paddingHorizontal: 2 },
+});

@@ -40,7 +40,7 @@ function KeypadEntry(props: KeypadSheetProps): ReactNode {
 
   function submit(): void {
     if (submitting) return;
-    const entered = text.replace(/\.$/, '') || '0';
+    const entered = text.replace(/\.$|^-$/, '') || '0';
     const found = props.validate?.(entered);
     setProblem(found);
     if (!found) props.onSubmit(entered);

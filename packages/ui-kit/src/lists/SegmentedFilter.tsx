@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Text } from '../basics/Text';
@@ -13,6 +13,12 @@ interface SegmentedFilterProps<Value extends string> {
   label?: string;
 }
 
+const ROOM_BEFORE_SELECTED = 120;
+
+function reveal(scroller: ScrollView | null, start = 0): void {
+  scroller?.scrollTo({ x: Math.max(0, start - ROOM_BEFORE_SELECTED) });
+}
+
 /** Joined tabs that choose what a list shows. They scroll sideways when they do not fit. */
 export function SegmentedFilter<Value extends string>({
   options,
@@ -21,8 +27,18 @@ export function SegmentedFilter<Value extends string>({
   label = 'Filter',
 }: SegmentedFilterProps<Value>): ReactNode {
   const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const starts = useRef(new Map<Value, number>());
+  useEffect(() => reveal(scroller.current, starts.current.get(value)), [value]);
+
+  function place(segment: Value, start: number): void {
+    starts.current.set(segment, start);
+    if (segment === value) reveal(scroller.current, start);
+  }
+
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -38,6 +54,7 @@ export function SegmentedFilter<Value extends string>({
               role="tab"
               aria-selected={selected}
               filled={selected}
+              onLayout={({ nativeEvent }) => place(option.value, nativeEvent.layout.x)}
               onPress={() => onChange(option.value)}
               style={[styles.segment, index > 0 && styles.divided, selected && styles.selected]}
             >

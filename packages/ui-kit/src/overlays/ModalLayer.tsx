@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { layout } from '../basics/layout';
 import { useTheme } from '../theme/useTheme';
 
-interface ModalLayerProps {
+export interface ModalLayerProps {
   label: string;
   onClose: () => void;
+  /** Another modal is over this one, so screen readers on the web must be told to skip it. */
+  covered?: boolean;
   children: ReactNode;
 }
 
 /** A dimmed layer over the app, closed by a tap outside, Android's back button or Escape. */
-export function ModalLayer({ label, onClose, children }: ModalLayerProps): ReactNode {
+export function ModalLayer({ label, onClose, covered, children }: ModalLayerProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Modal
@@ -20,6 +22,7 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps): React
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={() => onClose()}
     >
       <GestureHandlerRootView style={layout.fill}>

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Page, type PageProps } from '../page/Page';
-import { ModalLayer } from './ModalLayer';
-import { ModalOutlet } from './OverlayOutlet';
+import { HostLayer } from './HostLayer';
 
 interface ModalPageProps extends PageProps {
   visible: boolean;
@@ -14,9 +13,8 @@ interface ModalPageProps extends PageProps {
 export function ModalPage({ visible, ...page }: ModalPageProps): ReactNode {
   if (!visible) return null;
   return (
-    <ModalLayer label={page.title} onClose={page.onClose}>
+    <HostLayer label={page.title} onClose={page.onClose}>
       <Page body="plain" {...page} />
-      <ModalOutlet />
-    </ModalLayer>
+    </HostLayer>
   );
 }

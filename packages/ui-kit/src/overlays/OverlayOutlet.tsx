@@ -1,9 +1,8 @@
-import { use, useEffect, useId, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 
 import { ActionMenu } from './ActionMenu';
 import { ConfirmDialog } from './ConfirmDialog';
 import { ShownOverlaysContext } from './OverlayProvider';
-import { useOverlayCommands } from './requests';
 import { Toast } from './Toast';
 
 /**
@@ -20,11 +19,4 @@ export function OverlayOutlet({ layer }: { layer?: string }): ReactNode {
       {question && <ConfirmDialog {...question} />}
     </>
   );
-}
-
-export function ModalOutlet(): ReactNode {
-  const layer = useId();
-  const { raiseLayer } = useOverlayCommands();
-  useEffect(() => raiseLayer(layer), [raiseLayer, layer]);
-  return <OverlayOutlet layer={layer} />;
 }

@@ -5,8 +5,7 @@ import { IconButton } from '../basics/IconButton';
 import { layout } from '../basics/layout';
 import { Text } from '../basics/Text';
 import { spacing } from '../theme/themes';
-import { ModalLayer } from './ModalLayer';
-import { ModalOutlet } from './OverlayOutlet';
+import { HostLayer } from './HostLayer';
 import { SheetPanel } from './SheetPanel';
 
 interface SheetProps {
@@ -23,7 +22,7 @@ interface SheetProps {
 export function Sheet({ visible, title, subtitle, onClose, flush, children }: SheetProps): ReactNode {
   if (!visible) return null;
   return (
-    <ModalLayer label={title} onClose={onClose}>
+    <HostLayer label={title} onClose={onClose}>
       <SheetPanel onClose={onClose}>
         <View style={styles.head}>
           <View style={layout.fill}>
@@ -40,8 +39,7 @@ export function Sheet({ visible, title, subtitle, onClose, flush, children }: Sh
         </View>
         <View style={!flush && styles.padded}>{children}</View>
       </SheetPanel>
-      <ModalOutlet />
-    </ModalLayer>
+    </HostLayer>
   );
 }
 

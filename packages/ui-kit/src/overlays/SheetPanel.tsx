@@ -43,6 +43,7 @@ export function SheetPanel({ onClose, children }: { onClose: () => void; childre
           accessibilityLabel={null}
           topInset={top + 24}
           animationConfigs={SLIDE}
+          overDragResistanceFactor={0}
           enablePanDownToClose
           enableContentPanningGesture={false}
           handleComponent={Grip}

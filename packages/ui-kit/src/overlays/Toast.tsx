@@ -66,7 +66,14 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
     boxShadow: '0 4px 14px rgba(0, 0, 0, 0.3)',
     pointerEvents: 'box-none',
   },
-  words: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    pointerEvents: 'none',
+  },
   ink: { flexShrink: 1, color: colors.white },
   action: { justifyContent: 'center', paddingHorizontal: spacing.lg },
 }));

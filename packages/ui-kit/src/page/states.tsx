@@ -20,7 +20,7 @@ export interface EmptyStateProps {
 export function EmptyState({
   title,
   message,
-  icon = 'tray',
+  icon = 'inbox-outline',
   tone = 'primary',
   action,
   secondaryAction,

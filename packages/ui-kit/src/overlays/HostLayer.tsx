@@ -1,0 +1,20 @@
+import { use, useEffect, useId, type ReactNode } from 'react';
+
+import { ModalLayer, type ModalLayerProps } from './ModalLayer';
+import { OverlayOutlet } from './OverlayOutlet';
+import { ShownOverlaysContext } from './OverlayProvider';
+import { useOverlayCommands } from './requests';
+
+/** A modal layer that takes over showing toasts, questions and action sheets while it is in front. */
+export function HostLayer({ children, ...modal }: Omit<ModalLayerProps, 'covered'>): ReactNode {
+  const layer = useId();
+  const { raiseLayer } = useOverlayCommands();
+  const { layers, question, menu } = use(ShownOverlaysContext);
+  useEffect(() => raiseLayer(layer), [raiseLayer, layer]);
+  return (
+    <ModalLayer {...modal} covered={layers.slice(0, -1).includes(layer) || Boolean(question ?? menu)}>
+      {children}
+      <OverlayOutlet layer={layer} />
+    </ModalLayer>
+  );
+}
