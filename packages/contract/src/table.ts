@@ -1,14 +1,42 @@
 import { accountRoutes } from './routes/accounts';
 import { catalogRoutes } from './routes/catalog';
+import { chatRoutes } from './routes/chat';
 import { contactRoutes } from './routes/contacts';
+import { couponRoutes } from './routes/coupons';
+import { fileRoutes } from './routes/files';
 import { inventoryRoutes } from './routes/inventory';
+import { invoiceRoutes } from './routes/invoices';
+import { linkRoutes } from './routes/links';
+import { messageRoutes } from './routes/messages';
+import { notificationRoutes } from './routes/notifications';
+import { orderRoutes } from './routes/orders';
+import { partyRoutes } from './routes/parties';
+import { paymentRoutes } from './routes/payments';
+import { recoveryRoutes } from './routes/recovery';
+import { reportRoutes } from './routes/reports';
+import { stockReportRoutes } from './routes/stock-reports';
+import { wholesaleRoutes } from './routes/wholesale';
 
 /** Every route of the API: the one source of validation, client types and the OpenAPI reference. */
 export const routes = {
   ...accountRoutes,
   ...catalogRoutes,
+  ...chatRoutes,
   ...contactRoutes,
+  ...couponRoutes,
+  ...fileRoutes,
   ...inventoryRoutes,
+  ...invoiceRoutes,
+  ...linkRoutes,
+  ...messageRoutes,
+  ...notificationRoutes,
+  ...orderRoutes,
+  ...partyRoutes,
+  ...paymentRoutes,
+  ...recoveryRoutes,
+  ...reportRoutes,
+  ...stockReportRoutes,
+  ...wholesaleRoutes,
 };
 export type Routes = typeof routes;
 export type RouteName = keyof Routes;

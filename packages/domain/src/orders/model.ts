@@ -80,6 +80,7 @@ export const paymentSchema = z
     viaGateway: z.boolean(),
     providerRef: z.string().nullable(),
     failure: z.string().nullable(),
+    deliver: z.boolean().describe('The inventory lines are delivered if this payment settles the order'),
     at: z.iso.datetime(),
   })
   .meta({ id: 'Payment' });
