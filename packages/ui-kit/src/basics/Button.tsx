@@ -4,7 +4,7 @@ import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-n
 import { makeStyles, useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
-import { Text } from './Text';
+import { Caption, Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** Something she can do, offered by an empty state, a notice or a header. */
@@ -62,11 +62,7 @@ export function Button(props: ButtonProps): ReactNode {
           {label}
         </Text>
       </Touchable>
-      {disabledReason ? (
-        <Text variant="caption" tone="secondary" align="center">
-          {disabledReason}
-        </Text>
-      ) : null}
+      <Caption align="center">{disabledReason}</Caption>
     </View>
   );
 }

@@ -30,3 +30,13 @@ export function Text({ variant = 'body', tone, align, style, ...rest }: TextProp
   const color = tone === 'secondary' ? colors.secondaryText : tone ? tones[tone].color : colors.text;
   return <NativeText {...rest} style={[variants[variant], { color, textAlign: align }, style]} />;
 }
+
+/** A line of secondary text, or nothing when there is none to show. */
+export function Caption({ children, ...rest }: Omit<TextProps, 'variant'>): ReactNode {
+  if (!children) return null;
+  return (
+    <Text variant="caption" tone="secondary" {...rest}>
+      {children}
+    </Text>
+  );
+}

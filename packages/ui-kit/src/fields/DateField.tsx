@@ -18,6 +18,7 @@ export interface CalendarFieldProps extends FieldProps {
   placeholder?: string;
 }
 
+const YEARS_AROUND = 10;
 const SIX_WEEKS = { height: 444 };
 
 const toDate = (day: string | null | undefined): Date | undefined => (day ? parseISO(day) : undefined);
@@ -32,6 +33,7 @@ export function DateField({
 }: CalendarFieldProps & { min?: string; max?: string }): ReactNode {
   const [open, setOpen] = useState(false);
   const date = toDate(value);
+  const year = (date ?? new Date()).getFullYear();
 
   function choose(chosen: { date: Date | undefined }): void {
     setOpen(false);
@@ -51,6 +53,8 @@ export function DateField({
           <Calendar
             locale="en"
             mode="single"
+            startYear={year - YEARS_AROUND}
+            endYear={year + YEARS_AROUND}
             date={date}
             validRange={{ startDate: toDate(min), endDate: toDate(max) }}
             onChange={choose}

@@ -4,7 +4,7 @@ import { Switch } from 'react-native-paper';
 
 import { Icon, type IconName } from '../basics/Icon';
 import { layout } from '../basics/layout';
-import { Text } from '../basics/Text';
+import { Caption, Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import { radius, spacing, TOUCH_TARGET } from '../theme/themes';
 import { FieldMessage, type FieldProps } from './FieldFrame';
@@ -20,11 +20,7 @@ function Words({ label, hint, disabled }: FieldProps): ReactNode {
       <Text tone={disabled ? 'neutral' : undefined} style={styles.label}>
         {label}
       </Text>
-      {hint ? (
-        <Text variant="caption" tone="secondary">
-          {hint}
-        </Text>
-      ) : null}
+      <Caption>{hint}</Caption>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Badge, type BadgeProps } from '../basics/Badge';
 import { Icon, RoundIcon, type IconName } from '../basics/Icon';
-import { Text, type TextTone } from '../basics/Text';
+import { Caption, Text, type TextTone } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import type { Tone } from '../theme/themes';
 import { makeStyles } from '../theme/useTheme';
@@ -54,11 +54,7 @@ export const ListRow = memo(function ListRow(props: ListRowProps): ReactNode {
         <Text variant="strong" tone={disabled ? 'neutral' : undefined} numberOfLines={2}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="secondary">
-            {subtitle}
-          </Text>
-        ) : null}
+        <Caption>{subtitle}</Caption>
         {badges && badges.length > 0 && (
           <View style={styles.badges}>
             {badges.map((badge, index) => (

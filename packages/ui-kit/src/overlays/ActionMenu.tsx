@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from '../basics/Icon';
 import { layout } from '../basics/layout';
-import { Text } from '../basics/Text';
+import { Caption, Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import { makeStyles } from '../theme/useTheme';
 import { ModalLayer } from './ModalLayer';
@@ -26,11 +26,7 @@ function MenuRow({ label, icon, destructive, disabledReason, onPress }: MenuActi
         <Text tone={tone} style={styles.label}>
           {label}
         </Text>
-        {disabledReason ? (
-          <Text variant="caption" tone="secondary">
-            {disabledReason}
-          </Text>
-        ) : null}
+        <Caption>{disabledReason}</Caption>
       </View>
     </Touchable>
   );

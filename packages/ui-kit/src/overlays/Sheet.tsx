@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../basics/IconButton';
 import { layout } from '../basics/layout';
-import { Text } from '../basics/Text';
+import { Caption, Text } from '../basics/Text';
 import { spacing } from '../theme/themes';
 import { HostLayer } from './HostLayer';
 import { SheetPanel } from './SheetPanel';
@@ -29,11 +29,7 @@ export function Sheet({ visible, title, subtitle, onClose, flush, children }: Sh
             <Text variant="heading" role="heading">
               {title}
             </Text>
-            {subtitle ? (
-              <Text variant="caption" tone="secondary">
-                {subtitle}
-              </Text>
-            ) : null}
+            <Caption>{subtitle}</Caption>
           </View>
           <IconButton icon="close" label="Close" tone="neutral" onPress={onClose} />
         </View>

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useRef, type ReactNode } from 'react';
+import { useDeferredValue, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +26,9 @@ export function SheetPanel({ onClose, children }: { onClose: () => void; childre
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
+  // The dimmed layer answers the tap first; the panel is built in the render after it.
+  const ready = useDeferredValue(true, false);
+  if (!ready) return null;
 
   function draggedAway(): void {
     onClose();
@@ -34,7 +37,7 @@ export function SheetPanel({ onClose, children }: { onClose: () => void; childre
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.room}>
+    <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.room}>
       <View style={styles.room}>
         <BottomSheet
           ref={sheet}

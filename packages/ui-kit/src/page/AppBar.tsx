@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, type IconButtonProps } from '../basics/IconButton';
-import { Text } from '../basics/Text';
+import { Caption, Text } from '../basics/Text';
 import { useActionSheet, type MenuAction } from '../overlays/requests';
 import { makeStyles } from '../theme/useTheme';
 
@@ -44,11 +44,9 @@ export function AppBar({ selection, ...own }: AppBarProps): ReactNode {
         <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.5}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <Caption numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          {subtitle}
+        </Caption>
       </View>
       {actions?.map((action) => (
         <IconButton key={action.label} {...action} />

@@ -4,7 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button, type ButtonProps } from '../basics/Button';
 import { Icon } from '../basics/Icon';
 import { layout } from '../basics/layout';
-import { Text } from '../basics/Text';
+import { Caption, Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import { ValueRow, type ValueRowProps } from '../cards/ValueRow';
 import type { Tone } from '../theme/themes';
@@ -32,11 +32,7 @@ export function TotalsFooter({ label, value, tone, caption, rows = [], action }:
       {unfolds && <Icon name={unfolded ? 'chevron-down' : 'chevron-up'} />}
       <View style={layout.fill}>
         <Text variant="strong">{label}</Text>
-        {caption ? (
-          <Text variant="caption" tone="secondary">
-            {caption}
-          </Text>
-        ) : null}
+        <Caption>{caption}</Caption>
       </View>
       <Text variant="title" tone={tone} maxFontSizeMultiplier={1.6}>
         {value}
