@@ -1,6 +1,16 @@
+import { KitProvider } from '@direct-sales/ui-kit';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { AppNavigation } from './navigation/AppNavigation';
+import { SessionProvider } from './store/session/SessionProvider';
 
 export function App(): ReactElement {
-  return <Text>Direct Sales Manager</Text>;
+  return (
+    <KitProvider>
+      <StatusBar style="auto" />
+      <SessionProvider>
+        <AppNavigation />
+      </SessionProvider>
+    </KitProvider>
+  );
 }

@@ -1,4 +1,4 @@
-/* Each library's own published mock, in place of the native code that Jest cannot load. */
+/* In place of the native code that Jest cannot load: a library's own mock where it publishes one. */
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
@@ -25,3 +25,24 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(56),
   };
 });
+
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-local-authentication', () => ({
+  hasHardwareAsync: jest.fn(async () => false),
+  isEnrolledAsync: jest.fn(async () => true),
+  authenticateAsync: jest.fn(async () => ({ success: true })),
+}));
+jest.mock('expo-secure-store', () => {
+  const items = new Map<string, string>();
+  return {
+    getItemAsync: async (key: string) => items.get(key) ?? null,
+    setItemAsync: async (key: string, value: string) => void items.set(key, value),
+    deleteItemAsync: async (key: string) => void items.delete(key),
+  };
+});
+jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: () => ({}) }));
+
+// React Navigation's stack still uses InteractionManager, which React Native warns of at import.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ __esModule: true, default: () => undefined }));

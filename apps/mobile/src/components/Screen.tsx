@@ -1,0 +1,33 @@
+import { ModalPage, Page, type PageProps } from '@direct-sales/ui-kit';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { createContext, use, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { StatusStrips } from './StatusStrips';
+
+/** A notice for the `Screen` further down. */
+export const ScreenNotice = createContext<ReactNode>(null);
+
+function underStatus(notice: ReactNode, inherited?: ReactNode): ReactElement {
+  return (
+    <>
+      <StatusStrips />
+      {inherited}
+      {notice}
+    </>
+  );
+}
+
+/** The frame of every screen: the kit's `Page` with Back, the practice mark and the offline banner. */
+export function Screen({ notice, ...page }: PageProps): ReactElement {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const isFirst = isTab || navigation.getState()?.routes[0]?.key === key;
+  const onBack = isFirst ? undefined : () => navigation.goBack();
+  return <Page aboveTabBar={isTab} onBack={onBack} {...page} notice={underStatus(notice, use(ScreenNotice))} />;
+}
+
+/** The same frame over the current screen, for a full-screen picker. */
+export function ModalScreen({ notice, ...page }: ComponentProps<typeof ModalPage>): ReactElement {
+  return <ModalPage {...page} notice={underStatus(notice)} />;
+}

@@ -1,0 +1,74 @@
+import type { Contact } from '@direct-sales/contract';
+import { ListRow, SearchField } from '@direct-sales/ui-kit';
+import { useState, type ReactElement } from 'react';
+import { putRead, useAppDispatch } from '../../store';
+import { PagedList } from '../PagedList';
+import { ModalScreen } from '../Screen';
+import { useSearch } from '../use-search';
+import { ContactRow } from './ContactRow';
+import { NewContactSheet } from './NewContactSheet';
+import { useContacts } from './use-contacts';
+
+interface ContactPickerProps {
+  visible: boolean;
+  title?: string;
+  onPick: (contact: Contact) => void;
+  /** Offers a row for no contact, such as "Walk-up sale". */
+  none?: { label: string; onPick: () => void };
+  /** Also called after a pick. */
+  onClose: () => void;
+}
+
+/** Finds a contact, or adds one in place. */
+export function ContactPicker(props: ContactPickerProps): ReactElement | null {
+  return props.visible ? <OpenContactPicker {...props} /> : null;
+}
+
+function OpenContactPicker({ title = 'Choose a contact', onPick, none, onClose }: ContactPickerProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const search = useSearch();
+  const contacts = useContacts(search.q);
+  const [adding, setAdding] = useState(false);
+  const typedName = search.field.value.trim();
+
+  function pick(contact: Contact): void {
+    dispatch(putRead('getContact', { params: { id: contact.id } }, contact));
+    onPick(contact);
+    onClose();
+  }
+
+  function pickNone(): void {
+    none?.onPick();
+    onClose();
+  }
+
+  return (
+    <ModalScreen
+      visible
+      title={title}
+      onClose={onClose}
+      toolbar={<SearchField label="Search contacts" {...search.field} />}
+    >
+      <PagedList
+        pages={contacts}
+        keyOf={(contact) => contact.id}
+        renderItem={(contact) => <ContactRow contact={contact} onPress={() => pick(contact)} />}
+        filtered={search.q !== undefined}
+        empty={{ icon: 'account-multiple-outline', title: 'No contacts yet', message: 'Add the first one above.' }}
+        header={
+          <>
+            <ListRow
+              icon="account-plus"
+              iconTone="primary"
+              title="New contact"
+              subtitle={typedName}
+              onPress={() => setAdding(true)}
+            />
+            {none && <ListRow icon="account-off" iconTone="neutral" title={none.label} onPress={pickNone} />}
+          </>
+        }
+      />
+      {adding && <NewContactSheet name={typedName} onCreated={pick} onClose={() => setAdding(false)} />}
+    </ModalScreen>
+  );
+}

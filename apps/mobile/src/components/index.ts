@@ -1,0 +1,18 @@
+export { ContactField, FormContact } from './contacts/ContactField';
+export { ContactPicker } from './contacts/ContactPicker';
+export { FormChoice, FormDate, FormRefusal, FormSwitch, FormText, FormTime } from './form/fields';
+export { FormMoney, FormPercent, FormWholeNumber } from './form/number-fields';
+export { useAppForm, useFormField, type AppForm } from './form/use-app-form';
+export { useLeaveGuard } from './form/use-leave-guard';
+export { Loaded } from './Loaded';
+export { PagedList } from './PagedList';
+export { ProductPicker } from './products/ProductPicker';
+export { ProductPicture } from './products/ProductPicture';
+export { matchingProducts, useProductLookup } from './products/product-search';
+export { QuantitySheet } from './products/QuantitySheet';
+export { ScanSheet } from './ScanSheet';
+export { ModalScreen, Screen } from './Screen';
+export { useDates } from './use-dates';
+export { useSearch } from './use-search';
+export { useShare } from './use-share';
+export { useShowError } from './use-show-error';

@@ -1,0 +1,124 @@
+import type { CatalogItem } from '@direct-sales/contract';
+import { MAX_QTY } from '@direct-sales/domain';
+import { SearchField, useToast } from '@direct-sales/ui-kit';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useAppNavigation } from '../../navigation/hooks';
+import { PagedList } from '../PagedList';
+import { ScanSheet } from '../ScanSheet';
+import { ModalScreen } from '../Screen';
+import { useSearch } from '../use-search';
+import { useProductLookup } from './product-search';
+import { ProductPickerRow } from './ProductPickerRow';
+import { QuantitySheet } from './QuantitySheet';
+import { usePickerRows } from './use-picker-rows';
+
+interface Shared {
+  visible: boolean;
+  title?: string;
+  onClose: () => void;
+  /** Leaves bundles out. */
+  stocked?: boolean;
+  /** Shows what she pays, in place of what she charges. */
+  wholesale?: boolean;
+  /** Pinned at the bottom, such as the running total and the way on. */
+  footer?: ReactNode;
+}
+
+/** One tap picks a product and closes the picker. */
+interface PickOne {
+  onPick: (product: CatalogItem) => void;
+  qtyOf?: undefined;
+  onChangeQty?: undefined;
+}
+
+/** Each tap or scan adds a unit, and the picker stays open. */
+interface TapToAdd {
+  onPick?: undefined;
+  qtyOf: (productId: string) => number;
+  onChangeQty: (product: CatalogItem, qty: number) => void;
+}
+
+type ProductPickerProps = Shared & (PickOne | TapToAdd);
+
+/** A full-screen search of her catalog, recent products first, with price and free stock. It works offline. */
+export function ProductPicker(props: ProductPickerProps): ReactElement | null {
+  return props.visible ? <OpenProductPicker {...props} /> : null;
+}
+
+function OpenProductPicker(props: ProductPickerProps): ReactElement {
+  const { onClose, onPick, qtyOf, onChangeQty, stocked = false } = props;
+  const navigation = useAppNavigation();
+  const toast = useToast();
+  const search = useSearch();
+  const rows = usePickerRows(search.q, stocked);
+  const lookUp = useProductLookup();
+  const [scanning, setScanning] = useState(false);
+  const [typingFor, setTypingFor] = useState<CatalogItem>();
+  // A look-up takes a moment, and must then add to the quantity as it stands, not as it was.
+  const latestChoose = useRef(choose);
+  useEffect(() => {
+    latestChoose.current = choose;
+  });
+
+  function choose(product: CatalogItem): void {
+    if (!onPick) return onChangeQty(product, Math.min(qtyOf(product.id) + 1, MAX_QTY));
+    onPick(product);
+    onClose();
+  }
+
+  async function scan(code: string): Promise<void> {
+    const product = await lookUp(code);
+    if (!product) return;
+    if (stocked && product.source === 'bundle') return toast('A bundle cannot be chosen here.', { tone: 'danger' });
+    latestChoose.current(product);
+    if (!onPick) toast(`Added ${product.name}`);
+  }
+
+  function addFirstProduct(): void {
+    onClose();
+    navigation.push('ProductEditor');
+  }
+
+  const scanAction = { icon: 'barcode-scan', label: 'Scan a barcode', onPress: () => setScanning(true) } as const;
+  return (
+    <ModalScreen
+      visible
+      title={props.title ?? (onPick ? 'Choose a product' : 'Add products')}
+      onClose={onClose}
+      toolbar={<SearchField label="Search products" {...search.field} action={scanAction} />}
+      footer={props.footer}
+    >
+      <PagedList
+        pages={rows}
+        keyOf={(row) => row.product.id}
+        sectionOf={(row) => row.section}
+        renderItem={({ product }) => (
+          <ProductPickerRow
+            product={product}
+            priceCents={props.wholesale ? product.wholesaleCents : product.priceCents}
+            qty={qtyOf?.(product.id) ?? 0}
+            onPress={() => choose(product)}
+            onChangeQty={(qty) => onChangeQty?.(product, qty)}
+            onTypeQty={() => setTypingFor(product)}
+          />
+        )}
+        filtered={search.q !== undefined}
+        empty={{
+          icon: 'tag-outline',
+          title: 'No products yet',
+          message: 'Add what you sell, and it will be here to choose.',
+          action: { label: 'Add a product', onPress: addFirstProduct },
+        }}
+      />
+      <ScanSheet visible={scanning} onScan={(code) => void scan(code)} onClose={() => setScanning(false)} />
+      {typingFor && qtyOf && (
+        <QuantitySheet
+          name={typingFor.name}
+          qty={qtyOf(typingFor.id)}
+          onChange={(qty) => onChangeQty(typingFor, qty)}
+          onClose={() => setTypingFor(undefined)}
+        />
+      )}
+    </ModalScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import type { CatalogItem } from '@direct-sales/contract';
+import { formatMoney, MAX_QTY } from '@direct-sales/domain';
+import { ListRow, Stepper, Text } from '@direct-sales/ui-kit';
+import type { ReactElement } from 'react';
+import { ProductPicture } from './ProductPicture';
+
+interface Props {
+  product: CatalogItem;
+  priceCents: number;
+  /** Above zero, the row shows a stepper. */
+  qty: number;
+  onPress: () => void;
+  onChangeQty: (qty: number) => void;
+  onTypeQty: () => void;
+}
+
+export function ProductPickerRow({ product, priceCents, qty, onPress, onChangeQty, onTypeQty }: Props): ReactElement {
+  const { name, sku, available, discontinued } = product;
+  const price = formatMoney(priceCents);
+  const stock = available > 0 ? `${available} available` : 'None in stock';
+  const stockTone = available > 0 && available >= qty ? 'secondary' : 'warning';
+  const row = { title: name, leading: <ProductPicture product={product} />, onPress };
+
+  if (qty === 0) {
+    const subtitle = [sku, discontinued && 'Discontinued'].filter(Boolean).join(' · ');
+    return <ListRow {...row} subtitle={subtitle} figure={price} caption={stock} captionTone={stockTone} />;
+  }
+  return (
+    <ListRow
+      {...row}
+      trailing={<Stepper label={name} value={qty} max={MAX_QTY} onChange={onChangeQty} onPressValue={onTypeQty} />}
+    >
+      <Text variant="caption" tone={stockTone}>
+        {price} · {stock}
+      </Text>
+    </ListRow>
+  );
+}

@@ -1,0 +1,6 @@
+import type { Biometrics } from './types';
+
+export const biometrics: Biometrics = {
+  isAvailable: async () => false,
+  confirm: async () => false,
+};

@@ -1,0 +1,3 @@
+export function defaultServerUrl(): string {
+  return window.location.origin;
+}

@@ -1,0 +1,38 @@
+import type { DownloadedFile } from '@direct-sales/api-client';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
+import { printAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import type { Files, PickedFile } from './types';
+
+function picked(uri: string, name?: string | null): PickedFile {
+  const file = new File(uri);
+  return { name: name ?? file.name, uri, size: file.size, read: () => file.arrayBuffer() };
+}
+
+function writeToCache({ name, bytes }: DownloadedFile): string {
+  const file = new File(Paths.cache, name.replace(/[^\w.-]+/g, '-'));
+  file.create({ overwrite: true });
+  file.write(new Uint8Array(bytes));
+  return file.uri;
+}
+
+export const files: Files = {
+  async pickDocument() {
+    // Phones disagree on the media types of CSV and vCard files, so any file can be chosen and the server judges it.
+    const asset = (await getDocumentAsync()).assets?.[0];
+    return asset ? picked(asset.uri, asset.name) : null;
+  },
+  async pickMedia(kind) {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: kind,
+      quality: 0.8,
+      // JPEG and H.264 in place of an iPhone's HEIC and HEVC, which the server and most browsers cannot read.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    });
+    return assets?.[0] ? picked(assets[0].uri, assets[0].fileName) : null;
+  },
+  share: async (file) => shareAsync(writeToCache(file), { mimeType: file.mediaType, dialogTitle: file.name }),
+  print: async (pdf) => printAsync({ uri: writeToCache(pdf) }),
+};

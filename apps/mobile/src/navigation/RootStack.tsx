@@ -1,0 +1,23 @@
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import type { ComponentType, ReactElement } from 'react';
+import { Platform } from 'react-native';
+import type { ScreenEntry } from './screen-table';
+
+const Stack = createStackNavigator();
+
+const SCREEN_OPTIONS: StackNavigationOptions = {
+  headerShown: false,
+  cardStyle: { flex: 1 },
+  animation: Platform.OS === 'web' ? 'none' : 'default',
+};
+
+/** A stack of the given screens, which starts at the first. */
+export function RootStack({ screens }: { screens: Record<string, Pick<ScreenEntry, 'component'>> }): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      {Object.entries(screens).map(([name, { component }]) => (
+        <Stack.Screen key={name} name={name} component={component as ComponentType} />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,56 @@
+import { Icon, useTheme, type IconName } from '@direct-sales/ui-kit';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HomeScreen } from '../screens/Home/HomeScreen';
+import { InventoryScreen } from '../screens/Inventory/InventoryScreen';
+import { MoreScreen } from '../screens/More/MoreScreen';
+import { OrdersScreen } from '../screens/Orders/OrdersScreen';
+import { PartiesScreen } from '../screens/Parties/PartiesScreen';
+import { outOfSight } from './out-of-sight';
+import type { TabParams } from './types';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const BAR_HEIGHT = 58;
+
+const ICONS: Record<keyof TabParams, [chosen: IconName, other: IconName]> = {
+  Home: ['home', 'home-outline'],
+  Inventory: ['archive', 'archive-outline'],
+  Orders: ['clipboard-text', 'clipboard-text-outline'],
+  Parties: ['account-group', 'account-group-outline'],
+  More: ['dots-horizontal-circle', 'dots-horizontal-circle-outline'],
+};
+
+function TabScene({ children }: { children: ReactNode }): ReactElement {
+  return <View style={[{ flex: 1 }, !useIsFocused() && outOfSight]}>{children}</View>;
+}
+
+export function Tabs(): ReactElement {
+  const { colors, tones } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <Tab.Navigator
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarAccessibilityLabel: route.name,
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: tones.neutral.color,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarIcon: ({ focused, color }) => <Icon name={ICONS[route.name][focused ? 0 : 1]} color={color} />,
+      })}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Inventory" component={InventoryScreen} />
+      <Tab.Screen name="Orders" component={OrdersScreen} />
+      <Tab.Screen name="Parties" component={PartiesScreen} />
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,13 @@
+import { ExportScreen } from '../../screens/Files/ExportScreen';
+import { ImportScreen } from '../../screens/Files/ImportScreen';
+import type { ScreenTable } from '../screen-table';
+
+export type FilesParams = {
+  Import: { kind?: 'products' | 'contacts' } | undefined;
+  Export: undefined;
+};
+
+export const filesScreens: ScreenTable<FilesParams> = {
+  Import: { component: ImportScreen, path: 'import' },
+  Export: { component: ExportScreen, path: 'export' },
+};

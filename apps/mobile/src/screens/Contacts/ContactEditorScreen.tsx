@@ -1,0 +1,48 @@
+import { contactInputSchema, type Contact } from '@direct-sales/contract';
+import type { ReactElement } from 'react';
+import { FormChoice, FormRefusal, FormText, Loaded, Screen, useAppForm } from '../../components';
+import { CONTACT_STATUS_OPTIONS } from '../../components/contacts/contact-status';
+import { ContactBasics } from '../../components/contacts/ContactBasics';
+import { useAppNavigation } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { putRead, useAppDispatch, useRead, useWrite } from '../../store';
+
+const NEW_CONTACT = { name: '', phone: '', email: '', address: '', note: '', status: 'customer' } as const;
+
+export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>): ReactElement {
+  const id = route.params?.contactId;
+  const contact = useRead('getContact', id ? { params: { id } } : null);
+  if (!id) return <ContactForm />;
+  return (
+    <Loaded read={contact} screenTitle="Edit contact">
+      {(data) => <ContactForm contact={data} />}
+    </Loaded>
+  );
+}
+
+function ContactForm({ contact }: { contact?: Contact }): ReactElement {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const create = useWrite('createContact');
+  const update = useWrite('updateContact');
+  const form = useAppForm({
+    schema: contactInputSchema,
+    defaultValues: contact ?? NEW_CONTACT,
+    async onSubmit(body) {
+      const saved = await (contact ? update.send({ params: { id: contact.id }, body }) : create.send({ body }));
+      dispatch(putRead('getContact', { params: { id: saved.id } }, saved));
+      if (contact) navigation.goBack();
+      else navigation.replace('ContactDetail', { contactId: saved.id });
+    },
+  });
+
+  return (
+    <Screen title={contact ? 'Edit contact' : 'New contact'} onSave={form.submit} saving={form.saving}>
+      <FormRefusal form={form} />
+      <ContactBasics form={form} autoFocus={!contact} />
+      <FormChoice form={form} name="status" label="Status" options={CONTACT_STATUS_OPTIONS} />
+      <FormText form={form} name="address" label="Delivery address" multiline />
+      <FormText form={form} name="note" label="Note" multiline hint="Only you see this." />
+    </Screen>
+  );
+}

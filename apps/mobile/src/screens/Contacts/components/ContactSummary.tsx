@@ -1,0 +1,52 @@
+import type { Contact } from '@direct-sales/contract';
+import { countOf, formatMoney } from '@direct-sales/domain';
+import { Button, Card, Grow, Inline, ListRow, Stack, StatusCard, useToast } from '@direct-sales/ui-kit';
+import type { ReactElement } from 'react';
+import { CONTACT_STATUSES } from '../../../components/contacts/contact-status';
+import { openCall, openMail, openText } from '../../../device/reach-out';
+import { useAppNavigation } from '../../../navigation/hooks';
+
+/** Who she is, the ways to reach her, and her host credit. */
+export function ContactSummary({ contact }: { contact: Contact }): ReactElement {
+  const navigation = useAppNavigation();
+  const toast = useToast();
+  const { name, phone, email, address, note, creditBalanceCents: credit, halfPriceItems } = contact;
+  const status = CONTACT_STATUSES[contact.status];
+  const ways = [
+    { label: 'Call', icon: 'phone-outline', to: phone, open: openCall },
+    { label: 'Text', icon: 'message-text-outline', to: phone, open: openText },
+    { label: 'E-mail', icon: 'email-outline', to: email, open: openMail },
+  ] as const;
+  const noApp = (): void => toast('This device has no app for that.', { tone: 'danger' });
+
+  return (
+    <Stack padding="md">
+      <StatusCard title={name} status={status.label} tone={status.tone} lines={[phone, email, address, note]} />
+      <Inline>
+        {ways.map(({ to, open, ...button }) => (
+          <Grow key={button.label}>
+            <Button
+              {...button}
+              compact
+              variant="outlined"
+              disabled={!to}
+              onPress={() => void (to && open(to).catch(noApp))}
+            />
+          </Grow>
+        ))}
+      </Inline>
+      <Card flush>
+        <ListRow
+          chevron
+          icon="gift"
+          title="Host credit"
+          subtitle={halfPriceItems > 0 ? `and ${countOf(halfPriceItems, 'half-price item')}` : null}
+          figure={formatMoney(credit)}
+          figureTone={credit < 0 ? 'danger' : undefined}
+          caption={credit < 0 ? 'overdrawn' : null}
+          onPress={() => navigation.navigate('CreditLedger', { contactId: contact.id })}
+        />
+      </Card>
+    </Stack>
+  );
+}

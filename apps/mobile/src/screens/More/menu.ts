@@ -1,0 +1,40 @@
+import type { IconName } from '@direct-sales/ui-kit';
+import type { StackParams } from '../../navigation/types';
+
+type NeedsNoParams = {
+  [Name in keyof StackParams]: undefined extends StackParams[Name] ? Name : never;
+}[keyof StackParams];
+
+interface MenuItem {
+  screen: NeedsNoParams;
+  title: string;
+  subtitle: string;
+  icon: IconName;
+}
+
+export const MENU: Record<string, MenuItem[]> = {
+  Customers: [
+    { screen: 'Contacts', title: 'Contacts', subtitle: 'Customers, hosts and leads', icon: 'account-multiple' },
+    { screen: 'Chats', title: 'Chats', subtitle: 'From your sales page and parties', icon: 'chat' },
+    { screen: 'Invoices', title: 'Invoices', subtitle: 'Send a bill and follow it up', icon: 'file-document' },
+    { screen: 'Links', title: 'Links', subtitle: 'Ready-made carts to share', icon: 'link-variant' },
+    { screen: 'ReadyToSend', title: 'Ready to send', subtitle: 'Reminders for your mail or text app', icon: 'send' },
+  ],
+  Products: [
+    { screen: 'Catalog', title: 'Catalog', subtitle: 'Corporate products, your own, and bundles', icon: 'tag' },
+    { screen: 'WholesaleCart', title: 'Wholesale cart', subtitle: 'Refills and what customers ordered', icon: 'cart' },
+    { screen: 'Coupons', title: 'Coupons', subtitle: 'Yours and the company’s', icon: 'ticket-percent' },
+    { screen: 'SalesPage', title: 'Sales page', subtitle: 'Your public page', icon: 'storefront' },
+  ],
+  Money: [
+    { screen: 'Takings', title: 'Takings', subtitle: 'Sales, tax and profit', icon: 'chart-bar' },
+    { screen: 'Balances', title: 'Balances', subtitle: 'Who still owes you', icon: 'cash-clock' },
+    { screen: 'Credits', title: 'Host credit', subtitle: 'What your hosts can spend', icon: 'gift' },
+    { screen: 'Merchant', title: 'Merchant account', subtitle: 'Take card payments', icon: 'credit-card' },
+  ],
+  Account: [
+    { screen: 'Import', title: 'Import', subtitle: 'Bring in a spreadsheet or contacts', icon: 'tray-arrow-down' },
+    { screen: 'Export', title: 'Export', subtitle: 'Take your books out', icon: 'tray-arrow-up' },
+    { screen: 'Settings', title: 'Settings', subtitle: 'Orders, shipping, chat hours, sign out', icon: 'cog' },
+  ],
+};

@@ -1,0 +1,75 @@
+import { routes } from '@direct-sales/contract';
+import { Button, Grow, Inline, Notice, RoundIcon, Stack, Text } from '@direct-sales/ui-kit';
+import type { ReactElement } from 'react';
+import { FormRefusal, FormText, Screen, useAppForm } from '../../components';
+import type { ScreenProps } from '../../navigation/types';
+import { useSessionControl, useWrite } from '../../store';
+import { FaceUnlockButton } from './components/FaceUnlockButton';
+import { ServerAddress } from './components/ServerAddress';
+import { phoneTimeZone, useEnter } from './use-enter';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const { notice } = useSessionControl();
+  const enter = useEnter();
+  const signIn = useWrite('signIn');
+  const openSample = useWrite('openSampleAccount');
+  const form = useAppForm({
+    schema: routes.signIn.body,
+    defaultValues: { email: '', password: '' },
+    onSubmit: async (body) => enter(await signIn.send({ body })),
+    guard: false,
+  });
+
+  function trySample(): void {
+    openSample.run({ body: { timeZone: phoneTimeZone() } }, (session) => void enter(session));
+  }
+
+  return (
+    <Screen>
+      <Stack align="center" gap="xs" padding="xl">
+        <RoundIcon name="storefront-outline" tone="primary" size={72} />
+        <Text variant="title" role="heading" align="center">
+          Direct Sales Manager
+        </Text>
+        <Text tone="secondary" align="center">
+          Your stock, orders and parties, right to the cent.
+        </Text>
+      </Stack>
+      {notice && <Notice message={notice} />}
+      <FaceUnlockButton />
+      <FormText
+        form={form}
+        name="email"
+        label="E-mail"
+        kind="email"
+        autoComplete="email"
+        enterKeyHint="next"
+        onSubmit={() => form.setFocus('password')}
+      />
+      <FormText
+        form={form}
+        name="password"
+        label="Password"
+        kind="password"
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmit={form.submit}
+      />
+      <FormRefusal form={form} />
+      <Button label="Sign in" icon="login" loading={form.saving} onPress={form.submit} />
+      <Inline wrap justify="space-between">
+        <Button variant="text" label="Forgot your password?" onPress={() => navigation.navigate('ResetPassword')} />
+        <Button variant="text" label="Create an account" onPress={() => navigation.navigate('SignUp')} />
+      </Inline>
+      <Grow />
+      <Button
+        variant="outlined"
+        icon="flask-outline"
+        label="Try with sample data"
+        loading={openSample.busy}
+        onPress={trySample}
+      />
+      <ServerAddress />
+    </Screen>
+  );
+}

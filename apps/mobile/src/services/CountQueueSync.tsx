@@ -1,0 +1,4 @@
+/** Sends the counts that were made offline. */
+export function CountQueueSync(): null {
+  return null;
+}

@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { useAppDispatch, useIsOffline } from '../store';
+import { saveForOffline } from '../store/api/cache';
+
+const LISTS = ['listProducts', 'listInventory', 'listContacts'] as const;
+
+/** After the first screen has had its turn. */
+const START_DELAY_MS = 1500;
+const REPEAT_MS = 10 * 60_000;
+
+/** Saves what a sale or a count needs while there is a connection, so that both work where there is none. */
+export function OfflineCopies(): null {
+  const dispatch = useAppDispatch();
+  const offline = useIsOffline();
+
+  useEffect(() => {
+    if (offline) return;
+    function save(): void {
+      void Promise.allSettled(LISTS.map((name) => dispatch(saveForOffline(name))));
+      timer = setTimeout(save, REPEAT_MS);
+    }
+    let timer = setTimeout(save, START_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, offline]);
+
+  return null;
+}

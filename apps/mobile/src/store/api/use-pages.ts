@@ -1,0 +1,65 @@
+import type { AnyRequest, ApiError, RequestArgs } from '@direct-sales/api-client';
+import type { Page } from '@direct-sales/contract';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useCallback, useEffect, useMemo } from 'react';
+import { useIsOffline } from '../connection/hooks';
+import { useAppDispatch } from '../hooks';
+import { readArg, readKey } from './read-key';
+import { readsApi } from './reads';
+import type { ListName, RowOf } from './route-kinds';
+import { getSavedReads } from './saved-reads';
+import type { Read } from './use-read';
+import { useRefresh } from './use-refresh';
+
+export interface Pages<Row> extends Read<Row[]> {
+  /** The rows are still those of the previous search or filter. */
+  lagging: boolean;
+  hasMore: boolean;
+  loadMore: () => void;
+}
+
+interface PagesOptions<Row> {
+  /** With no connection, picks the rows to show from all that the phone has saved of this list. */
+  offline?: (savedRows: Row[]) => Row[];
+}
+
+/** Reads a list page by page and keeps it fresh. A request of `null` reads nothing. */
+export function usePages<Name extends ListName>(
+  name: Name,
+  ...[request, options]: RequestArgs<Name, [options?: PagesOptions<RowOf<Name>>], null>
+): Pages<RowOf<Name>> {
+  const savedReads = useAppDispatch()(getSavedReads());
+  const isOffline = useIsOffline();
+  const arg = request === null ? null : readArg(name, request as AnyRequest | undefined);
+  const key = arg && readKey('pages', arg);
+  const query = readsApi.usePagesInfiniteQuery(arg ?? skipToken);
+  const { isFetching, hasNextPage, fetchNextPage, refetch } = query;
+  useRefresh(key, query);
+
+  const loaded = query.currentData?.pages;
+  const isSearch = arg?.request.query?.q !== undefined;
+  useEffect(() => {
+    if (key !== null && loaded && !isSearch) savedReads.putPages(key, loaded);
+  }, [savedReads, key, loaded, isSearch]);
+
+  const own = key === null ? undefined : (loaded ?? (savedReads.get(key) as Page<unknown>[] | undefined));
+  const previous = key !== null && isFetching ? query.data?.pages : undefined;
+  const pages = own ?? previous;
+  const rows = useMemo(() => pages?.flatMap((page) => page.items as RowOf<Name>[]), [pages]);
+
+  const isWhole = own?.at(-1)?.nextCursor === null;
+  const pickOffline = isOffline && key !== null && !isWhole ? options?.offline : undefined;
+  const saved = pickOffline ? (savedReads.rowsOf(name) as RowOf<Name>[]) : [];
+  const picked = saved.length > 0 ? pickOffline?.(saved) : undefined;
+  return {
+    data: picked ?? rows,
+    error: key === null ? undefined : (query.error as ApiError | undefined),
+    fetching: isFetching,
+    lagging: !picked && !own && previous !== undefined,
+    hasMore: hasNextPage && !isOffline,
+    loadMore: useCallback(() => {
+      if (hasNextPage && !isFetching && !isOffline) void fetchNextPage();
+    }, [hasNextPage, isFetching, isOffline, fetchNextPage]),
+    refresh: useCallback(async () => key !== null && refetch(), [key, refetch]),
+  };
+}

@@ -1,0 +1,130 @@
+import { ApiError } from '@direct-sales/api-client';
+import { onePage, sampleContact, sampleHome, sampleUser } from '@direct-sales/stand-ins';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { press, renderScreen, type, wait } from '../test/render-app';
+
+const maya = sampleContact();
+const answers = { listContacts: onePage(maya, sampleContact({ id: 'contact-2', name: 'Zoë Park' })) };
+const OFFLINE = /You are offline/;
+
+describe('reading', () => {
+  test('a restart with no connection shows the saved list under the banner, and recovers by itself', async () => {
+    const api = await renderScreen('Contacts', { answers });
+    screen.unmount();
+    api.offline = true;
+    await renderScreen('Contacts', { api });
+    expect(screen.getByText('Maya Chen')).toBeTruthy();
+    expect(screen.getByText(OFFLINE)).toBeTruthy();
+
+    api.answer({ listContacts: onePage(sampleContact({ name: 'Maya Ortiz' })) });
+    api.offline = false;
+    await wait(2100);
+    expect(await screen.findByText('Maya Ortiz')).toBeTruthy();
+    expect(screen.queryByText(OFFLINE)).toBeNull();
+  });
+
+  test('a slow server gets the saved list at once, and the banner after 10 s', async () => {
+    const api = await renderScreen('Contacts', { answers });
+    screen.unmount();
+    api.delayMs = 60_000;
+    await renderScreen('Contacts', { api });
+    expect(screen.getByText('Maya Chen')).toBeTruthy();
+    await wait(9500);
+    expect(screen.queryByText(OFFLINE)).toBeNull();
+    await wait(600);
+    expect(screen.getByText(OFFLINE)).toBeTruthy();
+  });
+
+  test('an offline search looks through the saved rows', async () => {
+    const api = await renderScreen('Contacts', { answers });
+    api.offline = true;
+    type('Search contacts', 'zoe');
+    await wait(200);
+    await wait();
+    expect(screen.getByText('Zoë Park')).toBeTruthy();
+    expect(screen.queryByText('Maya Chen')).toBeNull();
+  });
+
+  test('another account never sees the saved list', async () => {
+    const api = await renderScreen('Contacts', { answers });
+    screen.unmount();
+    api.offline = true;
+    await renderScreen('Contacts', { api, user: { id: 'user-2' } });
+    expect(screen.getByText('Not saved on this phone')).toBeTruthy();
+    expect(screen.queryByText('Maya Chen')).toBeNull();
+  });
+
+  test('a 401 returns to Sign in and wipes the saved reads, but not the queue', async () => {
+    const api = await renderScreen('Contacts', { answers });
+    api.refusing = new ApiError(401, { code: 'unauthorized', message: 'Sign in again.' });
+    type('Search contacts', 'm');
+    await wait(200);
+    expect(await screen.findByText(/Your session has ended/)).toBeTruthy();
+
+    const keys = await AsyncStorage.getAllKeys();
+    expect(keys.filter((key) => key.includes('/reads/'))).toEqual([]);
+    expect(keys).toContain(`account/${sampleUser().id}/countQueue`);
+  });
+});
+
+describe('writing', () => {
+  async function fillInContact() {
+    const api = await renderScreen('ContactEditor', { answers: { createContact: maya, getContact: maya } });
+    type('Name', 'Maya Chen');
+    return api;
+  }
+
+  test('a retry after a lost answer carries the same key, and a changed body a new one', async () => {
+    const api = await fillInContact();
+    async function saveAndLoseAnswer() {
+      api.losingAnswers = true;
+      await press('Save');
+      api.losingAnswers = false;
+      await wait(2100);
+    }
+    await saveAndLoseAnswer();
+    await saveAndLoseAnswer();
+    type('Name', 'Maya C.');
+    await press('Save');
+
+    const [first, retry, changed] = api.callsTo('createContact').map((call) => call.idempotencyKey);
+    expect(first).toEqual(expect.any(String));
+    expect(retry).toBe(first);
+    expect(changed).toEqual(expect.not.stringContaining(first!));
+  });
+
+  test('a double tap sends once', async () => {
+    const api = await fillInContact();
+    api.delayMs = 500;
+    const save = screen.getByRole('button', { name: 'Save' });
+    fireEvent.press(save);
+    fireEvent.press(save);
+    await wait(1000);
+    expect(api.callsTo('createContact')).toHaveLength(1);
+  });
+
+  test('while offline nothing is sent, she is told, and her text stays', async () => {
+    const api = await fillInContact();
+    api.offline = true;
+    await press('Save');
+    api.offline = false;
+    await press('Save');
+    expect(screen.getByText(/nothing was sent/)).toBeTruthy();
+    expect(screen.getByDisplayValue('Maya Chen')).toBeTruthy();
+    expect(api.callsTo('createContact')).toEqual([]);
+  });
+
+  test('a covered screen is fetched again only when it comes back into view', async () => {
+    const api = await fillInContact();
+    api.answer({ getHome: sampleHome({ lowStock: 7 }) });
+    const before = api.callsTo('getHome').length;
+    await press('Save');
+    await wait(1000);
+    expect(api.callsTo('getHome')).toHaveLength(before);
+
+    await press('Back');
+    expect(await screen.findByRole('button', { name: 'Low stock, 7' })).toBeTruthy();
+    expect(api.callsTo('getHome')).toHaveLength(before + 1);
+  });
+});

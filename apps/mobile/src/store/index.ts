@@ -1,0 +1,14 @@
+export { putRead, savedRows } from './api/cache';
+export { callRoute } from './api/call';
+export { markStale } from './api/freshness';
+export type { RowOf } from './api/route-kinds';
+export { useDownload } from './api/use-download';
+export { usePages, type Pages } from './api/use-pages';
+export { useRead, type Read } from './api/use-read';
+export { useWrite } from './api/use-write';
+export { useIsOffline } from './connection/hooks';
+export { useAppDispatch, useAppSelector } from './hooks';
+export { storeNow } from './persistence';
+export { serverNow } from './preferences/slice';
+export { useServerUrl, useSignOut, useUser } from './session/hooks';
+export { useSessionControl } from './session/SessionProvider';

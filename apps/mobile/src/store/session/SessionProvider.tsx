@@ -1,0 +1,73 @@
+import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Provider } from 'react-redux';
+import { tokenStorage } from '../../device/token-storage';
+import { openStore, type AppStore, type StoreOptions } from '../store';
+import { closeSession } from './close-session';
+import { loadKeptSession } from './kept-session';
+import type { ActiveSession } from './slice';
+
+const EXPIRED_NOTICE = 'Your session has ended. Sign in again: your drafts and counts are still here.';
+
+interface Ending {
+  /** Shown on Sign in. */
+  notice?: string;
+  accountDeleted?: boolean;
+}
+
+interface SessionControl {
+  begin: (session: ActiveSession) => Promise<void>;
+  end: (ending?: Ending) => Promise<void>;
+  /** Why the last session ended. */
+  notice?: string;
+}
+
+interface Visit {
+  id: number;
+  store: AppStore;
+  control: SessionControl;
+}
+
+interface Props {
+  children: ReactNode;
+  /** For tests: the fake API, and who is signed in at the start. */
+  adapter?: StoreOptions['adapter'];
+  initialSession?: ActiveSession;
+}
+
+const ControlContext = createContext<SessionControl | null>(null);
+
+/** Gives its children a store, and starts them afresh with another whenever somebody signs in or out. */
+export function SessionProvider({ children, adapter, initialSession }: Props): ReactElement | null {
+  const [visit, setVisit] = useState<Visit>();
+
+  useEffect(() => {
+    async function open(id: number, session: ActiveSession | null, notice?: string): Promise<void> {
+      let leaving: Promise<void> | undefined;
+      const leave = (next: ActiveSession | null, { notice, accountDeleted = false }: Ending = {}): Promise<void> =>
+        (leaving ??= store.dispatch(closeSession(accountDeleted)).finally(() => open(id + 1, next, notice)));
+
+      const store = await openStore({
+        session,
+        adapter,
+        onExpired: () => void leave(null, { notice: EXPIRED_NOTICE }),
+      });
+      setVisit({ id, store, control: { begin: (next) => leave(next), end: (ending) => leave(null, ending), notice } });
+    }
+
+    const kept = tokenStorage.needsUnlock ? Promise.resolve(null) : loadKeptSession();
+    void kept.then((session) => open(0, initialSession ?? session));
+  }, [adapter, initialSession]);
+
+  if (!visit) return null;
+  return (
+    <Provider key={visit.id} store={visit.store}>
+      <ControlContext value={visit.control}>{children}</ControlContext>
+    </Provider>
+  );
+}
+
+export function useSessionControl(): SessionControl {
+  const control = useContext(ControlContext);
+  if (!control) throw new Error('SessionProvider is missing.');
+  return control;
+}

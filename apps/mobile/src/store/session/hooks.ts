@@ -1,0 +1,39 @@
+import type { User } from '@direct-sales/contract';
+import { useCallback, useEffect } from 'react';
+import { useShowError } from '../../components/use-show-error';
+import { callRoute } from '../api/call';
+import { useRead } from '../api/use-read';
+import { useAppDispatch, useAppSelector } from '../hooks';
+import { keepSession } from './kept-session';
+import { selectServerUrl, selectSession } from './selectors';
+import { useSessionControl } from './SessionProvider';
+
+/** The signed-in user with her settings, kept fresh. */
+export function useUser(): User {
+  return useAppSelector((state) => selectSession(state).user);
+}
+
+export function useServerUrl(): string {
+  return useAppSelector(selectServerUrl);
+}
+
+/** Signs out at once, with or without a connection, and asks the server to revoke the token. */
+export function useSignOut(): () => Promise<void> {
+  const dispatch = useAppDispatch();
+  const { end } = useSessionControl();
+  return useCallback(() => {
+    const ended = end();
+    dispatch(callRoute('signOut', {})).catch(() => undefined);
+    return ended;
+  }, [dispatch, end]);
+}
+
+/** Keeps the user fresh, and with her the copy of the session that face unlock or a reload opens. */
+export function useSessionUpkeep(): void {
+  const session = useAppSelector(selectSession);
+  const showError = useShowError();
+  useRead('getAccount');
+  useEffect(() => {
+    keepSession(session).catch(showError);
+  }, [session, showError]);
+}

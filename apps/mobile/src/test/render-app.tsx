@@ -1,0 +1,74 @@
+import type { User } from '@direct-sales/contract';
+import { FakeApi, onePage, sampleHome, sampleUser, type FakeAnswers } from '@direct-sales/stand-ins';
+import { KitProvider } from '@direct-sales/ui-kit';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { InitialState } from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { tokenStorage } from '../device/token-storage';
+import { AppNavigation } from '../navigation/AppNavigation';
+import type { StackParams, TabParams } from '../navigation/types';
+import { SessionProvider } from '../store/session/SessionProvider';
+
+type AnyParams = StackParams & TabParams;
+
+interface Options<Name extends keyof AnyParams> {
+  params?: AnyParams[Name];
+  answers?: FakeAnswers;
+  user?: Partial<User>;
+  /** The fake API of an earlier render, to start the app again with the phone's storage as it was left. */
+  api?: FakeApi;
+}
+
+const TABS = ['Home', 'Inventory', 'Orders', 'Parties', 'More'];
+
+beforeEach(() => Promise.all([AsyncStorage.clear(), tokenStorage.clear()]));
+
+function stateAt(name: string, params?: object): InitialState {
+  const route = { name, params };
+  return { routes: TABS.includes(name) ? [{ name: 'Tabs', state: { routes: [route] } }] : [{ name: 'Tabs' }, route] };
+}
+
+/** Lets timers and answers run for a while. */
+export async function wait(ms = 50): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+}
+
+/** Presses the button of that name and lets the app answer. */
+export async function press(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await wait();
+}
+
+export function type(label: string, text: string): void {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+/** Renders the whole app against the fake API, open at one screen. It is signed in unless that screen is Sign in. */
+export async function renderScreen<Name extends keyof AnyParams>(
+  name: Name,
+  { params, answers = {}, user: changes, api }: Options<Name> = {},
+): Promise<FakeApi> {
+  const user = sampleUser(changes);
+  const none = onePage<never>();
+  api ??= new FakeApi({
+    getAccount: user,
+    getHome: sampleHome(),
+    listProducts: none,
+    listRecentProducts: none,
+    listInventory: none,
+    listContacts: none,
+  });
+  api.answer(answers);
+  const session = name === 'SignIn' ? undefined : { token: 'token', serverUrl: 'http://server.test', user };
+
+  render(
+    <KitProvider>
+      <SessionProvider adapter={api.adapter} initialSession={session}>
+        <AppNavigation initialState={session && stateAt(name, params)} />
+      </SessionProvider>
+    </KitProvider>,
+  );
+  await wait();
+  await wait();
+  return api;
+}

@@ -1,0 +1,63 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer, type AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
+import { createApiClient } from '@direct-sales/api-client';
+
+const ROOT = path.join(import.meta.dirname, '../..');
+
+export interface TestServer {
+  url: string;
+  dataDir: string;
+  stop: () => Promise<void>;
+}
+
+async function freePort(): Promise<number> {
+  const listener = createServer().listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const { port } = listener.address() as AddressInfo;
+  await once(listener.close(), 'close');
+  return port;
+}
+
+/** Starts the real server on a free port with an empty database, whatever database or mail the shell names. */
+export async function startServer(env: Record<string, string> = {}): Promise<TestServer> {
+  if (!existsSync(path.join(ROOT, 'apps/mobile/dist/web/index.html'))) {
+    throw new Error('Build the app first: npm run build:web -w apps/mobile');
+  }
+  const port = await freePort();
+  const url = `http://127.0.0.1:${port}`;
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'direct-sales-e2e-'));
+  const { DATABASE_URL, SMTP_URL, PUBLIC_URL, ...inherited } = process.env;
+  const child = spawn(process.execPath, ['--import', 'tsx', 'apps/server/src/main.ts'], {
+    cwd: ROOT,
+    env: {
+      ...inherited,
+      TSX_TSCONFIG_PATH: 'apps/server/tsconfig.json',
+      HOST: '127.0.0.1',
+      PORT: String(port),
+      DATA_DIR: dataDir,
+      RATE_LIMITS: 'off',
+      ...env,
+    },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+
+  const client = createApiClient({ serverUrl: () => url });
+  while (!(await client.isReachable())) {
+    if (child.exitCode !== null) throw new Error('The server stopped before it was ready.');
+    await pause(100);
+  }
+
+  async function stop(): Promise<void> {
+    child.kill();
+    await exited;
+    await rm(dataDir, { recursive: true, force: true });
+  }
+  return { url, dataDir, stop };
+}

@@ -1,0 +1,33 @@
+import type { RequestOf, ResponseOf, RouteName, Routes } from '@direct-sales/contract';
+
+export interface DownloadedFile {
+  name: string;
+  mediaType: string;
+  bytes: ArrayBuffer;
+}
+
+/** The `params`, `query` and `body` that a route takes. An upload's body is the file's bytes. */
+export type ApiRequest<Name extends RouteName> = RequestOf<Routes[Name], ArrayBuffer>;
+
+export type ApiAnswer<Name extends RouteName> = ResponseOf<Routes[Name], DownloadedFile>;
+
+/** A request followed by other arguments. It can be left out where the route needs nothing. */
+export type RequestArgs<Name extends RouteName, Rest extends unknown[] = [], Also = never> =
+  object extends ApiRequest<Name>
+    ? [request?: ApiRequest<Name> | Also, ...rest: Rest]
+    : [request: ApiRequest<Name> | Also, ...rest: Rest];
+
+/** The request of a route that is known only at run time. */
+export interface AnyRequest {
+  params?: Record<string, string>;
+  query?: Record<string, unknown>;
+  body?: unknown;
+}
+
+export interface CallOptions {
+  /** A POST repeated with the same key takes effect once. */
+  idempotencyKey?: string;
+  timeoutMs?: number;
+  /** How much of an upload has gone, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
