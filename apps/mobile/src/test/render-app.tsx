@@ -2,17 +2,18 @@ import type { User } from '@direct-sales/contract';
 import { FakeApi, onePage, sampleHome, sampleUser, type FakeAnswers } from '@direct-sales/stand-ins';
 import { KitProvider } from '@direct-sales/ui-kit';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { InitialState } from '@react-navigation/native';
+import { NavigationContainer, type InitialState } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
 import { tokenStorage } from '../device/token-storage';
 import { AppNavigation } from '../navigation/AppNavigation';
+import { RootStack } from '../navigation/RootStack';
 import type { StackParams, TabParams } from '../navigation/types';
 import { SessionProvider } from '../store/session/SessionProvider';
 
 type AnyParams = StackParams & TabParams;
 
-interface Options<Name extends keyof AnyParams> {
-  params?: AnyParams[Name];
+interface Options {
   answers?: FakeAnswers;
   user?: Partial<User>;
   /** The fake API of an earlier render, to start the app again with the phone's storage as it was left. */
@@ -43,32 +44,49 @@ export function type(label: string, text: string): void {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
-/** Renders the whole app against the fake API, open at one screen. It is signed in unless that screen is Sign in. */
-export async function renderScreen<Name extends keyof AnyParams>(
-  name: Name,
-  { params, answers = {}, user: changes, api }: Options<Name> = {},
-): Promise<FakeApi> {
-  const user = sampleUser(changes);
+async function renderWith(content: ReactElement, signedIn: boolean, options: Options): Promise<FakeApi> {
+  const user = sampleUser(options.user);
   const none = onePage<never>();
-  api ??= new FakeApi({
-    getAccount: user,
-    getHome: sampleHome(),
-    listProducts: none,
-    listRecentProducts: none,
-    listInventory: none,
-    listContacts: none,
-  });
-  api.answer(answers);
-  const session = name === 'SignIn' ? undefined : { token: 'token', serverUrl: 'http://server.test', user };
+  const api =
+    options.api ??
+    new FakeApi({
+      getAccount: user,
+      getHome: sampleHome(),
+      listProducts: none,
+      listRecentProducts: none,
+      listInventory: none,
+      listContacts: none,
+    });
+  api.answer(options.answers ?? {});
+  const session = signedIn ? { token: 'token', serverUrl: 'http://server.test', user } : undefined;
 
   render(
     <KitProvider>
       <SessionProvider adapter={api.adapter} initialSession={session}>
-        <AppNavigation initialState={session && stateAt(name, params)} />
+        {content}
       </SessionProvider>
     </KitProvider>,
   );
   await wait();
   await wait();
   return api;
+}
+
+/** Renders the whole app against the fake API, open at one screen. It is signed in unless that screen is Sign in. */
+export function renderScreen<Name extends keyof AnyParams>(
+  name: Name,
+  { params, ...options }: Options & { params?: AnyParams[Name] } = {},
+): Promise<FakeApi> {
+  const signedIn = name !== 'SignIn';
+  return renderWith(<AppNavigation initialState={signedIn ? stateAt(name, params) : undefined} />, signedIn, options);
+}
+
+/** Renders one component as the only screen of a signed-in app. */
+export function renderPart(component: () => ReactElement, options: Options = {}): Promise<FakeApi> {
+  const app = (
+    <NavigationContainer>
+      <RootStack screens={{ Part: { component } }} />
+    </NavigationContainer>
+  );
+  return renderWith(app, true, options);
 }

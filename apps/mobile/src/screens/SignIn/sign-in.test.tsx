@@ -1,0 +1,50 @@
+import { ApiError } from '@direct-sales/api-client';
+import { sampleHome, sampleUser } from '@direct-sales/stand-ins';
+import { screen } from '@testing-library/react-native';
+import { authenticateAsync, hasHardwareAsync } from 'expo-local-authentication';
+import { tokenStorage } from '../../device/token-storage';
+import { press, renderScreen, type, wait } from '../../test/render-app';
+
+async function signIn() {
+  type('E-mail', 'consultant@example.com');
+  type('Password', 'a long password');
+  await press('Sign in');
+  await wait();
+}
+
+test('a wrong password gets its message, and the e-mail stays', async () => {
+  const api = await renderScreen('SignIn');
+  api.refusing = new ApiError(401, { code: 'wrongPassword', message: 'The e-mail or password is wrong.' });
+  await signIn();
+  expect(screen.getByText('The e-mail or password is wrong.')).toBeTruthy();
+  expect(screen.getByDisplayValue('consultant@example.com')).toBeTruthy();
+});
+
+test('without face unlock the token stays in memory only', async () => {
+  const api = await renderScreen('SignIn', { answers: { signIn: { token: 'secret', user: sampleUser() } } });
+  await signIn();
+  expect(screen.getByRole('button', { name: 'New sale' })).toBeTruthy();
+  expect(api.callsTo('getHome')[0]?.token).toBe('secret');
+  expect(await tokenStorage.load()).toBeNull();
+});
+
+test('face unlock, once turned on, opens the saved app with no connection, and only for her face', async () => {
+  jest.mocked(hasHardwareAsync).mockResolvedValue(true);
+  let user = sampleUser();
+  const api = await renderScreen('Home', {
+    answers: {
+      getHome: sampleHome({ lowStock: 3 }),
+      getAccount: () => user,
+      updateSettings: () => (user = sampleUser({ biometricEnabled: true })),
+    },
+  });
+  await press('Turn on');
+  screen.unmount();
+
+  api.offline = true;
+  jest.mocked(authenticateAsync).mockResolvedValueOnce({ success: false, error: 'user_cancel' });
+  await renderScreen('SignIn', { api });
+  expect(screen.queryByRole('button', { name: 'New sale' })).toBeNull();
+  await press('Unlock as Dana Reyes');
+  expect(await screen.findByRole('button', { name: 'Low stock, 3' })).toBeTruthy();
+});
