@@ -5,6 +5,7 @@ export { FormMoney, FormPercent, FormWholeNumber } from './form/number-fields';
 export { useAppForm, useFormField, type AppForm } from './form/use-app-form';
 export { useLeaveGuard } from './form/use-leave-guard';
 export { Loaded } from './Loaded';
+export { OrderRow } from './OrderRow';
 export { PagedList } from './PagedList';
 export { ProductPicker } from './products/ProductPicker';
 export { ProductPicture } from './products/ProductPicture';

@@ -56,6 +56,7 @@ async function renderWith(content: ReactElement, signedIn: boolean, options: Opt
       listRecentProducts: none,
       listInventory: none,
       listContacts: none,
+      listOrders: none,
     });
   api.answer(options.answers ?? {});
   const session = signedIn ? { token: 'token', serverUrl: 'http://server.test', user } : undefined;

@@ -1,10 +1,10 @@
 import type { Contact } from '@direct-sales/contract';
 import { Button, Grow, Inline } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
-import { Loaded, Screen } from '../../components';
+import { Loaded, OrderRow, PagedList, Screen, useDates } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { useRead } from '../../store';
+import { usePages, useRead } from '../../store';
 import { ContactSummary } from './components/ContactSummary';
 
 export function ContactDetailScreen({ route }: ScreenProps<'ContactDetail'>): ReactElement {
@@ -18,7 +18,9 @@ export function ContactDetailScreen({ route }: ScreenProps<'ContactDetail'>): Re
 
 function ContactDetail({ contact }: { contact: Contact }): ReactElement {
   const navigation = useAppNavigation();
+  const dates = useDates();
   const params = { contactId: contact.id };
+  const orders = usePages('listOrders', { query: params });
 
   return (
     <Screen
@@ -40,7 +42,18 @@ function ContactDetail({ contact }: { contact: Contact }): ReactElement {
         </Inline>
       }
     >
-      <ContactSummary contact={contact} />
+      <PagedList
+        pages={orders}
+        header={<ContactSummary contact={contact} />}
+        keyOf={(order) => order.id}
+        sectionOf={(order) => dates.dayHeading(order.createdAt)}
+        renderItem={(order) => <OrderRow order={order} title={`Order #${order.number}`} />}
+        empty={{
+          icon: 'clipboard-text-outline',
+          title: 'No orders yet',
+          message: 'What you sell to this contact shows here.',
+        }}
+      />
     </Screen>
   );
 }
