@@ -1,0 +1,172 @@
+import { dayOf } from '@direct-sales/domain';
+import { sql, type DeleteQueryBuilder, type DeleteResult, type Kysely, type SelectQueryBuilder } from 'kysely';
+import type { UpdateQueryBuilder, UpdateResult } from 'kysely';
+import type { App } from '../app';
+import { found, Unauthorized } from '../errors';
+import { describeError } from '../log';
+import { OPERATOR_ID, toAccount, type Account } from './account';
+import type { Tables } from './tables';
+
+type AccountTable = { [T in keyof Tables]: Tables[T] extends { accountId: string } ? T : never }[keyof Tables];
+type NewRow<T extends AccountTable> = Omit<Tables[T], 'accountId'>;
+type Selection<T extends keyof Tables> = SelectQueryBuilder<Tables, T, Record<never, never>>;
+
+/** Kysely cannot type a query on a table that is only known as a type parameter. */
+type AnyTables = Kysely<Record<string, Record<string, unknown>>>;
+
+const ROWS_PER_STATEMENT = 500;
+
+/** One account's books, for reading. Every query that starts here is already limited to that account. */
+export class Books {
+  readonly now = Date.now();
+
+  constructor(
+    readonly app: App,
+    public account: Account,
+    /** What the addresses of public pages start with. */
+    readonly origin: string,
+    /** Unscoped, for what the methods here cannot say. */
+    readonly db: Kysely<Tables> = app.database.reader,
+  ) {}
+
+  /** Today's date in the account's time zone. */
+  get today(): string {
+    return dayOf(this.now, this.account.settings.timeZone);
+  }
+
+  get isOperator(): boolean {
+    return this.account.id === OPERATOR_ID;
+  }
+
+  select<T extends AccountTable>(table: T): Selection<T> {
+    return this.selectOwnedBy(table, [this.account.id]);
+  }
+
+  /** The operator's products or coupons. */
+  selectShared<T extends 'products' | 'coupons'>(table: T): Selection<T> {
+    return this.selectOwnedBy(table, [OPERATOR_ID]);
+  }
+
+  selectOwnAndShared<T extends 'products' | 'coupons' | 'priceChanges'>(table: T): Selection<T> {
+    return this.selectOwnedBy(table, [this.account.id, OPERATOR_ID]);
+  }
+
+  /**
+   * Runs one command as one transaction. Bumping the account's revision locks it on either database, so commands on
+   * one account never interleave. Nothing inside may wait on the network.
+   */
+  async transact<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
+    const followUps: FollowUp[] = [];
+    const result = await this.app.database.writer.transaction().execute(async (db) => {
+      const row = await db
+        .updateTable('accounts')
+        .set({ revision: sql`revision + 1` })
+        .where('id', '=', this.account.id)
+        .returningAll()
+        .executeTakeFirst();
+      if (!row) throw new Unauthorized();
+      return work(new Transaction(this, toAccount(row), db, followUps));
+    });
+    for (const followUp of followUps) {
+      try {
+        await followUp();
+      } catch (error) {
+        this.app.log.error('A step after a commit failed', describeError(error));
+      }
+    }
+    return result;
+  }
+
+  protected get anyTables(): AnyTables {
+    return this.db as unknown as AnyTables;
+  }
+
+  private selectOwnedBy<T extends AccountTable>(table: T, owners: string[]): Selection<T> {
+    const name: string = table;
+    return this.anyTables.selectFrom(name).where(`${name}.accountId`, 'in', owners) as unknown as Selection<T>;
+  }
+}
+
+type FollowUp = () => unknown;
+
+/** One account's books, locked for writing. */
+export class Transaction extends Books {
+  constructor(
+    books: Books,
+    account: Account,
+    db: Kysely<Tables>,
+    private readonly followUps: FollowUp[],
+  ) {
+    super(books.app, account, books.origin, db);
+  }
+
+  /** Work inside a transaction joins it. */
+  override transact<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
+    return work(this);
+  }
+
+  /** For socket events and mail: it runs once the transaction has committed, and never if it fails. */
+  afterCommit(followUp: FollowUp): void {
+    this.followUps.push(followUp);
+  }
+
+  insert<T extends AccountTable>(table: T, rows: readonly NewRow<T>[]): Promise<void> {
+    return this.upsert(table, [], rows);
+  }
+
+  /** Inserts the rows, replacing any that have the same `key` within the account. */
+  async upsert<T extends AccountTable>(
+    table: T,
+    key: (keyof NewRow<T> & string)[],
+    rows: readonly NewRow<T>[],
+  ): Promise<void> {
+    const name: string = table;
+    const keyColumns: string[] = ['accountId', ...key];
+    for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+      const values = rows
+        .slice(start, start + ROWS_PER_STATEMENT)
+        .map((row) => ({ ...row, accountId: this.account.id }));
+      let query = this.anyTables.insertInto(name).values(values);
+      if (key.length > 0) {
+        const others = Object.keys(values[0] ?? {}).filter((column) => !keyColumns.includes(column));
+        const replaced = Object.fromEntries(others.map((column) => [column, sql.raw(`excluded."${column}"`)]));
+        query = query.onConflict((conflict) => conflict.columns(keyColumns).doUpdateSet(replaced));
+      }
+      await query.execute();
+    }
+  }
+
+  update<T extends AccountTable>(table: T): UpdateQueryBuilder<Tables, T, T, UpdateResult> {
+    const query = this.anyTables.updateTable(table as string).where('accountId', '=', this.account.id);
+    return query as unknown as UpdateQueryBuilder<Tables, T, T, UpdateResult>;
+  }
+
+  delete<T extends AccountTable>(table: T): DeleteQueryBuilder<Tables, T, DeleteResult> {
+    const query = this.anyTables.deleteFrom(table as string).where('accountId', '=', this.account.id);
+    return query as unknown as DeleteQueryBuilder<Tables, T, DeleteResult>;
+  }
+
+  async updateAccount(change: Partial<Omit<Account, 'id' | 'revision'>>): Promise<void> {
+    const { settings, cart, ...columns } = change;
+    await this.db
+      .updateTable('accounts')
+      .set({ ...columns, settings: settings && JSON.stringify(settings), cart: cart && JSON.stringify(cart) })
+      .where('id', '=', this.account.id)
+      .execute();
+    this.account = { ...this.account, ...change };
+  }
+}
+
+/** The books of an account that a job, a command or a public page has found by itself. */
+export async function openBooks(app: App, accountId: string, requestOrigin?: string): Promise<Books> {
+  const row = await app.database.reader
+    .selectFrom('accounts')
+    .selectAll()
+    .where('id', '=', accountId)
+    .executeTakeFirst();
+  return new Books(app, toAccount(found(row, 'account')), originOf(app, requestOrigin));
+}
+
+export function originOf({ config }: App, requestOrigin?: string): string {
+  return config.publicUrl ?? requestOrigin ?? `http://localhost:${config.port}`;
+}

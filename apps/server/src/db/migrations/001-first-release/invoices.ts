@@ -1,0 +1,3 @@
+import type { SchemaBuilder } from '../schema-builder';
+
+export async function createInvoiceTables(_schema: SchemaBuilder): Promise<void> {}

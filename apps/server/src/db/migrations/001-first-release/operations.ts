@@ -1,0 +1,3 @@
+import type { SchemaBuilder } from '../schema-builder';
+
+export async function createOperationTables(_schema: SchemaBuilder): Promise<void> {}

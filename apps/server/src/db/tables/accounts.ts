@@ -1,0 +1,37 @@
+import type { Notification } from '@direct-sales/contract';
+import type { MerchantStatus } from '@direct-sales/domain';
+
+export interface AccountRow {
+  id: string;
+  email: string;
+  emailConfirmed: number;
+  /** Null where nobody can sign in: the operator's row, and sample-data accounts. */
+  passwordHash: string | null;
+  slug: string;
+  practice: number;
+  merchantStatus: MerchantStatus;
+  merchantAccountId: string | null;
+  revision: number;
+  lastOrderNumber: number;
+  createdAt: number;
+  expiresAt: number | null;
+  settings: string;
+  cart: string;
+}
+
+export interface AccountTables {
+  accounts: AccountRow;
+  sessions: { accountId: string; tokenHash: string; lastUsedAt: number };
+  idempotencyKeys: {
+    accountId: string;
+    path: string;
+    key: string;
+    requestHash: string;
+    at: number;
+    answer: string | null;
+  };
+  notifications: Omit<Notification, 'read' | 'at'> & { accountId: string; read: number; at: number };
+  uploads: { accountId: string; id: string; mediaType: string; size: number };
+  uploadChunks: { accountId: string; uploadId: string; start: number; bytes: Buffer };
+  jobRuns: { job: string; period: number };
+}

@@ -1,0 +1,20 @@
+import type { AccountTables } from './accounts';
+import type { StockTables } from './stock';
+import type { OrderTables } from './orders';
+import type { PartyTables } from './parties';
+import type { MessageTables } from './messages';
+import type { InvoiceTables } from './invoices';
+import type { ChatTables } from './chat';
+import type { FileTables } from './files';
+import type { OperationTables } from './operations';
+
+/** Rows hold text and integers only: times are epoch milliseconds, flags are 0 or 1, and structures are JSON. */
+export type Tables = AccountTables &
+  StockTables &
+  OrderTables &
+  PartyTables &
+  MessageTables &
+  InvoiceTables &
+  ChatTables &
+  FileTables &
+  OperationTables;

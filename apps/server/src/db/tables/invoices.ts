@@ -1,0 +1,1 @@
+export type InvoiceTables = Record<never, never>;

@@ -1,0 +1,57 @@
+import type { Contact, SavedCard } from '@direct-sales/contract';
+import type { Coupon, Order, OrderKind, OrderStatus, Payment, Refund, SaleFigures } from '@direct-sales/domain';
+
+export interface ContactRow extends Omit<Contact, 'createdAt'> {
+  accountId: string;
+  search: string;
+  /** The folded name and the normalised phone, by which a contact with no e-mail is matched. */
+  nameKey: string;
+  createdAt: number;
+}
+
+export interface CouponRow extends Pick<Coupon, 'id' | 'code' | 'owner'> {
+  accountId: string;
+  terms: string;
+}
+
+/** `document` is the order as the API gives it. The other columns repeat what queries need. */
+export interface OrderRow extends Pick<Order, 'id' | 'number' | 'kind' | 'status' | 'contactId' | 'partyId'> {
+  accountId: string;
+  queuePriority: number | null;
+  balanceCents: number;
+  createdAt: number;
+  search: string;
+  document: string;
+}
+
+/** The money ledger: a row per payment and per refund. A refund's amount is negative. */
+export interface PaymentRow extends Pick<Payment, 'id' | 'orderId' | 'method' | 'label' | 'amountCents'> {
+  accountId: string;
+  orderKind: OrderKind;
+  partyId: string | null;
+  kind: 'payment' | 'refund';
+  status: Payment['status'] | Refund['status'];
+  at: number;
+}
+
+export interface SandboxTransferRow {
+  accountId: string;
+  id: string;
+  kind: 'charge' | 'refund';
+  payee: 'consultant' | 'company';
+  amountCents: number;
+  status: 'pending' | 'succeeded' | 'failed';
+  cardToken: string | null;
+}
+
+export interface OrderTables {
+  contacts: ContactRow;
+  coupons: CouponRow;
+  orders: OrderRow;
+  orderEvents: { accountId: string; orderId: string; revision: number; status: OrderStatus; text: string; at: number };
+  payments: PaymentRow;
+  /** The sales ledger: what each payment in full, return and cancellation added or took away. */
+  sales: SaleFigures & { accountId: string; at: number; id: string; orderId: string; partyId: string | null };
+  savedCards: SavedCard & { accountId: string };
+  sandboxTransfers: SandboxTransferRow;
+}

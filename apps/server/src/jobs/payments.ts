@@ -1,0 +1,19 @@
+import { sql } from 'kysely';
+import { catchUpWithGateway } from '../services/payments/settle';
+import { forEachAccount, type Job } from './job';
+
+export const paymentJobs: Job[] = [
+  {
+    name: 'pending payments',
+    everyMinutes: 1,
+    async run(app) {
+      const orders = await app.database.reader
+        .selectFrom('payments')
+        .select(['accountId', 'orderId'])
+        .distinct()
+        .where('status', '=', sql.lit('pending'))
+        .execute();
+      await forEachAccount(app, orders, (books, { orderId }) => catchUpWithGateway(books, orderId));
+    },
+  },
+];

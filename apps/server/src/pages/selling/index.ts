@@ -1,0 +1,3 @@
+import type { PublicPage } from '../page';
+
+export const sellingPages: PublicPage[] = [];

@@ -1,0 +1,42 @@
+import { errorSchema, routes, type Route } from '@direct-sales/contract';
+import { z } from 'zod';
+import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
+
+const FILE = { schema: { type: 'string', format: 'binary' } } as const;
+const json = (schema: z.ZodType) => ({ 'application/json': { schema } });
+
+function operationOf(name: string, route: Route): ZodOpenApiOperationObject {
+  const params = [...route.path.matchAll(/:(\w+)/g)].map(([, param]) => [param, z.string()]);
+  const request = route.body ? json(route.body) : route.uploadBytes && { 'application/octet-stream': FILE };
+  const answer = route.response ? json(route.response) : route.download && { [route.download]: FILE };
+  const takesKey = route.method === 'POST' && !route.path.startsWith('/auth/');
+  return {
+    operationId: name,
+    summary: route.summary,
+    security: route.open ? [] : [{ bearer: [] }],
+    requestParams: {
+      path: z.object(Object.fromEntries(params)),
+      query: route.query,
+      header: takesKey ? z.object({ 'Idempotency-Key': z.string().max(200).optional() }) : undefined,
+    },
+    requestBody: request ? { content: request } : undefined,
+    responses: {
+      ...(answer ? { 200: { description: 'Done', content: answer } } : { 204: { description: 'Done' } }),
+      '4XX': { description: 'Refused: 401, 404, 409, 413, 422 or 429', content: json(errorSchema) },
+    },
+  };
+}
+
+export function buildOpenApi(): object {
+  const paths: ZodOpenApiPathsObject = {};
+  for (const [name, route] of Object.entries<Route>(routes)) {
+    const path = route.path.replace(/:(\w+)/g, '{$1}');
+    paths[path] = { ...paths[path], [route.method.toLowerCase()]: operationOf(name, route) };
+  }
+  return createDocument({
+    openapi: '3.1.0',
+    info: { title: 'Direct Sales Manager', version: '1' },
+    components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    paths,
+  });
+}

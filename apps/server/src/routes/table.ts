@@ -1,0 +1,41 @@
+import type { Routes } from '@direct-sales/contract';
+import { accountHandlers } from './accounts';
+import { catalogHandlers } from './catalog';
+import { chatHandlers } from './chat';
+import { contactHandlers } from './contacts';
+import { couponHandlers } from './coupons';
+import { fileHandlers } from './files';
+import { inventoryHandlers } from './inventory';
+import { invoiceHandlers } from './invoices';
+import { linkHandlers } from './links';
+import { messageHandlers } from './messages';
+import { notificationHandlers } from './notifications';
+import { orderHandlers } from './orders';
+import { partyHandlers } from './parties';
+import { paymentHandlers } from './payments';
+import { recoveryHandlers } from './recovery';
+import { reportHandlers } from './reports';
+import { stockReportHandlers } from './stock-reports';
+import { wholesaleHandlers } from './wholesale';
+import type { Handlers } from './handler';
+
+export const handlers: Handlers<Routes> = {
+  ...accountHandlers,
+  ...catalogHandlers,
+  ...chatHandlers,
+  ...contactHandlers,
+  ...couponHandlers,
+  ...fileHandlers,
+  ...inventoryHandlers,
+  ...invoiceHandlers,
+  ...linkHandlers,
+  ...messageHandlers,
+  ...notificationHandlers,
+  ...orderHandlers,
+  ...partyHandlers,
+  ...paymentHandlers,
+  ...recoveryHandlers,
+  ...reportHandlers,
+  ...stockReportHandlers,
+  ...wholesaleHandlers,
+};

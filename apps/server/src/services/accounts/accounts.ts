@@ -1,0 +1,96 @@
+import type { Session, Settings, User } from '@direct-sales/contract';
+import { fold, InvalidInput, Refusal } from '@direct-sales/domain';
+import type { App } from '../../app';
+import { DEFAULT_SETTINGS } from '../../db/account';
+import { openBooks, type Books, type Transaction } from '../../db/books';
+import { newId } from '../../ids';
+import { forEachAccount } from '../../jobs/job';
+import { iso } from '../../time';
+import { merchantOf } from '../payments/merchant';
+import { endSessions, startSession } from './sessions';
+
+export function userOf(books: Books): User {
+  const { id, email, emailConfirmed, slug, practice, merchantAccountId, expiresAt, settings } = books.account;
+  return {
+    id,
+    email,
+    emailConfirmed: Boolean(emailConfirmed),
+    slug,
+    practice: Boolean(practice),
+    merchantAccountId,
+    expiresAt: expiresAt === null ? null : iso(expiresAt),
+    ...merchantOf(books),
+    ...settings,
+  };
+}
+
+interface NewAccount {
+  email: string;
+  passwordHash: string | null;
+  displayName: string;
+  timeZone: string;
+  practice: boolean;
+  expiresAt?: number;
+}
+
+export async function createAccount(app: App, account: NewAccount, origin?: string): Promise<Books> {
+  const { email, passwordHash, displayName, timeZone } = account;
+  const id = newId();
+  const name = fold(displayName).match(/[a-z0-9]+/g) ?? [];
+  const created = await app.database.writer
+    .insertInto('accounts')
+    .values({
+      id,
+      email,
+      emailConfirmed: 0,
+      passwordHash,
+      slug: [name.join('-').slice(0, 40), id.slice(-8)].filter(Boolean).join('-'),
+      practice: Number(account.practice),
+      merchantStatus: 'none',
+      merchantAccountId: null,
+      revision: 0,
+      lastOrderNumber: 0,
+      createdAt: Date.now(),
+      expiresAt: account.expiresAt ?? null,
+      settings: JSON.stringify({ ...DEFAULT_SETTINGS, displayName, timeZone }),
+      cart: JSON.stringify({ id: newId(), couponCodes: [] }),
+    })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!created) {
+    const message = 'An account with this e-mail address already exists.';
+    throw new Refusal('emailTaken', message, { email: message });
+  }
+  return openBooks(app, id, origin);
+}
+
+export function openSession(books: Books): Promise<Session> {
+  return books.transact(async (tx) => ({ token: await startSession(tx), user: userOf(tx) }));
+}
+
+export async function updateSettings(tx: Transaction, change: Partial<Settings>): Promise<Settings> {
+  const settings = { ...tx.account.settings, ...change };
+  settings.fulfillmentOptions = [...new Set(settings.fulfillmentOptions)];
+  if (!settings.fulfillmentOptions.includes(settings.defaultOrderMode)) {
+    const field = change.defaultOrderMode ? 'defaultOrderMode' : 'fulfillmentOptions';
+    throw new InvalidInput(field, 'The default order mode must be one of the ways that you offer.');
+  }
+  await tx.updateAccount({ settings });
+  return settings;
+}
+
+/** Every table's rows go with the account's. */
+export async function deleteAccount(tx: Transaction): Promise<void> {
+  await endSessions(tx);
+  await tx.db.deleteFrom('accounts').where('id', '=', tx.account.id).execute();
+  tx.afterCommit(() => tx.app.events.emit('accountDeleted', tx.account.id));
+}
+
+export async function removeExpiredAccounts(app: App): Promise<void> {
+  const expired = app.database.reader
+    .selectFrom('accounts')
+    .select('id as accountId')
+    .where('expiresAt', '<', Date.now());
+  await forEachAccount(app, await expired.execute(), (books) => books.transact(deleteAccount));
+}

@@ -1,0 +1,58 @@
+import type { App } from '../../app';
+import { toAccount } from '../../db/account';
+import { Books, type Transaction } from '../../db/books';
+import { Unauthorized } from '../../errors';
+import { digest, newSecret } from '../../ids';
+import { DAY, MINUTE } from '../../time';
+
+const LIFETIME = 90 * DAY;
+
+/** A use is written down only this often, so that reading does not turn into writing. */
+const USE_GRAIN = MINUTE;
+
+/** Only the token's hash is stored, so a copy of the database signs nobody in. */
+export async function startSession(tx: Transaction): Promise<string> {
+  const token = newSecret(32);
+  await tx.insert('sessions', [{ tokenHash: digest(token), lastUsedAt: tx.now }]);
+  return token;
+}
+
+export async function authenticate(
+  app: App,
+  token: string,
+  origin: string,
+): Promise<{ books: Books; tokenHash: string }> {
+  const tokenHash = digest(token);
+  const row = await app.database.reader
+    .selectFrom('sessions')
+    .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
+    .selectAll('accounts')
+    .select('sessions.lastUsedAt')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  const now = Date.now();
+  if (!row || now - row.lastUsedAt > LIFETIME || now > (row.expiresAt ?? now)) throw new Unauthorized();
+
+  if (now - row.lastUsedAt > USE_GRAIN) {
+    // A read goes on even when this write has to wait or fails, as on a full disk.
+    const use = app.database.writer.updateTable('sessions').set({ lastUsedAt: now }).where('tokenHash', '=', tokenHash);
+    use.execute().catch(() => undefined);
+  }
+  return { books: new Books(app, toAccount(row), origin), tokenHash };
+}
+
+/** Ends one session, every other one, or all of them, with their sockets. */
+export async function endSessions(tx: Transaction, which: { only?: string; except?: string } = {}): Promise<void> {
+  let query = tx.delete('sessions');
+  if (which.only) query = query.where('tokenHash', '=', which.only);
+  if (which.except) query = query.where('tokenHash', '!=', which.except);
+  const tokenHashes = (await query.returning('tokenHash').execute()).map((row) => row.tokenHash);
+  tx.afterCommit(() => tx.app.events.emit('sessionsEnded', tokenHashes));
+}
+
+export async function removeExpiredSessions({ database }: App): Promise<void> {
+  await database.writer
+    .deleteFrom('sessions')
+    .where('lastUsedAt', '<', Date.now() - LIFETIME)
+    .execute();
+}

@@ -1,0 +1,72 @@
+import { fold, type Component, type Product } from '@direct-sales/domain';
+import { OPERATOR_ID } from '../../db/account';
+import type { Books } from '../../db/books';
+import { searchText } from '../../db/search';
+import type { ProductRow } from '../../db/tables/stock';
+import { found } from '../../errors';
+
+/** Products are the same one by SKU, whatever its letter case, or by name where they have none. */
+export function matchKeyOf({ sku, name }: Pick<Product, 'sku' | 'name'>): string {
+  return sku ? `sku:${sku.toLowerCase()}` : `name:${fold(name)}`;
+}
+
+export function productSearchText({ name, sku, barcode }: Product): string {
+  return searchText(name, sku, barcode);
+}
+
+export function toProduct(row: ProductRow): Product {
+  return {
+    id: row.id,
+    source: row.source,
+    sku: row.sku,
+    name: row.name,
+    description: row.description,
+    barcode: row.barcode,
+    priceCents: row.priceCents,
+    wholesaleCents: row.wholesaleCents,
+    imageUrl: row.imageUrl,
+    components: row.components ? (JSON.parse(row.components) as Component[]) : [],
+    discontinued: Boolean(row.discontinued),
+    shared: row.accountId === OPERATOR_ID,
+  };
+}
+
+export function toProductRow(product: Product): Omit<ProductRow, 'accountId'> {
+  const { shared, components, discontinued, ...columns } = product;
+  return {
+    ...columns,
+    matchKey: matchKeyOf(product),
+    search: productSearchText(product),
+    components: components.length > 0 ? JSON.stringify(components) : null,
+    discontinued: Number(discontinued),
+  };
+}
+
+async function findBy(
+  books: Books,
+  column: 'id' | 'matchKey',
+  values: Iterable<string>,
+): Promise<Map<string, Product>> {
+  const wanted = [...new Set(values)];
+  const products = new Map<string, Product>();
+  if (wanted.length === 0) return products;
+  for (const row of await books.selectOwnAndShared('products').selectAll().where(column, 'in', wanted).execute()) {
+    const key = row[column];
+    const hidden = row.accountId === OPERATOR_ID && products.has(key ?? '');
+    if (key && row.matchKey && !hidden) products.set(key, toProduct(row));
+  }
+  return products;
+}
+
+/** Products by id, her own row before the operator's. Deleted and unknown ones are left out. */
+export function findProducts(books: Books, ids: Iterable<string>): Promise<Map<string, Product>> {
+  return findBy(books, 'id', ids);
+}
+
+export function findProductsByKey(books: Books, matchKeys: Iterable<string>): Promise<Map<string, Product>> {
+  return findBy(books, 'matchKey', matchKeys);
+}
+
+export async function loadProduct(books: Books, id: string): Promise<Product> {
+  return found((await findProducts(books, [id])).get(id), 'product');
+}

@@ -1,0 +1,131 @@
+import type { ProductChange, ProductInput } from '@direct-sales/contract';
+import { Conflict, InvalidInput, moveStock, Refusal, sumOf, type Product } from '@direct-sales/domain';
+import type { Books, Transaction } from '../../db/books';
+import { contains } from '../../db/search';
+import { found } from '../../errors';
+import { newId } from '../../ids';
+import { OPEN_STATUSES } from '../orders/order-rows';
+import { changeShelves } from '../stock/shelves';
+import { removeUpload } from '../uploads/uploads';
+import { findProducts, findProductsByKey, loadProduct, matchKeyOf, toProductRow } from './product-rows';
+
+/** The one writer of products. Each that is not a bundle gets its place in her inventory. */
+export async function storeProducts(
+  tx: Transaction,
+  changes: readonly { before?: Product; after: Product }[],
+): Promise<void> {
+  const products = changes.map(({ after }) => after);
+  await tx.upsert('products', ['id'], products.map(toProductRow));
+  await tx.insert(
+    'priceChanges',
+    changes.flatMap(({ before, after }) =>
+      before && before.priceCents !== after.priceCents
+        ? [{ productId: after.id, id: newId(), at: tx.now, previousPriceCents: before.priceCents }]
+        : [],
+    ),
+  );
+  if (tx.isOperator) return;
+  const stocked = products.filter(({ source }) => source !== 'bundle').map(({ id }) => id);
+  await changeShelves(tx, stocked, () => undefined);
+}
+
+/** Merges repeated components, and gives the bundle their cost. */
+async function withCheckedComponents(books: Books, product: Product): Promise<Product> {
+  if (product.source !== 'bundle') {
+    if (product.components.length > 0) throw new InvalidInput('components', 'Only a bundle has components.');
+    return product;
+  }
+  if (product.components.length === 0) throw new InvalidInput('components', 'Add at least one item to the bundle.');
+  const quantities = new Map<string, number>();
+  for (const { productId, qty } of product.components)
+    quantities.set(productId, (quantities.get(productId) ?? 0) + qty);
+
+  const products = await findProducts(books, quantities.keys());
+  const parts = [...quantities].map(([id, qty]) => ({ part: found(products.get(id), 'product'), qty }));
+  if (parts.some(({ part }) => part.source === 'bundle')) {
+    throw new InvalidInput('components', 'A bundle cannot contain a bundle.');
+  }
+  return {
+    ...product,
+    components: parts.map(({ part, qty }) => ({ productId: part.id, qty })),
+    wholesaleCents: sumOf(parts, ({ part, qty }) => part.wholesaleCents * qty),
+  };
+}
+
+async function productWithSameKey(books: Books, product: Product): Promise<Product | undefined> {
+  const key = matchKeyOf(product);
+  return (await findProductsByKey(books, [key])).get(key);
+}
+
+function duplicateSku(other: Product): Refusal {
+  const message = `${other.name} already has this SKU.`;
+  return new Refusal('duplicateSku', message, { sku: message });
+}
+
+export async function createProduct(tx: Transaction, input: ProductInput): Promise<Product> {
+  const blank = { description: null, barcode: null, wholesaleCents: 0, components: [], discontinued: false };
+  const product = await withCheckedComponents(tx, { id: newId(), ...blank, ...input, imageUrl: null, shared: false });
+  const other = await productWithSameKey(tx, product);
+  if (other && (!other.shared || product.source === 'bundle')) throw duplicateSku(other);
+
+  // Her own row takes the id of the shared one that it hides, so that her stock and orders carry on under it.
+  const after = { ...product, id: other?.id ?? product.id };
+  await storeProducts(tx, [{ before: other, after }]);
+  return after;
+}
+
+export async function loadOwnProduct(books: Books, id: string): Promise<Product> {
+  const product = await loadProduct(books, id);
+  if (product.shared)
+    throw new Conflict('sharedProduct', 'This product comes from the company’s catalog, which you cannot change.');
+  return product;
+}
+
+export async function updateProduct(
+  tx: Transaction,
+  id: string,
+  change: ProductChange & Partial<Pick<Product, 'imageUrl'>>,
+): Promise<Product> {
+  const before = await loadOwnProduct(tx, id);
+  if (change.source && (change.source === 'bundle') !== (before.source === 'bundle')) {
+    throw new InvalidInput('source', 'A product cannot become a bundle, nor a bundle a product.');
+  }
+  const after = await withCheckedComponents(tx, { ...before, ...change });
+  const other = await productWithSameKey(tx, after);
+  if (other && other.id !== id) throw duplicateSku(other);
+  await storeProducts(tx, [{ before, after }]);
+  if (after.imageUrl !== before.imageUrl) await removeUpload(tx, before.imageUrl);
+  return after;
+}
+
+async function assertUnused(books: Books, { id, name }: Product): Promise<void> {
+  const bundles = books.select('products').select('name').where('components', 'is not', null);
+  const bundle = await bundles.where('matchKey', 'is not', null).where(contains('components', id)).executeTakeFirst();
+  if (bundle) throw new Conflict('productInUse', `${name} is in the bundle ${bundle.name}, so it cannot be deleted.`);
+
+  const orders = books.select('orders').select('number').where('status', 'in', OPEN_STATUSES);
+  const order = await orders.where(contains('document', id)).limit(1).executeTakeFirst();
+  if (order) throw new Conflict('productInUse', `${name} is on open order #${order.number}, so it cannot be deleted.`);
+}
+
+/** What is left on the shelf is written off, so that the ledger still adds up. */
+export async function deleteProduct(tx: Transaction, id: string): Promise<void> {
+  const product = await loadOwnProduct(tx, id);
+  await assertUnused(tx, product);
+  await removeUpload(tx, product.imageUrl);
+
+  if (await tx.selectShared('products').select('id').where('id', '=', id).executeTakeFirst()) {
+    // The shared product that hers was hiding shows again, with her stock.
+    await tx.delete('products').where('id', '=', id).execute();
+    await changeShelves(tx, [id], () => undefined);
+    return;
+  }
+  if (product.source !== 'bundle') {
+    await changeShelves(tx, [id], (shelves) => moveStock(shelves.of(id), -shelves.of(id).stock.qty), {
+      move: () => ({ reason: 'adjust', kind: 'adjust', cause: 'correction', note: 'Product deleted' }),
+    });
+    await tx.delete('claims').where('productId', '=', id).execute();
+    await tx.delete('stock').where('productId', '=', id).execute();
+  }
+  await tx.update('products').set({ matchKey: null, imageUrl: null }).where('id', '=', id).execute();
+}

@@ -1,0 +1,47 @@
+import type { Order } from '@direct-sales/domain';
+import type { App } from '../../app';
+import { OPERATOR_ID } from '../../db/account';
+import { openBooks, type Books } from '../../db/books';
+import { readPage } from '../../db/paging';
+import { auditCredit } from '../credits/audit';
+import { toOrder } from '../orders/order-rows';
+import { auditMoney } from '../payments/audit';
+import { auditStock } from '../stock/audit';
+import type { Audit } from './audit';
+
+const AUDITS: Audit[] = [auditStock, auditMoney, auditCredit];
+
+async function* everyOrder(books: Books): AsyncGenerator<Order> {
+  let cursor: string | undefined;
+  do {
+    const rows = books.select('orders').select(['number', 'document']);
+    const page = await readPage(rows, { by: { number: 'int' } }, { limit: 500, cursor });
+    yield* page.items.map(toOrder);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+}
+
+/** What does not add up in one account. It is read under the account's lock, so a running server cannot confuse it. */
+export function checkAccount(books: Books): Promise<string[]> {
+  return books.transact(async (tx) => {
+    const problems: string[] = [];
+    const auditors = AUDITS.map((audit) =>
+      audit(tx, (what, stored, expected) => {
+        if (stored !== expected) problems.push(`${what} is ${stored}, and should be ${expected}.`);
+      }),
+    );
+    for await (const order of everyOrder(tx)) for (const auditor of auditors) auditor.seeOrder(order);
+    for (const auditor of auditors) await auditor.finish();
+    return problems;
+  });
+}
+
+/** Works every counter out again from the orders and ledgers, in every account, and lists those that differ. */
+export async function checkBooks(app: App): Promise<{ email: string; problem: string }[]> {
+  const accounts = app.database.reader.selectFrom('accounts').select(['id', 'email']).where('id', '!=', OPERATOR_ID);
+  const found = [];
+  for (const { id, email } of await accounts.execute()) {
+    found.push(...(await checkAccount(await openBooks(app, id))).map((problem) => ({ email, problem })));
+  }
+  return found;
+}

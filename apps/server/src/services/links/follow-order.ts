@@ -1,0 +1,3 @@
+import type { OrderFollower } from '../orders/follower';
+
+export const followLink: OrderFollower = async () => {};

@@ -1,0 +1,67 @@
+import type { OrderQuery, Page, QueuedOrder, ResponseOf, Routes, Wait } from '@direct-sales/contract';
+import type { Order } from '@direct-sales/domain';
+import { sql } from 'kysely';
+import type { Books } from '../../db/books';
+import { mapPage, readPage } from '../../db/paging';
+import { matches } from '../../db/search';
+import { ReadyJson } from '../../routes/handler';
+import { iso } from '../../time';
+import { findProducts } from '../catalog/product-rows';
+import { loadOrder, OPEN_STATUSES, toOrder } from './order-rows';
+
+function selectOrders(books: Books, query: OrderQuery) {
+  let rows = books.select('orders').select(['number', 'document']).where(matches('search', query.q));
+  if (query.status) rows = rows.where('status', '=', query.status);
+  if (query.open) rows = rows.where('status', 'in', OPEN_STATUSES);
+  if (query.kind) rows = rows.where('kind', '=', sql.lit(query.kind));
+  if (query.contactId) rows = rows.where('contactId', '=', query.contactId);
+  if (query.partyId) rows = rows.where('partyId', '=', query.partyId);
+  return rows;
+}
+
+export async function listOrders(books: Books, query: OrderQuery): Promise<ReadyJson<Page<Order>>> {
+  const page = await readPage(selectOrders(books, query), { by: { number: 'int' }, descending: true }, query);
+  const items = page.items.map((row) => row.document).join();
+  return new ReadyJson(`{"items":[${items}],"nextCursor":${JSON.stringify(page.nextCursor)}}`);
+}
+
+/** A look-up of what each of some orders still waits for. */
+export async function loadWaits(books: Books, orderIds: string[]): Promise<(orderId: string) => Wait[]> {
+  const query = books.select('claims').selectAll().where('orderId', 'in', orderIds);
+  const claims = orderIds.length > 0 ? await query.execute() : [];
+  const waiting = claims.filter((claim) => claim.short > 0 || (claim.dropship && claim.waiting > 0));
+  const products = await findProducts(
+    books,
+    waiting.map((claim) => claim.productId),
+  );
+  return (orderId) =>
+    waiting
+      .filter((claim) => claim.orderId === orderId)
+      .map(({ lineId, productId, dropship, short, waiting: inCart }) => ({
+        lineId,
+        productId,
+        name: products.get(productId)?.name ?? '',
+        qty: dropship ? inCart : short,
+        reason: inCart > 0 ? 'toOrder' : 'onItsWay',
+        dropship: Boolean(dropship),
+      }));
+}
+
+export async function listFulfillmentQueue(books: Books, query: OrderQuery): Promise<Page<QueuedOrder>> {
+  const rows = selectOrders(books, query).select(['id', 'queuePriority']).where('queuePriority', 'is not', null);
+  const page = await readPage(rows, { by: { queuePriority: 'int', number: 'int' } }, query);
+  const waitsOf = await loadWaits(
+    books,
+    page.items.map(({ id }) => id),
+  );
+  return mapPage(page, (row) => ({ ...toOrder(row), waitingFor: waitsOf(row.id) }));
+}
+
+export async function orderProgress(books: Books, id: string): Promise<ResponseOf<Routes['getOrderProgress']>> {
+  await loadOrder(books, id);
+  const events = await books.select('orderEvents').selectAll().where('orderId', '=', id).orderBy('revision').execute();
+  return {
+    waitingFor: (await loadWaits(books, [id]))(id),
+    timeline: events.map(({ revision, at, text, status }) => ({ id: String(revision), at: iso(at), text, status })),
+  };
+}

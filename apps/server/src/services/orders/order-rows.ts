@@ -1,0 +1,44 @@
+import type { Order, OrderStatus } from '@direct-sales/domain';
+import type { Books } from '../../db/books';
+import { searchText } from '../../db/search';
+import type { OrderRow } from '../../db/tables/orders';
+import { found } from '../../errors';
+
+export const OPEN_STATUSES: OrderStatus[] = ['draft', 'awaitingPayment', 'paid', 'fulfilling'];
+
+export function toOrder({ document }: Pick<OrderRow, 'document'>): Order {
+  return JSON.parse(document) as Order;
+}
+
+export function orderColumns(order: Order): Omit<OrderRow, 'accountId'> {
+  const { id, number, kind, status, contactId, partyId, balanceCents } = order;
+  const queued = kind === 'customer' && (status === 'paid' || status === 'fulfilling');
+  const names = order.lines.slice(0, 30).map((line) => line.name);
+  return {
+    id,
+    number,
+    kind,
+    status,
+    queuePriority: queued ? order.priority : null,
+    contactId,
+    partyId,
+    balanceCents,
+    createdAt: Date.parse(order.createdAt),
+    search: searchText(`#${number}`, order.contactName, order.confirmationNumber, ...names),
+    document: JSON.stringify(order),
+  };
+}
+
+/** An order as it was last stored. */
+export async function loadOrder(books: Books, id: string): Promise<Order> {
+  return toOrder(
+    found(await books.select('orders').select('document').where('id', '=', id).executeTakeFirst(), 'order'),
+  );
+}
+
+export async function findOrders(books: Books, ids: Iterable<string>): Promise<Map<string, Order>> {
+  const wanted = [...new Set(ids)];
+  const rows =
+    wanted.length > 0 ? await books.select('orders').select('document').where('id', 'in', wanted).execute() : [];
+  return new Map(rows.map(toOrder).map((order) => [order.id, order]));
+}

@@ -1,0 +1,52 @@
+import { withProgress, type Order, type Product } from '@direct-sales/domain';
+import type { Transaction } from '../../db/books';
+import { iso } from '../../time';
+import { followChat } from '../chat/follow-order';
+import { followContact } from '../contacts/follow-order';
+import { followCredit } from '../credits/follow-order';
+import { followInvoice } from '../invoices/follow-order';
+import { followLink } from '../links/follow-order';
+import { followParty } from '../parties/follow-order';
+import { followPayments, followSales } from '../payments/ledgers';
+import { followStock } from '../stock/follow-order';
+import type { OrderFollower } from './follower';
+import { orderColumns } from './order-rows';
+
+const FOLLOWERS: OrderFollower[] = [
+  followPayments,
+  followSales,
+  followCredit,
+  followContact,
+  followParty,
+  followInvoice,
+  followLink,
+  followChat,
+];
+
+/**
+ * The one writer of orders. It works out the order's status and balance, moves stock, money and credit by the
+ * difference from `before`, and adds `event` to its timeline. `products` saves loading again what the caller has.
+ */
+export async function saveOrder(
+  tx: Transaction,
+  before: Order | null,
+  changed: Order,
+  event: string | null,
+  products?: Map<string, Product>,
+): Promise<Order> {
+  let order = withProgress({ ...changed, revision: (before?.revision ?? 0) + 1 }, iso(tx.now));
+  if (order.kind === 'customer') order = await followStock(tx, before, order, products);
+
+  await tx.upsert('orders', ['id'], [orderColumns(order)]);
+  if (event) {
+    const { id: orderId, revision, status } = order;
+    await tx.insert('orderEvents', [{ orderId, revision, status, text: event, at: tx.now }]);
+  }
+  for (const follow of FOLLOWERS) await follow(tx, before, order);
+  return order;
+}
+
+export async function nextOrderNumber(tx: Transaction): Promise<number> {
+  await tx.updateAccount({ lastOrderNumber: tx.account.lastOrderNumber + 1 });
+  return tx.account.lastOrderNumber;
+}

@@ -1,0 +1,48 @@
+import { isSold, saleFigures, sumOf } from '@direct-sales/domain';
+import { sql } from 'kysely';
+import { Tally, type Audit } from '../check/audit';
+
+const FIGURES = ['orders', 'goodsCents', 'taxCents', 'shippingCents', 'costCents'] as const;
+
+/** An order's parts add up to its total, a paid order equals its payments, and both ledgers equal the orders. */
+export const auditMoney: Audit = (books, compare) => {
+  const totals = new Tally();
+  const orders = new Map<string, { name: string; paidCents: number; pendingCents: number; refundedCents: number }>();
+  return {
+    seeOrder(order) {
+      const { id, totalCents, paidCents, pendingCents, refundedCents } = order;
+      const name = `Order #${order.number}`;
+      const figures = saleFigures(order);
+      orders.set(id, { name, paidCents, pendingCents, refundedCents });
+      for (const figure of FIGURES) totals.add(figure, figures[figure]);
+
+      const partsCents = sumOf(order.lines, (line) => line.netCents) + order.taxCents + order.shippingCents;
+      compare(`${name}: the total`, totalCents, partsCents);
+      compare(`${name}: paid beyond the total`, Math.max(0, paidCents + pendingCents - totalCents), 0);
+      if (isSold(order)) compare(`${name}: the sum of its payments`, paidCents, totalCents);
+      if (order.status === 'cancelled') compare(`${name}: refunded on cancelling`, refundedCents, paidCents);
+      if (figures.orders > 0) {
+        compare(
+          `${name}: money kept`,
+          paidCents - refundedCents,
+          figures.goodsCents + figures.taxCents + figures.shippingCents,
+        );
+      }
+    },
+
+    async finish() {
+      const ledger = new Tally();
+      for (const row of await books.select('payments').select(['orderId', 'kind', 'status', 'amountCents']).execute()) {
+        ledger.add(`${row.orderId} ${row.kind === 'refund' ? 'refund' : row.status}`, row.amountCents);
+      }
+      for (const [id, { name, paidCents, pendingCents, refundedCents }] of orders) {
+        compare(`${name}: paid`, paidCents, ledger.of(`${id} succeeded`));
+        compare(`${name}: pending`, pendingCents, ledger.of(`${id} pending`));
+        compare(`${name}: refunded`, refundedCents, Math.abs(ledger.of(`${id} refund`)));
+      }
+      const sums = FIGURES.map((figure) => sql<number>`coalesce(sum(${sql.ref(figure)}), 0)`.as(figure));
+      const sales = await books.select('sales').select(sums).executeTakeFirstOrThrow();
+      for (const figure of FIGURES) compare(`The sales ledger’s ${figure}`, sales[figure], totals.of(figure));
+    },
+  };
+};

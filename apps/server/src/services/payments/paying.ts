@@ -1,0 +1,124 @@
+import type { PaymentInput } from '@direct-sales/contract';
+import { addPayment, assertAction, Conflict, describeTender, formatMoney, InvalidInput } from '@direct-sales/domain';
+import { voidPayment, type Order, type Payment } from '@direct-sales/domain';
+import type { Books, Transaction } from '../../db/books';
+import { found } from '../../errors';
+import type { ChargeRequest } from '../../gateways/gateway';
+import { newId } from '../../ids';
+import { describeError } from '../../log';
+import { iso } from '../../time';
+import { loadOrder } from '../orders/order-rows';
+import { priceOrder } from '../orders/pricing';
+import { saveOrder } from '../orders/save-order';
+import { cardHolderOf, describeCard, loadCardFor } from './cards';
+import { gatewayAccount, merchantOf, requireGateway } from './merchant';
+import { finishRefund, paymentOf, savePayment, sendRefunds, settlePayment, type PaymentResult } from './settle';
+
+type Commit = (work: (tx: Transaction) => Promise<PaymentResult>) => Promise<PaymentResult>;
+
+export function assertTotalIs(seenCents: number, { totalCents }: Order): void {
+  if (seenCents === totalCents) return;
+  const message = `The total has changed from ${formatMoney(seenCents)} to ${formatMoney(totalCents)}. Check it first.`;
+  throw new Conflict('totalChanged', message, { totalCents });
+}
+
+/** Stores a payment: as settled where it is only bookkeeping, and as pending, with its charge, where money must move. */
+async function recordPayment(
+  tx: Transaction,
+  orderId: string,
+  input: PaymentInput,
+): Promise<{ result: PaymentResult; charge: ChargeRequest | null }> {
+  const { method, amountCents, cardToken } = input;
+  const before = await loadOrder(tx, orderId);
+  assertAction(before, 'pay');
+  const { order, products } = await priceOrder(tx, before);
+  // Without a stated total, a payment is against the one last shown, unless its amount is the whole new one.
+  assertTotalIs(
+    input.expectedTotalCents ?? (amountCents === order.totalCents ? amountCents : before.totalCents),
+    order,
+  );
+
+  const card = method === 'card' && input.savedCardId ? await loadCardFor(tx, order, input.savedCardId) : null;
+  const cardRef = card?.providerRef ?? undefined;
+  const movesMoney = (method === 'card' || method === 'payLater') && amountCents > 0;
+  const viaGateway = movesMoney && (order.kind === 'customer' || Boolean(cardToken ?? cardRef));
+  const payment: Payment = {
+    id: newId(),
+    orderId,
+    method,
+    label: card ? describeCard(card) : (input.label ?? null),
+    amountCents,
+    status: viaGateway ? 'pending' : 'succeeded',
+    viaGateway,
+    providerRef: null,
+    failure: null,
+    deliver: input.deliver ?? false,
+    at: iso(tx.now),
+  };
+  const confirmationNumber = input.confirmationNumber ?? order.confirmationNumber;
+  const paying = addPayment({ ...order, confirmationNumber }, payment, merchantOf(tx));
+
+  if (viaGateway) requireGateway(tx);
+  if (viaGateway && method === 'card' && !cardToken && !cardRef) throw new InvalidInput('cardToken', 'Choose a card.');
+  if (method === 'company' && !confirmationNumber) {
+    throw new InvalidInput('confirmationNumber', 'Enter the company’s confirmation number.');
+  }
+  const saveCard = Boolean(input.saveCard && cardToken && method === 'card');
+  if (saveCard && !cardHolderOf(order)) throw new InvalidInput('saveCard', 'Choose a contact to save the card for.');
+
+  const result = await savePayment(tx, before, paying, payment, products);
+  const payee = order.kind === 'wholesale' ? 'company' : 'consultant';
+  const charge = {
+    paymentId: payment.id,
+    payee,
+    payLater: method === 'payLater',
+    amountCents,
+    cardToken,
+    cardRef,
+    saveCard,
+  } as const;
+  return { result, charge: viaGateway ? charge : null };
+}
+
+/**
+ * Takes one tender. A card payment is stored as pending, which holds its stock and its part of the balance, and only
+ * then goes to the gateway. If no answer comes, it stays pending until a notice or the job settles it.
+ */
+export async function payOrder(
+  books: Books,
+  orderId: string,
+  input: PaymentInput,
+  commit: Commit = (work) => books.transact(work),
+): Promise<PaymentResult> {
+  let charge = null as ChargeRequest | null;
+  const recorded = await commit(async (tx) => {
+    const outcome = await recordPayment(tx, orderId, input);
+    charge = outcome.charge;
+    return outcome.result;
+  });
+  if (!charge) return recorded;
+
+  const outcome = await requireGateway(books)
+    .charge(gatewayAccount(books), charge)
+    .catch((error: unknown) => void books.app.log.warn('The gateway did not answer a charge', describeError(error)));
+  if (!outcome) return recorded;
+  const { payment, order } = await books.transact((tx) => settlePayment(tx, orderId, recorded.payment.id, outcome));
+  return { payment, order: await sendRefunds(books, order) };
+}
+
+export async function voidOrderPayment(tx: Transaction, orderId: string, paymentId: string): Promise<Order> {
+  const before = await loadOrder(tx, orderId);
+  const payment = paymentOf(before, paymentId);
+  const event = `${describeTender(payment)} ${formatMoney(payment.amountCents)} voided`;
+  return saveOrder(tx, before, voidPayment(before, payment), event);
+}
+
+export async function markRefunded(tx: Transaction, orderId: string, refundId: string): Promise<Order> {
+  const before = await loadOrder(tx, orderId);
+  const refund = found(
+    before.refunds.find(({ id }) => id === refundId),
+    'refund',
+  );
+  if (refund.status === 'pending') throw new Conflict('refundWithGateway', 'The gateway is sending this refund.');
+  return finishRefund(tx, before, refund);
+}

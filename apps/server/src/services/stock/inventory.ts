@@ -1,0 +1,84 @@
+import type { InventoryItem, InventoryQuery, Page } from '@direct-sales/contract';
+import { costOfUnits, EMPTY_STOCK, freeOf, owedOf, setMinimum, unitCostMills } from '@direct-sales/domain';
+import type { Product, Stock } from '@direct-sales/domain';
+import { sql } from 'kysely';
+import type { Books, Transaction } from '../../db/books';
+import { mapPage, readPage } from '../../db/paging';
+import { matches } from '../../db/search';
+import { NotFound } from '../../errors';
+import { iso } from '../../time';
+import { loadProduct } from '../catalog/product-rows';
+import { changeShelves } from './shelves';
+import { byProduct } from './stock-rows';
+
+/** Each is the condition of an index. */
+export const STOCK_FILTERS = {
+  low: sql<boolean>`qty < "minQty"`,
+  owed: sql<boolean>`qty < held`,
+  out: sql<boolean>`qty <= 0`,
+};
+
+type Described = Pick<Product, 'source' | 'sku' | 'name' | 'barcode' | 'imageUrl' | 'priceCents' | 'wholesaleCents'>;
+type ItemRow = Described &
+  Omit<Stock, 'refillSkip' | 'countedAt'> & { productId: string; discontinued: number | boolean; updatedAt: number };
+
+function toItem(row: ItemRow): InventoryItem {
+  const owed = owedOf(row);
+  return {
+    productId: row.productId,
+    source: row.source,
+    sku: row.sku,
+    name: row.name,
+    barcode: row.barcode,
+    imageUrl: row.imageUrl,
+    discontinued: Boolean(row.discontinued),
+    priceCents: row.priceCents,
+    costCents: costOfUnits(unitCostMills({ wholesaleCents: row.wholesaleCents, stock: row }), 1),
+    qty: row.qty,
+    minQty: row.minQty,
+    held: row.held,
+    incoming: row.incoming,
+    owed,
+    inCart: row.waiting + row.refillQty + row.manualQty,
+    setAside: row.undelivered - owed,
+    handedOver: row.handedOver,
+    updatedAt: iso(row.updatedAt),
+  };
+}
+
+export async function listInventory(books: Books, query: InventoryQuery): Promise<Page<InventoryItem>> {
+  let rows = books
+    .select('stock')
+    .innerJoin('products', (join) =>
+      join.onRef('products.accountId', '=', 'stock.productOwner').onRef('products.id', '=', 'stock.productId'),
+    )
+    .select(['productId', 'stock.search', 'qty', 'minQty', 'held', 'undelivered', 'handedOver', 'incoming', 'waiting'])
+    .select(['refillQty', 'manualQty', 'costMills', 'updatedAt', 'source', 'sku', 'name', 'barcode', 'imageUrl'])
+    .select(['priceCents', 'wholesaleCents', 'discontinued'])
+    .where(matches('stock.search', query.q));
+  for (const filter of ['low', 'owed', 'out'] as const) if (query[filter]) rows = rows.where(STOCK_FILTERS[filter]);
+  return mapPage(await readPage(rows, { by: { 'stock.search': 'text', productId: 'text' } }, query), toItem);
+}
+
+/** A shared product that she has never stocked is an item too, with nothing on the shelf. */
+export async function loadInventoryItem(books: Books, productId: string): Promise<InventoryItem> {
+  const product = await loadProduct(books, productId);
+  if (product.source === 'bundle') throw new NotFound('inventory item');
+  const stock = await books.select('stock').selectAll().where('productId', '=', productId).executeTakeFirst();
+  return toItem({ ...product, ...(stock ?? { ...EMPTY_STOCK, productId, updatedAt: books.now }) });
+}
+
+/** A look-up of the units that are free to sell, for some products. */
+export async function loadFreeUnits(
+  books: Books,
+  parts: readonly { productId: string }[],
+): Promise<(productId: string) => number> {
+  const ids = [...byProduct(parts).keys()];
+  const query = books.select('stock').select(['productId', 'qty', 'held']).where('productId', 'in', ids);
+  const levels = byProduct(ids.length > 0 ? await query.execute() : []);
+  return (productId) => freeOf(levels.get(productId) ?? EMPTY_STOCK);
+}
+
+export async function setMinimums(tx: Transaction, productIds: string[], minQty: number): Promise<void> {
+  await changeShelves(tx, productIds, ({ all }) => all.forEach((shelf) => setMinimum(shelf, minQty)));
+}

@@ -1,0 +1,46 @@
+import type { App } from '../../app';
+import type { Transaction } from '../../db/books';
+import type { Tables } from '../../db/tables';
+import { found } from '../../errors';
+import { newSecret } from '../../ids';
+
+/** Files are kept in pieces, so that serving part of a video never loads all of it. */
+const CHUNK_BYTES = 256 * 1024;
+const PREFIX = '/uploads/';
+
+/** Keeps a file in the database, and gives the address, relative to the server, at which anyone can fetch it. */
+export async function storeUpload(tx: Transaction, mediaType: string, content: Buffer): Promise<string> {
+  const id = newSecret();
+  await tx.insert('uploads', [{ id, mediaType, size: content.length }]);
+  for (let start = 0; start < content.length; start += CHUNK_BYTES) {
+    await tx.insert('uploadChunks', [{ uploadId: id, start, bytes: content.subarray(start, start + CHUNK_BYTES) }]);
+  }
+  return PREFIX + id;
+}
+
+/** Removes the file behind an address, if it is an upload of this account's. */
+export async function removeUpload(tx: Transaction, url: string | null): Promise<void> {
+  if (!url?.startsWith(PREFIX)) return;
+  const id = url.slice(PREFIX.length);
+  await tx.delete('uploadChunks').where('uploadId', '=', id).execute();
+  await tx.delete('uploads').where('id', '=', id).execute();
+}
+
+type Upload = Tables['uploads'];
+
+export async function findUpload({ database }: App, id: string): Promise<Upload> {
+  return found(await database.reader.selectFrom('uploads').selectAll().where('id', '=', id).executeTakeFirst(), 'file');
+}
+
+/** The bytes of an upload from `first` to `last`, both included. */
+export async function* readUpload(app: App, upload: Upload, first: number, last: number): AsyncGenerator<Buffer> {
+  const chunks = app.database.reader
+    .selectFrom('uploadChunks')
+    .select('bytes')
+    .where('accountId', '=', upload.accountId)
+    .where('uploadId', '=', upload.id);
+  for (let start = first - (first % CHUNK_BYTES); start <= last; start += CHUNK_BYTES) {
+    const { bytes } = await chunks.where('start', '=', start).executeTakeFirstOrThrow();
+    yield bytes.subarray(Math.max(0, first - start), last - start + 1);
+  }
+}

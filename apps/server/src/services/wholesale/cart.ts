@@ -1,0 +1,93 @@
+import type { CartRow, WholesaleCart } from '@direct-sales/contract';
+import { blankOrder, cartNeeds, computeTotals, MAX_ORDER_LINES, newLine, refillNeed } from '@direct-sales/domain';
+import { requiredWaiting, type Order, type Product, type Shelf, type UnpricedLine } from '@direct-sales/domain';
+import type { Books } from '../../db/books';
+import { countRows } from '../../db/count';
+import { found } from '../../errors';
+import { iso } from '../../time';
+import { findProducts } from '../catalog/product-rows';
+import { resolveCoupons } from '../coupons/coupons';
+import { findOrders } from '../orders/order-rows';
+import { couponProblems, withTotals } from '../orders/pricing';
+import { byProduct, toShelves } from '../stock/stock-rows';
+
+function toRow({ stock, discontinued }: Shelf, product: Product): CartRow {
+  const { minQty, qty, incoming, waiting, refillQty, manualQty } = stock;
+  return {
+    productId: product.id,
+    name: product.name,
+    sku: product.sku,
+    custom: product.source !== 'corporate',
+    imageUrl: product.imageUrl,
+    minQty,
+    qty,
+    incoming,
+    waiting,
+    requiredWaiting: requiredWaiting(stock),
+    refillNeed: discontinued ? 0 : refillNeed(stock),
+    refillQty,
+    manualQty,
+  };
+}
+
+function toLines(shelf: Shelf, product: Product): UnpricedLine[] {
+  return cartNeeds(shelf).map(({ tag, qty, dropship, buyers }) =>
+    newLine(product, {
+      id: `${product.id}-${dropship ? buyers[0]?.lineId.slice(-12) : tag}`,
+      qty,
+      unitCents: product.wholesaleCents,
+      fulfillment: dropship ? 'dropship' : 'inventory',
+      tag,
+      damagedQty: 0,
+      buyers,
+    }),
+  );
+}
+
+async function withDeliveryDetails(books: Books, lines: UnpricedLine[]): Promise<UnpricedLine[]> {
+  const buyerOf = (line: UnpricedLine): string => (line.fulfillment === 'dropship' && line.buyers?.[0]?.orderId) || '';
+  const orders = await findOrders(books, lines.map(buyerOf).filter(Boolean));
+  return lines.map((line) => {
+    const order = orders.get(buyerOf(line));
+    if (!order) return line;
+    return {
+      ...line,
+      shipTo: { orderId: order.id, orderNumber: order.number, name: order.contactName, address: order.address },
+    };
+  });
+}
+
+/** The cart's lines as an order at wholesale prices, with the coupons, shipping and tax that she has entered. */
+export async function priceCart(
+  books: Books,
+  lines: readonly UnpricedLine[],
+): Promise<{ order: Order; problems: string[] }> {
+  const { id, couponCodes, shippingRateCents = 0, taxPercent = 0, taxCents, note = null } = books.account.cart;
+  const { coupons, problems } = await resolveCoupons(books, couponCodes, 'wholesale');
+  const totals = computeTotals({ lines, coupons, shippingRateCents, taxPercent, taxCents });
+  const blank = blankOrder({ id, number: 0, kind: 'wholesale', createdAt: iso(books.now) });
+  const order = withTotals({ ...blank, shippingRateCents, taxPercent, note }, totals, coupons);
+  return { order: { ...order, balanceCents: order.totalCents }, problems: couponProblems(totals, problems) };
+}
+
+/** The cart is never stored: it follows from her stock. What customers wait for comes first, should it overflow. */
+export async function loadCart(books: Books): Promise<WholesaleCart> {
+  const inCart = books.select('stock').where('cartRank', 'is not', null);
+  const stock = byProduct(
+    await inCart.selectAll().orderBy('cartRank').orderBy('search').limit(MAX_ORDER_LINES).execute(),
+  );
+  const products = await findProducts(books, stock.keys());
+  const productOf = (id: string): Product => found(products.get(id), 'product');
+
+  const rows: CartRow[] = [];
+  const lines: UnpricedLine[] = [];
+  for (const shelf of await toShelves(books, [...stock.keys()].map(productOf), stock)) {
+    const own = toLines(shelf, productOf(shelf.productId)).slice(0, MAX_ORDER_LINES);
+    if (lines.length + own.length > MAX_ORDER_LINES) break;
+    rows.push(toRow(shelf, productOf(shelf.productId)));
+    lines.push(...own);
+  }
+  const { order, problems } = await priceCart(books, await withDeliveryDetails(books, lines));
+  const moreProducts = (stock.size < MAX_ORDER_LINES ? stock.size : await countRows(inCart)) - rows.length;
+  return { ...order, rows, couponCodes: books.account.cart.couponCodes, couponProblems: problems, moreProducts };
+}
