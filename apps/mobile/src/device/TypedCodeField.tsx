@@ -1,23 +1,22 @@
 import { TextField } from '@direct-sales/ui-kit';
-import { useRef, useState, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import type { ScannerProps } from './types';
+
+/** The next code must find the focus still here. The web and the phone each have their own word for that. */
+const KEEP_FOCUS = { blurOnSubmit: false, submitBehavior: 'submit' };
 
 /** Takes a code that she types, or that a scanner acting as a keyboard types and ends with Enter. */
 export function TypedCodeField({ onScan, autoFocus }: ScannerProps & { autoFocus?: boolean }): ReactElement {
   const [code, setCode] = useState('');
-  const input = useRef<TextInput>(null);
 
   function submit(): void {
     if (code.trim()) onScan(code.trim());
     setCode('');
-    // Enter takes the focus away just after this, and the next code must find it here again.
-    setTimeout(() => input.current?.focus());
   }
 
   return (
     <TextField
-      ref={input}
+      {...KEEP_FOCUS}
       label="Barcode or SKU"
       kind="code"
       maxLength={64}
