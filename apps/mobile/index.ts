@@ -1,3 +1,4 @@
+import './src/configure-zod';
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
 
