@@ -1,6 +1,6 @@
 import { ModalPage, Page, type PageProps } from '@direct-sales/ui-kit';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { createContext, use, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { StatusStrips } from './StatusStrips';
 
@@ -27,7 +27,8 @@ export function Screen({ notice, ...page }: PageProps): ReactElement {
   return <Page aboveTabBar={isTab} onBack={onBack} {...page} notice={underStatus(notice, use(ScreenNotice))} />;
 }
 
-/** The same frame over the current screen, for a full-screen picker. */
-export function ModalScreen({ notice, ...page }: ComponentProps<typeof ModalPage>): ReactElement {
-  return <ModalPage {...page} notice={underStatus(notice)} />;
+/** The same frame over the current screen, for a full-screen picker. It steps aside while that screen is covered. */
+export function ModalScreen({ visible, notice, ...page }: ComponentProps<typeof ModalPage>): ReactElement {
+  const focused = useIsFocused();
+  return <ModalPage {...page} visible={visible && focused} notice={underStatus(notice)} />;
 }
