@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import type { Books } from '../../db/books';
+import { countRows } from '../../db/count';
 
-export async function countMessagesToSend(_books: Books): Promise<number> {
-  return 0;
+export function countMessagesToSend(books: Books): Promise<number> {
+  return countRows(books.select('outbox').where('status', '=', sql.lit('ready')));
 }
