@@ -9,6 +9,7 @@ export * from './orders/coupon-savings';
 export * from './orders/footprint';
 export * from './orders/lines';
 export * from './orders/model';
+export * from './orders/order-sheet';
 export * from './orders/progress';
 export * from './orders/states';
 export * from './orders/tenders';

@@ -1,0 +1,43 @@
+import { dueQty, type OrderLine } from '@direct-sales/domain';
+import type { Books } from '../../db/books';
+import type { Download } from '../../routes/handler';
+import { findProducts } from '../catalog/product-rows';
+import { loadOrderOfKind, printOrder, textBlock, type Block, type Column } from './paper';
+
+const COLUMNS: Column[] = [
+  { title: '', width: 12 },
+  { title: 'SKU', width: 80 },
+  { title: 'Item' },
+  { title: 'Ordered', width: 52, align: 'right' },
+  { title: 'Delivered', width: 52, align: 'right' },
+  { title: 'To deliver', width: 52, align: 'right' },
+];
+
+export async function packingListPdf(books: Books, id: string): Promise<Download> {
+  const order = await loadOrderOfKind(books, id, 'customer');
+  const lines = order.lines.filter((line) => line.withdrawnQty < line.qty);
+  const parts = await findProducts(
+    books,
+    lines.flatMap((line) => line.components.map(({ productId }) => productId)),
+  );
+
+  const rowsOf = (line: OrderLine): string[][] => {
+    const units = (each: number): string[] =>
+      [line.qty - line.withdrawnQty, line.deliveredQty, dueQty(line)].map((qty) => String(qty * each));
+    const partRows = line.components.map(({ productId, qty }) => {
+      const { sku = '', name = 'A deleted product' } = parts.get(productId) ?? {};
+      return ['', sku, `↳ ${name}`, ...units(qty)];
+    });
+    return [[dueQty(line) > 0 ? '☐' : '☑', line.sku, line.name, ...units(1)], ...partRows];
+  };
+  const table = (dropship: boolean, heading?: string): Block[] => {
+    const rows = lines.filter((line) => (line.fulfillment === 'dropship') === dropship).flatMap(rowsOf);
+    return rows.length > 0 ? [{ kind: 'table', heading, columns: COLUMNS, rows }] : [];
+  };
+
+  return printOrder(books, order, 'Packing list', [
+    ...textBlock('Deliver to', order.contactName, order.address),
+    ...table(false),
+    ...table(true, 'Shipped separately'),
+  ]);
+}

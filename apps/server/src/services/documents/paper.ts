@@ -1,0 +1,67 @@
+import { Conflict, type Order, type OrderKind } from '@direct-sales/domain';
+import type { Books } from '../../db/books';
+import type { Download } from '../../routes/handler';
+import { currentOrder } from '../orders/building';
+
+export interface Column {
+  title: string;
+  /** In points. The one column without a width takes what the others leave. */
+  width?: number;
+  align?: 'right';
+}
+
+export interface Figure {
+  label: string;
+  value: string;
+  strong?: boolean;
+}
+
+export type Block =
+  | { kind: 'text'; heading: string; text: string }
+  | { kind: 'table'; heading?: string; columns: Column[]; rows: string[][] }
+  | { kind: 'figures'; figures: Figure[] };
+
+/** What a printed document says, apart from how it is drawn. */
+export interface Paper {
+  title: string;
+  issuer: string;
+  subtitle: string;
+  /** Stands at the head of every page. */
+  warning: string | null;
+  blocks: Block[];
+}
+
+export function textBlock(heading: string, ...lines: (string | null)[]): Block[] {
+  const text = lines.filter(Boolean).join('\n');
+  return text ? [{ kind: 'text', heading, text }] : [];
+}
+
+export function printedDate({ account }: Books, at: string): string {
+  return new Date(at).toLocaleDateString('en-US', { dateStyle: 'medium', timeZone: account.settings.timeZone });
+}
+
+export async function loadOrderOfKind(books: Books, id: string, kind: OrderKind): Promise<Order> {
+  const order = await currentOrder(books, id);
+  if (order.kind !== kind) throw new Conflict('orderKind', `Only a ${kind} order has this document.`);
+  return order;
+}
+
+/** One of an order's documents as a PDF. The PDF library is large, so it loads with the first one asked for. */
+export async function printOrder(books: Books, order: Order, name: string, blocks: Block[]): Promise<Download> {
+  const { drawPdf } = await import('./pdf');
+  const facts = [
+    printedDate(books, order.createdAt),
+    order.confirmationNumber && `Confirmation ${order.confirmationNumber}`,
+    order.status === 'cancelled' && 'CANCELLED',
+  ];
+  return {
+    filename: `${name.toLowerCase().replaceAll(' ', '-')}-${order.number}.pdf`,
+    content: await drawPdf({
+      title: `${name} #${order.number}`,
+      issuer: books.account.settings.displayName,
+      subtitle: facts.filter(Boolean).join(' · '),
+      warning: books.account.practice ? 'PRACTICE ACCOUNT: not a real order, and no real money' : null,
+      blocks,
+    }),
+  };
+}
