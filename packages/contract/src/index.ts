@@ -20,4 +20,5 @@ export * from './routes/recovery';
 export * from './routes/reports';
 export * from './routes/stock-reports';
 export * from './routes/wholesale';
+export * from './socket-events';
 export * from './table';

@@ -1,5 +1,6 @@
 export * from './calendar';
 export * from './catalog';
+export * from './chat-hours';
 export * from './coupons';
 export * from './errors';
 export * from './limits';

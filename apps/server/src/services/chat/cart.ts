@@ -1,0 +1,40 @@
+import type { Conversation, EventPayload } from '@direct-sales/contract';
+import { actionObstacle, Conflict, type Order } from '@direct-sales/domain';
+import type { Books, Transaction } from '../../db/books';
+import type { ConversationRow } from '../../db/tables/chat';
+import { loadContact } from '../contacts/contacts';
+import { createOrder, currentOrder, updateOrder } from '../orders/building';
+import { announce } from './announce';
+import { loadConversation, loadConversationRow } from './conversations';
+import { toVisitorCart } from './visitor-cart';
+
+export async function cartOf(books: Books, { cartOrderId }: ConversationRow): Promise<Order | null> {
+  return cartOrderId ? currentOrder(books, cartOrderId) : null;
+}
+
+const isEditable = (cart: Order | null): cart is Order => cart !== null && !actionObstacle(cart, 'edit');
+
+/** Changes the conversation's cart. A new one starts only when asked for, and once the last can no longer change. */
+export async function updateCart(tx: Transaction, change: EventPayload<'cart:update'>): Promise<Order> {
+  const { conversationId, orderId, revision, ...input } = change;
+  const conversation = await loadConversationRow(tx, conversationId);
+  if (orderId ? orderId !== conversation.cartOrderId : isEditable(await cartOf(tx, conversation))) {
+    throw new Conflict('staleOrder', 'This cart was changed somewhere else. Look at it again before you change it.');
+  }
+  if (orderId) return updateOrder(tx, orderId, { ...input, revision });
+
+  const { contactId, partyId } = conversation;
+  // A visitor in a chat is not in the room, even when her party is held in person.
+  const order = await createOrder(tx, { handOver: false, ...input, contactId, partyId }, { conversationId });
+  await tx.update('conversations').set({ cartOrderId: order.id }).where('id', '=', conversationId).execute();
+  announce(tx, { name: 'cart', payload: { conversationId, cart: toVisitorCart(order) } });
+  return order;
+}
+
+export async function linkContact(tx: Transaction, id: string, contactId: string | null): Promise<Conversation> {
+  const cart = await cartOf(tx, await loadConversationRow(tx, id));
+  if (contactId) await loadContact(tx, contactId);
+  if (isEditable(cart)) await updateOrder(tx, cart.id, { contactId });
+  await tx.update('conversations').set({ contactId }).where('id', '=', id).execute();
+  return loadConversation(tx, id);
+}

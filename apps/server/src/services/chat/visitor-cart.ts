@@ -1,0 +1,26 @@
+import type { VisitorCart } from '@direct-sales/contract';
+import { formatMoney, type Order } from '@direct-sales/domain';
+
+function stateOf({ status, paidAt, paidCents, balanceCents }: Order): string {
+  if (status === 'cancelled') return 'Cancelled';
+  if (paidAt) return 'Paid. Thank you!';
+  return paidCents > 0 ? `${formatMoney(balanceCents)} left to pay` : 'Not paid yet';
+}
+
+export function toVisitorCart(order: Order): VisitorCart {
+  const items = order.lines.map((line) => ({ label: `${line.qty} × ${line.name}`, cents: line.qty * line.unitCents }));
+  const adjustments = [
+    { label: 'Discounts', cents: -order.discountCents },
+    ...order.coupons.map(({ code, savedCents }) => ({ label: `Coupon ${code}`, cents: -savedCents })),
+    { label: 'Host credit', cents: -order.creditCents },
+    { label: 'Tax', cents: order.taxCents },
+    { label: 'Shipping', cents: order.shippingCents },
+  ].filter(({ cents }) => cents !== 0);
+  return {
+    orderNumber: order.number,
+    revision: order.revision,
+    state: stateOf(order),
+    rows: [...items, ...adjustments].map(({ label, cents }) => ({ label, amount: formatMoney(cents) })),
+    total: formatMoney(order.totalCents),
+  };
+}
