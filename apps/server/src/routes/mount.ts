@@ -37,7 +37,7 @@ async function readInput(ctx: RouterContext, route: Route): Promise<{ params: ob
 }
 
 function respond(ctx: RouterContext, json: string | null): void {
-  ctx.type = 'json';
+  if (json !== null) ctx.type = 'json';
   ctx.body = json;
 }
 

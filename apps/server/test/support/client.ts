@@ -30,7 +30,8 @@ export class Client {
   async call<Name extends RouteName>(name: Name, request?: Request<Name>): Promise<ResponseOf<Routes[Name], Buffer>> {
     const route: Route = routes[name];
     const response = await this.send(name, request);
-    if (!response.ok) throw new Error(`${name} answered ${response.status}: ${await response.text()}`);
+    if (response.status !== (route.response || route.download ? 200 : 204))
+      throw new Error(`${name} answered ${response.status}: ${await response.text()}`);
     const answer = route.download
       ? Buffer.from(await response.arrayBuffer())
       : route.response?.parse(await response.json());
