@@ -1,0 +1,11 @@
+export { EMPTY_CART, qtyInCart, setProductQty, withoutRewards, type Cart, type EditCart } from './cart';
+export { CartCoupons } from './CartCoupons';
+export { CartFooter } from './CartFooter';
+export { CartLines } from './CartLines';
+export { CartPicker } from './CartPicker';
+export { cartFromLines, cartFromOrder } from './conversions';
+export { describeCoupon } from './describe-coupon';
+export { FULFILLMENT_HINTS, FULFILLMENT_LABELS } from './fulfillment';
+export { useCart, type CartEditor } from './use-cart';
+export { useCurrentProducts } from './use-pricing';
+export { DraftRow } from './DraftRow';

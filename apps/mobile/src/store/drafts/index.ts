@@ -1,0 +1,2 @@
+export { selectDrafts, selectPartyDrafts } from './selectors';
+export { draftDropped, draftKept, draftPriced, type Draft, type Guest } from './slice';

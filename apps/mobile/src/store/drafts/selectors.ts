@@ -1,0 +1,18 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '../store';
+import type { Draft } from './slice';
+
+/** The drafts that hold something, the latest first. */
+export const selectDrafts = createSelector(
+  (state: RootState) => state.drafts.byId,
+  (byId): Draft[] =>
+    Object.values(byId)
+      .filter((draft) => draft.cart.lines.length > 0)
+      .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt)),
+);
+
+export const selectPartyDrafts = createSelector(
+  selectDrafts,
+  (_state: RootState, partyId: string) => partyId,
+  (drafts, partyId): Draft[] => drafts.filter((draft) => draft.partyId === partyId),
+);
