@@ -23,4 +23,9 @@ label.choice{display:flex;gap:.75rem;align-items:center;min-height:44px;margin:0
 label.choice input{width:1.4rem;min-height:1.4rem;margin:0;flex:none;accent-color:var(--primary)}
 button,.button{display:block;width:100%;min-height:48px;margin:.75rem 0;padding:.7rem 1rem;font:inherit;font-weight:700;text-align:center;text-decoration:none;color:var(--on-primary);background:var(--primary);border:1px solid var(--primary);border-radius:4px;cursor:pointer}
 .outlined{color:var(--primary);background:var(--card)}button:active,.button:active{opacity:.75}button:disabled{opacity:.5}
+.chat{display:flex;flex-direction:column;gap:.4rem;max-height:50vh;overflow-y:auto;margin:.75rem 0}
+.chat p{margin:0;max-width:85%;padding:.5rem .75rem;border:1px solid var(--border);border-radius:8px;background:var(--card);white-space:pre-wrap;align-self:flex-start}
+.chat .mine{align-self:flex-end;background:var(--primary);border-color:var(--primary);color:var(--on-primary)}.chat small{display:block}
+summary{min-height:44px;padding:.6rem 0;font-weight:700;cursor:pointer}[hidden]{display:none}
+.product{display:flex;gap:.75rem;align-items:center}.product>*{margin:0}.product p{flex:1}.product img{object-fit:cover;border-radius:4px}.product .button{width:auto;margin:0;white-space:nowrap}
 `;

@@ -16,8 +16,8 @@ function operationOf(name: string, route: Route): ZodOpenApiOperationObject {
     security: route.open ? [] : [{ bearer: [] }],
     requestParams: {
       path: z.object(Object.fromEntries(params)),
-      query: route.query,
-      header: takesKey ? z.object({ 'Idempotency-Key': z.string().max(200).optional() }) : undefined,
+      query: route.query ?? z.object({}),
+      header: z.object(takesKey ? { 'Idempotency-Key': z.string().max(200).optional() } : {}),
     },
     requestBody: request ? { content: request } : undefined,
     responses: {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 import { afterAll, beforeAll } from 'vitest';
 import { readConfig } from '../../src/config';
@@ -48,6 +49,8 @@ export function useServer(settings: Record<string, string> | (() => Record<strin
     await start('0');
     server.restart = async () => {
       await server.stop();
+      // fetch keeps connections alive, and needs a moment to see that they were closed.
+      await setTimeout(50);
       await start(new URL(server.url).port);
     };
     removeInstallation = remove;

@@ -1,0 +1,91 @@
+import { routes } from '@direct-sales/contract';
+import request from 'supertest';
+import { afterEach, expect, test, vi } from 'vitest';
+import { Client } from './support/client';
+import { useServer } from './support/server';
+import { openShop, PASSWORD } from './support/shop';
+
+const server = useServer();
+afterEach(() => vi.useRealTimers());
+
+const DAY = 86_400_000;
+
+test('signing in ignores the address’s case, and a wrong password or address is the same 401', async () => {
+  const { user } = await openShop(server);
+  const visitor = new Client(server);
+  const session = await visitor.call('signIn', {
+    body: { email: ` ${user.email.toUpperCase()} `, password: PASSWORD },
+  });
+  expect(session.user).toMatchObject({ id: user.id, defaultOrderMode: 'inventory', merchantStatus: 'none' });
+
+  const wrongPassword = await visitor.refused('signIn', { body: { email: user.email, password: 'wrong' } });
+  expect(wrongPassword.status).toBe(401);
+  expect(await visitor.refused('signIn', { body: { email: 'nobody@example.com', password: 'wrong' } })).toEqual(
+    wrongPassword,
+  );
+  const again = await visitor.refused('signUp', {
+    body: { email: user.email, password: PASSWORD, displayName: 'Twin' },
+  });
+  expect(again).toMatchObject({ status: 409, fields: { email: expect.any(String) } });
+});
+
+test('only hashes of the password and the token are stored, and signing out revokes the token', async () => {
+  const shop = await openShop(server);
+  const { reader } = server.app.database;
+  const stored = JSON.stringify([
+    await reader.selectFrom('accounts').selectAll().execute(),
+    await reader.selectFrom('sessions').selectAll().execute(),
+  ]);
+  expect(stored).toContain('$argon2id$');
+  expect(stored).not.toContain(PASSWORD);
+  expect(stored).not.toContain(shop.token);
+
+  await shop.call('signOut');
+  expect((await shop.refused('getAccount')).status).toBe(401);
+});
+
+test('a token lasts 90 days from its last use', async () => {
+  const shop = await openShop(server);
+  const after = (days: number) => {
+    vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + days * DAY });
+    return shop.send('updateSettings', { body: {} });
+  };
+  expect([(await after(89)).status, (await after(89)).status, (await after(91)).status]).toEqual([200, 200, 401]);
+});
+
+test('an idempotency key belongs to one account and route, and a refusal does not use it up', async () => {
+  const [one, other] = [await openShop(server), await openShop(server)];
+  const contact = { key: 'k', body: { name: 'Once' } };
+  const first = await one.call('createContact', contact);
+  expect(await one.call('createContact', contact)).toEqual(first);
+  expect((await other.call('createContact', contact)).id).not.toBe(first.id);
+
+  await one.refused('checkOutWholesaleCart', { key: 'k', body: {} });
+  await one.product({ minQty: 1 });
+  expect((await one.call('checkOutWholesaleCart', { key: 'k', body: {} })).status).toBe('awaitingPayment');
+});
+
+test('every failure has the one error shape', async () => {
+  const { token } = await openShop(server);
+  const post = () => request(server.url).post('/contacts').auth(token!, { type: 'bearer' }).type('json');
+  const get = (path: string) => request(server.url).get(path).auth(token!, { type: 'bearer' });
+  const answers = [
+    await post().send('{"name":'),
+    await post().send({ name: 'x'.repeat(600_000) }),
+    await get('/contacts?limit=201'),
+    await get('/contacts?cursor=nonsense'),
+    await get('/contacts/unknown'),
+    await get('/no-such-route'),
+  ];
+  expect(answers.map(({ status }) => status)).toEqual([422, 413, 422, 422, 404, 404]);
+  for (const { body } of answers) expect(body).toMatchObject({ code: expect.any(String), message: expect.any(String) });
+});
+
+test('the OpenAPI reference holds every route of the contract', async () => {
+  const { body } = await request(server.url).get('/openapi.json').expect(200);
+  const operations = Object.values<Record<string, { operationId: string }>>(body.paths).flatMap((path) =>
+    Object.values(path),
+  );
+  expect(operations.map(({ operationId }) => operationId).sort()).toEqual(Object.keys(routes).sort());
+  expect(body.components.schemas.Order.properties).toHaveProperty('balanceCents');
+});
