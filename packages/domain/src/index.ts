@@ -3,6 +3,7 @@ export * from './catalog';
 export * from './chat-hours';
 export * from './coupons';
 export * from './errors';
+export * from './invoices';
 export * from './limits';
 export * from './money';
 export * from './orders/after-sale';

@@ -1,1 +1,48 @@
-export type InvoiceTables = Record<never, never>;
+import type { Fulfillment, InvoiceStatus } from '@direct-sales/domain';
+
+/** Its customer, lines and amounts are those of its order. */
+export interface InvoiceRow {
+  accountId: string;
+  id: string;
+  orderId: string;
+  status: InvoiceStatus;
+  fulfillment: Fulfillment;
+  dueDate: string;
+  sentAt: number | null;
+  lastReminderAt: number | null;
+  /** Set while it is sent or overdue. */
+  nextReminderOn: string | null;
+}
+
+export interface LinkRow {
+  accountId: string;
+  id: string;
+  slug: string;
+  title: string | null;
+  active: number;
+  /** The lines, coupons and party as she entered them. They are priced at each visit. */
+  cart: string;
+  clicks: number;
+  uniqueClicks: number;
+  salesCount: number;
+  revenueCents: number;
+  createdAt: number;
+}
+
+export interface OrderPageRow {
+  accountId: string;
+  orderId: string;
+  secret: string;
+  /** The address that was typed on this page: the only one that it ever shows. */
+  address: string | null;
+  /** When the customer finished ordering, and the consultant was told. */
+  placedAt: number | null;
+}
+
+export interface InvoiceTables {
+  invoices: InvoiceRow;
+  links: LinkRow;
+  /** Each visitor's last unique click. */
+  linkVisits: { accountId: string; linkId: string; visitor: string; at: number };
+  orderPages: OrderPageRow;
+}

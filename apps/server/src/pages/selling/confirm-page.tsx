@@ -1,0 +1,84 @@
+import { paymentInputSchema } from '@direct-sales/contract';
+import { formatMoney, payableCents } from '@direct-sales/domain';
+import { z } from 'zod';
+import { AlreadyTried, payOnline } from '../../services/links/checkout';
+import type { OnlineMethod } from '../../services/links/checkout-terms';
+import { urlOfOrderPage } from '../../services/links/order-page';
+import { Layout } from '../Layout';
+import { tryForm, type PageAnswer, type PublicPage, type Visit } from '../page';
+import { hiddenNumber } from './checkout-form';
+import { visitOrder, type OrderVisit } from './order-visit';
+import { OrderSummary, Problem, Shortages } from './parts';
+
+const confirmationSchema = z.object({
+  cardToken: paymentInputSchema.shape.cardToken,
+  totalCents: hiddenNumber,
+  dueCents: hiddenNumber,
+  earlierPayments: hiddenNumber,
+  acceptsWait: z.stringbool(),
+});
+
+/** The method, if the order has its details and can be paid that way. */
+function methodOf(visit: Visit, { stage, terms }: OrderVisit): OnlineMethod | undefined {
+  const ready = stage === 'open' && !terms.asksWho && terms.address !== 'required';
+  return ready ? terms.methods.find((method) => method === visit.param('method')) : undefined;
+}
+
+async function showConfirmation(visit: Visit, message?: string): Promise<PageAnswer> {
+  const seen = await visitOrder(visit);
+  const { books, page, order, terms } = seen;
+  const url = urlOfOrderPage(books, page);
+  const method = methodOf(visit, seen);
+  const cardToken = visit.form.cardToken ?? visit.ctx.URL.searchParams.get('cardToken');
+  if (!method || (method === 'card' && !cardToken)) return { redirect: url };
+
+  const dueCents = payableCents(order);
+  const hidden = {
+    cardToken: cardToken ?? '',
+    totalCents: order.totalCents,
+    dueCents,
+    earlierPayments: order.payments.length,
+    acceptsWait: terms.shortages.length > 0,
+  };
+  return (
+    <Layout title="Confirm your payment" account={books.account}>
+      <Problem message={message} />
+      <OrderSummary order={order} />
+      <Shortages account={books.account} terms={terms} />
+      <form method="post">
+        {Object.entries(hidden).map(([name, value]) => (
+          <input type="hidden" name={name} value={String(value)} />
+        ))}
+        <button>
+          Pay {formatMoney(dueCents)} {method === 'card' ? 'by card' : 'with pay later'}
+        </button>
+      </form>
+      <a class="button outlined" href={url}>
+        Back
+      </a>
+    </Layout>
+  );
+}
+
+/** The gateway's card page comes back here. Opening it charges nothing; only its button does. */
+export const confirmPage: PublicPage = {
+  path: '/pay/:secret/:method',
+  get: (visit) => showConfirmation(visit),
+  async post(visit) {
+    const seen = await visitOrder(visit);
+    const outcome = { redirect: urlOfOrderPage(seen.books, seen.page) };
+    const method = methodOf(visit, seen);
+    if (!method) return outcome;
+    return tryForm(
+      visit,
+      async () => {
+        const payment = { ...confirmationSchema.parse(visit.form), method };
+        await payOnline(seen.books, seen.order.id, payment).catch((error: unknown) => {
+          if (!(error instanceof AlreadyTried)) throw error;
+        });
+        return outcome;
+      },
+      (_form, message) => showConfirmation(visit, message),
+    );
+  },
+};

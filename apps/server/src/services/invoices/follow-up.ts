@@ -1,0 +1,30 @@
+import { dayOf, nextReminderDay } from '@direct-sales/domain';
+import { sql } from 'kysely';
+import type { App } from '../../app';
+import type { Transaction } from '../../db/books';
+import { loadOrder } from '../orders/order-rows';
+import { writeToCustomer } from './letters';
+import { loadInvoiceRow, saveInvoice } from './standing';
+
+/** The first time zone to reach each new day. */
+const EARLIEST_ZONE = 'Pacific/Kiritimati';
+
+/** The invoices that are due a reminder, or have fallen overdue, in at least one time zone. */
+export function invoicesToFollowUp({ database: { reader } }: App): Promise<{ accountId: string; id: string }[]> {
+  const today = dayOf(Date.now(), EARLIEST_ZONE);
+  const invoices = reader.selectFrom('invoices').select(['accountId', 'id']);
+  return invoices
+    .where('nextReminderOn', '<=', today)
+    .union(invoices.where('status', '=', sql.lit('sent')).where('dueDate', '<', today))
+    .execute();
+}
+
+/** However many reminder days have gone by, one reminder goes out, and the next is counted from today. */
+export async function followUp(tx: Transaction, id: string): Promise<void> {
+  const stored = await loadInvoiceRow(tx, id);
+  const order = await loadOrder(tx, stored.orderId);
+  const reminds = stored.nextReminderOn !== null && stored.nextReminderOn <= tx.today;
+  const reminded = { lastReminderAt: tx.now, nextReminderOn: nextReminderDay(stored.dueDate, tx.today) };
+  await saveInvoice(tx, reminds ? { ...stored, ...reminded } : stored, order);
+  if (reminds) await writeToCustomer(tx, stored, order, 'reminder');
+}

@@ -1,0 +1,28 @@
+import { describeDue, formatMoney, type Order } from '@direct-sales/domain';
+import type { Transaction } from '../../db/books';
+import { found } from '../../errors';
+import { loadContact } from '../contacts/contacts';
+import { orderPageUrl } from '../links/order-page';
+import { queueMessage, withdrawMessages } from '../messages/outbox';
+import type { StoredInvoice } from './standing';
+
+/** The invoice itself, or a reminder of it, short enough to go as a text too. It replaces one that still waits. */
+export async function writeToCustomer(
+  tx: Transaction,
+  invoice: StoredInvoice,
+  order: Order,
+  kind: 'invoice' | 'reminder',
+): Promise<void> {
+  const { name, email, phone } = await loadContact(tx, found(order.contactId, 'contact'));
+  const { displayName } = tx.account.settings;
+  const [number, amount] = [`#${order.number}`, formatMoney(order.balanceCents)];
+  const due = describeDue(invoice.dueDate, tx.today);
+  const [subject, news] =
+    kind === 'invoice'
+      ? [`Invoice ${number} from ${displayName}`, `Here is your invoice ${number} for ${amount}. It ${due}.`]
+      : [`Reminder: invoice ${number} from ${displayName}`, `A reminder that ${amount} on invoice ${number} ${due}.`];
+  const url = await orderPageUrl(tx, order.id);
+  const text = [`Hello ${name},`, news, `See it and pay here:\n${url}`, `Thank you,\n${displayName}`].join('\n\n');
+  await withdrawMessages(tx, invoice.id);
+  await queueMessage(tx, { to: { name, email, phone }, subject, text, refId: invoice.id });
+}

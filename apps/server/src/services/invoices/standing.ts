@@ -1,0 +1,31 @@
+import { formatMoney, invoiceStatusOf, isUnpaidInvoice, nextReminderDay, type Order } from '@direct-sales/domain';
+import type { Books, Transaction } from '../../db/books';
+import type { InvoiceRow } from '../../db/tables/invoices';
+import { found } from '../../errors';
+import { withdrawMessages } from '../messages/outbox';
+import { notify } from '../notifications/notifications';
+
+export type StoredInvoice = Omit<InvoiceRow, 'accountId'>;
+
+export async function loadInvoiceRow(books: Books, id: string): Promise<StoredInvoice> {
+  return found(await books.select('invoices').selectAll().where('id', '=', id).executeTakeFirst(), 'invoice');
+}
+
+/** The one writer of invoices. It works out the status and the next reminder, and tells her what she must know. */
+export async function saveInvoice(tx: Transaction, invoice: StoredInvoice, order: Order): Promise<StoredInvoice> {
+  const { id, dueDate } = invoice;
+  const status = invoiceStatusOf(order, dueDate, tx.today);
+  const reminder = invoice.nextReminderOn ?? nextReminderDay(dueDate, tx.today);
+  const saved = { ...invoice, status, nextReminderOn: isUnpaidInvoice(status) ? reminder : null };
+  await tx.upsert('invoices', ['id'], [saved]);
+  if (status === 'paid' || status === 'void') await withdrawMessages(tx, id);
+
+  const name = `Invoice #${order.number} for ${order.contactName}`;
+  if (status === 'paid' && invoice.status !== 'paid') {
+    await notify(tx, 'invoicePaid', id, `${name} is paid: ${formatMoney(order.totalCents)}.`);
+  }
+  if (status === 'overdue' && invoice.status !== 'overdue') {
+    await notify(tx, 'invoiceOverdue', id, `${name} is overdue: ${formatMoney(order.balanceCents)} is unpaid.`);
+  }
+  return saved;
+}

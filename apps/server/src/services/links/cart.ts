@@ -1,0 +1,64 @@
+import type { LineInput } from '@direct-sales/contract';
+import { blankOrder, type Order, type Product } from '@direct-sales/domain';
+import type { Books, Transaction } from '../../db/books';
+import { digest } from '../../ids';
+import { iso } from '../../time';
+import { findProducts } from '../catalog/product-rows';
+import { createOrder, toLineInput } from '../orders/building';
+import { priceOrder } from '../orders/pricing';
+import { enterDetails, type CheckoutDetails } from './checkout';
+import { addOrderPage, findOrderPage, type OrderPage } from './order-page';
+
+/** Something that any visitor can buy: a link's cart, or a featured product. */
+export interface OpenCart {
+  lines: LineInput[];
+  couponCodes: string[];
+  partyId: string | null;
+}
+
+/** A line as she can sell it today: by the way it names, else by her default mode, else not at all. */
+function sellable({ account: { settings } }: Books, line: LineInput, product?: Product): LineInput[] {
+  if (!product) return [];
+  const ways = product.discontinued ? (['inventory'] as const) : [line.fulfillment, settings.defaultOrderMode];
+  const fulfillment = ways.find((way) => way && settings.fulfillmentOptions.includes(way));
+  return fulfillment ? [{ ...line, fulfillment }] : [];
+}
+
+/** The order that buying a cart would make today, without storing it. What has gone since is left out. */
+export async function priceCart(books: Books, { lines, couponCodes, partyId }: OpenCart): Promise<Order> {
+  const products = await findProducts(
+    books,
+    lines.map(({ productId }) => productId),
+  );
+  const party = partyId
+    ? await books.select('parties').select(['id', 'type']).where('id', '=', partyId).executeTakeFirst()
+    : undefined;
+  const start: Order = {
+    ...blankOrder({ id: '', number: 0, kind: 'customer', createdAt: iso(books.now) }),
+    partyId: party?.id ?? null,
+    handOver: party?.type === 'inPerson',
+    coupons: couponCodes.map((code) => ({ code, savedCents: 0 })),
+  };
+  const offered = lines.flatMap((line) => sellable(books, line, products.get(line.productId)));
+  const { order } = await priceOrder(books, start, { lines: offered });
+  return { ...order, balanceCents: order.totalCents };
+}
+
+/** Makes a visit's purchase an order of its own. The same `purchaseKey` again finds that order's page. */
+export async function buyCart(
+  tx: Transaction,
+  cart: OpenCart & { linkId?: string },
+  purchaseKey: string,
+  details: CheckoutDetails,
+): Promise<OrderPage> {
+  const secret = digest(`${tx.account.id} ${purchaseKey}`).slice(0, 24);
+  const earlier = await findOrderPage(tx, 'secret', secret);
+  if (earlier) return earlier;
+
+  const { lines, coupons, partyId } = await priceCart(tx, cart);
+  const input = { lines: lines.map(toLineInput), couponCodes: coupons.map(({ code }) => code), partyId };
+  const order = await createOrder(tx, input, { linkId: cart.linkId ?? null });
+  const page = await addOrderPage(tx, order.id, secret);
+  await enterDetails(tx, order.id, details);
+  return page;
+}
