@@ -16,6 +16,7 @@ export * from './orders/progress';
 export * from './orders/states';
 export * from './orders/tenders';
 export * from './orders/totals';
+export * from './periods';
 export * from './stock/buying';
 export * from './stock/counting';
 export * from './stock/selling';

@@ -1,3 +1,0 @@
-import type { PublicPage } from '../page';
-
-export const recoveryPages: PublicPage[] = [];

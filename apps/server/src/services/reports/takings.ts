@@ -1,0 +1,88 @@
+import type { Takings, TakingsQuery } from '@direct-sales/contract';
+import { fold, sumOf } from '@direct-sales/domain';
+import { sql } from 'kysely';
+import type { Books } from '../../db/books';
+import { total, within } from './ledger';
+import { salesIn } from './sales';
+
+/** A refund counts from the moment of its return, as the sale that it undoes does, whether handed back yet or not. */
+const COUNTS = sql<boolean>`("kind" = 'refund' or "status" = 'succeeded')`;
+
+/** Only an "other" payment is told apart by its label: Venmo is a tender, and a check's number is not. */
+const TENDER_LABEL = sql<string | null>`case when "method" = 'other' then "label" end`;
+
+function paymentGroups(books: Books, query: TakingsQuery) {
+  return books
+    .select('payments')
+    .select(['orderKind', 'kind', 'status', 'method', TENDER_LABEL.as('tenderLabel')])
+    .select([total('amountCents').as('cents'), total(sql`1`).as('count')])
+    .where(within(books, query))
+    .where('status', 'not in', ['failed', 'voided'])
+    .where('amountCents', '!=', 0)
+    .groupBy(['orderKind', 'kind', 'status', 'method', TENDER_LABEL])
+    .execute();
+}
+
+type Group = Awaited<ReturnType<typeof paymentGroups>>[number];
+
+const centsOf = (groups: Group[]): number => sumOf(groups, (group) => group.cents);
+
+function byTender(groups: Group[]): Takings['tenders'] {
+  const tenders = new Map<string, Takings['tenders'][number]>();
+  for (const { method, tenderLabel: label, kind, cents, count } of groups) {
+    const key = `${method} ${fold(label ?? '')}`;
+    const tender = tenders.get(key) ?? { method, label, payments: 0, paidCents: 0, refundedCents: 0 };
+    if (kind === 'payment') tender.payments += count;
+    tender[kind === 'payment' ? 'paidCents' : 'refundedCents'] += Math.abs(cents);
+    tenders.set(key, tender);
+  }
+  return [...tenders.values()].sort((a, b) => b.paidCents - a.paidCents || a.method.localeCompare(b.method));
+}
+
+/** Sets each order's money against its sale. The two differ where an order was paid in parts across the period's edge. */
+function timingDifferences(
+  books: Books,
+  query: TakingsQuery,
+): Promise<Pick<Takings, 'partPaidCents' | 'takenEarlierCents' | 'companyTaxCents'>> {
+  const money = books
+    .select('payments')
+    .select(['orderId', 'amountCents as cents', sql<number>`0`.as('taxCents')])
+    .select(sql<number>`case when "method" = 'company' then 1 else 0 end`.as('byCompany'))
+    .where(within(books, query))
+    .where('orderKind', '=', 'customer')
+    .where(COUNTS);
+  const sales = books
+    .select('sales')
+    .select(['orderId', sql<number>`-("goodsCents" + "taxCents" + "shippingCents")`.as('cents'), 'taxCents'])
+    .select(sql<number>`0`.as('byCompany'))
+    .where(within(books, query));
+  const perOrder = books.db
+    .selectFrom(money.unionAll(sales).as('entries'))
+    .select([total('cents').as('gap'), total('taxCents').as('taxCents'), total('byCompany').as('byCompany')])
+    .groupBy('orderId');
+  return books.db
+    .selectFrom(perOrder.as('gaps'))
+    .select([
+      total(sql`case when "gap" > 0 then "gap" end`).as('partPaidCents'),
+      total(sql`case when "gap" < 0 then -"gap" end`).as('takenEarlierCents'),
+      total(sql`case when "byCompany" > 0 then "taxCents" end`).as('companyTaxCents'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+export async function takings(books: Books, query: TakingsQuery): Promise<Takings> {
+  const groups = await paymentGroups(books, query);
+  const isPending = ({ kind, status }: Group): boolean => kind === 'payment' && status === 'pending';
+  const customers = groups.filter((group) => group.orderKind === 'customer');
+  const hers = customers.filter((group) => group.method !== 'company' && !isPending(group));
+  return {
+    takenCents: centsOf(hers),
+    tenders: byTender(hers),
+    sales: await salesIn(books, query),
+    companyChargedCents: centsOf(customers.filter((group) => group.method === 'company')),
+    ...(await timingDifferences(books, query)),
+    refundsOpenCents: Math.abs(centsOf(hers.filter(({ status }) => status !== 'succeeded'))),
+    pendingCents: centsOf(customers.filter(isPending)),
+    wholesalePaidCents: centsOf(groups.filter((group) => group.orderKind === 'wholesale' && !isPending(group))),
+  };
+}
