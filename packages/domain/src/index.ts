@@ -19,6 +19,7 @@ export * from './orders/totals';
 export * from './periods';
 export * from './stock/buying';
 export * from './stock/counting';
+export * from './stock/cover';
 export * from './stock/selling';
 export * from './stock/shelf';
 export * from './text';

@@ -1,4 +1,9 @@
 import type { stockReportRoutes } from '@direct-sales/contract';
+import { itemInsight } from '../services/stock-reports/item-insight';
+import { shelfValue } from '../services/stock-reports/shelf-value';
 import type { Handlers } from './handler';
 
-export const stockReportHandlers: Handlers<typeof stockReportRoutes> = {};
+export const stockReportHandlers: Handlers<typeof stockReportRoutes> = {
+  getItemInsight: ({ books, params }) => itemInsight(books, params.productId),
+  getShelfValue: ({ books, query }) => shelfValue(books, query.date ?? books.today),
+};

@@ -1,3 +1,70 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export const countQueueSlice = createSlice({ name: 'countQueue', initialState: {}, reducers: {} });
+export interface Count {
+  /** Its `Idempotency-Key`, the same on every try. */
+  key: string;
+  productId: string;
+  name: string;
+  counted: number;
+  /** By the server's clock. */
+  countedAt: string;
+}
+
+/** What the server said of a count, kept until she dismisses it. */
+export interface CountReply extends Count {
+  refused: boolean;
+  message: string;
+}
+
+/** An entry of count mode that she has not saved yet, with what the books expected when she made it. */
+export interface WalkEntry extends Count {
+  expected: number;
+}
+
+/** Stored on the phone: a change of shape needs a new `version`, and a way up from the old one. */
+interface CountQueue {
+  version: 1;
+  /** Oldest first. */
+  waiting: Count[];
+  replies: CountReply[];
+  walk: Record<string, WalkEntry>;
+}
+
+const initialState: CountQueue = { version: 1, waiting: [], replies: [], walk: {} };
+
+export const countQueueSlice = createSlice({
+  name: 'countQueue',
+  initialState,
+  reducers: {
+    countQueued(queue, { payload }: PayloadAction<Count>) {
+      queue.waiting.push(payload);
+      delete queue.walk[payload.productId];
+    },
+    countAnswered(queue, { payload }: PayloadAction<{ key: string; refused: boolean; message: string | null }>) {
+      const { key, refused, message } = payload;
+      const count = queue.waiting.find((waiting) => waiting.key === key);
+      queue.waiting = queue.waiting.filter((waiting) => waiting !== count);
+      if (count && message) queue.replies.push({ ...count, refused, message });
+    },
+    repliesDismissed(queue, { payload: keys }: PayloadAction<string[]>) {
+      queue.replies = queue.replies.filter(({ key }) => !keys.includes(key));
+    },
+    walkEntered(queue, { payload }: PayloadAction<WalkEntry>) {
+      queue.walk[payload.productId] = payload;
+    },
+    walkEntryRemoved(queue, { payload: productId }: PayloadAction<string>) {
+      delete queue.walk[productId];
+    },
+    walkDiscarded(queue) {
+      queue.walk = {};
+    },
+    walkSaved(queue) {
+      queue.waiting.push(...Object.values(queue.walk).map(({ expected, ...count }) => count));
+      queue.waiting.sort((a, b) => Date.parse(a.countedAt) - Date.parse(b.countedAt));
+      queue.walk = {};
+    },
+  },
+});
+
+export const { countQueued, countAnswered, repliesDismissed, walkEntered, walkEntryRemoved, walkDiscarded, walkSaved } =
+  countQueueSlice.actions;

@@ -1,0 +1,63 @@
+import { productInputSchema, unitsField, type ProductDetail } from '@direct-sales/contract';
+import type { Product } from '@direct-sales/domain';
+import { useToast } from '@direct-sales/ui-kit';
+import { useRef } from 'react';
+import { z } from 'zod';
+import { useAppForm, type AppForm } from '../../components';
+import type { PickedFile } from '../../device/types';
+import { useAppNavigation } from '../../navigation/hooks';
+import { useAppDispatch, useWrite } from '../../store';
+import { countQueued } from '../../store/count-queue/slice';
+import { makeCount } from '../../store/count-queue/thunks';
+
+const formSchema = productInputSchema.extend({
+  picture: z.custom<PickedFile | 'kept' | 'none'>(),
+  openingQty: unitsField.optional(),
+  minQty: unitsField.optional(),
+});
+/** An imported product that came without a SKU can stay so. */
+const noSkuSchema = formSchema.partial({ sku: true }) as unknown as typeof formSchema;
+
+export type ProductForm = AppForm<z.input<typeof formSchema>>;
+
+const BLANK = { name: '', sku: '', barcode: '', description: '', components: [], picture: 'none' as const };
+
+interface Options {
+  product: ProductDetail | undefined;
+  bundle: boolean;
+  guard: boolean;
+}
+
+/** Saves the product, and then its picture, minimum and opening count. */
+export function useProductForm({ product, bundle, guard }: Options): ProductForm {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const create = useWrite('createProduct');
+  const update = useWrite('updateProduct');
+  const setPicture = useWrite('setProductPicture');
+  const removePicture = useWrite('removeProductPicture');
+  const setMinimum = useWrite('setMinimum');
+  // Where a later step fails, the form stays open, and saving again must change this product and not add another.
+  const stored = useRef<Product | undefined>(product);
+
+  return useAppForm({
+    schema: product?.sku === '' ? noSkuSchema : formSchema,
+    guard,
+    defaultValues: product ? { ...product, picture: 'kept' } : { ...BLANK, source: bundle ? 'bundle' : 'custom' },
+    async onSubmit({ picture, openingQty, minQty, ...fields }) {
+      const body = { ...fields, wholesaleCents: fields.wholesaleCents ?? 0 };
+      const before = stored.current;
+      const saved = await (before ? update.send({ params: { id: before.id }, body }) : create.send({ body }));
+      stored.current = saved;
+      const { id, name } = saved;
+
+      if (typeof picture === 'object') await setPicture.send({ params: { id }, body: await picture.read() });
+      else if (picture === 'none' && saved.imageUrl) await removePicture.send({ params: { id } });
+      if (minQty) await setMinimum.send({ params: { productId: id }, body: { minQty } });
+      if (openingQty) dispatch(countQueued(dispatch(makeCount({ productId: id, name }, openingQty))));
+      toast(`${name} saved`, { tone: 'success' });
+      navigation.goBack();
+    },
+  });
+}

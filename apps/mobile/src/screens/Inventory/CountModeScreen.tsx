@@ -1,0 +1,103 @@
+import type { InventoryItem } from '@direct-sales/contract';
+import { countOf } from '@direct-sales/domain';
+import { Button, SearchField, useConfirm } from '@direct-sales/ui-kit';
+import { useEffect, useState, type ReactElement } from 'react';
+import { PagedList, ScanSheet, Screen, useSearch } from '../../components';
+import type { ScreenProps } from '../../navigation/types';
+import { useAppDispatch, useAppSelector } from '../../store';
+import { saveForOffline } from '../../store/api/cache';
+import { walkDiscarded, walkEntered } from '../../store/count-queue/slice';
+import { makeCount } from '../../store/count-queue/thunks';
+import { CountReview } from './components/CountReview';
+import { CountSheet } from './components/CountSheet';
+import { WalkRow } from './components/WalkRow';
+import { useInventory, useItemLookup } from './use-inventory';
+
+/** Going from item to item never scrolls the list, so the next page is asked for this far ahead. */
+const ROWS_AHEAD = 10;
+
+/** She walks the shelf with one entry an item. Entries stay on the phone until she saves or discards them. */
+export function CountModeScreen({ navigation }: ScreenProps<'CountMode'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const search = useSearch();
+  const items = useInventory(search.q);
+  const lookUp = useItemLookup();
+  const walk = useAppSelector(({ countQueue }) => countQueue.walk);
+  const [counting, setCounting] = useState<InventoryItem>();
+  const [scanning, setScanning] = useState(false);
+  const [reviewing, setReviewing] = useState(false);
+  const entered = Object.keys(walk).length;
+
+  // The shelf may be where the signal ends.
+  useEffect(() => void dispatch(saveForOffline('listInventory')).catch(() => undefined), [dispatch]);
+
+  const rows = items.data ?? [];
+  const place = rows.findIndex(({ productId }) => productId === counting?.productId);
+  const next = scanning ? undefined : rows.slice(place + 1).find(({ productId }) => !walk[productId]);
+
+  function enter(item: InventoryItem, counted: number, expected: number): void {
+    dispatch(walkEntered({ ...dispatch(makeCount(item, counted)), expected }));
+  }
+
+  async function discard(): Promise<void> {
+    const title = `Discard ${countOf(entered, 'entry', 'entries')}?`;
+    if (await confirm({ title, confirmLabel: 'Discard', destructive: true })) dispatch(walkDiscarded());
+  }
+
+  return (
+    <Screen
+      title="Count the shelf"
+      subtitle={entered > 0 ? `${entered} counted, not saved yet` : 'Tap an item, or scan it'}
+      body="plain"
+      actions={[{ icon: 'trash-can-outline', label: 'Discard this count', disabled: entered === 0, onPress: () => void discard() }]}
+      toolbar={
+        <SearchField
+          label="Search items"
+          {...search.field}
+          action={{ icon: 'barcode-scan', label: 'Scan a barcode', onPress: () => setScanning(true) }}
+        />
+      }
+      footer={<Button label="Review differences" disabled={entered === 0} onPress={() => setReviewing(true)} />}
+    >
+      <PagedList
+        pages={items}
+        keyOf={(item) => item.productId}
+        renderItem={(item) => (
+          <WalkRow
+            item={item}
+            entry={walk[item.productId]}
+            onPress={() => setCounting(item)}
+            onMatch={(expected) => enter(item, expected, expected)}
+          />
+        )}
+        filtered={search.q !== undefined}
+        empty={{
+          icon: 'clipboard-check-outline',
+          title: 'Nothing to count yet',
+          action: { label: 'Add a product', onPress: () => navigation.navigate('ProductEditor') },
+        }}
+      />
+      <ScanSheet
+        visible={scanning && !counting}
+        onScan={(code) => void lookUp(code).then(setCounting)}
+        onClose={() => setScanning(false)}
+      />
+      {counting && (
+        <CountSheet
+          item={counting}
+          initial={walk[counting.productId]?.counted}
+          submitLabel={next || scanning ? 'Next' : 'Done'}
+          onCount={(counted, expected) => {
+            enter(counting, counted, expected);
+            setCounting(next);
+            if (place > rows.length - ROWS_AHEAD) items.loadMore();
+          }}
+          onClose={() => setCounting(undefined)}
+          key={counting.productId}
+        />
+      )}
+      {reviewing && <CountReview onSaved={navigation.goBack} onClose={() => setReviewing(false)} />}
+    </Screen>
+  );
+}

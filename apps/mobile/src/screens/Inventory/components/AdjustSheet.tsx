@@ -1,0 +1,60 @@
+import { qtyField, type InventoryItem } from '@direct-sales/contract';
+import { adjustmentCauseSchema, type AdjustmentCause } from '@direct-sales/domain';
+import { ChoiceChips, SegmentedFilter, useToast } from '@direct-sales/ui-kit';
+import { useState, type ReactElement } from 'react';
+import { messageOf } from '../../../components/use-show-error';
+import { useWrite } from '../../../store';
+import { CAUSE_LABELS, signed, unitsText } from '../wording';
+import { UnitsSheet } from './UnitsSheet';
+
+const DIRECTIONS = [
+  { value: 'off', label: 'Take off' },
+  { value: 'on', label: 'Add' },
+] as const;
+const CAUSES = adjustmentCauseSchema.options.map((value) => ({ value, label: CAUSE_LABELS[value] }));
+
+export function AdjustSheet({ item, onClose }: { item: InventoryItem; onClose: () => void }): ReactElement {
+  const toast = useToast();
+  const move = useWrite('addStockMove');
+  const [direction, setDirection] = useState<'off' | 'on'>('off');
+  const [cause, setCause] = useState<AdjustmentCause>();
+  const [askCause, setAskCause] = useState(false);
+  const [refusal, setRefusal] = useState<string>();
+  const sign = direction === 'off' ? -1 : 1;
+
+  async function save(units: number): Promise<void> {
+    if (!cause) return setAskCause(true);
+    const delta = sign * units;
+    try {
+      await move.send({ body: { kind: 'adjust', productId: item.productId, delta, cause } });
+      toast(`${CAUSE_LABELS[cause]}: ${signed(delta)}`, { tone: 'success' });
+      onClose();
+    } catch (error) {
+      setRefusal(messageOf(error));
+    }
+  }
+
+  return (
+    <UnitsSheet
+      title="Adjust"
+      subtitle={item.name}
+      initial={1}
+      rule={qtyField}
+      hint={(text) => `From ${unitsText(item.qty)} to ${unitsText(item.qty + sign * Number(text))}`}
+      error={refusal}
+      submitting={move.busy}
+      onSubmit={(units) => void save(units)}
+      onClose={onClose}
+    >
+      <SegmentedFilter label="Direction" options={DIRECTIONS} value={direction} onChange={setDirection} />
+      <ChoiceChips
+        label="Cause"
+        hideLabel
+        options={CAUSES}
+        value={cause}
+        error={askCause && !cause ? 'Choose a cause.' : null}
+        onChange={setCause}
+      />
+    </UnitsSheet>
+  );
+}

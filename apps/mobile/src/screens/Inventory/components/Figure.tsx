@@ -1,0 +1,44 @@
+import { makeStyles, Text, Touchable, Icon, Inline, type Tone } from '@direct-sales/ui-kit';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+interface Props {
+  label: string;
+  value: string | number;
+  tone?: Tone;
+  /** Makes it a button that changes the figure. */
+  onPress?: () => void;
+}
+
+/** A large figure over its name. Several share a line equally. */
+export function Figure({ label, value, tone, onPress }: Props): ReactElement {
+  const styles = useStyles();
+  const content = (
+    <>
+      <Text variant="title" tone={tone} align="center">
+        {value}
+      </Text>
+      <Inline gap="xs">
+        <Text variant="label" tone="secondary">
+          {label}
+        </Text>
+        {onPress && <Icon name="pencil-outline" size={14} />}
+      </Inline>
+    </>
+  );
+  const name = `${label}, ${value}`;
+  return onPress ? (
+    <Touchable aria-label={name} onPress={onPress} style={[styles.figure, styles.button]}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={name} style={styles.figure}>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  figure: { flex: 1, alignItems: 'center', paddingVertical: spacing.sm },
+  button: { borderWidth: 1, borderColor: colors.outline, borderRadius: radius.control },
+}));

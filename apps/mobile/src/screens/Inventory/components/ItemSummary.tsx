@@ -1,0 +1,39 @@
+import type { InventoryItem } from '@direct-sales/contract';
+import { formatMoney } from '@direct-sales/domain';
+import { Inline, spacing, StatusCard, ValueRow } from '@direct-sales/ui-kit';
+import type { ReactElement } from 'react';
+import { ProductPicture } from '../../../components';
+import { useCountedItem } from '../use-counts';
+import { stockStatus, unitsText } from '../wording';
+import { Figure } from './Figure';
+
+export function ItemSummary(props: { item: InventoryItem; onSetMinimum: () => void }): ReactElement {
+  const { item } = useCountedItem(props.item);
+  const { label, tone } = stockStatus(item);
+  const details = [
+    { label: 'Owed to customers', value: item.owed },
+    { label: 'Held for part-paid orders', value: item.held },
+    { label: 'Set aside for paid orders', value: item.setAside },
+    { label: 'In the wholesale cart', value: item.inCart },
+  ];
+
+  return (
+    <StatusCard
+      title={item.name}
+      status={label}
+      tone={tone}
+      leading={<ProductPicture product={item} size={48} />}
+      lines={[
+        [item.sku, item.discontinued && 'Discontinued'].filter(Boolean).join(' · '),
+        `Sells at ${formatMoney(item.priceCents)} · costs ${formatMoney(item.costCents)}`,
+      ]}
+    >
+      <Inline style={{ marginTop: spacing.xs }}>
+        <Figure label="In stock" value={unitsText(item.qty)} />
+        <Figure label="Minimum" value={item.minQty} onPress={props.onSetMinimum} />
+        <Figure label="Coming" value={item.incoming} />
+      </Inline>
+      {details.map((row) => row.value > 0 && <ValueRow key={row.label} {...row} />)}
+    </StatusCard>
+  );
+}

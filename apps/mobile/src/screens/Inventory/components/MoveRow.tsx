@@ -1,0 +1,38 @@
+import type { StockMove } from '@direct-sales/contract';
+import { ListRow, type IconName, type Tone } from '@direct-sales/ui-kit';
+import type { ReactElement } from 'react';
+import { useDates } from '../../../components';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { CAUSE_LABELS, signed, unitsText } from '../wording';
+
+const LOOKS: Record<StockMove['kind'], { label: string; icon: IconName; tone: Tone }> = {
+  sale: { label: 'Sold', icon: 'cart-arrow-up', tone: 'accent' },
+  putBack: { label: 'Put back', icon: 'keyboard-return', tone: 'info' },
+  arrival: { label: 'Received', icon: 'package-down', tone: 'success' },
+  count: { label: 'Counted', icon: 'clipboard-check-outline', tone: 'primary' },
+  adjust: { label: 'Adjusted', icon: 'plus-minus-variant', tone: 'warning' },
+};
+
+function titleOf({ kind, reason, cause, counted }: StockMove): string {
+  if (cause) return CAUSE_LABELS[cause];
+  if (kind === 'sale' && reason === 'party') return 'Sold at a party';
+  return counted === null ? LOOKS[kind].label : `${LOOKS[kind].label} ${counted}`;
+}
+
+/** One move of an item's history, with the balance it left. It opens its order. */
+export function MoveRow({ move }: { move: StockMove & { balance: number | null } }): ReactElement {
+  const navigation = useAppNavigation();
+  const dates = useDates();
+  const { refId, orderNumber, balance } = move;
+  return (
+    <ListRow
+      icon={LOOKS[move.kind].icon}
+      iconTone={LOOKS[move.kind].tone}
+      title={titleOf(move)}
+      subtitle={[dates.time(move.at), orderNumber && `Order #${orderNumber}`, move.note].filter(Boolean).join(' · ')}
+      figure={signed(move.delta)}
+      caption={balance === null ? null : `balance ${unitsText(balance)}`}
+      onPress={refId ? () => navigation.push('OrderDetail', { orderId: refId }) : undefined}
+    />
+  );
+}
