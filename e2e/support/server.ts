@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
@@ -29,15 +29,15 @@ export async function startServer(env: Record<string, string> = {}): Promise<Tes
   if (!existsSync(path.join(ROOT, 'apps/mobile/dist/web/index.html'))) {
     throw new Error('Build the app first: npm run build:web -w apps/mobile');
   }
+  execFileSync(process.execPath, ['scripts/build.js', 'server'], { cwd: ROOT, stdio: 'inherit' });
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const dataDir = await mkdtemp(path.join(tmpdir(), 'direct-sales-e2e-'));
   const { DATABASE_URL, SMTP_URL, PUBLIC_URL, ...inherited } = process.env;
-  const child = spawn(process.execPath, ['--import', 'tsx', 'apps/server/src/main.ts'], {
+  const child = spawn(process.execPath, ['apps/server/dist/main.js'], {
     cwd: ROOT,
     env: {
       ...inherited,
-      TSX_TSCONFIG_PATH: 'apps/server/tsconfig.json',
       HOST: '127.0.0.1',
       PORT: String(port),
       DATA_DIR: dataDir,

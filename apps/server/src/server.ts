@@ -7,6 +7,7 @@ import { createApp } from './create-app';
 import { createHttp } from './http';
 import { startJobs } from './jobs/scheduler';
 import { attachRealtime } from './realtime';
+import { finishMailing } from './services/messages/delivery';
 
 export interface RunningServer {
   app: App;
@@ -31,6 +32,7 @@ export async function startServer(config: Config): Promise<RunningServer> {
       const closed = once(http.close(), 'close');
       await realtime.close();
       await Promise.all([closed, jobs.stop()]);
+      await finishMailing(app);
       await app.database.close();
     },
   };

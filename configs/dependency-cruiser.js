@@ -1,0 +1,52 @@
+const TEST = '(\\.test\\.tsx?$|/test/)';
+
+/** Which of our packages each part may import. */
+const ALLOWED = {
+  'packages/domain': [],
+  'packages/contract': ['domain'],
+  'packages/api-client': ['domain', 'contract'],
+  'packages/stand-ins': ['domain', 'contract', 'api-client'],
+  'packages/ui-kit': [],
+  'apps/server': ['domain', 'contract'],
+  'apps/mobile': ['domain', 'contract', 'api-client', 'ui-kit'],
+};
+
+const oneWay = Object.entries(ALLOWED).map(([part, packages]) => ({
+  name: `${part.split('/')[1]}-imports`,
+  severity: 'error',
+  from: { path: `^${part}/`, pathNot: TEST },
+  to: {
+    path: '^(apps|packages)/',
+    pathNot: [part, ...packages.map((name) => `packages/${name}`)].map((p) => `^${p}/`),
+  },
+}));
+
+export default {
+  forbidden: [
+    ...oneWay,
+    {
+      name: 'no-cycles',
+      severity: 'error',
+      from: {},
+      to: { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
+    },
+    {
+      name: 'domain-is-pure',
+      severity: 'error',
+      from: { path: '^packages/domain/', pathNot: TEST },
+      to: { pathNot: ['^packages/domain/', 'node_modules/@?date-fns/'] },
+    },
+    {
+      name: 'services-know-no-pages',
+      severity: 'error',
+      from: { path: '^apps/server/src/(services|db)/' },
+      to: { path: '^apps/server/src/(pages|middleware|cli)/' },
+    },
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    exclude: { path: '^apps/[^/]+/(dist|\\.expo)/' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'require', 'node', 'default'] },
+  },
+};

@@ -1,0 +1,32 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { ROOT } from './run.js';
+import { whenChanged } from './when-changed.js';
+
+/** The libraries written as CommonJS call `require`, which a module does not have. */
+const REQUIRE =
+  "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);";
+
+/**
+ * One bundle starts several times sooner than thousands of files. What is imported lazily gets a file of its own.
+ * The root package's dependencies stay outside, because they bring native code or read files of their own.
+ */
+export function buildServer() {
+  return whenChanged(['apps/server', 'packages/domain', 'packages/contract'], 'apps/server/dist', async (outdir) => {
+    const { build } = await import('esbuild');
+    const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+    await build({
+      absWorkingDir: ROOT,
+      entryPoints: ['apps/server/src/main.ts'],
+      outdir,
+      bundle: true,
+      splitting: true,
+      format: 'esm',
+      platform: 'node',
+      target: 'node20',
+      external: Object.keys(dependencies),
+      banner: { js: REQUIRE },
+      logLevel: 'warning',
+    });
+  });
+}
