@@ -1,10 +1,25 @@
+import { ChangePasswordScreen } from '../../screens/Settings/ChangePasswordScreen';
+import { ChatHoursScreen } from '../../screens/Settings/ChatHoursScreen';
+import { DeleteAccountScreen } from '../../screens/Settings/DeleteAccountScreen';
+import { OrderSettingsScreen } from '../../screens/Settings/OrderSettingsScreen';
+import { ProfileScreen } from '../../screens/Settings/ProfileScreen';
 import { SettingsScreen } from '../../screens/Settings/SettingsScreen';
 import type { ScreenTable } from '../screen-table';
 
 export type SettingsParams = {
   Settings: undefined;
+  OrderSettings: undefined;
+  ChatHours: undefined;
+  Profile: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
 };
 
 export const settingsScreens: ScreenTable<SettingsParams> = {
   Settings: { component: SettingsScreen, path: 'settings' },
+  OrderSettings: { component: OrderSettingsScreen, path: 'settings/orders' },
+  ChatHours: { component: ChatHoursScreen, path: 'settings/chat-hours' },
+  Profile: { component: ProfileScreen, path: 'settings/profile' },
+  ChangePassword: { component: ChangePasswordScreen, path: 'settings/password' },
+  DeleteAccount: { component: DeleteAccountScreen, path: 'settings/delete-account' },
 };

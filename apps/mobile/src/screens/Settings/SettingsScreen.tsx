@@ -1,6 +1,67 @@
+import type { User } from '@direct-sales/contract';
+import { formatMoney } from '@direct-sales/domain';
+import { Button, ListRow, SectionHeader, Stack } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components';
+import { FULFILLMENT_LABELS } from '../../components/cart';
+import type { ScreenProps } from '../../navigation/types';
+import { useSignOut, useUser } from '../../store';
+import { describeChatDays } from './chat-blocks';
+import { EmailRow } from './components/EmailRow';
+import { FaceUnlockSwitch } from './components/FaceUnlockSwitch';
+import { describeTimeZone } from './time-zones';
 
-export function SettingsScreen(): ReactElement {
-  return <Screen title="Settings" />;
+function describeOrderSettings(user: User): string {
+  const shipping = formatMoney(Math.max(user.shippingRateCents, user.minShippingCents));
+  return `${FULFILLMENT_LABELS[user.defaultOrderMode]} by default · ${shipping} shipping · ${user.taxPercent}% tax`;
+}
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const user = useUser();
+  const signOut = useSignOut();
+  const hasPassword = user.expiresAt === null;
+
+  return (
+    <Screen title="Settings" body="scroll">
+      <SectionHeader title="Selling" />
+      <ListRow
+        icon="truck"
+        title="Orders, shipping and tax"
+        subtitle={describeOrderSettings(user)}
+        chevron
+        onPress={() => navigation.navigate('OrderSettings')}
+      />
+      <ListRow
+        icon="chat"
+        title="Chat hours"
+        subtitle={describeChatDays(user.chatBlocks)}
+        chevron
+        onPress={() => navigation.navigate('ChatHours')}
+      />
+      <SectionHeader title="Account" />
+      <ListRow
+        icon="account"
+        title="Name and time zone"
+        subtitle={`${user.displayName} · ${describeTimeZone(user.timeZone)}`}
+        chevron
+        onPress={() => navigation.navigate('Profile')}
+      />
+      {hasPassword && (
+        <>
+          <EmailRow />
+          <ListRow icon="lock" title="Change password" chevron onPress={() => navigation.navigate('ChangePassword')} />
+        </>
+      )}
+      <FaceUnlockSwitch />
+      <Stack padding="lg">
+        <Button variant="outlined" icon="logout" label="Sign out" onPress={() => void signOut()} />
+        <Button
+          variant="text"
+          destructive
+          label="Delete account"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Stack>
+    </Screen>
+  );
 }
