@@ -17,6 +17,8 @@ export * from './orders/states';
 export * from './orders/tenders';
 export * from './orders/totals';
 export * from './periods';
+export * from './parties/credit-ledger';
+export * from './parties/credit-rule';
 export * from './stock/buying';
 export * from './stock/counting';
 export * from './stock/cover';

@@ -1,3 +1,13 @@
-import type { Job } from './job';
+import { findPartiesToRemind, remindADayAhead } from '../services/parties/reminders';
+import { forEachAccount, type Job } from './job';
 
-export const partyJobs: Job[] = [];
+export const partyJobs: Job[] = [
+  {
+    name: 'party reminders',
+    everyMinutes: 10,
+    async run(app) {
+      const parties = await findPartiesToRemind(app);
+      await forEachAccount(app, parties, (books, { id }) => books.transact((tx) => remindADayAhead(tx, id)));
+    },
+  },
+];

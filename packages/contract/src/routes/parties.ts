@@ -1,3 +1,136 @@
+import { z } from 'zod';
+import { flagField, httpsUrlField, idField, optionalText, requiredText, timeField } from '../fields';
+import { pageOf, searchQuery } from '../paging';
 import { defineRoutes } from '../route';
+import { creditRoutes, creditRuleInputSchema, creditRuleSchema } from './credits';
+import { guestRoutes } from './guests';
 
-export const partyRoutes = defineRoutes({});
+export * from './credits';
+export * from './guests';
+
+const MAX_HOSTS = 20;
+
+const partyTypeField = z.enum(['inPerson', 'virtual'], 'Choose in person or virtual.');
+const partyStatusField = z.enum(['upcoming', 'active', 'completed']);
+
+const partySummarySchema = z.object({
+  id: z.string(),
+  type: partyTypeField,
+  title: z.string(),
+  startsAt: z.iso.datetime(),
+  location: z.string().nullable(),
+  onlineUrl: z.string().nullable(),
+  status: partyStatusField.describe('A party is active from its start, or from when she starts it'),
+  hostIds: z.array(z.string()),
+  hostNames: z.array(z.string()),
+  creditRule: creditRuleSchema,
+  salesCents: z.int().describe('Goods on its fully paid orders, after reductions and returns, without tax or shipping'),
+  paidOrders: z.int(),
+  rsvpUrl: z.string(),
+  completedAt: z.iso.datetime().nullable(),
+});
+export type PartySummary = z.infer<typeof partySummarySchema>;
+
+const hostSchema = z.object({
+  contactId: z.string(),
+  name: z.string(),
+  autoCents: z.int().describe('A forecast until the party is completed, and posted from then on'),
+  manualCents: z.int().describe('Given by hand for this party'),
+  halfPriceItems: z.int().describe('For this party, automatic and by hand'),
+  balanceCents: z.int().describe('All her credit, from every party'),
+});
+export type PartyHost = z.infer<typeof hostSchema>;
+
+const owedItemSchema = z
+  .object({
+    partyId: z.string(),
+    orderId: z.string(),
+    orderNumber: z.int(),
+    lineId: z.string(),
+    contactId: z.string().nullable(),
+    contactName: z.string().nullable(),
+    productId: z.string(),
+    name: z.string(),
+    qty: z.int(),
+    fulfilled: z.boolean().describe('Delivered or returned since the party was completed'),
+  })
+  .meta({ id: 'OwedItem' });
+export type OwedItem = z.infer<typeof owedItemSchema>;
+
+const partySchema = partySummarySchema
+  .extend({ hosts: z.array(hostSchema), owedItems: z.array(owedItemSchema) })
+  .meta({ id: 'Party' });
+export type Party = z.infer<typeof partySchema>;
+
+export const partyInputSchema = z.object({
+  type: partyTypeField,
+  title: requiredText(200, 'Give the party a name.'),
+  startsAt: timeField,
+  location: optionalText(500),
+  onlineUrl: httpsUrlField.nullish(),
+  hostIds: z
+    .array(idField, 'Choose at least one host.')
+    .min(1, 'Choose at least one host.')
+    .max(MAX_HOSTS, `A party has at most ${MAX_HOSTS} hosts.`)
+    .refine((ids) => new Set(ids).size === ids.length, 'The same host is listed twice.')
+    .describe('In order: the first gets any cent left over'),
+  creditRule: creditRuleInputSchema,
+  saveAsDefault: z.boolean().optional().describe('New parties start with this credit rule'),
+});
+export type PartyInput = z.output<typeof partyInputSchema>;
+
+const partyQuery = searchQuery.extend({
+  status: partyStatusField.optional(),
+  open: flagField.optional().describe('Not completed'),
+  today: flagField.optional().describe('Starting today, and not completed'),
+});
+export type PartyQuery = z.output<typeof partyQuery>;
+
+export const partyRoutes = defineRoutes({
+  listParties: {
+    method: 'GET',
+    path: '/parties',
+    summary: 'Parties by date: soonest first if only open ones are asked for, and otherwise latest first',
+    query: partyQuery,
+    response: pageOf(partySummarySchema),
+  },
+  createParty: {
+    method: 'POST',
+    path: '/parties',
+    summary: 'Plan a party',
+    body: partyInputSchema,
+    response: partySchema,
+  },
+  getParty: {
+    method: 'GET',
+    path: '/parties/:id',
+    summary: 'One party, with its sales, its hosts’ credit and what is owed',
+    response: partySchema,
+  },
+  updateParty: {
+    method: 'PATCH',
+    path: '/parties/:id',
+    summary: 'Change a party. Once it is completed, other hosts or another rule correct the credit by new entries',
+    body: partyInputSchema.partial(),
+    response: partySchema,
+  },
+  deleteParty: {
+    method: 'DELETE',
+    path: '/parties/:id',
+    summary: 'Delete a party that has no orders and gave no credit',
+  },
+  startParty: {
+    method: 'POST',
+    path: '/parties/:id/start',
+    summary: 'Make a party active ahead of its time',
+    response: partySchema,
+  },
+  completeParty: {
+    method: 'POST',
+    path: '/parties/:id/complete',
+    summary: 'Post the hosts’ credit and record what is owed. Doing it again changes nothing',
+    response: partySchema,
+  },
+  ...guestRoutes,
+  ...creditRoutes,
+});

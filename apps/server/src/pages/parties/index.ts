@@ -1,3 +1,5 @@
 import type { PublicPage } from '../page';
+import { answerPages } from './answer';
+import { invitationPage } from './invitation';
 
-export const partyPages: PublicPage[] = [];
+export const partyPages: PublicPage[] = [invitationPage, ...answerPages];

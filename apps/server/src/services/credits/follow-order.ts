@@ -1,3 +1,31 @@
+import type { Contact } from '@direct-sales/contract';
+import { Conflict, countOf, creditInUse, formatMoney, type CreditUse, type Order } from '@direct-sales/domain';
+import { loadContact } from '../contacts/contacts';
 import type { OrderFollower } from '../orders/follower';
+import { differenceOf } from './automatic';
+import { postEntry } from './ledger';
 
-export const followCredit: OrderFollower = async () => {};
+function assertCovered({ name, creditBalanceCents, halfPriceItems }: Contact, wanted: CreditUse): void {
+  const [cents, items] = [Math.max(0, creditBalanceCents), Math.max(0, halfPriceItems)];
+  const refuse = (left: string, used: string): Conflict =>
+    new Conflict('notEnoughCredit', `${name} has ${left} left, and this order uses ${used}. Change the cart first.`);
+  if (wanted.amountCents > cents) throw refuse(`${formatMoney(cents)} of credit`, formatMoney(wanted.amountCents));
+  if (wanted.halfPriceItems > items) throw refuse(countOf(items, 'half-price item'), String(wanted.halfPriceItems));
+}
+
+/** Spends a host's credit when an order comes to hold it, and gives back what the order no longer uses. */
+export const followCredit: OrderFollower = async (tx, before, after) => {
+  for (const contactId of new Set([before?.contactId, after.contactId])) {
+    if (!contactId) continue;
+    const usedBy = (order: Order | null): CreditUse => creditInUse(order?.contactId === contactId ? order : null);
+    const spent = differenceOf(usedBy(after), usedBy(before));
+    if (!spent) continue;
+    const spending = spent.amountCents > 0 || spent.halfPriceItems > 0;
+    if (spending) assertCovered(await loadContact(tx, contactId), spent);
+    await postEntry(tx, {
+      ...{ kind: 'spend', contactId, partyId: null, orderId: after.id },
+      ...{ amountCents: 0 - spent.amountCents, halfPriceItems: 0 - spent.halfPriceItems },
+      reason: `${spending ? 'Spent on' : 'Given back from'} order #${after.number}`,
+    });
+  }
+};

@@ -1,0 +1,69 @@
+import type { PartySummary } from '@direct-sales/contract';
+import { ListRow, PickerField, SearchField } from '@direct-sales/ui-kit';
+import { useState, type ReactElement } from 'react';
+import { savedRows, useAppDispatch, usePages, useRead } from '../../store';
+import { PagedList } from '../PagedList';
+import { ModalScreen } from '../Screen';
+import { useDates } from '../use-dates';
+import { useSearch } from '../use-search';
+import { PartyRow } from './PartyRow';
+
+const NONE = 'No party';
+
+interface PartyFieldProps {
+  label?: string;
+  /** The party's id. */
+  value: string | null | undefined;
+  onChange: (party: PartySummary | null) => void;
+  error?: string;
+  disabled?: boolean;
+}
+
+/** Shows the chosen party's name, and opens a list to choose another, or none. */
+export function PartyField({ label = 'Party', value, onChange, ...field }: PartyFieldProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const [picking, setPicking] = useState(false);
+  const { data } = useRead('getParty', value ? { params: { id: value } } : null);
+  const title = value && ((data ?? dispatch(savedRows('listParties')).find(({ id }) => id === value))?.title ?? '…');
+
+  function pick(party: PartySummary | null): void {
+    onChange(party);
+    setPicking(false);
+  }
+
+  return (
+    <>
+      <PickerField {...field} label={label} value={title} placeholder={NONE} onPress={() => setPicking(true)} />
+      {picking && <PartyPicker onPick={pick} onClose={() => setPicking(false)} />}
+    </>
+  );
+}
+
+interface PartyPickerProps {
+  onPick: (party: PartySummary | null) => void;
+  onClose: () => void;
+}
+
+function PartyPicker({ onPick, onClose }: PartyPickerProps): ReactElement {
+  const dates = useDates();
+  const search = useSearch();
+  const parties = usePages('listParties', { query: { q: search.q } });
+  return (
+    <ModalScreen
+      visible
+      title="Choose a party"
+      onClose={onClose}
+      toolbar={<SearchField label="Search parties" {...search.field} />}
+    >
+      <PagedList
+        pages={parties}
+        keyOf={(party) => party.id}
+        sectionOf={(party) => dates.dayHeading(party.startsAt)}
+        renderItem={(party) => <PartyRow party={party} onPress={() => onPick(party)} />}
+        header={<ListRow icon="cancel" iconTone="neutral" title={NONE} onPress={() => onPick(null)} />}
+        filtered={search.q !== undefined}
+        empty={{ icon: 'party-popper', title: 'No parties yet', message: 'Plan one on the Parties tab.' }}
+      />
+    </ModalScreen>
+  );
+}
