@@ -1,7 +1,10 @@
 #!/usr/bin/env node
-import { readConfig } from './config';
-import { startServer } from './server';
+import { explain } from './cli/explain';
+import { program } from './cli/program';
 
-const server = await startServer(readConfig(process.env));
-console.log(`Direct Sales Manager is running. Open ${server.app.config.publicUrl ?? server.url}/app/`);
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(explain(error));
+  process.exit(1);
+}

@@ -2,6 +2,7 @@ import { Cron } from 'croner';
 import type { App } from '../app';
 import { describeError } from '../log';
 import { MINUTE } from '../time';
+import { backupJobs } from './backups';
 import { invoiceJobs } from './invoices';
 import type { Job } from './job';
 import { messageJobs } from './messages';
@@ -29,9 +30,9 @@ async function claim({ database }: App, job: Job): Promise<boolean> {
   return true;
 }
 
-/** Runs the jobs whose period has come or, at start-up, all of them. */
+/** Runs the jobs whose period has come or, at start-up, all but the backup, which would hold up the start. */
 export async function runJobs(app: App, which: 'due' | 'all'): Promise<void> {
-  for (const job of JOBS) {
+  for (const job of which === 'all' ? JOBS : [...JOBS, ...backupJobs]) {
     try {
       if ((await claim(app, job)) || which === 'all') await job.run(app);
     } catch (error) {

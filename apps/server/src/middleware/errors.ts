@@ -3,6 +3,7 @@ import { InvalidInput, Refusal, type FieldMessages } from '@direct-sales/domain'
 import type { Middleware } from 'koa';
 import { ZodError } from 'zod';
 import type { App } from '../app';
+import { faultOf, type Fault } from '../db/faults';
 import { NotFound, TooLarge, TooManyRequests, Unauthorized } from '../errors';
 import { describeError } from '../log';
 
@@ -14,7 +15,13 @@ const STATUSES = [
   [TooManyRequests, 429],
 ] as const;
 
-export interface Failure {
+const FAULT_MESSAGES: Record<Fault, string> = {
+  diskFull: 'The server has no room to save this. Try again later.',
+  busy: 'The server is busy. Try again in a moment.',
+  unreachable: 'The server cannot reach its database. Try again in a moment.',
+};
+
+interface Failure {
   status: number;
   body: ErrorBody;
 }
@@ -42,6 +49,8 @@ export function failureOf(app: App, error: unknown): Failure {
   if (status < 500) return { status: 422, body: { code: 'invalid', message: 'The request could not be read.' } };
 
   app.log.error('A request failed', describeError(error));
+  const fault = faultOf(error);
+  if (fault) return { status: 503, body: { code: 'unavailable', message: FAULT_MESSAGES[fault] } };
   return {
     status: 500,
     body: { code: 'serverError', message: 'Something went wrong on the server. Please try again.' },

@@ -1,1 +1,3 @@
-export type OperationTables = Record<never, never>;
+export interface OperationTables {
+  migrations: { version: number; at: number };
+}

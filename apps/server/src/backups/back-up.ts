@@ -1,0 +1,58 @@
+import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { Config } from '../config';
+import type { Database } from '../db/database';
+import { migrate, versionOf } from '../db/migrate';
+import { iso } from '../time';
+import { copyTables } from './copy-tables';
+import { fileOf, withSqliteFile } from './sqlite-file';
+
+/** Page by page, so that requests get their turn. The open read keeps every page as of one moment. */
+async function copyEmbedded(database: Database, file: string): Promise<void> {
+  await withSqliteFile(await fileOf(database), async (_store, connection) => {
+    connection.exec('begin; select count(*) from accounts');
+    await connection.backup(file);
+  });
+  // Without a write-ahead log the copy is one file, which opens on read-only media too.
+  await withSqliteFile(file, async (_store, connection) => connection.pragma('journal_mode = DELETE'));
+}
+
+function copyPostgres(database: Database, file: string): Promise<void> {
+  return withSqliteFile(file, async (copy) => {
+    await migrate(copy, await versionOf(database, database.reader));
+    await copyTables(database, copy);
+  });
+}
+
+/** A backup is an SQLite file, whichever database it is of. It gets its name only once it is whole. */
+export async function backUp(database: Database, file: string): Promise<void> {
+  const partial = `${file}.partial`;
+  await mkdir(dirname(file), { recursive: true, mode: 0o700 });
+  try {
+    await writeFile(partial, '', { mode: 0o600 });
+    await (database.kind === 'sqlite' ? copyEmbedded : copyPostgres)(database, partial);
+    await rename(partial, file);
+  } finally {
+    await rm(partial, { force: true });
+  }
+}
+
+/** A new backup in the backup folder, named by its occasion and time. */
+export async function backUpFor(occasion: string, database: Database, { backupDir }: Config): Promise<string> {
+  const file = join(backupDir, `${occasion}-${iso(Date.now()).replace(/[:.]/g, '-')}.sqlite`);
+  await backUp(database, file);
+  return file;
+}
+
+/** Makes today's backup unless it is there, and only then drops the oldest, with anything a crash left half written. */
+export async function backUpDaily(database: Database, { backupDir, backupsKept }: Config): Promise<void> {
+  const today = `daily-${iso(Date.now()).slice(0, 10)}.sqlite`;
+  await mkdir(backupDir, { recursive: true, mode: 0o700 });
+  const earlier = (await readdir(backupDir)).filter((name) => /^daily-[\d-]{10}\.sqlite/.test(name)).sort();
+  if (earlier.includes(today)) return;
+  await backUp(database, join(backupDir, today));
+
+  const whole = earlier.filter((name) => name.endsWith('.sqlite'));
+  const kept = [...whole, today].slice(-backupsKept);
+  for (const name of earlier) if (!kept.includes(name)) await rm(join(backupDir, name), { force: true });
+}

@@ -1,0 +1,51 @@
+import { Command } from 'commander';
+import { version } from '../../../../package.json';
+import { serve } from './serve';
+
+const SETTINGS = `
+Settings come from the environment:
+  DATA_DIR      the folder of the embedded database
+  DATABASE_URL  PostgreSQL in its place, as postgres://user:password@host/database
+  PORT, HOST    where to listen: 3000 and 127.0.0.1 unless set
+  PUBLIC_URL    the address in links
+  SMTP_URL      outgoing mail
+The others are in docs/operating.md.`;
+
+const dataCommands = () => import('./data-commands');
+
+export const program = new Command('direct-sales')
+  .description('The server and web app of Direct Sales Manager.')
+  .version(version)
+  .addHelpText('afterAll', SETTINGS)
+  .showHelpAfterError('Run direct-sales --help for the commands.');
+
+program.command('serve', { isDefault: true }).description('Serve the API, the public pages and the app').action(serve);
+
+program
+  .command('backup')
+  .description('Copy all data into one file, also while the server runs')
+  .argument('[file]', 'a new file; one in the backup folder unless given')
+  .action(async (file?: string) => (await dataCommands()).backupCommand(file));
+
+program
+  .command('restore')
+  .description('Replace all data with a backup, after backing up what is there')
+  .argument('<file>', 'a backup of either kind of database')
+  .action(async (file: string) => (await dataCommands()).restoreCommand(file));
+
+program
+  .command('check')
+  .description('Work out all stock, payments and credit again, and fail if any differ')
+  .action(async () => (await dataCommands()).checkCommand());
+
+program
+  .command('move')
+  .description('Copy the embedded database into an empty PostgreSQL database, with the server stopped')
+  .argument('<url>', 'postgres://user:password@host/database')
+  .action(async (url: string) => (await dataCommands()).moveCommand(url));
+
+program
+  .command('reset-password')
+  .description('Give an account a new password, print it, and end its sessions')
+  .argument('<email>', 'the address that the account signs in with')
+  .action(async (email: string) => (await import('./reset-password')).resetPasswordCommand(email));
