@@ -1,3 +1,4 @@
+import { CouponEditorScreen } from '../../screens/Selling/CouponEditorScreen';
 import { CouponsScreen } from '../../screens/Selling/CouponsScreen';
 import { MerchantScreen } from '../../screens/Selling/MerchantScreen';
 import { OrderBuilderScreen } from '../../screens/Selling/OrderBuilderScreen';
@@ -5,26 +6,34 @@ import { PaymentScreen } from '../../screens/Selling/PaymentScreen';
 import type { Guest } from '../../store/drafts';
 import type { ScreenTable } from '../screen-table';
 
+export interface BuilderParams {
+  /** Changes a stored order. */
+  orderId?: string;
+  draftId?: string;
+  /** With `partyId`, this or `guest` resumes that guest's draft. */
+  contactId?: string;
+  guest?: Guest;
+  partyId?: string;
+  /** Adds one to the cart that she is working on. */
+  productId?: string;
+  /** Starts from the customer and the lines of a past order. */
+  copyOf?: string;
+}
+
 export type SellingParams = {
-  OrderBuilder:
-    | {
-        orderId?: string;
-        draftId?: string;
-        contactId?: string;
-        partyId?: string;
-        productId?: string;
-        copyOf?: string;
-        guest?: Guest;
-      }
-    | undefined;
+  OrderBuilder: BuilderParams | undefined;
   Payment: { orderId: string };
   Coupons: undefined;
+  /** A new `corporate` coupon is one from her company's flyer. */
+  CouponEditor: { couponId?: string; owner?: 'consultant' | 'corporate' } | undefined;
   Merchant: undefined;
 };
 
 export const sellingScreens: ScreenTable<SellingParams> = {
-  OrderBuilder: { component: OrderBuilderScreen, path: 'sale' },
+  // A guest has no form in an address. The builder moves her into its draft at once.
+  OrderBuilder: { component: OrderBuilderScreen, path: 'sale', parse: { guest: () => undefined } },
   Payment: { component: PaymentScreen, path: 'orders/:orderId/payment' },
   Coupons: { component: CouponsScreen, path: 'coupons' },
+  CouponEditor: { component: CouponEditorScreen, path: 'coupon-editor' },
   Merchant: { component: MerchantScreen, path: 'merchant' },
 };

@@ -1,6 +1,16 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { Loaded } from '../../components';
+import type { ScreenProps } from '../../navigation/types';
+import { useRead } from '../../store';
+import { Till } from './payment/Till';
+import { usePolling } from './use-polling';
 
-export function PaymentScreen(): ReactElement {
-  return <Screen title="Payment" />;
+export function PaymentScreen({ route }: ScreenProps<'Payment'>): ReactElement {
+  const order = useRead('getOrder', { params: { id: route.params.orderId } });
+  usePolling(order, Boolean(order.data?.pendingCents));
+  return (
+    <Loaded read={order} screenTitle="Payment">
+      {(data) => <Till key={data.id} order={data} />}
+    </Loaded>
+  );
 }

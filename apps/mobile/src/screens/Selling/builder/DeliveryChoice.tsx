@@ -1,0 +1,32 @@
+import { formatMoney } from '@direct-sales/domain';
+import { ChoiceChips } from '@direct-sales/ui-kit';
+import type { ReactElement } from 'react';
+import type { CartEditor } from '../../../components/cart';
+
+interface Props {
+  editor: CartEditor;
+  /** Shows nothing where the choice makes no difference to the total. */
+  onlyIfCharged?: boolean;
+}
+
+export function DeliveryChoice({ editor: { cart, edit, pricing }, onlyIfCharged }: Props): ReactElement | null {
+  const { minShippingCents, shippingRateCents } = pricing.settings;
+  const chargeCents = Math.max(cart.shippingRateCents ?? shippingRateCents, minShippingCents);
+  if (onlyIfCharged && chargeCents === 0) return null;
+
+  const shipsAnyway = cart.handOver && cart.lines.some((line) => line.fulfillment === 'dropship');
+  return (
+    <ChoiceChips
+      label="Delivery"
+      hideLabel
+      columns={2}
+      hint={shipsAnyway ? 'Dropship items always ship.' : undefined}
+      options={[
+        { value: 'ship', label: chargeCents ? `Ship, ${formatMoney(chargeCents)}` : 'Ship', icon: 'truck-outline' },
+        { value: 'handOver', label: 'Hand over', icon: 'hand-extended-outline' },
+      ]}
+      value={cart.handOver ? 'handOver' : 'ship'}
+      onChange={(way) => edit((now) => ({ ...now, handOver: way === 'handOver' }))}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import type { Contact } from '@direct-sales/contract';
+import { sumOf } from '@direct-sales/domain';
+import type { Cart } from '../../../components/cart';
+
+export type Rewards = Pick<Contact, 'creditBalanceCents' | 'halfPriceItems'>;
+
+export function halfPriceUnits({ lines }: Cart): number {
+  return sumOf(lines, (line) => line.halfPriceQty);
+}
+
+/** Spends a host's unused half-price items on the dearest units that have no discount, and her credit on the rest. */
+export function withRewards(cart: Cart, rewards: Rewards): Cart {
+  let left = Math.max(0, rewards.halfPriceItems - halfPriceUnits(cart));
+  const added = new Map<string, number>();
+  const undiscounted = cart.lines.filter((line) => !line.discount && line.product.priceCents > 0);
+  for (const line of undiscounted.sort((a, b) => b.product.priceCents - a.product.priceCents)) {
+    const units = Math.min(left, line.qty - line.halfPriceQty);
+    added.set(line.key, units);
+    left -= units;
+  }
+  return {
+    ...cart,
+    creditCents: cart.creditCents || Math.max(0, rewards.creditBalanceCents),
+    lines: cart.lines.map((line) => ({ ...line, halfPriceQty: line.halfPriceQty + (added.get(line.key) ?? 0) })),
+  };
+}

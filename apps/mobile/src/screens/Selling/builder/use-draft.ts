@@ -1,0 +1,60 @@
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef } from 'react';
+import { qtyInCart, setProductQty, useCart, type CartEditor, type EditCart } from '../../../components/cart';
+import type { BuilderParams } from '../../../navigation/features/selling';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { useAppDispatch, useUser } from '../../../store';
+import { changeDraft, draftPriced, dropIfEmpty, type Draft } from '../../../store/drafts';
+import { startingDraft, type Sources } from './starting';
+
+export interface DraftProps {
+  draftId: string;
+  /** The draft on the phone's storage. There is none until she changes something. */
+  kept: Draft | undefined;
+  params: BuilderParams;
+  sources: Sources;
+}
+
+export interface OpenDraft {
+  draft: Draft;
+  change: (update: (draft: Draft) => Draft) => void;
+  editor: CartEditor;
+}
+
+/** The builder's draft. Each change is kept at once, and the screen's address leads back to it. */
+export function useDraft({ draftId, kept, params, sources }: DraftProps): OpenDraft {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { defaultOrderMode } = useUser();
+  const start = useMemo(() => startingDraft(draftId, params, sources), [draftId, params, sources]);
+  const latestStart = useRef(start);
+  useLayoutEffect(() => {
+    latestStart.current = start;
+  });
+
+  const change = useCallback<OpenDraft['change']>(
+    (update) => dispatch(changeDraft(latestStart.current, update)),
+    [dispatch],
+  );
+  const edit = useCallback<EditCart>((update) => change((now) => ({ ...now, cart: update(now.cart) })), [change]);
+  const draft = kept ?? start;
+  const editor = useCart(draft.cart, edit);
+
+  const takeParams = useEffectEvent(() => {
+    const { product } = sources;
+    if (product) edit((cart) => setProductQty(cart, product, qtyInCart(cart, product.id) + 1, defaultOrderMode));
+    else if (params.guest) change((now) => now);
+    navigation.setParams({ draftId, productId: undefined, guest: undefined });
+  });
+  useEffect(() => {
+    takeParams();
+    return () => dispatch(dropIfEmpty(draftId));
+  }, [dispatch, draftId]);
+
+  const { totalCents } = editor.totals;
+  const isTotalStale = kept !== undefined && kept.totalCents !== totalCents;
+  useEffect(() => {
+    if (isTotalStale) dispatch(draftPriced({ id: draftId, totalCents }));
+  }, [dispatch, draftId, isTotalStale, totalCents]);
+
+  return { draft, change, editor };
+}

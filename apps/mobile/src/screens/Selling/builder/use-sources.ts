@@ -1,0 +1,37 @@
+import { useMemo } from 'react';
+import type { BuilderParams } from '../../../navigation/features/selling';
+import { savedRows, useAppDispatch, useIsOffline, useRead, type Read } from '../../../store';
+import type { Draft } from '../../../store/drafts';
+import type { Sources } from './starting';
+
+const byId = (id: string | null | undefined) => (id ? { params: { id } } : null);
+
+/** A record that was never opened on this phone may still be among the rows saved of its list. */
+function orSaved<Row extends { id: string }>(read: Read<Row>, id: string | undefined, rows: () => Row[]): Read<Row> {
+  return !id || read.data ? read : { ...read, data: rows().find((row) => row.id === id) };
+}
+
+/** Reads what the builder needs, as one read. A kept draft waits for nothing but a product that is to be added. */
+export function useSources(params: BuilderParams, kept: Draft | undefined): Read<Sources> {
+  const dispatch = useAppDispatch();
+  const offline = useIsOffline();
+  const { orderId, copyOf, productId, partyId } = params;
+  const order = useRead('getOrder', byId(kept?.order?.id ?? orderId));
+  const copied = useRead('getOrder', byId(copyOf));
+  const party = useRead('getParty', byId(kept?.partyId ?? order.data?.partyId ?? partyId));
+  const contactId = kept
+    ? kept.customer?.contactId
+    : ((order.data ?? copied.data)?.contactId ?? params.contactId);
+  const contact = orSaved(useRead('getContact', byId(contactId)), contactId, () => dispatch(savedRows('listContacts')));
+  const product = orSaved(useRead('getProduct', byId(productId)), productId, () => dispatch(savedRows('listProducts')));
+
+  const needed: (Read<unknown> | false | '' | undefined)[] = [productId && product];
+  if (!kept) needed.push(orderId && order, copyOf && copied, params.contactId && contact, partyId && !offline && party);
+  const missing = needed.find((read) => read && read.data === undefined);
+
+  const data = useMemo(
+    () => ({ order: order.data, copied: copied.data, contact: contact.data, product: product.data, party: party.data }),
+    [order.data, copied.data, contact.data, product.data, party.data],
+  );
+  return missing ? { ...missing, data: undefined } : { ...order, data, error: undefined };
+}

@@ -1,0 +1,92 @@
+import { describeTender, formatMoney, type Order } from '@direct-sales/domain';
+import { Button, Notice, Stack } from '@direct-sales/ui-kit';
+import { useState, type ReactElement } from 'react';
+import { putRead, useAppDispatch, useIsOffline, useUser, useWrite } from '../../../store';
+import { GatewayPage } from '../cards/GatewayPage';
+import type { Payments, Tendered } from './use-payments';
+
+interface Props {
+  order: Order;
+  payments: Payments;
+  changeCents: number;
+  dropshipOrder: Order | undefined;
+  testPaymentsUrl: string | null | undefined;
+  onEdit: (() => void) | undefined;
+}
+
+const describe = ({ input }: Tendered): string => `${describeTender(input)}, ${formatMoney(input.amountCents)}`;
+
+/** What has just happened to the payment, and what she can do about it. */
+export function PaymentNotices(props: Props): ReactElement {
+  const { order, payments, changeCents, dropshipOrder, testPaymentsUrl } = props;
+  const { sending, failure } = payments;
+  const offline = useIsOffline();
+  const [settling, setSettling] = useState(false);
+  const latest = order.payments.at(-1);
+
+  return (
+    <>
+      {offline && !failure?.inDoubt && (
+        <Notice tone="warning" icon="wifi-off" message="Payment needs a connection. The order is saved, and can be paid when you are back online." />
+      )}
+      {sending && <Notice icon="timer-sand" title="Taking the payment" message={describe(sending)} />}
+      {failure && <FailureNotice {...props} />}
+      {latest?.status === 'failed' && !sending && !failure && (
+        <Notice
+          tone="danger"
+          title={`${formatMoney(latest.amountCents)} was declined`}
+          message={`${latest.failure ?? ''} Nothing was charged. Try another way to pay.`.trim()}
+        />
+      )}
+      {changeCents > 0 && <Notice tone="success" title={`Give ${formatMoney(changeCents)} change`} message="That share is paid." />}
+      {order.pendingCents > 0 && (
+        <Notice
+          tone="warning"
+          icon="clock-outline"
+          title={`${formatMoney(order.pendingCents)} is pending`}
+          message="The card processor has not decided yet. The order updates by itself, even if you leave."
+          action={testPaymentsUrl ? { label: 'Settle test payment', onPress: () => setSettling(true) } : undefined}
+        />
+      )}
+      {dropshipOrder && (
+        <Notice message={`The dropship items are now order #${dropshipOrder.number}, ${formatMoney(dropshipOrder.totalCents)}. It comes next.`} />
+      )}
+      {settling && testPaymentsUrl && <GatewayPage title="Test payments" url={testPaymentsUrl} onClose={() => setSettling(false)} />}
+    </>
+  );
+}
+
+function FailureNotice({ order, payments: { failure, retry }, onEdit }: Props): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const takesOpenOrders = useUser().fulfillmentOptions.includes('openOrder');
+  const coverShortages = useWrite('coverShortages');
+  if (!failure) return null;
+
+  function cover(): void {
+    const request = { params: { id: order.id } };
+    coverShortages.run(request, (covered) => {
+      dispatch(putRead('getOrder', request, covered));
+      retry();
+    });
+  }
+
+  if (failure.inDoubt) {
+    return (
+      <Notice
+        tone="warning"
+        title={`No answer yet: ${describe(failure.attempt)}`}
+        message="It may have gone through, so do not take it again. Checking never charges twice."
+        action={{ label: 'Check now', onPress: retry }}
+      />
+    );
+  }
+  return (
+    <Stack gap="sm">
+      <Notice tone="danger" title="Nothing was taken" message={failure.message} />
+      {failure.code === 'outOfStock' && takesOpenOrders && (
+        <Button label="Sell the rest as open-order" loading={coverShortages.busy} onPress={cover} />
+      )}
+      {failure.code === 'outOfStock' && onEdit && <Button label="Change the order" variant="outlined" onPress={onEdit} />}
+    </Stack>
+  );
+}

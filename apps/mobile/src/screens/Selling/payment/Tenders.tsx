@@ -1,0 +1,98 @@
+import type { MerchantState, SavedCard } from '@direct-sales/contract';
+import { isTenderOffered, payableCents, tenderObstacle, type Order, type PaymentMethod } from '@direct-sales/domain';
+import { Card, ListRow, Notice, type Action, type IconName } from '@direct-sales/ui-kit';
+import { useState, type ReactElement } from 'react';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { putRead, useAppDispatch, useUser, useWrite } from '../../../store';
+import { SavedCardRow } from '../cards/SavedCardRow';
+import { useSavedCards } from '../cards/use-saved-cards';
+import { TenderFlow, type Tender } from './TenderFlow';
+import type { Tendered } from './use-payments';
+
+interface Props {
+  order: Order;
+  merchant: MerchantState | undefined;
+  /** No tender can be taken just now. */
+  blocked: boolean;
+  shares: number;
+  onTake: (tendered: Tendered) => void;
+  onSplitOff: (dropshipOrder: Order) => void;
+}
+
+const ROWS: Record<PaymentMethod, { title: string; icon: IconName; subtitle?: string }> = {
+  cash: { title: 'Cash', icon: 'cash' },
+  check: { title: 'Check', icon: 'checkbook' },
+  other: { title: 'Other', icon: 'cellphone', subtitle: 'Venmo, Zelle, a transfer' },
+  card: { title: 'New card', icon: 'credit-card-plus' },
+  payLater: { title: 'Pay later', icon: 'calendar-clock' },
+  company: { title: 'Charged by the company', icon: 'domain', subtitle: 'You placed it on the company’s site' },
+};
+
+/** The ways to pay. Those that this order cannot take are disabled, under the reason and the way out. */
+export function Tenders({ order, merchant, blocked, shares, onTake, onSplitOff }: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const user = useUser();
+  const splitOff = useWrite('splitOffDropship');
+  const holder = order.kind === 'wholesale' ? 'self' : order.contactId;
+  const cards = useSavedCards(holder).data?.items ?? [];
+  const [chosen, setChosen] = useState<Tender>();
+
+  const standing = merchant ? { gatewayConnected: merchant.gatewayConnected, merchantStatus: merchant.status } : user;
+  const obstacleTo = (method: PaymentMethod): string | null => tenderObstacle(order, method, standing);
+  const choose = (method: PaymentMethod, card?: SavedCard) => ({
+    disabled: blocked || Boolean(obstacleTo(method)) || (method === 'card' && !merchant),
+    onPress: () => setChosen({ method, card }),
+  });
+  const row = (method: PaymentMethod) =>
+    isTenderOffered(order, method, standing) && <ListRow {...ROWS[method]} iconTone="primary" chevron {...choose(method)} />;
+  const reason = (method: PaymentMethod, action?: Action) => {
+    const message = obstacleTo(method);
+    return message && <Notice banner message={message} action={action} />;
+  };
+
+  function moveDropship(): void {
+    splitOff.run({ params: { id: order.id } }, (split) => {
+      dispatch(putRead('getOrder', { params: { id: order.id } }, split.order));
+      onSplitOff(split.dropshipOrder);
+    });
+  }
+
+  const canMove = !order.frozen && !order.invoiceId && order.lines.some((line) => line.fulfillment !== 'dropship');
+  const apply = { label: 'Merchant account', onPress: () => navigation.navigate('Merchant') };
+  const outside = (
+    <Card flush key="outside">
+      {reason('cash', canMove ? { label: 'Move dropship items', onPress: moveDropship } : undefined)}
+      {row('cash')}
+      {row('check')}
+      {row('other')}
+    </Card>
+  );
+  const byCard = (
+    <Card flush key="card">
+      {row('company')}
+      {reason('card', standing.gatewayConnected ? apply : undefined)}
+      {cards.map((card) => (
+        <SavedCardRow key={card.id} card={card} {...choose('card', card)} />
+      ))}
+      {row('card')}
+      {row('payLater')}
+    </Card>
+  );
+
+  return (
+    <>
+      {order.kind === 'wholesale' || obstacleTo('cash') ? [byCard, outside] : [outside, byCard]}
+      {chosen && (
+        <TenderFlow
+          tender={chosen}
+          leftCents={payableCents(order)}
+          cardHolder={holder}
+          cardPageUrl={merchant?.cardPageUrl ?? null}
+          {...{ shares, onTake }}
+          onClose={() => setChosen(undefined)}
+        />
+      )}
+    </>
+  );
+}
