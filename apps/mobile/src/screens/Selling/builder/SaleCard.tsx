@@ -38,11 +38,13 @@ export function SaleCard({ open, partyTitle }: { open: OpenDraft; partyTitle?: s
         visible={picking}
         title="Choose the customer"
         none={{ label: WALK_UP, onPick: () => choose(null) }}
-        onNew={offline ? startGuest : undefined}
+        {...(offline && { onNew: startGuest })}
         onPick={choose}
         onClose={() => setPicking(false)}
       />
-      {guestName !== undefined && <GuestSheet name={guestName} onAdd={choose} onClose={() => setGuestName(undefined)} />}
+      {guestName !== undefined && (
+        <GuestSheet name={guestName} onAdd={choose} onClose={() => setGuestName(undefined)} />
+      )}
     </Card>
   );
 }
