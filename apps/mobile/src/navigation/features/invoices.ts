@@ -1,10 +1,11 @@
+import type { InvoiceQuery } from '@direct-sales/contract';
 import { InvoiceDetailScreen } from '../../screens/Invoices/InvoiceDetailScreen';
 import { InvoiceEditorScreen } from '../../screens/Invoices/InvoiceEditorScreen';
 import { InvoicesScreen } from '../../screens/Invoices/InvoicesScreen';
 import type { ScreenTable } from '../screen-table';
 
 export type InvoicesParams = {
-  Invoices: { filter?: 'unpaid' } | undefined;
+  Invoices: { filter?: InvoiceQuery['status'] } | undefined;
   InvoiceDetail: { invoiceId: string };
   InvoiceEditor: { invoiceId?: string; contactId?: string; partyId?: string } | undefined;
 };

@@ -1,6 +1,57 @@
+import type { Invoice } from '@direct-sales/contract';
+import { formatMoney, isUnpaidInvoice } from '@direct-sales/domain';
+import { StatusCard } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { Loaded, Screen, useDates } from '../../components';
+import { CartFooter } from '../../components/cart';
+import { LinesCard } from '../../components/links/LinesCard';
+import { useAppNavigation } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { useRead } from '../../store';
+import { FollowUp } from './components/FollowUp';
+import { MessageNotice } from './components/MessageNotice';
+import { INVOICE_STATUSES } from './invoice-status';
+import { useInvoiceActions } from './use-invoice-actions';
 
-export function InvoiceDetailScreen(): ReactElement {
-  return <Screen title="Invoice" />;
+export function InvoiceDetailScreen({ route }: ScreenProps<'InvoiceDetail'>): ReactElement {
+  const invoice = useRead('getInvoice', { params: { id: route.params.invoiceId } });
+  return (
+    <Loaded read={invoice} screenTitle="Invoice">
+      {(data) => <InvoiceDetail invoice={data} />}
+    </Loaded>
+  );
+}
+
+function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
+  const { id, status, paidAt, paidCents, balanceCents, lastReminderAt, nextReminderOn } = invoice;
+  const navigation = useAppNavigation();
+  const dates = useDates();
+  const { main, menu } = useInvoiceActions(invoice);
+  const { label, tone } = INVOICE_STATUSES[status];
+  const unpaid = isUnpaidInvoice(status);
+  const edit = () => navigation.navigate('InvoiceEditor', { invoiceId: id });
+
+  return (
+    <Screen
+      title={`Invoice #${invoice.number}`}
+      actions={invoice.frozen ? [] : [{ icon: 'pencil-outline', label: 'Edit', onPress: edit }]}
+      menu={menu}
+      footer={<CartFooter totals={invoice} action={main} />}
+    >
+      <StatusCard
+        title={invoice.contactName ?? ''}
+        status={label}
+        tone={tone}
+        lines={[
+          status === 'paid' && paidAt ? `Paid ${dates.date(paidAt)}` : `Due ${dates.date(invoice.dueDate)}`,
+          paidCents > 0 && balanceCents > 0 && `${formatMoney(paidCents)} paid, ${formatMoney(balanceCents)} to go`,
+          unpaid && lastReminderAt && `Last reminder ${dates.date(lastReminderAt)}`,
+          nextReminderOn && `Next reminder ${dates.date(nextReminderOn)}`,
+        ]}
+      />
+      {unpaid && <MessageNotice invoiceId={id} />}
+      <LinesCard lines={invoice.lines} />
+      {unpaid && <FollowUp invoice={invoice} />}
+    </Screen>
+  );
 }

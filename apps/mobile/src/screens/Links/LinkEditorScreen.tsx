@@ -1,6 +1,62 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { linkInputSchema, type Link } from '@direct-sales/contract';
+import { useEffect, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { FormText, Loaded, Screen, useAppForm } from '../../components';
+import { CartFooter, cartFromLines, type CartEditor } from '../../components/cart';
+import { CartCard } from '../../components/links/CartCard';
+import { cartField, useFormCart } from '../../components/links/use-form-cart';
+import { FormParty } from '../../components/links/FormParty';
+import { useAppNavigation } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { useRead, useWrite } from '../../store';
+import { useShowLink } from './use-show-link';
 
-export function LinkEditorScreen(): ReactElement {
-  return <Screen title="New link" />;
+const schema = linkInputSchema.pick({ title: true, partyId: true }).extend({ cart: cartField });
+
+export function LinkEditorScreen({ route }: ScreenProps<'LinkEditor'>): ReactElement {
+  const { linkId: id, partyId } = route.params ?? {};
+  const link = useRead('getLink', id ? { params: { id } } : null);
+  if (!id) return <LinkForm partyId={partyId} />;
+  return (
+    <Loaded read={link} screenTitle="Edit link">
+      {(data) => <LinkForm link={data} partyId={data.partyId} />}
+    </Loaded>
+  );
+}
+
+function LinkForm({ link, partyId = null }: { link?: Link; partyId?: string | null }): ReactElement {
+  const navigation = useAppNavigation();
+  const show = useShowLink();
+  const create = useWrite('createLink');
+  const update = useWrite('updateLink');
+  const form = useAppForm({
+    schema,
+    defaultValues: {
+      title: link?.title ?? '',
+      partyId,
+      cart: { ...cartFromLines(link?.cartLines ?? []), couponCodes: link?.couponCodes ?? [] },
+    },
+    async onSubmit({ title, partyId }) {
+      const body = { title, partyId, cartLines: editor.input.lines, couponCodes: editor.input.couponCodes };
+      const saved = await (link ? update.send({ params: { id: link.id }, body }) : create.send({ body }));
+      show(saved);
+      if (link) navigation.goBack();
+      else navigation.replace('LinkDetail', { linkId: saved.id });
+    },
+  });
+  const editor: CartEditor = useFormCart(form);
+  const { control, setValue } = form;
+  const chosenId = useWatch({ control, name: 'partyId' });
+  const inPerson = useRead('getParty', chosenId ? { params: { id: chosenId } } : null).data?.type === 'inPerson';
+  // What is bought for an in-person party is handed over there, so the total has no shipping.
+  useEffect(() => setValue('cart.handOver', inPerson), [setValue, inPerson]);
+  const save = { label: link ? 'Save link' : 'Create link', loading: form.saving, onPress: form.submit };
+
+  return (
+    <Screen title={link ? 'Edit link' : 'New link'} footer={<CartFooter totals={editor.totals} action={save} />}>
+      <CartCard editor={editor} hideStock />
+      <FormText form={form} name="title" label="Title" hint="Optional. It heads the page that customers see." />
+      <FormParty form={form} name="partyId" />
+    </Screen>
+  );
 }

@@ -1,0 +1,16 @@
+import { Card, ListRow } from '@direct-sales/ui-kit';
+import { useState, type ReactElement } from 'react';
+import { CartCoupons, CartLines, CartPicker, type CartEditor } from '../cart';
+
+/** The products and coupons of an invoice or a link, as a card in a form. */
+export function CartCard({ editor, hideStock }: { editor: CartEditor; hideStock?: boolean }): ReactElement {
+  const [picking, setPicking] = useState(false);
+  return (
+    <Card flush>
+      <CartLines editor={editor} hideStock={hideStock} />
+      <ListRow icon="plus" iconTone="primary" title="Add products" onPress={() => setPicking(true)} />
+      <CartCoupons editor={editor} />
+      <CartPicker editor={editor} visible={picking} onClose={() => setPicking(false)} />
+    </Card>
+  );
+}
