@@ -2,7 +2,13 @@ import { useEffect } from 'react';
 import { useAppDispatch, useIsOffline } from '../store';
 import { saveForOffline } from '../store/api/cache';
 
-const LISTS = ['listProducts', 'listInventory', 'listContacts'] as const;
+const COPIES = [
+  saveForOffline('listProducts'),
+  saveForOffline('listInventory'),
+  saveForOffline('listContacts'),
+  // Under a long price list, the first items by name are not the ones on her shelf.
+  saveForOffline('listInventory', { kept: true }),
+];
 
 /** After the first screen has had its turn. */
 const START_DELAY_MS = 1500;
@@ -16,7 +22,7 @@ export function OfflineCopies(): null {
   useEffect(() => {
     if (offline) return;
     function save(): void {
-      void Promise.allSettled(LISTS.map((name) => dispatch(saveForOffline(name))));
+      void Promise.allSettled(COPIES.map((copy) => dispatch(copy)));
       timer = setTimeout(save, REPEAT_MS);
     }
     let timer = setTimeout(save, START_DELAY_MS);

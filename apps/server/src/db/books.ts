@@ -114,11 +114,15 @@ export class Transaction extends Books {
     return this.upsert(table, [], rows);
   }
 
-  /** Inserts the rows, replacing any that have the same `key` within the account. */
+  /**
+   * Inserts the rows, replacing any that have the same `key` within the account. Naming the `changed` columns spares
+   * the indexes on the others.
+   */
   async upsert<T extends AccountTable>(
     table: T,
     key: (keyof NewRow<T> & string)[],
     rows: readonly NewRow<T>[],
+    changed?: readonly string[],
   ): Promise<void> {
     const name: string = table;
     const keyColumns: string[] = ['accountId', ...key];
@@ -128,7 +132,7 @@ export class Transaction extends Books {
         .map((row) => ({ ...row, accountId: this.account.id }));
       let query = this.anyTables.insertInto(name).values(values);
       if (key.length > 0) {
-        const others = Object.keys(values[0] ?? {}).filter((column) => !keyColumns.includes(column));
+        const others = (changed ?? Object.keys(values[0] ?? {})).filter((column) => !keyColumns.includes(column));
         const replaced = Object.fromEntries(others.map((column) => [column, sql.raw(`excluded."${column}"`)]));
         query = query.onConflict((conflict) => conflict.columns(keyColumns).doUpdateSet(replaced));
       }
@@ -169,4 +173,9 @@ export async function openBooks(app: App, accountId: string, requestOrigin?: str
 
 export function originOf({ config }: App, requestOrigin?: string): string {
   return config.publicUrl ?? requestOrigin ?? `http://localhost:${config.port}`;
+}
+
+/** The columns in which a row differs from the stored one: all of them, if there is none. */
+export function changedColumns<Row extends object>(row: Row, stored: Partial<Row> | null | undefined): string[] {
+  return Object.keys(row).filter((column) => row[column as keyof Row] !== stored?.[column as keyof Row]);
 }

@@ -1,21 +1,42 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import BetterSqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
 import type { Database } from './database';
 import type { Tables } from './tables';
 
 const KEPT_STATEMENTS = 400;
 const LONGEST_KEPT_SQL = 4000;
 
+/** The driver builds a row's object across the native boundary, name by name; from an array it takes half the time. */
+function withQuickRows(statement: BetterSqlite.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  const toRow = (values: unknown): object => {
+    const row: Record<string, unknown> = { ...blank };
+    names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
+    return row;
+  };
+  statement.raw();
+  return {
+    reader: true,
+    run: (parameters) => statement.run(parameters),
+    all: (parameters) => statement.all(parameters).map(toRow),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values);
+    },
+  };
+}
+
 function connect(file: string): Kysely<Tables> {
   const connection = new BetterSqlite(file);
   for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON']) connection.pragma(pragma);
 
   // Kysely prepares every query anew, which costs more than running most of them.
-  const statements = new Map<string, BetterSqlite.Statement>();
-  const prepare = (sql: string): BetterSqlite.Statement => {
-    const statement = statements.get(sql) ?? connection.prepare(sql);
+  const statements = new Map<string, SqliteStatement>();
+  const prepare = (sql: string): SqliteStatement => {
+    const statement = statements.get(sql) ?? withQuickRows(connection.prepare(sql));
     if (statements.size >= KEPT_STATEMENTS) statements.clear();
     if (sql.length <= LONGEST_KEPT_SQL) statements.set(sql, statement);
     return statement;

@@ -66,6 +66,7 @@ export type AdjustmentInput = z.output<typeof adjustmentInputSchema>;
 const inventoryQuery = searchQuery.extend({
   low: flagField.optional().describe('Below the minimum'),
   owed: flagField.optional(),
+  kept: flagField.optional().describe('With units on hand or owed, or with a minimum'),
   out: flagField.optional().describe('None on hand'),
 });
 export type InventoryQuery = z.output<typeof inventoryQuery>;

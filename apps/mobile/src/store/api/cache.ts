@@ -22,18 +22,18 @@ export function putRead<Name extends ReadName>(
 }
 
 /** Saves a list's first thousand rows ahead of need, for `savedRows` and the `offline` option of `usePages`. */
-export function saveForOffline(name: ListName): AppThunk<Promise<void>> {
+export function saveForOffline(name: ListName, query?: AnyRequest['query']): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { savedReads }) => {
     const pages: Page<unknown>[] = [];
     let cursor: string | null | undefined;
     while (cursor !== null && pages.length < WHOLE_LIST.pages) {
       const page = (await dispatch(
-        callAnyRoute(name, { query: { limit: WHOLE_LIST.limit, cursor } }),
+        callAnyRoute(name, { query: { ...query, limit: WHOLE_LIST.limit, cursor } }),
       )) as Page<unknown>;
       pages.push(page);
       cursor = page.nextCursor;
     }
-    savedReads.putPages(readKey('whole', readArg(name)), pages);
+    savedReads.putPages(readKey('whole', readArg(name, { query })), pages);
   };
 }
 

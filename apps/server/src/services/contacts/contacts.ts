@@ -8,7 +8,7 @@ import type { ContactRow } from '../../db/tables/orders';
 import { found } from '../../errors';
 import { newId } from '../../ids';
 import { iso } from '../../time';
-import { orderColumns, toOrder } from '../orders/order-rows';
+import { storeOrder, toOrder } from '../orders/order-rows';
 
 type Identity = Pick<ContactInput, 'name' | 'email' | 'phone'>;
 
@@ -76,8 +76,7 @@ export async function updateContact(tx: Transaction, id: string, change: Partial
   await storeContacts(tx, [contact]);
   if (contact.name !== before.name) {
     const orders = (await tx.select('orders').select('document').where('contactId', '=', id).execute()).map(toOrder);
-    const renamed = orders.map((order) => orderColumns({ ...order, contactName: contact.name }));
-    await tx.upsert('orders', ['id'], renamed);
+    for (const order of orders) await storeOrder(tx, order, { ...order, contactName: contact.name });
   }
   return contact;
 }

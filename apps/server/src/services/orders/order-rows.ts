@@ -1,5 +1,5 @@
 import type { Order, OrderStatus } from '@direct-sales/domain';
-import type { Books } from '../../db/books';
+import { changedColumns, type Books, type Transaction } from '../../db/books';
 import { searchText } from '../../db/search';
 import type { OrderRow } from '../../db/tables/orders';
 import { found } from '../../errors';
@@ -10,7 +10,7 @@ export function toOrder({ document }: Pick<OrderRow, 'document'>): Order {
   return JSON.parse(document) as Order;
 }
 
-export function orderColumns(order: Order): Omit<OrderRow, 'accountId'> {
+function queryColumns(order: Order): Omit<OrderRow, 'accountId' | 'document'> {
   const { id, number, kind, status, contactId, partyId, balanceCents } = order;
   const queued = kind === 'customer' && (status === 'paid' || status === 'fulfilling');
   const names = order.lines.slice(0, 30).map((line) => line.name);
@@ -25,8 +25,13 @@ export function orderColumns(order: Order): Omit<OrderRow, 'accountId'> {
     balanceCents,
     createdAt: Date.parse(order.createdAt),
     search: searchText(`#${number}`, order.contactName, order.confirmationNumber, ...names),
-    document: JSON.stringify(order),
   };
+}
+
+export function storeOrder(tx: Transaction, before: Order | null, after: Order): Promise<void> {
+  const columns = queryColumns(after);
+  const changed = [...changedColumns(columns, before && queryColumns(before)), 'document'];
+  return tx.upsert('orders', before ? ['id'] : [], [{ ...columns, document: JSON.stringify(after) }], changed);
 }
 
 /** An order as it was last stored. */

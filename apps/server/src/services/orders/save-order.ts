@@ -10,7 +10,7 @@ import { followParty } from '../parties/follow-order';
 import { followPayments, followSales } from '../payments/ledgers';
 import { followStock } from '../stock/follow-order';
 import type { OrderFollower } from './follower';
-import { orderColumns } from './order-rows';
+import { storeOrder } from './order-rows';
 
 const FOLLOWERS: OrderFollower[] = [
   followPayments,
@@ -37,7 +37,7 @@ export async function saveOrder(
   let order = withProgress({ ...changed, revision: (before?.revision ?? 0) + 1 }, iso(tx.now));
   if (order.kind === 'customer') order = await followStock(tx, before, order, products);
 
-  await tx.upsert('orders', ['id'], [orderColumns(order)]);
+  await storeOrder(tx, before, order);
   if (event) {
     const { id: orderId, revision, status } = order;
     await tx.insert('orderEvents', [{ orderId, revision, status, text: event, at: tx.now }]);

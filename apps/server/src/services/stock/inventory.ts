@@ -16,6 +16,7 @@ export const STOCK_FILTERS = {
   low: sql<boolean>`qty < "minQty"`,
   owed: sql<boolean>`qty < held`,
   out: sql<boolean>`qty <= 0`,
+  kept: sql<boolean>`(qty <> 0 or "minQty" > 0)`,
 };
 
 type Described = Pick<Product, 'source' | 'sku' | 'name' | 'barcode' | 'imageUrl' | 'priceCents' | 'wholesaleCents'>;
@@ -56,7 +57,8 @@ export async function listInventory(books: Books, query: InventoryQuery): Promis
     .select(['refillQty', 'manualQty', 'costMills', 'updatedAt', 'source', 'sku', 'name', 'barcode', 'imageUrl'])
     .select(['priceCents', 'wholesaleCents', 'discontinued'])
     .where(matches('stock.search', query.q));
-  for (const filter of ['low', 'owed', 'out'] as const) if (query[filter]) rows = rows.where(STOCK_FILTERS[filter]);
+  for (const filter of ['low', 'owed', 'out', 'kept'] as const)
+    if (query[filter]) rows = rows.where(STOCK_FILTERS[filter]);
   return mapPage(await readPage(rows, { by: { 'stock.search': 'text', productId: 'text' } }, query), toItem);
 }
 

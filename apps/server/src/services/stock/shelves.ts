@@ -1,6 +1,6 @@
 import { Conflict, rebalance, unitCostMills, type Product, type Shelf } from '@direct-sales/domain';
 import { OPERATOR_ID } from '../../db/account';
-import type { Transaction } from '../../db/books';
+import { changedColumns, type Transaction } from '../../db/books';
 import type { ClaimRow, StockMoveRow, StockRow } from '../../db/tables/stock';
 import { found } from '../../errors';
 import { newId } from '../../ids';
@@ -8,6 +8,7 @@ import { findProducts, productSearchText } from '../catalog/product-rows';
 import { byProduct, toShelves } from './stock-rows';
 
 type NewMove = Omit<StockMoveRow, 'accountId'>;
+type NewStock = Omit<StockRow, 'accountId' | 'updatedAt'>;
 type MoveReason = Pick<NewMove, 'reason' | 'kind'> &
   Partial<Pick<NewMove, 'at' | 'cause' | 'counted' | 'note' | 'refId' | 'orderNumber'>>;
 
@@ -31,7 +32,7 @@ function cartRankOf({ stock, claims }: Shelf): number | null {
   return stock.refillSkip > 0 ? 2 : null;
 }
 
-function toStockRow(tx: Transaction, shelf: Shelf, product: Product): Omit<StockRow, 'accountId'> {
+function toStockRow(tx: Transaction, shelf: Shelf, product: Product): NewStock {
   return {
     productId: shelf.productId,
     productOwner: product.shared ? OPERATOR_ID : tx.account.id,
@@ -39,7 +40,6 @@ function toStockRow(tx: Transaction, shelf: Shelf, product: Product): Omit<Stock
     ...shelf.stock,
     claimCount: shelf.claims.length,
     cartRank: cartRankOf(shelf),
-    updatedAt: tx.now,
   };
 }
 
@@ -50,10 +50,15 @@ function claimRowsOf(shelves: Shelf[]): Map<string, Omit<ClaimRow, 'accountId'>>
   return new Map(rows.map((row) => [`${row.productId} ${row.lineId}`, row]));
 }
 
-function differs<Row extends object>(row: Row, stored: Row | undefined): boolean {
-  return (Object.keys(row) as (keyof Row)[]).some(
-    (column) => column !== 'updatedAt' && row[column] !== stored?.[column],
-  );
+async function storeStock(tx: Transaction, rows: NewStock[], stored: Map<string, StockRow>): Promise<void> {
+  const columns = new Set(['updatedAt']);
+  const changed = rows.filter((row) => {
+    const own = changedColumns(row, stored.get(row.productId));
+    for (const column of own) columns.add(column);
+    return own.length > 0;
+  });
+  const dated = changed.map((row) => ({ ...row, updatedAt: tx.now }));
+  await tx.upsert('stock', ['productId'], dated, [...columns]);
 }
 
 async function loadStocked(
@@ -102,15 +107,11 @@ export async function changeShelves(
   const claims = claimRowsOf(shelves);
 
   await tx.insert('stockMoves', moves);
-  await tx.upsert(
-    'stock',
-    ['productId'],
-    rows.filter((row) => differs(row, stored.get(row.productId))),
-  );
+  await storeStock(tx, rows, stored);
   await tx.upsert(
     'claims',
     ['productId', 'lineId'],
-    [...claims].filter(([key, row]) => differs(row, claimsBefore.get(key))).map(([, row]) => row),
+    [...claims].filter(([key, row]) => changedColumns(row, claimsBefore.get(key)).length > 0).map(([, row]) => row),
   );
   for (const [key, { productId, lineId }] of claimsBefore) {
     if (!claims.has(key))

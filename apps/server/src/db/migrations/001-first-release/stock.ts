@@ -86,5 +86,5 @@ export async function createStockTables(schema: SchemaBuilder): Promise<void> {
     orderNumber: 'int?',
     costMills: 'int',
   });
-  await schema.index('movesByProduct', 'stockMoves', ['accountId', 'productId', 'at', 'id']);
+  await schema.index('movesByProduct', 'stockMoves', ['accountId', 'productId', 'at', 'id', 'delta']);
 }
