@@ -1,0 +1,96 @@
+import { amountField, priceField, type WholesaleCart } from '@direct-sales/contract';
+import { countOf, formatMoney, totalSteps, type OrderLine, type Totals } from '@direct-sales/domain';
+import { Card, Grow, Inline, Notice, Text, TotalsFooter, ValueRow } from '@direct-sales/ui-kit';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { FormMoney, FormRefusal, ModalScreen, useAppForm } from '../../../components';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { markStale, putRead, useAppDispatch, useWrite } from '../../../store';
+import type { Charges } from '../use-cart';
+
+const chargesSchema = z.object({ shippingRateCents: priceField.optional(), taxCents: amountField.optional() });
+
+function chargesOf(typed: Partial<Charges>): Charges {
+  return { shippingRateCents: priceField.catch(0).parse(typed.shippingRateCents), taxCents: amountField.catch(0).parse(typed.taxCents) };
+}
+
+interface Props {
+  cart: WholesaleCart;
+  leaveOut: string[];
+  price: (charges: Charges) => Totals<OrderLine>;
+  onClose: () => void;
+}
+
+/** Takes what the company charges for shipping and tax, and places the order at the total that she sees. */
+export function Checkout({ cart, leaveOut, price, onClose }: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const update = useWrite('updateOrder');
+  const checkOut = useWrite('checkOutWholesaleCart');
+  const [orderId] = useState(cart.id);
+  const [answered, setAnswered] = useState(false);
+
+  // The order takes the cart's id, so a cart with a new id means that it was placed, even if the answer was lost.
+  const placed = answered || cart.id !== orderId;
+  useEffect(() => {
+    if (!placed) return;
+    onClose();
+    navigation.replace('OrderPlaced', { orderId });
+  }, [placed, orderId, navigation, onClose]);
+
+  const form = useAppForm({
+    schema: chargesSchema,
+    guard: false,
+    defaultValues: { shippingRateCents: cart.shippingRateCents || undefined, taxCents: cart.taxCents || undefined },
+    async onSubmit(values) {
+      const charges = chargesOf(values);
+      const params = { id: orderId };
+      await update.send({ params, body: charges });
+      const order = await checkOut
+        .send({ body: { leaveOut, expectedTotalCents: price(charges).totalCents } })
+        .finally(() => dispatch(markStale(['getWholesaleCart'])));
+      dispatch(putRead('getOrder', { params }, order));
+      setAnswered(true);
+    },
+  });
+  const totals = price(chargesOf(useWatch({ control: form.control })));
+  const unaddressed = new Set(totals.lines.flatMap(({ shipTo }) => (shipTo && !shipTo.address ? `#${shipTo.orderNumber}` : [])));
+
+  return (
+    <ModalScreen
+      visible
+      title="Checkout"
+      body="form"
+      onClose={form.guarded(onClose)}
+      footer={
+        <TotalsFooter
+          label="Total"
+          caption={countOf(new Set(totals.lines.map((line) => line.productId)).size, 'product')}
+          value={formatMoney(totals.totalCents)}
+          action={{ label: 'Place order', loading: form.saving, onPress: form.submit }}
+        />
+      }
+    >
+      <FormRefusal form={form} />
+      {unaddressed.size > 0 && <Notice tone="warning" message={`No delivery address yet for order ${[...unaddressed].join(', ')}.`} />}
+      <Inline align="flex-start">
+        <Grow>
+          <FormMoney form={form} name="shippingRateCents" label="Shipping" />
+        </Grow>
+        <Grow>
+          <FormMoney form={form} name="taxCents" label="Tax" />
+        </Grow>
+      </Inline>
+      <Card>
+        {totalSteps(totals).map(({ label, cents }) => (
+          <ValueRow key={label} label={label} value={formatMoney(cents)} />
+        ))}
+      </Card>
+      <Text tone="secondary">
+        Placing the order marks these units as coming, so they are not ordered twice. Next you get the order sheet for
+        your company’s site, and record how you paid.
+      </Text>
+    </ModalScreen>
+  );
+}

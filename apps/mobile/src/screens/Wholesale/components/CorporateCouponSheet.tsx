@@ -1,0 +1,58 @@
+import type { WholesaleCart } from '@direct-sales/contract';
+import { cleanCouponCode, couponObstacle } from '@direct-sales/domain';
+import { Button, Card, ListRow, Sheet, TextField } from '@direct-sales/ui-kit';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useDates } from '../../../components';
+import { describeCoupon } from '../../../components/cart/describe-coupon';
+import { messageOf } from '../../../components/use-show-error';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { useWrite } from '../../../store';
+import { useCorporateCoupons } from '../use-cart';
+
+const MOST_OFFERED = 4;
+
+/** Takes a corporate coupon's code. It steps aside while she enters one from a flyer, and then offers that too. */
+export function CorporateCouponSheet({ cart, onClose }: { cart: WholesaleCart; onClose: () => void }): ReactElement {
+  const navigation = useAppNavigation();
+  const today = useDates().today();
+  const update = useWrite('updateOrder');
+  const [text, setText] = useState('');
+  const [refusal, setRefusal] = useState<{ text: string; message: string }>();
+  const typed = cleanCouponCode(text);
+  const offered = useCorporateCoupons()
+    .filter(({ code }) => code.includes(typed) && !cart.couponCodes.includes(code))
+    .filter((coupon) => !couponObstacle(coupon, 'wholesale', today))
+    .slice(0, MOST_OFFERED);
+
+  function apply(code: string): void {
+    update
+      .send({ params: { id: cart.id }, body: { couponCodes: [...cart.couponCodes, code] } })
+      .then(onClose, (error: unknown) => setRefusal({ text, message: messageOf(error) }));
+  }
+
+  return (
+    <Sheet visible={useIsFocused()} title="Corporate coupon" onClose={onClose}>
+      <TextField
+        label="Coupon code"
+        kind="code"
+        value={text}
+        error={refusal?.text === text ? refusal.message : null}
+        onChange={setText}
+        onSubmit={() => apply(typed)}
+      />
+      <Card flush>
+        {offered.map((coupon) => (
+          <ListRow key={coupon.id} title={coupon.code} subtitle={describeCoupon(coupon)} onPress={() => apply(coupon.code)} />
+        ))}
+        <ListRow
+          chevron
+          title="Enter one from a flyer"
+          subtitle="For a code that is not known here yet"
+          onPress={() => navigation.push('CouponEditor', { owner: 'corporate' })}
+        />
+      </Card>
+      <Button label="Apply" loading={update.busy} onPress={() => apply(typed)} />
+    </Sheet>
+  );
+}
