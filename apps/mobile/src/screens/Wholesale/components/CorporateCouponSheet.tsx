@@ -43,13 +43,18 @@ export function CorporateCouponSheet({ cart, onClose }: { cart: WholesaleCart; o
       />
       <Card flush>
         {offered.map((coupon) => (
-          <ListRow key={coupon.id} title={coupon.code} subtitle={describeCoupon(coupon)} onPress={() => apply(coupon.code)} />
+          <ListRow
+            key={coupon.id}
+            title={coupon.code}
+            subtitle={describeCoupon(coupon)}
+            onPress={() => apply(coupon.code)}
+          />
         ))}
         <ListRow
           chevron
           title="Enter one from a flyer"
           subtitle="For a code that is not known here yet"
-          onPress={() => navigation.push('CouponEditor', { owner: 'corporate' })}
+          onPress={() => navigation.push('Coupons')}
         />
       </Card>
       <Button label="Apply" loading={update.busy} onPress={() => apply(typed)} />
