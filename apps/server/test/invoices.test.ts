@@ -177,6 +177,24 @@ describe('R2, R3: due dates and reminders', () => {
   });
 });
 
+describe('R4: without PUBLIC_URL', () => {
+  const local = useServer();
+
+  it('a reminder repeats the address that the invoice went out with', async () => {
+    const shop = await openShop(local);
+    const lines = [{ productId: await shop.product(), qty: 1 }];
+    const body = { contactId: await shop.contact(), lines, dueDate: '2027-03-10' };
+    const { id } = await shop.call('createInvoice', { body });
+    const { url, urlIsPublic } = await shop.call('sendInvoice', { params: { id } });
+    vi.setSystemTime(Date.parse('2027-03-07T15:00:00Z'));
+    await runJobs(local.app, 'all');
+    expect(urlIsPublic).toBe(false);
+    expect((await shop.call('listOutbox')).items).toMatchObject([
+      { subject: expect.stringContaining('Reminder'), text: expect.stringContaining(url) },
+    ]);
+  });
+});
+
 describe('the invoice page', () => {
   const shopper = new Shopper(server);
 

@@ -8,7 +8,8 @@ import { LinesCard } from '../../components/links/LinesCard';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useRead } from '../../store';
-import { FollowUp } from './components/FollowUp';
+import { DueDateField } from './components/DueDateField';
+import { InvoiceLink } from './components/InvoiceLink';
 import { MessageNotice } from './components/MessageNotice';
 import { INVOICE_STATUSES } from './invoice-status';
 import { useInvoiceActions } from './use-invoice-actions';
@@ -51,7 +52,8 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
       />
       {unpaid && <MessageNotice invoiceId={id} />}
       <LinesCard lines={invoice.lines} />
-      {unpaid && <FollowUp invoice={invoice} />}
+      {unpaid && <InvoiceLink invoice={invoice} />}
+      {(unpaid || status === 'draft') && <DueDateField invoice={invoice} />}
     </Screen>
   );
 }

@@ -9,6 +9,8 @@ export interface InvoiceRow {
   fulfillment: Fulfillment;
   dueDate: string;
   sentAt: number | null;
+  /** The server's address when it was sent. Without PUBLIC_URL, the job knows no other for its reminders. */
+  sentOrigin: string | null;
   lastReminderAt: number | null;
   /** Set while it is sent or overdue. */
   nextReminderOn: string | null;

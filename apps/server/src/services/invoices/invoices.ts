@@ -11,7 +11,13 @@ import { loadInvoice } from './invoice-rows';
 import { writeToCustomer } from './letters';
 import { loadInvoiceRow, saveInvoice } from './standing';
 
-const NOT_SENT = { status: 'draft', sentAt: null, lastReminderAt: null, nextReminderOn: null } as const;
+const NOT_SENT = {
+  status: 'draft',
+  sentAt: null,
+  sentOrigin: null,
+  lastReminderAt: null,
+  nextReminderOn: null,
+} as const;
 
 function refusal(status: InvoiceStatus, consequence: string): Conflict {
   return new Conflict('invoiceState', `This invoice is already ${status}, so ${consequence}.`);
@@ -51,7 +57,7 @@ export async function sendInvoice(tx: Transaction, id: string): Promise<Invoice>
   const before = await currentOrder(tx, draft.orderId);
   if (before.lines.length === 0) throw new Conflict('invoiceState', 'Add an item before sending the invoice.');
 
-  await saveInvoice(tx, { ...draft, sentAt: tx.now }, before);
+  await saveInvoice(tx, { ...draft, sentAt: tx.now, sentOrigin: tx.origin }, before);
   const order = await saveOrder(
     tx,
     before,

@@ -1,8 +1,8 @@
 import { describeDue, formatMoney, type Order } from '@direct-sales/domain';
-import type { Transaction } from '../../db/books';
+import { originOf, type Transaction } from '../../db/books';
 import { found } from '../../errors';
 import { loadContact } from '../contacts/contacts';
-import { orderPageUrl } from '../links/order-page';
+import { findOrderPage, urlOfOrderPage } from '../links/order-page';
 import { queueMessage, withdrawMessages } from '../messages/outbox';
 import type { StoredInvoice } from './standing';
 
@@ -21,7 +21,8 @@ export async function writeToCustomer(
     kind === 'invoice'
       ? [`Invoice ${number} from ${displayName}`, `Here is your invoice ${number} for ${amount}. It ${due}.`]
       : [`Reminder: invoice ${number} from ${displayName}`, `A reminder that ${amount} on invoice ${number} ${due}.`];
-  const url = await orderPageUrl(tx, order.id);
+  const origin = originOf(tx.app, invoice.sentOrigin ?? tx.origin);
+  const url = urlOfOrderPage({ origin }, found(await findOrderPage(tx, 'orderId', order.id), 'page'));
   const text = [`Hello ${name},`, news, `See it and pay here:\n${url}`, `Thank you,\n${displayName}`].join('\n\n');
   await withdrawMessages(tx, invoice.id);
   await queueMessage(tx, { to: { name, email, phone }, subject, text, refId: invoice.id });

@@ -6,7 +6,7 @@ import { newSecret } from '../../ids';
 
 export type OrderPage = Omit<OrderPageRow, 'accountId'>;
 
-export function urlOfOrderPage({ origin }: Books, { secret }: Pick<OrderPage, 'secret'>): string {
+export function urlOfOrderPage({ origin }: Pick<Books, 'origin'>, { secret }: Pick<OrderPage, 'secret'>): string {
   return `${origin}/pay/${secret}`;
 }
 

@@ -8,6 +8,7 @@ export async function createInvoiceTables(schema: SchemaBuilder): Promise<void> 
     fulfillment: 'text',
     dueDate: 'text',
     sentAt: 'int?',
+    sentOrigin: 'text?',
     lastReminderAt: 'int?',
     nextReminderOn: 'text?',
   });

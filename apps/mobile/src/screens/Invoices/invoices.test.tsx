@@ -1,0 +1,40 @@
+import type { Invoice, OutgoingMessage } from '@direct-sales/contract';
+import { blankOrder } from '@direct-sales/domain';
+import { onePage, sampleContact } from '@direct-sales/stand-ins';
+import { screen } from '@testing-library/react-native';
+import { press, renderScreen, wait } from '../../test/render-app';
+
+const AT = '2027-03-01T18:00:00.000Z';
+
+const DRAFT: Invoice = {
+  ...blankOrder({ id: 'invoice', number: 7, kind: 'customer', createdAt: AT }),
+  ...{ orderId: 'order', contactId: 'contact', contactName: 'Maya Chen', totalCents: 4000, balanceCents: 4000 },
+  ...{ status: 'draft', fulfillment: 'inventory', dueDate: '2027-03-10' },
+  ...{ sentAt: null, lastReminderAt: null, nextReminderOn: null },
+  ...{ url: 'https://shop.example.com/pay/secret', urlIsPublic: true },
+};
+const SENT: Invoice = { ...DRAFT, status: 'sent', frozen: true, sentAt: AT, nextReminderOn: '2027-03-07' };
+
+const QUEUED: OutgoingMessage = {
+  ...{ id: 'message', refId: 'invoice', name: 'Maya Chen', email: 'maya@example.com', phone: null },
+  ...{ subject: 'Invoice', text: 'Hello', status: 'queued', problem: null, createdAt: AT, sentAt: null },
+};
+
+test('an empty list leads to the editor, which asks for a customer', async () => {
+  await renderScreen('Invoices', { answers: { listInvoices: onePage(), listCoupons: onePage() } });
+  await press('Create an invoice');
+  await press('Send invoice');
+  expect(screen.getByText('Choose who the invoice is for.')).toBeTruthy();
+});
+
+test('a sent invoice shows as mailed only once the server has mailed it', async () => {
+  const api = await renderScreen('InvoiceDetail', { params: { invoiceId: 'invoice' }, answers: { getInvoice: DRAFT } });
+  api.answer({ sendInvoice: SENT, getInvoice: SENT, getContact: sampleContact(), listOutbox: onePage(QUEUED) });
+  await press('Send invoice');
+  expect(await screen.findByText('Being mailed to maya@example.com.')).toBeTruthy();
+  expect(screen.getByText('Next reminder Mar 7, 2027')).toBeTruthy();
+
+  api.answer({ listOutbox: onePage({ ...QUEUED, status: 'mailed', sentAt: AT }) });
+  await wait(3500);
+  expect(await screen.findByText(/^Mailed to maya@example.com/)).toBeTruthy();
+});

@@ -1,0 +1,96 @@
+import { dayOf } from '@direct-sales/domain';
+import { expect, expectAccessible, shown } from './support';
+import { Consultant } from './support/consultant';
+import { startServer } from './support/server';
+import { approveMerchant, expectGoodPage, stockSoap, test } from './support/shopping';
+
+const DAY = 86_400_000;
+
+test('she writes and sends an invoice, and her customer pays it by card', async ({
+  page,
+  practiceConsultant: consultant,
+  newCustomer,
+  taps,
+}) => {
+  const { api } = consultant;
+  await approveMerchant(consultant);
+  await stockSoap(consultant);
+  await api.call('createContact', { body: { name: 'Maya Chen', email: 'maya@example.com' } });
+  await consultant.open('invoices');
+  await taps.on('Create an invoice');
+  await taps.on('Send invoice');
+  await expect(shown(page, 'Choose who the invoice is for.')).toBeVisible();
+  await taps.on(/^Customer/);
+  await taps.on(/Maya Chen/);
+  await taps.on('Add products');
+  await taps.on(page.getByRole('button', { name: /^Rose soap/ }).first());
+  await taps.on('Done');
+  await expectAccessible(page);
+  await taps.on('Save');
+  await expect(page.getByRole('heading', { name: 'Invoice #1' })).toBeVisible();
+
+  await taps.on('Edit');
+  await taps.on(page.getByRole('button', { name: /^Rose soap/ }));
+  await taps.on('One more');
+  await taps.on('Done');
+  await taps.on('Send invoice');
+  await expect(shown(page, 'Waiting in Ready to send')).toBeVisible();
+  await expectAccessible(page);
+
+  const [message] = (await api.call('listOutbox')).items;
+  const customer = await newCustomer();
+  await customer.goto(/http\S+/.exec(message!.text)![0]);
+  await expectGoodPage(customer, 'Amount due');
+  await customer.getByRole('button', { name: 'Pay by card' }).click();
+  await customer.getByRole('button', { name: /4242/ }).click();
+  await expectGoodPage(customer, 'Confirm your payment');
+  await customer.getByRole('button', { name: 'Pay $40.00 by card' }).click();
+  await expectGoodPage(customer, 'This invoice is paid');
+
+  await taps.on('Back');
+  await expect(page.getByRole('button', { name: /Maya Chen/ })).toContainText('Paid');
+  await expectAccessible(page);
+});
+
+test('check 7: an invoice due yesterday turns overdue when the job runs, and she is told', async ({
+  page,
+  server,
+  newCustomer,
+  taps,
+}) => {
+  const yesterday = await startServer({
+    DATA_DIR: server.dataDir,
+    NODE_OPTIONS: `--import ${new URL('support/shifted-clock.js', import.meta.url).href}`,
+    CLOCK_SHIFT_MS: String(-DAY),
+  });
+  const earlier = await Consultant.signUp(page, yesterday.url, false);
+  try {
+    const { id: contactId } = await earlier.api.call('createContact', { body: { name: 'Maya Chen' } });
+    const lines = [{ productId: await stockSoap(earlier), qty: 2 }];
+    const dueDate = dayOf(Date.now() - DAY, earlier.session.user.timeZone);
+    const { id } = await earlier.api.call('createInvoice', { body: { contactId, lines, dueDate } });
+    expect((await earlier.api.call('sendInvoice', { params: { id } })).status).toBe('sent');
+  } finally {
+    await yesterday.stop();
+  }
+  // A server runs its jobs as it starts.
+  await (await startServer({ DATA_DIR: server.dataDir })).stop();
+
+  const consultant = new Consultant(page, server.url, earlier.session);
+  const { items: notices } = await consultant.api.call('listNotifications');
+  expect(notices).toMatchObject([{ kind: 'invoiceOverdue' }]);
+  await consultant.open();
+  await taps.on(/Unpaid invoices/);
+  await expect(page.getByRole('button', { name: /^Maya Chen/ })).toContainText('Overdue');
+  await taps.on(/^Maya Chen/);
+
+  const customer = await newCustomer();
+  await customer.goto((await consultant.api.call('getInvoice', { params: { id: notices[0]!.refId } })).url);
+  await expectGoodPage(customer, /This invoice was due on/);
+  await taps.on('More actions');
+  await taps.on('Void invoice');
+  await taps.on('Void');
+  await expect(page.getByRole('button', { name: 'Open the order' })).toBeVisible();
+  await customer.reload();
+  await expectGoodPage(customer, 'This invoice is void');
+});
