@@ -1,8 +1,9 @@
 import { formatMoney, ORDER_STATUS_LABELS, type Order, type OrderStatus } from '@direct-sales/domain';
-import { ListRow, type Tone } from '@direct-sales/ui-kit';
+import { ListRow, type BadgeProps, type Tone } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/hooks';
 import { putRead, useAppDispatch } from '../store';
+import { counterpartOf } from './order-words';
 
 export const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
   draft: 'neutral',
@@ -13,8 +14,27 @@ export const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
   cancelled: 'danger',
 };
 
+function badgesOf({ kind, status, lines, refunds, pendingCents }: Order): BadgeProps[] {
+  const badges: BadgeProps[] = [{ label: ORDER_STATUS_LABELS[status], tone: ORDER_STATUS_TONES[status] }];
+  if (pendingCents > 0) badges.push({ label: 'Payment pending' });
+  if (refunds.some((refund) => refund.status === 'due')) {
+    badges.push({ label: kind === 'customer' ? 'Refund due' : 'Refund expected', tone: 'warning' });
+  } else if (lines.some((line) => line.returnedQty > 0)) badges.push({ label: 'Has a return' });
+  return badges;
+}
+
+interface Props {
+  order: Order;
+  /** In place of its number and whom it is with. */
+  title?: string;
+  /** In place of its status. */
+  badges?: BadgeProps[];
+  /** In place of what is due. */
+  caption?: string;
+}
+
 /** An order in a list, which opens it. */
-export function OrderRow({ order, title }: { order: Order; title: string }): ReactElement {
+export function OrderRow({ order, title, badges, caption }: Props): ReactElement {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const { id, status, lines } = order;
@@ -26,15 +46,17 @@ export function OrderRow({ order, title }: { order: Order; title: string }): Rea
     navigation.push('OrderDetail', { orderId: id });
   }
 
+  const due = status !== 'draft' && order.balanceCents > 0 ? `${formatMoney(order.balanceCents)} due` : null;
   return (
     <ListRow
-      icon="clipboard-text"
-      title={title}
+      icon={order.kind === 'wholesale' ? 'truck-delivery' : 'clipboard-text'}
+      iconTone={order.kind === 'wholesale' ? 'primary' : 'accent'}
+      title={title ?? `#${order.number} · ${counterpartOf(order)}`}
       subtitle={products.join(', ')}
-      badges={[{ label: ORDER_STATUS_LABELS[status], tone: ORDER_STATUS_TONES[status] }]}
+      badges={badges ?? badgesOf(order)}
       figure={formatMoney(order.totalCents)}
-      caption={status === 'awaitingPayment' ? `${formatMoney(order.balanceCents)} due` : null}
-      captionTone="warning"
+      caption={caption ?? due}
+      captionTone={caption ? 'secondary' : 'warning'}
       onPress={open}
     />
   );

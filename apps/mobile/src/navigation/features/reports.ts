@@ -3,7 +3,8 @@ import { TakingsScreen } from '../../screens/Reports/TakingsScreen';
 import type { ScreenTable } from '../screen-table';
 
 export type ReportsParams = {
-  Takings: { partyId?: string } | undefined;
+  /** `month` is a day in the month to open at. */
+  Takings: { partyId?: string; month?: string } | undefined;
   Balances: undefined;
 };
 

@@ -1,0 +1,78 @@
+import { countOf, dueQty, sumOf, type Order, type OrderLine } from '@direct-sales/domain';
+import { Button, List } from '@direct-sales/ui-kit';
+import { useState, type ReactElement } from 'react';
+import { Screen } from '../../components';
+import { counterpartOf } from '../../components/order-words';
+import { useAppNavigation } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { useRead, useWrite } from '../../store';
+import { LoadedOrder } from './components/LoadedOrder';
+import { UnitsRow } from './components/UnitsRow';
+import { useShowChange } from './use-show-change';
+import { readyQty, waitBadge, waitsOf } from './waits';
+
+export function DeliverScreen({ route: { params } }: ScreenProps<'Deliver'>): ReactElement {
+  return (
+    <LoadedOrder orderId={params.orderId} title="Deliver" action="deliver">
+      {(order) => <Delivery order={order} onlyLineId={params.lineId} />}
+    </LoadedOrder>
+  );
+}
+
+/** Starts from all that is ready, or from the one line that she came for. */
+function Delivery({ order, onlyLineId }: { order: Order; onlyLineId?: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const showChange = useShowChange();
+  const deliver = useWrite('deliverOrder');
+  const params = { id: order.id };
+  const waits = useRead('getOrderProgress', { params }).data?.waitingFor ?? [];
+  const [chosen, setChosen] = useState<Record<string, number>>({});
+
+  const due = order.lines.filter((line) => dueQty(line) > 0);
+  const suggested = (line: OrderLine): number => (line.id === (onlyLineId ?? line.id) ? readyQty(line, waits) : 0);
+  const qtyOf = (line: OrderLine): number => Math.min(chosen[line.id] ?? suggested(line), dueQty(line));
+  const lines = due.map((line) => ({ lineId: line.id, qty: qtyOf(line) })).filter(({ qty }) => qty > 0);
+  const units = countOf(
+    sumOf(lines, ({ qty }) => qty),
+    'unit',
+  );
+
+  function save(): void {
+    deliver.run({ params, body: { lines } }, (saved) => {
+      navigation.goBack();
+      showChange(saved.status === 'completed' ? `Order #${order.number} is completed` : `${units} delivered`)(saved);
+    });
+  }
+
+  return (
+    <Screen
+      title="Deliver"
+      subtitle={`#${order.number} · ${counterpartOf(order)}`}
+      body="plain"
+      footer={
+        <Button
+          icon="check"
+          label={`Mark ${units} delivered`}
+          disabledReason={lines.length === 0 ? 'Choose what you handed over.' : null}
+          loading={deliver.busy}
+          onPress={save}
+        />
+      }
+    >
+      <List
+        items={due}
+        keyOf={(line) => line.id}
+        renderItem={(line) => (
+          <UnitsRow
+            name={line.name}
+            subtitle={`${dueQty(line)} to deliver${line.fulfillment === 'dropship' ? ', by the company' : ''}`}
+            badges={waitsOf(line, waits).map((wait) => waitBadge(wait, line.name))}
+            qty={qtyOf(line)}
+            max={dueQty(line)}
+            onChange={(qty) => setChosen({ ...chosen, [line.id]: qty })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

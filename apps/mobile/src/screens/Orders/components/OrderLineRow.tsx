@@ -1,0 +1,66 @@
+import type { Wait } from '@direct-sales/contract';
+import { actionObstacle, dueQty, formatMoney, type Order, type OrderLine } from '@direct-sales/domain';
+import { IconButton, ListRow, type BadgeProps } from '@direct-sales/ui-kit';
+import type { ReactElement } from 'react';
+import { FULFILLMENT_LABELS } from '../../../components/cart';
+import { CART_TAG_LABELS } from '../../../components/order-words';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { waitBadge, waitsOf } from '../waits';
+
+function progressBadge({ qty, deliveredQty }: OrderLine, verb: string): BadgeProps | false {
+  const label = deliveredQty === qty ? `All ${verb}` : `${deliveredQty} of ${qty} ${verb}`;
+  return deliveredQty > 0 && { label, tone: 'success', icon: 'check' };
+}
+
+function saleBadges(line: OrderLine, waits: readonly Wait[]): (BadgeProps | false)[] {
+  return [
+    { label: FULFILLMENT_LABELS[line.fulfillment] },
+    progressBadge(line, 'delivered'),
+    line.returnedQty > 0 && { label: `${line.returnedQty} returned`, tone: 'danger' },
+    ...waitsOf(line, waits).map((wait) => waitBadge(wait, line.name)),
+  ];
+}
+
+function wholesaleBadges(line: OrderLine): (BadgeProps | false)[] {
+  const { tag, shipTo, damagedQty = 0, withdrawnQty } = line;
+  return [
+    shipTo
+      ? { label: `Dropship to ${shipTo.name ?? 'the customer'}, #${shipTo.orderNumber}` }
+      : tag !== null && { label: CART_TAG_LABELS[tag] },
+    progressBadge(line, shipTo ? 'shipped' : 'received'),
+    damagedQty > 0 && { label: `${damagedQty} damaged`, tone: 'danger' },
+    withdrawnQty > damagedQty && { label: `${withdrawnQty - damagedQty} short`, tone: 'danger' },
+  ];
+}
+
+interface Props {
+  order: Order;
+  line: OrderLine;
+  waits: readonly Wait[];
+}
+
+export function OrderLineRow({ order, line, waits }: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const badges = order.kind === 'customer' ? saleBadges(line, waits) : wholesaleBadges(line);
+  const discount = line.discountCents > 0 ? `, ${formatMoney(line.discountCents)} off` : '';
+  const deliverable = order.lines.length > 1 && dueQty(line) > 0 && !actionObstacle(order, 'deliver');
+
+  return (
+    <ListRow
+      icon={line.source === 'bundle' ? 'gift' : 'tag'}
+      title={line.name}
+      subtitle={`${line.qty} × ${formatMoney(line.unitCents)}${discount}`}
+      badges={badges.filter((badge) => badge !== false)}
+      figure={formatMoney(line.totalCents)}
+      trailing={
+        deliverable && (
+          <IconButton
+            icon="package-variant-closed-check"
+            label={`Deliver ${line.name}`}
+            onPress={() => navigation.push('Deliver', { orderId: order.id, lineId: line.id })}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { creditInUse, dueQty, takeBack, type Order, type OrderLine, type ReturnedUnits } from '@direct-sales/domain';
+import { useState } from 'react';
+
+/** The delivered or the undelivered units of a line, and how many of them come back. */
+export interface ReturnPart extends ReturnedUnits {
+  key: string;
+  line: OrderLine;
+  delivered: boolean;
+  max: number;
+}
+
+type Choice = Partial<Pick<ReturnPart, 'qty' | 'restock'>>;
+
+interface ReturnForm {
+  parts: ReturnPart[];
+  units: ReturnedUnits[];
+  refundCents: number;
+  creditCents: number;
+  choose: (part: ReturnPart, choice: Choice) => void;
+  chooseAll: () => void;
+}
+
+/** What she has picked to take back, and what the customer gets for it, by the rule that the server applies. */
+export function useReturn(order: Order): ReturnForm {
+  const [choices, setChoices] = useState<Record<string, Choice>>({});
+
+  function partOf(line: OrderLine, delivered: boolean): ReturnPart {
+    const key = `${line.id} ${delivered}`;
+    const max = delivered ? line.qty - line.returnedQty - dueQty(line) : dueQty(line);
+    const { qty = 0, restock = delivered && line.fulfillment !== 'dropship' } = choices[key] ?? {};
+    return { key, line, lineId: line.id, delivered, max, qty: Math.min(qty, max), restock };
+  }
+
+  const parts = [true, false]
+    .flatMap((delivered) => order.lines.map((line) => partOf(line, delivered)))
+    .filter(({ max }) => max > 0);
+  const units = parts
+    .filter(({ qty }) => qty > 0)
+    .map(({ lineId, qty, restock, delivered }) => ({ lineId, qty, restock, delivered }));
+  const after = takeBack(order, units);
+
+  return {
+    parts,
+    units,
+    refundCents: after.refundCents,
+    creditCents: creditInUse(order).amountCents - creditInUse(after.order).amountCents,
+    choose: ({ key }, choice) => setChoices({ ...choices, [key]: { ...choices[key], ...choice } }),
+    chooseAll: () => setChoices(Object.fromEntries(parts.map(({ key, max, restock }) => [key, { qty: max, restock }]))),
+  };
+}

@@ -1,0 +1,19 @@
+import { formatMoney, profitOf } from '@direct-sales/domain';
+import { Card, ValueRow } from '@direct-sales/ui-kit';
+import type { ReactElement } from 'react';
+
+export function ProfitCard({ figures }: { figures: Parameters<typeof profitOf>[0] }): ReactElement {
+  const profitCents = profitOf(figures);
+  return (
+    <Card title="Profit">
+      <ValueRow label="Goods sold" caption="Without tax or shipping" value={formatMoney(figures.goodsCents)} />
+      <ValueRow label="What they cost you" value={formatMoney(-figures.costCents)} />
+      <ValueRow
+        strong
+        label="Your profit"
+        value={formatMoney(profitCents)}
+        tone={profitCents < 0 ? 'danger' : 'success'}
+      />
+    </Card>
+  );
+}

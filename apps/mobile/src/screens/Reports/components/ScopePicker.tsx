@@ -1,0 +1,88 @@
+import { periodOf, type Period, type PeriodUnit } from '@direct-sales/domain';
+import { DateField, Grow, IconButton, Inline, SegmentedFilter, Text } from '@direct-sales/ui-kit';
+import type { ReactElement } from 'react';
+import { useDates } from '../../../components';
+import { formatDay, type Scope } from '../scope';
+import { PartyField } from './PartyField';
+
+const VIEWS = [
+  { value: 'day', label: 'Day' },
+  { value: 'week', label: 'Week' },
+  { value: 'month', label: 'Month' },
+  { value: 'year', label: 'Year' },
+  { value: 'dates', label: 'Dates' },
+  { value: 'party', label: 'Party' },
+] as const;
+
+function PeriodStepper({
+  unit,
+  day,
+  onChange,
+}: {
+  unit: PeriodUnit;
+  day: string;
+  onChange: (day: string) => void;
+}): ReactElement {
+  const dates = useDates();
+  const { from, to } = periodOf(unit, day);
+  const titles = {
+    day: dates.dayHeading(from),
+    week: `${formatDay(from, 'MMM d')} – ${dates.date(to)}`,
+    month: formatDay(from, 'MMMM yyyy'),
+    year: formatDay(from, 'yyyy'),
+  };
+  const step = (steps: number) => () => onChange(periodOf(unit, day, steps).from);
+  return (
+    <Inline>
+      <IconButton icon="chevron-left" label={`Previous ${unit}`} onPress={step(-1)} />
+      <Grow>
+        <Text variant="heading" align="center" aria-live="polite">
+          {titles[unit]}
+        </Text>
+      </Grow>
+      <IconButton icon="chevron-right" label={`Next ${unit}`} disabled={to >= dates.today()} onPress={step(1)} />
+    </Inline>
+  );
+}
+
+/** Choosing one end beyond the other takes the other along. */
+function DateRange({
+  period: { from, to },
+  onChange,
+}: {
+  period: Period;
+  onChange: (period: Period) => void;
+}): ReactElement {
+  return (
+    <Inline>
+      <Grow>
+        <DateField label="From" value={from} onChange={(day) => onChange({ from: day, to: day > to ? day : to })} />
+      </Grow>
+      <Grow>
+        <DateField label="To" value={to} onChange={(day) => onChange({ from: day < from ? day : from, to: day })} />
+      </Grow>
+    </Inline>
+  );
+}
+
+export function ScopePicker({
+  scope,
+  onChange,
+}: {
+  scope: Scope;
+  onChange: (change: Partial<Scope>) => void;
+}): ReactElement {
+  const { view } = scope;
+  return (
+    <>
+      <SegmentedFilter label="Takings for" options={VIEWS} value={view} onChange={(next) => onChange({ view: next })} />
+      {view === 'party' ? (
+        <PartyField partyId={scope.partyId} onChange={(partyId) => onChange({ partyId })} />
+      ) : view === 'dates' ? (
+        <DateRange period={scope.dates} onChange={(dates) => onChange({ dates })} />
+      ) : (
+        <PeriodStepper unit={view} day={scope.day} onChange={(day) => onChange({ day })} />
+      )}
+    </>
+  );
+}
