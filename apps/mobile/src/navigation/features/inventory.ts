@@ -1,9 +1,10 @@
 import { CountModeScreen } from '../../screens/Inventory/CountModeScreen';
 import { ItemDetailScreen } from '../../screens/Inventory/ItemDetailScreen';
 import { ShelfValueScreen } from '../../screens/Inventory/ShelfValueScreen';
+import type { InventoryFilter } from '../../screens/Inventory/use-inventory';
 import type { ScreenTable } from '../screen-table';
 
-export type InventoryTabParams = { filter?: 'low' | 'owed' | 'out' } | undefined;
+export type InventoryTabParams = { filter?: InventoryFilter } | undefined;
 
 export type InventoryParams = {
   ItemDetail: { productId: string };

@@ -1,6 +1,6 @@
 import type { InventoryItem } from '@direct-sales/contract';
 import { countOf } from '@direct-sales/domain';
-import { Button, SearchField, useConfirm } from '@direct-sales/ui-kit';
+import { Button, SearchField, SegmentedFilter, useConfirm } from '@direct-sales/ui-kit';
 import { useEffect, useState, type ReactElement } from 'react';
 import { PagedList, ScanSheet, Screen, useSearch } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
@@ -16,12 +16,19 @@ import { useInventory, useItemLookup } from './use-inventory';
 /** Going from item to item never scrolls the list, so the next page is asked for this far ahead. */
 const ROWS_AHEAD = 10;
 
+const SCOPES = [
+  { value: 'kept', label: 'Stocked' },
+  { value: 'all', label: 'All items' },
+] as const;
+
 /** She walks the shelf with one entry an item. Entries stay on the phone until she saves or discards them. */
 export function CountModeScreen({ navigation }: ScreenProps<'CountMode'>): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const search = useSearch();
-  const items = useInventory(search.q);
+  const [scope, setScope] = useState<'kept' | 'all'>('kept');
+  const keptOnly = scope === 'kept' && !search.q;
+  const items = useInventory(search.q, keptOnly ? 'kept' : undefined);
   const lookUp = useItemLookup();
   const walk = useAppSelector(({ countQueue }) => countQueue.walk);
   const [counting, setCounting] = useState<InventoryItem>();
@@ -30,7 +37,7 @@ export function CountModeScreen({ navigation }: ScreenProps<'CountMode'>): React
   const entered = Object.keys(walk).length;
 
   // The shelf may be where the signal ends.
-  useEffect(() => void dispatch(saveForOffline('listInventory')).catch(() => undefined), [dispatch]);
+  useEffect(() => void dispatch(saveForOffline('listInventory', { kept: true })).catch(() => undefined), [dispatch]);
 
   const rows = items.data ?? [];
   const place = rows.findIndex(({ productId }) => productId === counting?.productId);
@@ -50,13 +57,24 @@ export function CountModeScreen({ navigation }: ScreenProps<'CountMode'>): React
       title="Count the shelf"
       subtitle={entered > 0 ? `${entered} counted, not saved yet` : 'Tap an item, or scan it'}
       body="plain"
-      actions={[{ icon: 'trash-can-outline', label: 'Discard this count', disabled: entered === 0, onPress: () => void discard() }]}
+      actions={[
+        {
+          icon: 'trash-can-outline',
+          label: 'Discard this count',
+          disabled: entered === 0,
+          onPress: () => void discard(),
+        },
+      ]}
       toolbar={
-        <SearchField
-          label="Search items"
-          {...search.field}
-          action={{ icon: 'barcode-scan', label: 'Scan a barcode', onPress: () => setScanning(true) }}
-        />
+        <>
+          {' '}
+          <SearchField
+            label="Search items"
+            {...search.field}
+            action={{ icon: 'barcode-scan', label: 'Scan a barcode', onPress: () => setScanning(true) }}
+          />
+          <SegmentedFilter label="Items" options={SCOPES} value={keptOnly ? 'kept' : 'all'} onChange={setScope} />
+        </>
       }
       footer={<Button label="Review differences" disabled={entered === 0} onPress={() => setReviewing(true)} />}
     >
@@ -74,8 +92,10 @@ export function CountModeScreen({ navigation }: ScreenProps<'CountMode'>): React
         filtered={search.q !== undefined}
         empty={{
           icon: 'clipboard-check-outline',
-          title: 'Nothing to count yet',
-          action: { label: 'Add a product', onPress: () => navigation.navigate('ProductEditor') },
+          title: keptOnly ? 'Nothing is stocked yet' : 'Nothing to count yet',
+          action: keptOnly
+            ? { label: 'Count from all items', onPress: () => setScope('all') }
+            : { label: 'Add a product', onPress: () => navigation.navigate('ProductEditor') },
         }}
       />
       <ScanSheet

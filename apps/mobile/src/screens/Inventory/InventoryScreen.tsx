@@ -10,12 +10,18 @@ import { useInventory, useItemLookup, useOpenItem } from './use-inventory';
 
 const FILTERS = [
   { value: 'all', label: 'All' },
-  { value: 'low', label: 'Low stock' },
+  { value: 'kept', label: 'Stocked' },
+  { value: 'low', label: 'Low' },
   { value: 'owed', label: 'Owed' },
   { value: 'out', label: 'Out' },
 ] as const;
 
-const NONE = { low: 'Nothing is below its minimum', owed: 'Nothing is owed', out: 'Nothing is out of stock' };
+const NONE = {
+  kept: 'Nothing has stock or a minimum yet',
+  low: 'Nothing is below its minimum',
+  owed: 'Nothing is owed',
+  out: 'Nothing is out of stock',
+};
 
 export function InventoryScreen({ navigation, route }: TabProps<'Inventory'>): ReactElement {
   const filter = route.params?.filter;
@@ -45,12 +51,18 @@ export function InventoryScreen({ navigation, route }: TabProps<'Inventory'>): R
   }
 
   const add = { icon: 'plus', label: 'New product', onPress: () => navigation.navigate('ProductEditor') } as const;
-  const importList = { label: 'Import a price list', onPress: () => navigation.navigate('Import', { kind: 'products' }) };
+  const importList = {
+    label: 'Import a price list',
+    onPress: () => navigation.navigate('Import', { kind: 'products' }),
+  };
   return (
     <Screen
       title="Inventory"
       body="plain"
-      actions={[{ icon: 'clipboard-check-outline', label: 'Count the shelf', onPress: () => navigation.navigate('CountMode') }, add]}
+      actions={[
+        { icon: 'clipboard-check-outline', label: 'Count the shelf', onPress: () => navigation.navigate('CountMode') },
+        add,
+      ]}
       menu={[
         { icon: 'cart-outline', label: 'Wholesale cart', onPress: () => navigation.navigate('WholesaleCart') },
         { icon: 'checkbox-multiple-marked-outline', label: 'Set many minimums', onPress: () => setSelected([]) },
@@ -84,7 +96,9 @@ export function InventoryScreen({ navigation, route }: TabProps<'Inventory'>): R
           />
         </>
       }
-      footer={selected && <Button label="Set minimum" disabled={selected.length === 0} onPress={() => setSheet('minimum')} />}
+      footer={
+        selected && <Button label="Set minimum" disabled={selected.length === 0} onPress={() => setSheet('minimum')} />
+      }
     >
       <PagedList
         pages={items}

@@ -6,6 +6,7 @@ import { callRoute, putRead, savedRows, useAppDispatch, usePages, type Pages } f
 
 /** The server's filters, for the rows that are saved on the phone. */
 const FILTERS = {
+  kept: (item: InventoryItem) => item.qty !== 0 || item.minQty > 0,
   low: (item: InventoryItem) => item.qty < item.minQty,
   owed: (item: InventoryItem) => item.owed > 0,
   out: (item: InventoryItem) => item.qty <= 0,

@@ -1,0 +1,143 @@
+import type { Locator, Page } from '@playwright/test';
+import { expect, expectAccessible, field, shown, test } from './support';
+import { keyIn, sellForCash, stockProduct } from './support/stock';
+
+const button = (page: Page, name: string | RegExp): Locator => page.getByRole('button', { name, exact: true });
+
+test('a refill goes from cart to shelf: placed within four taps of Home, and received within four', async ({
+  page,
+  consultant,
+  taps,
+}) => {
+  const { api } = consultant;
+  const productId = await stockProduct(api, 'Rose balm', { qty: 1, minQty: 3 });
+  await sellForCash(api, [{ productId, qty: 3, fulfillment: 'openOrder' }], 'Maya Chen');
+  await consultant.open();
+
+  await taps.on(/^Wholesale cart/);
+  await expect(button(page, /^Rose balm.*Customer order · 3 Minimum stock · 2/)).toBeVisible();
+  await expect(shown(page, 'min 3 + owed 2 − coming 0 − for customers 3 = 2')).toBeVisible();
+  await expectAccessible(page);
+  await taps.on('Checkout');
+  await taps.on('Place order');
+  await expect(page.getByRole('heading', { name: 'Order placed' })).toBeVisible();
+  expect(taps.count).toBe(3);
+
+  const download = page.waitForEvent('download');
+  await taps.on('CSV');
+  expect((await download).suggestedFilename()).toMatch(/\.csv$/);
+  await field(page, 'Confirmation number').fill('CO-7731');
+  await expectAccessible(page);
+  await taps.on('Done');
+
+  taps.count = 0;
+  await taps.on(/^Receive a delivery/);
+  await taps.on('Receive all 5');
+  await expect(button(page, /^Maya Chen · #1 2 × Rose balm/)).toBeVisible();
+  await taps.on('Done');
+  expect(taps.count).toBe(3);
+
+  expect(await api.call('getInventoryItem', { params: { productId } })).toMatchObject({
+    qty: 3,
+    incoming: 0,
+    inCart: 0,
+  });
+  const { items } = await api.call('listOrders', { query: { kind: 'wholesale' } });
+  expect(items).toMatchObject([{ status: 'completed', confirmationNumber: 'CO-7731', totalCents: 5000 }]);
+});
+
+test('S5: a refill is skipped, restored and lowered, units are added by hand, and a row is left out', async ({
+  page,
+  consultant,
+  taps,
+}) => {
+  const { api } = consultant;
+  await stockProduct(api, 'Rose balm', { qty: 1, minQty: 5 });
+  await stockProduct(api, 'Soy candle', { source: 'custom', minQty: 2 });
+  await stockProduct(api, 'Toner');
+  await api.call('createCoupon', {
+    body: { owner: 'corporate', code: 'TEN', scope: 'cart', type: 'percent', value: 10 },
+  });
+  await consultant.open('wholesale-cart');
+  await expect(shown(page, 'Custom products · not on the order sheet')).toBeVisible();
+
+  await taps.on(/^Rose balm min 5 − have 1 − coming 0 = 4/);
+  await taps.on('Skip the refill');
+  await expect(button(page, 'Total $20.00')).toBeVisible();
+  await taps.on('Restore, Rose balm');
+  await taps.on(/^Rose balm.*Minimum stock · 4/);
+  await taps.on('Decrease Refill');
+  await taps.on('Save');
+  await expect(shown(page, 'Refill lowered to 3')).toBeVisible();
+
+  await taps.on('Add a product');
+  await taps.on(/^Toner/);
+  await keyIn(page, 2);
+  await taps.on('Add');
+  await expect(button(page, 'Total $70.00')).toBeVisible();
+
+  await taps.on('Add a coupon');
+  await field(page, 'Coupon code').fill('nope');
+  await taps.on('Apply');
+  await expect(shown(page, 'There is no coupon with the code NOPE.')).toBeVisible();
+  await field(page, 'Coupon code').fill(' ten ');
+  await taps.on('Apply');
+  await expect(button(page, 'Total $63.00')).toBeVisible();
+
+  await taps.on(/^Soy candle/);
+  await taps.on(page.getByRole('checkbox', { name: /^Leave out of this checkout/ }));
+  await taps.on('Save');
+  await expect(button(page, 'Total $45.00')).toBeVisible();
+  await taps.on('Checkout');
+  await field(page, 'Shipping').fill('$7');
+  await field(page, 'Tax').fill('3,71');
+  await taps.on('Place order');
+  await taps.on('Pay $55.71');
+  await expect(page).toHaveURL(/\/payment$/);
+  expect((await api.call('getWholesaleCart')).lines).toMatchObject([{ name: 'Soy candle', qty: 2 }]);
+});
+
+test('a checkout whose answer is lost places one order, and says so', async ({ page, consultant, network, taps }) => {
+  await stockProduct(consultant.api, 'Rose balm', { minQty: 2 });
+  await consultant.open('wholesale-cart');
+  await network.loseNextAnswer(/checkout/);
+  await taps.on('Checkout');
+  await taps.on('Place order');
+  await expect(page.getByRole('heading', { name: 'Order placed' })).toBeVisible();
+  expect((await consultant.api.call('listOrders')).items).toHaveLength(1);
+});
+
+test('S10: a delivery is received in part with a damaged unit, and then closed short', async ({
+  page,
+  consultant,
+  taps,
+}) => {
+  const { api } = consultant;
+  const productId = await stockProduct(api, 'Rose balm', { minQty: 10 });
+  const item = () => api.call('getInventoryItem', { params: { productId } });
+  await api.call('checkOutWholesaleCart', { body: {} });
+  await consultant.open();
+
+  await taps.on(/^Receive a delivery/);
+  await taps.on('Arrived, Rose balm, 10');
+  await keyIn(page, 11);
+  await taps.on('Done');
+  await expect(shown(page, 'Enter 10 or less.')).toBeVisible();
+  await taps.on('Clear');
+  await keyIn(page, 6);
+  await taps.on('Done');
+  await taps.on('Any damaged? Rose balm');
+  await expectAccessible(page);
+  await taps.on('Receive 6, 1 damaged');
+  await expect(shown(page, '3 still due')).toBeVisible();
+  expect(await item()).toMatchObject({ qty: 6, incoming: 3, inCart: 1 });
+  await taps.on('Done');
+
+  await taps.on(/^Receive a delivery/);
+  await taps.on('More actions');
+  await taps.on('Start from none');
+  await taps.on(page.getByRole('checkbox', { name: /^Close short: 3 units/ }));
+  await taps.on('Close short');
+  await expect(shown(page, 'Completed')).toBeVisible();
+  expect(await item()).toMatchObject({ qty: 6, incoming: 0, inCart: 4 });
+});
