@@ -1,1 +1,16 @@
-export type FileTables = Record<never, never>;
+import type { ImportKind, ImportUpload } from '@direct-sales/contract';
+
+/** A file that waits between its preview and its applying. */
+export interface StoredImport extends ImportUpload {
+  accountId: string;
+  id: string;
+  kind: ImportKind;
+  expiresAt: number;
+  choices: string;
+  /** Null once it is applied. */
+  content: Buffer | null;
+}
+
+export interface FileTables {
+  imports: StoredImport;
+}

@@ -1,3 +1,4 @@
+import { formatDecimal } from '@direct-sales/domain';
 import { stringify } from 'csv-stringify/sync';
 
 /** An amount, written as a plain decimal that a spreadsheet can add up: 1250 cents is 12.50. */
@@ -19,16 +20,11 @@ export function unguardText(cell: string): string {
   return cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
 }
 
-function writeAmount({ cents }: Amount): string {
-  const digits = String(Math.abs(cents)).padStart(3, '0');
-  return `${cents < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
-}
-
 function writeCell(cell: Cell): string {
   if (cell === null || cell === undefined) return '';
   if (typeof cell === 'string') return FORMULA.test(cell) ? `'${cell}` : cell;
   if (typeof cell === 'boolean') return cell ? 'yes' : 'no';
-  return typeof cell === 'number' ? String(cell) : writeAmount(cell);
+  return typeof cell === 'number' ? String(cell) : formatDecimal(cell.cents);
 }
 
 /** Rows to append to a file that `toCsv` began. */

@@ -1,0 +1,202 @@
+import type { ExportName } from '@direct-sales/contract';
+import { costOfUnits, expectedCount, owedOf, unitCostMills, type Order } from '@direct-sales/domain';
+import { TZDate } from '@date-fns/tz';
+import { lightFormat } from 'date-fns/lightFormat';
+import { OPERATOR_ID } from '../../db/account';
+import type { Books } from '../../db/books';
+import { toOrder } from '../orders/order-rows';
+import { csvLines, toCsv, type Cell } from './csv';
+import { pagesOf } from './pages';
+
+type Columns<Row> = Record<string, (row: Row) => Cell>;
+
+async function* write<Row>(pages: AsyncIterable<Row[]>, columns: Columns<Row>): AsyncGenerator<string> {
+  const cells = Object.values(columns);
+  yield toCsv(Object.keys(columns), []);
+  for await (const rows of pages) yield csvLines(rows.map((row) => cells.map((cell) => cell(row))));
+}
+
+const money = (cents: number | null): Cell => (cents === null ? null : { cents });
+
+/** In her time zone, and in a form that spreadsheets take for a date. */
+function localTime(books: Books, at: number | string | null): Cell {
+  if (at === null) return null;
+  return lightFormat(new TZDate(new Date(at), books.account.settings.timeZone), 'yyyy-MM-dd HH:mm:ss');
+}
+
+/** Its headings are those that the import reads. */
+function inventory(books: Books): AsyncGenerator<string> {
+  const rows = books
+    .select('stock')
+    .innerJoin('products', (join) =>
+      join.onRef('products.accountId', '=', 'stock.productOwner').onRef('products.id', '=', 'stock.productId'),
+    )
+    .selectAll('stock')
+    .select(['sku', 'name', 'barcode', 'description', 'source', 'priceCents', 'wholesaleCents', 'discontinued']);
+  return write(pagesOf(rows, { by: { 'stock.search': 'text', productId: 'text' } }), {
+    SKU: (row) => row.sku,
+    Name: (row) => row.name,
+    Price: (row) => money(row.priceCents),
+    Cost: (row) => money(row.wholesaleCents),
+    'On hand': (row) => expectedCount(row),
+    Minimum: (row) => row.minQty,
+    Owed: (row) => owedOf(row),
+    Incoming: (row) => row.incoming,
+    'Average cost': (row) => money(costOfUnits(unitCostMills({ ...row, stock: row }), 1)),
+    'Value at cost': (row) => money(costOfUnits(unitCostMills({ ...row, stock: row }), Math.max(0, row.qty))),
+    'Value at retail': (row) => money(row.priceCents * Math.max(0, row.qty)),
+    Barcode: (row) => row.barcode,
+    Description: (row) => row.description,
+    'Product source': (row) => row.source,
+    Discontinued: (row) => Boolean(row.discontinued),
+  });
+}
+
+function stockMoves(books: Books): AsyncGenerator<string> {
+  const rows = books
+    .select('stockMoves')
+    .leftJoin('products as own', (join) =>
+      join.onRef('own.accountId', '=', 'stockMoves.accountId').onRef('own.id', '=', 'productId'),
+    )
+    .leftJoin('products as shared', (join) =>
+      join.on('shared.accountId', '=', OPERATOR_ID).onRef('shared.id', '=', 'productId'),
+    )
+    .selectAll('stockMoves')
+    .select(({ fn }) => [fn.coalesce('own.sku', 'shared.sku').as('sku'), fn.coalesce('own.name', 'shared.name').as('name')]);
+  return write(pagesOf(rows, { by: { at: 'int', 'stockMoves.id': 'text' } }), {
+    Time: (row) => localTime(books, row.at),
+    SKU: (row) => row.sku,
+    Product: (row) => row.name,
+    Change: (row) => row.delta,
+    Reason: (row) => row.reason,
+    Kind: (row) => row.kind,
+    Cause: (row) => row.cause,
+    Counted: (row) => row.counted,
+    Order: (row) => row.orderNumber,
+    'Average cost': (row) => money(costOfUnits(row.costMills, 1)),
+    Note: (row) => row.note,
+  });
+}
+
+interface LineOfOrder {
+  order: Order;
+  line: Order['lines'][number] | undefined;
+  isFirst: boolean;
+}
+
+async function* linesOfOrders(books: Books): AsyncGenerator<LineOfOrder[]> {
+  const orders = books.select('orders').select(['number', 'id', 'document']);
+  for await (const rows of pagesOf(orders, { by: { number: 'int', id: 'text' } }, 100)) {
+    yield rows
+      .map(toOrder)
+      .flatMap((order) =>
+        (order.lines.length > 0 ? order.lines : [undefined]).map((line, at) => ({ order, line, isFirst: at === 0 })),
+      );
+  }
+}
+
+/** A row per line. An order's own amounts stand on its first row only, so that every column can be added up. */
+function orders(books: Books): AsyncGenerator<string> {
+  const ofLine =
+    (field: Extract<keyof Order['lines'][number], `${string}Cents`>) =>
+    ({ line }: LineOfOrder): Cell =>
+      money(line?.[field] ?? null);
+  const ofOrder =
+    (field: Extract<keyof Order, `${string}Cents`>) =>
+    ({ order, isFirst }: LineOfOrder): Cell =>
+      money(isFirst ? order[field] : null);
+  return write(linesOfOrders(books), {
+    Order: ({ order }) => order.number,
+    Created: ({ order }) => localTime(books, order.createdAt),
+    'Paid on': ({ order }) => localTime(books, order.paidAt),
+    Kind: ({ order }) => order.kind,
+    Status: ({ order }) => order.status,
+    Customer: ({ order }) => order.contactName,
+    SKU: ({ line }) => line?.sku,
+    Product: ({ line }) => line?.name,
+    Fulfillment: ({ line }) => line?.fulfillment,
+    Quantity: ({ line }) => line?.qty,
+    Delivered: ({ line }) => line?.deliveredQty,
+    Returned: ({ line }) => line?.returnedQty,
+    'Unit price': ofLine('unitCents'),
+    Discount: ofLine('discountCents'),
+    Coupons: ofLine('couponCents'),
+    'Host credit': ofLine('creditCents'),
+    Net: ofLine('netCents'),
+    Cost: ofLine('costCents'),
+    Tax: ofOrder('taxCents'),
+    Shipping: ofOrder('shippingCents'),
+    'Order total': ofOrder('totalCents'),
+    Paid: ofOrder('paidCents'),
+    Refunded: ofOrder('refundedCents'),
+    Balance: ofOrder('balanceCents'),
+    'Coupon codes': ({ order }) => order.coupons.map(({ code }) => code).join(', '),
+    Note: ({ order, isFirst }) => (isFirst ? order.note : null),
+  });
+}
+
+function payments(books: Books): AsyncGenerator<string> {
+  const rows = books
+    .select('payments')
+    .leftJoin('orders', (join) => join.onRef('orders.accountId', '=', 'payments.accountId').onRef('orders.id', '=', 'orderId'))
+    .leftJoin('contacts', (join) =>
+      join.onRef('contacts.accountId', '=', 'payments.accountId').onRef('contacts.id', '=', 'orders.contactId'),
+    )
+    .selectAll('payments')
+    .select(['orders.number', 'contacts.name']);
+  return write(pagesOf(rows, { by: { at: 'int', 'payments.id': 'text' } }), {
+    Time: (row) => localTime(books, row.at),
+    Order: (row) => row.number,
+    'Order kind': (row) => row.orderKind,
+    Customer: (row) => row.name,
+    Kind: (row) => row.kind,
+    Method: (row) => row.method,
+    Label: (row) => row.label,
+    Status: (row) => row.status,
+    Amount: (row) => money(row.amountCents),
+  });
+}
+
+function hostCredits(books: Books): AsyncGenerator<string> {
+  const owner = 'creditEntries.accountId';
+  const rows = books
+    .select('creditEntries')
+    .leftJoin('contacts', (join) => join.onRef('contacts.accountId', '=', owner).onRef('contacts.id', '=', 'creditEntries.contactId'))
+    .leftJoin('parties', (join) => join.onRef('parties.accountId', '=', owner).onRef('parties.id', '=', 'creditEntries.partyId'))
+    .leftJoin('orders', (join) => join.onRef('orders.accountId', '=', owner).onRef('orders.id', '=', 'creditEntries.orderId'))
+    .selectAll('creditEntries')
+    .select(['contacts.name', 'parties.title', 'orders.number']);
+  return write(pagesOf(rows, { by: { 'creditEntries.revision': 'int', 'creditEntries.id': 'text' } }), {
+    Time: (row) => localTime(books, row.at),
+    Host: (row) => row.name,
+    Kind: (row) => row.kind,
+    Amount: (row) => money(row.amountCents),
+    'Half-price items': (row) => row.halfPriceItems,
+    Party: (row) => row.title,
+    Order: (row) => row.number,
+    Reason: (row) => row.reason,
+  });
+}
+
+function contacts(books: Books): AsyncGenerator<string> {
+  return write(pagesOf(books.select('contacts').selectAll(), { by: { search: 'text', id: 'text' } }), {
+    Name: (row) => row.name,
+    'E-mail': (row) => row.email,
+    Phone: (row) => row.phone,
+    Address: (row) => row.address,
+    Status: (row) => row.status,
+    Note: (row) => row.note,
+    'Host credit': (row) => money(row.creditBalanceCents),
+    Added: (row) => localTime(books, row.createdAt),
+  });
+}
+
+/** Each gives a CSV file in pieces. */
+export const SHEETS: Record<ExportName, (books: Books) => AsyncGenerator<string>> = {
+  inventory,
+  'stock-moves': stockMoves,
+  orders,
+  payments,
+  'host-credits': hostCredits,
+  contacts,
+};

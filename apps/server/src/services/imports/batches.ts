@@ -1,0 +1,15 @@
+import { setImmediate } from 'node:timers/promises';
+
+const BATCH_SIZE = 250;
+
+/** Parsing and SQLite never yield by themselves, so other requests get their turn here. */
+export function letOthersRun(): Promise<void> {
+  return setImmediate();
+}
+
+export async function* inBatches<T>(items: readonly T[]): AsyncGenerator<T[]> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    yield items.slice(start, start + BATCH_SIZE);
+    await letOthersRun();
+  }
+}

@@ -1,0 +1,66 @@
+import type { Layout } from './layout';
+
+/** Between several values in one cell, as Google writes them. */
+export const SEVERAL_VALUES = ' ::: ';
+
+const google: Layout = {
+  name: 'Google Contacts',
+  marks: ['(e mail|phone) 1 value'],
+  columns: {
+    name: ['name', 'file as'],
+    firstName: ['(first|given) name'],
+    lastName: ['(last|family) name'],
+    email: ['e mail \\d+ value'],
+    phone: ['phone \\d+ value'],
+    address: ['address 1 formatted'],
+    note: ['notes'],
+    company: ['organization( 1)? name'],
+  },
+  several: ['email', 'phone'],
+};
+
+const outlook: Layout = {
+  name: 'Outlook',
+  marks: ['first name', 'e mail 2 address|e mail display name|business fax|home fax'],
+  columns: {
+    firstName: ['first name'],
+    lastName: ['last name'],
+    email: ['e mail( \\d)? address'],
+    phone: ['mobile phone', 'primary phone', 'home phone( 2)?', '(business|company main|other|car) phone( 2)?'],
+    address: ['home street( \\d)?', 'home city', 'home state', 'home postal code', 'home country( region)?'],
+    note: ['notes'],
+    company: ['company'],
+  },
+  several: ['email', 'phone', 'address'],
+};
+
+const WHO = '(customer|client|contact|guest|hostess|host)';
+const NUMBER = '( (no|num|number))?( \\d)?';
+
+const ownSheet: Layout = {
+  name: null,
+  marks: [],
+  columns: {
+    name: [`((full|display|${WHO}) )?name`, WHO],
+    firstName: ['(first|given)( name)?|f name'],
+    lastName: ['(last|family)( name)?|surname|l name'],
+    email: [`((${WHO}|primary|home|work|personal) )?e mail( address)?( \\d)?`, 'secondary e mail|mail'],
+    phone: [
+      `(mobile|cell)( phone)?${NUMBER}|phone (mobile|cell)`,
+      `((${WHO}|primary) )?(phone|telephone|tel|ph)${NUMBER}|contact (no|number)`,
+      `(home|work|business|default address) phone${NUMBER}`,
+    ],
+    address: [
+      '((street|mailing|shipping|home|default address) )?address( line)?( [12])?|street',
+      '(default address )?(city|town)',
+      '(default address )?(state|province|province code)',
+      '(default address )?(zip|zip code|postal code|post code)',
+    ],
+    note: ['notes?|comments?|memo'],
+    status: ['status', `${WHO} (status|type)`],
+    company: ['company( name)?|organization|business'],
+  },
+  several: ['email', 'phone', 'address'],
+};
+
+export const CONTACT_LAYOUTS: Layout[] = [google, outlook, ownSheet];

@@ -1,0 +1,148 @@
+import { MAX_IMPORT_ROWS, type ImportChoices, type ImportKind } from '@direct-sales/contract';
+import { InvalidInput } from '@direct-sales/domain';
+import { correctMapping, countKnownHeadings, guessColumns, labelOf, withCodesAsSkus } from './columns';
+import type { Guess, Mapping } from './columns';
+import type { Layout } from './layouts/layout';
+import { readFile } from './reading/file';
+import { HEADER_SEARCH_ROWS, isBlank, tooManyRows, unreadable } from './reading/table';
+import type { RawCell, RawRow, Table } from './reading/table';
+import { decimalMarkOf, type NumberStyle } from './values/numbers';
+import { cellText, oneLine, quoted, shorten } from './values/text';
+
+interface Header {
+  table: Table;
+  row: RawRow | undefined;
+  known: number;
+}
+
+const filledCount = ({ cells }: RawRow): number => cells.filter((cell) => !isBlank(cell)).length;
+
+/** The row with the most known headings or, where none has any, the first that is as full as any. */
+function findHeader(kind: ImportKind, table: Table): Header {
+  const rows = table.rows.slice(0, HEADER_SEARCH_ROWS);
+  const tries = rows.map((row) => ({ table, row, known: countKnownHeadings(kind, row.cells) }));
+  const [best] = tries.sort((a, b) => b.known - a.known || (a.known ? 0 : filledCount(b.row) - filledCount(a.row)));
+  return best ?? { table, row: undefined, known: -1 };
+}
+
+function chooseHeader(kind: ImportKind, tables: Table[], { sheet, headerRow }: ImportChoices): Header {
+  const named = tables.filter(({ name }) => sheet === undefined || name === sheet);
+  const [header] = named.map((table) => findHeader(kind, table)).sort((a, b) => b.known - a.known);
+  if (!header) throw new InvalidInput('sheet', `The file has no sheet ${quoted(sheet ?? '')}.`);
+  if (header.table.headings || headerRow === 0) return { ...header, row: undefined };
+  if (headerRow === undefined) return header;
+  const row = header.table.rows.find(({ number }) => number === headerRow);
+  if (!row) throw new InvalidInput('headerRow', `Row ${headerRow} is empty, so it cannot hold the headings.`);
+  return { ...header, row };
+}
+
+function usualWidth(rows: RawRow[]): number {
+  const widths = rows.slice(0, 200).map(({ cells }) => cells.length);
+  return widths.sort((a, b) => a - b)[(widths.length - 1) >> 1] ?? 0;
+}
+
+/** A file's rows, to be read by field. */
+export class Sheet {
+  readonly rows: RawRow[];
+  readonly headings: string[];
+  readonly headerRow: number;
+  readonly layout: Layout;
+  readonly mapping: Mapping;
+  readonly notes: string[];
+  private readonly width: number;
+
+  constructor(
+    readonly kind: ImportKind,
+    readonly table: Table,
+    header: RawRow | undefined,
+    readonly choices: ImportChoices,
+    readonly sheetNames: string[],
+  ) {
+    this.headerRow = header?.number ?? 0;
+    this.rows = table.rows.filter(({ number }) => number > this.headerRow);
+    if (this.rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
+    this.width = usualWidth(this.rows);
+    const cells = table.headings ?? header?.cells ?? Array<string>(this.width).fill('');
+    this.headings = cells.map((cell, at) => shorten(oneLine(cellText(cell)), 100) || `Column ${at + 1}`);
+
+    const guess = guessColumns(kind, this.headings);
+    const guessed = withCodesAsSkus(guess.mapping, this.headings, this.rows);
+    this.layout = guess.layout;
+    this.mapping = correctMapping(kind, guessed, this.headings, choices.mapping);
+    this.notes = [...table.notes, ...this.notesOnRivals(guess)];
+    if (sheetNames.length > 1) this.notes.push(`Only the sheet ${quoted(table.name ?? '')} is read.`);
+  }
+
+  /** A field's cells that hold something. */
+  cells(row: RawRow, field: string): RawCell[] {
+    const blank = this.layout.blanks?.[field];
+    const cells: RawCell[] = [];
+    for (const column of this.mapping[field] ?? []) {
+      const cell = row.cells[column];
+      if (cell !== undefined && !isBlank(cell) && !blank?.test(String(cell).trim())) cells.push(cell);
+    }
+    return cells;
+  }
+
+  texts(row: RawRow, field: string): string[] {
+    return this.cells(row, field).map(cellText).filter(Boolean);
+  }
+
+  text(row: RawRow, field: string): string {
+    return this.texts(row, field)[0] ?? '';
+  }
+
+  line(row: RawRow, field: string): string {
+    return this.text(row, field).replace(/\s+/g, ' ');
+  }
+
+  numberStyle(fields: string[]): NumberStyle {
+    const { decimalMark } = this.choices;
+    const cells = (): RawCell[] => fields.flatMap((field) => this.rows.flatMap((row) => this.cells(row, field)));
+    return { mark: decimalMark ?? decimalMarkOf(cells()), chosen: decimalMark !== undefined };
+  }
+
+  /** Why a row is no record at all, if it is not. */
+  asideOf({ cells }: RawRow): string | undefined {
+    const first = String(cells.find((cell) => !isBlank(cell)));
+    if (/^\s*(grand |sub-?)?totals?\s*:?\s*$/i.test(first)) return 'It is a row of totals.';
+    const repeats = (cell: RawCell, at: number): boolean => isBlank(cell) || cellText(cell) === this.headings[at];
+    return cells.every(repeats) && !this.table.headings ? 'It repeats the headings.' : undefined;
+  }
+
+  /** Why a row's cells cannot be trusted to be in their columns, if they cannot. */
+  damageOf({ cells }: RawRow): string | undefined {
+    const { separator } = this.table;
+    if (!separator) return undefined;
+    const extra = cells.slice(this.headings.length);
+    if (extra.length > 0 && (cells.length > this.width || !extra.every(isBlank))) {
+      const mark = separator === '\t' ? 'a tab' : `“${separator}”`;
+      return `It has ${cells.length} cells under ${this.headings.length} headings. Put quotation marks around a value that holds ${mark}.`;
+    }
+    const swallowsRows = (cell: RawCell): boolean =>
+      typeof cell === 'string' && /^"[^"]*[\r\n]/.test(cell) && cell.split(separator).length >= this.headings.length;
+    return cells.some(swallowsRows) ? 'A quotation mark (") is not closed, so the next rows ran into this one.' : undefined;
+  }
+
+  private notesOnRivals({ rivals }: Guess): string[] {
+    const used = new Set(Object.values(this.mapping).flat());
+    const names = (columns: number[]): string => columns.map((at) => quoted(this.headings[at] ?? '')).join(', ');
+    return Object.entries(rivals).flatMap(([field, columns]) => {
+      const [label, chosen] = [labelOf(this.kind, field), this.mapping[field]];
+      const unused = columns.filter((column) => !used.has(column));
+      const isOpen = !this.layout.name && !this.choices.mapping?.[field] && unused.length > 0;
+      return isOpen && label && chosen ? [`${label} is read from ${names(chosen)}, not from ${names(unused)}.`] : [];
+    });
+  }
+}
+
+export async function openSheet(kind: ImportKind, bytes: Buffer, choices: ImportChoices): Promise<Sheet> {
+  const all = await readFile(bytes, kind, (cells) => countKnownHeadings(kind, cells));
+  const tables = all.filter(({ rows }) => rows.length > 0);
+  if (tables.length === 0) throw unreadable('The file is empty.');
+  const { table, row } = chooseHeader(kind, tables, choices);
+  const names = tables.flatMap(({ name }) => name ?? []);
+  const sheet = new Sheet(kind, table, row, choices, names);
+  if (sheet.rows.length === 0 && names.length < 2) throw unreadable('The file has no rows under its headings.');
+  return sheet;
+}

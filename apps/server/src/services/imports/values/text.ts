@@ -1,0 +1,73 @@
+import { unguardText } from '../../exports/csv';
+import type { RawCell } from '../reading/table';
+
+/** Why a row cannot be imported. Its message is fit to show. It is no Error: 50,000 stack traces are slow to make. */
+export class RowProblem {
+  constructor(
+    readonly message: string,
+    /** The choice that would settle it. */
+    readonly question?: 'decimalMark' | 'dateOrder',
+  ) {}
+}
+
+const INVISIBLE = /(?![\t\n\r])[\p{Cc}\p{Cs}\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/gu;
+const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|ERROR!|#+)$/i;
+const ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"', apos: "'", nbsp: ' ', rsquo: '’' };
+/** No field holds more, so the rest need not be looked at. */
+const LONGEST_CELL = 20_000;
+
+/** Text as it is stored: composed accents, one kind of line end, nothing invisible. */
+export function tidy(text: string): string {
+  return text.replace(INVISIBLE, '').normalize('NFC').replace(/\r\n?/g, '\n').trim();
+}
+
+export function oneLine(text: string): string {
+  return tidy(text).replace(/\s+/g, ' ');
+}
+
+/** A cell's text, less the ways in which a spreadsheet is told to keep it text: `="007"` and `'=A1`. */
+export function cellText(cell: RawCell | undefined): string {
+  if (cell === undefined || cell === '') return '';
+  if (typeof cell === 'number') return String(cell);
+  return unguardText(tidy(cell.slice(0, LONGEST_CELL)).replace(/^="([^"]*)"$/, '$1')).trim();
+}
+
+export function isSpreadsheetError(text: string): boolean {
+  return SPREADSHEET_ERROR.test(text);
+}
+
+/** A long number that a spreadsheet has shortened for good, such as 6.11123E+12. */
+export function hasLostDigits(code: string): boolean {
+  return /^\d([.,]\d+)?e\+\d+$/i.test(code);
+}
+
+export function shorten(text: string, length: number): string {
+  return text.length <= length ? text : `${text.slice(0, length - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}
+
+/** A value for a message. */
+export function quoted(value: RawCell): string {
+  return `“${shorten(oneLine(String(value).slice(0, 200)), 40)}”`;
+}
+
+function character(entity: string, name: string): string {
+  if (!name.startsWith('#')) return Object.hasOwn(ENTITIES, name) ? (ENTITIES[name] ?? '') : entity;
+  const code = Number(name.slice(1).replace(/^x/i, '0x'));
+  return code <= 0x10ffff ? String.fromCodePoint(code) : entity;
+}
+
+/** The words of a web shop's description. The result is only ever shown as text. */
+export function withoutMarkup(html: string): string {
+  const text = html
+    .replace(/<(br|\/p|\/li|\/div|\/h\d)\b[^<>]*>|\\n/gi, '\n')
+    .replace(/<[/!a-z][^<>]*>/gi, '')
+    .replace(/&(#?\w{1,8});/g, character);
+  return text.split('\n').map(oneLine).filter(Boolean).join('\n');
+}
+
+export function readYesNo(text: string, label: string): boolean | undefined {
+  if (text === '') return undefined;
+  if (/^(y|yes|true|1|x|on|enabled|✓)$/i.test(text) || text.toLowerCase() === label.toLowerCase()) return true;
+  if (/^(n|no|false|0|off|disabled|inactive|expired)$/i.test(text)) return false;
+  throw new RowProblem(`${label} ${quoted(text)} is neither yes nor no.`);
+}
