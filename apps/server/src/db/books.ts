@@ -18,7 +18,7 @@ const ROWS_PER_STATEMENT = 500;
 
 /** One account's books, for reading. Every query that starts here is already limited to that account. */
 export class Books {
-  readonly now = Date.now();
+  readonly now: number;
 
   constructor(
     readonly app: App,
@@ -27,7 +27,15 @@ export class Books {
     readonly origin: string,
     /** Unscoped, for what the methods here cannot say. */
     readonly db: Kysely<Tables> = app.database.reader,
-  ) {}
+    readonly backdatedTo?: number,
+  ) {
+    this.now = backdatedTo ?? Date.now();
+  }
+
+  /** The same books with their clock stopped at a past time, for writing sample history. */
+  backdated(at: number): Books {
+    return new Books(this.app, this.account, this.origin, this.db, at);
+  }
 
   /** Today's date in the account's time zone. */
   get today(): string {
@@ -97,7 +105,7 @@ export class Transaction extends Books {
     db: Kysely<Tables>,
     private readonly followUps: FollowUp[],
   ) {
-    super(books.app, account, books.origin, db);
+    super(books.app, account, books.origin, db, books.backdatedTo);
   }
 
   /** Work inside a transaction joins it. */
