@@ -1,6 +1,92 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import type { CreditStatement } from '@direct-sales/contract';
+import { countOf, formatMoney } from '@direct-sales/domain';
+import { Button, Grow, Inline, List, Stack, StatusCard, Text } from '@direct-sales/ui-kit';
+import { useState, type ReactElement } from 'react';
+import { Loaded, Screen, useDates, useShare } from '../../components';
+import { useAppNavigation } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { useRead, useUser } from '../../store';
+import { CreditSheet } from './credit/CreditSheet';
+import { statementText } from './credit/statement-text';
+import { StatementRow } from './credit/StatementRow';
 
-export function CreditLedgerScreen(): ReactElement {
-  return <Screen title="Host credit" />;
+export function CreditLedgerScreen({ route }: ScreenProps<'CreditLedger'>): ReactElement {
+  const statement = useRead('getCreditStatement', { params: { id: route.params.contactId } });
+  return (
+    <Loaded read={statement} screenTitle="Host credit">
+      {(data) => <CreditLedger statement={data} />}
+    </Loaded>
+  );
+}
+
+function BalanceCard({
+  statement: { name, balanceCents, halfPriceItems },
+}: {
+  statement: CreditStatement;
+}): ReactElement {
+  const overdrawn = balanceCents < 0 || halfPriceItems < 0;
+  return (
+    <StatusCard title={name} tone={overdrawn ? 'danger' : 'success'} status={overdrawn ? 'Overdrawn' : undefined}>
+      <Text variant="display" tone={balanceCents < 0 ? 'danger' : undefined}>
+        {formatMoney(balanceCents)}
+      </Text>
+      {halfPriceItems !== 0 && <Text>and {countOf(halfPriceItems, 'half-price item')}</Text>}
+      {overdrawn && (
+        <Text tone="secondary">More was taken back than she had left. Her next credit covers it first.</Text>
+      )}
+    </StatusCard>
+  );
+}
+
+function CreditLedger({ statement }: { statement: CreditStatement }): ReactElement {
+  const navigation = useAppNavigation();
+  const dates = useDates();
+  const { displayName } = useUser();
+  const { share } = useShare();
+  const [crediting, setCrediting] = useState(false);
+  const shareStatement = (): void => share(statementText(statement, displayName, dates.date));
+  const sell = (): void => void navigation.push('OrderBuilder', { contactId: statement.id });
+
+  return (
+    <Screen
+      title="Host credit"
+      body="plain"
+      actions={[
+        {
+          icon: 'share-variant',
+          label: 'Share statement',
+          disabled: statement.lines.length === 0,
+          onPress: shareStatement,
+        },
+      ]}
+      footer={
+        <Inline>
+          <Grow>
+            <Button variant="outlined" label="Credit by hand" onPress={() => setCrediting(true)} />
+          </Grow>
+          <Grow>
+            <Button icon="cart-plus" label="New sale" onPress={sell} />
+          </Grow>
+        </Inline>
+      }
+    >
+      <List
+        items={statement.lines}
+        keyOf={(line) => line.id}
+        sectionOf={(line) => dates.dayHeading(line.at)}
+        renderItem={(line) => <StatementRow line={line} />}
+        header={
+          <Stack padding="md">
+            <BalanceCard statement={statement} />
+          </Stack>
+        }
+        empty={{
+          icon: 'gift-outline',
+          title: 'No credit yet',
+          message: 'She earns it by hosting a party, or you can give it by hand.',
+        }}
+      />
+      {crediting && <CreditSheet host={statement} onClose={() => setCrediting(false)} />}
+    </Screen>
+  );
 }

@@ -1,6 +1,55 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import type { GuestList, Party } from '@direct-sales/contract';
+import { countOf, formatMoney } from '@direct-sales/domain';
+import { TotalsFooter } from '@direct-sales/ui-kit';
+import { useState, type ReactElement } from 'react';
+import { Loaded, Screen } from '../../components';
+import type { ScreenProps } from '../../navigation/types';
+import { useRead, type Read } from '../../store';
+import { BoardList } from './components/BoardList';
+import { CompleteSheet } from './components/CompleteSheet';
+import { InviteSheet } from './components/InviteSheet';
+import { useOpenCart } from './use-open-cart';
+import { usePartyBoard } from './use-party-board';
+import { usePartyMenu } from './use-party-menu';
 
-export function PartyDetailScreen(): ReactElement {
-  return <Screen title="Party" />;
+export function PartyDetailScreen({ route }: ScreenProps<'PartyDetail'>): ReactElement {
+  const request = { params: { id: route.params.partyId } };
+  const party = useRead('getParty', request);
+  const guests = useRead('getGuestList', request);
+  return (
+    <Loaded read={party} screenTitle="Party">
+      {(data) => <PartyDetail party={data} guests={guests} />}
+    </Loaded>
+  );
+}
+
+function PartyDetail({ party, guests }: { party: Party; guests: Read<GuestList> }): ReactElement {
+  const board = usePartyBoard(party, guests);
+  const menu = usePartyMenu(party);
+  const { startCart } = useOpenCart(party.id);
+  const [sheet, setSheet] = useState<'invite' | 'complete' | null>(null);
+  const close = (): void => setSheet(null);
+  const open = party.status !== 'completed';
+  const invite = { icon: 'share-variant', label: 'Invite', onPress: () => setSheet('invite') } as const;
+
+  return (
+    <Screen
+      title="Party"
+      body="plain"
+      actions={[...(open ? [invite] : []), { icon: 'cart-plus', label: 'New cart', onPress: () => startCart() }]}
+      menu={menu}
+      footer={
+        <TotalsFooter
+          label="Party sales"
+          value={formatMoney(party.salesCents)}
+          caption={`${countOf(party.paidOrders, 'paid order')}${board.unpaid.length > 0 ? `, ${board.unpaid.length} unpaid` : ''}`}
+          action={open ? { label: 'Complete party', onPress: () => setSheet('complete') } : undefined}
+        />
+      }
+    >
+      <BoardList board={board} onInvite={invite.onPress} />
+      {sheet === 'invite' && <InviteSheet party={party} onClose={close} />}
+      {sheet === 'complete' && <CompleteSheet board={board} onClose={close} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,67 @@
+import { countOf, creditStanding, describeCredit, describeCreditSum, formatMoney, sumOf } from '@direct-sales/domain';
+import { Button, Notice, Sheet, Text, useToast, ValueRow } from '@direct-sales/ui-kit';
+import type { ReactElement } from 'react';
+import { putRead, useAppDispatch, useIsOffline, useWrite } from '../../../store';
+import { groupOwed } from '../owed-groups';
+import type { PartyBoard } from '../use-party-board';
+
+const MOST_NAMED = 4;
+
+function listSome(names: string[]): string {
+  const more = names.length - MOST_NAMED;
+  return `${names.slice(0, MOST_NAMED).join(', ')}${more > 0 ? ` and ${more} more` : ''}.`;
+}
+
+/** What completing will post and record, before she does it. */
+export function CompleteSheet({ board, onClose }: { board: PartyBoard; onClose: () => void }): ReactElement {
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const offline = useIsOffline();
+  const completeParty = useWrite('completeParty');
+  const { party, unpaid, owedUnits } = board;
+  const { creditRule, salesCents, hosts } = party;
+  const { shares } = creditStanding(creditRule, salesCents, hosts.length);
+  const request = { params: { id: party.id } };
+  const late = creditRule.auto ? 'A later payment tops the credit up.' : 'They can still be paid later.';
+
+  function complete(): void {
+    completeParty.run(request, (completed) => {
+      dispatch(putRead('getParty', request, completed));
+      const posted = sumOf(completed.hosts, (host) => host.autoCents);
+      toast(posted > 0 ? `Party completed. ${formatMoney(posted)} of credit posted.` : 'Party completed.');
+      onClose();
+    });
+  }
+
+  return (
+    <Sheet visible title="Complete party" subtitle={party.title} onClose={onClose}>
+      <Text variant="heading">{describeCreditSum(creditRule, salesCents, hosts.length)}</Text>
+      {creditRule.auto &&
+        shares.map((share, index) => (
+          <ValueRow key={index} label={hosts[index]?.name ?? ''} value={describeCredit(share)} />
+        ))}
+      {unpaid.length > 0 && (
+        <Notice
+          tone="warning"
+          title={`${countOf(unpaid.length, 'cart is', 'carts are')} not paid`}
+          message={`${listSome(unpaid.map(({ name, dueCents }) => `${name} ${formatMoney(dueCents)}`))} ${late}`}
+        />
+      )}
+      {owedUnits > 0 ? (
+        <Notice
+          icon="package-variant"
+          title={`You owe ${countOf(owedUnits, 'item')}`}
+          message={listSome(groupOwed(party.owedItems, 'product').map(({ qty, name }) => `${qty} × ${name}`))}
+        />
+      ) : (
+        <Text tone="secondary">Nothing is owed to the guests.</Text>
+      )}
+      <Button
+        label={creditRule.auto ? 'Complete and post credit' : 'Complete'}
+        loading={completeParty.busy}
+        disabledReason={offline ? 'Completing needs a connection.' : null}
+        onPress={complete}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,43 @@
+import { formatMoney, sumOf } from '@direct-sales/domain';
+import { IconButton, ListRow, type Tone } from '@direct-sales/ui-kit';
+import type { ReactElement } from 'react';
+import { isUnpaid, type Attendee } from '../attendees';
+
+interface GuestRowProps {
+  attendee: Attendee;
+  onPress: (attendee: Attendee) => void;
+  onMenu: (attendee: Attendee, contactId: string) => void;
+}
+
+/** The figure that matters now: the cart that a tap opens or, with none open, what she has bought. */
+function cartFigure({ drafts: [draft], carts }: Attendee): { cents: number; caption: string; tone?: Tone } | null {
+  const unpaid = carts.filter(isUnpaid).at(-1);
+  if (draft) return { cents: draft.totalCents, caption: 'in her cart', tone: 'warning' };
+  if (unpaid) return { cents: unpaid.balanceCents, caption: 'due', tone: 'warning' };
+  return carts.length > 0 ? { cents: sumOf(carts, (cart) => cart.totalCents), caption: 'paid', tone: 'success' } : null;
+}
+
+export function GuestRow({ attendee, onPress, onMenu }: GuestRowProps): ReactElement {
+  const { name, contactId, rsvps } = attendee;
+  const [first, latest] = [rsvps[0], rsvps.at(-1)];
+  const figure = cartFigure(attendee);
+  const changed = latest && latest.response !== first?.response;
+  return (
+    <ListRow
+      icon={figure ? 'cart' : 'cart-plus'}
+      iconTone={figure ? undefined : 'neutral'}
+      title={name}
+      subtitle={first?.phone ?? first?.email}
+      badges={changed ? [{ label: `Answered again: ${latest.response}`, tone: 'warning' }] : undefined}
+      figure={figure ? formatMoney(figure.cents) : undefined}
+      caption={figure?.caption}
+      captionTone={figure?.tone}
+      trailing={
+        contactId && (
+          <IconButton icon="dots-vertical" label={`More for ${name}`} onPress={() => onMenu(attendee, contactId)} />
+        )
+      }
+      onPress={() => onPress(attendee)}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import type { Party, PartyHost } from '@direct-sales/contract';
+import { countOf, creditStanding, describeCreditSum, describeNextTier, formatMoney } from '@direct-sales/domain';
+import { Card, IconButton, ListRow, ProgressBar, Stack, StatusCard, Text } from '@direct-sales/ui-kit';
+import { useState, type ReactElement } from 'react';
+import { useDates } from '../../../components';
+import { PARTY_STATUSES, PARTY_TYPES } from '../../../components/parties/labels';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { CreditSheet } from '../credit/CreditSheet';
+
+function CreditProgress({ party: { creditRule, salesCents, hosts, status } }: { party: Party }): ReactElement {
+  const { reached, next } = creditStanding(creditRule, salesCents, hosts.length);
+  const goal = status === 'completed' ? null : next;
+  return (
+    <Stack gap="xs">
+      {goal && (
+        <>
+          <Text variant="strong">{describeNextTier(goal, salesCents)}</Text>
+          <ProgressBar value={salesCents / goal.thresholdCents} label="Sales towards the next tier" tone="success" />
+        </>
+      )}
+      {(reached || !goal) && (
+        <Text variant="caption" tone="secondary">
+          {describeCreditSum(creditRule, salesCents, hosts.length)}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+function extrasOf({ manualCents, halfPriceItems }: PartyHost): string {
+  const extras = [
+    manualCents !== 0 && `${formatMoney(manualCents)} by hand`,
+    halfPriceItems !== 0 && countOf(halfPriceItems, 'half-price item'),
+  ];
+  return ['Host', ...extras].filter(Boolean).join(' · ');
+}
+
+/** When and where, the way to the next tier, and each host's credit from this party. */
+export function PartyHeader({ party }: { party: Party }): ReactElement {
+  const navigation = useAppNavigation();
+  const dates = useDates();
+  const [crediting, setCrediting] = useState<PartyHost | null>(null);
+  const { label, tone } = PARTY_STATUSES[party.status];
+  const when = `${dates.dayHeading(party.startsAt)}, ${dates.time(party.startsAt)} · ${PARTY_TYPES[party.type].label}`;
+  const edit = (): void => navigation.navigate('PartyEditor', { partyId: party.id });
+
+  return (
+    <>
+      <StatusCard
+        title={party.title}
+        status={label}
+        tone={tone}
+        lines={[when, party.location, party.onlineUrl]}
+        action={{ icon: 'pencil-outline', label: 'Edit party', onPress: edit }}
+      >
+        <CreditProgress party={party} />
+      </StatusCard>
+      <Card flush>
+        {party.hosts.map((host) => (
+          <ListRow
+            key={host.contactId}
+            icon="gift"
+            title={host.name}
+            subtitle={extrasOf(host)}
+            figure={formatMoney(host.autoCents + host.manualCents)}
+            caption={party.status === 'completed' ? 'credited' : 'credit so far'}
+            trailing={
+              <IconButton
+                icon="plus-minus-variant"
+                label={`Credit by hand for ${host.name}`}
+                onPress={() => setCrediting(host)}
+              />
+            }
+            onPress={() => navigation.push('CreditLedger', { contactId: host.contactId })}
+          />
+        ))}
+      </Card>
+      {crediting && (
+        <CreditSheet
+          host={{ ...crediting, id: crediting.contactId }}
+          party={party}
+          onClose={() => setCrediting(null)}
+        />
+      )}
+    </>
+  );
+}

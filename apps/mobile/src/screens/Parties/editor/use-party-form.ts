@@ -1,0 +1,64 @@
+import { TZDate } from '@date-fns/tz';
+import { dateField, partyInputSchema, type Party } from '@direct-sales/contract';
+import type { CreditRule } from '@direct-sales/domain';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
+import { useEffect } from 'react';
+import { z } from 'zod';
+import { useAppForm, useDates, type AppForm } from '../../../components';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { putRead, useAppDispatch, useUser, useWrite } from '../../../store';
+
+const USUAL_TIME = '19:00';
+
+const formSchema = partyInputSchema
+  .omit({ startsAt: true })
+  .extend({ day: dateField, time: z.string('Choose a time.') });
+
+export type PartyFormState = AppForm<z.input<typeof formSchema>>;
+
+/** The form for a new party, or for changing one. Its date and time are in her account's time zone. */
+export function usePartyForm(party: Party | undefined, creditRule: CreditRule): PartyFormState {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const { timeZone } = useUser();
+  const { today } = useDates();
+  const createParty = useWrite('createParty');
+  const updateParty = useWrite('updateParty');
+  const start = party && new TZDate(Date.parse(party.startsAt), timeZone);
+
+  const form = useAppForm({
+    schema: formSchema,
+    defaultValues: {
+      type: party?.type ?? 'inPerson',
+      title: party?.title ?? '',
+      day: start ? format(start, 'yyyy-MM-dd') : today(),
+      time: start ? format(start, 'HH:mm') : USUAL_TIME,
+      location: party?.location ?? '',
+      onlineUrl: party?.onlineUrl ?? '',
+      hostIds: party?.hostIds ?? [],
+      creditRule,
+      saveAsDefault: false,
+    },
+    async onSubmit({ day, time, ...entered }) {
+      const at = parse(`${day} ${time}`, 'yyyy-MM-dd HH:mm', TZDate.tz(timeZone));
+      const unused = entered.type === 'inPerson' ? { onlineUrl: null } : { location: null };
+      const body = { ...entered, ...unused, startsAt: new Date(at.getTime()).toISOString() };
+      const saved = await (party ? updateParty.send({ params: { id: party.id }, body }) : createParty.send({ body }));
+      dispatch(putRead('getParty', { params: { id: saved.id } }, saved));
+      if (body.saveAsDefault) dispatch(putRead('getDefaultCreditRule', {}, saved.creditRule));
+      if (party) navigation.goBack();
+      else navigation.replace('PartyDetail', { partyId: saved.id });
+    },
+  });
+
+  // The form may open on a saved copy of her default rule. A newer one replaces it, unless she has begun to change it.
+  const { getFieldState, getValues, reset } = form;
+  const rule = JSON.stringify(creditRule);
+  useEffect(() => {
+    if (getFieldState('creditRule').isDirty || JSON.stringify(getValues('creditRule')) === rule) return;
+    reset((values) => ({ ...values, creditRule: JSON.parse(rule) as CreditRule }), { keepDirty: true });
+  }, [rule, getFieldState, getValues, reset]);
+
+  return form;
+}

@@ -1,0 +1,32 @@
+import type { PartyCart } from '@direct-sales/contract';
+import { useAppNavigation } from '../../navigation/hooks';
+import { isUnpaid, type Attendee } from './attendees';
+
+interface OpenCart {
+  /** Goes to a stored cart's next step: the builder, the rest of its payment, or the order. */
+  openCart: (cart: PartyCart) => void;
+  /** Goes to the cart that she has open, or starts one. */
+  openCartOf: (attendee: Attendee) => void;
+  startCart: (contactId?: string) => void;
+}
+
+export function useOpenCart(partyId: string): OpenCart {
+  const navigation = useAppNavigation();
+  const startCart = (contactId?: string): void => void navigation.push('OrderBuilder', { partyId, contactId });
+
+  function openCart(cart: PartyCart): void {
+    const params = { orderId: cart.id };
+    if (!isUnpaid(cart)) navigation.push('OrderDetail', params);
+    else if (cart.invoiceId) navigation.push('InvoiceDetail', { invoiceId: cart.invoiceId });
+    else navigation.push(cart.frozen ? 'Payment' : 'OrderBuilder', params);
+  }
+
+  function openCartOf({ drafts: [draft], carts, contactId }: Attendee): void {
+    const unpaid = carts.filter(isUnpaid).at(-1);
+    if (draft) navigation.push('OrderBuilder', { draftId: draft.id });
+    else if (unpaid) openCart(unpaid);
+    else startCart(contactId ?? undefined);
+  }
+
+  return { openCart, openCartOf, startCart };
+}

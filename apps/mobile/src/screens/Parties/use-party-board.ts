@@ -1,0 +1,54 @@
+import type { GuestList, Party, PartyCart } from '@direct-sales/contract';
+import { sumOf } from '@direct-sales/domain';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import { markStale, useAppDispatch, useAppSelector, type Read } from '../../store';
+import { selectPartyDrafts, type Draft } from '../../store/drafts';
+import { attendeesOf, isUnpaid, type Attendee } from './attendees';
+
+/** Guests answer and pay on their own phones, so the board asks again by itself. */
+const REFRESH_MS = 15_000;
+
+const NO_GUESTS: GuestList = { rsvps: [], carts: [] };
+
+export interface PartyBoard {
+  party: Party;
+  guests: Read<GuestList>;
+  attendees: Attendee[];
+  carts: PartyCart[];
+  /** The carts that are only on this phone, or have changes there. */
+  drafts: Draft[];
+  /** Every cart that is not paid in full, stored or on this phone, once each. */
+  unpaid: { key: string; name: string; dueCents: number }[];
+  owedUnits: number;
+}
+
+export function usePartyBoard(party: Party, guests: Read<GuestList>): PartyBoard {
+  const dispatch = useAppDispatch();
+  const drafts = useAppSelector((state) => selectPartyDrafts(state, party.id));
+  const list = guests.data ?? NO_GUESTS;
+
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setInterval(() => dispatch(markStale(['getParty', 'getGuestList'])), REFRESH_MS);
+      return () => clearInterval(timer);
+    }, [dispatch]),
+  );
+
+  const figures = useMemo(() => {
+    const stored = list.carts.filter(
+      (cart) => isUnpaid(cart) && cart.units > 0 && !drafts.some(({ order }) => order?.id === cart.id),
+    );
+    const unpaid = [
+      ...stored.map((cart) => ({ key: cart.id, name: cart.contactName, dueCents: cart.balanceCents })),
+      ...drafts.map((draft) => ({ key: draft.id, name: draft.customer?.name, dueCents: draft.totalCents })),
+    ];
+    return {
+      attendees: attendeesOf(party, list, drafts),
+      unpaid: unpaid.map((cart) => ({ ...cart, name: cart.name ?? 'Walk-up sale' })),
+      owedUnits: sumOf(party.owedItems, (item) => (item.fulfilled ? 0 : item.qty)),
+    };
+  }, [party, list, drafts]);
+
+  return { party, guests, carts: list.carts, drafts, ...figures };
+}
