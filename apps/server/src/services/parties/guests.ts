@@ -79,6 +79,7 @@ export async function addGuest(tx: Transaction, partyId: string, input: GuestInp
 
 export async function removeGuest(tx: Transaction, partyId: string, contactId: string): Promise<void> {
   await loadParty(tx, partyId);
+  await loadContact(tx, contactId);
   await withdrawMessages(tx, ...(await rsvpsOf(tx, partyId, contactId)).map(({ id }) => id));
   await tx.delete('rsvps').where('partyId', '=', partyId).where('contactId', '=', contactId).execute();
 }

@@ -5,7 +5,7 @@ import type { App } from '../../app';
 import type { Books, Transaction } from '../../db/books';
 import type { RsvpRow } from '../../db/tables/parties';
 import { DAY, HOUR } from '../../time';
-import { nameKeyOf } from '../contacts/contacts';
+import { loadContact, nameKeyOf } from '../contacts/contacts';
 import { queueMessage, withdrawMessages, type NewMessage } from '../messages/outbox';
 import { IS_OPEN, loadParty, type PartyRecord } from './party-rows';
 import { describeStart } from './public';
@@ -80,6 +80,7 @@ async function remind(
 
 export async function remindGuests(tx: Transaction, partyId: string, contactId?: string): Promise<Reminded> {
   const party = await loadParty(tx, partyId);
+  if (contactId) await loadContact(tx, contactId);
   if (party.completedAt !== null) throw new Conflict('partyCompleted', 'This party is over, so it has no reminders.');
   const guests = (await loadExpected(tx, partyId)).filter((guest) => !contactId || guest.contactId === contactId);
   if (!guests.some(({ email, phone }) => email ?? phone)) {
