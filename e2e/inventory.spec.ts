@@ -119,10 +119,8 @@ test('S8: counts made offline survive a restart and are applied once, as of thei
   const gone = await stockProduct(api, 'Eye gel', { qty: 2 });
   const balm = await stockProduct(api, 'Rose balm', { qty: 7 });
   const toner = await stockProduct(api, 'Toner', { qty: 3 });
-  const savedAhead = page.waitForResponse(/\/inventory\?limit=200/);
   await consultant.open();
-  await (await savedAhead).finished();
-  await expect.poll(() => page.evaluate(() => Object.keys(localStorage).join())).toMatch(/whole\W+listInventory/);
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage).join())).toMatch(/listInventory\/whole/);
 
   await network.disconnect();
   await taps.on(page.getByRole('tab', { name: 'Inventory' }));

@@ -126,7 +126,8 @@ test('S10: a delivery is received in part with a damaged unit, and then closed s
   await taps.on('Clear');
   await keyIn(page, 6);
   await taps.on('Done');
-  await taps.on('Any damaged? Rose balm');
+  await taps.on(page.getByRole('switch', { name: 'Some units are damaged' }));
+  await taps.on('Increase Damaged, Rose balm');
   await expectAccessible(page);
   await taps.on('Receive 6, 1 damaged');
   await expect(shown(page, '3 still due')).toBeVisible();

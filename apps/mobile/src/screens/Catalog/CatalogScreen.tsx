@@ -33,24 +33,49 @@ export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactElem
   const products = usePages(
     'listProducts',
     { query: { q, source } },
-    { offline: (saved) => matchingProducts(saved.filter((product) => !source || product.source === source), q) },
+    {
+      offline: (saved) =>
+        matchingProducts(
+          saved.filter((product) => !source || product.source === source),
+          q,
+        ),
+    },
   );
 
   function open(product: CatalogItem | undefined): void {
     if (!product) return;
     setScanning(false);
-    if (product.source !== 'bundle') dispatch(putRead('getProduct', { params: { id: product.id } }, { ...product, parts: [] }));
+    if (product.source !== 'bundle')
+      dispatch(putRead('getProduct', { params: { id: product.id } }, { ...product, parts: [] }));
     navigation.navigate('ProductDetail', { productId: product.id });
   }
 
-  const addProduct = { icon: 'tag-plus-outline', label: 'Add a product', onPress: () => navigation.navigate('ProductEditor') } as const;
-  const addBundle = { icon: 'gift-outline', label: 'Add a bundle', onPress: () => navigation.navigate('ProductEditor', { bundle: true }) } as const;
-  const importList = { icon: 'file-import-outline', label: 'Import a price list', onPress: () => navigation.navigate('Import', { kind: 'products' }) } as const;
+  const addProduct = {
+    icon: 'tag-plus-outline',
+    label: 'Add a product',
+    onPress: () => navigation.navigate('ProductEditor'),
+  } as const;
+  const addBundle = {
+    icon: 'gift-outline',
+    label: 'Add a bundle',
+    onPress: () => navigation.navigate('ProductEditor', { bundle: true }),
+  } as const;
+  const importList = {
+    icon: 'file-import-outline',
+    label: 'Import a price list',
+    onPress: () => navigation.navigate('Import', { kind: 'products' }),
+  } as const;
   return (
     <Screen
       title="Catalog"
       body="plain"
-      actions={[{ icon: 'plus', label: 'Add to the catalog', onPress: () => showActions({ actions: [addProduct, addBundle, importList] }) }]}
+      actions={[
+        {
+          icon: 'plus',
+          label: 'Add to the catalog',
+          onPress: () => showActions({ actions: [addProduct, addBundle, importList] }),
+        },
+      ]}
       toolbar={
         <>
           <SearchField
@@ -83,7 +108,11 @@ export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactElem
           ...(filter === 'bundle' ? { action: addBundle } : { action: addProduct, secondaryAction: importList }),
         }}
       />
-      <ScanSheet visible={scanning} onScan={(code) => void lookUp(code).then(open)} onClose={() => setScanning(false)} />
+      <ScanSheet
+        visible={scanning}
+        onScan={(code) => void lookUp(code).then(open)}
+        onClose={() => setScanning(false)}
+      />
     </Screen>
   );
 }

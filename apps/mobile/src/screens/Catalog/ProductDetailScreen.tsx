@@ -25,7 +25,11 @@ function Product({ product }: { product: ProductDetail }): ReactElement {
   const [ordering, setOrdering] = useState(false);
   const { id: productId, name, sku, barcode, priceCents, wholesaleCents, discontinued, parts } = product;
   const isBundle = product.source === 'bundle';
-  const edit = { icon: 'pencil-outline', label: 'Edit', onPress: () => navigation.navigate('ProductEditor', { productId }) } as const;
+  const edit = {
+    icon: 'pencil-outline',
+    label: 'Edit',
+    onPress: () => navigation.navigate('ProductEditor', { productId }),
+  } as const;
 
   return (
     <Screen
@@ -33,7 +37,11 @@ function Product({ product }: { product: ProductDetail }): ReactElement {
       actions={product.shared ? [] : [edit]}
       footer={
         <>
-          <Button icon="cart-plus" label="Add to customer cart" onPress={() => navigation.navigate('OrderBuilder', { productId })} />
+          <Button
+            icon="cart-plus"
+            label="Add to customer cart"
+            onPress={() => navigation.navigate('OrderBuilder', { productId })}
+          />
           <Button
             variant="outlined"
             icon="cart-arrow-down"

@@ -59,13 +59,24 @@ function ProductEditor({ product, bundle }: { product?: ProductDetail; bundle: b
         </Inline>
       )}
       {!bundle && (
-        <FormChoice form={form} name="source" label="Kind" options={SOURCES} hint="Only your company’s products go on its order sheet." />
+        <FormChoice
+          form={form}
+          name="source"
+          label="Kind"
+          options={SOURCES}
+          hint="Only your company’s products go on its order sheet."
+        />
       )}
       <BarcodeField form={form} />
       <FormText form={form} name="description" label="Description" multiline hint="Customers see this." />
       <PictureField form={form} imageUrl={product?.imageUrl ?? null} />
       {product && !bundle && (
-        <FormSwitch form={form} name="discontinued" label="Discontinued" hint="You can sell what is left. It is no longer refilled." />
+        <FormSwitch
+          form={form}
+          name="discontinued"
+          label="Discontinued"
+          hint="You can sell what is left. It is no longer refilled."
+        />
       )}
       {product && (
         <Button

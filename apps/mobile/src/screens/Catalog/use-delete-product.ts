@@ -12,7 +12,8 @@ interface Deletion {
 }
 
 function consequences({ source, available }: ProductDetail): string {
-  const writeOff = source !== 'bundle' && available > 0 ? `Your stock of ${countOf(available, 'unit')} is written off. ` : '';
+  const writeOff =
+    source !== 'bundle' && available > 0 ? `Your stock of ${countOf(available, 'unit')} is written off. ` : '';
   return `${writeOff}Past orders keep its name and price.`;
 }
 
@@ -35,7 +36,12 @@ export function useDeleteProduct(): Deletion {
 
   async function ask(product: ProductDetail): Promise<void> {
     const { id, name } = product;
-    const question = { title: `Delete ${name}?`, message: consequences(product), confirmLabel: 'Delete', destructive: true };
+    const question = {
+      title: `Delete ${name}?`,
+      message: consequences(product),
+      confirmLabel: 'Delete',
+      destructive: true,
+    };
     if (!(await confirm(question))) return;
     remove.run({ params: { id } }, () => {
       toast(`${name} deleted`);

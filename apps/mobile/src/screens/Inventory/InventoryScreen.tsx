@@ -11,7 +11,7 @@ import { useInventory, useItemLookup, useOpenItem } from './use-inventory';
 const FILTERS = [
   { value: 'all', label: 'All' },
   { value: 'kept', label: 'Stocked' },
-  { value: 'low', label: 'Low' },
+  { value: 'low', label: 'Low stock' },
   { value: 'owed', label: 'Owed' },
   { value: 'out', label: 'Out' },
 ] as const;

@@ -48,7 +48,11 @@ function ItemDetail({ item }: { item: InventoryItem }): ReactElement {
       body="plain"
       actions={[
         { icon: 'cart-arrow-down', label: 'Add to wholesale cart', onPress: () => setSheet('order') },
-        { icon: 'tag-outline', label: 'Product details', onPress: () => navigation.navigate('ProductDetail', { productId }) },
+        {
+          icon: 'tag-outline',
+          label: 'Product details',
+          onPress: () => navigation.navigate('ProductDetail', { productId }),
+        },
       ]}
       notice={<CountNotices productId={productId} />}
       footer={
@@ -73,7 +77,11 @@ function ItemDetail({ item }: { item: InventoryItem }): ReactElement {
         keyOf={(move) => move.id}
         sectionOf={(move) => dates.dayHeading(move.at)}
         renderItem={(move) => <MoveRow move={move} />}
-        empty={{ icon: 'history', title: 'No history yet', message: 'Count what you have, and every change shows here.' }}
+        empty={{
+          icon: 'history',
+          title: 'No history yet',
+          message: 'Count what you have, and every change shows here.',
+        }}
       />
       {sheet === 'count' && <CountSheet item={item} submitLabel="Save" onCount={count} onClose={close} />}
       {sheet === 'adjust' && <AdjustSheet item={item} onClose={close} />}

@@ -18,7 +18,8 @@ export function useConfirmStored(): (what: string) => Promise<void> {
   const toast = useToast();
   const offline = useIsOffline();
   return async (what) => {
-    if (await dispatch(storeNow())) toast(offline ? `${what} saved on this phone` : `${what} saved`, { tone: 'success' });
+    if (await dispatch(storeNow()))
+      toast(offline ? `${what} saved on this phone` : `${what} saved`, { tone: 'success' });
     else toast('This phone’s storage is full. Keep the app open until the count is sent.', { tone: 'danger' });
   };
 }

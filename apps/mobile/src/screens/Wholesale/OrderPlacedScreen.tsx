@@ -34,7 +34,10 @@ function OrderPlaced({ order }: { order: Order }): ReactElement {
     },
   });
   const payable = actionObstacle(order, 'pay') === null;
-  const custom = unitsByProduct(order.lines.filter(({ source }) => source !== 'corporate'), (line) => line.qty);
+  const custom = unitsByProduct(
+    order.lines.filter(({ source }) => source !== 'corporate'),
+    (line) => line.qty,
+  );
 
   /** Every way on keeps the number that she typed. */
   function saveAnd(go: () => void): void {
@@ -48,11 +51,18 @@ function OrderPlaced({ order }: { order: Order }): ReactElement {
       footer={
         <Inline>
           <Grow>
-            <Button variant={payable ? 'outlined' : 'primary'} label="Done" onPress={() => saveAnd(navigation.goBack)} />
+            <Button
+              variant={payable ? 'outlined' : 'primary'}
+              label="Done"
+              onPress={() => saveAnd(navigation.goBack)}
+            />
           </Grow>
           {payable && (
             <Grow>
-              <Button label={`Pay ${formatMoney(order.balanceCents)}`} onPress={() => saveAnd(() => navigation.navigate('Payment', params))} />
+              <Button
+                label={`Pay ${formatMoney(order.balanceCents)}`}
+                onPress={() => saveAnd(() => navigation.navigate('Payment', params))}
+              />
             </Grow>
           )}
         </Inline>
@@ -62,7 +72,12 @@ function OrderPlaced({ order }: { order: Order }): ReactElement {
         title={`Wholesale order #${order.number}`}
         tone={payable ? 'warning' : 'success'}
         status={payable ? 'To pay' : ORDER_STATUS_LABELS[order.status]}
-        lines={[`${countOf(sumOf(order.lines, (line) => line.qty), 'unit')} · ${formatMoney(order.totalCents)}`]}
+        lines={[
+          `${countOf(
+            sumOf(order.lines, (line) => line.qty),
+            'unit',
+          )} · ${formatMoney(order.totalCents)}`,
+        ]}
       />
       <OrderSheetActions order={order} />
       {custom.length > 0 && (
@@ -72,9 +87,20 @@ function OrderPlaced({ order }: { order: Order }): ReactElement {
           ))}
         </Card>
       )}
-      <FormText form={form} name="confirmationNumber" label="Confirmation number" kind="code" hint="From your company, once you have ordered there." />
+      <FormText
+        form={form}
+        name="confirmationNumber"
+        label="Confirmation number"
+        kind="code"
+        hint="From your company, once you have ordered there."
+      />
       <Card flush>
-        <ListRow chevron icon="clipboard-text" title="View the order" onPress={() => saveAnd(() => navigation.replace('OrderDetail', params))} />
+        <ListRow
+          chevron
+          icon="clipboard-text"
+          title="View the order"
+          onPress={() => saveAnd(() => navigation.replace('OrderDetail', params))}
+        />
       </Card>
     </Screen>
   );

@@ -42,17 +42,27 @@ function Cart({ cart }: { cart: WholesaleCart }): ReactElement {
       title="Wholesale cart"
       body="plain"
       actions={[
-        { icon: 'history', label: 'Past wholesale orders', onPress: () => openTab('Orders', { view: 'history', kind: 'wholesale' }) },
+        {
+          icon: 'history',
+          label: 'Past wholesale orders',
+          onPress: () => openTab('Orders', { view: 'history', kind: 'wholesale' }),
+        },
         add,
       ]}
       notice={
         cart.moreProducts > 0 && (
-          <Notice banner message={`This order is full. The next one starts with ${countOf(cart.moreProducts, 'more product')}.`} />
+          <Notice
+            banner
+            message={`This order is full. The next one starts with ${countOf(cart.moreProducts, 'more product')}.`}
+          />
         )
       }
       footer={
         entries.length > 0 && (
-          <CartFooter totals={totals} action={{ label: 'Checkout', disabled: totals.lines.length === 0, onPress: () => setStep('checkout') }} />
+          <CartFooter
+            totals={totals}
+            action={{ label: 'Checkout', disabled: totals.lines.length === 0, onPress: () => setStep('checkout') }}
+          />
         )
       }
     >
@@ -72,7 +82,8 @@ function Cart({ cart }: { cart: WholesaleCart }): ReactElement {
         empty={{
           icon: 'cart-outline',
           title: 'Nothing to order',
-          message: 'Items come here by themselves when they fall below their minimum, or when a customer waits for them.',
+          message:
+            'Items come here by themselves when they fall below their minimum, or when a customer waits for them.',
           action: { ...add, label: 'Add by hand' },
         }}
       />
@@ -86,7 +97,9 @@ function Cart({ cart }: { cart: WholesaleCart }): ReactElement {
           onClose={() => setEditingId(undefined)}
         />
       )}
-      {step === 'checkout' && <Checkout cart={cart} leaveOut={leaveOut} price={price} onClose={() => setStep(undefined)} />}
+      {step === 'checkout' && (
+        <Checkout cart={cart} leaveOut={leaveOut} price={price} onClose={() => setStep(undefined)} />
+      )}
     </Screen>
   );
 }

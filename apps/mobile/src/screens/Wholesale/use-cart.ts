@@ -26,7 +26,10 @@ export interface Charges {
 }
 
 /** Prices the cart on the phone, less what she leaves out, and with any shipping and tax that she is typing. */
-export function useCartPricing(cart: WholesaleCart, leaveOut: readonly string[]): (charges?: Charges) => Totals<OrderLine> {
+export function useCartPricing(
+  cart: WholesaleCart,
+  leaveOut: readonly string[],
+): (charges?: Charges) => Totals<OrderLine> {
   const known = useCorporateCoupons();
   const coupons = cart.couponIds.flatMap((id) => known.find((coupon) => coupon.id === id) ?? []);
   const lines = cart.lines.filter(({ productId }) => !leaveOut.includes(productId));

@@ -25,6 +25,8 @@ interface Delivery {
   damaged: number;
   missing: number;
   changed: boolean;
+  /** What she entered was for an earlier state of the order, as after an answer that was lost. */
+  outdated: boolean;
   enter: (lines: Record<string, Arrived>) => void;
   /** Books what she entered, and closes the order short if told to. */
   save: (closeShort: boolean) => void;
@@ -43,13 +45,20 @@ export function useDelivery(order: Order): Delivery {
   const [receipt, setReceipt] = useState<Receipt>();
 
   const own = entered?.due === due ? entered.lines : undefined;
-  const lines = unitsByProduct(order.lines, incomingOf).map((line) => ({ ...line, qty: line.units, damagedQty: 0, ...own?.[line.productId] }));
+  const lines = unitsByProduct(order.lines, incomingOf).map((line) => ({
+    ...line,
+    qty: line.units,
+    damagedQty: 0,
+    ...own?.[line.productId],
+  }));
   const good = sumOf(lines, (line) => line.qty);
   const damaged = sumOf(lines, (line) => line.damagedQty);
 
   async function book(closeShort: boolean): Promise<void> {
     const params = { id: order.id };
-    const arrivals = lines.filter((line) => line.qty + line.damagedQty > 0).map(({ productId, qty, damagedQty }) => ({ productId, qty, damagedQty }));
+    const arrivals = lines
+      .filter((line) => line.qty + line.damagedQty > 0)
+      .map(({ productId, qty, damagedQty }) => ({ productId, qty, damagedQty }));
     const received = arrivals.length > 0 ? await receive.send({ params, body: { lines: arrivals } }) : undefined;
     const done = { good, damaged, covered: received?.covered ?? [] };
     if (received) {
@@ -68,6 +77,7 @@ export function useDelivery(order: Order): Delivery {
     damaged,
     missing: due - good - damaged,
     changed: own !== undefined && !receipt,
+    outdated: entered !== undefined && !own,
     enter: (changes) => setEntered({ due, lines: { ...own, ...changes } }),
     save: (closeShort) => void book(closeShort).catch(showError),
     saving: receive.busy || setStatus.busy,

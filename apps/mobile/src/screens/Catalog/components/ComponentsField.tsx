@@ -20,19 +20,29 @@ export function ComponentsField({ form, parts }: { form: ProductForm; parts: Pro
 
   function setQty(productId: string, qty: number): void {
     const listed = qtyOf(productId) > 0 ? components : [...components, { productId, qty }];
-    onChange(listed.map((part) => (part.productId === productId ? { productId, qty } : part)).filter((part) => part.qty > 0));
+    onChange(
+      listed.map((part) => (part.productId === productId ? { productId, qty } : part)).filter((part) => part.qty > 0),
+    );
   }
 
   return (
-    <Card flush title="Items in the bundle" action={{ icon: 'plus', label: 'Add items', onPress: () => setPicking(true) }}>
+    <Card
+      flush
+      title="Items in the bundle"
+      action={{ icon: 'plus', label: 'Add items', onPress: () => setPicking(true) }}
+    >
       {components.map(({ productId, qty }) => {
         const name = (productOf(productId) ?? parts.find((part) => part.productId === productId))?.name ?? '';
         const change = (next: number): void => setQty(productId, next);
-        const stepper = <Stepper label={name} value={qty} min={1} max={MAX_QTY} onChange={change} onRemove={() => change(0)} />;
+        const stepper = (
+          <Stepper label={name} value={qty} min={1} max={MAX_QTY} onChange={change} onRemove={() => change(0)} />
+        );
         return <ListRow key={productId} title={name} trailing={stepper} />;
       })}
       <Stack padding="md" gap="xs">
-        {components.length === 0 && !error && <Text tone="secondary">Selling a bundle takes its items out of stock.</Text>}
+        {components.length === 0 && !error && (
+          <Text tone="secondary">Selling a bundle takes its items out of stock.</Text>
+        )}
         {components.length > 0 && components.every(({ productId }) => productOf(productId)) && (
           <>
             <ValueRow label="Sold apart" value={total('priceCents')} />
@@ -55,7 +65,15 @@ export function ComponentsField({ form, parts }: { form: ProductForm; parts: Pro
           setQty(product.id, qty);
         }}
         onClose={() => setPicking(false)}
-        footer={<Button label={`Done · ${countOf(sumOf(components, ({ qty }) => qty), 'unit')}`} onPress={() => setPicking(false)} />}
+        footer={
+          <Button
+            label={`Done · ${countOf(
+              sumOf(components, ({ qty }) => qty),
+              'unit',
+            )}`}
+            onPress={() => setPicking(false)}
+          />
+        }
       />
     </Card>
   );

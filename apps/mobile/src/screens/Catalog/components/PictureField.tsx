@@ -30,7 +30,15 @@ export function PictureField({ form, imageUrl }: { form: ProductForm; imageUrl: 
           label={shown ? 'Change picture' : 'Add a picture'}
           onPress={() => void pick().catch(showError)}
         />
-        {shown && <Button variant="text" destructive label="Remove" accessibilityLabel="Remove picture" onPress={() => onChange('none')} />}
+        {shown && (
+          <Button
+            variant="text"
+            destructive
+            label="Remove"
+            accessibilityLabel="Remove picture"
+            onPress={() => onChange('none')}
+          />
+        )}
       </Inline>
       {error && (
         <Text variant="caption" tone="danger" role="alert">

@@ -28,7 +28,9 @@ export function CountNotices({ productId }: { productId?: string }): ReactElemen
             reply.message,
             `Counted ${dates.dateTime(reply.countedAt)}.`,
             more.length > 0 ? `${countOf(more.length, 'more notice')} after this.` : '',
-          ].join(' ').trim()}
+          ]
+            .join(' ')
+            .trim()}
           onDismiss={() => dispatch(repliesDismissed([reply.key]))}
         />
       )}

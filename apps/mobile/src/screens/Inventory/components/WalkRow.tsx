@@ -20,7 +20,12 @@ export function WalkRow({ item, entry, onPress, onMatch }: Props): ReactElement 
   const expected = expectedCount(useCountedItem(item).item);
   if (entry) return <EntryRow entry={entry} onPress={onPress} />;
   const { name, sku, setAside, handedOver } = item;
-  const notes = [sku, `${expected} expected`, setAside > 0 && `leave out ${setAside}`, handedOver > 0 && `count in ${handedOver}`];
+  const notes = [
+    sku,
+    `${expected} expected`,
+    setAside > 0 && `leave out ${setAside}`,
+    handedOver > 0 && `count in ${handedOver}`,
+  ];
   return (
     <ListRow
       leading={<ProductPicture product={item} size={36} />}
@@ -48,7 +53,12 @@ export function EntryRow({ entry, onPress }: { entry: WalkEntry; onPress?: () =>
       captionTone={tone}
       onPress={onPress}
       trailing={
-        <IconButton icon="undo" tone="neutral" label={`Clear ${name}`} onPress={() => dispatch(walkEntryRemoved(productId))} />
+        <IconButton
+          icon="undo"
+          tone="neutral"
+          label={`Clear ${name}`}
+          onPress={() => dispatch(walkEntryRemoved(productId))}
+        />
       }
     />
   );

@@ -2,21 +2,24 @@ import { formatMoney, sumOf, type CartTag, type OrderLine } from '@direct-sales/
 import { Button, Grow, Inline, ListRow, Text, type BadgeProps, type Tone } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { ProductPicture } from '../../../components';
+import { CART_TAG_LABELS } from '../../../components/order-words';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useRowChanges, type CartEntry } from '../use-cart';
 import { refillSum } from '../wording';
 
 const REASONS: Record<CartTag | 'dropship', { label: string; tone: Tone }> = {
-  partyOwed: { label: 'Party owed', tone: 'danger' },
-  customerOrder: { label: 'Customer order', tone: 'danger' },
-  minStock: { label: 'Minimum stock', tone: 'info' },
-  manual: { label: 'By hand', tone: 'neutral' },
-  dropship: { label: 'Customer order, dropship', tone: 'warning' },
+  partyOwed: { label: CART_TAG_LABELS.partyOwed, tone: 'danger' },
+  customerOrder: { label: CART_TAG_LABELS.customerOrder, tone: 'danger' },
+  minStock: { label: CART_TAG_LABELS.minStock, tone: 'info' },
+  manual: { label: CART_TAG_LABELS.manual, tone: 'neutral' },
+  dropship: { label: `${CART_TAG_LABELS.customerOrder}, dropship`, tone: 'warning' },
 };
 
 function reasonsOf(lines: OrderLine[]): BadgeProps[] {
   return Object.entries(REASONS).flatMap(([reason, { label, tone }]) => {
-    const qty = sumOf(lines, (line) => ((line.fulfillment === 'dropship' ? 'dropship' : line.tag) === reason ? line.qty : 0));
+    const qty = sumOf(lines, (line) =>
+      (line.fulfillment === 'dropship' ? 'dropship' : line.tag) === reason ? line.qty : 0,
+    );
     return qty > 0 ? [{ label: `${label} · ${qty}`, tone }] : [];
   });
 }
@@ -53,7 +56,15 @@ export function CartEntryRow({ entry, leftOut, onPutBack, onPress }: Props): Rea
       );
   if (refillQty < refillNeed && !leftOut) {
     const text = refillQty === 0 ? 'Refill skipped' : `Refill lowered to ${refillQty}`;
-    notes.push(<Note key="refill" text={text} label="Restore" about={name} onPress={() => change(productId, { refillQty: refillNeed })} />);
+    notes.push(
+      <Note
+        key="refill"
+        text={text}
+        label="Restore"
+        about={name}
+        onPress={() => change(productId, { refillQty: refillNeed })}
+      />,
+    );
   }
 
   const isOrdered = units > 0 && !leftOut;

@@ -40,11 +40,21 @@ export function CartEntrySheet({ entry, leftOut, onLeftOut, onClose }: Props): R
       )}
       {refillNeed > 0 && <UnitsLine label="Refill" hint={refillSum(entry)} max={refillNeed} {...bind('refillQty')} />}
       <UnitsLine label="By hand" hint="On top of the rest" {...bind('manualQty')} />
-      <CheckboxRow label="Leave out of this checkout" hint="It stays in the cart for next time." value={leftOut} onChange={onLeftOut} />
+      <CheckboxRow
+        label="Leave out of this checkout"
+        hint="It stays in the cart for next time."
+        value={leftOut}
+        onChange={onLeftOut}
+      />
       <Inline>
         {entry.refillQty > 0 && (
           <Grow>
-            <Button variant="outlined" label="Skip the refill" disabled={busy} onPress={() => save({ ...changes, refillQty: 0 })} />
+            <Button
+              variant="outlined"
+              label="Skip the refill"
+              disabled={busy}
+              onPress={() => save({ ...changes, refillQty: 0 })}
+            />
           </Grow>
         )}
         <Grow>

@@ -7,12 +7,18 @@ import { z } from 'zod';
 import { FormMoney, FormRefusal, ModalScreen, useAppForm } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { markStale, putRead, useAppDispatch, useWrite } from '../../../store';
+import { unitsByProduct } from '../units-by-product';
 import type { Charges } from '../use-cart';
+
+const MOST_LISTED = 30;
 
 const chargesSchema = z.object({ shippingRateCents: priceField.optional(), taxCents: amountField.optional() });
 
 function chargesOf(typed: Partial<Charges>): Charges {
-  return { shippingRateCents: priceField.catch(0).parse(typed.shippingRateCents), taxCents: amountField.catch(0).parse(typed.taxCents) };
+  return {
+    shippingRateCents: priceField.catch(0).parse(typed.shippingRateCents),
+    taxCents: amountField.catch(0).parse(typed.taxCents),
+  };
 }
 
 interface Props {
@@ -55,7 +61,10 @@ export function Checkout({ cart, leaveOut, price, onClose }: Props): ReactElemen
     },
   });
   const totals = price(chargesOf(useWatch({ control: form.control })));
-  const unaddressed = new Set(totals.lines.flatMap(({ shipTo }) => (shipTo && !shipTo.address ? `#${shipTo.orderNumber}` : [])));
+  const products = unitsByProduct(totals.lines, (line) => line.qty);
+  const unaddressed = new Set(
+    totals.lines.flatMap(({ shipTo }) => (shipTo && !shipTo.address ? `#${shipTo.orderNumber}` : [])),
+  );
 
   return (
     <ModalScreen
@@ -66,14 +75,16 @@ export function Checkout({ cart, leaveOut, price, onClose }: Props): ReactElemen
       footer={
         <TotalsFooter
           label="Total"
-          caption={countOf(new Set(totals.lines.map((line) => line.productId)).size, 'product')}
+          caption={countOf(products.length, 'product')}
           value={formatMoney(totals.totalCents)}
           action={{ label: 'Place order', loading: form.saving, onPress: form.submit }}
         />
       }
     >
       <FormRefusal form={form} />
-      {unaddressed.size > 0 && <Notice tone="warning" message={`No delivery address yet for order ${[...unaddressed].join(', ')}.`} />}
+      {unaddressed.size > 0 && (
+        <Notice tone="warning" message={`No delivery address yet for order ${[...unaddressed].join(', ')}.`} />
+      )}
       <Inline align="flex-start">
         <Grow>
           <FormMoney form={form} name="shippingRateCents" label="Shipping" />
@@ -91,6 +102,12 @@ export function Checkout({ cart, leaveOut, price, onClose }: Props): ReactElemen
         Placing the order marks these units as coming, so they are not ordered twice. Next you get the order sheet for
         your company’s site, and record how you paid.
       </Text>
+      <Card title="In this order">
+        {products.slice(0, MOST_LISTED).map(({ productId, name, units }) => (
+          <ValueRow key={productId} label={name} value={`× ${units}`} />
+        ))}
+        {products.length > MOST_LISTED && <Text tone="secondary">and {products.length - MOST_LISTED} more</Text>}
+      </Card>
     </ModalScreen>
   );
 }

@@ -54,7 +54,7 @@ export function CorporateCouponSheet({ cart, onClose }: { cart: WholesaleCart; o
           chevron
           title="Enter one from a flyer"
           subtitle="For a code that is not known here yet"
-          onPress={() => navigation.push('Coupons')}
+          onPress={() => navigation.push('CouponEditor', { owner: 'corporate' })}
         />
       </Card>
       <Button label="Apply" loading={update.busy} onPress={() => apply(typed)} />

@@ -28,7 +28,15 @@ export function CorporateCoupons({ cart, totals }: { cart: WholesaleCart; totals
             title={code}
             subtitle={problem}
             figure={outcome && !problem ? formatMoney(-outcome.savedCents) : undefined}
-            trailing={<IconButton icon="close" tone="neutral" label={`Remove coupon ${code}`} disabled={update.busy} onPress={() => remove(code)} />}
+            trailing={
+              <IconButton
+                icon="close"
+                tone="neutral"
+                label={`Remove coupon ${code}`}
+                disabled={update.busy}
+                onPress={() => remove(code)}
+              />
+            }
           />
         );
       })}

@@ -1,15 +1,17 @@
-import { Button, Inline, ListRow } from '@direct-sales/ui-kit';
+import { ListRow } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import type { DeliveryLine } from '../use-delivery';
 import { UnitsLine, UnitsStepper } from './UnitsLine';
 
 interface Props {
   line: DeliveryLine;
+  showDamaged: boolean;
   onChange: (arrived: Pick<DeliveryLine, 'qty' | 'damagedQty'>) => void;
 }
 
 /** One product of a delivery. Good and damaged units together never pass what is due. */
-export function DeliveryRow({ line: { name, sku, units: due, qty, damagedQty }, onChange }: Props): ReactElement {
+export function DeliveryRow({ line, showDamaged, onChange }: Props): ReactElement {
+  const { name, sku, units: due, qty, damagedQty } = line;
   const missing = due - qty - damagedQty;
   const setGood = (good: number): void => onChange({ qty: good, damagedQty: Math.min(damagedQty, due - good) });
   const setDamaged = (damaged: number): void =>
@@ -22,13 +24,7 @@ export function DeliveryRow({ line: { name, sku, units: due, qty, damagedQty }, 
       badges={missing > 0 ? [{ label: `${missing} not here`, tone: 'warning' }] : []}
       trailing={<UnitsStepper label="Arrived" about={name} value={qty} max={due} onChange={setGood} />}
       below={
-        damagedQty > 0 ? (
-          <UnitsLine label="Damaged" about={name} value={damagedQty} max={due} onChange={setDamaged} />
-        ) : (
-          <Inline justify="flex-end">
-            <Button compact variant="text" label="Any damaged?" accessibilityLabel={`Any damaged? ${name}`} onPress={() => setDamaged(1)} />
-          </Inline>
-        )
+        showDamaged && <UnitsLine label="Damaged" about={name} value={damagedQty} max={due} onChange={setDamaged} />
       }
     />
   );

@@ -2,11 +2,18 @@ import { countOf, incomingOf, sumOf, type Order } from '@direct-sales/domain';
 import { Button, Card, ListRow, StatusCard, Text } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { Screen } from '../../../components';
+import { WALK_UP } from '../../../components/order-words';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { Receipt } from '../use-delivery';
 
 /** What a delivery did, and who was waiting for it. */
-export function Received({ order, receipt: { good, damaged, covered } }: { order: Order; receipt: Receipt }): ReactElement {
+export function Received({
+  order,
+  receipt: { good, damaged, covered },
+}: {
+  order: Order;
+  receipt: Receipt;
+}): ReactElement {
   const navigation = useAppNavigation();
   const due = sumOf(order.lines, incomingOf);
   const waiting = [...new Map(covered.map((wait) => [wait.orderId, wait])).values()];
@@ -19,7 +26,10 @@ export function Received({ order, receipt: { good, damaged, covered } }: { order
         title={good > 0 ? `${countOf(good, 'unit')} received` : 'Nothing added to your shelf'}
         tone={due > 0 ? 'info' : 'success'}
         status={due > 0 ? `${due} still due` : 'Completed'}
-        lines={[damaged > 0 && `${damaged} damaged. If you still need ${damaged === 1 ? 'it, it is' : 'them, they are'} back in the wholesale cart.`]}
+        lines={[
+          damaged > 0 &&
+            `${damaged} damaged. If you still need ${damaged === 1 ? 'it, it is' : 'them, they are'} back in the wholesale cart.`,
+        ]}
       />
       {waiting.length > 0 ? (
         <Card flush title="Who was waiting">
@@ -28,7 +38,7 @@ export function Received({ order, receipt: { good, damaged, covered } }: { order
               key={orderId}
               chevron
               icon="account-clock"
-              title={`${contactName ?? 'Walk-up sale'} · #${orderNumber}`}
+              title={`${contactName ?? WALK_UP} · #${orderNumber}`}
               subtitle={goodsFor(orderId)}
               onPress={() => navigation.push('OrderDetail', { orderId })}
             />

@@ -25,9 +25,21 @@ export function UnitsStepper({ label, about, value, min = 0, max = MAX_QTY, onCh
 
   return (
     <>
-      <Stepper label={about ? `${label}, ${about}` : label} {...{ value, min, max, onChange }} onPressValue={() => setTyping(true)} />
+      <Stepper
+        label={about ? `${label}, ${about}` : label}
+        {...{ value, min, max, onChange }}
+        onPressValue={() => setTyping(true)}
+      />
       {typing && (
-        <UnitsSheet title={label} subtitle={about} initial={value} rule={wholeNumber(min, max)} submitLabel="Done" onSubmit={enter} onClose={() => setTyping(false)} />
+        <UnitsSheet
+          title={label}
+          subtitle={about}
+          initial={value}
+          rule={wholeNumber(min, max)}
+          submitLabel="Done"
+          onSubmit={enter}
+          onClose={() => setTyping(false)}
+        />
       )}
     </>
   );

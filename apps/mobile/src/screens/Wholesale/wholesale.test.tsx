@@ -1,0 +1,57 @@
+import type { WholesaleCart } from '@direct-sales/contract';
+import { blankOrder, computeTotals, newLine, type Order } from '@direct-sales/domain';
+import { onePage, sampleProduct } from '@direct-sales/stand-ins';
+import { screen } from '@testing-library/react-native';
+import { press, renderScreen, type } from '../../test/render-app';
+
+const balm = sampleProduct({ source: 'corporate' });
+const line = newLine(balm, { id: 'line-1', qty: 2, unitCents: 1000, fulfillment: 'inventory', tag: 'minStock' });
+const draft = blankOrder({ id: 'order-1', number: 0, kind: 'wholesale', createdAt: '2026-03-02T15:00:00.000Z' });
+const priced = { ...draft, ...computeTotals({ lines: [line] }) };
+const placed: Order = { ...priced, number: 7, status: 'awaitingPayment', balanceCents: 2700 };
+const stock = {
+  minQty: 3,
+  qty: 1,
+  incoming: 0,
+  waiting: 0,
+  requiredWaiting: 0,
+  refillNeed: 2,
+  refillQty: 2,
+  manualQty: 0,
+};
+const cart: WholesaleCart = {
+  ...priced,
+  rows: [{ ...balm, ...stock, productId: balm.id, custom: false }],
+  couponCodes: [],
+  couponProblems: [],
+  moreProducts: 0,
+};
+
+test('the cart shows the sum behind a refill, and is placed at the total that she saw', async () => {
+  const api = await renderScreen('WholesaleCart', {
+    answers: {
+      getWholesaleCart: cart,
+      listCoupons: onePage(),
+      updateOrder: cart,
+      checkOutWholesaleCart: placed,
+      getOrder: placed,
+    },
+  });
+  expect(screen.getByText('min 3 − have 1 − coming 0 = 2')).toBeTruthy();
+  await press('Checkout');
+  type('Shipping', '7');
+  await press('Place order');
+  expect(api.callsTo('checkOutWholesaleCart')[0]?.body).toEqual({ leaveOut: [], expectedTotalCents: 2700 });
+  expect(await screen.findByText('Wholesale order #7')).toBeTruthy();
+});
+
+test('a whole delivery is received with one tap, and names who was waiting', async () => {
+  const covered = [{ orderId: 'order-2', orderNumber: 4, contactName: 'Maya Chen', name: balm.name, qty: 2 }];
+  const api = await renderScreen('Receive', {
+    params: { orderId: placed.id },
+    answers: { getOrder: placed, receiveOrder: { ...placed, covered } },
+  });
+  await press('Receive all 2');
+  expect(api.callsTo('receiveOrder')[0]?.body).toEqual({ lines: [{ productId: balm.id, qty: 2, damagedQty: 0 }] });
+  expect(screen.getByText('Maya Chen · #4')).toBeTruthy();
+});
