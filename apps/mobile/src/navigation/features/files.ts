@@ -1,9 +1,10 @@
+import type { ImportKind } from '@direct-sales/contract';
 import { ExportScreen } from '../../screens/Files/ExportScreen';
 import { ImportScreen } from '../../screens/Files/ImportScreen';
 import type { ScreenTable } from '../screen-table';
 
 export type FilesParams = {
-  Import: { kind?: 'products' | 'contacts' } | undefined;
+  Import: { kind?: ImportKind } | undefined;
   Export: undefined;
 };
 

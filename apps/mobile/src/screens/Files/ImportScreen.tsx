@@ -1,6 +1,22 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import type { ImportCounts, ImportKind, ImportPreview } from '@direct-sales/contract';
+import { useState, type ReactElement } from 'react';
+import type { ScreenProps } from '../../navigation/types';
+import { ChooseFile } from './components/ChooseFile';
+import { Imported } from './components/Imported';
+import { Preview } from './components/Preview';
 
-export function ImportScreen(): ReactElement {
-  return <Screen title="Import" />;
+export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
+  const asked = route.params?.kind;
+  const [kind, setKind] = useState<ImportKind>(asked === 'contacts' || asked === 'coupons' ? asked : 'products');
+  const [preview, setPreview] = useState<ImportPreview | null>(null);
+  const [counts, setCounts] = useState<ImportCounts | null>(null);
+
+  function startOver(): void {
+    setPreview(null);
+    setCounts(null);
+  }
+
+  if (!preview) return <ChooseFile kind={kind} onKind={setKind} onPreview={setPreview} />;
+  if (!counts) return <Preview first={preview} onApplied={setCounts} onCancel={startOver} />;
+  return <Imported kind={preview.kind} counts={counts} onAnother={startOver} />;
 }

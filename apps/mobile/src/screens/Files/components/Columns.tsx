@@ -1,0 +1,66 @@
+import { IMPORT_FIELDS, type ImportPreview } from '@direct-sales/contract';
+import { Notice, SelectField, SwitchRow, Text, type Choice } from '@direct-sales/ui-kit';
+import type { ReactElement } from 'react';
+import type { PreviewState } from '../use-preview';
+
+const NONE = -1;
+const SEVERAL = -2;
+
+function optionsFor({ columns }: ImportPreview, chosen: number[]): Choice<number>[] {
+  const each = columns.map(({ heading, example }, value) => ({ value, label: heading, hint: example || 'Empty' }));
+  const several = { value: SEVERAL, label: chosen.map((at) => columns[at]?.heading).join(' + ') };
+  return [{ value: NONE, label: 'Not imported' }, ...(chosen.length > 1 ? [several] : []), ...each];
+}
+
+/** Which column each field is read from. */
+export function Columns({ state: { preview, correct, correcting, progress } }: { state: PreviewState }): ReactElement {
+  const { kind, columns, mapping, sheets, counts, problems } = preview;
+  const disabled = correcting || progress !== null;
+  const used = Object.values(mapping).flat();
+  const unused = columns.filter(({ example }, at) => example && !used.includes(at));
+  const readsNothing = counts.created + counts.updated + counts.unchanged === 0;
+
+  return (
+    <>
+      {readsNothing && problems[0] && (
+        <Notice tone="warning" title="No row can be imported yet" message={problems[0].message} />
+      )}
+      {sheets.length > 1 && (
+        <SelectField
+          label="Sheet"
+          options={sheets.map((value) => ({ value, label: value }))}
+          value={preview.sheet}
+          disabled={disabled}
+          onChange={(sheet) => correct({ sheet })}
+        />
+      )}
+      {preview.layout !== 'vCard' && (
+        <SwitchRow
+          label="The file has headings"
+          hint={preview.headerRow > 0 ? `In row ${preview.headerRow}` : 'Every row is imported'}
+          value={preview.headerRow > 0}
+          disabled={disabled}
+          onChange={(has) => correct({ headerRow: has ? undefined : 0 })}
+        />
+      )}
+      {Object.entries(IMPORT_FIELDS[kind]).map(([field, label]) => {
+        const chosen = mapping[field] ?? [];
+        const example = chosen.map((at) => columns[at]?.example).find(Boolean);
+        return (
+          <SelectField
+            key={field}
+            label={label}
+            hint={example && `For example: ${example}`}
+            options={optionsFor(preview, chosen)}
+            value={chosen.length > 1 ? SEVERAL : (chosen[0] ?? NONE)}
+            disabled={disabled}
+            onChange={(at) => at !== SEVERAL && correct({ mapping: { [field]: at === NONE ? null : at } })}
+          />
+        );
+      })}
+      {unused.length > 0 && (
+        <Text tone="secondary">Not imported: {unused.map(({ heading }) => heading).join(', ')}</Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ImportKind } from '@direct-sales/contract';
+
+export const KINDS = {
+  products: {
+    label: 'Products',
+    noun: 'product',
+    files:
+      'A spreadsheet (.xlsx, CSV or TSV): your own, the company’s price list, or an export from Shopify, Square or WooCommerce.',
+    rules: 'Products are matched by SKU. A quantity counts as a stock count, and an empty cell changes nothing.',
+  },
+  contacts: {
+    label: 'Contacts',
+    noun: 'contact',
+    files: 'A vCard file from your phone, an export from Google or Outlook, or a spreadsheet of your own.',
+    rules: 'Contacts are matched by e-mail, or by name and phone, so nobody is added twice.',
+  },
+  coupons: {
+    label: 'Coupons',
+    noun: 'coupon',
+    files: 'A spreadsheet of the company’s coupons, for your wholesale orders.',
+    rules: 'Coupons are matched by code. Write each discount like $10, 10% or BOGO.',
+  },
+} as const satisfies Record<ImportKind, Record<string, string>>;
+
+export const withCommas = (count: number): string => count.toLocaleString('en-US');
+
+/** `1 product`, `2,000 products`. */
+export function countRecords(count: number, kind: ImportKind): string {
+  return `${withCommas(count)} ${KINDS[kind].noun}${count === 1 ? '' : 's'}`;
+}

@@ -1,0 +1,71 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { expect, expectAccessible, shown, test } from './support';
+
+async function choose(page: Page, name: string, text: string) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose a file' }).click();
+  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+}
+
+async function downloaded(page: Page, button: string | RegExp) {
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: button }).click();
+  return readFile(await (await download).path(), 'utf8');
+}
+
+const SHEET = `My stock, spring
+Item #,Description,Retail,Shelf,Reorder at
+0012,Fig candle,$18.00,4,6
+0013,Cedar candle,ask Jo,2,1
+0014,Wick trimmer,9.50,12,
+Total,,,18,`;
+
+test('she previews her sheet, corrects a column and imports it', async ({ page, consultant, taps }) => {
+  await consultant.open('import');
+  await expectAccessible(page);
+  expect(await downloaded(page, 'Get a template')).toContain('SKU,Name,Variant,Price,Cost,On hand,Minimum');
+  await choose(page, 'stock.csv', SHEET);
+  await expect(shown(page, '1 row has a problem')).toBeVisible();
+  await expect(shown(page, 'Price “ask Jo” is not an amount.')).toBeVisible();
+  await expect(shown(page, 'Row 4')).toBeVisible();
+  await expectAccessible(page);
+  expect((await consultant.api.call('listProducts')).items).toEqual([]);
+
+  await taps.on('Check columns');
+  await taps.on(page.getByRole('button', { name: /^On hand/ }));
+  await taps.on(page.getByRole('radio', { name: /^Shelf/ }));
+  await expect(shown(page, 'For example: 4')).toBeVisible();
+  await expectAccessible(page);
+  await taps.on('Import 2 products');
+  await expect(shown(page, '2 products imported.')).toBeVisible();
+  await taps.on('Open inventory');
+  await expect(shown(page, 'Fig candle')).toBeVisible();
+  expect((await consultant.api.call('listInventory')).items).toMatchObject([
+    { sku: '0012', qty: 4, minQty: 6, inCart: 2 },
+    { sku: '0014', qty: 12, minQty: 0 },
+  ]);
+});
+
+test('an unreadable file says why, and an ambiguous number asks', async ({ page, consultant, taps }) => {
+  await consultant.open('import');
+  await choose(page, 'list.pdf', '%PDF-1.7');
+  await expect(shown(page, 'This is a PDF')).toBeVisible();
+  await choose(page, 'list.csv', 'SKU;Name;Price\nK1;Starter kit;1.250');
+  await expect(shown(page, 'could mean 1250 or 1.25')).toBeVisible();
+  await taps.on(page.getByRole('radio', { name: '1.250,00' }));
+  await expect(shown(page, 'K1 · $1,250.00')).toBeVisible();
+});
+
+test('contacts come in from a vCard file and go out as a sheet', async ({ page, consultant, taps }) => {
+  await consultant.open('import?kind=contacts');
+  await choose(page, 'phone.vcf', 'BEGIN:VCARD\nVERSION:3.0\nFN:Maya Chen\nTEL;TYPE=CELL:312-555-0142\nEND:VCARD\n');
+  await taps.on('Import 1 contact');
+  await taps.on('Open contacts');
+  await expect(page.getByRole('button', { name: /Maya Chen/ })).toBeVisible();
+
+  await consultant.open('export');
+  await expectAccessible(page);
+  expect(await downloaded(page, /^Contacts/)).toContain('Maya Chen,,312-555-0142');
+  expect(await downloaded(page, 'Export everything')).toContain('data/contacts.json');
+});
