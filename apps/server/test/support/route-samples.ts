@@ -62,6 +62,10 @@ export async function visitorChat(shop: Shop) {
 
 const MP4 = Buffer.concat([Buffer.from('\0\0\0\x18ftypmp42\0\0\0\0mp42isom', 'latin1'), Buffer.alloc(1 << 18)]);
 
+const sheet = (text: string) => ({ query: { filename: 'sheet.csv' }, body: Buffer.from(text) });
+const productSheet = () => sheet(`SKU,Name,Price,On hand\n${unique()},Imported,12.50,3`);
+const preview = (shop: Shop) => shop.call('previewProducts', productSheet());
+
 type Samples = { [Name in RouteName]?: (shop: Shop) => Promise<Request<Name>> };
 
 const SAMPLES: Samples = {
@@ -252,6 +256,16 @@ const SAMPLES: Samples = {
     body: { featuredProductIds: [await stocked(shop)], socialLinks: [{ kind: 'website', url: 'https://example.com' }] },
   }),
   uploadWelcomeVideo: async () => ({ body: MP4 }),
+
+  previewProducts: async () => productSheet(),
+  previewContacts: async () => sheet('Name,Email\nImported,imported@example.com'),
+  previewCoupons: async () => sheet('Code,Discount\nIMPORTED,10%'),
+  correctImport: async (shop) => ({ ...byId(await preview(shop)), body: { mapping: { qty: 3 }, headerRow: 1 } }),
+  applyImport: async (shop) => ({ ...byId(await preview(shop)), body: { mapping: { price: 'Price' } } }),
+  getImportReport: async (shop) => byId(await preview(shop)),
+  getImportProgress: async (shop) => byId(await preview(shop)),
+  getImportTemplate: async () => ({ params: { kind: 'products' } }),
+  exportSheet: async () => ({ params: { name: 'orders' } }),
 };
 
 /** Routes that end the session or change the account for good, so that each call needs an account of its own. */
