@@ -2,6 +2,7 @@ import { install } from './lib/install.js';
 import { run } from './lib/run.js';
 
 install();
+run('node scripts/build.js server');
 run('npx vitest run');
 run('npm test -w apps/mobile');
 

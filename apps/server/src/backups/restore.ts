@@ -1,4 +1,4 @@
-import { chmod, copyFile, mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { chmod, copyFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { App } from '../app';
 import { codeOf } from '../db/faults';
@@ -6,19 +6,18 @@ import { migrate, versionOf } from '../db/migrate';
 import { OperatorError } from '../operator-error';
 import { backUpFor } from './back-up';
 import { copyTables } from './copy-tables';
+import { withScratchFolder } from './scratch-folder';
 import { withSqliteFile } from './sqlite-file';
 
 /** Replaces all data with a backup's, and answers where it has kept what was there. The backup stays as it is. */
-export async function restore({ database, config }: App, file: string): Promise<string> {
+export function restore({ database, config }: App, file: string): Promise<string> {
   const unusable = new OperatorError(`${file} is not a backup, or is damaged. Nothing was changed.`);
-  await mkdir(config.backupDir, { recursive: true, mode: 0o700 });
-  const folder = await mkdtemp(join(config.backupDir, 'restoring-'));
-  try {
+  return withScratchFolder(config, async (folder) => {
     // An older backup has to be brought up to date first, which happens on a copy.
     const copy = join(folder, 'backup.sqlite');
     await copyFile(file, copy);
     await chmod(copy, 0o600);
-    return await withSqliteFile(copy, async (backup, connection) => {
+    return withSqliteFile(copy, async (backup, connection) => {
       try {
         const intact = connection.pragma('integrity_check', { simple: true }) === 'ok';
         if (!intact || (await versionOf(backup, backup.reader)) === 0) throw unusable;
@@ -30,7 +29,5 @@ export async function restore({ database, config }: App, file: string): Promise<
       await copyTables(backup, database);
       return replaced;
     });
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
+  });
 }

@@ -19,7 +19,7 @@ export async function withSqliteFile<T>(
 }
 
 /** Where the embedded database is. */
-export async function fileOf({ reader }: Database): Promise<string> {
-  const files = reader.selectFrom(sql<{ file: string }>`pragma_database_list`.as('files')).select('files.file');
+export async function fileOf({ writer }: Database): Promise<string> {
+  const files = writer.selectFrom(sql<{ file: string }>`pragma_database_list`.as('files')).select('files.file');
   return (await files.executeTakeFirstOrThrow()).file;
 }

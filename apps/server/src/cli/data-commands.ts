@@ -1,14 +1,15 @@
 import { existsSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { basename, join, resolve } from 'node:path';
 import type { App } from '../app';
 import { backUp, backUpFor } from '../backups/back-up';
 import { moveInto } from '../backups/move';
 import { restore } from '../backups/restore';
+import { withScratchFolder } from '../backups/scratch-folder';
 import { fileOf } from '../backups/sqlite-file';
 import { readConfig } from '../config';
 import { OperatorError } from '../operator-error';
 import { checkBooks } from '../services/check/check-books';
-import { withApp, withExistingApp, withExistingDatabase } from './installation';
+import { withApp, withExistingDatabase } from './installation';
 
 async function reportOnBooks(app: App): Promise<void> {
   const problems = await checkBooks(app);
@@ -18,7 +19,15 @@ async function reportOnBooks(app: App): Promise<void> {
 }
 
 export function checkCommand(): Promise<void> {
-  return withExistingApp(reportOnBooks);
+  const config = readConfig(process.env);
+  return withExistingDatabase(config, (database) => {
+    if (database.kind === 'postgres') return withApp(reportOnBooks);
+    // The check locks each account in turn, which on SQLite would hold up every write. So it reads a copy.
+    return withScratchFolder(config, async (dataDir) => {
+      await backUp(database, join(dataDir, basename(await fileOf(database))));
+      await withApp(reportOnBooks, { ...config, dataDir, backupDir: dataDir });
+    });
+  });
 }
 
 export function backupCommand(name?: string): Promise<void> {
@@ -41,7 +50,7 @@ export function restoreCommand(file: string): Promise<void> {
 export async function moveCommand(url: string): Promise<void> {
   if (!url.startsWith('postgres')) throw new OperatorError('Give the address as postgres://user@host/database.');
   const target = readConfig({ ...process.env, DATABASE_URL: url });
-  const file = await withExistingApp(({ database }) => fileOf(database), { ...target, databaseUrl: undefined });
+  const file = await withExistingDatabase({ ...target, databaseUrl: undefined }, fileOf);
   await withApp(async (app) => {
     await moveInto(app.database, file);
     console.log(`Moved. Start the server with DATABASE_URL set to that address. ${file} is no longer needed.`);

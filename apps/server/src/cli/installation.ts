@@ -25,8 +25,3 @@ export async function withExistingDatabase<T>(config: Config, work: (database: D
     await database.close();
   }
 }
-
-export async function withExistingApp<T>(work: (app: App) => Promise<T>, config = readConfig(process.env)): Promise<T> {
-  await withExistingDatabase(config, () => Promise.resolve());
-  return withApp(work, config);
-}

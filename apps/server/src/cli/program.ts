@@ -1,5 +1,6 @@
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
 import { version } from '../../../../package.json';
+import type { ImportOptions } from './import-catalog';
 import { serve } from './serve';
 
 const SETTINGS = `
@@ -20,6 +21,24 @@ export const program = new Command('direct-sales')
   .showHelpAfterError('Run direct-sales --help for the commands.');
 
 program.command('serve', { isDefault: true }).description('Serve the API, the public pages and the app').action(serve);
+
+program
+  .command('import-catalog')
+  .description('Make the company’s price list the catalog of every account')
+  .argument('<file>', 'a CSV, TSV or .xlsx file')
+  .option('--coupons', 'the file lists corporate coupons')
+  .option('--discontinue-most', 'confirm a list that leaves out over half of the catalog')
+  .option('--sheet <name>', 'the sheet of a workbook')
+  .option(
+    '--column <field=heading>',
+    'where a field is, such as price=Retail; once for each',
+    (pair: string, earlier: string[] = []) => [...earlier, pair],
+  )
+  .addOption(new Option('--decimal-mark <mark>', 'settles numbers such as 1,250').choices(['point', 'comma']))
+  .addOption(new Option('--date-order <order>', 'settles dates such as 3/4/2027').choices(['monthFirst', 'dayFirst']))
+  .action(async (file: string, options: ImportOptions) =>
+    (await import('./import-catalog')).importCatalogCommand(file, options),
+  );
 
 program
   .command('backup')

@@ -3,6 +3,7 @@ import type { App } from '../app';
 import { describeError } from '../log';
 import { MINUTE } from '../time';
 import { backupJobs } from './backups';
+import { fileJobs } from './files';
 import { invoiceJobs } from './invoices';
 import type { Job } from './job';
 import { messageJobs } from './messages';
@@ -10,7 +11,7 @@ import { partyJobs } from './parties';
 import { paymentJobs } from './payments';
 import { upkeepJobs } from './upkeep';
 
-const JOBS: Job[] = [...paymentJobs, ...invoiceJobs, ...partyJobs, ...messageJobs, ...upkeepJobs];
+const JOBS: Job[] = [...paymentJobs, ...invoiceJobs, ...partyJobs, ...messageJobs, ...fileJobs, ...upkeepJobs];
 
 /** Of several processes, only the one that inserts a period's row runs the job in that period. */
 async function claim({ database }: App, job: Job): Promise<boolean> {

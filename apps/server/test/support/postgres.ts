@@ -26,9 +26,9 @@ function owner(): { uid?: number; gid?: number } {
   return { uid: id('-u'), gid: id('-g') };
 }
 
-/** A PostgreSQL server of its own, on a free port of the loopback address, in a new folder under `parent`. */
-export async function startPostgres(parent = tmpdir()) {
-  const folder = mkdtempSync(join(parent, 'direct-sales-postgres-'));
+/** A PostgreSQL server of its own, on a free port of the loopback address. */
+export async function startPostgres() {
+  const folder = mkdtempSync(join(tmpdir(), 'direct-sales-postgres-'));
   const user = owner();
   if (user.uid) chownSync(folder, user.uid, user.gid!);
   const port = await freePort();
@@ -43,6 +43,7 @@ export async function startPostgres(parent = tmpdir()) {
   start();
   return {
     url: `postgres://test@127.0.0.1:${port}/postgres`,
+    user,
     start,
     stop,
     remove() {

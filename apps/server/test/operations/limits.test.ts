@@ -1,0 +1,95 @@
+import { describe, expect } from 'vitest';
+import { DAY } from '../../src/time';
+import { Client } from '../support/client';
+import { later, test } from '../support/installation';
+import { openShop, PASSWORD, Shop } from '../support/shop';
+
+const LIMITED = { RATE_LIMITS: 'on' };
+
+/** How many of these tries are let through. */
+async function allowed(tries: number, send: (index: number) => Promise<Response>): Promise<number> {
+  let count = 0;
+  for (let index = 0; index < tries; index++) if ((await send(index)).status !== 429) count++;
+  return count;
+}
+
+function signUpAs(url: string, index: number, headers: Record<string, string> = {}): Promise<Response> {
+  const body = JSON.stringify({ email: `shop${index}@example.com`, password: PASSWORD, displayName: 'Shop' });
+  return fetch(`${url}/auth/signup`, { method: 'POST', headers, body });
+}
+
+describe('rates', () => {
+  test('one address gets 10 sign-ups, 5 sample accounts and 60 public forms, and is told how long to wait', async ({
+    site,
+  }) => {
+    const { url } = await site.serve(LIMITED);
+    expect(await allowed(12, (index) => signUpAs(url, index))).toBe(10);
+    expect(await allowed(7, () => new Client(site).send('openSampleAccount', { body: {} }))).toBe(5);
+    const form = { method: 'POST', body: new URLSearchParams({ decision: 'approve' }) };
+    expect(await allowed(62, () => fetch(`${url}/sandbox/merchants/unknown`, form))).toBe(60);
+
+    const refusal = await signUpAs(url, 99);
+    expect(Number(refusal.headers.get('Retry-After'))).toBeGreaterThan(3000);
+    expect(await refusal.json()).toMatchObject({ code: 'tooManyRequests', message: expect.stringContaining('Wait') });
+    await site.expectBalancedBooks();
+  });
+
+  test('one account gets 30 sign-in tries, from however many addresses, and its open session goes on', async ({
+    site,
+  }) => {
+    const { url } = await site.serve({ ...LIMITED, TRUST_PROXY: '1' });
+    const shop = await openShop(site);
+    const body = JSON.stringify({ email: shop.user.email, password: 'wrong' });
+    const guess = (index: number) =>
+      fetch(`${url}/auth/signin`, { method: 'POST', headers: { 'X-Forwarded-For': `192.0.2.${index}` }, body });
+    expect(await allowed(32, guess)).toBe(30);
+    expect((await shop.call('getAccount')).id).toBe(shop.user.id);
+    await site.expectBalancedBooks();
+  });
+});
+
+describe('a proxy’s headers', () => {
+  test.for([
+    ['are ignored unless a proxy is configured', '0', (index: number) => `192.0.2.${index}`, 10],
+    ['tell callers apart behind a configured proxy', '1', (index: number) => `192.0.2.${index}`, 12],
+    ['count only where that proxy wrote them', '1', (index: number) => `192.0.2.${index}, 198.51.100.1`, 10],
+    ['count an IPv6 subscriber as one caller', '1', (index: number) => `2001:db8::${index + 1}:0:0:1`, 10],
+    ['tell IPv6 subscribers apart', '1', (index: number) => `2001:db8:0:${index + 1}::1`, 12],
+  ] as const)('%s', async ([, TRUST_PROXY, forwardedFor, count], { site }) => {
+    const { url } = await site.serve({ ...LIMITED, TRUST_PROXY });
+    expect(await allowed(12, (index) => signUpAs(url, index, { 'X-Forwarded-For': forwardedFor(index) }))).toBe(count);
+    await site.expectBalancedBooks();
+  });
+
+  test.for(['0', '1'])('set the address in links only when trusted (TRUST_PROXY=%s)', async (TRUST_PROXY, { site }) => {
+    const { url } = await site.serve({ TRUST_PROXY });
+    const { token } = await openShop(site, { practice: true });
+    const headers = {
+      Authorization: `Bearer ${token}`,
+      'X-Forwarded-Host': 'shop.example.com',
+      'X-Forwarded-Proto': 'https',
+    };
+    const origin = TRUST_PROXY === '1' ? 'https://shop.example.com' : url;
+    const answer = await fetch(`${url}/merchant/status`, { headers });
+    expect(await answer.json()).toMatchObject({ cardPageUrl: `${origin}/sandbox/card` });
+    await site.expectBalancedBooks();
+  });
+});
+
+test('a sample account lasts 7 days and is then deleted, while a practice account stays', async ({ site }) => {
+  const first = await site.serve();
+  const practice = await openShop(site, { practice: true });
+  const { token, user } = await practice.call('openSampleAccount', { body: {} });
+  const sample = new Shop(site, token);
+  await first.stop();
+
+  const second = await site.serve(later(6 * DAY));
+  expect((await sample.call('getAccount')).id).toBe(user.id);
+  await second.stop();
+
+  await site.serve(later(8 * DAY));
+  expect((await sample.refused('getAccount')).status).toBe(401);
+  const accounts = await site.inspect(({ database }) => database.reader.selectFrom('accounts').select('id').execute());
+  expect(accounts.map(({ id }) => id).sort()).toEqual([practice.user.id, 'operator']);
+  await site.expectBalancedBooks();
+});
