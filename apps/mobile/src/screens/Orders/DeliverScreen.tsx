@@ -19,7 +19,7 @@ export function DeliverScreen({ route: { params } }: ScreenProps<'Deliver'>): Re
   );
 }
 
-/** Starts from all that is ready, or from the one line that she came for. */
+/** Starts from all that she has ready to hand over herself, or from the one line that she came for. */
 function Delivery({ order, onlyLineId }: { order: Order; onlyLineId?: string }): ReactElement {
   const navigation = useAppNavigation();
   const showChange = useShowChange();
@@ -29,7 +29,10 @@ function Delivery({ order, onlyLineId }: { order: Order; onlyLineId?: string }):
   const [chosen, setChosen] = useState<Record<string, number>>({});
 
   const due = order.lines.filter((line) => dueQty(line) > 0);
-  const suggested = (line: OrderLine): number => (line.id === (onlyLineId ?? line.id) ? readyQty(line, waits) : 0);
+  const handsOver = due.some((line) => line.fulfillment !== 'dropship');
+  const isMeant = (line: OrderLine): boolean =>
+    onlyLineId ? line.id === onlyLineId : line.fulfillment !== 'dropship' || !handsOver;
+  const suggested = (line: OrderLine): number => (isMeant(line) ? readyQty(line, waits) : 0);
   const qtyOf = (line: OrderLine): number => Math.min(chosen[line.id] ?? suggested(line), dueQty(line));
   const lines = due.map((line) => ({ lineId: line.id, qty: qtyOf(line) })).filter(({ qty }) => qty > 0);
   const units = countOf(

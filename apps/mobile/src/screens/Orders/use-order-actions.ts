@@ -12,6 +12,11 @@ interface OrderActions {
   menu: MenuAction[];
 }
 
+function paymentLabel(order: Order): string {
+  if (order.pendingCents > 0 && payableCents(order) === 0) return 'See the pending payment';
+  return `${order.kind === 'customer' ? 'Take' : 'Record'} payment · ${formatMoney(payableCents(order))}`;
+}
+
 /** Every button of an order's screen. Its state decides which are offered, and one that is barred says why. */
 export function useOrderActions(order: Order): OrderActions {
   const navigation = useAppNavigation();
@@ -29,8 +34,7 @@ export function useOrderActions(order: Order): OrderActions {
 
   const receive = offer('receive', { icon: 'package-down', label: 'Receive', onPress: open('Receive') });
   const deliver = offer('deliver', { icon: 'package-variant-closed', label: 'Deliver', onPress: open('Deliver') });
-  const payment = `${isSale ? 'Take' : 'Record'} payment · ${formatMoney(payableCents(order))}`;
-  const pay = offer('pay', { icon: 'cash', label: payment, onPress: open('Payment') });
+  const pay = offer('pay', { icon: 'cash', label: paymentLabel(order), onPress: open('Payment') });
   const [main, ...steps] = [
     ...(order.lines.some((line) => incomingOf(line) > 0) ? [...receive, ...pay] : [...pay, ...receive]),
     ...deliver,

@@ -1,4 +1,4 @@
-import { dueQty, formatMoney, ORDER_STATUS_LABELS, sumOf, type Order } from '@direct-sales/domain';
+import { dueQty, formatMoney, ORDER_STATUS_LABELS, payableCents, sumOf, type Order } from '@direct-sales/domain';
 import { Chip, Inline, Notice, Stack, StatusCard } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { useDates } from '../../../components';
@@ -24,6 +24,7 @@ function RelatedRecords({ order: { contactId, partyId, invoiceId } }: { order: O
 }
 
 export function OrderHeader({ order }: { order: Order }): ReactElement {
+  const navigation = useAppNavigation();
   const dates = useDates();
   const [editing, setEditing] = useState(false);
   const edit = (): void => setEditing(true);
@@ -50,6 +51,13 @@ export function OrderHeader({ order }: { order: Order }): ReactElement {
           tone="warning"
           message="The company needs an address for the dropship items."
           action={{ label: 'Add address', onPress: edit }}
+        />
+      )}
+      {order.kind === 'wholesale' && payableCents(order) > 0 && (
+        <Notice
+          tone="warning"
+          message={`${formatMoney(payableCents(order))} is not paid yet.`}
+          action={{ label: 'Record payment', onPress: () => navigation.push('Payment', { orderId: order.id }) }}
         />
       )}
       {dueCents > 0 && (
