@@ -29,8 +29,7 @@ function withQuickRows(statement: BetterSqlite.Statement): SqliteStatement {
   };
 }
 
-function connect(file: string): Kysely<Tables> {
-  const connection = new BetterSqlite(file);
+function connect(connection: BetterSqlite.Database): Kysely<Tables> {
   for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON']) connection.pragma(pragma);
 
   // Kysely prepares every query anew, which costs more than running most of them.
@@ -47,14 +46,16 @@ function connect(file: string): Kysely<Tables> {
 export function openSqlite(dataDir: string): Database {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const file = join(dataDir, 'direct-sales.sqlite');
-  const [writer, reader] = [connect(file), connect(file)];
+  const connections = [new BetterSqlite(file), new BetterSqlite(file)] as const;
+  const [reader, writer] = [connect(connections[0]), connect(connections[1])];
   return {
     kind: 'sqlite',
     reader,
     writer,
     async close() {
-      await reader.destroy();
-      await writer.destroy();
+      // Kysely closes only a connection that it has used.
+      await Promise.all([reader.destroy(), writer.destroy()]);
+      for (const connection of connections) connection.close();
     },
   };
 }
