@@ -10,7 +10,7 @@ const card = (version: string, ...lines: string[]) =>
 test.each([
   [
     'her own sheet',
-    'Customers\n\nCustomer;E-Mail;Home phone;Cell #\nZoë Park;ZOE@example.com;312-555-0100;312-555-0142',
+    'Customers\n\nCustomer;E-Mail;Home phone;Cell #\nZoë Park;ZOE@example.com;312-555-0100;312-555-0142\n-----',
   ],
   [
     'Google',

@@ -76,6 +76,7 @@ test.each([
   ['X,10,,,', 'could be money or a percentage'],
   ['X,$10,percent,,', 'does not agree'],
   ['X,0.1,percent,,', 'could be a fraction'],
+  ['X,10%,free shipping,,', 'is not percent, amount or BOGO'],
   ['X,120%,,,', 'from 0 to 100'],
   ['X,BOGO 50%,,,', 'second unit free'],
   ['X,10%,,NOPE,', 'No product has the SKU'],

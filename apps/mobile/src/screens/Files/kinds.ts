@@ -6,7 +6,7 @@ export const KINDS = {
     noun: 'product',
     files:
       'A spreadsheet (.xlsx, CSV or TSV): your own, the company’s price list, or an export from Shopify, Square or WooCommerce.',
-    rules: 'Products are matched by SKU. A quantity counts as a stock count, and an empty cell changes nothing.',
+    rules: 'Products are matched by SKU. A quantity is saved as a count, and an empty cell changes nothing.',
   },
   contacts: {
     label: 'Contacts',

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
-const BATCH_SIZE = 250;
+/** Small enough for SQLite to keep each batch's statements prepared, which saves both time and memory. */
+const BATCH_SIZE = 50;
 
 /** Parsing and SQLite never yield by themselves, so other requests get their turn here. */
 export function letOthersRun(): Promise<void> {

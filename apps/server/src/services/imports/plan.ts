@@ -3,7 +3,7 @@ import type { Transaction } from '../../db/books';
 import { inBatches } from './batches';
 import type { RawRow } from './reading/table';
 import type { Sheet } from './sheet';
-import { RowProblem, shorten } from './values/text';
+import { cellText, RowProblem, shorten } from './values/text';
 
 /** What will happen to each row of a file. */
 export class Report {
@@ -34,11 +34,15 @@ export class Report {
   }
 
   /** Hands over each row that is a record and has its cells in place. */
-  async readRows(sheet: Sheet, nameOf: (row: RawRow) => string, read: (row: RawRow, name: string) => void): Promise<void> {
+  async readRows(
+    sheet: Sheet,
+    nameOf: (row: RawRow) => string,
+    read: (row: RawRow, name: string) => void,
+  ): Promise<void> {
     for await (const batch of inBatches(sheet.rows)) {
       for (const row of batch) {
         const [name, aside, damage] = [nameOf(row), sheet.asideOf(row), sheet.damageOf(row)];
-        if (aside) this.add(row.number, 'skip', name, aside);
+        if (aside) this.add(row.number, 'skip', name || cellText(row.cells[0]), aside);
         else if (damage) this.add(row.number, 'problem', name, damage);
         else this.attempt(row.number, name, () => read(row, name));
       }
@@ -50,7 +54,9 @@ export class Report {
   }
 
   get problems(): ImportPreview['problems'] {
-    return this.sortedRows.flatMap(({ row, action, detail }) => (action === 'problem' ? [{ row, message: detail }] : []));
+    return this.sortedRows.flatMap(({ row, action, detail }) =>
+      action === 'problem' ? [{ row, message: detail }] : [],
+    );
   }
 
   get counts(): ImportCounts {

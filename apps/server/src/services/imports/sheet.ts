@@ -15,6 +15,8 @@ interface Header {
   known: number;
 }
 
+const TOTALS = /^(grand |sub-?)?totals?( (value|cost|retail|items|units|stock|inventory)){0,2} ?:?$/i;
+
 const filledCount = ({ cells }: RawRow): number => cells.filter((cell) => !isBlank(cell)).length;
 
 /** The row with the most known headings or, where none has any, the first that is as full as any. */
@@ -105,7 +107,8 @@ export class Sheet {
   /** Why a row is no record at all, if it is not. */
   asideOf({ cells }: RawRow): string | undefined {
     const first = String(cells.find((cell) => !isBlank(cell)));
-    if (/^\s*(grand |sub-?)?totals?\s*:?\s*$/i.test(first)) return 'It is a row of totals.';
+    if (TOTALS.test(first.trim())) return 'It is a row of totals.';
+    if (!cells.some((cell) => /[\p{L}\p{N}]/u.test(String(cell)))) return 'It holds no words or numbers.';
     const repeats = (cell: RawCell, at: number): boolean => isBlank(cell) || cellText(cell) === this.headings[at];
     return cells.every(repeats) && !this.table.headings ? 'It repeats the headings.' : undefined;
   }
@@ -121,7 +124,9 @@ export class Sheet {
     }
     const swallowsRows = (cell: RawCell): boolean =>
       typeof cell === 'string' && /^"[^"]*[\r\n]/.test(cell) && cell.split(separator).length >= this.headings.length;
-    return cells.some(swallowsRows) ? 'A quotation mark (") is not closed, so the next rows ran into this one.' : undefined;
+    return cells.some(swallowsRows)
+      ? 'A quotation mark (") is not closed, so the next rows ran into this one.'
+      : undefined;
   }
 
   private notesOnRivals({ rivals }: Guess): string[] {

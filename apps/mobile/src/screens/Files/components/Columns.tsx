@@ -1,7 +1,8 @@
 import { IMPORT_FIELDS, type ImportPreview } from '@direct-sales/contract';
-import { Notice, SelectField, SwitchRow, Text, type Choice } from '@direct-sales/ui-kit';
+import { Notice, SelectField, SwitchRow, type Choice } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import type { PreviewState } from '../use-preview';
+import { UnusedColumns } from './UnusedColumns';
 
 const NONE = -1;
 const SEVERAL = -2;
@@ -16,8 +17,7 @@ function optionsFor({ columns }: ImportPreview, chosen: number[]): Choice<number
 export function Columns({ state: { preview, correct, correcting, progress } }: { state: PreviewState }): ReactElement {
   const { kind, columns, mapping, sheets, counts, problems } = preview;
   const disabled = correcting || progress !== null;
-  const used = Object.values(mapping).flat();
-  const unused = columns.filter(({ example }, at) => example && !used.includes(at));
+
   const readsNothing = counts.created + counts.updated + counts.unchanged === 0;
 
   return (
@@ -58,9 +58,7 @@ export function Columns({ state: { preview, correct, correcting, progress } }: {
           />
         );
       })}
-      {unused.length > 0 && (
-        <Text tone="secondary">Not imported: {unused.map(({ heading }) => heading).join(', ')}</Text>
-      )}
+      <UnusedColumns preview={preview} />
     </>
   );
 }

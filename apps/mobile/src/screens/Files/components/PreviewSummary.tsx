@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { withCommas } from '../kinds';
 import type { PreviewState } from '../use-preview';
 import { Questions } from './Questions';
+import { UnusedColumns } from './UnusedColumns';
 
 export function PreviewSummary({ state, onColumns }: { state: PreviewState; onColumns: () => void }): ReactElement {
   const { kind, layout, mapping, notes, counts } = state.preview;
@@ -18,6 +19,7 @@ export function PreviewSummary({ state, onColumns }: { state: PreviewState; onCo
       <Card title={layout ? `${layout} file` : 'Your sheet'} action={{ label: 'Check columns', onPress: onColumns }}>
         <Text variant="strong">{summary.join(' · ') || 'Nothing to import'}</Text>
         {read.length > 0 && <Text tone="secondary">Read: {read.join(', ')}</Text>}
+        {!layout && <UnusedColumns preview={state.preview} />}
       </Card>
       {failed > 0 && (
         <Notice

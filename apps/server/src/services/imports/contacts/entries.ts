@@ -1,4 +1,10 @@
-import { contactInputSchema, emailField, phoneField, type ContactInput, type ContactStatus } from '@direct-sales/contract';
+import {
+  contactInputSchema,
+  emailField,
+  phoneField,
+  type ContactInput,
+  type ContactStatus,
+} from '@direct-sales/contract';
 import type { z } from 'zod';
 import { SEVERAL_VALUES } from '../layouts/contacts';
 import type { RawRow } from '../reading/table';
@@ -20,10 +26,10 @@ export function contactName(sheet: Sheet, row: RawRow): string {
   return whole || first || last || sheet.line(row, 'company');
 }
 
-/** Her phone cells, mobile numbers first and without faxes. Google says which is which in the column before. */
+/** Her phone cells, mobile numbers first and without faxes. A number's label is in the column before it. */
 function phoneCells(sheet: Sheet, row: RawRow): string[] {
   const phones = (sheet.mapping.phone ?? []).map((column) => {
-    const isLabelled = /^phone \d+ - (type|label)$/i.test(sheet.headings[column - 1] ?? '');
+    const isLabelled = sheet.mapping.phoneLabel?.includes(column - 1);
     return { text: cellText(row.cells[column]), label: isLabelled ? cellText(row.cells[column - 1]) : '' };
   });
   const rank = ({ label }: { label: string }): number => Number(/mobile|cell|iphone/i.test(label));
@@ -61,7 +67,8 @@ export function readContact(sheet: Sheet, row: RawRow, name: string, warnings: s
 
   const stated = sheet.line(row, 'status');
   const status = STATUSES.find(([, words]) => words.test(stated))?.[0];
-  if (stated && !status) warnings.push(`Status ${quoted(stated)} is not lead, customer, host or inactive, and is left out.`);
+  if (stated && !status)
+    warnings.push(`Status ${quoted(stated)} is not lead, customer, host or inactive, and is left out.`);
   const fitted = (text: string, length: number, what: string): string | undefined => {
     if (text.length > length) warnings.push(`The ${what} is shortened.`);
     return shorten(text, length) || undefined;
@@ -69,7 +76,14 @@ export function readContact(sheet: Sheet, row: RawRow, name: string, warnings: s
   const address = fitted(sheet.texts(row, 'address').join(', '), 500, 'address');
   const note = fitted(sheet.texts(row, 'note').join('\n'), 2000, 'note');
 
-  const { data, error } = contactInputSchema.safeParse({ name: name || email || phone, email, phone, address, note, status });
+  const { data, error } = contactInputSchema.safeParse({
+    name: name || email || phone,
+    email,
+    phone,
+    address,
+    note,
+    status,
+  });
   if (!data) throw new RowProblem(`Name ${quoted(name)}: ${error.issues[0]?.message}`);
   return data;
 }

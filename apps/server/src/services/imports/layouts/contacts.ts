@@ -12,11 +12,12 @@ const google: Layout = {
     lastName: ['(last|family) name'],
     email: ['e mail \\d+ value'],
     phone: ['phone \\d+ value'],
+    phoneLabel: ['phone \\d+ (type|label)'],
     address: ['address 1 formatted'],
     note: ['notes'],
     company: ['organization( 1)? name'],
   },
-  several: ['email', 'phone'],
+  several: ['email', 'phone', 'phoneLabel'],
 };
 
 const outlook: Layout = {

@@ -17,10 +17,7 @@ export interface Change {
 const NOTE = 'Imported from a file';
 
 export async function storeChanges(tx: Transaction, changes: Change[]): Promise<void> {
-  await storeProducts(
-    tx,
-    changes.filter(({ before, after }) => before !== after),
-  );
+  // Shelves go first, so that a new product's stock row is written once, with its quantity.
   const stocked = changes.filter(({ counted, minQty }) => counted !== undefined || minQty !== undefined);
   const byId = new Map(stocked.map((change) => [change.after.id, change]));
   await changeShelves(
@@ -39,6 +36,10 @@ export async function storeChanges(tx: Transaction, changes: Change[]): Promise<
       products: new Map(stocked.map(({ after }) => [after.id, after])),
       move: (_, id) => ({ reason: 'adjust', kind: 'count', counted: byId.get(id)?.counted ?? null, note: NOTE }),
     },
+  );
+  await storeProducts(
+    tx,
+    changes.filter(({ before, after }) => before !== after),
   );
   for (const { after, counted, isHeld } of stocked) {
     if (isHeld && counted !== undefined) await count(tx, { kind: 'count', productId: after.id, counted, note: NOTE });

@@ -112,13 +112,15 @@ function isOnlyPicture(sheet: Sheet, row: RawRow, head: RawRow | undefined): boo
   return head !== undefined && head !== row && ['price', 'sku', 'variant', 'qty'].every(isEmpty);
 }
 
-const sameValues = (a: Entry, b: Entry): boolean => JSON.stringify({ ...a, row: 0 }) === JSON.stringify({ ...b, row: 0 });
+const sameValues = (a: Entry, b: Entry): boolean =>
+  JSON.stringify({ ...a, row: 0 }) === JSON.stringify({ ...b, row: 0 });
 
 /** The products that a sheet describes, each once. */
 export async function readEntries(sheet: Sheet, report: Report): Promise<Entry[]> {
   const style = sheet.numberStyle(['price', 'cost', 'qty', 'minQty']);
   const headOf = indexFamilies(sheet);
   const entries = new Map<string, Entry>();
+  const handles = new Map<string, string>();
   if ((sheet.mapping.qty?.length ?? 0) > 1) report.notes.push('The quantities of several columns are added up.');
 
   await report.readRows(
@@ -133,9 +135,10 @@ export async function readEntries(sheet: Sheet, report: Report): Promise<Entry[]
       let entry = readEntry(sheet, row, head, name, style);
       const handle = sheet.line(row, 'handle');
       // A shop can give two products one title.
-      if (handle && !entry.sku && entries.has(entry.key) && !sheet.headings.includes('Location')) {
+      if (!entry.sku && (handles.get(entry.key) ?? handle) !== handle) {
         entry = readEntry(sheet, row, head, `${name} (${handle})`, style);
       }
+      if (handle) handles.set(entry.key, handle);
       const first = entries.get(entry.key);
       if (!first) return void entries.set(entry.key, entry);
       if (sameValues(first, entry)) return report.add(row.number, 'skip', name, `It repeats row ${first.row}.`);

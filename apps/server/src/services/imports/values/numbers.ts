@@ -28,6 +28,7 @@ const SHAPES: Record<Mark, RegExp> = {
 const MARKS = ['point', 'comma'] as const;
 
 function bareDigits(cell: string): { digits: string; negative: boolean } {
+  if (/^[\d.,]{1,20}$/.test(cell)) return { digits: cell, negative: false };
   const text = cellText(cell).slice(0, 100).normalize('NFKC').replace(/^'/, '').replace(EACH, '');
   const unsigned = text.replace(/^\((.*)\)$/, '$1').replace(/^(\D{0,4})[-−]/, '$1');
   return { digits: unsigned.replace(CURRENCY, '').trim(), negative: unsigned !== text };
@@ -54,7 +55,8 @@ function fromNumber(value: number): Decimal | null {
 function toDecimal(cell: RawCell, label: string, style: NumberStyle): Decimal | null {
   if (typeof cell === 'number') return fromNumber(cell);
   const { digits, negative } = bareDigits(cell);
-  if (/^\d([.,]\d+)?e[+-]?\d+$/i.test(digits)) return fromNumber(Number(digits.replace(',', '.')) * (negative ? -1 : 1));
+  if (/^\d([.,]\d+)?e[+-]?\d+$/i.test(digits))
+    return fromNumber(Number(digits.replace(',', '.')) * (negative ? -1 : 1));
   if (!/\d/.test(digits)) return null;
 
   let marks: readonly Mark[] = MARKS;
@@ -94,7 +96,8 @@ export function readUnits(cell: RawCell, label: string, style: NumberStyle): num
   const decimal = /[$€£]/.test(String(cell)) ? null : toDecimal(cell, label, style);
   if (!decimal || decimal.fraction) throw new RowProblem(`${label} ${quoted(cell)} is not a whole number.`);
   const units = scaled(decimal, 0);
-  if (units > MAX_QTY) throw new RowProblem(`${label} ${quoted(cell)} is more than ${MAX_QTY.toLocaleString('en-US')}.`);
+  if (units > MAX_QTY)
+    throw new RowProblem(`${label} ${quoted(cell)} is more than ${MAX_QTY.toLocaleString('en-US')}.`);
   return decimal.negative && units > 0 ? -units : units;
 }
 

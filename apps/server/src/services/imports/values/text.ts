@@ -29,6 +29,7 @@ export function oneLine(text: string): string {
 export function cellText(cell: RawCell | undefined): string {
   if (cell === undefined || cell === '') return '';
   if (typeof cell === 'number') return String(cell);
+  if (cell.length < LONGEST_CELL && /^\w[ -~]*$/.test(cell)) return cell.trimEnd();
   return unguardText(tidy(cell.slice(0, LONGEST_CELL)).replace(/^="([^"]*)"$/, '$1')).trim();
 }
 
