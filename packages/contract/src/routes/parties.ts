@@ -4,6 +4,7 @@ import { pageOf, searchQuery } from '../paging';
 import { defineRoutes } from '../route';
 import { creditRoutes, creditRuleInputSchema, creditRuleSchema } from './credits';
 import { guestRoutes } from './guests';
+import { urlIsPublicField } from './links';
 
 export * from './credits';
 export * from './guests';
@@ -27,6 +28,7 @@ const partySummarySchema = z.object({
   salesCents: z.int().describe('Goods on its fully paid orders, after reductions and returns, without tax or shipping'),
   paidOrders: z.int(),
   rsvpUrl: z.string(),
+  urlIsPublic: urlIsPublicField,
   completedAt: z.iso.datetime().nullable(),
 });
 export type PartySummary = z.infer<typeof partySummarySchema>;

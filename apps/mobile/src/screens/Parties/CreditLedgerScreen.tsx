@@ -31,9 +31,7 @@ function BalanceCard({
         {formatMoney(balanceCents)}
       </Text>
       {halfPriceItems !== 0 && <Text>and {countOf(halfPriceItems, 'half-price item')}</Text>}
-      {overdrawn && (
-        <Text tone="secondary">More was taken back than she had left. Her next credit covers it first.</Text>
-      )}
+      {overdrawn && <Text tone="secondary">More was taken back than was left. The next credit covers it first.</Text>}
     </StatusCard>
   );
 }
@@ -83,7 +81,7 @@ function CreditLedger({ statement }: { statement: CreditStatement }): ReactEleme
         empty={{
           icon: 'gift-outline',
           title: 'No credit yet',
-          message: 'She earns it by hosting a party, or you can give it by hand.',
+          message: 'Hosting a party earns it, or you can give it by hand.',
         }}
       />
       {crediting && <CreditSheet host={statement} onClose={() => setCrediting(false)} />}

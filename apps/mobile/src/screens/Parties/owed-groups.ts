@@ -1,5 +1,6 @@
 import type { OwedItem } from '@direct-sales/contract';
 import { sumOf } from '@direct-sales/domain';
+import { WALK_UP } from '../../components/order-words';
 
 export interface OwedGroup {
   key: string;
@@ -9,7 +10,7 @@ export interface OwedGroup {
 }
 
 export function ownerOf({ contactName, orderNumber }: OwedItem): string {
-  return contactName ?? `Walk-up sale #${orderNumber}`;
+  return contactName ?? `${WALK_UP} #${orderNumber}`;
 }
 
 /** What is still owed, gathered by guest or by product, in order of name. */

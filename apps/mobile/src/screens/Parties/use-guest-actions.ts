@@ -44,7 +44,7 @@ export function useGuestActions({ id, status }: Party): GuestActions {
   }
 
   async function remove(name: string, contactId: string): Promise<void> {
-    const message = 'Her contact and her orders stay. The link that her answer gave stops working.';
+    const message = 'The contact and any orders stay. The guest’s private link stops working.';
     if (await confirm({ title: `Take ${name} off the list?`, message, confirmLabel: 'Take off', destructive: true })) {
       removeGuest.run({ params: { id, contactId } });
     }

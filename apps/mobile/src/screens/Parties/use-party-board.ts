@@ -2,6 +2,7 @@ import type { GuestList, Party, PartyCart } from '@direct-sales/contract';
 import { sumOf } from '@direct-sales/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
+import { WALK_UP } from '../../components/order-words';
 import { markStale, useAppDispatch, useAppSelector, type Read } from '../../store';
 import { selectPartyDrafts, type Draft } from '../../store/drafts';
 import { attendeesOf, isUnpaid, type Attendee } from './attendees';
@@ -45,7 +46,7 @@ export function usePartyBoard(party: Party, guests: Read<GuestList>): PartyBoard
     ];
     return {
       attendees: attendeesOf(party, list, drafts),
-      unpaid: unpaid.map((cart) => ({ ...cart, name: cart.name ?? 'Walk-up sale' })),
+      unpaid: unpaid.map((cart) => ({ ...cart, name: cart.name ?? WALK_UP })),
       owedUnits: sumOf(party.owedItems, (item) => (item.fulfilled ? 0 : item.qty)),
     };
   }, [party, list, drafts]);

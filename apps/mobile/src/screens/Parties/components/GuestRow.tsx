@@ -12,7 +12,7 @@ interface GuestRowProps {
 /** The figure that matters now: the cart that a tap opens or, with none open, what she has bought. */
 function cartFigure({ drafts: [draft], carts }: Attendee): { cents: number; caption: string; tone?: Tone } | null {
   const unpaid = carts.filter(isUnpaid).at(-1);
-  if (draft) return { cents: draft.totalCents, caption: 'in her cart', tone: 'warning' };
+  if (draft) return { cents: draft.totalCents, caption: 'in the cart', tone: 'warning' };
   if (unpaid) return { cents: unpaid.balanceCents, caption: 'due', tone: 'warning' };
   return carts.length > 0 ? { cents: sumOf(carts, (cart) => cart.totalCents), caption: 'paid', tone: 'success' } : null;
 }

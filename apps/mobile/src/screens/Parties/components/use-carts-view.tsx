@@ -2,6 +2,7 @@ import type { PartyCart } from '@direct-sales/contract';
 import { countOf, formatMoney, ORDER_STATUS_LABELS } from '@direct-sales/domain';
 import { ListRow } from '@direct-sales/ui-kit';
 import { DraftRow } from '../../../components/cart/DraftRow';
+import { WALK_UP } from '../../../components/order-words';
 import { ORDER_STATUS_TONES } from '../../../components/OrderRow';
 import { isUnpaid } from '../attendees';
 import { useOpenCart } from '../use-open-cart';
@@ -18,7 +19,7 @@ export function useCartsView({ party, carts, drafts }: PartyBoard): BoardView {
     render: () => (
       <ListRow
         icon="clipboard-text"
-        title={cart.contactName ?? 'Walk-up sale'}
+        title={cart.contactName ?? WALK_UP}
         subtitle={`Order #${cart.number} · ${countOf(cart.units, 'item')}`}
         badges={[{ label: ORDER_STATUS_LABELS[cart.status], tone: ORDER_STATUS_TONES[cart.status] }]}
         figure={formatMoney(cart.totalCents)}
@@ -38,7 +39,7 @@ export function useCartsView({ party, carts, drafts }: PartyBoard): BoardView {
     ],
     empty: {
       title: 'No carts yet',
-      message: 'Tap a guest to start her cart. Any number can be open at once.',
+      message: 'Tap a guest to start a cart. Any number can be open at once.',
       action: { icon: 'cart-plus', label: 'Start a cart', onPress: () => startCart() },
     },
   };

@@ -76,7 +76,7 @@ export function CreditSheet({ host, party, onClose }: CreditSheetProps): ReactEl
         ))}
       </Inline>
       {!adding && leftCents < 0 && (
-        <Notice tone="warning" message={`This leaves her ${formatMoney(-leftCents)} overdrawn.`} />
+        <Notice tone="warning" message={`This leaves ${host.name} ${formatMoney(-leftCents)} overdrawn.`} />
       )}
       <FormRefusal form={form} />
       <Button label={adding ? 'Add credit' : 'Take credit away'} loading={form.saving} onPress={form.submit} />

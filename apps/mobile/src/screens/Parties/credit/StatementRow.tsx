@@ -30,7 +30,7 @@ export function StatementRow({ line }: { line: StatementLine }): ReactElement {
       badges={labels.flatMap((label): BadgeProps[] => (label ? [{ label }] : []))}
       figure={`${amountCents > 0 ? '+' : ''}${formatMoney(amountCents)}`}
       figureTone={amountCents > 0 ? 'success' : undefined}
-      caption={`${formatMoney(line.balanceCents)} left`}
+      caption={`Balance ${formatMoney(line.balanceCents)}`}
       onPress={openOrder || openParty || undefined}
     />
   );
