@@ -170,3 +170,23 @@ test('the shelf is valued today and on a past day', async ({ page, consultant, t
   await taps.on('End of last year');
   await expect(shown(page, 'Nothing on the shelf that day')).toBeVisible();
 });
+
+test('count mode takes scanned items one after another, with one entry each', async ({ page, consultant, taps }) => {
+  const productId = await stockProduct(consultant.api, 'Rose balm', { barcode: '4006381333931' });
+  await consultant.open('count');
+  await taps.on('Scan a barcode');
+  for (const [code, units] of [
+    ['4006381333931', 4],
+    ['rose-balm', 6],
+  ] as const) {
+    await field(page, 'Barcode or SKU').fill(code);
+    await taps.on('Look up');
+    await keyIn(page, units);
+    await taps.on('Next');
+  }
+  await taps.on('Close');
+  await taps.on('Review differences');
+  await expect(shown(page, '1 of 1 item off')).toBeVisible();
+  await taps.on('Save all');
+  await expect.poll(() => itemOf(consultant.api, productId)).toMatchObject({ qty: 6 });
+});

@@ -142,3 +142,21 @@ test('S10: a delivery is received in part with a damaged unit, and then closed s
   await expect(shown(page, 'Completed')).toBeVisible();
   expect(await item()).toMatchObject({ qty: 6, incoming: 0, inCart: 4 });
 });
+
+test('a coupon from the company’s flyer is entered from the cart, and then applies', async ({
+  page,
+  consultant,
+  taps,
+}) => {
+  await stockProduct(consultant.api, 'Rose balm', { minQty: 2 });
+  await consultant.open('wholesale-cart');
+  await taps.on('Add a coupon');
+  await taps.on(/^Enter one from a flyer/);
+  await field(page, 'Code').fill('spring');
+  await field(page, 'Percent off').fill('25');
+  await taps.on('Save');
+  await taps.on(/^SPRING 25% off/);
+  await expect(button(page, 'Total $15.00')).toBeVisible();
+  await taps.on('Remove coupon SPRING');
+  await expect(button(page, 'Total $20.00')).toBeVisible();
+});

@@ -1,9 +1,11 @@
+import { ApiError } from '@direct-sales/api-client';
 import { productInputSchema, unitsField, type ProductDetail } from '@direct-sales/contract';
 import type { Product } from '@direct-sales/domain';
 import { useToast } from '@direct-sales/ui-kit';
 import { useRef } from 'react';
 import { z } from 'zod';
 import { useAppForm, type AppForm } from '../../components';
+import { messageOf } from '../../components/use-show-error';
 import type { PickedFile } from '../../device/types';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useAppDispatch, useWrite } from '../../store';
@@ -28,7 +30,7 @@ interface Options {
   guard: boolean;
 }
 
-/** Saves the product, and then its picture, minimum and opening count. */
+/** Saves the product, and then its minimum, opening count and picture. */
 export function useProductForm({ product, bundle, guard }: Options): ProductForm {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
@@ -40,6 +42,17 @@ export function useProductForm({ product, bundle, guard }: Options): ProductForm
   const setMinimum = useWrite('setMinimum');
   // Where a later step fails, the form stays open, and saving again must change this product and not add another.
   const stored = useRef<Product | undefined>(product);
+  const counted = useRef<number>(undefined);
+
+  async function savePicture({ id, imageUrl }: Product, picture: PickedFile | 'kept' | 'none'): Promise<void> {
+    try {
+      if (typeof picture === 'object') await setPicture.send({ params: { id }, body: await picture.read() });
+      else if (picture === 'none' && imageUrl) await removePicture.send({ params: { id } });
+    } catch (error) {
+      const message = `All but the picture is saved. ${messageOf(error)}`;
+      throw new ApiError(422, { code: 'picture', message, fields: { picture: message } });
+    }
+  }
 
   return useAppForm({
     schema: product?.sku === '' ? noSkuSchema : formSchema,
@@ -52,10 +65,12 @@ export function useProductForm({ product, bundle, guard }: Options): ProductForm
       stored.current = saved;
       const { id, name } = saved;
 
-      if (typeof picture === 'object') await setPicture.send({ params: { id }, body: await picture.read() });
-      else if (picture === 'none' && saved.imageUrl) await removePicture.send({ params: { id } });
       if (minQty) await setMinimum.send({ params: { productId: id }, body: { minQty } });
-      if (openingQty) dispatch(countQueued(dispatch(makeCount({ productId: id, name }, openingQty))));
+      if (openingQty && openingQty !== counted.current) {
+        counted.current = openingQty;
+        dispatch(countQueued(dispatch(makeCount({ productId: id, name }, openingQty))));
+      }
+      await savePicture(saved, picture);
       toast(`${name} saved`, { tone: 'success' });
       navigation.goBack();
     },

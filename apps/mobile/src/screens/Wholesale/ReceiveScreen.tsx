@@ -56,7 +56,7 @@ function Receive({ order }: { order: Order }): ReactElement {
   return (
     <Screen
       title={title}
-      subtitle="Change only what is missing or damaged"
+      subtitle="Change only what differs"
       body="plain"
       menu={[
         { icon: 'numeric-0-box-outline', label: 'Start from none', onPress: setAllToNone },

@@ -32,13 +32,18 @@ interface CountQueue {
 
 const initialState: CountQueue = { version: 1, waiting: [], replies: [], walk: {} };
 
+function removeEntry(queue: CountQueue, productId: string): void {
+  const { [productId]: removed, ...rest } = queue.walk;
+  queue.walk = rest;
+}
+
 export const countQueueSlice = createSlice({
   name: 'countQueue',
   initialState,
   reducers: {
     countQueued(queue, { payload }: PayloadAction<Count>) {
       queue.waiting.push(payload);
-      delete queue.walk[payload.productId];
+      removeEntry(queue, payload.productId);
     },
     countAnswered(queue, { payload }: PayloadAction<{ key: string; refused: boolean; message: string | null }>) {
       const { key, refused, message } = payload;
@@ -53,7 +58,7 @@ export const countQueueSlice = createSlice({
       queue.walk[payload.productId] = payload;
     },
     walkEntryRemoved(queue, { payload: productId }: PayloadAction<string>) {
-      delete queue.walk[productId];
+      removeEntry(queue, productId);
     },
     walkDiscarded(queue) {
       queue.walk = {};
