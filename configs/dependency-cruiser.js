@@ -34,7 +34,7 @@ export default {
       name: 'domain-is-pure',
       severity: 'error',
       from: { path: '^packages/domain/', pathNot: TEST },
-      to: { pathNot: ['^packages/domain/', 'node_modules/@?date-fns/'] },
+      to: { pathNot: ['^packages/domain/', 'node_modules/(@?date-fns|zod)/'] },
     },
     {
       name: 'services-know-no-pages',

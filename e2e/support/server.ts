@@ -2,11 +2,11 @@ import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { createApiClient } from '@direct-sales/api-client';
+import { freePort } from '../../apps/server/test/support/postgres';
 
 const ROOT = path.join(import.meta.dirname, '../..');
 
@@ -14,14 +14,6 @@ export interface TestServer {
   url: string;
   dataDir: string;
   stop: () => Promise<void>;
-}
-
-async function freePort(): Promise<number> {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
-  await once(listener.close(), 'close');
-  return port;
 }
 
 /** Starts the real server on a free port with an empty database, whatever database or mail the shell names. */

@@ -1,3 +1,6 @@
+import { MAX_PICTURE_BYTES } from '@direct-sales/contract';
+import { MAX_ORDER_LINES } from '@direct-sales/domain';
+import sharp from 'sharp';
 import { describe, expect } from 'vitest';
 import { DAY } from '../../src/time';
 import { Client } from '../support/client';
@@ -91,5 +94,31 @@ test('a sample account lasts 7 days and is then deleted, while a practice accoun
   expect((await sample.refused('getAccount')).status).toBe(401);
   const accounts = await site.inspect(({ database }) => database.reader.selectFrom('accounts').select('id').execute());
   expect(accounts.map(({ id }) => id).sort()).toEqual([practice.user.id, 'operator']);
+  await site.expectBalancedBooks();
+});
+
+test('input past a size limit is refused by a server with 128 MB of heap, which goes on selling', async ({ site }) => {
+  const { url } = await site.serve({ NODE_OPTIONS: '--max-old-space-size=128' });
+  const shop = await openShop(site);
+  const productId = await shop.product({ qty: 1 });
+  const statusOf = async (path: string, body: string) => {
+    const headers = { Authorization: `Bearer ${shop.token}` };
+    return (await fetch(url + path, { method: 'POST', headers, body, signal: AbortSignal.timeout(30_000) })).status;
+  };
+  const picture = (body: Buffer) => shop.refused('setProductPicture', { params: { id: productId }, body });
+
+  expect(await statusOf('/contacts', JSON.stringify({ name: 'x'.repeat(513 * 1024) }))).toBe(413);
+  expect(await statusOf('/orders', `{"lines":${'['.repeat(250_000)}${']'.repeat(250_000)}}`)).toBe(422);
+
+  const lines = Array.from({ length: MAX_ORDER_LINES + 1 }, () => ({ productId, qty: 1 }));
+  expect((await shop.refused('createOrder', { body: { lines } })).status).toBe(422);
+  expect((await picture(Buffer.alloc(MAX_PICTURE_BYTES + 1))).status).toBe(413);
+  const vast = sharp({ create: { width: 8000, height: 8000, channels: 3, background: 'white' } });
+  expect(await picture(await vast.png().toBuffer())).toMatchObject({
+    status: 413,
+    message: expect.stringContaining('megapixels'),
+  });
+
+  expect((await shop.sell([{ productId, qty: 1 }])).status).toBe('paid');
   await site.expectBalancedBooks();
 });
