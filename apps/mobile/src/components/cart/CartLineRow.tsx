@@ -28,7 +28,8 @@ export const CartLineRow = memo(function CartLineRow(props: Props): ReactElement
   const badges: BadgeProps[] = [];
   if (fulfillment) badges.push({ label: FULFILLMENT_LABELS[fulfillment], tone: 'info' });
   if (discountCents > 0) badges.push({ label: describeDiscount(line, discountCents), tone: 'success' });
-  if (free !== undefined) badges.push({ label: free > 0 ? `Only ${free} free` : 'None free', tone: 'warning' });
+  if (free !== undefined)
+    badges.push({ label: free > 0 ? `Only ${free} available` : 'None in stock', tone: 'warning' });
   if (problem) badges.push({ label: problem, tone: 'danger' });
 
   return (

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useAppDispatch } from '../../store';
 import { draftDropped, draftKept, type Draft } from '../../store/drafts';
+import { WALK_UP } from '../order-words';
 
 /** A draft in a list. It opens in the builder, unless `onPress` does something else, and can be discarded. */
 export function DraftRow({ draft, onPress }: { draft: Draft; onPress?: () => void }): ReactElement {
@@ -11,7 +12,7 @@ export function DraftRow({ draft, onPress }: { draft: Draft; onPress?: () => voi
   const dispatch = useAppDispatch();
   const toast = useToast();
   const { id, customer, order, cart } = draft;
-  const title = customer?.name ?? 'Walk-up sale';
+  const title = customer?.name ?? WALK_UP;
   const [first, ...others] = cart.lines;
 
   function discard(): void {

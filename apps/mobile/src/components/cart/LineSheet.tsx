@@ -38,7 +38,7 @@ export function LineSheet({ line, halfPriceLeft, onChange, onRemove, onClose, ..
     form.setValue('qty', stepped, { shouldDirty: true, shouldValidate: true });
   }
 
-  const subtitle = `${formatMoney(priceCents)} each${available === undefined ? '' : ` · ${available} free`}`;
+  const subtitle = `${formatMoney(priceCents)} each${available === undefined ? '' : ` · ${available} available`}`;
   return (
     <Sheet visible title={name} subtitle={subtitle} onClose={form.guarded(onClose)}>
       <Inline>

@@ -18,6 +18,8 @@ export interface BuilderParams {
   productId?: string;
   /** Starts from the customer and the lines of a past order. */
   copyOf?: string;
+  /** Starts as handed over, in place of shipped. */
+  handOver?: boolean;
 }
 
 export type SellingParams = {
@@ -31,7 +33,11 @@ export type SellingParams = {
 
 export const sellingScreens: ScreenTable<SellingParams> = {
   // A guest has no form in an address. The builder moves her into its draft at once.
-  OrderBuilder: { component: OrderBuilderScreen, path: 'sale', parse: { guest: () => undefined } },
+  OrderBuilder: {
+    component: OrderBuilderScreen,
+    path: 'sale',
+    parse: { guest: () => undefined, handOver: (text) => text === 'true' },
+  },
   Payment: { component: PaymentScreen, path: 'orders/:orderId/payment' },
   Coupons: { component: CouponsScreen, path: 'coupons' },
   CouponEditor: { component: CouponEditorScreen, path: 'coupon-editor' },

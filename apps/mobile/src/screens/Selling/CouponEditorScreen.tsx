@@ -25,8 +25,16 @@ function SharedCoupon({ coupon }: { coupon: Coupon }): ReactElement {
   const { label, tone } = words.state(coupon);
   return (
     <Screen title="Corporate coupon">
-      <StatusCard title={coupon.code} status={label} tone={tone} lines={[describeCoupon(coupon), words.nextDate(coupon)]} />
-      <Notice icon="lock" message="This comes from your company, so it cannot be changed. Use it in your wholesale cart." />
+      <StatusCard
+        title={coupon.code}
+        status={label}
+        tone={tone}
+        lines={[describeCoupon(coupon), words.nextDate(coupon)]}
+      />
+      <Notice
+        icon="lock"
+        message="This comes from your company, so it cannot be changed. Use it in your wholesale cart."
+      />
       {coupon.productIds.length > 0 && <CouponProducts ids={coupon.productIds} />}
     </Screen>
   );

@@ -29,7 +29,11 @@ export function CouponsScreen({ navigation }: ScreenProps<'Coupons'>): ReactElem
   const dispatch = useAppDispatch();
   const words = useCouponWords();
   const [owner, setOwner] = useState<Coupon['owner']>('consultant');
-  const coupons = usePages('listCoupons', { query: { owner } }, { offline: (saved) => saved.filter((coupon) => coupon.owner === owner) });
+  const coupons = usePages(
+    'listCoupons',
+    { query: { owner } },
+    { offline: (saved) => saved.filter((coupon) => coupon.owner === owner) },
+  );
   const { label, ...empty } = EMPTY[owner];
   const add = (): void => navigation.navigate('CouponEditor', { owner });
 
@@ -43,6 +47,13 @@ export function CouponsScreen({ navigation }: ScreenProps<'Coupons'>): ReactElem
       title="Coupons"
       body="plain"
       actions={[{ icon: 'plus', label: 'New coupon', onPress: add }]}
+      menu={[
+        {
+          label: 'Import corporate coupons',
+          icon: 'file-import-outline',
+          onPress: () => navigation.navigate('Import', { kind: 'coupons' }),
+        },
+      ]}
       toolbar={<SegmentedFilter label="Whose" options={OWNERS} value={owner} onChange={setOwner} />}
     >
       <PagedList

@@ -58,6 +58,10 @@ export function Builder(props: DraftProps): ReactElement {
 
   const label = draft.order ? 'Discard changes' : 'Discard draft';
   const menu: MenuAction[] = kept ? [{ label, icon: 'trash-can-outline', destructive: true, onPress: discard }] : [];
+  if (draft.partyId) {
+    const onPress = (): void => open.change((now) => ({ ...now, partyId: null }));
+    menu.unshift({ label: 'Take it off the party', icon: 'party-popper', onPress });
+  }
   const pay = {
     label: 'Take payment',
     loading: sending === 'pay',
@@ -83,7 +87,12 @@ export function Builder(props: DraftProps): ReactElement {
         {offer}
       </Stack>
       {isEmpty ? (
-        <EmptyState icon="cart-outline" title="Nothing in the cart" message="Choose or scan what you sell." action={pick} />
+        <EmptyState
+          icon="cart-outline"
+          title="Nothing in the cart"
+          message="Choose or scan what you sell."
+          action={pick}
+        />
       ) : (
         <>
           <SectionHeader title="Products" figure={countOf(draft.cart.lines.length, 'line')} />

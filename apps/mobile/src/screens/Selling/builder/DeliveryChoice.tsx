@@ -23,7 +23,7 @@ export function DeliveryChoice({ editor: { cart, edit, pricing }, onlyIfCharged 
       hint={shipsAnyway ? 'Dropship items always ship.' : undefined}
       options={[
         { value: 'ship', label: chargeCents ? `Ship, ${formatMoney(chargeCents)}` : 'Ship', icon: 'truck-outline' },
-        { value: 'handOver', label: 'Hand over', icon: 'hand-extended-outline' },
+        { value: 'handOver', label: 'Hand over', icon: 'handshake-outline' },
       ]}
       value={cart.handOver ? 'handOver' : 'ship'}
       onChange={(way) => edit((now) => ({ ...now, handOver: way === 'handOver' }))}

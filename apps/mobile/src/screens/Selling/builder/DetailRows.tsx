@@ -43,7 +43,15 @@ export function DetailRows({ editor }: { editor: CartEditor }): ReactElement {
   );
 }
 
-function DetailSheet({ editor, detail, onClose }: { editor: CartEditor; detail: Detail; onClose: () => void }): ReactElement {
+function DetailSheet({
+  editor,
+  detail,
+  onClose,
+}: {
+  editor: CartEditor;
+  detail: Detail;
+  onClose: () => void;
+}): ReactElement {
   const { address, shippingRateCents, taxPercent, note } = editor.cart;
   const { settings } = editor.pricing;
   const form = useAppForm({

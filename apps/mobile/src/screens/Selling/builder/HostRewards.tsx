@@ -61,7 +61,9 @@ export function RewardRows({ editor: { cart, edit, totals }, host }: Props): Rea
           icon="gift"
           iconTone={leftCents < 0 ? 'warning' : 'success'}
           title="Host credit"
-          subtitle={leftCents < 0 ? `Only ${formatMoney(balanceCents)} is left` : `${formatMoney(leftCents)} left after this`}
+          subtitle={
+            leftCents < 0 ? `Only ${formatMoney(balanceCents)} is left` : `${formatMoney(leftCents)} left after this`
+          }
           figure={formatMoney(-totals.creditCents)}
           trailing={<IconButton icon="close" label="Remove host credit" tone="neutral" onPress={() => setCredit(0)} />}
           onPress={() => setTyping(true)}

@@ -10,7 +10,12 @@ import { draftDropped } from '../../../store/drafts';
 export function LockedOrder({ order, unsentDraftId }: { order: Order; unsentDraftId?: string }): ReactElement {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const discard = (id: string) => ({ label: 'Discard my unsent changes', onPress: () => dispatch(draftDropped(id)) });
+
+  function discard(id: string): void {
+    navigation.setParams({ orderId: order.id });
+    dispatch(draftDropped(id));
+  }
+
   return (
     <Screen title={`Order #${order.number}`}>
       <EmptyState
@@ -18,7 +23,9 @@ export function LockedOrder({ order, unsentDraftId }: { order: Order; unsentDraf
         title="This order can no longer change"
         message={actionObstacle(order, 'edit') ?? undefined}
         action={{ label: 'Open the order', onPress: () => navigation.replace('OrderDetail', { orderId: order.id }) }}
-        secondaryAction={unsentDraftId ? discard(unsentDraftId) : undefined}
+        secondaryAction={
+          unsentDraftId ? { label: 'Discard my unsent changes', onPress: () => discard(unsentDraftId) } : undefined
+        }
       />
     </Screen>
   );

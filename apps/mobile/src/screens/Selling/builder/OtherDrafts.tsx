@@ -19,7 +19,11 @@ export function OtherDrafts(): ReactElement | null {
       <Button label={label} icon="history" variant="text" onPress={() => setChoosing(true)} />
       <Sheet visible={choosing} flush title="Drafts" onClose={() => setChoosing(false)}>
         {drafts.map((draft) => (
-          <DraftRow key={draft.id} draft={draft} onPress={() => navigation.replace('OrderBuilder', { draftId: draft.id })} />
+          <DraftRow
+            key={draft.id}
+            draft={draft}
+            onPress={() => navigation.replace('OrderBuilder', { draftId: draft.id })}
+          />
         ))}
       </Sheet>
     </>

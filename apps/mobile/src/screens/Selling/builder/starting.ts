@@ -46,11 +46,11 @@ export function withCustomer(draft: Draft, chosen: Contact | Guest | null): Draf
 }
 
 /** The draft before she has changed anything. */
-export function startingDraft(id: string, { partyId, guest }: BuilderParams, sources: Sources): Draft {
+export function startingDraft(id: string, { partyId, guest, handOver }: BuilderParams, sources: Sources): Draft {
   const { order, copied, contact, party } = sources;
   const blank: Draft = {
     id,
-    cart: { ...EMPTY_CART, handOver: party?.type === 'inPerson' },
+    cart: { ...EMPTY_CART, handOver: handOver ?? party?.type === 'inPerson' },
     customer: null,
     partyId: partyId ?? null,
     order: null,

@@ -43,7 +43,7 @@ export function useDraft({ draftId, kept, params, sources }: DraftProps): OpenDr
     const { product } = sources;
     if (product) edit((cart) => setProductQty(cart, product, qtyInCart(cart, product.id) + 1, defaultOrderMode));
     else if (params.guest) change((now) => now);
-    navigation.setParams({ draftId, productId: undefined, guest: undefined });
+    navigation.setParams({ draftId, orderId: draft.order?.id, productId: undefined, guest: undefined });
   });
   useEffect(() => {
     takeParams();

@@ -18,10 +18,8 @@ export function useSources(params: BuilderParams, kept: Draft | undefined): Read
   const { orderId, copyOf, productId, partyId } = params;
   const order = useRead('getOrder', byId(kept?.order?.id ?? orderId));
   const copied = useRead('getOrder', byId(copyOf));
-  const party = useRead('getParty', byId(kept?.partyId ?? order.data?.partyId ?? partyId));
-  const contactId = kept
-    ? kept.customer?.contactId
-    : ((order.data ?? copied.data)?.contactId ?? params.contactId);
+  const party = useRead('getParty', byId(kept ? kept.partyId : (order.data?.partyId ?? partyId)));
+  const contactId = kept ? kept.customer?.contactId : ((order.data ?? copied.data)?.contactId ?? params.contactId);
   const contact = orSaved(useRead('getContact', byId(contactId)), contactId, () => dispatch(savedRows('listContacts')));
   const product = orSaved(useRead('getProduct', byId(productId)), productId, () => dispatch(savedRows('listProducts')));
 

@@ -5,7 +5,13 @@ import { FormRefusal, FormText, useAppForm } from '../../../components';
 import { useWrite } from '../../../store';
 
 /** Saves one of her own cards by name, to record how she paid the company. */
-export function CardLabelSheet({ onSaved, onClose }: { onSaved: (card: SavedCard) => void; onClose: () => void }): ReactElement {
+export function CardLabelSheet({
+  onSaved,
+  onClose,
+}: {
+  onSaved: (card: SavedCard) => void;
+  onClose: () => void;
+}): ReactElement {
   const saveCard = useWrite('saveCard');
   const form = useAppForm({
     schema: cardLabelSchema,
@@ -13,7 +19,12 @@ export function CardLabelSheet({ onSaved, onClose }: { onSaved: (card: SavedCard
     onSubmit: async (body) => onSaved(await saveCard.send({ body })),
   });
   return (
-    <Sheet visible title="Add a card" subtitle="A label for your records. Never enter the whole number." onClose={form.guarded(onClose)}>
+    <Sheet
+      visible
+      title="Add a card"
+      subtitle="A label for your records. Never enter the whole number."
+      onClose={form.guarded(onClose)}
+    >
       <FormText form={form} name="brand" label="Brand" kind="name" placeholder="Visa" autoFocus />
       <FormText form={form} name="last4" label="Last four digits" kind="integer" onSubmit={form.submit} />
       <FormRefusal form={form} />

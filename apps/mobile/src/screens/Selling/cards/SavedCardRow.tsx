@@ -7,7 +7,14 @@ export function cardName({ brand, last4 }: SavedCard): string {
   return `${brand} ${last4}`;
 }
 
-export function SavedCardRow({ card, ...row }: { card: SavedCard; disabled?: boolean; onPress?: () => void }): ReactElement {
+export function SavedCardRow({
+  card,
+  ...row
+}: {
+  card: SavedCard;
+  disabled?: boolean;
+  onPress?: () => void;
+}): ReactElement {
   const confirm = useConfirm();
   const removeCard = useWrite('removeCard');
   const name = cardName(card);

@@ -71,7 +71,11 @@ export function CouponForm({ owner, coupon }: { owner: Coupon['owner']; coupon?:
       title={coupon ? 'Edit coupon' : 'New coupon'}
       onSave={form.submit}
       saving={form.saving}
-      menu={coupon && [{ label: 'Delete coupon', icon: 'trash-can-outline', destructive: true, onPress: () => void remove(coupon) }]}
+      menu={
+        coupon && [
+          { label: 'Delete coupon', icon: 'trash-can-outline', destructive: true, onPress: () => void remove(coupon) },
+        ]
+      }
     >
       <FormRefusal form={form} />
       {owner === 'corporate' && <Notice message="From your company’s flyer. It works in your wholesale cart only." />}

@@ -18,7 +18,12 @@ export function CouponProducts({ ids, onChange, hint, error }: Props): ReactElem
   const nameOf = (id: string): string => products.get(id)?.name ?? (products.has(id) ? 'A deleted product' : '…');
   const removal = (id: string) =>
     onChange && (
-      <IconButton icon="close" label={`Remove ${nameOf(id)}`} tone="neutral" onPress={() => onChange(ids.filter((each) => each !== id))} />
+      <IconButton
+        icon="close"
+        label={`Remove ${nameOf(id)}`}
+        tone="neutral"
+        onPress={() => onChange(ids.filter((each) => each !== id))}
+      />
     );
 
   return (
@@ -27,14 +32,26 @@ export function CouponProducts({ ids, onChange, hint, error }: Props): ReactElem
         {ids.map((id) => (
           <ListRow key={id} icon="tag-outline" title={nameOf(id)} trailing={removal(id)} />
         ))}
-        {onChange && <ListRow icon="plus" iconTone="primary" title="Add a product" subtitle={hint} onPress={() => setPicking(true)} />}
+        {onChange && (
+          <ListRow
+            icon="plus"
+            iconTone="primary"
+            title="Add a product"
+            subtitle={hint}
+            onPress={() => setPicking(true)}
+          />
+        )}
       </Card>
       {error && (
         <Text variant="caption" tone="danger" role="alert">
           {error}
         </Text>
       )}
-      <ProductPicker visible={picking} onPick={({ id }) => onChange?.([...new Set([...ids, id])])} onClose={() => setPicking(false)} />
+      <ProductPicker
+        visible={picking}
+        onPick={({ id }) => onChange?.([...new Set([...ids, id])])}
+        onClose={() => setPicking(false)}
+      />
     </>
   );
 }

@@ -1,5 +1,12 @@
 import type { SavedCard } from '@direct-sales/contract';
-import { describeTender, formatDecimal, formatMoney, parseMoney, takeCash, type PaymentMethod } from '@direct-sales/domain';
+import {
+  describeTender,
+  formatDecimal,
+  formatMoney,
+  parseMoney,
+  takeCash,
+  type PaymentMethod,
+} from '@direct-sales/domain';
 import { CheckboxRow, Chip, ChoiceChips, Inline, KeypadSheet, TextField } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { cardName } from '../cards/SavedCardRow';
@@ -69,12 +76,12 @@ export function AmountSheet({ method, card, cardHolder, leftCents, onSubmit, onC
       onSubmit={submit}
       onClose={onClose}
     >
-      {(_text, setText) => (
+      {(text, setText) => (
         <>
           <ChoiceChips
             label="Split evenly"
             options={SPLITS}
-            value={shares}
+            value={read(text).amountCents === dueCents ? shares : null}
             onChange={(ways) => {
               setShares(ways);
               setText(formatDecimal(nextShare(leftCents, ways)));
@@ -83,11 +90,18 @@ export function AmountSheet({ method, card, cardHolder, leftCents, onSubmit, onC
           {method === 'cash' && (
             <Inline wrap>
               {likelyCash(dueCents).map((cents) => (
-                <Chip key={cents} icon="cash" label={formatMoney(cents).replace('.00', '')} onPress={() => setText(formatDecimal(cents))} />
+                <Chip
+                  key={cents}
+                  icon="cash"
+                  label={formatMoney(cents).replace('.00', '')}
+                  onPress={() => setText(formatDecimal(cents))}
+                />
               ))}
             </Inline>
           )}
-          {method === 'check' && <TextField label="Check number (optional)" maxLength={60} value={label} onChange={setLabel} />}
+          {method === 'check' && (
+            <TextField label="Check number (optional)" maxLength={60} value={label} onChange={setLabel} />
+          )}
           {method === 'other' && (
             <>
               <TextField label="Paid with" maxLength={60} value={label} onChange={setLabel} />
@@ -101,7 +115,9 @@ export function AmountSheet({ method, card, cardHolder, leftCents, onSubmit, onC
           {method === 'card' && !card && cardHolder && (
             <CheckboxRow
               label="Save this card"
-              hint={cardHolder === 'self' ? 'For your next wholesale order.' : 'Tick this only if the cardholder agrees.'}
+              hint={
+                cardHolder === 'self' ? 'For your next wholesale order.' : 'Tick this only if the cardholder agrees.'
+              }
               value={saveCard}
               onChange={setSaveCard}
             />

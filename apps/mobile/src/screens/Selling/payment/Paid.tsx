@@ -73,7 +73,7 @@ export function Paid({ order, frame, changeCents, dropshipOrder, exits }: Props)
         {lines.length > 0 && (
           <ListRow
             {...step}
-            icon="hand-extended"
+            icon="handshake"
             title="Mark as handed over"
             subtitle="The customer has the items from your inventory"
             disabled={deliver.busy}
@@ -81,7 +81,13 @@ export function Paid({ order, frame, changeCents, dropshipOrder, exits }: Props)
           />
         )}
         {isSale && (
-          <ListRow {...step} icon="receipt" title="Share the receipt" disabled={receipt.busy} onPress={() => receipt.share({ params })} />
+          <ListRow
+            {...step}
+            icon="receipt-text"
+            title="Share the receipt"
+            disabled={receipt.busy}
+            onPress={() => receipt.share({ params })}
+          />
         )}
         <ListRow {...step} icon="clipboard-text" title="Open the order" onPress={exits.openOrder} />
       </Card>

@@ -27,7 +27,11 @@ export function PaymentNotices(props: Props): ReactElement {
   return (
     <>
       {offline && !failure?.inDoubt && (
-        <Notice tone="warning" icon="wifi-off" message="Payment needs a connection. The order is saved, and can be paid when you are back online." />
+        <Notice
+          tone="warning"
+          icon="wifi-off"
+          message="Payment needs a connection. The order is saved, and can be paid when you are back online."
+        />
       )}
       {sending && <Notice icon="timer-sand" title="Taking the payment" message={describe(sending)} />}
       {failure && <FailureNotice {...props} />}
@@ -38,7 +42,9 @@ export function PaymentNotices(props: Props): ReactElement {
           message={`${latest.failure ?? ''} Nothing was charged. Try another way to pay.`.trim()}
         />
       )}
-      {changeCents > 0 && <Notice tone="success" title={`Give ${formatMoney(changeCents)} change`} message="That share is paid." />}
+      {changeCents > 0 && (
+        <Notice tone="success" title={`Give ${formatMoney(changeCents)} change`} message="That share is paid." />
+      )}
       {order.pendingCents > 0 && (
         <Notice
           tone="warning"
@@ -49,9 +55,13 @@ export function PaymentNotices(props: Props): ReactElement {
         />
       )}
       {dropshipOrder && (
-        <Notice message={`The dropship items are now order #${dropshipOrder.number}, ${formatMoney(dropshipOrder.totalCents)}. It comes next.`} />
+        <Notice
+          message={`The dropship items are now order #${dropshipOrder.number}, ${formatMoney(dropshipOrder.totalCents)}. It comes next.`}
+        />
       )}
-      {settling && testPaymentsUrl && <GatewayPage title="Test payments" url={testPaymentsUrl} onClose={() => setSettling(false)} />}
+      {settling && testPaymentsUrl && (
+        <GatewayPage title="Test payments" url={testPaymentsUrl} onClose={() => setSettling(false)} />
+      )}
     </>
   );
 }
@@ -86,7 +96,9 @@ function FailureNotice({ order, payments: { failure, retry }, onEdit }: Props): 
       {failure.code === 'outOfStock' && takesOpenOrders && (
         <Button label="Sell the rest as open-order" loading={coverShortages.busy} onPress={cover} />
       )}
-      {failure.code === 'outOfStock' && onEdit && <Button label="Change the order" variant="outlined" onPress={onEdit} />}
+      {failure.code === 'outOfStock' && onEdit && (
+        <Button label="Change the order" variant="outlined" onPress={onEdit} />
+      )}
     </Stack>
   );
 }

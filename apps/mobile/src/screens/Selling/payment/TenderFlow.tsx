@@ -55,7 +55,11 @@ export function TenderFlow({ tender, cardPageUrl, onTake, onClose, ...amount }: 
 
 const companySchema = z.object({ confirmationNumber: requiredText(80, 'Enter the company’s confirmation number.') });
 
-function CompanySheet({ amountCents, onTake, onClose }: Pick<Props, 'onTake' | 'onClose'> & { amountCents: number }): ReactElement {
+function CompanySheet({
+  amountCents,
+  onTake,
+  onClose,
+}: Pick<Props, 'onTake' | 'onClose'> & { amountCents: number }): ReactElement {
   const form = useAppForm({
     schema: companySchema,
     defaultValues: { confirmationNumber: '' },
@@ -68,7 +72,14 @@ function CompanySheet({ amountCents, onTake, onClose }: Pick<Props, 'onTake' | '
       subtitle="The company has the order and takes the money, so these items skip your wholesale cart."
       onClose={form.guarded(onClose)}
     >
-      <FormText form={form} name="confirmationNumber" label="Confirmation number" kind="code" autoFocus onSubmit={form.submit} />
+      <FormText
+        form={form}
+        name="confirmationNumber"
+        label="Confirmation number"
+        kind="code"
+        autoFocus
+        onSubmit={form.submit}
+      />
       <Button label={`Record ${formatMoney(amountCents)}`} onPress={form.submit} />
     </Sheet>
   );

@@ -45,7 +45,9 @@ export function Tenders({ order, merchant, blocked, shares, onTake, onSplitOff }
     onPress: () => setChosen({ method, card }),
   });
   const row = (method: PaymentMethod) =>
-    isTenderOffered(order, method, standing) && <ListRow {...ROWS[method]} iconTone="primary" chevron {...choose(method)} />;
+    isTenderOffered(order, method, standing) && (
+      <ListRow {...ROWS[method]} iconTone="primary" chevron {...choose(method)} />
+    );
   const reason = (method: PaymentMethod, action?: Action) => {
     const message = obstacleTo(method);
     return message && <Notice banner message={message} action={action} />;

@@ -3,6 +3,7 @@ import { Button, CheckboxRow, Notice, type MenuAction } from '@direct-sales/ui-k
 import { useState, type ReactElement } from 'react';
 import { Screen } from '../../../components';
 import { CartFooter } from '../../../components/cart';
+import { counterpartOf } from '../../../components/order-words';
 import { useIsOffline, useRead } from '../../../store';
 import { Balance } from './Balance';
 import { handOverLines } from './hand-over';
@@ -22,9 +23,8 @@ export function Till({ order }: { order: Order }): ReactElement {
   const [handsOver, setHandsOver] = useState(true);
   const [dropshipOrder, setDropshipOrder] = useState<Order>();
 
-  const whose = order.kind === 'wholesale' ? 'Wholesale' : (order.contactName ?? 'Walk-up sale');
-  const frame = { title: 'Payment', subtitle: `Order #${order.number} · ${whose}`, onBack: exits.back };
-  const changeCents = payments.failure || payments.sending ? 0 : (payments.taken?.changeCents ?? 0);
+  const frame = { title: 'Payment', subtitle: `Order #${order.number} · ${counterpartOf(order)}`, onBack: exits.back };
+  const changeCents = payments.taken?.changeCents ?? 0;
   if (isSold(order)) return <Paid {...{ order, frame, changeCents, dropshipOrder, exits }} />;
 
   const obstacle = actionObstacle(order, 'pay');
@@ -51,7 +51,11 @@ export function Till({ order }: { order: Order }): ReactElement {
       footer={<CartFooter totals={order} action={order.totalCents === 0 && !obstacle ? confirmFree : undefined} />}
     >
       {obstacle && <Notice tone="warning" message={obstacle} />}
-      <PaymentNotices {...{ order, payments, changeCents, dropshipOrder }} onEdit={exits.edit} testPaymentsUrl={merchant?.testPaymentsUrl} />
+      <PaymentNotices
+        {...{ order, payments, changeCents, dropshipOrder }}
+        onEdit={exits.edit}
+        testPaymentsUrl={merchant?.testPaymentsUrl}
+      />
       {order.payments.length > 0 && <PaymentList payments={order.payments} />}
       {offersHandOver && !obstacle && (
         <CheckboxRow

@@ -1,5 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { actionObstacle, type Order } from '@direct-sales/domain';
+import type { BuilderParams } from '../../../navigation/features/selling';
 import { useAppNavigation } from '../../../navigation/hooks';
 
 export interface Exits {
@@ -7,6 +8,7 @@ export interface Exits {
   /** Back to where the sale began, past its builder. */
   done: () => void;
   openOrder: () => void;
+  /** Starts the next sale as handed over if this one was, as at a market stall. */
   newSale: () => void;
   /** Only while the order can still change. */
   edit: (() => void) | undefined;
@@ -22,8 +24,8 @@ export function useExits(order: Order): Exits {
     beneath()?.name === name && (beneath()?.params as { orderId?: string } | undefined)?.orderId === orderId;
   const done = (): void => navigation.pop(beneath()?.name === 'OrderBuilder' ? 2 : 1);
 
-  function leaveFor(name: 'OrderDetail' | 'OrderBuilder', params?: { orderId: string }): void {
-    if (params && isBeneath(name)) return navigation.goBack();
+  function leaveFor(name: 'OrderDetail' | 'OrderBuilder', params: BuilderParams): void {
+    if (params.orderId && isBeneath(name)) return navigation.goBack();
     if (beneath()?.name !== 'OrderBuilder') return navigation.dispatch(StackActions.replace(name, params));
     const routes = [...navigation.getState().routes.slice(0, -2), { name, params }];
     navigation.reset({ index: routes.length - 1, routes: routes as never });
@@ -33,7 +35,7 @@ export function useExits(order: Order): Exits {
     back: isEditable ? () => navigation.goBack() : done,
     done,
     openOrder: () => leaveFor('OrderDetail', { orderId }),
-    newSale: () => leaveFor('OrderBuilder'),
+    newSale: () => leaveFor('OrderBuilder', order.handOver ? { handOver: true } : {}),
     edit: isEditable ? () => leaveFor('OrderBuilder', { orderId }) : undefined,
   };
 }

@@ -53,6 +53,7 @@ export function usePayments(order: Order): Payments {
     isSending.current = true;
     setSending(attempt);
     setFailure(undefined);
+    setTaken((previous) => previous && { ...previous, changeCents: 0 });
     try {
       const { idempotencyKey, input } = attempt;
       const answer = await payOrder.send({ params, body: input }, { idempotencyKey });
