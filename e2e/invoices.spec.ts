@@ -2,7 +2,8 @@ import { dayOf } from '@direct-sales/domain';
 import { expect, expectAccessible, shown } from './support';
 import { Consultant } from './support/consultant';
 import { startServer } from './support/server';
-import { approveMerchant, expectGoodPage, stockSoap, test } from './support/shopping';
+import { approveMerchant, expectGoodPage, test } from './support/shopping';
+import { stockProduct } from './support/stock';
 
 const DAY = 86_400_000;
 
@@ -14,7 +15,7 @@ test('she writes and sends an invoice, and her customer pays it by card', async 
 }) => {
   const { api } = consultant;
   await approveMerchant(consultant);
-  await stockSoap(consultant);
+  await stockProduct(consultant.api, 'Rose soap', { qty: 5 });
   await api.call('createContact', { body: { name: 'Maya Chen', email: 'maya@example.com' } });
   await consultant.open('invoices');
   await taps.on('Create an invoice');
@@ -66,7 +67,7 @@ test('check 7: an invoice due yesterday turns overdue when the job runs, and she
   const earlier = await Consultant.signUp(page, yesterday.url, false);
   try {
     const { id: contactId } = await earlier.api.call('createContact', { body: { name: 'Maya Chen' } });
-    const lines = [{ productId: await stockSoap(earlier), qty: 2 }];
+    const lines = [{ productId: await stockProduct(earlier.api, 'Rose soap', { qty: 5 }), qty: 2 }];
     const dueDate = dayOf(Date.now() - DAY, earlier.session.user.timeZone);
     const { id } = await earlier.api.call('createInvoice', { body: { contactId, lines, dueDate } });
     expect((await earlier.api.call('sendInvoice', { params: { id } })).status).toBe('sent');
@@ -93,4 +94,22 @@ test('check 7: an invoice due yesterday turns overdue when the job runs, and she
   await expect(page.getByRole('button', { name: 'Open the order' })).toBeVisible();
   await customer.reload();
   await expectGoodPage(customer, 'This invoice is void');
+});
+
+test('she finds a sent invoice in Ready to send, and takes cash for it', async ({ page, consultant, taps }) => {
+  const { api, session } = consultant;
+  const { id: contactId } = await api.call('createContact', { body: { name: 'Maya Chen', phone: '202 555 0143' } });
+  const lines = [{ productId: await stockProduct(api, 'Rose soap', { qty: 5 }), qty: 2 }];
+  const dueDate = dayOf(Date.now() + DAY, session.user.timeZone);
+  const { id } = await api.call('createInvoice', { body: { contactId, lines, dueDate } });
+  await consultant.open(`invoices/${id}`);
+  await taps.on('Send invoice');
+  await taps.on('Send it now');
+  await expect(shown(page, 'Invoice #1 from Dana Reyes')).toBeVisible();
+  await taps.on('Back');
+  await taps.on('Take payment');
+  await taps.on(/^Cash/);
+  await taps.on('Record payment');
+  await taps.on('Done');
+  await expect(shown(page, /^Paid \w+ \d+, \d+$/)).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, field, shown } from './support';
-import { approveMerchant, expectGoodPage, stockSoap, test } from './support/shopping';
+import { approveMerchant, expectGoodPage, test } from './support/shopping';
+import { stockProduct } from './support/stock';
 
 async function giveDetails(customer: Page): Promise<void> {
   await customer.getByLabel('Your name').fill('Maya Chen');
@@ -15,7 +16,7 @@ test('check 9: a link opened twice in one browser and once in another has 3 clic
   taps,
 }) => {
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
-  await stockSoap(consultant);
+  await stockProduct(consultant.api, 'Rose soap', { qty: 5 });
   await consultant.open('links');
   await taps.on('Create a link');
   await taps.on('Add products');
@@ -56,7 +57,7 @@ test('a customer with no JavaScript buys through a link, after a declined card',
   newCustomer,
 }) => {
   await approveMerchant(consultant);
-  const productId = await stockSoap(consultant);
+  const productId = await stockProduct(consultant.api, 'Rose soap', { qty: 5 });
   const { url } = await consultant.api.call('createLink', { body: { cartLines: [{ productId, qty: 2 }] } });
   const customer = await newCustomer({ javaScriptEnabled: false });
   await customer.goto(url);
@@ -68,6 +69,7 @@ test('a customer with no JavaScript buys through a link, after a declined card',
     await customer.getByRole('button', { name: 'Pay by card' }).click();
     await customer.getByRole('button', { name: card }).click();
     await customer.getByRole('button', { name: 'Pay $40.00 by card' }).click();
+    await expect(customer.getByText(outcome)).toBeVisible();
     await customer.reload();
     await expect(customer.getByText(outcome)).toBeVisible();
   }
@@ -81,7 +83,7 @@ test('with no gateway, a featured product is ordered and her instructions show',
   newCustomer,
 }) => {
   const { api, session } = consultant;
-  const productId = await stockSoap(consultant);
+  const productId = await stockProduct(consultant.api, 'Rose soap', { qty: 5 });
   await api.call('updateSettings', { body: { paymentInstructions: 'Cash or check on delivery.' } });
   await api.call('updateSalesPage', { body: { featuredProductIds: [productId] } });
   const customer = await newCustomer();

@@ -32,11 +32,3 @@ export async function approveMerchant({ api }: Consultant): Promise<void> {
   const { url } = await api.call('applyForMerchant');
   await fetch(url, { method: 'POST', body: new URLSearchParams({ decision: 'approve' }) });
 }
-
-/** Five of a $20 product on her shelf, and its id. */
-export async function stockSoap({ api }: Consultant): Promise<string> {
-  const body = { source: 'corporate', sku: 'SOAP', name: 'Rose soap', priceCents: 2000 } as const;
-  const { id } = await api.call('createProduct', { body });
-  await api.call('addStockMove', { body: { productId: id, kind: 'count', counted: 5 } });
-  return id;
-}

@@ -71,6 +71,13 @@ describe('R1: an invoice and its order', () => {
     expect((await current()).fulfillment).toBe('inventory');
   });
 
+  it('is delivered to its customer’s address, also after a change of customer', async () => {
+    const { shop, params, order } = await billing();
+    expect((await order()).address).toBe('9 Private Lane');
+    await shop.call('updateInvoice', { params, body: { contactId: await shop.contact('Another Customer') } });
+    expect(await order()).toMatchObject({ contactName: 'Another Customer', address: null });
+  });
+
   it('is paid when its order is, and unpaid again when that payment is voided', async () => {
     const { shop, productId, draft, send, current, order, notices, waiting } = await billing();
     await send();

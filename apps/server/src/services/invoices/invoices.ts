@@ -2,6 +2,7 @@ import type { Invoice, InvoiceInput } from '@direct-sales/contract';
 import { assertDueDate, Conflict, type InvoiceStatus } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
 import { newId } from '../../ids';
+import { loadContact } from '../contacts/contacts';
 import { addOrderPage } from '../links/order-page';
 import { cancelOrder } from '../orders/after-sale';
 import { createOrder, currentOrder, toLineInput, updateOrder } from '../orders/building';
@@ -28,7 +29,8 @@ export async function createInvoice(tx: Transaction, input: InvoiceInput): Promi
   assertDueDate(dueDate, tx.today);
   const id = newId();
   const lines = entered.lines.map((line) => ({ ...line, fulfillment }));
-  const order = await createOrder(tx, { ...entered, lines }, { invoiceId: id });
+  const { address } = await loadContact(tx, input.contactId);
+  const order = await createOrder(tx, { ...entered, lines, address }, { invoiceId: id });
   await addOrderPage(tx, order.id);
   await saveInvoice(tx, { id, orderId: order.id, fulfillment, dueDate, ...NOT_SENT }, order);
   return loadInvoice(tx, id);
@@ -45,7 +47,9 @@ export async function updateInvoice(tx: Transaction, id: string, change: Partial
   }
   if (Object.keys(entered).length > 0) {
     const { fulfillment = before.fulfillment, lines = order.lines.map(toLineInput), ...rest } = entered;
-    await updateOrder(tx, order.id, { ...rest, lines: lines.map((line) => ({ ...line, fulfillment })) });
+    const { address } =
+      rest.contactId && rest.contactId !== order.contactId ? await loadContact(tx, rest.contactId) : order;
+    await updateOrder(tx, order.id, { ...rest, address, lines: lines.map((line) => ({ ...line, fulfillment })) });
   }
   return loadInvoice(tx, id);
 }
