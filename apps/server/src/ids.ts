@@ -1,9 +1,15 @@
-import { hash, randomBytes } from 'node:crypto';
+import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { v7 } from 'uuid';
+
+let last = { msecs: 0, seq: 0 };
 
 /** An id that sorts by time, which keeps indexes compact and gives lists a stable order. */
 export function newId(): string {
-  return v7();
+  // Left to itself, uuid asks the system for random bytes on every call. `randomUUID` draws on a pool.
+  const random = Buffer.from(randomUUID().replaceAll('-', ''), 'hex');
+  const msecs = Date.now();
+  last = msecs > last.msecs ? { msecs, seq: random.readUInt32BE() >>> 2 } : { ...last, seq: last.seq + 1 };
+  return v7({ random, ...last });
 }
 
 /** A token or private address that cannot be guessed. */

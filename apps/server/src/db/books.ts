@@ -14,7 +14,8 @@ type Selection<T extends keyof Tables> = SelectQueryBuilder<Tables, T, Record<ne
 /** Kysely cannot type a query on a table that is only known as a type parameter. */
 type AnyTables = Kysely<Record<string, Record<string, unknown>>>;
 
-const ROWS_PER_STATEMENT = 500;
+/** Few enough for SQLite to keep the statement prepared. */
+const ROWS_PER_STATEMENT = 50;
 
 /** One account's books, for reading. Every query that starts here is already limited to that account. */
 export class Books {

@@ -6,7 +6,7 @@ import type { Database } from './database';
 import type { Tables } from './tables';
 
 const KEPT_STATEMENTS = 400;
-const LONGEST_KEPT_SQL = 4000;
+const LONGEST_KEPT_SQL = 8000;
 
 /** The driver builds a row's object across the native boundary, name by name; from an array it takes half the time. */
 function withQuickRows(statement: BetterSqlite.Statement): SqliteStatement {

@@ -26,7 +26,7 @@ export async function storeProducts(
   );
   if (tx.isOperator) return;
   const stocked = products.filter(({ source }) => source !== 'bundle').map(({ id }) => id);
-  await changeShelves(tx, stocked, () => undefined);
+  await changeShelves(tx, stocked, () => undefined, { products: new Map(products.map((each) => [each.id, each])) });
 }
 
 /** Merges repeated components, and gives the bundle their cost. */
