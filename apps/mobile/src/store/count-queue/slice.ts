@@ -11,7 +11,7 @@ export interface Count {
 }
 
 /** What the server said of a count, kept until she dismisses it. */
-export interface CountReply extends Count {
+interface CountReply extends Count {
   refused: boolean;
   message: string;
 }
