@@ -1,5 +1,5 @@
 /** A public page as a customer gets it. */
-export interface ShownPage {
+interface ShownPage {
   status: number;
   url: string;
   html: string;

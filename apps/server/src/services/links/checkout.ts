@@ -17,7 +17,7 @@ export interface CheckoutDetails {
   totalCents: number;
 }
 
-export interface OnlinePayment {
+interface OnlinePayment {
   method: OnlineMethod;
   cardToken?: string;
   totalCents: number;
