@@ -32,7 +32,7 @@ export function HistoryFilters({ search, filter, onChange }: Props): ReactElemen
     <>
       <Inline>
         <Grow>
-          <SearchField label="Search orders" placeholder="Name, product or #" {...search} />
+          <SearchField label="Search orders" {...search} />
         </Grow>
         <Chip
           icon={filter.kind ? 'filter' : 'filter-outline'}
