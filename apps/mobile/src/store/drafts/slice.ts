@@ -30,7 +30,7 @@ export const draftsSlice = createSlice({
       if (byId[id]) byId[id].totalCents = totalCents;
     },
     draftDropped({ byId }, { payload: id }: PayloadAction<string>) {
-      delete byId[id];
+      Reflect.deleteProperty(byId, id);
     },
   },
 });

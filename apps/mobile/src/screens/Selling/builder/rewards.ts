@@ -2,7 +2,7 @@ import type { Contact } from '@direct-sales/contract';
 import { sumOf } from '@direct-sales/domain';
 import type { Cart } from '../../../components/cart';
 
-export type Rewards = Pick<Contact, 'creditBalanceCents' | 'halfPriceItems'>;
+type Rewards = Pick<Contact, 'creditBalanceCents' | 'halfPriceItems'>;
 
 export function halfPriceUnits({ lines }: Cart): number {
   return sumOf(lines, (line) => line.halfPriceQty);

@@ -7,7 +7,7 @@ import { markStale, putRead, useAppDispatch, useWrite } from '../../../store';
 import { draftDropped } from '../../../store/drafts';
 import type { OpenDraft } from './use-draft';
 
-export type Purpose = 'pay' | 'save';
+type Purpose = 'pay' | 'save';
 
 interface Sender {
   /** Stores the draft as an order, which the builder edits from then on. Gives null after telling her why it failed. */

@@ -24,7 +24,7 @@ interface Props {
   onClose: () => void;
 }
 
-const SPLITS = [1, 2, 3, 4, 5].map((value) => ({ value, label: value === 1 ? 'The rest' : `÷ ${value}` }));
+const SPLITS = [1, 2, 3, 4].map((value) => ({ value, label: value === 1 ? 'The rest' : `÷ ${value}` }));
 const APPS = ['Venmo', 'Zelle', 'PayPal', 'Cash App'];
 
 function submitLabel(method: PaymentMethod, card: SavedCard | undefined): string {
@@ -92,7 +92,7 @@ export function AmountSheet({ method, card, cardHolder, leftCents, onSubmit, onC
               {likelyCash(dueCents).map((cents) => (
                 <Chip
                   key={cents}
-                  icon="cash"
+
                   label={formatMoney(cents).replace('.00', '')}
                   onPress={() => setText(formatDecimal(cents))}
                 />
