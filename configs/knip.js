@@ -1,26 +1,29 @@
-import root from '../package.json' with { type: 'json' };
-import kit from '../packages/ui-kit/package.json' with { type: 'json' };
-
 export default {
   ignoreExportsUsedInFile: { interface: true, type: true },
   workspaces: {
     '.': {
       entry: ['configs/*.js', 'bench/run.ts', 'bench/api/floor-server.js'],
       // The server's bundle loads these at run time, and scripts/check.js runs the last.
-      ignoreDependencies: [...Object.keys(root.dependencies), 'dependency-cruiser'],
+      ignoreDependencies: ['@node-rs/argon2', 'dejavu-fonts-ttf', 'pdfkit', 'socket.io', 'dependency-cruiser'],
     },
     'apps/server': {
       entry: ['src/main.ts', 'public/*.js', 'test/support/unsteady-gateway.js'],
-      // The types that these libraries take from their own package.
+      // knip does not see these types being used.
       ignoreDependencies: ['@types/koa-compress', '@types/mailparser', '@types/smtp-server'],
     },
     'apps/mobile': {
       entry: ['src/**/*.web.{ts,tsx}', 'absent-module.js', '{babel,metro}.config.js'],
       // Expo links native code only for what the app itself lists, so the app repeats its libraries' native needs.
       ignoreDependencies: [
-        ...Object.keys(kit.dependencies),
+        '@expo/vector-icons',
+        '@shopify/flash-list',
+        'react-native-keyboard-controller',
+        'react-native-paper',
+        'react-native-reanimated',
+        'react-native-svg',
         '@react-native-masked-view/masked-view',
         'react-native-worklets',
+        // knip expects these of every Expo app.
         'expo-updates',
         'expo-system-ui',
       ],
