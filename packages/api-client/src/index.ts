@@ -1,3 +1,4 @@
 export * from './api-error';
+export * from './chat-client';
 export * from './client';
 export type * from './types';

@@ -1,2 +1,3 @@
 export * from './fake-api';
+export * from './fake-chat';
 export * from './samples';

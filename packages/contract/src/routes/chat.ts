@@ -1,6 +1,6 @@
 import { productSchema } from '@direct-sales/domain';
 import { z } from 'zod';
-import { httpsUrlField, idField, requiredText } from '../fields';
+import { flagField, httpsUrlField, idField, requiredText } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import { defineRoutes } from '../route';
 
@@ -71,13 +71,14 @@ const salesPageSchema = salesPageInputSchema
   .extend({
     userId: z.string(),
     url: z.string(),
+    urlIsPublic: z.boolean(),
     videoUrl: z.string().nullable().describe('An https address, or that of an upload, relative to the server'),
     featuredProducts: z.array(productSchema),
   })
   .meta({ id: 'SalesPage' });
 export type SalesPage = z.infer<typeof salesPageSchema>;
 
-const conversationQuery = pageQuery.extend({ partyId: idField.optional() });
+const conversationQuery = pageQuery.extend({ partyId: idField.optional(), unread: flagField.optional() });
 export type ConversationQuery = z.output<typeof conversationQuery>;
 
 export const chatRoutes = defineRoutes({

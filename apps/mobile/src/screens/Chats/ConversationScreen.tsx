@@ -1,6 +1,102 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { MAX_MESSAGE_LENGTH, type Conversation } from '@direct-sales/contract';
+import { formatMoney } from '@direct-sales/domain';
+import { SegmentedFilter, TextField } from '@direct-sales/ui-kit';
+import { useState, type ReactElement } from 'react';
+import { ContactPicker, Loaded, Screen, useLeaveGuard } from '../../components';
+import { useAppNavigation } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { useRead, useWrite } from '../../store';
+import { useChat } from '../../store/chat/hooks';
+import { CartPanel, CartPanelFooter } from './components/CartPanel';
+import { ConnectionNotice } from './components/ConnectionNotice';
+import { MessageList } from './components/MessageList';
+import { useLiveCart } from './use-live-cart';
+import { useSendOnce } from './use-send-once';
 
-export function ConversationScreen(): ReactElement {
-  return <Screen title="Chat" />;
+export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
+  const conversation = useRead('getConversation', { params: { id: route.params.conversationId } });
+  return (
+    <Loaded read={conversation} screenTitle="Chat">
+      {(data) => <OpenConversation key={data.id} conversation={data} />}
+    </Loaded>
+  );
+}
+
+function OpenConversation({ conversation }: { conversation: Conversation }): ReactElement {
+  const { id: conversationId, contactId, contactName, partyTitle, unread } = conversation;
+  const navigation = useAppNavigation();
+  const chat = useChat();
+  const cart = useLiveCart(conversation);
+  const update = useWrite('updateConversation');
+  const [panel, setPanel] = useState<'messages' | 'cart'>('messages');
+  const [typed, setTyped] = useState('');
+  const [linking, setLinking] = useState(false);
+  useLeaveGuard(typed.trim() !== '' || cart.unsent);
+
+  const message = useSendOnce(async (text, clientId) => {
+    await chat.send('message', { conversationId, clientId, text });
+    // What she has typed since then stays.
+    setTyped((now) => (now.startsWith(text) ? now.slice(text.length) : now));
+  });
+  const link = useSendOnce(async (_orderId, clientId) => {
+    await chat.send('cart:link', { conversationId, clientId });
+    setPanel('messages');
+  });
+
+  const send = (): void => void (typed.trim() && message.send(typed));
+  const linkTo = (id: string | null): void => update.run({ params: { id: conversationId }, body: { contactId: id } });
+  const { order, editor } = cart;
+  const totalCents = order?.frozen ? order.totalCents : editor.totals.totalCents;
+
+  return (
+    <Screen
+      title={conversation.visitorName}
+      subtitle={[partyTitle ?? 'Sales page', contactName].filter(Boolean).join(' · ')}
+      body={panel === 'cart' ? 'scroll' : 'plain'}
+      menu={[
+        { icon: 'account-search', label: contactId ? 'Change contact' : 'Link to a contact', onPress: () => setLinking(true) },
+        ...(contactId
+          ? [{ icon: 'account' as const, label: 'Open contact', onPress: () => navigation.navigate('ContactDetail', { contactId }) }]
+          : []),
+        ...(order
+          ? [{ icon: 'receipt-text' as const, label: 'Open order', onPress: () => navigation.navigate('OrderDetail', { orderId: order.id }) }]
+          : []),
+      ]}
+      notice={<ConnectionNotice />}
+      toolbar={
+        <SegmentedFilter
+          label="Panel"
+          options={[
+            { value: 'messages', label: 'Messages', count: panel === 'cart' && unread > 0 ? unread : undefined },
+            { value: 'cart', label: editor.cart.lines.length > 0 ? `Cart ${formatMoney(totalCents)}` : 'Cart' },
+          ]}
+          value={panel}
+          onChange={setPanel}
+        />
+      }
+      footer={
+        panel === 'cart' ? (
+          <CartPanelFooter cart={cart} link={link} />
+        ) : (
+          <TextField
+            label="Message"
+            value={typed}
+            onChange={setTyped}
+            maxLength={MAX_MESSAGE_LENGTH}
+            multiline
+            action={{ icon: 'send', label: 'Send', onPress: send, disabled: message.blocked, loading: message.busy }}
+          />
+        )
+      }
+    >
+      {panel === 'cart' ? <CartPanel cart={cart} /> : <MessageList conversation={conversation} />}
+      <ContactPicker
+        visible={linking}
+        title={`Who is ${conversation.visitorName}?`}
+        onPick={({ id }) => linkTo(id)}
+        none={contactId ? { label: 'No contact', onPick: () => linkTo(null) } : undefined}
+        onClose={() => setLinking(false)}
+      />
+    </Screen>
+  );
 }

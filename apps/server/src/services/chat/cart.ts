@@ -1,11 +1,13 @@
-import type { Conversation, EventPayload } from '@direct-sales/contract';
-import { actionObstacle, Conflict, type Order } from '@direct-sales/domain';
+import type { ChatMessage, Conversation, EventPayload } from '@direct-sales/contract';
+import { actionObstacle, assertAction, Conflict, type Order } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import type { ConversationRow } from '../../db/tables/chat';
 import { loadContact } from '../contacts/contacts';
+import { orderPageUrl } from '../links/order-page';
 import { createOrder, currentOrder, updateOrder } from '../orders/building';
 import { announce } from './announce';
 import { loadConversation, loadConversationRow } from './conversations';
+import { postMessage } from './messages';
 import { toVisitorCart } from './visitor-cart';
 
 export async function cartOf(books: Books, { cartOrderId }: ConversationRow): Promise<Order | null> {
@@ -29,6 +31,14 @@ export async function updateCart(tx: Transaction, change: EventPayload<'cart:upd
   await tx.update('conversations').set({ cartOrderId: order.id }).where('id', '=', conversationId).execute();
   announce(tx, { name: 'cart', payload: { conversationId, cart: toVisitorCart(order) } });
   return order;
+}
+
+export async function sendCartLink(tx: Transaction, request: EventPayload<'cart:link'>): Promise<ChatMessage> {
+  const cart = await cartOf(tx, await loadConversationRow(tx, request.conversationId));
+  if (!cart) throw new Conflict('emptyCart', 'Add a product to the cart first.');
+  assertAction(cart, 'pay');
+  const cartUrl = await orderPageUrl(tx, cart.id);
+  return postMessage(tx, { ...request, sender: 'consultant', text: 'Here is your cart.', cartUrl });
 }
 
 export async function linkContact(tx: Transaction, id: string, contactId: string | null): Promise<Conversation> {

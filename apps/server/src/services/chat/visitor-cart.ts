@@ -1,5 +1,5 @@
 import type { VisitorCart } from '@direct-sales/contract';
-import { formatMoney, type Order } from '@direct-sales/domain';
+import { formatMoney, totalSteps, type Order } from '@direct-sales/domain';
 
 function stateOf({ status, paidAt, paidCents, balanceCents }: Order): string {
   if (status === 'cancelled') return 'Cancelled';
@@ -9,13 +9,8 @@ function stateOf({ status, paidAt, paidCents, balanceCents }: Order): string {
 
 export function toVisitorCart(order: Order): VisitorCart {
   const items = order.lines.map((line) => ({ label: `${line.qty} × ${line.name}`, cents: line.qty * line.unitCents }));
-  const adjustments = [
-    { label: 'Discounts', cents: -order.discountCents },
-    ...order.coupons.map(({ code, savedCents }) => ({ label: `Coupon ${code}`, cents: -savedCents })),
-    { label: 'Host credit', cents: -order.creditCents },
-    { label: 'Tax', cents: order.taxCents },
-    { label: 'Shipping', cents: order.shippingCents },
-  ].filter(({ cents }) => cents !== 0);
+  // The first step is the subtotal, which the items already show.
+  const adjustments = totalSteps(order).slice(1);
   return {
     orderNumber: order.number,
     revision: order.revision,

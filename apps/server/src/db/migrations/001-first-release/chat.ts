@@ -19,7 +19,9 @@ export async function createChatTables(schema: SchemaBuilder): Promise<void> {
   await schema.index('conversationsByEntry', 'conversations', ['accountId', 'entryKey'], { unique: true });
   await schema.index('conversationsByTime', 'conversations', ['accountId', 'lastMessageAt', 'id']);
   await schema.index('conversationsByParty', 'conversations', ['accountId', 'partyId', 'lastMessageAt', 'id']);
-  await schema.index('unreadConversations', 'conversations', ['accountId'], { where: 'unread > 0' });
+  await schema.index('unreadConversations', 'conversations', ['accountId', 'lastMessageAt', 'id'], {
+    where: 'unread > 0',
+  });
 
   await schema.accountTable('chatMessages', ['conversationId', 'seq'], {
     conversationId: 'text',
