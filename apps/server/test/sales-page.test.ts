@@ -54,7 +54,9 @@ test('an upload must be a video by its bytes, and the one that it replaces is re
   }
   const first = await shop.call('uploadWelcomeVideo', { body: container('isom') });
   expect((await fetch(server.url + first.videoUrl)).headers.get('content-type')).toBe('video/mp4');
-  expect(await shop.call('updateSalesPage', { body: { showParties: false } })).toMatchObject({ videoUrl: first.videoUrl });
+  expect(await shop.call('updateSalesPage', { body: { showParties: false } })).toMatchObject({
+    videoUrl: first.videoUrl,
+  });
 
   const second = await shop.call('uploadWelcomeVideo', { body: container('qt  ') });
   expect(await publicPage(shop)).toContain(`<video src="${second.videoUrl}"`);

@@ -54,12 +54,28 @@ function OpenConversation({ conversation }: { conversation: Conversation }): Rea
       subtitle={[partyTitle ?? 'Sales page', contactName].filter(Boolean).join(' · ')}
       body={panel === 'cart' ? 'scroll' : 'plain'}
       menu={[
-        { icon: 'account-search', label: contactId ? 'Change contact' : 'Link to a contact', onPress: () => setLinking(true) },
+        {
+          icon: 'account-search',
+          label: contactId ? 'Change contact' : 'Link to a contact',
+          onPress: () => setLinking(true),
+        },
         ...(contactId
-          ? [{ icon: 'account' as const, label: 'Open contact', onPress: () => navigation.navigate('ContactDetail', { contactId }) }]
+          ? [
+              {
+                icon: 'account' as const,
+                label: 'Open contact',
+                onPress: () => navigation.navigate('ContactDetail', { contactId }),
+              },
+            ]
           : []),
         ...(order
-          ? [{ icon: 'receipt-text' as const, label: 'Open order', onPress: () => navigation.navigate('OrderDetail', { orderId: order.id }) }]
+          ? [
+              {
+                icon: 'receipt-text' as const,
+                label: 'Open order',
+                onPress: () => navigation.navigate('OrderDetail', { orderId: order.id }),
+              },
+            ]
           : []),
       ]}
       notice={<ConnectionNotice />}

@@ -60,7 +60,10 @@ function SalesPageForm({ page }: { page: SalesPage }): ReactElement {
       <ShareCard link={page} subject="Shop with me" />
       <Card title="Welcome video">
         <Stack>
-          <WelcomeVideo videoUrl={page.videoUrl} onReplaced={() => form.resetField('videoUrl', { defaultValue: null })} />
+          <WelcomeVideo
+            videoUrl={page.videoUrl}
+            onReplaced={() => form.resetField('videoUrl', { defaultValue: null })}
+          />
           <FormText form={form} name="videoUrl" label="Or a video file’s address" kind="url" placeholder="https://" />
         </Stack>
       </Card>

@@ -76,7 +76,7 @@ test('a cart change goes to the server at once, and a refused one is taken back'
   fireEvent.press(screen.getByRole('tab', { name: 'Cart' }));
   await press('Add products');
   await press(/^Rose lip balm/);
-  await press(/^Rose lip balm/);
+  await press('Increase Rose lip balm');
   expect(chat().received.map(({ payload }) => payload)).toMatchObject([
     { orderId: null, lines: [{ qty: 1 }] },
     { orderId: 'order-1', lines: [{ qty: 2 }] },
@@ -87,7 +87,14 @@ test('a cart change goes to the server at once, and a refused one is taken back'
 });
 
 describe('push', () => {
-  const paid = { id: 'n1', kind: 'invoicePaid', refId: 'invoice-1', text: 'Invoice #1 is paid', read: false, at: AT } as const;
+  const paid = {
+    id: 'n1',
+    kind: 'invoicePaid',
+    refId: 'invoice-1',
+    text: 'Invoice #1 is paid',
+    read: false,
+    at: AT,
+  } as const;
   const permission = jest.mocked(Notifications.getPermissionsAsync);
   const granted = permission.getMockImplementation();
   afterEach(() => permission.mockImplementation(granted));

@@ -2,7 +2,7 @@ import { ApiError } from '@direct-sales/api-client';
 import { useEffect, useRef, useState } from 'react';
 import { useShowError } from '../../components';
 import { randomId } from '../../device/random-id';
-import { useChatState } from '../../store/chat/hooks';
+import { useChat, useChatState } from '../../store/chat/hooks';
 
 interface Sender {
   send: (content: string) => void;
@@ -16,6 +16,7 @@ interface Sender {
  * after a reconnect or a second tap.
  */
 export function useSendOnce(deliver: (content: string, clientId: string) => Promise<unknown>): Sender {
+  const chat = useChat();
   const showError = useShowError();
   const blocked = useChatState() !== 'connected';
   const unsettled = useRef<{ content: string; clientId: string; underWay: boolean }>(null);
@@ -32,7 +33,8 @@ export function useSendOnce(deliver: (content: string, clientId: string) => Prom
       unsettled.current = null;
     } catch (error) {
       unsettled.current = error instanceof ApiError && error.isRefusal ? null : { ...attempt, underWay: false };
-      showError(error);
+      // A dropped connection has its own notice, and the reconnect sends this again.
+      if (chat.state === 'connected') showError(error);
     }
     setBusy(false);
   }

@@ -18,7 +18,12 @@ export function CartPanel({ cart }: { cart: LiveCart }): ReactElement {
   return (
     <>
       {editor.cart.lines.length === 0 ? (
-        <EmptyState icon="cart-outline" title="The cart is empty" message="Your customer sees each change as you make it." action={add} />
+        <EmptyState
+          icon="cart-outline"
+          title="The cart is empty"
+          message="Your customer sees each change as you make it."
+          action={add}
+        />
       ) : (
         <>
           <CartLines editor={editor} />

@@ -1,30 +1,32 @@
 import type { ChatMessage, Conversation } from '@direct-sales/contract';
-import { Button, Icon, Inline, List, makeStyles, Text, useTheme } from '@direct-sales/ui-kit';
-import type { ReactElement } from 'react';
+import { Button, EmptyState, Icon, Inline, makeStyles, SectionHeader, Text, useTheme } from '@direct-sales/ui-kit';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Loaded, useDates } from '../../../components';
 import { useMessages } from '../use-messages';
+import { BottomScroll } from './BottomScroll';
 
 export function MessageList({ conversation }: { conversation: Conversation }): ReactElement {
   const dates = useDates();
   const messages = useMessages(conversation);
-  const earlier = (
-    <Button variant="text" label="Earlier messages" loading={messages.fetching} onPress={messages.loadMore} />
-  );
+  const dayOf = (message?: ChatMessage): string | undefined => message && dates.dayHeading(message.at);
   return (
     <Loaded read={messages}>
       {(items) => (
-        <List
-          fromBottom
-          items={items}
-          keyOf={({ seq }) => String(seq)}
-          sectionOf={({ at }) => dates.dayHeading(at)}
-          renderItem={(message) => (
-            <Bubble message={message} visitorName={conversation.visitorName} time={dates.time(message.at)} />
+        <BottomScroll>
+          {items.length === 0 && (
+            <EmptyState icon="chat-outline" title="No messages yet" message="Say hello, or start a cart." />
           )}
-          header={messages.hasMore ? earlier : null}
-          empty={{ icon: 'chat-outline', title: 'No messages yet', message: 'Say hello, or start a cart.' }}
-        />
+          {messages.hasMore && (
+            <Button variant="text" label="Earlier messages" loading={messages.fetching} onPress={messages.loadMore} />
+          )}
+          {items.map((message, index) => (
+            <Fragment key={message.seq}>
+              {dayOf(message) !== dayOf(items[index - 1]) && <SectionHeader title={dates.dayHeading(message.at)} />}
+              <Bubble message={message} visitorName={conversation.visitorName} time={dates.time(message.at)} />
+            </Fragment>
+          ))}
+        </BottomScroll>
       )}
     </Loaded>
   );

@@ -26,7 +26,12 @@ export function SocialLinks({ form }: { form: AppForm<SalesPageInput> }): ReactE
         />
       ))}
       {fields.length < MAX_SOCIAL_LINKS && (
-        <Button variant="text" icon="plus" label="Add a link" onPress={() => showActions({ title: 'Link to', actions })} />
+        <Button
+          variant="text"
+          icon="plus"
+          label="Add a link"
+          onPress={() => showActions({ title: 'Link to', actions })}
+        />
       )}
     </>
   );
