@@ -45,6 +45,8 @@ test('her own price hides the shared product, for her alone', async () => {
 test('most of the catalog is discontinued only when that is confirmed', async () => {
   await publish('B,Lamp,9', ...Array.from({ length: 30 }, (_, n) => `N${n},Item ${n},1`));
   expect(await publish('B,Lamp,9')).toMatchObject({ discontinued: 0 });
+  const cutShort = { ...priceList('B,Lamp,9', 'N0,Item 0,1', 'N1,Item 1'), discontinueMost: true };
+  expect(await importSharedCatalog(server.app, cutShort)).toMatchObject({ failed: 0, discontinued: 0 });
   expect(await importSharedCatalog(server.app, { ...priceList('B,Lamp,9'), discontinueMost: true })).toMatchObject({
     discontinued: 30,
   });

@@ -38,17 +38,25 @@ function resultOf(sheet: Sheet, report: Report, discontinued: number): OperatorR
 }
 
 /** The products that have left the list. None has, if the file may be at fault for their absence. */
-async function leavers(tx: Transaction, { report, listedIds }: ProductPlan, file: OperatorFile): Promise<string[]> {
+async function leavers(
+  tx: Transaction,
+  sheet: Sheet,
+  { report, listedIds }: ProductPlan,
+  file: OperatorFile,
+): Promise<string[]> {
   const onSale = await tx.select('products').select('id').where('discontinued', '=', 0).execute();
   const missing = onSale.map(({ id }) => id).filter((id) => !listedIds.has(id));
   const { failed, created } = report.counts;
   const isMost = missing.length > FEW_PRODUCTS && missing.length * 2 > onSale.length && !file.discontinueMost;
   const doubt =
     (failed > 0 && 'some rows have problems') ||
+    (sheet.looksCutShort && 'its last row is cut short') ||
     (created + listedIds.size === 0 && 'it lists no products') ||
     (isMost && 'that is most of the catalog, which has to be confirmed');
   if (!doubt || missing.length === 0) return missing;
-  report.notes.push(`${file.filename} leaves out ${countOf(missing.length, 'product')}. None was discontinued, because ${doubt}.`);
+  report.notes.push(
+    `${file.filename} leaves out ${countOf(missing.length, 'product')}. None was discontinued, because ${doubt}.`,
+  );
   return [];
 }
 
@@ -73,11 +81,14 @@ export async function importSharedCatalog(app: App, file: OperatorFile): Promise
   const planFor = await planAhead(books, (current) => planProducts(current, sheet, 'corporate'));
   const result = await books.transact(async (tx) => {
     const plan = await planFor(tx);
-    const gone = await leavers(tx, plan, file);
+    const gone = await leavers(tx, sheet, plan, file);
     await plan.write(tx);
     for await (const ids of inBatches(gone)) {
       const products = [...(await findProducts(tx, ids)).values()];
-      await storeProducts(tx, products.map((before) => ({ before, after: { ...before, discontinued: true } })));
+      await storeProducts(
+        tx,
+        products.map((before) => ({ before, after: { ...before, discontinued: true } })),
+      );
     }
     return resultOf(sheet, plan.report, gone.length);
   });

@@ -75,6 +75,11 @@ export class Sheet {
     if (sheetNames.length > 1) this.notes.push(`Only the sheet ${quoted(table.name ?? '')} is read.`);
   }
 
+  /** The last row stops short of the others, as when a download breaks off. */
+  get looksCutShort(): boolean {
+    return (this.rows.at(-1)?.cells.length ?? 0) < this.width;
+  }
+
   /** A field's cells that hold something. */
   cells(row: RawRow, field: string): RawCell[] {
     const blank = this.layout.blanks?.[field];
