@@ -56,6 +56,7 @@ const cartSchema = z.object({
   units: z.int(),
   totalCents: z.int(),
   balanceCents: z.int(),
+  refundedCents: z.int(),
 });
 export type PartyCart = z.infer<typeof cartSchema>;
 

@@ -42,7 +42,7 @@ const guests: GuestList = {
   carts: [
     {
       ...{ id: 'order', number: 3, status: 'awaitingPayment', contactId: 'ann', contactName: 'Ann Lee' },
-      ...{ frozen: true, invoiceId: null, units: 1, totalCents: 5000, balanceCents: 2000 },
+      ...{ frozen: true, invoiceId: null, units: 1, totalCents: 5000, balanceCents: 2000, refundedCents: 0 },
     },
   ],
 };

@@ -28,9 +28,22 @@ function toRsvp({ id, partyId, contactId, name, email, phone, response, reminded
 }
 
 function toCart(order: Order): PartyCart {
-  const { id, number, status, contactId, contactName, frozen, invoiceId, totalCents, balanceCents } = order;
+  const { id, number, status, contactId, contactName, frozen, invoiceId, totalCents, balanceCents, refundedCents } =
+    order;
   const units = sumOf(order.lines, (line) => line.qty - line.returnedQty);
-  return { id, number, status, contactId, contactName, frozen, invoiceId, units, totalCents, balanceCents };
+  return {
+    id,
+    number,
+    status,
+    contactId,
+    contactName,
+    frozen,
+    invoiceId,
+    units,
+    totalCents,
+    balanceCents,
+    refundedCents,
+  };
 }
 
 export async function loadGuestList(books: Books, partyId: string): Promise<GuestList> {

@@ -1,7 +1,7 @@
 import { countOf, creditStanding, describeCredit, describeCreditSum, formatMoney, sumOf } from '@direct-sales/domain';
 import { Button, Notice, Sheet, Text, useToast, ValueRow } from '@direct-sales/ui-kit';
-import type { ReactElement } from 'react';
-import { putRead, useAppDispatch, useIsOffline, useWrite } from '../../../store';
+import { useEffect, type ReactElement } from 'react';
+import { markStale, putRead, useAppDispatch, useIsOffline, useWrite } from '../../../store';
 import { groupOwed } from '../owed-groups';
 import type { PartyBoard } from '../use-party-board';
 
@@ -23,6 +23,9 @@ export function CompleteSheet({ board, onClose }: { board: PartyBoard; onClose: 
   const { shares } = creditStanding(creditRule, salesCents, hosts.length);
   const request = { params: { id: party.id } };
   const late = creditRule.auto ? 'A later payment tops the credit up.' : 'They can still be paid later.';
+
+  // A guest may have paid on her own phone since the board last asked.
+  useEffect(() => void dispatch(markStale(['getParty', 'getGuestList'])), [dispatch]);
 
   function complete(): void {
     completeParty.run(request, (completed) => {

@@ -14,7 +14,9 @@ function cartFigure({ drafts: [draft], carts }: Attendee): { cents: number; capt
   const unpaid = carts.filter(isUnpaid).at(-1);
   if (draft) return { cents: draft.totalCents, caption: 'in the cart', tone: 'warning' };
   if (unpaid) return { cents: unpaid.balanceCents, caption: 'due', tone: 'warning' };
-  return carts.length > 0 ? { cents: sumOf(carts, (cart) => cart.totalCents), caption: 'paid', tone: 'success' } : null;
+  return carts.length > 0
+    ? { cents: sumOf(carts, (cart) => cart.totalCents - cart.refundedCents), caption: 'paid', tone: 'success' }
+    : null;
 }
 
 export function GuestRow({ attendee, onPress, onMenu }: GuestRowProps): ReactElement {

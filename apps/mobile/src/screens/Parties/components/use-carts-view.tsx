@@ -11,6 +11,11 @@ import type { BoardView } from './view';
 
 const [UNPAID, PAID] = ['Not paid yet', 'Paid'];
 
+function captionOf({ status, balanceCents, refundedCents }: PartyCart): string | null {
+  if (status === 'awaitingPayment') return `${formatMoney(balanceCents)} due`;
+  return refundedCents > 0 ? `${formatMoney(refundedCents)} refunded` : null;
+}
+
 export function useCartsView({ party, carts, drafts }: PartyBoard): BoardView {
   const { openCart, startCart } = useOpenCart(party.id);
   const toRow = (cart: PartyCart): BoardView['rows'][number] => ({
@@ -23,7 +28,7 @@ export function useCartsView({ party, carts, drafts }: PartyBoard): BoardView {
         subtitle={`Order #${cart.number} · ${countOf(cart.units, 'item')}`}
         badges={[{ label: ORDER_STATUS_LABELS[cart.status], tone: ORDER_STATUS_TONES[cart.status] }]}
         figure={formatMoney(cart.totalCents)}
-        caption={cart.status === 'awaitingPayment' ? `${formatMoney(cart.balanceCents)} due` : null}
+        caption={captionOf(cart)}
         captionTone="warning"
         onPress={() => openCart(cart)}
       />
