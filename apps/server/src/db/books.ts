@@ -66,7 +66,7 @@ export class Books {
    */
   async transact<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
     const followUps: FollowUp[] = [];
-    const result = await this.app.database.writer.transaction().execute(async (db) => {
+    const result = await this.app.database.transact(async (db) => {
       const row = await db
         .updateTable('accounts')
         .set({ revision: sql`revision + 1` })

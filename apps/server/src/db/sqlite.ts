@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import BetterSqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
 import type { Database } from './database';
+import { groupCommits } from './group-commit';
 import type { Tables } from './tables';
 
 const KEPT_STATEMENTS = 400;
@@ -52,6 +53,7 @@ export function openSqlite(dataDir: string): Database {
     kind: 'sqlite',
     reader,
     writer,
+    transact: groupCommits(writer),
     async close() {
       // Kysely closes only a connection that it has used.
       await Promise.all([reader.destroy(), writer.destroy()]);

@@ -33,8 +33,7 @@ export async function listProducts(books: Books, query: ProductQuery): Promise<P
   const pageOf = (rows: ReturnType<typeof books.select<'products'>>) => {
     let filtered = rows.selectAll().where('matchKey', 'is not', null).where(matches('search', query.q));
     if (ids) filtered = filtered.where('id', 'in', ids);
-    if (query.source) filtered = filtered.where('source', '=', query.source);
-    if (query.source === 'bundle') filtered = filtered.where('components', 'is not', null);
+    if (query.source) filtered = filtered.where('source', '=', sql.lit(query.source));
     if (query.stocked) filtered = filtered.where('components', 'is', null);
     return books.db.selectFrom(afterCursor(filtered, BY_NAME, query).as('page')).selectAll();
   };

@@ -1,5 +1,6 @@
 import type { ProductChange, ProductInput } from '@direct-sales/contract';
 import { Conflict, InvalidInput, moveStock, Refusal, sumOf, type Product } from '@direct-sales/domain';
+import { sql } from 'kysely';
 import type { Books, Transaction } from '../../db/books';
 import { contains } from '../../db/search';
 import { found } from '../../errors';
@@ -99,7 +100,7 @@ export async function updateProduct(
 }
 
 async function assertUnused(books: Books, { id, name }: Product): Promise<void> {
-  const bundles = books.select('products').select('name').where('components', 'is not', null);
+  const bundles = books.select('products').select('name').where('source', '=', sql.lit('bundle'));
   const bundle = await bundles.where('matchKey', 'is not', null).where(contains('components', id)).executeTakeFirst();
   if (bundle) throw new Conflict('productInUse', `${name} is in the bundle ${bundle.name}, so it cannot be deleted.`);
 

@@ -20,7 +20,10 @@ async function deliveryTimes(books: Books, productId: string): Promise<number[]>
     .execute();
   const ids = arrivals.flatMap(({ refId }) => refId ?? []);
   const orders = books.select('orders').select(['id', 'createdAt']);
-  const anyItem = orders.where('kind', '=', 'wholesale').where('status', '=', 'completed').orderBy('number', 'desc');
+  const anyItem = orders
+    .where('kind', '=', sql.lit('wholesale'))
+    .where('status', '=', 'completed')
+    .orderBy('number', 'desc');
   const placed = await (ids.length > 0 ? orders.where('id', 'in', ids) : anyItem.limit(DELIVERIES)).execute();
   if (placed.length === 0) return [];
 
@@ -36,7 +39,12 @@ async function deliveryTimes(books: Books, productId: string): Promise<number[]>
 }
 
 /** Works back from today's quantity through the moves, which come oldest first. */
-function dailyLevels(books: Books, days: number, qty: number, moves: { at: number; delta: number }[]): ItemInsight['levels'] {
+function dailyLevels(
+  books: Books,
+  days: number,
+  qty: number,
+  moves: { at: number; delta: number }[],
+): ItemInsight['levels'] {
   const levels: ItemInsight['levels'] = [];
   let level = qty;
   let next = moves.length - 1;
@@ -50,14 +58,21 @@ function dailyLevels(books: Books, days: number, qty: number, moves: { at: numbe
 
 export async function itemInsight(books: Books, productId: string): Promise<ItemInsight> {
   const item = await loadInventoryItem(books, productId);
-  const ledger = books.select('stockMoves').select(['at', 'delta', 'kind']).where('productId', '=', productId).orderBy('at');
+  const ledger = books
+    .select('stockMoves')
+    .select(['at', 'delta', 'kind'])
+    .where('productId', '=', productId)
+    .orderBy('at');
   const first = await ledger.limit(1).executeTakeFirst();
   const days = paceDays((books.now - (first?.at ?? books.now)) / DAY);
   const moves = await ledger.where('at', '>=', books.now - days * DAY).execute();
 
   const sales = moves.filter(({ kind }) => kind === 'sale' || kind === 'putBack');
   const deliveries = await deliveryTimes(books, productId);
-  const soldUnits = Math.max(0, sumOf(sales, ({ delta }) => -delta));
+  const soldUnits = Math.max(
+    0,
+    sumOf(sales, ({ delta }) => -delta),
+  );
   const pace = { soldUnits, days, deliveryDays: typicalDeliveryDays(deliveries) };
   return {
     ...pace,

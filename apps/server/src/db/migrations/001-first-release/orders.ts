@@ -39,6 +39,9 @@ export async function createOrderTables(schema: SchemaBuilder): Promise<void> {
   await schema.index('ordersByNumber', 'orders', ['accountId', 'number', 'search']);
   await schema.index('ordersByStatus', 'orders', ['accountId', 'status', 'number']);
   await schema.index('wholesaleOrders', 'orders', ['accountId', 'number', 'status'], { where: `kind = 'wholesale'` });
+  await schema.index('wholesaleByStatus', 'orders', ['accountId', 'kind', 'status', 'number'], {
+    where: `kind = 'wholesale'`,
+  });
   await schema.index('ordersByContact', 'orders', ['accountId', 'contactId', 'number'], {
     where: '"contactId" is not null',
   });

@@ -19,7 +19,11 @@ export async function createStockTables(schema: SchemaBuilder): Promise<void> {
   await schema.index('productsByMatchKey', 'products', ['accountId', 'matchKey'], { unique: true });
   await schema.index('productsByName', 'products', ['accountId', 'search', 'id'], { where: '"matchKey" is not null' });
   await schema.index('productsByBarcode', 'products', ['accountId', 'barcode'], { where: 'barcode is not null' });
-  await schema.index('bundles', 'products', ['accountId', 'search', 'id'], { where: 'components is not null' });
+  for (const source of ['custom', 'bundle']) {
+    await schema.index(`${source}Products`, 'products', ['accountId', 'source', 'search', 'id'], {
+      where: `source = '${source}'`,
+    });
+  }
 
   await schema.accountTable('priceChanges', ['productId', 'id'], {
     productId: 'text',
