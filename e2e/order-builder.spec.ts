@@ -1,5 +1,6 @@
 import { expect, expectAccessible, field, shown, test } from './support';
-import { keyIn, ordersOf, row, stockUp, total } from './support/selling';
+import { ordersOf, row, stockUp, total } from './support/selling';
+import { keyIn } from './support/stock';
 
 test('acceptance 2: selling 4 of 5 leaves 1, and the wholesale cart gains 2', async ({ page, consultant, taps }) => {
   const productId = await stockUp(consultant, 'Rose balm', 2000);
@@ -72,7 +73,7 @@ test('from Home a cash sale is 5 taps, 1 more a product and 2 a tender', async (
   await taps.on(row(page, 'Night cream'));
   await taps.on(row(page, 'Take payment'));
   await taps.on(row(page, 'Cash'));
-  await keyIn(page, '30');
+  await keyIn(page, 30);
   await taps.on('Record payment');
   await expect(shown(page, '$30.00 of $50.00 paid')).toBeVisible();
   await taps.on(row(page, 'Check'));

@@ -1,5 +1,6 @@
 import { expect, expectAccessible, field, shown, test } from './support';
-import { approveMerchant, enterCard, keyIn, openPayment, ordersOf, row, stockUp, total } from './support/selling';
+import { approveMerchant, enterCard, openPayment, ordersOf, row, stockUp, total } from './support/selling';
+import { keyIn } from './support/stock';
 
 test('acceptance 4: $30 by card awaits payment, and $20 in cash pays it', async ({
   page,
@@ -19,12 +20,12 @@ test('acceptance 4: $30 by card awaits payment, and $20 in cash pays it', async 
   await taps.on('Back');
 
   await taps.on(row(page, 'New card'));
-  await keyIn(page, '60');
+  await keyIn(page, 60);
   await taps.on('Enter the card');
   await expect(shown(page, 'Only $50.00 is left to pay.')).toBeVisible();
   await expectAccessible(page);
   await page.keyboard.press('Delete');
-  await keyIn(page, '30');
+  await keyIn(page, 30);
   await enterCard(page, taps, 'approved');
   await expect(shown(page, '$30.00 of $50.00 paid')).toBeVisible();
   await expect(shown(page, 'Awaiting payment')).toBeVisible();
@@ -105,7 +106,7 @@ test('three even shares with a decline among them, and the card is saved', async
 
   await openPayment(her, lines, { contactId });
   await taps.on(row(page, 'Visa 4242'));
-  await keyIn(page, '10');
+  await keyIn(page, 10);
   await taps.on('Charge');
   await expect(shown(page, '$10.00 of $50.00 paid')).toBeVisible();
   await taps.on('Remove Visa 4242');
@@ -139,7 +140,7 @@ test('a lost answer counts once, and the same amount can then be taken again', a
   await network.loseNextAnswer(/\/payments$/);
   for (const paid of ['$10.00', '$20.00']) {
     await taps.on(row(page, 'Cash'));
-    await keyIn(page, '10');
+    await keyIn(page, 10);
     await taps.on('Record payment');
     await expect(shown(page, `${paid} of $50.00 paid`)).toBeVisible();
     await expect(row(page, 'Cash')).toBeEnabled();
@@ -198,4 +199,21 @@ test('a wholesale order is split over a card label and a check', async ({ page, 
   await taps.on('Record payment');
   await expect(shown(page, 'Paid in full: $20.00')).toBeVisible();
   await expect(shown(page, 'Card (Visa 1881)')).toBeVisible();
+});
+
+test('pay later shows for corporate products by dropship, and for nothing else', async ({
+  page,
+  practiceConsultant: her,
+  taps,
+}) => {
+  await approveMerchant(her, page);
+  const productId = await stockUp(her, 'Gift set', 5000);
+  await openPayment(her, [{ productId, qty: 1 }]);
+  await expect(row(page, 'New card')).toBeEnabled();
+  await expect(row(page, 'Pay later')).toBeHidden();
+
+  await openPayment(her, [{ productId, qty: 1, fulfillment: 'dropship' }]);
+  await taps.on(row(page, 'Pay later'));
+  await taps.on('Charge');
+  await expect(shown(page, 'Paid in full: $50.00')).toBeVisible();
 });

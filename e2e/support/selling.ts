@@ -2,13 +2,12 @@ import type { LineInput, OrderInput } from '@direct-sales/contract';
 import type { Order } from '@direct-sales/domain';
 import type { Locator, Page } from '@playwright/test';
 import type { Consultant } from './consultant';
+import { stockProduct } from './stock';
 import type { Taps } from './taps';
 
-/** Adds a product, counts it, and gives its id. */
-export async function stockUp({ api }: Consultant, name: string, priceCents: number, qty = 5): Promise<string> {
-  const { id } = await api.call('createProduct', { body: { name, sku: name, priceCents, wholesaleCents: 500 } });
-  await api.call('addStockMove', { body: { kind: 'count', productId: id, counted: qty } });
-  return id;
+/** A product that costs her $5, with some on the shelf. */
+export function stockUp({ api }: Consultant, name: string, priceCents: number, qty = 5): Promise<string> {
+  return stockProduct(api, name, { priceCents, wholesaleCents: 500, qty });
 }
 
 /** Stores an order and opens its payment screen. */
@@ -39,11 +38,6 @@ export function total(page: Page): Locator {
 /** The row of the screen or picker in front whose text has these words. */
 export function row(page: Page, words: string | RegExp): Locator {
   return page.getByRole('button').filter({ hasText: words }).last();
-}
-
-/** Types whole dollars on the keypad. Its keys are not counted as taps. */
-export async function keyIn(page: Page, digits: string): Promise<void> {
-  for (const name of digits) await page.getByRole('button', { name, exact: true }).click();
 }
 
 /** With the amount sheet of a new card open, goes on to the sandbox's page and picks a card. */
