@@ -98,7 +98,7 @@ test('a whole party, from the invitation to a return that takes credit back', as
   }
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Chat and shop' }).click();
-  await expect(page).not.toHaveURL(/rsvp/);
+  await expect(page.getByRole('button', { name: 'Send', exact: true })).toBeVisible();
 
   await consultant.open(`parties/${party.id}`);
   await taps.on(row(page, 'Ann Lee'));

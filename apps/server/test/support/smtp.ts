@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll } from 'vitest';
 import type { App } from '../../src/app';
 
-export interface ReceivedMail {
+interface ReceivedMail {
   /** The envelope's recipients. */
   to: string[];
   subject: string;
@@ -13,7 +13,7 @@ export interface ReceivedMail {
   parsed: ParsedMail;
 }
 
-export interface TestSmtp {
+interface TestSmtp {
   /** What makes a server send here. Call `useSmtp` first, then `useServer(smtp.settings)`. */
   settings: () => Record<string, string>;
   mailTo(address: string): ReceivedMail[];

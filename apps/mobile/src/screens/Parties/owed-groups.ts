@@ -2,7 +2,7 @@ import type { OwedItem } from '@direct-sales/contract';
 import { sumOf } from '@direct-sales/domain';
 import { WALK_UP } from '../../components/order-words';
 
-export interface OwedGroup {
+interface OwedGroup {
   key: string;
   name: string;
   qty: number;

@@ -3,7 +3,7 @@ import type { JSX } from 'preact';
 import { openGuestConversation } from '../../services/chat/entry';
 import { changeAnswer, openAnswer, type Answer } from '../../services/parties/rsvp-form';
 import { Layout } from '../Layout';
-import type { PublicPage, Visit } from '../page';
+import type { PageAnswer, PublicPage, Visit } from '../page';
 import { ResponseChoice, WhenAndWhere } from './parts';
 
 const THANKS: Record<RsvpResponse, string> = {
@@ -44,7 +44,7 @@ export const answerPages: PublicPage[] = [
   {
     path: answerPath(':token'),
     get: async (visit) => <AnswerPage {...await open(visit)} token={visit.param('token')} />,
-    async post(visit) {
+    async post(visit: Visit): Promise<PageAnswer> {
       const { books, rsvp } = await open(visit);
       const response = rsvpResponseField.parse(visit.form.response);
       await books.transact((tx) => changeAnswer(tx, rsvp, response));
@@ -53,7 +53,7 @@ export const answerPages: PublicPage[] = [
   },
   {
     path: `${answerPath(':token')}/chat`,
-    async post(visit) {
+    async post(visit: Visit): Promise<PageAnswer> {
       const { books, rsvp } = await open(visit);
       const guest = { partyId: rsvp.partyId, contactId: rsvp.contactId, visitorName: rsvp.name, key: rsvp.id };
       return { redirect: (await books.transact((tx) => openGuestConversation(tx, guest))).url };

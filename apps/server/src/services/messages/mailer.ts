@@ -3,7 +3,7 @@ import type { Account } from '../../db/account';
 
 const TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 30_000 };
 
-export interface Mail {
+interface Mail {
   /** One address. */
   to: string;
   subject: string;

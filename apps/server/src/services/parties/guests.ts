@@ -10,7 +10,7 @@ import { withdrawMessages } from '../messages/outbox';
 import { toOrder } from '../orders/order-rows';
 import { loadParty } from './party-rows';
 
-export const MAX_RSVPS = 1000;
+const MAX_RSVPS = 1000;
 
 type StoredRsvp = Omit<RsvpRow, 'accountId'>;
 
