@@ -110,6 +110,16 @@ describe('push', () => {
     expect(screen.queryByText(/Notifications are off/)).toBeNull();
   });
 
+  test('another chat opens from its toast, and what she was typing waits for her', async () => {
+    await openConversation();
+    type('Message', 'Half a thought');
+    await happen(() => chat().emit('notification', { ...paid, kind: 'chatMessage', refId: 'conversation-2' }));
+    await press('Open');
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+    await press('Back');
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
+  });
+
   test('a denied permission gives no token, and Home shows the banner', async () => {
     permission.mockResolvedValue({ granted: false, canAskAgain: false } as never);
     await renderScreen('Home');

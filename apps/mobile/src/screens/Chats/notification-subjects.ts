@@ -1,7 +1,9 @@
 import type { Notification } from '@direct-sales/contract';
 import type { IconName, Tone } from '@direct-sales/ui-kit';
+import { StackActions } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useAppNavigation } from '../../navigation/hooks';
+import type { StackParams } from '../../navigation/types';
 
 interface Kind {
   about: 'conversation' | 'invoice' | 'order' | 'party';
@@ -25,10 +27,13 @@ export function useOpenSubject(): (notification: Notification) => void {
   return useCallback(
     ({ kind, refId }) => {
       const { about } = NOTIFICATION_KINDS[kind];
-      if (about === 'conversation') navigation.navigate('Conversation', { conversationId: refId });
-      else if (about === 'invoice') navigation.navigate('InvoiceDetail', { invoiceId: refId });
-      else if (about === 'order') navigation.navigate('OrderDetail', { orderId: refId });
-      else navigation.navigate('PartyDetail', { partyId: refId });
+      // Pushed, so that a chat that is open keeps what she was typing in it.
+      const open = <Name extends keyof StackParams>(name: Name, params: StackParams[Name]): void =>
+        navigation.dispatch(StackActions.push(name, params));
+      if (about === 'conversation') open('Conversation', { conversationId: refId });
+      else if (about === 'invoice') open('InvoiceDetail', { invoiceId: refId });
+      else if (about === 'order') open('OrderDetail', { orderId: refId });
+      else open('PartyDetail', { partyId: refId });
     },
     [navigation],
   );
