@@ -6,7 +6,7 @@ import { ROOT } from './lib/run.js';
 const CHECKS = [
   'prettier --check --log-level warn .',
   'eslint --max-warnings 0 .',
-  ...['apps/server', 'apps/mobile', 'e2e', 'bench'].map((project) => `tsc -p ${project}`),
+  ...['apps/server', 'apps/server/public', 'apps/mobile', 'e2e', 'bench'].map((project) => `tsc -p ${project}`),
   'depcruise --config configs/dependency-cruiser.js apps packages',
   'knip --config configs/knip.js --no-progress',
 ];

@@ -51,7 +51,9 @@ async function trySelling(url) {
   const [, script] = /src="([^"]+\.js)"/.exec(await (await fetch(`${url}/app/`)).text());
   const app = await fetch(url + script, { method: 'HEAD', headers: { 'Accept-Encoding': 'br' } });
   assert.equal(app.headers.get('Content-Encoding'), 'br');
-  assert.ok((await fetch(`${url}/openapi.json`)).ok);
+  for (const path of ['/openapi.json', '/socket.io/socket.io.min.js']) {
+    assert.ok((await fetch(url + path).then((answer) => answer.text())).length > 10_000, path);
+  }
 }
 
 install();
