@@ -23,7 +23,10 @@ test('she sets how orders start, and what they charge', async ({ page, consultan
   await taps.on(/Name and time zone/);
   await field(page, 'Your name').fill('Dana’s Shop');
   await taps.on('Time zone, Central time');
-  await taps.on(page.getByRole('radio', { name: 'Pacific time' }));
+  await field(page, 'Search by city').fill('sydney');
+  await taps.on(/^Sydney time/);
+  await taps.on('Time zone, Sydney time');
+  await taps.on(/^Pacific time/);
   await taps.on('Save');
   await expect(shown(page, 'Dana’s Shop · Pacific time')).toBeVisible();
   expect(await consultant.api.call('getSettings')).toMatchObject({

@@ -22,7 +22,7 @@ export async function startServer(env: Record<string, string> = {}): Promise<Tes
     throw new Error('Build the app first: npm run build:web -w apps/mobile');
   }
   execFileSync(process.execPath, ['scripts/build.js', 'server'], { cwd: ROOT, stdio: 'inherit' });
-  const port = await freePort();
+  const port = env.PORT ?? (await freePort());
   const url = `http://127.0.0.1:${port}`;
   const dataDir = await mkdtemp(path.join(tmpdir(), 'direct-sales-e2e-'));
   const { DATABASE_URL, SMTP_URL, PUBLIC_URL, ...inherited } = process.env;
@@ -52,4 +52,13 @@ export async function startServer(env: Record<string, string> = {}): Promise<Tes
     await rm(dataDir, { recursive: true, force: true });
   }
   return { url, dataDir, stop };
+}
+
+/** Starts a server whose clock reads this time, in epoch milliseconds, and runs on from there. */
+export function startServerAt(time: number, env: Record<string, string> = {}): Promise<TestServer> {
+  return startServer({
+    ...env,
+    NODE_OPTIONS: `--import ${new URL('shifted-clock.js', import.meta.url).href}`,
+    CLOCK_SHIFT_MS: String(time - Date.now()),
+  });
 }

@@ -6,7 +6,7 @@ import type { ScreenTable } from '../screen-table';
 export type SignedOutParams = {
   SignIn: undefined;
   SignUp: undefined;
-  ResetPassword: { token?: string } | undefined;
+  ResetPassword: undefined;
 };
 
 export const signedOutScreens: ScreenTable<SignedOutParams> = {

@@ -3,6 +3,7 @@ import type { Order, OrderAction } from '@direct-sales/domain';
 import type { Action, IconButtonProps, MenuAction } from '@direct-sales/ui-kit';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useDownload } from '../../store';
+import { useOrderAgain } from '../Wholesale/use-order-again';
 import { useStatusActions } from './use-status-actions';
 
 interface OrderActions {
@@ -23,6 +24,7 @@ export function useOrderActions(order: Order): OrderActions {
   const receipt = useDownload('getReceiptPdf');
   const packingList = useDownload('getPackingListPdf');
   const statusActions = useStatusActions(order);
+  const refillAgain = useOrderAgain(order);
   const { id: orderId, invoiceId } = order;
   const isSale = order.kind === 'customer';
 
@@ -40,7 +42,10 @@ export function useOrderActions(order: Order): OrderActions {
     ...deliver,
   ].filter((step) => !step.disabledReason);
 
-  if (!isSale) return { main, bar: [], menu: [...steps, ...statusActions] };
+  const orderAgain = isSale ? () => navigation.push('OrderBuilder', { copyOf: orderId }) : refillAgain;
+  const again: MenuAction[] = orderAgain ? [{ icon: 'content-copy', label: 'Order again', onPress: orderAgain }] : [];
+
+  if (!isSale) return { main, bar: [], menu: [...steps, ...again, ...statusActions] };
 
   const request = { params: { id: orderId } };
   const shareReceipt = {
@@ -61,11 +66,7 @@ export function useOrderActions(order: Order): OrderActions {
     menu: [
       ...edit,
       ...(hasReturnable ? offer('return', { icon: 'undo', label: 'Return items', onPress: open('Return') }) : []),
-      {
-        icon: 'content-copy',
-        label: 'Order again',
-        onPress: () => navigation.push('OrderBuilder', { copyOf: orderId }),
-      },
+      ...again,
       { icon: 'printer-outline', label: 'Print receipt', onPress: () => receipt.print(request) },
       { icon: 'format-list-checks', label: 'Share packing list', onPress: () => packingList.share(request) },
       ...statusActions,

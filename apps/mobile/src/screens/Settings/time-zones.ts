@@ -1,5 +1,5 @@
-import type { Choice } from '@direct-sales/ui-kit';
-import { phoneTimeZone } from '../SignIn/use-enter';
+// Hermes has no Intl.supportedValuesOf, so the app carries the names from the tz database's zone.tab.
+import IANA_ZONES from './iana-zones.json';
 
 const NAMES: Record<string, string> = {
   'America/New_York': 'Eastern',
@@ -12,16 +12,18 @@ const NAMES: Record<string, string> = {
   'America/Puerto_Rico': 'Puerto Rico',
 };
 
-export function describeTimeZone(zone: string): string {
-  return `${NAMES[zone] ?? zone.replace(/.*\//, '').replace(/_/g, ' ')} time`;
+export function placeOf(zone: string): string {
+  return zone.replace(/_/g, ' ').split('/').reverse().join(', ');
 }
 
-/** The phone's zone, the account's, and those of the United States. */
-export function timeZoneChoices(current: string): Choice<string>[] {
-  const phone = phoneTimeZone();
-  return [...new Set([phone, current, ...Object.keys(NAMES)])].map((value) => ({
-    value,
-    label: describeTimeZone(value),
-    hint: value === phone ? 'This phone’s time zone' : undefined,
-  }));
+export function describeTimeZone(zone: string): string {
+  return `${NAMES[zone] ?? placeOf(zone).split(',')[0]} time`;
+}
+
+/** The zones whose name or place has this text: hers first, then those of the United States, then the rest. */
+export function findTimeZones(text: string, hers: string[]): string[] {
+  const wanted = text.trim().toLowerCase();
+  return [...new Set([...hers, ...Object.keys(NAMES), ...IANA_ZONES])].filter((zone) =>
+    `${describeTimeZone(zone)} ${placeOf(zone)}`.toLowerCase().includes(wanted),
+  );
 }

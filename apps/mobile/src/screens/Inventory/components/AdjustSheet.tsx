@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { messageOf } from '../../../components/use-show-error';
 import { useWrite } from '../../../store';
 import { CAUSE_LABELS, signed, unitsText } from '../wording';
-import { UnitsSheet } from './UnitsSheet';
+import { UnitsSheet } from '../../../components';
 
 const DIRECTIONS = [
   { value: 'off', label: 'Take off' },

@@ -3,7 +3,7 @@ import { expectedCount } from '@direct-sales/domain';
 import { Notice } from '@direct-sales/ui-kit';
 import type { ReactElement, ReactNode } from 'react';
 import { useCountedItem } from '../use-counts';
-import { UnitsSheet } from './UnitsSheet';
+import { UnitsSheet } from '../../../components';
 
 interface Props {
   item: InventoryItem;

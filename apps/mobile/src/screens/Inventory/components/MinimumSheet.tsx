@@ -3,7 +3,7 @@ import { countOf } from '@direct-sales/domain';
 import { useToast } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useWrite } from '../../../store';
-import { UnitsSheet } from './UnitsSheet';
+import { UnitsSheet } from '../../../components';
 
 interface Props {
   items: InventoryItem[];

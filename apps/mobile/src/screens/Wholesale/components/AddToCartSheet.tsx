@@ -3,7 +3,7 @@ import { useToast } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { putRead, useAppDispatch, useWrite } from '../../../store';
-import { UnitsSheet } from '../../Inventory/components/UnitsSheet';
+import { UnitsSheet } from '../../../components';
 
 interface Props {
   productId: string;

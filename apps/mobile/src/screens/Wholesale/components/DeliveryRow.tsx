@@ -1,7 +1,8 @@
 import { ListRow } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import type { DeliveryLine } from '../use-delivery';
-import { UnitsLine, UnitsStepper } from './UnitsLine';
+import { UnitsStepper } from '../../../components';
+import { UnitsLine } from './UnitsLine';
 
 interface Props {
   line: DeliveryLine;

@@ -1,52 +1,9 @@
-import { wholeNumber } from '@direct-sales/contract';
-import { MAX_QTY } from '@direct-sales/domain';
-import { Grow, Inline, Stepper, Text } from '@direct-sales/ui-kit';
-import { useState, type ReactElement } from 'react';
-import { UnitsSheet } from '../../Inventory/components/UnitsSheet';
+import { Grow, Inline, Text } from '@direct-sales/ui-kit';
+import type { ComponentProps, ReactElement } from 'react';
+import { UnitsStepper } from '../../../components';
 
-interface Props {
-  label: string;
-  /** The product, which tells apart the lines of one screen. */
-  about?: string;
-  value: number;
-  min?: number;
-  max?: number;
-  onChange: (units: number) => void;
-}
-
-/** A number of units between limits, stepped or typed. */
-export function UnitsStepper({ label, about, value, min = 0, max = MAX_QTY, onChange }: Props): ReactElement {
-  const [typing, setTyping] = useState(false);
-
-  function enter(units: number): void {
-    onChange(units);
-    setTyping(false);
-  }
-
-  return (
-    <>
-      <Stepper
-        label={about ? `${label}, ${about}` : label}
-        {...{ value, min, max, onChange }}
-        onPressValue={() => setTyping(true)}
-      />
-      {typing && (
-        <UnitsSheet
-          title={label}
-          subtitle={about}
-          initial={value}
-          rule={wholeNumber(min, max)}
-          submitLabel="Done"
-          onSubmit={enter}
-          onClose={() => setTyping(false)}
-        />
-      )}
-    </>
-  );
-}
-
-/** The same beside its name. */
-export function UnitsLine({ hint, ...stepper }: Props & { hint?: string }): ReactElement {
+/** A number of units beside its name. */
+export function UnitsLine({ hint, ...stepper }: ComponentProps<typeof UnitsStepper> & { hint?: string }): ReactElement {
   return (
     <Inline>
       <Grow>
