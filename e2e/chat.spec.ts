@@ -2,7 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import type { Page, WebSocketRoute } from '@playwright/test';
 import { expect, expectAccessible, field, shown } from './support';
 import { Consultant } from './support/consultant';
-import { startServer } from './support/server';
+import { startServerAt } from './support/server';
 import { expectGoodPage, test } from './support/shopping';
 import { stockProduct } from './support/stock';
 
@@ -104,10 +104,7 @@ test('check 8: she sends a cart link from chat, and it opens the cart', async ({
 });
 
 test('check 10: on Monday at 18:00 chat is offline, and takes a message', async ({ page, newCustomer }) => {
-  const monday = await startServer({
-    NODE_OPTIONS: `--import ${new URL('support/shifted-clock.js', import.meta.url).href}`,
-    CLOCK_SHIFT_MS: String(Date.parse('2030-03-04T18:00:00-06:00') - Date.now()),
-  });
+  const monday = await startServerAt(Date.parse('2030-03-04T18:00:00-06:00'));
   try {
     const consultant = await Consultant.signUp(page, monday.url, false);
     await consultant.api.call('updateSettings', { body: { chatBlocks: [{ day: 1, start: '09:00', end: '17:00' }] } });

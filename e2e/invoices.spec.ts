@@ -1,7 +1,7 @@
 import { dayOf } from '@direct-sales/domain';
 import { expect, expectAccessible, shown } from './support';
 import { Consultant } from './support/consultant';
-import { startServer } from './support/server';
+import { startServer, startServerAt } from './support/server';
 import { approveMerchant, expectGoodPage, test } from './support/shopping';
 import { stockProduct } from './support/stock';
 
@@ -59,11 +59,7 @@ test('check 7: an invoice due yesterday turns overdue when the job runs, and she
   newCustomer,
   taps,
 }) => {
-  const yesterday = await startServer({
-    DATA_DIR: server.dataDir,
-    NODE_OPTIONS: `--import ${new URL('support/shifted-clock.js', import.meta.url).href}`,
-    CLOCK_SHIFT_MS: String(-DAY),
-  });
+  const yesterday = await startServerAt(Date.now() - DAY, { DATA_DIR: server.dataDir });
   const earlier = await Consultant.signUp(page, yesterday.url, false);
   try {
     const { id: contactId } = await earlier.api.call('createContact', { body: { name: 'Maya Chen' } });
