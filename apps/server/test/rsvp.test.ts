@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { openBooks } from '../src/db/books';
 import { runJobs } from '../src/jobs/scheduler';
+import { finishMailing } from '../src/services/messages/delivery';
 import { listOpenParties } from '../src/services/parties/public';
 import { MOST_STRANGERS_MAILED } from '../src/services/parties/reminders';
 import { DAY, HOUR, iso } from '../src/time';
@@ -29,7 +30,9 @@ const answer = (fields: Record<string, string>) =>
 const rsvps = async () => (await shop.call('getGuestList', { params: party.params })).rsvps;
 const waiting = async () => (await shop.call('listOutbox', { query: { ready: true } })).items;
 
-function runJobsAt(beforeStart: number) {
+async function runJobsAt(beforeStart: number) {
+  // A mail under way would time out if the clock jumped beneath it.
+  await finishMailing(server.app);
   vi.useFakeTimers({ toFake: ['Date'], now: Date.parse(party.startsAt) - beforeStart });
   return runJobs(server.app, 'all');
 }
@@ -146,6 +149,7 @@ describe('R2: reminders', () => {
     expect(await shop.call('remindGuests', remind)).toEqual({ queued: 1, ready: 1 });
     expect(await shop.call('remindGuests', remind)).toEqual({ queued: 0, ready: 0 });
     await runJobsAt(2 * DAY);
+    expect(smtp.mailTo(email)).toHaveLength(1);
     await runJobsAt(DAY);
     expect([smtp.mailTo(email).length, (await waiting()).length]).toEqual([2, 1]);
   });
