@@ -34,5 +34,12 @@ export const files: Files = {
     return assets?.[0] ? picked(assets[0].uri, assets[0].fileName) : null;
   },
   share: async (file) => shareAsync(writeToCache(file), { mimeType: file.mediaType, dialogTitle: file.name }),
-  print: async (pdf) => printAsync({ uri: writeToCache(pdf) }),
+  async print(pdf) {
+    try {
+      await printAsync({ uri: writeToCache(pdf) });
+    } catch (error) {
+      // iOS reports her Cancel as a failure.
+      if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
+    }
+  },
 };

@@ -1,0 +1,27 @@
+// Renders mark.svg into the pictures that app.json names. Run `node apps/mobile/assets/render.js` after changing it.
+const path = require('node:path');
+const sharp = require('sharp');
+
+const NAVY = '#18435A';
+
+/** `share` is the part of the side that the mark takes. Android crops a launcher icon to its middle 61%, as a circle. */
+const PICTURES = [
+  { name: 'icon', side: 1024, share: 0.62, ground: NAVY },
+  { name: 'adaptive-icon', side: 1024, share: 0.46 },
+  { name: 'splash', side: 1024, share: 0.7 },
+  { name: 'notification-icon', side: 96, share: 0.92, white: true },
+  { name: 'favicon', side: 48, share: 0.8, ground: NAVY },
+];
+
+async function render({ name, side, share, ground, white }) {
+  const margin = Math.round((side * (1 - share)) / 2);
+  const picture = sharp(path.join(__dirname, 'mark.svg'))
+    .resize(side - 2 * margin)
+    .extend({ top: margin, right: margin, bottom: margin, left: margin, background: ground ?? '#FFFFFF00' });
+  // The App Store refuses an icon with an alpha channel.
+  if (ground) picture.flatten({ background: ground }).removeAlpha();
+  if (white) picture.linear(0, 255);
+  await picture.png().toFile(path.join(__dirname, `${name}.png`));
+}
+
+void Promise.all(PICTURES.map(render));

@@ -1,0 +1,22 @@
+// Fits the generated iOS and Android projects to a self-hosted server and to local notifications.
+const { AndroidConfig, withAndroidManifest, withEntitlementsPlist } = require('expo/config-plugins');
+
+/** An Android release refuses plain http. It is allowed only in a build made for such a server. */
+function withCleartextForPlainServer(config) {
+  return withAndroidManifest(config, (mod) => {
+    const plain = /^http:/i.test(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
+    AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$['android:usesCleartextTraffic'] = String(plain);
+    return mod;
+  });
+}
+
+/** expo-notifications asks for Apple's push service, which the app does not use and a free account cannot sign for. */
+function withoutRemotePush(config) {
+  return withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+}
+
+// Plugins' changes run last to first, so this one stands first in app.json.
+module.exports = (config) => withoutRemotePush(withCleartextForPlainServer(config));
