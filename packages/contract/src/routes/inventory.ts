@@ -99,7 +99,10 @@ export const inventoryRoutes = defineRoutes({
     method: 'PATCH',
     path: '/inventory',
     summary: 'Set one minimum for many items',
-    body: z.object({ productIds: z.array(idField).min(1).max(1000), minQty: unitsField }),
+    body: z.object({
+      productIds: z.array(idField).min(1, 'Choose some items.').max(1000, 'Choose at most 1,000 items at a time.'),
+      minQty: unitsField,
+    }),
   },
   listStockMoves: {
     method: 'GET',

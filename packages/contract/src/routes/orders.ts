@@ -19,7 +19,7 @@ import {
   requiredText,
   unitsField,
 } from '../fields';
-import { pageOf, pageQuery, searchQuery } from '../paging';
+import { pageOf, searchQuery } from '../paging';
 import { defineRoutes } from '../route';
 import { contactInputSchema } from './contacts';
 
@@ -100,7 +100,7 @@ export const orderRoutes = defineRoutes({
     method: 'GET',
     path: '/fulfillment-queue',
     summary: 'Paid customer orders that are not fully delivered, most urgent first',
-    query: pageQuery.extend({ status: orderStatusSchema.optional(), contactId: idField.optional() }),
+    query: orderQuery,
     response: pageOf(queuedOrderSchema),
   },
   createOrder: {

@@ -93,6 +93,7 @@ export async function updateOrder(tx: Transaction, id: string, change: OrderChan
 /** An order as it stands now: one that is not frozen follows today's prices, and is stored again if they moved. */
 export async function currentOrder(books: Books, id: string): Promise<Order> {
   const stored = await loadOrder(books, id);
+  if (stored.frozen) return stored;
   if (JSON.stringify((await priceOrder(books, stored)).order) === JSON.stringify(stored)) return stored;
   return books.transact(async (tx) => {
     const before = await loadOrder(tx, id);
