@@ -1,4 +1,4 @@
-import { Icon, useTheme, type IconName } from '@direct-sales/ui-kit';
+import { Icon, Text, useTheme, type IconName } from '@direct-sales/ui-kit';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
@@ -15,6 +15,8 @@ import type { TabParams } from './types';
 const Tab = createBottomTabNavigator<TabParams>();
 
 const BAR_HEIGHT = 58;
+// The margin wins back the tab's padding, which "Inventory" needs on a narrow phone.
+const LABEL = { fontSize: 12, lineHeight: 16, marginHorizontal: -5 };
 
 const ICONS: Record<keyof TabParams, [chosen: IconName, other: IconName]> = {
   Home: ['home', 'home-outline'],
@@ -41,7 +43,11 @@ export function Tabs(): ReactElement {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: tones.neutral.color,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+        tabBarLabel: ({ color }) => (
+          <Text variant="label" maxFontSizeMultiplier={1.15} style={[LABEL, { color }]}>
+            {route.name}
+          </Text>
+        ),
         tabBarStyle: { height: BAR_HEIGHT + bottom },
         tabBarIcon: ({ focused, color }) => <Icon name={ICONS[route.name][focused ? 0 : 1]} color={color} />,
       })}

@@ -32,7 +32,7 @@ export interface ButtonProps extends Action {
 export function Button(props: ButtonProps): ReactNode {
   const { label, icon, variant = 'primary', loading = false, disabledReason, onPress } = props;
   const styles = useStyles();
-  const { tones } = useTheme();
+  const { tones, colors } = useTheme();
   const disabled = props.disabled || Boolean(disabledReason);
   const filled = variant === 'primary' || variant === 'danger';
   const tone = tones[disabled ? 'neutral' : variant === 'danger' || props.destructive ? 'danger' : 'primary'];
@@ -43,13 +43,13 @@ export function Button(props: ButtonProps): ReactNode {
         aria-label={props.accessibilityLabel ?? label}
         aria-busy={loading}
         disabled={disabled || loading}
-        filled={filled}
+        filled={variant !== 'text'}
         onPress={() => onPress()}
         style={[
           styles.button,
           !props.compact && variant !== 'text' && styles.roomy,
           filled && { backgroundColor: disabled ? tone.soft : tone.color },
-          variant === 'outlined' && { borderWidth: 1, borderColor: ink },
+          variant === 'outlined' && { borderWidth: 1, borderColor: ink, backgroundColor: colors.card },
           disabled && !filled && styles.dimmed,
         ]}
       >

@@ -45,7 +45,7 @@ export function Chip({ label, icon, onPress, selected, disabled, removable, role
 }
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', paddingVertical: 2, maxWidth: '100%' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

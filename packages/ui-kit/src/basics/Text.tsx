@@ -28,7 +28,9 @@ interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', tone, align, style, ...rest }: TextProps): ReactNode {
   const { colors, tones } = useTheme();
   const color = tone === 'secondary' ? colors.secondaryText : tone ? tones[tone].color : colors.text;
-  return <NativeText {...rest} style={[variants[variant], { color, textAlign: align }, style]} />;
+  return (
+    <NativeText maxFontSizeMultiplier={2} {...rest} style={[variants[variant], { color, textAlign: align }, style]} />
+  );
 }
 
 /** A line of secondary text, or nothing when there is none to show. */

@@ -57,11 +57,13 @@ export function FieldFrame({ label, error, hint, disabled, focused, messageId, c
   const resting = disabled ? colors.border : colors.outline;
   const borderColor = error ? tones.danger.color : focused ? colors.highlight : resting;
   const weight = focused ? 2 : 1;
+  const fill = !disabled && { backgroundColor: colors.card };
   const top = { borderColor, borderTopWidth: weight };
   const sides = { borderColor, borderLeftWidth: weight, borderRightWidth: weight, borderBottomWidth: weight };
   return (
     <View>
       <View aria-hidden style={styles.top}>
+        <View style={[styles.topFill, fill]} />
         <TopEdge width={spacing.sm + 1} style={[top, styles.leftCorner, { borderLeftWidth: weight }]} />
         <Text variant="caption" tone={error ? 'danger' : 'secondary'} style={styles.label}>
           {label}
@@ -69,7 +71,7 @@ export function FieldFrame({ label, error, hint, disabled, focused, messageId, c
         <TopEdge style={[top, styles.rightCorner, { borderRightWidth: weight }]} />
       </View>
       <View style={styles.body}>
-        <View style={[StyleSheet.absoluteFill, sides, styles.bottomCorners]} />
+        <View style={[StyleSheet.absoluteFill, sides, fill, styles.bottomCorners]} />
         <View style={styles.content}>{children}</View>
       </View>
       <FieldMessage error={error} hint={hint} id={messageId} indented />
@@ -79,6 +81,15 @@ export function FieldFrame({ label, error, hint, disabled, focused, messageId, c
 
 const styles = StyleSheet.create({
   top: { flexDirection: 'row' },
+  topFill: {
+    position: 'absolute',
+    top: '50%',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    borderTopLeftRadius: radius.control,
+    borderTopRightRadius: radius.control,
+  },
   rest: { flexGrow: 1, minWidth: spacing.sm },
   leftCorner: { borderTopLeftRadius: radius.control },
   rightCorner: { borderTopRightRadius: radius.control },

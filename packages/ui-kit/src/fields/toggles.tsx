@@ -63,17 +63,19 @@ export function CheckboxRow(props: ToggleProps): ReactNode {
 export function SwitchRow({ value, onChange, ...field }: ToggleProps): ReactNode {
   return (
     <View>
-      <View style={styles.line}>
+      <View>
         <Pressable
           accessible={false}
           tabIndex={-1}
           disabled={field.disabled}
           onPress={() => onChange(!value)}
-          style={[styles.row, layout.fill]}
+          style={[styles.row, styles.underSwitch]}
         >
           <Words {...field} />
         </Pressable>
-        <Switch aria-label={field.label} value={value} disabled={field.disabled} onValueChange={onChange} />
+        <View style={styles.switch}>
+          <Switch aria-label={field.label} value={value} disabled={field.disabled} onValueChange={onChange} />
+        </View>
       </View>
       <FieldMessage error={field.error} />
     </View>
@@ -81,7 +83,9 @@ export function SwitchRow({ value, onChange, ...field }: ToggleProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // The row runs on under the switch, so a tap that just misses it still counts.
+  underSwitch: { paddingRight: 76 },
+  switch: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center', pointerEvents: 'box-none' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,6 +5,7 @@ import { Badge, type BadgeProps } from '../basics/Badge';
 import { Icon, RoundIcon, type IconName } from '../basics/Icon';
 import { Caption, Text, type TextTone } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
+import { hasLargeText } from '../theme/largeText';
 import type { Tone } from '../theme/themes';
 import { makeStyles } from '../theme/useTheme';
 
@@ -38,23 +39,36 @@ interface ListRowProps {
   accessibilityLabel?: string;
 }
 
-/** A dense row: round icon, bold title, subtitle, and a figure at the right. */
+/** A dense row: round icon, bold title, subtitle, and a figure at the right, or beneath when text is large. */
 export const ListRow = memo(function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, icon, badges, figure, caption, trailing, below, selected, disabled, onPress, onLongPress } =
     props;
   const styles = useStyles();
+  const large = hasLargeText();
+  const leading = props.leading ?? (icon && <RoundIcon name={icon} tone={disabled ? 'neutral' : props.iconTone} />);
+
+  const figures = (figure !== undefined || Boolean(caption)) && (
+    <View style={large ? styles.figuresBelow : styles.figures}>
+      {figure !== undefined && (
+        <Text variant="strong" tone={props.figureTone} align="right">
+          {figure}
+        </Text>
+      )}
+      <Caption tone={props.captionTone ?? 'secondary'} align="right">
+        {caption}
+      </Caption>
+    </View>
+  );
+
   const content = (
     <>
-      {selected ? (
-        <RoundIcon name="check-bold" tone="success" />
-      ) : (
-        (props.leading ?? (icon && <RoundIcon name={icon} tone={disabled ? 'neutral' : props.iconTone} />))
-      )}
+      {selected ? <RoundIcon name="check-bold" tone="success" /> : !large && leading}
       <View style={styles.words}>
-        <Text variant="strong" tone={disabled ? 'neutral' : undefined} numberOfLines={2}>
+        <Text variant="strong" tone={disabled ? 'neutral' : undefined} numberOfLines={large ? 4 : 2}>
           {title}
         </Text>
         <Caption>{subtitle}</Caption>
+        {large && figures}
         {badges && badges.length > 0 && (
           <View style={styles.badges}>
             {badges.map((badge, index) => (
@@ -64,20 +78,7 @@ export const ListRow = memo(function ListRow(props: ListRowProps): ReactNode {
         )}
         {props.children}
       </View>
-      {figure !== undefined || caption ? (
-        <View style={styles.figures}>
-          {figure !== undefined && (
-            <Text variant="strong" tone={props.figureTone} align="right">
-              {figure}
-            </Text>
-          )}
-          {caption ? (
-            <Text variant="caption" tone={props.captionTone ?? 'secondary'} align="right">
-              {caption}
-            </Text>
-          ) : null}
-        </View>
-      ) : null}
+      {!large && figures}
       {props.chevron && <Icon name="chevron-right" size={20} tone="neutral" />}
     </>
   );
@@ -122,6 +123,7 @@ const useStyles = makeStyles(({ colors, tones, spacing }) => ({
   words: { flex: 1, gap: 2 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: 2 },
   figures: { maxWidth: '45%', gap: 2 },
+  figuresBelow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
   below: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
 }));

@@ -58,7 +58,11 @@ export function SegmentedFilter<Value extends string>({
               onPress={() => onChange(option.value)}
               style={[styles.segment, index > 0 && styles.divided, selected && styles.selected]}
             >
-              <Text variant="label" style={[styles.label, selected && styles.selectedLabel]}>
+              <Text
+                variant="label"
+                maxFontSizeMultiplier={1.5}
+                style={[styles.label, selected && styles.selectedLabel]}
+              >
                 {option.count === undefined ? option.label : `${option.label} (${option.count})`}
               </Text>
             </Touchable>
@@ -81,7 +85,7 @@ const useStyles = makeStyles(({ colors, tones, spacing, radius }) => ({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  segment: { flexGrow: 1, minWidth: 60, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.md },
+  segment: { flexGrow: 1, minWidth: 48, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.sm },
   divided: { borderLeftWidth: 1, borderColor: colors.outline },
   selected: { backgroundColor: colors.primary },
   label: { fontSize: 14 },

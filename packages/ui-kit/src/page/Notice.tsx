@@ -5,6 +5,7 @@ import { Button, type Action } from '../basics/Button';
 import { Icon, type IconName } from '../basics/Icon';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
+import { hasLargeText } from '../theme/largeText';
 import type { Tone } from '../theme/themes';
 import { makeStyles, useTheme } from '../theme/useTheme';
 
@@ -29,6 +30,7 @@ interface NoticeProps {
 export function Notice({ message, title, tone = 'info', icon, action, onDismiss, banner }: NoticeProps): ReactNode {
   const styles = useStyles();
   const { tones } = useTheme();
+  const large = hasLargeText();
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -38,9 +40,12 @@ export function Notice({ message, title, tone = 'info', icon, action, onDismiss,
       <Icon name={icon ?? ICONS[tone] ?? 'information-outline'} size={20} tone={tone} />
       <View style={styles.words}>
         {title ? <Text variant="strong">{title}</Text> : null}
-        <Text style={styles.message}>{message}</Text>
+        <Text style={styles.message} maxFontSizeMultiplier={banner ? 1.4 : 2}>
+          {message}
+        </Text>
+        {action && large && <Button {...action} variant="outlined" compact />}
       </View>
-      {action && <Button {...action} variant="text" style={styles.action} />}
+      {action && !large && <Button {...action} variant="text" style={styles.action} />}
       {onDismiss && <IconButton icon="close" label="Dismiss" onPress={onDismiss} />}
     </View>
   );

@@ -32,7 +32,7 @@ export function TotalsFooter({ label, value, tone, caption, rows = [], action }:
       {unfolds && <Icon name={unfolded ? 'chevron-down' : 'chevron-up'} />}
       <View style={layout.fill}>
         <Text variant="strong">{label}</Text>
-        <Caption>{caption}</Caption>
+        <Caption maxFontSizeMultiplier={1.3}>{caption}</Caption>
       </View>
       <Text variant="title" tone={tone} maxFontSizeMultiplier={1.6}>
         {value}

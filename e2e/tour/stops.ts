@@ -1,0 +1,117 @@
+import type { Page } from '@playwright/test';
+import { expect, shown } from '../support';
+import type { Consultant } from '../support/consultant';
+import { Network } from '../support/network';
+import { settled, type Sample } from './sample';
+
+export interface Stop {
+  /** The name that the screen is registered under. A public page has none. */
+  screen?: string;
+  /** An address under /app/, or a public page's whole address. A plain string needs no records, so it can be empty. */
+  at: string | ((sample: Sample) => string);
+  signedOut?: boolean;
+  /** Opens it again with no connection. */
+  offline?: boolean;
+  /** The button that opens a sheet, to tap once there. */
+  tap?: string | RegExp;
+}
+
+/** Every screen of the app and the main public pages, by the name of its picture. */
+export const STOPS = {
+  'sign-in': { screen: 'SignIn', at: 'sign-in', signedOut: true },
+  'sign-up': { screen: 'SignUp', at: 'sign-up', signedOut: true },
+  'reset-password': { screen: 'ResetPassword', at: 'reset-password', signedOut: true },
+  home: { screen: 'Home', at: '' },
+  more: { screen: 'More', at: 'more' },
+  notifications: { screen: 'Notifications', at: 'notifications' },
+
+  inventory: { screen: 'Inventory', at: 'inventory' },
+  offline: { screen: 'Inventory', at: 'inventory', offline: true },
+  item: { screen: 'ItemDetail', at: ({ product }) => `inventory/${product}` },
+  'count-keypad': { screen: 'ItemDetail', at: ({ product }) => `inventory/${product}`, tap: 'Count' },
+  count: { screen: 'CountMode', at: 'count' },
+  'shelf-value': { screen: 'ShelfValue', at: 'shelf-value' },
+  catalog: { screen: 'Catalog', at: 'catalog' },
+  product: { screen: 'ProductDetail', at: ({ bundle }) => `catalog/${bundle}` },
+  'product-editor': { screen: 'ProductEditor', at: ({ product }) => `product-editor?productId=${product}` },
+  'bundle-editor': { screen: 'ProductEditor', at: 'product-editor?bundle=true' },
+  'wholesale-cart': { screen: 'WholesaleCart', at: 'wholesale-cart' },
+  'order-placed': { screen: 'OrderPlaced', at: ({ wholesaleOrder }) => `orders/${wholesaleOrder}/placed` },
+  receive: { screen: 'Receive', at: ({ wholesaleOrder }) => `orders/${wholesaleOrder}/receive` },
+
+  'new-sale': { screen: 'OrderBuilder', at: 'sale' },
+  cart: { screen: 'OrderBuilder', at: ({ completedOrder }) => `sale?copyOf=${completedOrder}` },
+  payment: { screen: 'Payment', at: ({ partPaidOrder }) => `orders/${partPaidOrder}/payment` },
+  cash: { screen: 'Payment', at: ({ partPaidOrder }) => `orders/${partPaidOrder}/payment`, tap: /^Cash$/ },
+  orders: { screen: 'Orders', at: 'orders' },
+  queue: { screen: 'Orders', at: 'orders?view=queue' },
+  order: { screen: 'OrderDetail', at: ({ paidOrder }) => `orders/${paidOrder}` },
+  deliver: { screen: 'Deliver', at: ({ paidOrder }) => `orders/${paidOrder}/deliver` },
+  return: { screen: 'Return', at: ({ completedOrder }) => `orders/${completedOrder}/return` },
+  coupons: { screen: 'Coupons', at: 'coupons' },
+  'coupon-editor': { screen: 'CouponEditor', at: 'coupon-editor' },
+  merchant: { screen: 'Merchant', at: 'merchant' },
+
+  parties: { screen: 'Parties', at: 'parties' },
+  party: { screen: 'PartyDetail', at: ({ party }) => `parties/${party}` },
+  'complete-party': { screen: 'PartyDetail', at: ({ party }) => `parties/${party}`, tap: 'Complete party' },
+  'completed-party': { screen: 'PartyDetail', at: ({ completedParty }) => `parties/${completedParty}` },
+  'party-editor': { screen: 'PartyEditor', at: ({ party }) => `party-editor?partyId=${party}` },
+  credits: { screen: 'Credits', at: 'credits' },
+  'credit-ledger': { screen: 'CreditLedger', at: ({ host }) => `credits/${host}` },
+
+  contacts: { screen: 'Contacts', at: 'contacts' },
+  contact: { screen: 'ContactDetail', at: ({ host }) => `contacts/${host}` },
+  'contact-editor': { screen: 'ContactEditor', at: 'contact-editor' },
+  chats: { screen: 'Chats', at: 'chats' },
+  conversation: { screen: 'Conversation', at: ({ conversation }) => `chats/${conversation}` },
+  'sales-page': { screen: 'SalesPage', at: 'sales-page' },
+  invoices: { screen: 'Invoices', at: 'invoices' },
+  invoice: { screen: 'InvoiceDetail', at: ({ invoice }) => `invoices/${invoice}` },
+  'invoice-editor': { screen: 'InvoiceEditor', at: 'invoice-editor' },
+  links: { screen: 'Links', at: 'links' },
+  link: { screen: 'LinkDetail', at: ({ link }) => `links/${link}` },
+  'link-editor': { screen: 'LinkEditor', at: 'link-editor' },
+  'ready-to-send': { screen: 'ReadyToSend', at: 'ready-to-send' },
+
+  takings: { screen: 'Takings', at: 'takings' },
+  balances: { screen: 'Balances', at: 'balances' },
+  import: { screen: 'Import', at: 'import' },
+  export: { screen: 'Export', at: 'export' },
+  settings: { screen: 'Settings', at: 'settings' },
+  'order-settings': { screen: 'OrderSettings', at: 'settings/orders' },
+  'chat-hours': { screen: 'ChatHours', at: 'settings/chat-hours' },
+  profile: { screen: 'Profile', at: 'settings/profile' },
+  password: { screen: 'ChangePassword', at: 'settings/password' },
+  'delete-account': { screen: 'DeleteAccount', at: 'settings/delete-account' },
+
+  'public-cart': { at: ({ urls }) => urls.link },
+  'public-invoice': { at: ({ urls }) => urls.invoice },
+  'public-rsvp': { at: ({ urls }) => urls.rsvp },
+  'public-sales-page': { at: ({ urls }) => urls.sales },
+} satisfies Record<string, Stop>;
+
+/** Opens a stop as this consultant, and waits until it has loaded. */
+export async function visit(page: Page, consultant: Consultant, sample: Sample, stop: Stop): Promise<void> {
+  const address = typeof stop.at === 'string' ? stop.at : stop.at(sample);
+  if (!stop.screen) await page.goto(new URL(address).pathname);
+  else if (stop.signedOut) await page.goto(`/app/${address}`);
+  else await consultant.open(address);
+  await settled(page);
+  if (stop.offline) await goOffline(page);
+  if (stop.tap) await openSheet(page, stop.tap);
+}
+
+async function goOffline(page: Page): Promise<void> {
+  await new Network(page).disconnect();
+  await page.reload();
+  await expect(shown(page, 'You are offline')).toBeVisible();
+}
+
+async function openSheet(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).last().click();
+  const sheetTitle = page.getByRole('dialog').last().getByRole('heading').first();
+  await expect(sheetTitle).toBeInViewport();
+  // A trial tap waits for the sheet to stop sliding.
+  await sheetTitle.click({ trial: true });
+}
