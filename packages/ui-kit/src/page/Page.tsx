@@ -53,7 +53,7 @@ export function Page({
         <KeyboardAwareScrollView
           tabIndex={0}
           style={layout.fill}
-          contentContainerStyle={body === 'form' ? styles.form : styles.rows}
+          contentContainerStyle={body === 'form' ? [styles.form, toolbar ? styles.underToolbar : null] : styles.rows}
           bottomOffset={footerHeight + spacing.xxl}
           keyboardShouldPersistTaps="handled"
         >
@@ -74,6 +74,7 @@ const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   toolbar: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, gap: spacing.sm },
   form: { flexGrow: 1, padding: spacing.md, gap: spacing.md },
+  underToolbar: { paddingTop: spacing.xs },
   rows: { flexGrow: 1, paddingBottom: spacing.md },
   footer: {
     padding: spacing.md,
