@@ -1,6 +1,6 @@
-// Renders mark.svg into the pictures that app.json names. Run `node apps/mobile/assets/render.js` after changing it.
-const path = require('node:path');
-const sharp = require('sharp');
+// Renders mark.svg into the pictures that app.json names. Run `node apps/mobile/assets/render.mjs` after changing it.
+import path from 'node:path';
+import sharp from 'sharp';
 
 const NAVY = '#18435A';
 
@@ -15,13 +15,13 @@ const PICTURES = [
 
 async function render({ name, side, share, ground, white }) {
   const margin = Math.round((side * (1 - share)) / 2);
-  const picture = sharp(path.join(__dirname, 'mark.svg'))
+  const picture = sharp(path.join(import.meta.dirname, 'mark.svg'))
     .resize(side - 2 * margin)
     .extend({ top: margin, right: margin, bottom: margin, left: margin, background: ground ?? '#FFFFFF00' });
   // The App Store refuses an icon with an alpha channel.
   if (ground) picture.flatten({ background: ground }).removeAlpha();
   if (white) picture.linear(0, 255);
-  await picture.png().toFile(path.join(__dirname, `${name}.png`));
+  await picture.png().toFile(path.join(import.meta.dirname, `${name}.png`));
 }
 
-void Promise.all(PICTURES.map(render));
+await Promise.all(PICTURES.map(render));
