@@ -1,4 +1,4 @@
-const TEST = '(\\.test\\.tsx?$|/test/)';
+const TEST = '(\\.test\\.tsx?$|/(test|__mocks__)/)';
 
 /** Which of our packages each part may import. */
 const ALLOWED = {
