@@ -10,3 +10,5 @@ export const setNotificationChannelAsync = jest.fn(async () => null);
 export const scheduleNotificationAsync = jest.fn(async () => 'notification');
 export const dismissAllNotificationsAsync = jest.fn(async () => undefined);
 export const addNotificationResponseReceivedListener = jest.fn(() => ({ remove: () => undefined }));
+export const getLastNotificationResponse = jest.fn(() => null);
+export const clearLastNotificationResponse = jest.fn();

@@ -1,15 +1,16 @@
 import type { Notification } from '@direct-sales/contract';
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { LocalPushService, type PushPermission } from './push-service';
 
 const CHANNEL = 'activity';
 
-// With the app in front, its own toast takes the place of the banner.
+// With the app in front, its own toast takes the place of the banner. Android shows a banner for whatever it lists.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: false,
-    shouldShowList: true,
+    shouldShowList: Platform.OS !== 'android',
     shouldPlaySound: true,
     shouldSetBadge: false,
   }),
@@ -49,9 +50,14 @@ export const push = new LocalPushService({
     });
   },
   onOpen(handler) {
-    const subscription = Notifications.addNotificationResponseReceivedListener(({ notification }) =>
-      handler(notification.request.content.data as Notification),
-    );
+    function open({ notification }: Notifications.NotificationResponse): void {
+      Notifications.clearLastNotificationResponse();
+      handler(notification.request.content.data as Notification);
+    }
+    // A tap that started the app came before she was signed in.
+    const waiting = Notifications.getLastNotificationResponse();
+    if (waiting) open(waiting);
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
     return () => subscription.remove();
   },
   clear: Notifications.dismissAllNotificationsAsync,
