@@ -15,12 +15,14 @@ interface PartyFieldProps {
   /** The party's id. */
   value: string | null | undefined;
   onChange: (party: PartySummary | null) => void;
+  /** Does not offer "No party". */
+  required?: boolean;
   error?: string;
   disabled?: boolean;
 }
 
 /** Shows the chosen party's name, and opens a list to choose another, or none. */
-export function PartyField({ label = 'Party', value, onChange, ...field }: PartyFieldProps): ReactElement {
+export function PartyField({ label = 'Party', value, onChange, required, ...field }: PartyFieldProps): ReactElement {
   const dispatch = useAppDispatch();
   const [picking, setPicking] = useState(false);
   const { data } = useRead('getParty', value ? { params: { id: value } } : null);
@@ -33,18 +35,25 @@ export function PartyField({ label = 'Party', value, onChange, ...field }: Party
 
   return (
     <>
-      <PickerField {...field} label={label} value={title} placeholder={NONE} onPress={() => setPicking(true)} />
-      {picking && <PartyPicker onPick={pick} onClose={() => setPicking(false)} />}
+      <PickerField
+        {...field}
+        label={label}
+        value={title}
+        placeholder={required ? undefined : NONE}
+        onPress={() => setPicking(true)}
+      />
+      {picking && <PartyPicker required={required} onPick={pick} onClose={() => setPicking(false)} />}
     </>
   );
 }
 
 interface PartyPickerProps {
+  required?: boolean;
   onPick: (party: PartySummary | null) => void;
   onClose: () => void;
 }
 
-function PartyPicker({ onPick, onClose }: PartyPickerProps): ReactElement {
+function PartyPicker({ required, onPick, onClose }: PartyPickerProps): ReactElement {
   const dates = useDates();
   const search = useSearch();
   const parties = usePages('listParties', { query: { q: search.q } });
@@ -60,7 +69,9 @@ function PartyPicker({ onPick, onClose }: PartyPickerProps): ReactElement {
         keyOf={(party) => party.id}
         sectionOf={(party) => dates.dayHeading(party.startsAt)}
         renderItem={(party) => <PartyRow party={party} onPress={() => onPick(party)} />}
-        header={<ListRow icon="cancel" iconTone="neutral" title={NONE} onPress={() => onPick(null)} />}
+        header={
+          required ? null : <ListRow icon="cancel" iconTone="neutral" title={NONE} onPress={() => onPick(null)} />
+        }
         filtered={search.q !== undefined}
         empty={{ icon: 'party-popper', title: 'No parties yet', message: 'Plan one on the Parties tab.' }}
       />

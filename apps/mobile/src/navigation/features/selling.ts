@@ -3,16 +3,16 @@ import { CouponsScreen } from '../../screens/Selling/CouponsScreen';
 import { MerchantScreen } from '../../screens/Selling/MerchantScreen';
 import { OrderBuilderScreen } from '../../screens/Selling/OrderBuilderScreen';
 import { PaymentScreen } from '../../screens/Selling/PaymentScreen';
-import type { Guest } from '../../store/drafts';
 import type { ScreenTable } from '../screen-table';
 
 export interface BuilderParams {
   /** Changes a stored order. */
   orderId?: string;
   draftId?: string;
-  /** With `partyId`, this or `guest` resumes that guest's draft. */
+  /** With `partyId`, this resumes that guest's draft. */
   contactId?: string;
-  guest?: Guest;
+  /** Lets the sale start offline for a contact that the phone has not saved, such as a guest who has just answered. */
+  contactName?: string;
   partyId?: string;
   /** Adds one to the cart that she is working on. */
   productId?: string;
@@ -32,11 +32,10 @@ export type SellingParams = {
 };
 
 export const sellingScreens: ScreenTable<SellingParams> = {
-  // A guest has no form in an address. The builder moves her into its draft at once.
   OrderBuilder: {
     component: OrderBuilderScreen,
     path: 'sale',
-    parse: { guest: () => undefined, handOver: (text) => text === 'true' },
+    parse: { handOver: (text) => text === 'true' },
   },
   Payment: { component: PaymentScreen, path: 'orders/:orderId/payment' },
   Coupons: { component: CouponsScreen, path: 'coupons' },

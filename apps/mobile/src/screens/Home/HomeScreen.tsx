@@ -6,6 +6,7 @@ import type { TabProps } from '../../navigation/types';
 import { useRead, useUser } from '../../store';
 import { NotificationBanner } from '../Chats/NotificationBanner';
 import { FaceUnlockOffer } from './components/FaceUnlockOffer';
+import { FirstSteps } from './components/FirstSteps';
 import { HomeShortcuts } from './components/HomeShortcuts';
 import { HomeTiles } from './components/HomeTiles';
 
@@ -24,6 +25,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
     >
       <NotificationBanner />
       <FaceUnlockOffer />
+      <FirstSteps />
       <HomeTiles counts={home.data} />
       <HomeShortcuts counts={home.data} />
     </Screen>

@@ -54,7 +54,7 @@ export function useGuestActions({ id, status }: Party): GuestActions {
     const expected = status !== 'completed' && rsvps.some(({ response }) => response !== 'no');
     const others = ANSWERS.filter(({ response }) => !rsvps[0] || rsvps.some((rsvp) => rsvp.response !== response));
     const actions: (MenuAction | false)[] = [
-      { label: 'Start another cart', icon: 'cart-plus', onPress: () => startCart(contactId) },
+      { label: 'Start another cart', icon: 'cart-plus', onPress: () => startCart(contactId, name) },
       ...others.map(({ response, ...action }) => ({ ...action, onPress: () => answer(contactId, response) })),
       expected && { label: 'Send a reminder', icon: 'bell-outline', onPress: () => remind(contactId) },
       {
@@ -73,5 +73,9 @@ export function useGuestActions({ id, status }: Party): GuestActions {
   }
 
   // With no connection the list cannot change, but a cart can be built, and it puts her on the board.
-  return { add: (contact) => (offline ? startCart(contact.id) : answer(contact.id, 'yes')), remind, showMenu };
+  return {
+    add: (contact) => (offline ? startCart(contact.id, contact.name) : answer(contact.id, 'yes')),
+    remind,
+    showMenu,
+  };
 }

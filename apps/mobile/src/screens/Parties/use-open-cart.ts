@@ -7,12 +7,13 @@ interface OpenCart {
   openCart: (cart: PartyCart) => void;
   /** Goes to the cart that she has open, or starts one. */
   openCartOf: (attendee: Attendee) => void;
-  startCart: (contactId?: string) => void;
+  startCart: (contactId?: string, contactName?: string) => void;
 }
 
 export function useOpenCart(partyId: string): OpenCart {
   const navigation = useAppNavigation();
-  const startCart = (contactId?: string): void => void navigation.push('OrderBuilder', { partyId, contactId });
+  const startCart: OpenCart['startCart'] = (contactId, contactName) =>
+    navigation.push('OrderBuilder', { partyId, contactId, contactName });
 
   function openCart(cart: PartyCart): void {
     const params = { orderId: cart.id };
@@ -21,11 +22,11 @@ export function useOpenCart(partyId: string): OpenCart {
     else navigation.push(cart.frozen ? 'Payment' : 'OrderBuilder', params);
   }
 
-  function openCartOf({ drafts: [draft], carts, contactId }: Attendee): void {
+  function openCartOf({ drafts: [draft], carts, contactId, name }: Attendee): void {
     const unpaid = carts.filter(isUnpaid).at(-1);
     if (draft) navigation.push('OrderBuilder', { draftId: draft.id });
     else if (unpaid) openCart(unpaid);
-    else startCart(contactId ?? undefined);
+    else startCart(contactId ?? undefined, name);
   }
 
   return { openCart, openCartOf, startCart };

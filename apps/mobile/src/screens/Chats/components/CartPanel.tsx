@@ -3,6 +3,7 @@ import { Button, EmptyState, ListRow, Notice } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { Loaded } from '../../../components';
 import { CartCoupons, CartFooter, CartLines, CartPicker } from '../../../components/cart';
+import { useAppNavigation } from '../../../navigation/hooks';
 import type { LiveCart } from '../use-live-cart';
 
 const isSettled = (order: Order | null): order is Order => order !== null && actionObstacle(order, 'edit') !== null;
@@ -29,10 +30,33 @@ export function CartPanel({ cart }: { cart: LiveCart }): ReactElement {
           <CartLines editor={editor} />
           <ListRow icon={add.icon} iconTone="primary" title={add.label} onPress={add.onPress} />
           <CartCoupons editor={editor} />
+          {order && <OrderLink order={order} disabled={cart.unsent} />}
         </>
       )}
       <CartPicker editor={editor} visible={picking} onClose={() => setPicking(false)} />
     </>
+  );
+}
+
+/** Leads to what the cart needs next: the money that her customer sent some other way, or else its delivery. */
+function OrderLink({ order, disabled }: { order: Order; disabled?: boolean }): ReactElement {
+  const navigation = useAppNavigation();
+  const { screen, ...row } = actionObstacle(order, 'pay')
+    ? ({ screen: 'OrderDetail', icon: 'clipboard-text', title: 'Open the order' } as const)
+    : ({
+        screen: 'Payment',
+        icon: 'cash',
+        title: 'Take payment',
+        subtitle: 'By cash, check or an app such as Venmo',
+      } as const);
+  return (
+    <ListRow
+      {...row}
+      chevron
+      iconTone="primary"
+      disabled={disabled}
+      onPress={() => navigation.navigate(screen, { orderId: order.id })}
+    />
   );
 }
 
@@ -48,6 +72,7 @@ function SettledCart({ order, onStartNew }: { order: Order; onStartNew: () => vo
       {order.lines.map((line) => (
         <ListRow key={line.id} title={`${line.qty} × ${line.name}`} figure={formatMoney(line.totalCents)} />
       ))}
+      <OrderLink order={order} />
       <Button variant="text" icon="cart-plus" label="Start a new cart" onPress={onStartNew} />
     </>
   );

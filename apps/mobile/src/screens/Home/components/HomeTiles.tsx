@@ -38,6 +38,7 @@ export function HomeTiles({ counts }: { counts?: ApiAnswer<'getHome'> }): ReactE
         onPress={() => openTab('Parties', { filter: 'today' })}
       />
       <Tile
+        wide
         label="Unread chats"
         icon="chat-outline"
         tone="info"

@@ -15,11 +15,11 @@ export function Figure({ label, value, tone, onPress }: Props): ReactElement {
   const styles = useStyles();
   const content = (
     <>
-      <Text variant="title" tone={tone} align="center">
+      <Text maxFontSizeMultiplier={1.3} variant="title" tone={tone} align="center">
         {value}
       </Text>
       <Inline gap="xs">
-        <Text variant="label" tone="secondary">
+        <Text maxFontSizeMultiplier={1.3} variant="label" tone="secondary">
           {label}
         </Text>
         {onPress && <Icon name="pencil-outline" size={14} />}

@@ -2,6 +2,7 @@ import type { Wait } from '@direct-sales/contract';
 import { actionObstacle, dueQty, formatMoney, type Order, type OrderLine } from '@direct-sales/domain';
 import { IconButton, ListRow, type BadgeProps } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
+import { ProductPicture } from '../../../components';
 import { FULFILLMENT_LABELS } from '../../../components/cart';
 import { CART_TAG_LABELS } from '../../../components/order-words';
 import { useAppNavigation } from '../../../navigation/hooks';
@@ -14,7 +15,7 @@ function progressBadge({ qty, deliveredQty }: OrderLine, verb: string): BadgePro
 
 function saleBadges(line: OrderLine, waits: readonly Wait[]): (BadgeProps | false)[] {
   return [
-    { label: FULFILLMENT_LABELS[line.fulfillment] },
+    { label: FULFILLMENT_LABELS[line.fulfillment], tone: 'info' },
     progressBadge(line, 'delivered'),
     line.returnedQty > 0 && { label: `${line.returnedQty} returned`, tone: 'danger' },
     ...waitsOf(line, waits).map((wait) => waitBadge(wait, line.name)),
@@ -47,7 +48,7 @@ export function OrderLineRow({ order, line, waits }: Props): ReactElement {
 
   return (
     <ListRow
-      icon={line.source === 'bundle' ? 'gift' : 'tag'}
+      leading={<ProductPicture product={{ imageUrl: null, source: line.source }} />}
       title={line.name}
       subtitle={`${line.qty} × ${formatMoney(line.unitCents)}${discount}`}
       badges={badges.filter((badge) => badge !== false)}

@@ -29,7 +29,7 @@ export function HostsField({ form, hosts }: { form: PartyFormState; hosts: Party
         {ids.map((id, index) => (
           <ListRow
             key={id}
-            icon="account-star"
+            icon="account"
             title={names[id] ?? ''}
             subtitle={index === 0 && ids.length > 1 ? 'First host: gets any odd cent' : null}
             trailing={

@@ -2,8 +2,8 @@ import { periodOf, type Period, type PeriodUnit } from '@direct-sales/domain';
 import { DateField, Grow, IconButton, Inline, SegmentedFilter, Text } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useDates } from '../../../components';
+import { PartyField } from '../../../components/parties/PartyField';
 import { formatDay, type Scope } from '../scope';
-import { PartyField } from './PartyField';
 
 const VIEWS = [
   { value: 'day', label: 'Day' },
@@ -77,7 +77,7 @@ export function ScopePicker({
     <>
       <SegmentedFilter label="Takings for" options={VIEWS} value={view} onChange={(next) => onChange({ view: next })} />
       {view === 'party' ? (
-        <PartyField partyId={scope.partyId} onChange={(partyId) => onChange({ partyId })} />
+        <PartyField required value={scope.partyId} onChange={(party) => onChange({ partyId: party?.id })} />
       ) : view === 'dates' ? (
         <DateRange period={scope.dates} onChange={(dates) => onChange({ dates })} />
       ) : (

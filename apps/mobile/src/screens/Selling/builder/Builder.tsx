@@ -114,7 +114,7 @@ export function Builder(props: DraftProps): ReactElement {
           <>
             <CartFooter totals={editor.totals} />
             {offer}
-            {isEmpty ? <OtherDrafts /> : <DeliveryChoice editor={editor} onlyIfCharged />}
+            {isEmpty ? !draft.customer && <OtherDrafts /> : <DeliveryChoice editor={editor} onlyIfCharged />}
             <Inline align="flex-start">
               <Button label="Review cart" variant="outlined" onPress={() => setPicking(false)} />
               <Grow>

@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../../navigation/hooks';
 import { useAppSelector } from '../../../store';
 import { selectDrafts } from '../../../store/drafts';
 
-/** Offers her unfinished sales while the new one is still empty. */
+/** Offers her unfinished sales while the new one has neither items nor a customer. */
 export function OtherDrafts(): ReactElement | null {
   const navigation = useAppNavigation();
   const drafts = useAppSelector(selectDrafts);

@@ -13,16 +13,15 @@ const draft = (id: string, params: BuilderParams, contact?: typeof maya): Draft 
 });
 
 test('a guest resumes only her own draft, at the same party', () => {
-  const guest = { name: 'Ana Ruiz', phone: '555 010 0100' };
   const drafts = [
     draft('a', { partyId: 'p1' }, maya),
     draft('b', { partyId: 'p2' }, maya),
-    draft('c', { partyId: 'p1', guest }),
+    draft('c', { partyId: 'p1', contactId: 'unsaved', contactName: 'Ana Ruiz' }),
   ];
   const resumed = (params: BuilderParams) => findDraft(drafts, params, Date.parse(AT))?.id;
   expect(resumed({ partyId: 'p2', contactId: maya.id })).toBe('b');
-  expect(resumed({ partyId: 'p1', guest })).toBe('c');
-  expect(resumed({ partyId: 'p1', guest: { name: 'Ana Ruiz' } })).toBeUndefined();
+  expect(resumed({ partyId: 'p1', contactId: 'unsaved' })).toBe('c');
+  expect(resumed({ partyId: 'p1', contactId: 'namesake', contactName: 'Ana Ruiz' })).toBeUndefined();
   expect(resumed({ partyId: 'p1' })).toBeUndefined();
   expect(resumed({ productId: 'product-1' })).toBeUndefined();
 });

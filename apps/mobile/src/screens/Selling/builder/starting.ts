@@ -1,5 +1,5 @@
 import type { CatalogItem, Contact } from '@direct-sales/contract';
-import { fold, type Order } from '@direct-sales/domain';
+import type { Order } from '@direct-sales/domain';
 import { cartFromLines, cartFromOrder, EMPTY_CART, withoutRewards } from '../../../components/cart';
 import type { BuilderParams } from '../../../navigation/features/selling';
 import type { Draft, Guest } from '../../../store/drafts';
@@ -16,18 +16,13 @@ export interface Sources {
 /** A product from the catalog joins a draft only while she is plainly still working on it. */
 const STILL_AT_WORK_MS = 15 * 60_000;
 
-function guestKey({ name, email, phone }: Guest): string {
-  return fold([name, email, phone].join('|'));
-}
-
 /** The draft that opening the builder with these params carries on with. `drafts` come latest first. */
 export function findDraft(drafts: readonly Draft[], params: BuilderParams, now: number): Draft | undefined {
-  const { orderId, partyId, contactId, guest, productId } = params;
+  const { orderId, partyId, contactId, productId } = params;
   if (orderId) return drafts.find(({ order }) => order?.id === orderId);
 
   const unsent = drafts.filter((draft) => !draft.order && draft.partyId === (partyId ?? null));
   if (partyId && contactId) return unsent.find(({ customer }) => customer?.contactId === contactId);
-  if (partyId && guest) return unsent.find(({ customer }) => customer && guestKey(customer) === guestKey(guest));
   if (productId && !contactId) return unsent.find(({ updatedAt }) => now - Date.parse(updatedAt) < STILL_AT_WORK_MS);
   return undefined;
 }
@@ -46,7 +41,8 @@ export function withCustomer(draft: Draft, chosen: Contact | Guest | null): Draf
 }
 
 /** The draft before she has changed anything. */
-export function startingDraft(id: string, { partyId, guest, handOver }: BuilderParams, sources: Sources): Draft {
+export function startingDraft(id: string, params: BuilderParams, sources: Sources): Draft {
+  const { partyId, contactId, contactName, handOver } = params;
   const { order, copied, contact, party } = sources;
   const blank: Draft = {
     id,
@@ -66,5 +62,6 @@ export function startingDraft(id: string, { partyId, guest, handOver }: BuilderP
     const cart = { ...cartFromLines(lines), handOver: copied.handOver, address: copied.address };
     return { ...blank, cart, customer: customerOf(copied) };
   }
-  return withCustomer(blank, contact ?? guest ?? null);
+  if (contact) return withCustomer(blank, contact);
+  return { ...blank, customer: contactId && contactName ? { contactId, name: contactName } : null };
 }

@@ -42,8 +42,7 @@ export function useDraft({ draftId, kept, params, sources }: DraftProps): OpenDr
   const takeParams = useEffectEvent(() => {
     const { product } = sources;
     if (product) edit((cart) => setProductQty(cart, product, qtyInCart(cart, product.id) + 1, defaultOrderMode));
-    else if (params.guest) change((now) => now);
-    navigation.setParams({ draftId, orderId: draft.order?.id, productId: undefined, guest: undefined });
+    navigation.setParams({ draftId, orderId: draft.order?.id, productId: undefined });
   });
   useEffect(() => {
     takeParams();

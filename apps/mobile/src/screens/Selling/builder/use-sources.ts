@@ -24,7 +24,8 @@ export function useSources(params: BuilderParams, kept: Draft | undefined): Read
   const product = orSaved(useRead('getProduct', byId(productId)), productId, () => dispatch(savedRows('listProducts')));
 
   const needed: (Read<unknown> | false | '' | undefined)[] = [productId && product];
-  if (!kept) needed.push(orderId && order, copyOf && copied, params.contactId && contact, partyId && !offline && party);
+  const needsContact = params.contactId && !(offline && params.contactName);
+  if (!kept) needed.push(orderId && order, copyOf && copied, needsContact && contact, partyId && !offline && party);
   const missing = needed.find((read) => read && read.data === undefined);
 
   const data = useMemo(

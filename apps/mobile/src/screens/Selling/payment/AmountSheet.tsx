@@ -7,7 +7,7 @@ import {
   takeCash,
   type PaymentMethod,
 } from '@direct-sales/domain';
-import { CheckboxRow, Chip, ChoiceChips, Inline, KeypadSheet, TextField } from '@direct-sales/ui-kit';
+import { CheckboxRow, Chip, ChoiceChips, Inline, KeypadSheet, Text, TextField } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { cardName } from '../cards/SavedCardRow';
 import { likelyCash, nextShare } from './amounts';
@@ -89,10 +89,12 @@ export function AmountSheet({ method, card, cardHolder, leftCents, onSubmit, onC
           />
           {method === 'cash' && (
             <Inline wrap>
+              <Text variant="caption" tone="secondary">
+                Cash given
+              </Text>
               {likelyCash(dueCents).map((cents) => (
                 <Chip
                   key={cents}
-
                   label={formatMoney(cents).replace('.00', '')}
                   onPress={() => setText(formatDecimal(cents))}
                 />

@@ -5,7 +5,7 @@ import { useAppNavigation } from '../../../navigation/hooks';
 
 export interface Exits {
   back: () => void;
-  /** Back to where the sale began, past its builder. */
+  /** Back to where the sale began, past its builder or "Order placed". */
   done: () => void;
   openOrder: () => void;
   /** Starts the next sale as handed over if this one was, as at a market stall. */
@@ -22,7 +22,7 @@ export function useExits(order: Order): Exits {
   const beneath = () => navigation.getState().routes.at(-2);
   const isBeneath = (name: string): boolean =>
     beneath()?.name === name && (beneath()?.params as { orderId?: string } | undefined)?.orderId === orderId;
-  const done = (): void => navigation.pop(beneath()?.name === 'OrderBuilder' ? 2 : 1);
+  const popPast = (...names: string[]): void => navigation.pop(names.includes(beneath()?.name ?? '') ? 2 : 1);
 
   function leaveFor(name: 'OrderDetail' | 'OrderBuilder', params: BuilderParams): void {
     if (params.orderId && isBeneath(name)) return navigation.goBack();
@@ -32,8 +32,8 @@ export function useExits(order: Order): Exits {
   }
 
   return {
-    back: isEditable ? () => navigation.goBack() : done,
-    done,
+    back: () => (isEditable ? navigation.goBack() : popPast('OrderBuilder')),
+    done: () => popPast('OrderBuilder', 'OrderPlaced'),
     openOrder: () => leaveFor('OrderDetail', { orderId }),
     newSale: () => leaveFor('OrderBuilder', order.handOver ? { handOver: true } : {}),
     edit: isEditable ? () => leaveFor('OrderBuilder', { orderId }) : undefined,

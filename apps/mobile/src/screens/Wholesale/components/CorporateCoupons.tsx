@@ -1,7 +1,8 @@
 import type { WholesaleCart } from '@direct-sales/contract';
-import { formatMoney, type Totals } from '@direct-sales/domain';
-import { IconButton, ListRow, SectionHeader } from '@direct-sales/ui-kit';
+import type { Totals } from '@direct-sales/domain';
+import { ListRow, SectionHeader } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
+import { CouponRow } from '../../../components/cart/CouponRow';
 import { useWrite } from '../../../store';
 import { CorporateCouponSheet } from './CorporateCouponSheet';
 
@@ -21,22 +22,12 @@ export function CorporateCoupons({ cart, totals }: { cart: WholesaleCart; totals
         const outcome = totals.coupons.find((coupon) => coupon.code === code);
         const problem = outcome?.problem ?? cart.couponProblems.find((text) => !outcome && text.includes(code));
         return (
-          <ListRow
+          <CouponRow
             key={code}
-            icon="ticket-percent"
-            iconTone={problem ? 'warning' : 'success'}
-            title={code}
-            subtitle={problem}
-            figure={outcome && !problem ? formatMoney(-outcome.savedCents) : undefined}
-            trailing={
-              <IconButton
-                icon="close"
-                tone="neutral"
-                label={`Remove coupon ${code}`}
-                disabled={update.busy}
-                onPress={() => remove(code)}
-              />
-            }
+            {...{ code, problem }}
+            savedCents={outcome?.savedCents}
+            removing={update.busy}
+            onRemove={() => remove(code)}
           />
         );
       })}

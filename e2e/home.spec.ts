@@ -1,0 +1,69 @@
+import { dayOf } from '@direct-sales/domain';
+import { expect, expectAccessible, shown } from './support';
+import { test } from './support/shopping';
+import { sellForCash, stockProduct } from './support/stock';
+
+const DAY = 86_400_000;
+
+test('a new account is shown where to start, until it has a product', async ({ page, consultant, taps }) => {
+  await consultant.open();
+  await taps.on(/^Bring in your spreadsheet/);
+  await expect(page.getByRole('button', { name: 'Choose a file' })).toBeVisible();
+  await stockProduct(consultant.api, 'Rose balm');
+  await consultant.open();
+  await expect(page.getByRole('button', { name: 'Low stock, 0' })).toBeVisible();
+  await expect(shown(page, 'Start here')).toBeHidden();
+});
+
+test('each tile counts what waits for her, and opens just that', async ({ page, consultant, taps, newCustomer }) => {
+  const { api, session } = consultant;
+  await stockProduct(api, 'Clay mask', { qty: 1, minQty: 2 });
+  const lines = [{ productId: await stockProduct(api, 'Rose balm', { qty: 9 }), qty: 1 }];
+  await sellForCash(api, lines, 'Maya Chen');
+  for (const name of ['Ann Lee', 'Bea Ortiz']) {
+    const isCounted = name === 'Ann Lee';
+    const { id: contactId } = await api.call('createContact', { body: { name } });
+    const dueDate = dayOf(Date.now() + 9 * DAY, session.user.timeZone);
+    const invoice = await api.call('createInvoice', { body: { contactId, lines, dueDate } });
+    if (isCounted) await api.call('sendInvoice', { params: invoice });
+
+    const startsAt = new Date(Date.now() + (isCounted ? 0 : 9 * DAY)).toISOString();
+    const creditRule = { percent: 10, thresholdCents: 0 };
+    await api.call('createParty', {
+      body: { type: 'virtual', title: `${name}’s night`, startsAt, hostIds: [contactId], creditRule },
+    });
+  }
+  const customer = await newCustomer();
+  await customer.goto((await api.call('getSalesPage')).url);
+  await customer.getByLabel('Your name').fill('Lena Novak');
+  await customer.getByLabel('Message').fill('Hello');
+  await customer.getByRole('button', { name: 'Start chat' }).click();
+  await expect(customer.getByRole('log')).toContainText('Hello');
+
+  for (const [tile, filter, listed, unlisted] of [
+    ['Orders to fulfill', 'Fulfillment queue', /Maya Chen/, /Ann Lee/],
+    ['Low stock', 'Low stock', /^Clay mask/, /^Rose balm/],
+    ['Unpaid invoices', 'Unpaid', /^Ann Lee/, /^Bea Ortiz/],
+    ["Today's parties", 'Today', /Ann Lee’s night/, /Bea Ortiz’s night/],
+    ['Unread chats', 'Unread', /^Lena Novak/, /Maya Chen/],
+  ] as const) {
+    await consultant.open();
+    await taps.on(`${tile}, 1`);
+    await expect(page.getByRole('tab', { name: filter, selected: true })).toBeVisible();
+    await expect(page.getByRole('button', { name: listed })).toBeVisible();
+    await expect(page.getByRole('button', { name: unlisted })).toHaveCount(0);
+  }
+});
+
+test('sample data opens a marked practice account with work waiting in it', async ({ page, taps }) => {
+  await page.goto('/app/');
+  await taps.on('Try with sample data');
+  await expect(shown(page, /^Sample data, kept until/)).toBeVisible({ timeout: 60_000 });
+  await expect(shown(page, 'Practice account')).toBeVisible();
+  for (const tile of ['Orders to fulfill', 'Low stock', 'Unpaid invoices']) {
+    await expect(page.getByRole('button', { name: new RegExp(`^${tile}, [1-9]`) })).toBeVisible();
+  }
+  await expectAccessible(page);
+  await taps.on(/^Orders to fulfill/);
+  await expect(page.getByRole('button', { name: /#\d+ ·/ }).first()).toBeVisible();
+});
