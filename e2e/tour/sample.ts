@@ -56,7 +56,7 @@ export interface Sample extends Record<OrderName | RecordName, string> {
   urls: Record<'invoice' | 'link' | 'rsvp' | 'sales', string>;
 }
 
-/** The tour stores nothing, so the tests of a worker share one `sample`, which `shopkeeper` opens. */
+/** The tour changes no books, so the tests of a worker share one `sample`, which `shopkeeper` opens. */
 export const test = base.extend<{ shopkeeper: Consultant }, { sample: Sample }>({
   sample: [async ({ server }, use) => use(await openSample(server.url)), { scope: 'worker', timeout: 120_000 }],
   shopkeeper: ({ page, server, sample }, use) => use(new Consultant(page, server.url, sample.session)),
