@@ -2,6 +2,7 @@ import type { Party } from '@direct-sales/contract';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, field, shown, test } from './support';
 import type { Consultant } from './support/consultant';
+import { handedOn } from './support/other-apps';
 import { keyIn, ordersOf, row, stockUp, total } from './support/selling';
 import type { Taps } from './support/taps';
 
@@ -263,12 +264,14 @@ test('carts are built with no connection, stay apart, and are paid once it is ba
   await stockUp(consultant, 'Night cream', 5000);
   await stockUp(consultant, 'Rose balm', 4000);
   const party = await planParty(consultant, ['Maya Chen']);
+  const saved = [/\/products\?/, /\/contacts\?/].map((list) => page.waitForResponse(list));
+  await consultant.open('parties');
+  await Promise.all(saved);
+  // They answer after the phone has saved her contacts.
   for (const name of ['Ann Lee', 'Bea Ortiz'])
     await consultant.api.call('addGuest', { params: party, body: { newContact: { name } } });
-  const productsSaved = page.waitForResponse(/\/products\?/);
-  await consultant.open(`parties/${party.id}`);
+  await taps.on(row(page, party.title));
   await expect(row(page, 'Ann Lee')).toBeVisible();
-  await productsSaved;
 
   await network.disconnect();
   for (const [guest, product] of [
@@ -309,10 +312,8 @@ test('R4: a reminder waits for her own app, and is sent only when she says so', 
   await taps.on(row(page, 'Reminder: Spring Night'));
   await expectAccessible(page);
 
-  const opened = page.waitForRequest(/^sms:/);
-  await taps.on('Text: Ann Lee');
+  expect(await handedOn(page, taps, 'Text: Ann Lee')).toMatch(/^sms:5550100100\?body=A reminder/);
   await expect(shown(page, 'Did it go?')).toBeVisible();
-  expect((await opened).url()).toMatch(/^sms:5550100100\?body=A%20reminder/);
   expect((await consultant.api.call('listOutbox')).items).toMatchObject([{ status: 'ready' }]);
   await taps.on('I sent it');
   await expect(shown(page, 'Nothing to send')).toBeVisible();

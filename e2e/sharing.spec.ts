@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { dayOf } from '@direct-sales/domain';
 import type { Page } from '@playwright/test';
 import { expect, shown, test } from './support';
+import { handedOn } from './support/other-apps';
 import { sellForCash, stockProduct } from './support/stock';
 import type { Taps } from './support/taps';
 
@@ -13,13 +14,6 @@ async function downloaded(page: Page, taps: Taps, button: string): Promise<strin
   const download = page.waitForEvent('download');
   await taps.on(button);
   return readFile(await (await download).path(), 'latin1');
-}
-
-/** The address that a button hands to her phone, text or mail app. */
-async function handedOn(page: Page, taps: Taps, button: string): Promise<string> {
-  const opened = page.context().waitForEvent('request', (request) => /^(tel|sms|mailto):/.test(request.url()));
-  await taps.on(button);
-  return decodeURIComponent((await opened).url());
 }
 
 /** With new tabs blocked, what would open for printing comes as a file. */
@@ -44,20 +38,16 @@ test('an order sheet is copied, saved and printed', async ({ page, consultant, t
   expect(await downloaded(page, taps, 'Print')).toMatch(/^%PDF/);
 });
 
-for (const [button, start] of [
-  ['E-mail', 'mailto:?subject=Soap & balm, from Dana Reyes&body='],
-  ['Text', 'sms:?body='],
-] as const) {
-  test(`a link is shared, and sent by ${button}`, async ({ page, consultant, taps }) => {
-    const cartLines = [{ productId: await stockProduct(consultant.api, 'Rose balm'), qty: 1 }];
-    const { id, url } = await consultant.api.call('createLink', { body: { title: 'Soap & balm', cartLines } });
-    const message = `Soap & balm, from Dana Reyes: ${url}`;
-    await consultant.open(`links/${id}`);
-    await taps.on('Share');
-    await expect.poll(() => clipboard(page)).toBe(message);
-    expect(await handedOn(page, taps, button)).toBe(start + message);
-  });
-}
+test('a link is shared, and sent by e-mail and by text', async ({ page, consultant, taps }) => {
+  const cartLines = [{ productId: await stockProduct(consultant.api, 'Rose balm'), qty: 1 }];
+  const { id, url } = await consultant.api.call('createLink', { body: { title: 'Soap & balm', cartLines } });
+  const subject = 'Soap & balm, from Dana Reyes';
+  await consultant.open(`links/${id}`);
+  await taps.on('Share');
+  await expect.poll(() => clipboard(page)).toBe(`${subject}: ${url}`);
+  expect(await handedOn(page, taps, 'E-mail')).toBe(`mailto:?subject=${subject}&body=${subject}: ${url}`);
+  expect(await handedOn(page, taps, 'Text')).toBe(`sms:?body=${subject}: ${url}`);
+});
 
 test('an order leads to its invoice, its party and its contact, who can be called', async ({
   page,

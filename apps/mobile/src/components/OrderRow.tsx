@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/hooks';
 import { putRead, useAppDispatch } from '../store';
 import { counterpartOf } from './order-words';
+import { unitsByProduct } from './units-by-product';
 
 export const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
   draft: 'neutral',
@@ -38,8 +39,9 @@ export function OrderRow({ order, title, badges, caption }: Props): ReactElement
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const { id, status, lines } = order;
-  const products = lines.slice(0, 2).map(({ qty, name }) => `${qty} × ${name}`);
-  if (lines.length > 2) products.push(`${lines.length - 2} more`);
+  const piles = unitsByProduct(lines, (line) => line.qty);
+  const products = piles.slice(0, 2).map(({ units, name }) => `${units} × ${name}`);
+  if (piles.length > 2) products.push(`${piles.length - 2} more`);
 
   function open(): void {
     dispatch(putRead('getOrder', { params: { id } }, order));

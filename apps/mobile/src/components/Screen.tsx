@@ -2,6 +2,7 @@ import { ModalPage, Page, type PageProps } from '@direct-sales/ui-kit';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { createContext, use, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { useBackButton } from '../device/use-back-button';
 import { StatusStrips } from './StatusStrips';
 
 /** A notice for the `Screen` further down. */
@@ -21,6 +22,7 @@ function underStatus(notice: ReactNode, inherited?: ReactNode): ReactElement {
 export function Screen({ notice, ...page }: PageProps): ReactElement {
   const navigation = useNavigation();
   const { key } = useRoute();
+  useBackButton(page.selection?.onClear);
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const isFirst = isTab || navigation.getState()?.routes[0]?.key === key;
   const onBack = isFirst ? undefined : () => navigation.goBack();

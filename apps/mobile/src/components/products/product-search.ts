@@ -18,6 +18,9 @@ export function matchingProducts<Row extends Coded>(rows: readonly Row[], q: str
   return matchingRows(rows, q, ({ sku, barcode }) => [sku, barcode]);
 }
 
+/** A phone reads an EAN that starts with a zero as the 12-digit UPC of the same number. */
+const asEan = (code: string): string => code.replace(/^(?=\d{12}$)/, '0');
+
 function findByCode(code: string): AppThunk<Promise<CatalogItem | undefined>> {
   return async (dispatch, getState) => {
     try {
@@ -26,7 +29,9 @@ function findByCode(code: string): AppThunk<Promise<CatalogItem | undefined>> {
     } catch (error) {
       if (!(error instanceof ApiError && error.isOffline)) throw error;
     }
-    return dispatch(savedRows('listProducts')).find(({ sku, barcode }) => barcode === code || fold(sku) === fold(code));
+    return dispatch(savedRows('listProducts')).find(
+      ({ sku, barcode }) => (barcode && asEan(barcode) === asEan(code)) || fold(sku) === fold(code),
+    );
   };
 }
 

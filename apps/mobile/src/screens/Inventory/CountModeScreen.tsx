@@ -67,7 +67,6 @@ export function CountModeScreen({ navigation }: ScreenProps<'CountMode'>): React
       ]}
       toolbar={
         <>
-          {' '}
           <SearchField
             label="Search items"
             {...search.field}

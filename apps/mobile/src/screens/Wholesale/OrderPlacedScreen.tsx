@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useRead, useWrite } from '../../store';
 import { OrderSheetActions } from './components/OrderSheetActions';
-import { unitsByProduct } from './units-by-product';
+import { unitsByProduct } from '../../components/units-by-product';
 
 const confirmationSchema = routes.updateOrder.body.pick({ confirmationNumber: true });
 

@@ -3,7 +3,7 @@ import { incomingOf, sumOf, type Order } from '@direct-sales/domain';
 import { useState } from 'react';
 import { useShowError } from '../../components';
 import { putRead, useAppDispatch, useWrite } from '../../store';
-import { unitsByProduct, type ProductUnits } from './units-by-product';
+import { unitsByProduct, type ProductUnits } from '../../components/units-by-product';
 
 interface Arrived {
   qty: number;

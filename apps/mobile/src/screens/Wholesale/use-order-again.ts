@@ -4,7 +4,7 @@ import { useToast } from '@direct-sales/ui-kit';
 import { useShowError } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import { callRoute, putRead, useAppDispatch, useWrite } from '../../store';
-import { unitsByProduct } from './units-by-product';
+import { unitsByProduct } from '../../components/units-by-product';
 
 const forHerShelf = ({ qty, fulfillment }: OrderLine): number => (fulfillment === 'dropship' ? 0 : qty);
 

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { FormMoney, FormRefusal, ModalScreen, useAppForm } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { markStale, putRead, useAppDispatch, useWrite } from '../../../store';
-import { unitsByProduct } from '../units-by-product';
+import { unitsByProduct } from '../../../components/units-by-product';
 import type { Charges } from '../use-cart';
 
 const MOST_LISTED = 30;

@@ -4,7 +4,7 @@ export interface ProductUnits extends Pick<OrderLine, 'productId' | 'name' | 'sk
   units: number;
 }
 
-/** A wholesale order has a line per reason, while a box has a pile per product. Products with no units are left out. */
+/** An order has a line per reason or fulfillment method, while a box has a pile per product. Products with no units are left out. */
 export function unitsByProduct(lines: readonly OrderLine[], unitsOf: (line: OrderLine) => number): ProductUnits[] {
   const piles = new Map<string, ProductUnits>();
   for (const line of lines) {
