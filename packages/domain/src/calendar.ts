@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -7,7 +7,7 @@ const DAY_FORMAT = 'yyyy-MM-dd';
 
 /** The `YYYY-MM-DD` date that a moment falls on in a time zone. */
 export function dayOf(at: number, timeZone: string): string {
-  return lightFormat(new TZDate(at, timeZone), DAY_FORMAT);
+  return new Date(at + tzOffset(timeZone, new Date(at)) * 60_000).toISOString().slice(0, DAY_FORMAT.length);
 }
 
 /** The moment at which a `YYYY-MM-DD` date begins in a time zone. */
