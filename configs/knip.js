@@ -2,17 +2,28 @@ export default {
   ignoreExportsUsedInFile: { interface: true, type: true },
   workspaces: {
     '.': {
-      entry: ['configs/*.js', 'bench/run.ts', 'bench/api/floor-server.js'],
+      entry: ['configs/*.js', 'bench/api/floor-server.js', 'e2e/pictures/*.{config,pictures}.ts'],
       // The server's bundle loads these at run time, and scripts/check.js runs the last.
       ignoreDependencies: ['@node-rs/argon2', 'dejavu-fonts-ttf', 'pdfkit', 'socket.io', 'dependency-cruiser'],
     },
     'apps/server': {
       entry: ['src/main.ts', 'public/*.js', 'test/support/unsteady-gateway.js'],
       // knip does not see these types being used.
-      ignoreDependencies: ['@types/koa-compress', '@types/mailparser', '@types/smtp-server'],
+      ignoreDependencies: [
+        '@types/koa-compress',
+        '@types/mailparser',
+        '@types/smtp-server',
+        '@socket.io/component-emitter',
+      ],
     },
     'apps/mobile': {
-      entry: ['src/**/*.web.{ts,tsx}', 'absent-module.js', '{babel,metro}.config.js'],
+      entry: [
+        'src/**/*.web.{ts,tsx}',
+        'absent-module.js',
+        'local-build-plugin.js',
+        'assets/render.mjs',
+        '{babel,metro}.config.js',
+      ],
       // Expo links native code only for what the app itself lists, so the app repeats its libraries' native needs.
       ignoreDependencies: [
         '@expo/vector-icons',
