@@ -17,7 +17,7 @@ test('a tap that started the app opens its subject once she is signed in', async
   const tap = { notification: { request: { content: { data } } } } as unknown as Notifications.NotificationResponse;
   jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce(tap);
 
-  const api = await renderScreen('Home', { answers: { getInvoice: () => new Promise(() => undefined) } });
+  const api = await renderScreen('Home');
   expect(api.callsTo('getInvoice')).toMatchObject([{ params: { id: 'invoice-1' } }]);
   expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
