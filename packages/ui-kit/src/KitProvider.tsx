@@ -1,14 +1,14 @@
 import { useMemo, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { Icon, type IconName } from './basics/Icon';
+import { Icon, IconFontProvider, type IconName } from './basics/Icon';
 import { layout } from './basics/layout';
 import { OverlayOutlet } from './overlays/OverlayOutlet';
 import { OverlayProvider } from './overlays/OverlayProvider';
+import { KeyboardProvider } from './page/keyboard';
 import { toPaperTheme } from './theme/paperTheme';
 import { darkTheme, lightTheme } from './theme/themes';
 import { ThemeContext } from './theme/useTheme';
@@ -29,12 +29,12 @@ export function KitProvider({ children }: { children: ReactNode }): ReactNode {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-              <OverlayProvider>
+              <IconFontProvider><OverlayProvider>
                 <View style={[layout.column, { backgroundColor: theme.colors.page }]}>
                   {children}
                   <OverlayOutlet />
                 </View>
-              </OverlayProvider>
+              </OverlayProvider></IconFontProvider>
             </PaperProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

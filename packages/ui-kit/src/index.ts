@@ -18,7 +18,7 @@ export { Page, type PageProps } from './page/Page';
 export { EmptyState, ErrorState, LoadingState, type EmptyStateProps } from './page/states';
 export { TotalsFooter } from './page/TotalsFooter';
 
-export { List, type ListProps } from './lists/List';
+export { CoveredContext, List, type ListProps } from './lists/List';
 export { ListRow } from './lists/ListRow';
 export { SearchField } from './lists/SearchField';
 export { SectionHeader } from './lists/SectionHeader';

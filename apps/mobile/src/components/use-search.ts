@@ -1,23 +1,13 @@
-import { useEffect, useState } from 'react';
-
-const PAUSE_MS = 120;
+import { useDeferredValue, useState } from 'react';
 
 interface Search {
   /** Spread on a `SearchField`. */
   field: { value: string; onChange: (text: string) => void };
-  /** The query's `q`: it follows her typing after a short pause, and is undefined while the field is empty. */
+  /** The query's `q`: it follows each letter once that is on screen, and is undefined while the field is empty. */
   q: string | undefined;
 }
 
 export function useSearch(): Search {
   const [text, setText] = useState('');
-  const [settled, setSettled] = useState('');
-  const typed = text.trim();
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(typed), typed ? PAUSE_MS : 0);
-    return () => clearTimeout(timer);
-  }, [typed]);
-
-  return { field: { value: text, onChange: setText }, q: (typed && settled) || undefined };
+  return { field: { value: text, onChange: setText }, q: useDeferredValue(text.trim()) || undefined };
 }

@@ -48,3 +48,6 @@ export interface HostedPageProps {
   /** What the page posts, by `ReactNativeWebView.postMessage` or to its parent window. JSON text comes parsed. */
   onMessage?: (message: unknown) => void;
 }
+
+/** Tells of what another tab of the browser has put in AsyncStorage. Gives the way to stop listening. */
+export type OnStoredElsewhere = (listener: (key: string, value: string) => void) => () => void;

@@ -1,6 +1,7 @@
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import type { ComponentType, ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { sceneLayout } from './Scene';
 import type { ScreenEntry } from './screen-table';
 
 const Stack = createStackNavigator();
@@ -14,7 +15,7 @@ const SCREEN_OPTIONS: StackNavigationOptions = {
 /** A stack of the given screens, which starts at the first. */
 export function RootStack({ screens }: { screens: Record<string, Pick<ScreenEntry, 'component'>> }): ReactElement {
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={sceneLayout}>
       {Object.entries(screens).map(([name, { component }]) => (
         <Stack.Screen key={name} name={name} component={component as ComponentType} />
       ))}

@@ -1,15 +1,13 @@
 import { Icon, Text, useTheme, type IconName } from '@direct-sales/ui-kit';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { InventoryScreen } from '../screens/Inventory/InventoryScreen';
 import { MoreScreen } from '../screens/More/MoreScreen';
 import { OrdersScreen } from '../screens/Orders/OrdersScreen';
 import { PartiesScreen } from '../screens/Parties/PartiesScreen';
-import { outOfSight } from './out-of-sight';
+import { sceneLayout } from './Scene';
 import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -26,17 +24,13 @@ const ICONS: Record<keyof TabParams, [chosen: IconName, other: IconName]> = {
   More: ['dots-horizontal-circle', 'dots-horizontal-circle-outline'],
 };
 
-function TabScene({ children }: { children: ReactNode }): ReactElement {
-  return <View style={[{ flex: 1 }, !useIsFocused() && outOfSight]}>{children}</View>;
-}
-
 export function Tabs(): ReactElement {
   const { colors, tones } = useTheme();
   const { bottom } = useSafeAreaInsets();
 
   return (
     <Tab.Navigator
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={sceneLayout}
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarAccessibilityLabel: route.name,

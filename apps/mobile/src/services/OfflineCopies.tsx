@@ -6,6 +6,7 @@ const COPIES = [
   saveForOffline('listProducts'),
   saveForOffline('listInventory'),
   saveForOffline('listContacts'),
+  saveForOffline('listCoupons'),
   // Under a long price list, the first items by name are not the ones on her shelf.
   saveForOffline('listInventory', { kept: true }),
 ];

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Reducer } from '@reduxjs/toolkit';
-import { persistReducer, type Persistor } from 'redux-persist';
+import type { Reducer, Store } from '@reduxjs/toolkit';
+import { persistReducer, persistStore, REHYDRATE, type Persistor } from 'redux-persist';
+import { onStoredElsewhere } from '../device/other-tabs';
 import { accountKey } from './account-keys';
 import type { AppThunk } from './thunk';
 
@@ -12,6 +13,10 @@ interface Slice<State> {
 /** Keeps chosen slices in AsyncStorage. */
 export class Persistence {
   private persistor?: Persistor;
+  private stopFollowing?: () => void;
+  /** By key, what another tab stored last, which is not to be stored again over something newer. */
+  private readonly adopted = new Map<string, string>();
+  private readonly accountKeys = new Set<string>();
   private readonly failedKeys = new Set<string>();
   private readonly lastWrites = new Map<string, Promise<unknown>>();
 
@@ -19,7 +24,10 @@ export class Persistence {
 
   /** The slice outlives a restart, a sign-out and an expired session, and loads for this account alone. */
   perAccount<State extends object>({ name, reducer }: Slice<State>): Reducer<State> {
-    return this.accountId === null ? reducer : this.keep(accountKey(this.accountId, name), reducer);
+    if (this.accountId === null) return reducer;
+    const key = accountKey(this.accountId, name);
+    this.accountKeys.add(key);
+    return this.keep(key, reducer);
   }
 
   /** The slice is the same whoever is signed in. */
@@ -27,8 +35,15 @@ export class Persistence {
     return this.keep(`device/${name}`, reducer);
   }
 
-  attach(persistor: Persistor): void {
-    this.persistor = persistor;
+  /** Loads the slices into the store, and from then on takes over what another tab stores of this account's. */
+  attach(store: Store, onLoaded: () => void): void {
+    this.persistor = persistStore(store, null, onLoaded);
+    this.stopFollowing = onStoredElsewhere((key, value) => {
+      if (!this.accountKeys.has(key)) return;
+      this.adopted.set(key, value);
+      const fields = Object.entries<string>(JSON.parse(value)).map(([name, text]) => [name, JSON.parse(text)]);
+      store.dispatch({ type: REHYDRATE, key, payload: Object.fromEntries(fields) });
+    });
   }
 
   async flush(): Promise<boolean> {
@@ -39,6 +54,7 @@ export class Persistence {
 
   /** Stores what is pending and then nothing more, so that a finished session cannot write over the next. */
   async close(): Promise<void> {
+    this.stopFollowing?.();
     await this.flush();
     this.persistor?.pause();
   }
@@ -50,6 +66,8 @@ export class Persistence {
   }
 
   private readonly write = (key: string, value: string): Promise<unknown> => {
+    if (this.adopted.get(key) === value) return Promise.resolve();
+    this.adopted.delete(key);
     const written = AsyncStorage.setItem(key, value).then(
       () => this.failedKeys.delete(key),
       () => this.failedKeys.add(key),

@@ -1,12 +1,12 @@
 import { createApiClient, type ApiClientOptions } from '@direct-sales/api-client';
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
-import { persistStore } from 'redux-persist';
 import { freshnessSlice } from './api/freshness';
 import { readsApi } from './api/reads';
 import { SavedReads } from './api/saved-reads';
 import { connectionSlice } from './connection/slice';
 import { countQueueSlice } from './count-queue/slice';
 import { draftsSlice } from './drafts/slice';
+import { leftOutSlice } from './left-out/slice';
 import { Persistence } from './persistence';
 import { clockOffsetMeasured, preferencesSlice } from './preferences/slice';
 import { selectServerUrl } from './session/selectors';
@@ -29,6 +29,7 @@ function rootReducer(persistence: Persistence) {
     preferences: persistence.perDevice(preferencesSlice),
     drafts: persistence.perAccount(draftsSlice),
     countQueue: persistence.perAccount(countQueueSlice),
+    leftOut: persistence.perAccount(leftOutSlice),
   });
 }
 
@@ -64,6 +65,6 @@ export async function openStore({ session, onExpired, adapter }: StoreOptions): 
     onExpired,
   };
   const store: AppStore = buildStore(services, session);
-  await new Promise<void>((loaded) => services.persistence.attach(persistStore(store, null, loaded)));
+  await new Promise<void>((loaded) => services.persistence.attach(store, loaded));
   return store;
 }

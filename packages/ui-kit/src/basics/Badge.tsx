@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { sharedStyle } from '../theme/sharedStyle';
 import { radius, spacing, type Tone } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
@@ -17,7 +18,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
   const { tones } = useTheme();
   return (
     <View style={styles.line}>
-      <View style={[styles.badge, { backgroundColor: tones[tone].soft }]}>
+      <View style={[styles.badge, sharedStyle({ backgroundColor: tones[tone].soft })]}>
         {icon && <Icon name={icon} size={14} tone={tone} />}
         <Text variant="label" tone={tone} style={styles.label}>
           {label}

@@ -1,7 +1,9 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useFonts } from 'expo-font';
+import { createContext, use, type ComponentProps, type ReactNode } from 'react';
+import { Text, View } from 'react-native';
 
+import { sharedStyle } from '../theme/sharedStyle';
 import type { Tone } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 
@@ -14,13 +16,30 @@ interface IconProps {
   color?: string;
 }
 
+const FontLoadedContext = createContext(false);
+
+/** Loads the icons' font, once for all of them. */
+export function IconFontProvider({ children }: { children: ReactNode }): ReactNode {
+  const [loaded] = useFonts(MaterialCommunityIcons.font);
+  return <FontLoadedContext value={loaded}>{children}</FontLoadedContext>;
+}
+
 /** A Material Community icon. Screen readers skip it, so its meaning must also be in words. */
 export function Icon({ name, size = 24, tone = 'primary', color }: IconProps): ReactNode {
   const { tones } = useTheme();
+  const loaded = use(FontLoadedContext);
+  const style = sharedStyle({
+    width: size,
+    height: size,
+    fontSize: size,
+    fontFamily: loaded ? MaterialCommunityIcons.getFontFamily() : undefined,
+    color: color ?? tones[tone].color,
+    userSelect: 'none',
+  });
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <MaterialCommunityIcons name={name} size={size} color={color ?? tones[tone].color} selectable={false} />
-    </View>
+    <Text aria-hidden allowFontScaling={false} style={style}>
+      {loaded && String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
+    </Text>
   );
 }
 
@@ -30,14 +49,14 @@ export function RoundIcon({ name, size = 36, tone = 'accent' }: Omit<IconProps, 
   const { mark, onColor } = tones[tone];
   return (
     <View
-      style={{
+      style={sharedStyle({
         width: size,
         height: size,
         borderRadius: size / 2,
         backgroundColor: mark,
         alignItems: 'center',
         justifyContent: 'center',
-      }}
+      })}
     >
       <Icon name={name} size={Math.round(size * 0.56)} color={tone === 'accent' ? colors.white : onColor} />
     </View>

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radius, type Tone } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
+import { steady } from './steady';
 import { Touchable } from './Touchable';
 
 export interface IconButtonProps {
@@ -17,7 +18,7 @@ export interface IconButtonProps {
 }
 
 /** A round button that shows only an icon. */
-export function IconButton({ icon, label, onPress, tone = 'primary', disabled, loading }: IconButtonProps): ReactNode {
+export const IconButton = steady(function IconButton({ icon, label, onPress, tone = 'primary', disabled, loading }: IconButtonProps): ReactNode {
   const { color } = useTheme().tones[tone];
   return (
     <Touchable
@@ -30,7 +31,7 @@ export function IconButton({ icon, label, onPress, tone = 'primary', disabled, l
       {loading ? <ActivityIndicator aria-hidden color={color} /> : <Icon name={icon} color={color} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },

@@ -2,6 +2,7 @@ import { Children, isValidElement, type ReactNode } from 'react';
 import { View, type FlexStyle, type StyleProp, type ViewStyle } from 'react-native';
 
 import { hasLargeText } from '../theme/largeText';
+import { sharedStyle } from '../theme/sharedStyle';
 import { spacing, type Space } from '../theme/themes';
 
 interface StackProps {
@@ -21,14 +22,14 @@ interface InlineProps extends StackProps {
 /** Children one under another, evenly spaced. */
 export function Stack({ children, gap = 'md', padding, align, style }: StackProps): ReactNode {
   const spaces = { gap: gap === 'none' ? 0 : spacing[gap], padding: padding && spacing[padding] };
-  return <View style={[spaces, { alignItems: align }, style]}>{children}</View>;
+  return <View style={[sharedStyle({ ...spaces, alignItems: align }), style]}>{children}</View>;
 }
 
 /** Children side by side, evenly spaced. */
 export function Inline({ gap = 'sm', align = 'center', justify, wrap, style, ...rest }: InlineProps): ReactNode {
   const wraps = wrap ?? (hasLargeText() && Children.toArray(rest.children).some(isGrow));
   const row: ViewStyle = { flexDirection: 'row', justifyContent: justify, flexWrap: wraps ? 'wrap' : 'nowrap' };
-  return <Stack {...rest} gap={gap} align={align} style={[row, style]} />;
+  return <Stack {...rest} gap={gap} align={align} style={[sharedStyle(row), style]} />;
 }
 
 /** Inside an `Inline`, takes an equal share of the room that is left. */

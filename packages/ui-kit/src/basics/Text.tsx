@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
+import { sharedStyle } from '../theme/sharedStyle';
 import type { Tone } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 
@@ -29,7 +30,7 @@ export function Text({ variant = 'body', tone, align, style, ...rest }: TextProp
   const { colors, tones } = useTheme();
   const color = tone === 'secondary' ? colors.secondaryText : tone ? tones[tone].color : colors.text;
   return (
-    <NativeText maxFontSizeMultiplier={2} {...rest} style={[variants[variant], { color, textAlign: align }, style]} />
+    <NativeText maxFontSizeMultiplier={2} {...rest} style={[variants[variant], sharedStyle({ color, textAlign: align }), style]} />
   );
 }
 

@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { createContext, memo, use, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { EmptyState, ErrorState, LoadingState, type EmptyStateProps } from '../page/states';
 import { SectionHeader } from './SectionHeader';
@@ -29,6 +29,8 @@ export interface ListProps<Item> {
 
 type Entry<Item> = { kind: 'row'; key: string; item: Item } | { kind: 'section'; key: string; title: string };
 
+/** The next page is asked for this far from the end, so that it is there before a fast scroll is. */
+const SCREENS_AHEAD = 2;
 const STAY_AT_TOP = { disabled: true };
 const FOLLOW_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
@@ -52,8 +54,17 @@ function toEntries<Item>(
 const keyOfEntry = ({ key }: Entry<unknown>): string => key;
 const kindOfEntry = ({ kind }: Entry<unknown>): string => kind;
 
+/** True in a screen that another covers. Its lists stay as they are until it is back in view. */
+export const CoveredContext = createContext(false);
+
 /** A recycling list of any length, with its loading, empty and error states. It fills a `plain` page. */
 export function List<Item>(props: ListProps<Item>): ReactNode {
+  return <Held covered={use(CoveredContext)} props={props as ListProps<unknown>} />;
+}
+
+const Held = memo(Rows, (drawn, next) => next.covered || next.props === drawn.props);
+
+function Rows<Item>({ props }: { props: ListProps<Item>; covered: boolean }): ReactNode {
   const { items, keyOf, sectionOf, renderItem, empty, error, onRefresh } = props;
   const entries = useMemo(() => toEntries(items ?? [], keyOf, sectionOf), [items, keyOf, sectionOf]);
   const renderEntry = useCallback(
@@ -82,7 +93,7 @@ export function List<Item>(props: ListProps<Item>): ReactNode {
       refreshing={props.refreshing ?? false}
       onRefresh={onRefresh}
       onEndReached={props.onEndReached}
-      onEndReachedThreshold={1}
+      onEndReachedThreshold={SCREENS_AHEAD}
       onStartReached={props.onStartReached}
       maintainVisibleContentPosition={props.fromBottom ? FOLLOW_BOTTOM : STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"

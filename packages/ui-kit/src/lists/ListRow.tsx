@@ -1,8 +1,9 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge, type BadgeProps } from '../basics/Badge';
 import { Icon, RoundIcon, type IconName } from '../basics/Icon';
+import { steady } from '../basics/steady';
 import { Caption, Text, type TextTone } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import { hasLargeText } from '../theme/largeText';
@@ -40,7 +41,7 @@ interface ListRowProps {
 }
 
 /** A dense row: round icon, bold title, subtitle, and a figure at the right, or beneath when text is large. */
-export const ListRow = memo(function ListRow(props: ListRowProps): ReactNode {
+export const ListRow = steady(function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, icon, badges, figure, caption, trailing, below, selected, disabled, onPress, onLongPress } =
     props;
   const styles = useStyles();

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '../basics/layout';
 import { spacing } from '../theme/themes';
 import { makeStyles } from '../theme/useTheme';
 import { AppBar, type AppBarProps } from './AppBar';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
 
 export interface PageProps extends Omit<AppBarProps, 'title'> {
   /** Without a title there is no app bar. */

@@ -6,10 +6,10 @@ import { useAppNavigation } from '../../navigation/hooks';
 import { PagedList } from '../PagedList';
 import { ScanSheet } from '../ScanSheet';
 import { ModalScreen } from '../Screen';
+import { UnitsSheet } from '../UnitsSheet';
 import { useSearch } from '../use-search';
 import { useProductLookup } from './product-search';
 import { ProductPickerRow } from './ProductPickerRow';
-import { QuantitySheet } from './QuantitySheet';
 import { usePickerRows } from './use-picker-rows';
 
 interface Shared {
@@ -112,12 +112,7 @@ function OpenProductPicker(props: ProductPickerProps): ReactElement {
       />
       <ScanSheet visible={scanning} onScan={(code) => void scan(code)} onClose={() => setScanning(false)} />
       {typingFor && qtyOf && (
-        <QuantitySheet
-          name={typingFor.name}
-          qty={qtyOf(typingFor.id)}
-          onChange={(qty) => onChangeQty(typingFor, qty)}
-          onClose={() => setTypingFor(undefined)}
-        />
+        <UnitsSheet title="Quantity" subtitle={typingFor.name} initial={qtyOf(typingFor.id)} submitLabel="Done" onSubmit={(qty) => { onChangeQty(typingFor, qty); setTypingFor(undefined); }} onClose={() => setTypingFor(undefined)} />
       )}
     </ModalScreen>
   );

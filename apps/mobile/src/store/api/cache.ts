@@ -2,7 +2,7 @@ import type { AnyRequest, ApiAnswer, ApiRequest } from '@direct-sales/api-client
 import type { Page } from '@direct-sales/contract';
 import type { AppThunk } from '../thunk';
 import { callAnyRoute } from './call';
-import { readArg, readKey } from './read-key';
+import { readArg, readKey, type ReadArg } from './read-key';
 import { readsApi } from './reads';
 import type { ListName, ReadName, RowOf } from './route-kinds';
 
@@ -18,6 +18,15 @@ export function putRead<Name extends ReadName>(
     // RTK Query cannot infer the argument's type for an endpoint whose answer is `unknown`.
     const arg = readArg(name, request as AnyRequest) as never;
     dispatch(readsApi.util.upsertQueryEntries([{ endpointName: 'one', arg, value }]));
+  };
+}
+
+/** Fetches the next page of a list, after any fetch of it that is under way. */
+export function addPage(key: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    await dispatch(readsApi.util.getRunningQueriesThunk()).find(({ queryCacheKey }) => queryCacheKey === key);
+    const arg = getState().reads.queries[key]?.originalArgs as ReadArg | undefined;
+    if (arg) await dispatch(readsApi.endpoints.pages.initiate(arg, { direction: 'forward', subscribe: false }));
   };
 }
 

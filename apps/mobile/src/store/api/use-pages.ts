@@ -4,10 +4,12 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useEffect, useMemo } from 'react';
 import { useIsOffline } from '../connection/hooks';
 import { useAppDispatch } from '../hooks';
+import { addPage } from './cache';
 import { readArg, readKey } from './read-key';
 import { readsApi } from './reads';
 import type { ListName, RowOf } from './route-kinds';
 import { getSavedReads } from './saved-reads';
+import { selectShown } from './shown';
 import type { Read } from './use-read';
 import { useRefresh } from './use-refresh';
 
@@ -28,13 +30,22 @@ export function usePages<Name extends ListName>(
   name: Name,
   ...[request, options]: RequestArgs<Name, [options?: PagesOptions<RowOf<Name>>], null>
 ): Pages<RowOf<Name>> {
-  const savedReads = useAppDispatch()(getSavedReads());
+  const dispatch = useAppDispatch();
+  const savedReads = dispatch(getSavedReads());
   const isOffline = useIsOffline();
   const arg = request === null ? null : readArg(name, request as AnyRequest | undefined);
   const key = arg && readKey('pages', arg);
-  const query = readsApi.usePagesInfiniteQuery(arg ?? skipToken);
-  const { isFetching, hasNextPage, fetchNextPage, refetch } = query;
-  useRefresh(key, query);
+  const query = readsApi.usePagesInfiniteQuery(arg ?? skipToken, {
+    selectFromResult: (state) => ({
+      ...selectShown(state),
+      latest: state.data,
+      hasNextPage: state.hasNextPage,
+      addingPage: state.isFetchingNextPage,
+    }),
+  });
+  const { hasNextPage, addingPage, refetch } = query;
+  const awaited = key !== null && query.awaited;
+  useRefresh(key, refetch);
 
   const loaded = query.currentData?.pages;
   const isSearch = arg?.request.query?.q !== undefined;
@@ -43,7 +54,7 @@ export function usePages<Name extends ListName>(
   }, [savedReads, key, loaded, isSearch]);
 
   const own = key === null ? undefined : (loaded ?? (savedReads.get(key) as Page<unknown>[] | undefined));
-  const previous = key !== null && isFetching ? query.data?.pages : undefined;
+  const previous = awaited ? query.latest?.pages : undefined;
   const pages = own ?? previous;
   const rows = useMemo(() => pages?.flatMap((page) => page.items as RowOf<Name>[]), [pages]);
 
@@ -54,12 +65,12 @@ export function usePages<Name extends ListName>(
   return {
     data: picked ?? rows,
     error: key === null ? undefined : (query.error as ApiError | undefined),
-    fetching: isFetching,
+    fetching: awaited || addingPage,
     lagging: !picked && !own && previous !== undefined,
     hasMore: hasNextPage && !isOffline,
     loadMore: useCallback(() => {
-      if (hasNextPage && !isFetching && !isOffline) void fetchNextPage();
-    }, [hasNextPage, isFetching, isOffline, fetchNextPage]),
+      if (key !== null && hasNextPage && !addingPage && !isOffline) void dispatch(addPage(key));
+    }, [dispatch, key, hasNextPage, addingPage, isOffline]),
     refresh: useCallback(async () => key !== null && refetch(), [key, refetch]),
   };
 }

@@ -6,6 +6,7 @@ import { readArg, readKey } from './read-key';
 import { readsApi } from './reads';
 import type { ReadName } from './route-kinds';
 import { getSavedReads } from './saved-reads';
+import { selectShown } from './shown';
 import { useRefresh } from './use-refresh';
 
 export interface Read<Data> {
@@ -13,7 +14,7 @@ export interface Read<Data> {
   data: Data | undefined;
   /** Why the latest try failed. `data` may still hold an earlier answer. */
   error: ApiError | undefined;
-  /** An answer is on its way, so `data` may be about to change. */
+  /** The first answer is on its way, so `data` is at most the saved copy. */
   fetching: boolean;
   refresh: () => Promise<unknown>;
 }
@@ -26,9 +27,9 @@ export function useRead<Name extends ReadName>(
   const savedReads = useAppDispatch()(getSavedReads());
   const arg = request === null ? null : readArg(name, request as AnyRequest | undefined);
   const key = arg && readKey('one', arg);
-  const query = readsApi.useOneQuery(arg ?? skipToken);
-  const { currentData, isFetching, refetch } = query;
-  useRefresh(key, query);
+  const query = readsApi.useOneQuery(arg ?? skipToken, { selectFromResult: selectShown });
+  const { currentData, refetch } = query;
+  useRefresh(key, refetch);
 
   useEffect(() => {
     if (key !== null && currentData !== undefined) savedReads.put(key, currentData);
@@ -39,7 +40,7 @@ export function useRead<Name extends ReadName>(
   return {
     data: key === null || isGone ? undefined : ((currentData ?? savedReads.get(key)) as ApiAnswer<Name> | undefined),
     error,
-    fetching: isFetching,
+    fetching: key !== null && query.awaited,
     refresh: useCallback(async () => key !== null && refetch(), [key, refetch]),
   };
 }
