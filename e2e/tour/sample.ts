@@ -10,10 +10,11 @@ function pick<Item>(items: Item[], matches: (item: Item) => boolean = () => true
   return item;
 }
 
-/** A time zone where it is now past seven in the evening, so that the sample's times of day are likely ones. */
+/** A time zone where it is now evening, so that the sample's times of day are likely ones. */
 function eveningZone(): string {
-  const hoursBehind = ((new Date().getUTCHours() - 19 + 36) % 24) - 12;
-  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+  const hourIn = (timeZone: string): number =>
+    Number(new Date().toLocaleString('en-GB', { timeZone, hour: 'numeric' }));
+  return pick(Intl.supportedValuesOf('timeZone'), (zone) => hourIn(zone) >= 18 && hourIn(zone) <= 20);
 }
 
 /** Opens an account with a month of business, and finds the records that the tour shows. */
