@@ -1,18 +1,5 @@
-import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
 import { expect, expectAccessible, shown, test } from './support';
-
-async function choose(page: Page, name: string, text: string) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a file' }).click();
-  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
-}
-
-async function downloaded(page: Page, button: string | RegExp) {
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: button }).click();
-  return readFile(await (await download).path(), 'utf8');
-}
+import { chooseFile, downloaded } from './support/files';
 
 const SHEET = `My stock, spring
 Item #,Description,Retail,Shelf,Reorder at
@@ -25,7 +12,7 @@ test('she previews her sheet, corrects a column and imports it', async ({ page, 
   await consultant.open('import');
   await expectAccessible(page);
   expect(await downloaded(page, 'Get a template')).toContain('SKU,Name,Variant,Price,Cost,On hand,Minimum');
-  await choose(page, 'stock.csv', SHEET);
+  await chooseFile(page, 'stock.csv', SHEET);
   await expect(shown(page, '1 row has a problem')).toBeVisible();
   await expect(shown(page, 'Price “ask Jo” is not an amount.')).toBeVisible();
   await expect(shown(page, 'Row 4')).toBeVisible();
@@ -49,9 +36,9 @@ test('she previews her sheet, corrects a column and imports it', async ({ page, 
 
 test('an unreadable file says why, and an ambiguous number asks', async ({ page, consultant, taps }) => {
   await consultant.open('import');
-  await choose(page, 'list.pdf', '%PDF-1.7');
+  await chooseFile(page, 'list.pdf', '%PDF-1.7');
   await expect(shown(page, 'This is a PDF')).toBeVisible();
-  await choose(page, 'list.csv', 'SKU;Name;Price\nK1;Starter kit;1.250');
+  await chooseFile(page, 'list.csv', 'SKU;Name;Price\nK1;Starter kit;1.250');
   await expect(shown(page, 'could mean 1250 or 1.25')).toBeVisible();
   await taps.on(page.getByRole('radio', { name: '1.250,00' }));
   await expect(shown(page, 'K1 · $1,250.00')).toBeVisible();
@@ -59,7 +46,11 @@ test('an unreadable file says why, and an ambiguous number asks', async ({ page,
 
 test('contacts come in from a vCard file and go out as a sheet', async ({ page, consultant, taps }) => {
   await consultant.open('import?kind=contacts');
-  await choose(page, 'phone.vcf', 'BEGIN:VCARD\nVERSION:3.0\nFN:Maya Chen\nTEL;TYPE=CELL:312-555-0142\nEND:VCARD\n');
+  await chooseFile(
+    page,
+    'phone.vcf',
+    'BEGIN:VCARD\nVERSION:3.0\nFN:Maya Chen\nTEL;TYPE=CELL:312-555-0142\nEND:VCARD\n',
+  );
   await taps.on('Import 1 contact');
   await taps.on('Open contacts');
   await expect(page.getByRole('button', { name: /Maya Chen/ })).toBeVisible();

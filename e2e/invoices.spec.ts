@@ -2,7 +2,8 @@ import { dayOf } from '@direct-sales/domain';
 import { expect, expectAccessible, shown } from './support';
 import { Consultant } from './support/consultant';
 import { startServer, startServerAt } from './support/server';
-import { approveMerchant, expectGoodPage, test } from './support/shopping';
+import { approveMerchant } from './support/selling';
+import { expectGoodPage, test } from './support/shopping';
 import { stockProduct } from './support/stock';
 
 const DAY = 86_400_000;

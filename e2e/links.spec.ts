@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, field, shown } from './support';
-import { approveMerchant, expectGoodPage, test } from './support/shopping';
+import { approveMerchant } from './support/selling';
+import { expectGoodPage, test } from './support/shopping';
 import { stockProduct } from './support/stock';
 
 async function giveDetails(customer: Page): Promise<void> {

@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { expect, expectAccessible, field, shown, test } from './support';
 import type { Consultant } from './support/consultant';
 import { handedOn } from './support/other-apps';
-import { keyIn, ordersOf, row, stockUp, total } from './support/selling';
+import { ordersOf, row, stockUp, total } from './support/selling';
+import { keyIn } from './support/stock';
 import type { Taps } from './support/taps';
 
 const tab = (page: Page, name: RegExp) => page.getByRole('tab', { name });
@@ -24,7 +25,7 @@ async function planParty({ api }: Consultant, hosts: string[], tiers: Party['cre
   return api.call('createParty', { body });
 }
 
-async function payCash(page: Page, taps: Taps, dollars?: string) {
+async function payCash(page: Page, taps: Taps, dollars?: number) {
   await taps.on(row(page, 'Cash'));
   if (dollars) await keyIn(page, dollars);
   await taps.on('Record payment');
@@ -106,7 +107,7 @@ test('a whole party, from the invitation to a return that takes credit back', as
   await taps.on(row(page, 'Gift set'));
   await taps.on(row(page, 'Night cream'));
   await taps.on(row(page, 'Take payment'));
-  await payCash(page, taps, '60');
+  await payCash(page, taps, 60);
   await taps.on(row(page, 'Check'));
   await taps.on('Record payment');
   await taps.on('Done');

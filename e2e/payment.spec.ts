@@ -81,7 +81,7 @@ test('three even shares with a decline among them, and the card is saved', async
   practiceConsultant: her,
   taps,
 }) => {
-  await approveMerchant(her, page);
+  await approveMerchant(her);
   const lines = [{ productId: await stockUp(her, 'Gift set', 5000), qty: 1 }];
   const { contactId } = await openPayment(her, lines, { newContact: { name: 'Maya Chen' } });
   await taps.on(row(page, 'Other'));
@@ -119,7 +119,7 @@ test('a pending card holds the balance, and the screen follows when it settles',
   practiceConsultant: her,
   taps,
 }) => {
-  await approveMerchant(her, page);
+  await approveMerchant(her);
   await openPayment(her, [{ productId: await stockUp(her, 'Gift set', 5000), qty: 1 }]);
   await taps.on(row(page, 'New card'));
   await enterCard(page, taps, 'pending');
@@ -206,7 +206,7 @@ test('pay later shows for corporate products by dropship, and for nothing else',
   practiceConsultant: her,
   taps,
 }) => {
-  await approveMerchant(her, page);
+  await approveMerchant(her);
   const productId = await stockUp(her, 'Gift set', 5000);
   await openPayment(her, [{ productId, qty: 1 }]);
   await expect(row(page, 'New card')).toBeEnabled();

@@ -1,20 +1,13 @@
-import { readFile } from 'node:fs/promises';
 import { dayOf } from '@direct-sales/domain';
 import type { Page } from '@playwright/test';
 import { expect, shown, test } from './support';
+import { downloaded } from './support/files';
 import { handedOn } from './support/other-apps';
 import { sellForCash, stockProduct } from './support/stock';
-import type { Taps } from './support/taps';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
 const clipboard = (page: Page): Promise<string> => page.evaluate(() => navigator.clipboard.readText());
-
-async function downloaded(page: Page, taps: Taps, button: string): Promise<string> {
-  const download = page.waitForEvent('download');
-  await taps.on(button);
-  return readFile(await (await download).path(), 'latin1');
-}
 
 /** With new tabs blocked, what would open for printing comes as a file. */
 const blockNewTabs = (page: Page): Promise<unknown> => page.evaluate(() => void (window.open = () => null));
@@ -22,20 +15,20 @@ const blockNewTabs = (page: Page): Promise<unknown> => page.evaluate(() => void 
 test('a receipt is shared and printed', async ({ page, consultant, taps }) => {
   const productId = await stockProduct(consultant.api, 'Rose balm', { qty: 5 });
   await consultant.open(`orders/${(await sellForCash(consultant.api, [{ productId, qty: 2 }])).id}`);
-  expect(await downloaded(page, taps, 'Share receipt')).toMatch(/^%PDF/);
+  expect(await downloaded(page, 'Share receipt')).toMatch(/^%PDF/);
   await blockNewTabs(page);
   await taps.on('More actions');
-  expect(await downloaded(page, taps, 'Print receipt')).toMatch(/^%PDF/);
+  expect(await downloaded(page, 'Print receipt')).toMatch(/^%PDF/);
 });
 
 test('an order sheet is copied, saved and printed', async ({ page, consultant, taps }) => {
   await stockProduct(consultant.api, 'Rose balm', { minQty: 4 });
   await consultant.open(`orders/${(await consultant.api.call('checkOutWholesaleCart', { body: {} })).id}`);
   await taps.on('Copy');
-  await expect.poll(() => clipboard(page)).toMatch(/ROSE-BALM.*4/);
-  expect(await downloaded(page, taps, 'CSV')).toMatch(/ROSE-BALM.*4/);
+  await expect.poll(() => clipboard(page)).toContain('4 × ROSE-BALM Rose balm');
+  expect(await downloaded(page, 'CSV')).toMatch(/ROSE-BALM.*4/);
   await blockNewTabs(page);
-  expect(await downloaded(page, taps, 'Print')).toMatch(/^%PDF/);
+  expect(await downloaded(page, 'Print')).toMatch(/^%PDF/);
 });
 
 test('a link is shared, and sent by e-mail and by text', async ({ page, consultant, taps }) => {

@@ -160,3 +160,44 @@ test('a coupon from the company’s flyer is entered from the cart, and then app
   await taps.on('Remove coupon SPRING');
   await expect(button(page, 'Total $20.00')).toBeVisible();
 });
+
+test('a row stays left out until that checkout is placed', async ({ page, consultant, taps }) => {
+  await stockProduct(consultant.api, 'Rose balm', { minQty: 2 });
+  await stockProduct(consultant.api, 'Toner', { minQty: 3 });
+  await consultant.open();
+  await taps.on(/^Wholesale cart/);
+  await taps.on(/^Toner/);
+  await taps.on(page.getByRole('checkbox', { name: /^Leave out of this checkout/ }));
+  await taps.on('Save');
+  await taps.on('Back');
+  await page.reload();
+  await taps.on(/^Wholesale cart/);
+  await expect(button(page, 'Total $20.00')).toBeVisible();
+  await taps.on('Checkout');
+  await taps.on('Place order');
+  await taps.on('Done');
+  await taps.on(/^Wholesale cart/);
+  await expect(button(page, 'Total $30.00')).toBeVisible();
+});
+
+test('ordering again tops the cart up to a past order, and no further', async ({ page, consultant, taps }) => {
+  const { api } = consultant;
+  const productId = await stockProduct(api, 'Rose balm', { minQty: 5 });
+  const gone = await stockProduct(api, 'Toner', { minQty: 1 });
+  const { id } = await api.call('checkOutWholesaleCart', { body: {} });
+  const lines = [
+    { productId, qty: 5 },
+    { productId: gone, qty: 1 },
+  ];
+  await api.call('receiveOrder', { params: { id }, body: { lines } });
+  await api.call('deleteProduct', { params: { id: gone } });
+  await sellForCash(api, [{ productId, qty: 2 }]);
+
+  for (const outcome of ['Added 3 units by hand.', 'Nothing to add.']) {
+    await consultant.open(`orders/${id}`);
+    await taps.on('More actions');
+    await taps.on('Order again');
+    await expect(shown(page, `${outcome} No longer in your catalog: Toner.`)).toBeVisible();
+    await expect(button(page, /^Rose balm.*Minimum stock · 2 By hand · 3/)).toBeVisible();
+  }
+});

@@ -1,13 +1,12 @@
 import { expect, field, PASSWORD, shown } from '../support';
+import { chooseFile } from '../support/files';
 import { row } from '../support/selling';
 import { keyIn } from '../support/stock';
 import { PRICE_LIST, STOCK_SHEET } from './books';
 import { expectShelf, openFromMore, type Day } from './hands';
 
 async function importSheet({ page, taps }: Day, name: string, text: string): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await taps.on('Choose a file');
-  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
+  await chooseFile(page, name, text);
   await taps.on('Import 4 products');
   await expect(shown(page, '4 products imported.')).toBeVisible();
 }

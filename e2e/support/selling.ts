@@ -21,9 +21,9 @@ export async function openPayment(
   return order;
 }
 
-export async function approveMerchant({ api }: Consultant, page: Page): Promise<void> {
+export async function approveMerchant({ api }: Consultant): Promise<void> {
   const { url } = await api.call('applyForMerchant');
-  await page.request.post(url, { form: { decision: 'approve' } });
+  await fetch(url, { method: 'POST', body: new URLSearchParams({ decision: 'approve' }) });
 }
 
 export async function ordersOf({ api }: Consultant): Promise<Order[]> {

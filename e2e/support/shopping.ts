@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import type { Consultant } from './consultant';
 import { test as base, expect, expectAccessible } from './index';
 
 const PAGE_BYTES = 30_000;
@@ -26,9 +25,4 @@ export async function expectGoodPage(page: Page, text: string | RegExp): Promise
     await page.emulateMedia({ colorScheme });
     await expectAccessible(page);
   }
-}
-
-export async function approveMerchant({ api }: Consultant): Promise<void> {
-  const { url } = await api.call('applyForMerchant');
-  await fetch(url, { method: 'POST', body: new URLSearchParams({ decision: 'approve' }) });
 }

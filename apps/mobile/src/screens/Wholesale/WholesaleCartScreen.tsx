@@ -11,7 +11,7 @@ import { CartEntryRow } from './components/CartEntryRow';
 import { CartEntrySheet } from './components/CartEntrySheet';
 import { Checkout } from './components/Checkout';
 import { CorporateCoupons } from './components/CorporateCoupons';
-import { useCartEntries, useCartPricing } from './use-cart';
+import { useCartEntries, useCartPricing, useLeftOut } from './use-cart';
 
 export function WholesaleCartScreen(): ReactElement {
   return (
@@ -24,7 +24,7 @@ export function WholesaleCartScreen(): ReactElement {
 function Cart({ cart }: { cart: WholesaleCart }): ReactElement {
   const openTab = useOpenTab();
   const entries = useCartEntries(cart);
-  const [leaveOut, setLeaveOut] = useState<string[]>([]);
+  const { leaveOut, setLeftOut } = useLeftOut(cart);
   const [step, setStep] = useState<'pick' | 'checkout'>();
   const [adding, setAdding] = useState<CatalogItem>();
   const [editingId, setEditingId] = useState<string>();
@@ -32,10 +32,6 @@ function Cart({ cart }: { cart: WholesaleCart }): ReactElement {
   const totals = price();
   const editing = entries.find(({ productId }) => productId === editingId);
   const add = { icon: 'plus', label: 'Add a product', onPress: () => setStep('pick') } as const;
-
-  function setLeftOut(productId: string, leftOut: boolean): void {
-    setLeaveOut((ids) => [...ids.filter((id) => id !== productId), ...(leftOut ? [productId] : [])]);
-  }
 
   return (
     <Screen

@@ -1,7 +1,8 @@
 import type { CartRow, CartRowChange, WholesaleCart } from '@direct-sales/contract';
 import { computeTotals, type Coupon, type OrderLine, type Totals } from '@direct-sales/domain';
 import { useMemo } from 'react';
-import { putRead, useAppDispatch, usePages, useWrite } from '../../store';
+import { putRead, useAppDispatch, useAppSelector, usePages, useWrite } from '../../store';
+import { leftOutChanged } from '../../store/left-out/slice';
 
 export interface CartEntry extends CartRow {
   lines: OrderLine[];
@@ -14,6 +15,26 @@ export function useCartEntries({ rows, lines }: WholesaleCart): CartEntry[] {
     for (const line of lines) entries.get(line.productId)?.lines.push(line);
     return [...entries.values()].sort((a, b) => Number(a.custom) - Number(b.custom) || a.name.localeCompare(b.name));
   }, [rows, lines]);
+}
+
+interface LeftOutRows {
+  leaveOut: string[];
+  setLeftOut: (productId: string, leftOut: boolean) => void;
+}
+
+/** The rows that she leaves out of this checkout, which the phone remembers until the order is placed. */
+export function useLeftOut({ id: cartId, rows }: WholesaleCart): LeftOutRows {
+  const dispatch = useAppDispatch();
+  const kept = useAppSelector((state) => state.leftOut);
+  const inCart = (id: string): boolean => rows.some(({ productId }) => productId === id);
+  const leaveOut = kept.cartId === cartId ? kept.productIds.filter(inCart) : [];
+
+  function setLeftOut(productId: string, leftOut: boolean): void {
+    const others = leaveOut.filter((id) => id !== productId);
+    dispatch(leftOutChanged({ cartId, productIds: leftOut ? [...others, productId] : others }));
+  }
+
+  return { leaveOut, setLeftOut };
 }
 
 export function useCorporateCoupons(): Coupon[] {
