@@ -4,11 +4,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { layout } from '../basics/layout';
 import { useTheme } from '../theme/useTheme';
+import { SingleModal } from './SingleModal';
+
+const SystemModal = Platform.OS === 'ios' ? SingleModal : Modal;
 
 export interface ModalLayerProps {
   label: string;
   onClose: () => void;
-  /** Another modal is over this one, so screen readers on the web must be told to skip it. */
+  /** Another modal is over this one, so screen readers on the web and iOS must be told to skip it. */
   covered?: boolean;
   children: ReactNode;
 }
@@ -17,7 +20,7 @@ export interface ModalLayerProps {
 export function ModalLayer({ label, onClose, covered, children }: ModalLayerProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <Modal
+    <SystemModal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -25,7 +28,7 @@ export function ModalLayer({ label, onClose, covered, children }: ModalLayerProp
       aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={() => onClose()}
     >
-      <GestureHandlerRootView style={layout.fill}>
+      <GestureHandlerRootView aria-hidden={Platform.OS === 'ios' && covered} style={layout.fill}>
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -34,6 +37,6 @@ export function ModalLayer({ label, onClose, covered, children }: ModalLayerProp
         />
         <View style={layout.column}>{children}</View>
       </GestureHandlerRootView>
-    </Modal>
+    </SystemModal>
   );
 }

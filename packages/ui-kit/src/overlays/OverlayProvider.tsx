@@ -1,5 +1,6 @@
 import { createContext, useMemo, useRef, useState, type ReactNode } from 'react';
 
+import { ModalTurns } from './modalTurns';
 import {
   OverlayCommandsContext,
   type ActionSheetRequest,
@@ -24,6 +25,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
   const commands = useMemo((): OverlayCommands => {
     const show = (change: Partial<ShownOverlays>): void => setShown((current) => ({ ...current, ...change }));
     return {
+      modalTurns: new ModalTurns(),
       toast: (message, options) => show({ toast: { ...options, message, onClose: () => show({ toast: undefined }) } }),
       showActions: (request) => show({ menu: { ...request, onClose: () => show({ menu: undefined }) } }),
       confirm: (request) =>

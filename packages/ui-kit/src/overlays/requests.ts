@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 
 import type { Action } from '../basics/Button';
+import type { ModalTurns } from './modalTurns';
 
 export interface MenuAction extends Action {
   destructive?: boolean;
@@ -35,6 +36,7 @@ export interface OverlayCommands {
   showActions: (request: ActionSheetRequest) => void;
   /** Puts a modal layer in front, until the returned function is called. */
   raiseLayer: (id: string) => () => void;
+  modalTurns: ModalTurns;
 }
 
 export const OverlayCommandsContext = createContext<OverlayCommands | null>(null);
