@@ -10,7 +10,13 @@ test('a sample account is a practice account with a month of business and someth
 
   const sample = new Client(server, token);
   const home = await sample.call('getHome');
-  expect(home).toMatchObject({ ordersToFulfill: 2, unpaidInvoices: 1, todaysParties: 1, unreadChats: 1, wholesaleOrdersDue: 1 });
+  expect(home).toMatchObject({
+    ordersToFulfill: 2,
+    unpaidInvoices: 1,
+    todaysParties: 1,
+    unreadChats: 1,
+    wholesaleOrdersDue: 1,
+  });
   expect(Math.min(home.lowStock, home.wholesaleCartProducts)).toBeGreaterThan(0);
 
   const { items } = await sample.call('listOrders');

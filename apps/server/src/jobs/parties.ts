@@ -1,3 +1,4 @@
+import type { App } from '../app';
 import { findPartiesToRemind, remindADayAhead } from '../services/parties/reminders';
 import { forEachAccount, type Job } from './job';
 
@@ -5,7 +6,7 @@ export const partyJobs: Job[] = [
   {
     name: 'party reminders',
     everyMinutes: 10,
-    async run(app) {
+    async run(app: App): Promise<void> {
       const parties = await findPartiesToRemind(app);
       await forEachAccount(app, parties, (books, { id }) => books.transact((tx) => remindADayAhead(tx, id)));
     },

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { App } from '../app';
 import { catchUpWithGateway } from '../services/payments/settle';
 import { forEachAccount, type Job } from './job';
 
@@ -6,7 +7,7 @@ export const paymentJobs: Job[] = [
   {
     name: 'pending payments',
     everyMinutes: 1,
-    async run(app) {
+    async run(app: App): Promise<void> {
       const orders = await app.database.reader
         .selectFrom('payments')
         .select(['accountId', 'orderId'])

@@ -5,7 +5,7 @@ import { idField } from '@direct-sales/contract';
 import { decideApplication, decideCharge, pendingCharges, sandboxMerchant } from '../gateways/sandbox/decisions';
 import { TEST_CARDS } from '../gateways/sandbox/test-cards';
 import { Layout } from './Layout';
-import type { PublicPage, Visit } from './page';
+import type { PageAnswer, PublicPage, Visit } from './page';
 
 const BANNER = 'Sandbox gateway: test money only';
 
@@ -66,7 +66,7 @@ export const sandboxPages: PublicPage[] = [
   {
     path: '/sandbox/merchants/:id',
     get: applicationPage,
-    async post(visit) {
+    async post(visit: Visit): Promise<PageAnswer> {
       const approved = decisionField.parse(visit.form.decision) === 'approve';
       await decideApplication(await sandboxMerchant(visit.app, visit.param('id')), approved);
       return applicationPage(visit);
@@ -75,7 +75,7 @@ export const sandboxPages: PublicPage[] = [
   {
     path: '/sandbox/merchants/:id/payments',
     get: paymentsPage,
-    async post(visit) {
+    async post(visit: Visit): Promise<PageAnswer> {
       const { decision, paymentId } = z.object({ decision: decisionField, paymentId: idField }).parse(visit.form);
       await decideCharge(await sandboxMerchant(visit.app, visit.param('id')), paymentId, decision === 'approve');
       return paymentsPage(visit);
@@ -96,7 +96,7 @@ export const sandboxPages: PublicPage[] = [
         {!ctx.query.return && <script dangerouslySetInnerHTML={{ __html: HAND_OVER_TOKEN }} />}
       </Layout>
     ),
-    async post({ ctx, form, origin }) {
+    async post({ ctx, form, origin }: Visit): Promise<PageAnswer> {
       const target = URL.parse(String(ctx.query.return), origin);
       if (target?.origin !== new URL(origin).origin)
         throw new InvalidInput('return', 'This page returns only to its own site.');

@@ -9,7 +9,8 @@ type FileHandlers = Handlers<typeof fileRoutes>;
 const imports = () => import('../services/imports/imports');
 
 function preview(kind: ImportKind): FileHandlers['previewProducts'] {
-  return async ({ books, query, body, commit }) => commit(await (await imports()).startImport(books, kind, query, body));
+  return async ({ books, query, body, commit }) =>
+    commit(await (await imports()).startImport(books, kind, query, body));
 }
 
 const streamOf = (pieces: AsyncIterable<string | Uint8Array>): Readable => Readable.from(pieces, { objectMode: false });

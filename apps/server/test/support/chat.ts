@@ -6,7 +6,7 @@ import { onTestFinished, vi } from 'vitest';
 import type { Shop } from './shop';
 
 /** One end of a chat. It keeps all that it hears, and checks every answer against the contract. */
-export class Line {
+class Line {
   private readonly events: [string, unknown][] = [];
 
   constructor(readonly socket: Socket) {

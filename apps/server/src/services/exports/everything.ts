@@ -10,7 +10,8 @@ type Entry = [file: ZipDeflate | ZipPassThrough, content: AsyncIterable<string |
 
 async function* entriesOf(books: Books): AsyncGenerator<Entry> {
   for (const [name, sheet] of Object.entries(SHEETS)) yield [new ZipDeflate(`${name}.csv`), sheet(books)];
-  for (const table of await accountTables(books)) yield [new ZipDeflate(`data/${table.name}.json`), tableAsJson(books, table)];
+  for (const table of await accountTables(books))
+    yield [new ZipDeflate(`data/${table.name}.json`), tableAsJson(books, table)];
   for await (const uploads of pagesOf(books.select('uploads').selectAll(), { by: { id: 'text' } })) {
     for (const upload of uploads) {
       const name = `uploads/${upload.id}.${upload.mediaType.replace(/.*\//, '').replace('quicktime', 'mov')}`;

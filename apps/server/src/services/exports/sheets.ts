@@ -62,7 +62,10 @@ function stockMoves(books: Books): AsyncGenerator<string> {
       join.on('shared.accountId', '=', OPERATOR_ID).onRef('shared.id', '=', 'productId'),
     )
     .selectAll('stockMoves')
-    .select(({ fn }) => [fn.coalesce('own.sku', 'shared.sku').as('sku'), fn.coalesce('own.name', 'shared.name').as('name')]);
+    .select(({ fn }) => [
+      fn.coalesce('own.sku', 'shared.sku').as('sku'),
+      fn.coalesce('own.name', 'shared.name').as('name'),
+    ]);
   return write(pagesOf(rows, { by: { at: 'int', 'stockMoves.id': 'text' } }), {
     Time: (row) => localTime(books, row.at),
     SKU: (row) => row.sku,
@@ -138,7 +141,9 @@ function orders(books: Books): AsyncGenerator<string> {
 function payments(books: Books): AsyncGenerator<string> {
   const rows = books
     .select('payments')
-    .leftJoin('orders', (join) => join.onRef('orders.accountId', '=', 'payments.accountId').onRef('orders.id', '=', 'orderId'))
+    .leftJoin('orders', (join) =>
+      join.onRef('orders.accountId', '=', 'payments.accountId').onRef('orders.id', '=', 'orderId'),
+    )
     .leftJoin('contacts', (join) =>
       join.onRef('contacts.accountId', '=', 'payments.accountId').onRef('contacts.id', '=', 'orders.contactId'),
     )
@@ -161,9 +166,15 @@ function hostCredits(books: Books): AsyncGenerator<string> {
   const owner = 'creditEntries.accountId';
   const rows = books
     .select('creditEntries')
-    .leftJoin('contacts', (join) => join.onRef('contacts.accountId', '=', owner).onRef('contacts.id', '=', 'creditEntries.contactId'))
-    .leftJoin('parties', (join) => join.onRef('parties.accountId', '=', owner).onRef('parties.id', '=', 'creditEntries.partyId'))
-    .leftJoin('orders', (join) => join.onRef('orders.accountId', '=', owner).onRef('orders.id', '=', 'creditEntries.orderId'))
+    .leftJoin('contacts', (join) =>
+      join.onRef('contacts.accountId', '=', owner).onRef('contacts.id', '=', 'creditEntries.contactId'),
+    )
+    .leftJoin('parties', (join) =>
+      join.onRef('parties.accountId', '=', owner).onRef('parties.id', '=', 'creditEntries.partyId'),
+    )
+    .leftJoin('orders', (join) =>
+      join.onRef('orders.accountId', '=', owner).onRef('orders.id', '=', 'creditEntries.orderId'),
+    )
     .selectAll('creditEntries')
     .select(['contacts.name', 'parties.title', 'orders.number']);
   return write(pagesOf(rows, { by: { 'creditEntries.revision': 'int', 'creditEntries.id': 'text' } }), {

@@ -31,7 +31,9 @@ async function keyOf({ app, db }: Books, { name, owner, types }: AccountTable): 
           where table_schema = current_schema() and constraint_name = ${`${name}Key`} order by ordinal_position`;
   const key = (await query.execute(db)).rows.map((column) => column.name).filter((column) => column !== owner);
   const columns = key.length > 0 ? key : [owner];
-  return { by: Object.fromEntries(columns.map((column) => [column, /int/i.test(types.get(column) ?? '') ? 'int' : 'text'])) };
+  return {
+    by: Object.fromEntries(columns.map((column) => [column, /int/i.test(types.get(column) ?? '') ? 'int' : 'text'])),
+  };
 }
 
 /** Her rows of one table as a JSON array, in pieces. */

@@ -1,4 +1,11 @@
-import type { ImportChoices, ImportCounts, ImportKind, ImportPreview, ImportRow, ImportUpload } from '@direct-sales/contract';
+import type {
+  ImportChoices,
+  ImportCounts,
+  ImportKind,
+  ImportPreview,
+  ImportRow,
+  ImportUpload,
+} from '@direct-sales/contract';
 import { Conflict, type Refusal } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import type { StoredImport } from '../../db/tables/files';
@@ -59,7 +66,11 @@ export async function correctImport(books: Books, id: string, choices: ImportCho
   const file = await loadWaiting(books, id);
   const preview = await previewOf(books, await openSheet(file.kind, file.content, choices), file);
   return async (tx) => {
-    await tx.update('imports').set({ choices: JSON.stringify(choices) }).where('id', '=', id).execute();
+    await tx
+      .update('imports')
+      .set({ choices: JSON.stringify(choices) })
+      .where('id', '=', id)
+      .execute();
     return preview;
   };
 }

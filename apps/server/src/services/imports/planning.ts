@@ -20,7 +20,9 @@ const IMPORTERS = {
 /** Why no row of the sheet can be read, if none can. */
 export function missingColumn({ kind, mapping }: Sheet): string | undefined {
   const { knownBy, needs } = IMPORTERS[kind];
-  return knownBy.some((field) => mapping[field]) ? undefined : `No column is headed as ${needs}. Choose the one that holds it.`;
+  return knownBy.some((field) => mapping[field])
+    ? undefined
+    : `No column is headed as ${needs}. Choose the one that holds it.`;
 }
 
 export function assertColumns(sheet: Sheet): void {

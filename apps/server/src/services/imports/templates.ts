@@ -6,5 +6,8 @@ const SELDOM_NEEDED = ['discontinued', 'firstName', 'lastName', 'type'];
 /** Headings only, so that no example row can end up in her books. */
 export function templateOf(kind: ImportKind): string {
   const fields = Object.entries(IMPORT_FIELDS[kind]).filter(([field]) => !SELDOM_NEEDED.includes(field));
-  return toCsv(fields.map(([, label]) => label), []);
+  return toCsv(
+    fields.map(([, label]) => label),
+    [],
+  );
 }

@@ -26,7 +26,7 @@ export async function listOrders(books: Books, query: OrderQuery): Promise<Ready
 }
 
 /** A look-up of what each of some orders still waits for. */
-export async function loadWaits(books: Books, orderIds: string[]): Promise<(orderId: string) => Wait[]> {
+async function loadWaits(books: Books, orderIds: string[]): Promise<(orderId: string) => Wait[]> {
   const query = books.select('claims').selectAll().where('orderId', 'in', orderIds);
   const claims = orderIds.length > 0 ? await query.execute() : [];
   const waiting = claims.filter((claim) => claim.short > 0 || (claim.dropship && claim.waiting > 0));

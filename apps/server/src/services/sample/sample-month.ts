@@ -24,7 +24,13 @@ const CREDIT_RULE: PartyInput['creditRule'] = {
   tiers: [{ percent: 15, thresholdCents: 40_000, halfPriceItems: 2 }],
 };
 
-function planParty(shop: SampleShop, title: string, inDays: number, hosts: SampleCustomer[], guests: SampleCustomer[]): Promise<string> {
+function planParty(
+  shop: SampleShop,
+  title: string,
+  inDays: number,
+  hosts: SampleCustomer[],
+  guests: SampleCustomer[],
+): Promise<string> {
   return shop.books.transact(async (tx) => {
     const hostIds = hosts.map((name) => shop.idOf(name));
     const party = { title, startsAt: iso(tx.now + inDays * DAY), location: '12 Sample Street', hostIds };
@@ -68,7 +74,9 @@ async function lastWeeks(shop: SampleShop): Promise<void> {
   shop.daysAgo(11);
   const units = returned.lines.slice(0, 1).map(({ id }) => ({ lineId: id, qty: 1, restock: true }));
   await sendRefunds(shop.books, (await shop.books.transact((tx) => returnOrder(tx, returned.id, units))).order);
-  await shop.books.transact((tx) => adjust(tx, { productId: shop.idOf('SKN-401'), kind: 'adjust', delta: -1, cause: 'sample' }));
+  await shop.books.transact((tx) =>
+    adjust(tx, { productId: shop.idOf('SKN-401'), kind: 'adjust', delta: -1, cause: 'sample' }),
+  );
   shop.daysAgo(8);
   await shop.sell('Iris Patel', { 'CAN-103': 3, 'SKN-404': 4 }, VENMO);
   await shop.sell(null, { 'WAX-201': 3, 'SKN-401': 3 }, CASH);
@@ -76,7 +84,11 @@ async function lastWeeks(shop: SampleShop): Promise<void> {
   await shop.books.transact((tx) => checkOut(tx, { leaveOut: [] }));
   await shop.books.transact(async (tx) => {
     const lines = shop.lines({ 'SKN-402': 1, 'BTH-501': 1 });
-    const { id } = await createInvoice(tx, { contactId: shop.idOf('Dana Kim'), lines, dueDate: shiftDay(tx.today, 12) });
+    const { id } = await createInvoice(tx, {
+      contactId: shop.idOf('Dana Kim'),
+      lines,
+      dueDate: shiftDay(tx.today, 12),
+    });
     await sendInvoice(tx, id);
   });
   shop.daysAgo(3);
@@ -89,7 +101,13 @@ async function lastWeeks(shop: SampleShop): Promise<void> {
 async function today(shop: SampleShop): Promise<void> {
   shop.daysAgo(0);
   await planParty(shop, 'Skin-care brunch', 9, ['Iris Patel'], ['June Carver']);
-  const partyId = await planParty(shop, 'Spa evening at Carla’s', 0, ['Carla Diaz'], ['Dana Kim', 'Hana Novak', 'June Carver']);
+  const partyId = await planParty(
+    shop,
+    'Spa evening at Carla’s',
+    0,
+    ['Carla Diaz'],
+    ['Dana Kim', 'Hana Novak', 'June Carver'],
+  );
   await shop.sell('Dana Kim', { 'BTH-501': 2, 'BTH-502': 2, 'CAN-101': 1 }, CASH, { partyId });
   await shop.sell('Hana Novak', { 'HOM-302': 3 }, CARD, { partyId });
   await shop.books.transact(async (tx) => {

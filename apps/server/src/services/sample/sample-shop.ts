@@ -12,7 +12,13 @@ import { createOrder } from '../orders/building';
 import { payOrder } from '../payments/paying';
 import { count } from '../stock/counts';
 import { setMinimums } from '../stock/inventory';
-import { SAMPLE_BUNDLE, SAMPLE_CUSTOMERS, SAMPLE_PRODUCTS, type SampleCustomer, type SampleSku } from './sample-catalog';
+import {
+  SAMPLE_BUNDLE,
+  SAMPLE_CUSTOMERS,
+  SAMPLE_PRODUCTS,
+  type SampleCustomer,
+  type SampleSku,
+} from './sample-catalog';
 
 export type Basket = Partial<Record<SampleSku, number>>;
 type Tender = Omit<PaymentInput, 'amountCents'> & { amountCents?: number };
@@ -58,7 +64,12 @@ export class SampleShop {
     return (await payOrder(this.books, order.id, payment)).order;
   }
 
-  async sell(customer: SampleCustomer | null, basket: Basket, tender: Tender, more?: Partial<OrderInput>): Promise<Order> {
+  async sell(
+    customer: SampleCustomer | null,
+    basket: Basket,
+    tender: Tender,
+    more?: Partial<OrderInput>,
+  ): Promise<Order> {
     return this.pay(await this.order(customer, basket, more), tender);
   }
 
@@ -66,7 +77,11 @@ export class SampleShop {
   open(): Promise<void> {
     return this.books.transact(async (tx) => {
       await tx.updateAccount({ merchantStatus: 'active', merchantAccountId: newSecret() });
-      await updateSettings(tx, { taxPercent: 7.25, minShippingCents: 700, paymentInstructions: 'Cash, check or Venmo.' });
+      await updateSettings(tx, {
+        taxPercent: 7.25,
+        minShippingCents: 700,
+        paymentInstructions: 'Cash, check or Venmo.',
+      });
 
       for (const [sku, [name, priceCents, wholesaleCents, counted, minQty]] of Object.entries(SAMPLE_PRODUCTS)) {
         const source = sku.startsWith('OWN') ? 'custom' : 'corporate';
@@ -86,7 +101,11 @@ export class SampleShop {
       }
 
       await createCoupon(tx, { code: 'WELCOME10', scope: 'cart', type: 'percent', value: 10 });
-      await createCoupon(tx, { code: 'MELTS', scope: 'bogo', productIds: [this.idOf('WAX-201'), this.idOf('WAX-202')] });
+      await createCoupon(tx, {
+        code: 'MELTS',
+        scope: 'bogo',
+        productIds: [this.idOf('WAX-201'), this.idOf('WAX-202')],
+      });
       await createCoupon(tx, { code: 'RESTOCK5', owner: 'corporate', scope: 'cart', type: 'percent', value: 5 });
     });
   }

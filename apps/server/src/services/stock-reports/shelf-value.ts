@@ -15,7 +15,11 @@ interface Holding {
 }
 
 /** `levels` gives each item's `productId`, `qty` and `costMills`. Her own product row comes before the operator's. */
-async function holdings(books: Books, levels: RawBuilder<unknown>, priceCents: RawBuilder<unknown>): Promise<Holding[]> {
+async function holdings(
+  books: Books,
+  levels: RawBuilder<unknown>,
+  priceCents: RawBuilder<unknown>,
+): Promise<Holding[]> {
   const { rows } = await sql<Holding>`
     select level."productId", level.qty, product.name, ${priceCents} as "priceCents",
       coalesce(level."costMills", product."wholesaleCents" * ${sql.lit(MILLS_PER_CENT)}) as "costMills"

@@ -26,15 +26,19 @@ class Directory {
   }
 
   add(known: Known): void {
-    for (const key of Directory.keysOf(known.contact, known.nameKey)) if (!this.byKey.has(key)) this.byKey.set(key, known);
+    for (const key of Directory.keysOf(known.contact, known.nameKey))
+      if (!this.byKey.has(key)) this.byKey.set(key, known);
   }
 
   find(input: ContactInput, nameKey: string): Known | undefined {
-    return Directory.keysOf(input, nameKey).map((key) => this.byKey.get(key)).find(Boolean);
+    return Directory.keysOf(input, nameKey)
+      .map((key) => this.byKey.get(key))
+      .find(Boolean);
   }
 
   change(known: Known, change: Partial<Contact>): void {
-    for (const key of Directory.keysOf(known.contact, known.nameKey)) if (this.byKey.get(key) === known) this.byKey.delete(key);
+    for (const key of Directory.keysOf(known.contact, known.nameKey))
+      if (this.byKey.get(key) === known) this.byKey.delete(key);
     known.contact = { ...known.contact, ...change };
     known.nameKey = nameKeyOf(known.contact);
     this.add(known);
@@ -44,7 +48,8 @@ class Directory {
 /** What a row changes. Her e-mail addresses and notes are never replaced, and a repeated row only fills gaps. */
 function changeOf(contact: Contact, input: ContactInput, onlyGaps: boolean): Partial<Contact> {
   const change: Partial<Contact> = {};
-  const isNews = (stored: string | null, value: string): boolean => !stored || (!onlyGaps && oneLine(stored) !== oneLine(value));
+  const isNews = (stored: string | null, value: string): boolean =>
+    !stored || (!onlyGaps && oneLine(stored) !== oneLine(value));
   const dialled = (phone: string | null): string => nameKeyOf({ name: '', phone });
   const { name, email, phone, address, note, status } = input;
   if (name !== email && name !== phone && isNews(contact.name, name)) change.name = name;
@@ -71,7 +76,10 @@ async function store(tx: Transaction, batch: Known[]): Promise<void> {
     // Her orders carry the name too.
     if (storedName && storedName !== contact.name) await updateContact(tx, contact.id, { name: contact.name });
   }
-  await storeContacts(tx, batch.map(({ contact }) => contact));
+  await storeContacts(
+    tx,
+    batch.map(({ contact }) => contact),
+  );
 }
 
 export async function planContacts(books: Books, sheet: Sheet): Promise<Plan> {
@@ -102,7 +110,8 @@ export async function planContacts(books: Books, sheet: Sheet): Promise<Plan> {
         directory.change(known, change);
         changed.add(known);
       }
-      if (known.row) return report.add(row.number, 'skip', input.name, `It is merged with row ${known.row}, the same contact.`);
+      if (known.row)
+        return report.add(row.number, 'skip', input.name, `It is merged with row ${known.row}, the same contact.`);
       known.row = row.number;
       report.addMatch(row.number, input.name, describe(change), warnings);
     },

@@ -35,7 +35,13 @@ async function loadProductIds(books: Books, sheet: Sheet): Promise<Map<string, s
 function describe({ scope, type, value = 0, productIds = [], startsAt, endsAt, active }: CouponInput): string {
   const off = scope === 'bogo' ? 'Buy one, get one' : `${type === 'amount' ? formatMoney(value) : `${value}%`} off`;
   const what = productIds.length > 0 ? countOf(productIds.length, 'product') : 'whole order';
-  const terms = [off, what, startsAt && `from ${startsAt}`, endsAt && `until ${endsAt}`, active === false && 'switched off'];
+  const terms = [
+    off,
+    what,
+    startsAt && `from ${startsAt}`,
+    endsAt && `until ${endsAt}`,
+    active === false && 'switched off',
+  ];
   return terms.filter(Boolean).join(' · ');
 }
 
@@ -57,7 +63,9 @@ export async function planCoupons(books: Books, sheet: Sheet): Promise<Plan> {
   function read(row: RawRow, code: string, before: Coupon | undefined): CouponInput {
     const reduction = readReduction(sheet, row, style) ?? (before?.scope === 'bogo' ? 'bogo' : before);
     if (!reduction) throw new RowProblem('It has no discount. Write one like $10, 10% or BOGO.');
-    const ids = sheet.text(row, 'skus') ? [...new Set(skusOf(sheet, row).map(productIdOf))] : (before?.productIds ?? []);
+    const ids = sheet.text(row, 'skus')
+      ? [...new Set(skusOf(sheet, row).map(productIdOf))]
+      : (before?.productIds ?? []);
     const isForProducts = ids.length > 0 || /product/i.test(`${sheet.text(row, 'scope')} ${sheet.text(row, 'type')}`);
     const { data, error } = couponInputSchema.safeParse({
       owner: 'corporate',
@@ -83,7 +91,8 @@ export async function planCoupons(books: Books, sheet: Sheet): Promise<Plan> {
     (row, code) => {
       const before = stored.get(code);
       if (before?.owner === 'consultant') throw new RowProblem('One of your own coupons already has this code.');
-      if (rowOf.has(code)) throw new RowProblem(`Row ${rowOf.get(code)} also has this code. Only that row is imported.`);
+      if (rowOf.has(code))
+        throw new RowProblem(`Row ${rowOf.get(code)} also has this code. Only that row is imported.`);
       const input = read(row, code, before);
       rowOf.set(code, row.number);
       const isSame = before !== undefined && termsOf(before) === termsOf(input);

@@ -67,7 +67,9 @@ const wooCommerce: Layout = {
     type: ['type'],
   },
   several: ['variant'],
-  skip: [{ field: 'type', value: /\b(variable|grouped)\b/i, reason: 'It only groups other rows, which are the products.' }],
+  skip: [
+    { field: 'type', value: /\b(variable|grouped)\b/i, reason: 'It only groups other rows, which are the products.' },
+  ],
   blanks: { qty: /^parent$/i },
   isShop: true,
 };
@@ -81,12 +83,7 @@ const ownSheet: Layout = {
       `(item|product|prod|part|stock|catalog|catalogue|cat|style|article|model) ${NUMBER}`,
       'code|ref|reference|part',
     ],
-    name: [
-      '(product|item) (name|title)',
-      'name|title',
-      NAME_OR_SKU,
-      '((item|product) )?(description|desc)',
-    ],
+    name: ['(product|item) (name|title)', 'name|title', NAME_OR_SKU, '((item|product) )?(description|desc)'],
     variant: ['variant|variation|option|shade|colou?r|scent|flavou?r|size'],
     price: [
       `((suggested|sugg|sug|unit) )?retail( price| value| cost)?${EACH}`,

@@ -37,7 +37,10 @@ async function unclaimedByName(books: Books, names: Set<string>, claimed: Set<st
 export async function matchProducts(books: Books, entries: Entry[]): Promise<Matches> {
   const matches: Matches = { products: new Map(), fullSkus: new Map() };
   for await (const batch of inBatches(entries)) {
-    const found = await findProductsByKey(books, batch.map(({ key }) => key));
+    const found = await findProductsByKey(
+      books,
+      batch.map(({ key }) => key),
+    );
     for (const entry of batch) {
       const product = found.get(entry.key);
       if (product) matches.products.set(entry, product);

@@ -85,21 +85,32 @@ export async function planProducts(books: Books, sheet: Sheet, source: ImportUpl
   const stated = await readEntries(sheet, report);
   // The company's list holds no stock, and whatever is on it is on sale.
   const entries = books.isOperator
-    ? stated.map((entry) => ({ ...entry, qty: undefined, minQty: undefined, source, discontinued: !!entry.discontinued }))
+    ? stated.map((entry) => ({
+        ...entry,
+        qty: undefined,
+        minQty: undefined,
+        source,
+        discontinued: !!entry.discontinued,
+      }))
     : stated;
   const { products, fullSkus } = await matchProducts(books, entries);
 
   function create(entry: Entry, name: string): void {
     const fullSku = fullSkus.get(entry);
-    if (fullSku) throw new RowProblem(`SKU ${quoted(entry.sku)} looks like ${quoted(fullSku)} without its leading zeros. Format the column as text.`);
-    if (entry.priceCents === undefined && sheet.layout.isShop) return report.add(entry.row, 'skip', name, 'It has no price.');
+    if (fullSku)
+      throw new RowProblem(
+        `SKU ${quoted(entry.sku)} looks like ${quoted(fullSku)} without its leading zeros. Format the column as text.`,
+      );
+    if (entry.priceCents === undefined && sheet.layout.isShop)
+      return report.add(entry.row, 'skip', name, 'It has no price.');
     const after = newProduct(entry, source);
     changes.push({ after, ...stockChange(entry, EMPTY_STOCK) });
     report.add(entry.row, 'create', name, describeNew(after, entry), entry.warnings);
   }
 
   function update(entry: Entry, before: Product, level: Level): void {
-    if (before.source === 'bundle') return report.add(entry.row, 'skip', before.name, 'It is a bundle, which is changed in the catalog.');
+    if (before.source === 'bundle')
+      return report.add(entry.row, 'skip', before.name, 'It is a bundle, which is changed in the catalog.');
     const { after, differences } = revise(before, entry);
     const stock = stockChange(entry, level);
     if (stock.counted !== undefined) differences.push(`On hand ${expectedCount(level)} → ${stock.counted}`);
@@ -110,7 +121,10 @@ export async function planProducts(books: Books, sheet: Sheet, source: ImportUpl
   }
 
   for await (const batch of inBatches(entries)) {
-    const levels = await loadLevels(books, batch.flatMap((entry) => products.get(entry)?.id ?? []));
+    const levels = await loadLevels(
+      books,
+      batch.flatMap((entry) => products.get(entry)?.id ?? []),
+    );
     for (const entry of batch) {
       const [before, name] = [products.get(entry), entry.name ?? entry.sku];
       if (before) update(entry, before, levels.get(before.id) ?? EMPTY_STOCK);

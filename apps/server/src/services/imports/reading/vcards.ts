@@ -39,7 +39,11 @@ function unescaped(value: string): string {
 const textOf = (property: Property): string => unescaped(decoded(property));
 
 function partsOf(property: Property | undefined): string[] {
-  return property ? decoded(property).split(/(?<!\\);/).map(unescaped) : [];
+  return property
+    ? decoded(property)
+        .split(/(?<!\\);/)
+        .map(unescaped)
+    : [];
 }
 
 /** A mobile number before a preferred one, and either before the rest. */

@@ -8,7 +8,8 @@ import { LAST_SHEET_ROW, MAX_COLUMNS, tooManyCells, tooManyRows } from './table'
 type Display = (value: number) => string;
 
 const BUILT_IN_FORMATS: Record<string, string> = { 9: '0%', 10: '0.00%' };
-const FILLED_CELL = /<((?:\w+:)?c)(\s[^<>]*[^<>/])>((?:<(?:\w+:)?f\b[^<>]*>(?:[^<]*<\/(?:\w+:)?f>)?)?<(?:\w+:)?v>)([^<]*)/g;
+const FILLED_CELL =
+  /<((?:\w+:)?c)(\s[^<>]*[^<>/])>((?:<(?:\w+:)?f\b[^<>]*>(?:[^<]*<\/(?:\w+:)?f>)?)?<(?:\w+:)?v>)([^<]*)/g;
 const FILLED_ADDRESS = /<(?:\w+:)?c\s(?=[^<>]*[^<>/]>)[^<>]*?\br\s*=\s*["']([^"'<>]*)/g;
 const ROW_NUMBER = /<(?:\w+:)?row\s[^<>]*?\br\s*=\s*["']([^"'<>]*)/g;
 
