@@ -1,5 +1,7 @@
 import { createContext, useMemo, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { layout } from '../basics/layout';
 import { ModalTurns } from './modalTurns';
 import {
   OverlayCommandsContext,
@@ -8,6 +10,7 @@ import {
   type OverlayCommands,
   type ToastOptions,
 } from './requests';
+import { onTouchInside } from './touchStart';
 
 export interface ShownOverlays {
   layers: readonly string[];
@@ -27,6 +30,10 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
     return {
       modalTurns: new ModalTurns(),
       toast: (message, options) => show({ toast: { ...options, message, onClose: () => show({ toast: undefined }) } }),
+      dismissToast: () =>
+        setShown((current) =>
+          !current.toast || current.toast.tone === 'danger' ? current : { ...current, toast: undefined },
+        ),
       showActions: (request) => show({ menu: { ...request, onClose: () => show({ menu: undefined }) } }),
       confirm: (request) =>
         new Promise((resolve) => {
@@ -48,7 +55,11 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
 
   return (
     <OverlayCommandsContext value={commands}>
-      <ShownOverlaysContext value={shown}>{children}</ShownOverlaysContext>
+      <ShownOverlaysContext value={shown}>
+        <View style={layout.fill} {...onTouchInside(commands.dismissToast)}>
+          {children}
+        </View>
+      </ShownOverlaysContext>
     </OverlayCommandsContext>
   );
 }

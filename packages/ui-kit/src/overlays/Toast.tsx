@@ -7,13 +7,15 @@ import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import { makeStyles, useTheme } from '../theme/useTheme';
 import type { ShownOverlays } from './OverlayProvider';
+import { onTouchInside } from './touchStart';
 
 const ICONS = { success: 'check-circle', danger: 'alert-circle', info: 'information' } as const;
 const GLANCE_MS = 3000;
 const DECIDE_MS = 7000;
 const BELOW_APP_BAR = 62;
+const KEEP_TOAST = onTouchInside((event) => event.stopPropagation());
 
-/** Taps pass through a toast, its action aside, so it never stands in her way. */
+/** Taps pass through a toast, its action aside, and dismiss it unless it reports a failure. */
 export function Toast({ toast }: { toast: NonNullable<ShownOverlays['toast']> }): ReactNode {
   const { message, tone = 'success', onUndo, onClose } = toast;
   const action = onUndo ? { label: 'Undo', onPress: onUndo } : toast.action;
@@ -36,6 +38,7 @@ export function Toast({ toast }: { toast: NonNullable<ShownOverlays['toast']> })
   return (
     <View
       role="alert"
+      {...KEEP_TOAST}
       style={[
         styles.toast,
         { top: top + BELOW_APP_BAR, backgroundColor: tones[tone === 'danger' ? 'danger' : 'primary'].deep },

@@ -43,3 +43,18 @@ test('a toast offers undo once, and leaves by itself', () => {
   act(() => jest.advanceTimersByTime(10_000));
   expect(screen.queryByText('Saved')).toBeNull();
 });
+
+test.each([
+  ['success', 0],
+  ['danger', 1],
+] as const)('after a touch elsewhere, a %s toast shows %i times', (tone, times) => {
+  function Saver(): ReactNode {
+    const toast = useToast();
+    return <Button label="Save" onPress={() => toast('Outcome', { tone })} />;
+  }
+  render(<Saver />, { wrapper: KitProvider });
+  press('Save');
+  expect(screen.getByText('Outcome')).toBeOnTheScreen();
+  fireEvent(screen.getByText('Save'), 'touchStart');
+  expect(screen.queryAllByText('Outcome')).toHaveLength(times);
+});

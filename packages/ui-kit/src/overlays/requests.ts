@@ -33,6 +33,8 @@ export interface ToastOptions {
 export interface OverlayCommands {
   toast: (message: string, options?: ToastOptions) => void;
   confirm: (request: ConfirmRequest) => Promise<boolean>;
+  /** Takes the toast away, unless it reports a failure. */
+  dismissToast: () => void;
   showActions: (request: ActionSheetRequest) => void;
   /** Puts a modal layer in front, until the returned function is called. */
   raiseLayer: (id: string) => () => void;
