@@ -229,3 +229,19 @@ test('ordering again copies the customer and lines, at today’s prices', async 
   await taps.on('Take payment');
   await expect(shown(page, 'Order #2 · Maya Chen')).toBeVisible();
 });
+
+test('two tabs keep each other’s drafts', async ({ page, consultant, taps }) => {
+  await stockUp(consultant, 'Rose balm', 2000);
+  await consultant.open('sale');
+  const [other] = await Promise.all([page.waitForEvent('popup'), page.evaluate('void open("/app/sale")')]);
+  await expect(row(other, 'Rose balm')).toBeVisible();
+
+  await taps.on(row(page, 'Rose balm'));
+  await expect(row(other, 'Resume: 1 draft')).toBeVisible();
+  await row(other, 'Rose balm').click();
+  await expect(total(other)).toContainText('$20.00');
+  await expect(total(page)).toContainText('$20.00');
+
+  await consultant.open('sale');
+  await expect(row(page, 'Resume: 2 drafts')).toBeVisible();
+});

@@ -25,16 +25,18 @@ export function KitProvider({ children }: { children: ReactNode }): ReactNode {
   const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
   return (
     <ThemeContext value={theme}>
-      <GestureHandlerRootView style={[layout.fill, { backgroundColor: theme.colors.band }]}>
+      <GestureHandlerRootView style={[layout.fill, { backgroundColor: theme.colors.border }]}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-              <IconFontProvider><OverlayProvider>
-                <View style={[layout.column, { backgroundColor: theme.colors.page }]}>
-                  {children}
-                  <OverlayOutlet />
-                </View>
-              </OverlayProvider></IconFontProvider>
+              <IconFontProvider>
+                <OverlayProvider>
+                  <View style={[layout.column, { backgroundColor: theme.colors.page }]}>
+                    {children}
+                    <OverlayOutlet />
+                  </View>
+                </OverlayProvider>
+              </IconFontProvider>
             </PaperProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

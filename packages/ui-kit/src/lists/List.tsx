@@ -31,6 +31,8 @@ type Entry<Item> = { kind: 'row'; key: string; item: Item } | { kind: 'section';
 
 /** The next page is asked for this far from the end, so that it is there before a fast scroll is. */
 const SCREENS_AHEAD = 2;
+/** FlashList would otherwise fill the first screen two rows at a time, measuring after each. */
+const FIRST_SCREEN = { initialDrawBatchSize: 16 };
 const STAY_AT_TOP = { disabled: true };
 const FOLLOW_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
@@ -83,6 +85,7 @@ function Rows<Item>({ props }: { props: ListProps<Item>; covered: boolean }): Re
   return (
     <FlashList
       tabIndex={0}
+      overrideProps={FIRST_SCREEN}
       data={entries}
       keyExtractor={keyOfEntry}
       getItemType={kindOfEntry}
