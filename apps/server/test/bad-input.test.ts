@@ -56,30 +56,29 @@ async function expectNoCrash(response: Response, sent: unknown) {
   expect(response.status, JSON.stringify(sent)?.slice(0, 600)).toBeLessThan(500);
 }
 
-describe.each(Object.keys(routes) as RouteName[])('%s', (name) => {
-  const route: Route = routes[name];
-  test.runIf(route.body || route.query || route.uploadBytes || route.path.includes(':'))(
-    'never answers bad input with a 500',
-    async () => {
-      const shop = await openShop(server, { practice: true });
-      const valid: object = { query: {}, ...(await sampleRequest(name, shop)) };
-      const queryPaths = Object.keys(route.query?.shape ?? {}).map((field) => ['query', field]);
-      const parents = leavesOf(valid).flatMap(({ path }) =>
-        path[0] === 'body' && path.length > 1 ? [path.slice(0, -1)] : [],
-      );
-      const paths = [...leavesOf(valid).map(({ path }) => path), ...parents, ...queryPaths];
+const takesInput = (route: Route) => route.body || route.query || route.uploadBytes || route.path.includes(':');
 
-      for (const [path, odd] of fc.sample(fc.tuple(fc.constantFrom(...paths), oddValue), { seed: 8, numRuns: TRIES })) {
-        const text = typeof odd === 'string' ? odd : JSON.stringify(odd ?? null);
-        const value = path[0] !== 'body' ? Buffer.from(text).toString() : route.uploadBytes ? Buffer.from(text) : odd;
-        const request = replaced(valid, path, value);
-        await expectNoCrash(await shop.send(name, request as never), request);
-      }
-      for (const cursor of route.query?.shape.cursor ? ODD_CURSORS : []) {
-        await expectNoCrash(await shop.send(name, replaced(valid, ['query', 'cursor'], cursor) as never), cursor);
-      }
-    },
-  );
+describe.each((Object.keys(routes) as RouteName[]).filter((name) => takesInput(routes[name])))('%s', (name) => {
+  const route: Route = routes[name];
+  test('never answers bad input with a 500', async () => {
+    const shop = await openShop(server, { practice: true });
+    const valid: object = { query: {}, ...(await sampleRequest(name, shop)) };
+    const queryPaths = Object.keys(route.query?.shape ?? {}).map((field) => ['query', field]);
+    const parents = leavesOf(valid).flatMap(({ path }) =>
+      path[0] === 'body' && path.length > 1 ? [path.slice(0, -1)] : [],
+    );
+    const paths = [...leavesOf(valid).map(({ path }) => path), ...parents, ...queryPaths];
+
+    for (const [path, odd] of fc.sample(fc.tuple(fc.constantFrom(...paths), oddValue), { seed: 8, numRuns: TRIES })) {
+      const text = typeof odd === 'string' ? odd : JSON.stringify(odd ?? null);
+      const value = path[0] !== 'body' ? Buffer.from(text).toString() : route.uploadBytes ? Buffer.from(text) : odd;
+      const request = replaced(valid, path, value);
+      await expectNoCrash(await shop.send(name, request as never), request);
+    }
+    for (const cursor of route.query?.shape.cursor ? ODD_CURSORS : []) {
+      await expectNoCrash(await shop.send(name, replaced(valid, ['query', 'cursor'], cursor) as never), cursor);
+    }
+  });
 });
 
 test('a body nested as deep as its size allows is refused', async () => {
