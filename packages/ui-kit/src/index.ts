@@ -5,6 +5,7 @@ export { makeStyles, useTheme } from './theme/useTheme';
 export { Badge, type BadgeProps } from './basics/Badge';
 export { Button, type Action, type ButtonProps } from './basics/Button';
 export { Chip } from './basics/Chip';
+export { Held } from './basics/Held';
 export { Icon, RoundIcon, type IconName } from './basics/Icon';
 export { IconButton, type IconButtonProps } from './basics/IconButton';
 export { ProgressBar } from './basics/ProgressBar';

@@ -4,6 +4,7 @@ import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-n
 import { makeStyles, useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
+import { steady } from './steady';
 import { Caption, Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -29,7 +30,7 @@ export interface ButtonProps extends Action {
 }
 
 /** A labelled button. It is as wide as its parent, and ignores presses while loading. */
-export function Button(props: ButtonProps): ReactNode {
+export const Button = steady(function Button(props: ButtonProps): ReactNode {
   const { label, icon, variant = 'primary', loading = false, disabledReason, onPress } = props;
   const styles = useStyles();
   const { tones, colors } = useTheme();
@@ -65,7 +66,7 @@ export function Button(props: ButtonProps): ReactNode {
       <Caption align="center">{disabledReason}</Caption>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ spacing, radius }) => ({
   frame: { gap: spacing.xs, maxWidth: '100%' },

@@ -5,6 +5,7 @@ import { makeStyles, useTheme } from '../theme/useTheme';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { layout } from './layout';
+import { steady } from './steady';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,7 +20,7 @@ interface ChipProps extends Action {
 }
 
 /** A small pressable pill: a shortcut, a toggle, or something chosen that can be removed. */
-export function Chip({ label, icon, onPress, selected, disabled, removable, role, style }: ChipProps): ReactNode {
+export const Chip = steady(function Chip({ label, icon, onPress, selected, disabled, removable, role, style }: ChipProps): ReactNode {
   const styles = useStyles();
   const { primary } = useTheme().tones;
   const ink = selected ? primary.onColor : primary.color;
@@ -42,7 +43,7 @@ export function Chip({ label, icon, onPress, selected, disabled, removable, role
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
   target: { justifyContent: 'center', paddingVertical: 2, maxWidth: '100%' },

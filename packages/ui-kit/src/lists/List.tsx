@@ -1,6 +1,7 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { createContext, memo, use, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 
+import { Held } from '../basics/Held';
 import { EmptyState, ErrorState, LoadingState, type EmptyStateProps } from '../page/states';
 import { SectionHeader } from './SectionHeader';
 
@@ -61,12 +62,11 @@ export const CoveredContext = createContext(false);
 
 /** A recycling list of any length, with its loading, empty and error states. It fills a `plain` page. */
 export function List<Item>(props: ListProps<Item>): ReactNode {
-  return <Held covered={use(CoveredContext)} props={props as ListProps<unknown>} />;
+  const rows = useMemo(() => <Rows {...props} />, [props]);
+  return <Held covered={use(CoveredContext)}>{rows}</Held>;
 }
 
-const Held = memo(Rows, (drawn, next) => next.covered || next.props === drawn.props);
-
-function Rows<Item>({ props }: { props: ListProps<Item>; covered: boolean }): ReactNode {
+function Rows<Item>(props: ListProps<Item>): ReactNode {
   const { items, keyOf, sectionOf, renderItem, empty, error, onRefresh } = props;
   const entries = useMemo(() => toEntries(items ?? [], keyOf, sectionOf), [items, keyOf, sectionOf]);
   const renderEntry = useCallback(

@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { steady } from '../basics/steady';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import { makeStyles } from '../theme/useTheme';
@@ -20,7 +21,7 @@ function reveal(scroller: ScrollView | null, start = 0): void {
 }
 
 /** Joined tabs that choose what a list shows. They scroll sideways when they do not fit. */
-export function SegmentedFilter<Value extends string>({
+export const SegmentedFilter = steady(function SegmentedFilter<Value extends string>({
   options,
   value,
   onChange,
@@ -71,7 +72,7 @@ export function SegmentedFilter<Value extends string>({
       </View>
     </ScrollView>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, tones, spacing, radius }) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },
