@@ -1,13 +1,12 @@
 import { couponCodesField } from '@direct-sales/contract';
-import { cleanCouponCode, couponObstacle, formatMoney } from '@direct-sales/domain';
+import { cleanCouponCode, formatMoney } from '@direct-sales/domain';
 import { Button, Card, ListRow, Sheet, TextField } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { addCoupon } from './cart';
 import { describeCoupon } from './describe-coupon';
 import { priceCart } from './price-cart';
+import { suggestCoupons } from './suggest-coupons';
 import type { CartEditor } from './use-cart';
-
-const MOST_SUGGESTIONS = 4;
 
 /** What adding a code would do: the reason that it is refused, or what it takes off the goods. */
 function tryCoupon({ cart, pricing, totals }: CartEditor, code: string): { problem?: string; savedCents: number } {
@@ -24,11 +23,11 @@ export function CouponSheet({ editor, onClose }: { editor: CartEditor; onClose: 
   const [text, setText] = useState('');
   const [problem, setProblem] = useState<string>();
   const typed = cleanCouponCode(text);
-  const suggestions = (pricing.coupons ?? [])
-    .filter((coupon) => coupon.code.includes(typed) && !cart.couponCodes.includes(coupon.code))
-    .filter((coupon) => !couponObstacle(coupon, 'customer', pricing.today))
-    .slice(0, MOST_SUGGESTIONS)
-    .map((coupon) => ({ coupon, ...tryCoupon(editor, coupon.code) }));
+  const wanted = { typed, entered: cart.couponCodes, kind: 'customer', today: pricing.today } as const;
+  const suggestions = suggestCoupons(pricing.coupons ?? [], wanted).map((coupon) => ({
+    coupon,
+    ...tryCoupon(editor, coupon.code),
+  }));
 
   function apply(code: string): void {
     const refusal = tryCoupon(editor, code).problem;

@@ -6,7 +6,7 @@ import { matchingProducts, PagedList, ProductPicture, ScanSheet, Screen } from '
 import { useProductLookup, useSearch } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { putRead, useAppDispatch, usePages } from '../../store';
-import { availability } from './wording';
+import { availability } from '../../components/products/availability';
 
 const FILTERS = [
   { value: 'all', label: 'All' },

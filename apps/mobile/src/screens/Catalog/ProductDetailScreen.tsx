@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useRead } from '../../store';
 import { AddToCartSheet } from '../Wholesale/components/AddToCartSheet';
-import { availability } from './wording';
+import { availability } from '../../components/products/availability';
 
 const KINDS = { corporate: 'Corporate', custom: 'Custom', bundle: 'Bundle' };
 

@@ -1,5 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { QueryStatus } from '@reduxjs/toolkit/query';
 import { useCallback } from 'react';
 import { useStore } from 'react-redux';
 import type { RootState } from '../store';
@@ -15,13 +14,19 @@ export function useRefresh(key: string | null, refetch: () => unknown): void {
     useCallback(() => {
       if (key === null) return;
       let watching = true;
-      function refetchIfDue(stale: string): void {
-        const { freshness, reads } = store.getState();
-        if (watching && !freshness[stale] && reads.queries[stale]?.status !== QueryStatus.pending) refetch();
+      let fetching = false;
+      const isDue = (): boolean => watching && !store.getState().freshness[key];
+
+      // `refetch` joins a request that is under way, even after `putRead`, and the read is then still stale.
+      async function fetchUntilFresh(): Promise<void> {
+        fetching = true;
+        do await refetch();
+        while (isDue());
+        fetching = false;
       }
 
-      refetch();
-      const unsubscribe = store.subscribe(() => queueMicrotask(() => refetchIfDue(key)));
+      void fetchUntilFresh();
+      const unsubscribe = store.subscribe(() => queueMicrotask(() => !fetching && isDue() && fetchUntilFresh()));
       return () => {
         watching = false;
         unsubscribe();

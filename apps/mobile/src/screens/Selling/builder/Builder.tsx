@@ -1,5 +1,5 @@
 import { countOf } from '@direct-sales/domain';
-import { Button, EmptyState, Grow, Inline, ListRow, SectionHeader, Stack, useToast } from '@direct-sales/ui-kit';
+import { Button, EmptyState, Grow, Inline, ListRow, SectionHeader, Stack, useToast , Held } from '@direct-sales/ui-kit';
 import type { MenuAction } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '../../../components';
@@ -81,6 +81,7 @@ export function Builder(props: DraftProps): ReactElement {
       menu={menu}
       footer={<CartFooter totals={editor.totals} action={pay} />}
     >
+<Held covered={picking}>
       <Stack padding="md">
         {sources.order && <ChangedElsewhere open={open} latest={sources.order} />}
         <SaleCard open={open} partyTitle={sources.party?.title} />
@@ -105,6 +106,7 @@ export function Builder(props: DraftProps): ReactElement {
           <DetailRows editor={editor} />
         </>
       )}
+</Held>
       <CartPicker
         editor={editor}
         visible={picking}

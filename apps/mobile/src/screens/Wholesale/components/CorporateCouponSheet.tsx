@@ -1,16 +1,15 @@
 import type { WholesaleCart } from '@direct-sales/contract';
-import { cleanCouponCode, couponObstacle } from '@direct-sales/domain';
+import { cleanCouponCode } from '@direct-sales/domain';
 import { Button, Card, ListRow, Sheet, TextField } from '@direct-sales/ui-kit';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useDates } from '../../../components';
 import { describeCoupon } from '../../../components/cart/describe-coupon';
+import { suggestCoupons } from '../../../components/cart/suggest-coupons';
 import { messageOf } from '../../../components/use-show-error';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useWrite } from '../../../store';
 import { useCorporateCoupons } from '../use-cart';
-
-const MOST_OFFERED = 4;
 
 /** Takes a corporate coupon's code. It steps aside while she enters one from a flyer, and then offers that too. */
 export function CorporateCouponSheet({ cart, onClose }: { cart: WholesaleCart; onClose: () => void }): ReactElement {
@@ -20,10 +19,7 @@ export function CorporateCouponSheet({ cart, onClose }: { cart: WholesaleCart; o
   const [text, setText] = useState('');
   const [refusal, setRefusal] = useState<{ text: string; message: string }>();
   const typed = cleanCouponCode(text);
-  const offered = useCorporateCoupons()
-    .filter(({ code }) => code.includes(typed) && !cart.couponCodes.includes(code))
-    .filter((coupon) => !couponObstacle(coupon, 'wholesale', today))
-    .slice(0, MOST_OFFERED);
+  const offered = suggestCoupons(useCorporateCoupons(), { typed, entered: cart.couponCodes, kind: 'wholesale', today });
 
   function apply(code: string): void {
     update
