@@ -1,7 +1,7 @@
 import type { PartyInput } from '@direct-sales/contract';
 import { shiftDay } from '@direct-sales/domain';
 import { newId } from '../../ids';
-import { DAY, iso } from '../../time';
+import { DAY, iso, MINUTE } from '../../time';
 import { requestChat } from '../chat/entry';
 import { updateSalesPage } from '../chat/sales-page';
 import { createInvoice, sendInvoice } from '../invoices/invoices';
@@ -33,7 +33,8 @@ function planParty(
 ): Promise<string> {
   return shop.books.transact(async (tx) => {
     const hostIds = hosts.map((name) => shop.idOf(name));
-    const party = { title, startsAt: iso(tx.now + inDays * DAY), location: '12 Sample Street', hostIds };
+    const startsAt = iso(tx.now - (tx.now % (30 * MINUTE)) + inDays * DAY);
+    const party = { title, startsAt, location: '12 Sample Street', hostIds };
     const { id } = await createParty(tx, { ...party, type: 'inPerson', creditRule: CREDIT_RULE, saveAsDefault: true });
     for (const name of guests) await addGuest(tx, id, { contactId: shop.idOf(name), response: 'yes' });
     return id;
