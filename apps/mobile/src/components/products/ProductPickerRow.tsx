@@ -2,6 +2,7 @@ import type { CatalogItem } from '@direct-sales/contract';
 import { formatMoney, MAX_QTY } from '@direct-sales/domain';
 import { ListRow, Stepper, Text } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
+import { availability } from './availability';
 import { ProductPicture } from './ProductPicture';
 
 interface Props {
@@ -17,7 +18,7 @@ interface Props {
 export function ProductPickerRow({ product, priceCents, qty, onPress, onChangeQty, onTypeQty }: Props): ReactElement {
   const { name, sku, available, discontinued } = product;
   const price = formatMoney(priceCents);
-  const stock = available > 0 ? `${available} available` : 'None in stock';
+  const stock = availability(product);
   const stockTone = available > 0 && available >= qty ? 'secondary' : 'warning';
   const row = { title: name, leading: <ProductPicture product={product} />, onPress };
 
