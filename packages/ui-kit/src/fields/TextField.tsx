@@ -74,7 +74,7 @@ export function TextField(props: TextFieldProps): ReactNode {
         secureTextEntry={kind === 'password' && !revealed}
         onChangeText={onChange}
         onSubmitEditing={onSubmit && (() => onSubmit())}
-        style={[inputProps.style, input.multiline && styles.multiline]}
+        style={[inputProps.style, input.multiline && !action && styles.multiline]}
       />
       {suffix ? (
         <Text tone="secondary" style={styles.suffix}>
