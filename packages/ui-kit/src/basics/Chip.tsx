@@ -20,7 +20,16 @@ interface ChipProps extends Action {
 }
 
 /** A small pressable pill: a shortcut, a toggle, or something chosen that can be removed. */
-export const Chip = steady(function Chip({ label, icon, onPress, selected, disabled, removable, role, style }: ChipProps): ReactNode {
+export const Chip = steady(function Chip({
+  label,
+  icon,
+  onPress,
+  selected,
+  disabled,
+  removable,
+  role,
+  style,
+}: ChipProps): ReactNode {
   const styles = useStyles();
   const { primary } = useTheme().tones;
   const ink = selected ? primary.onColor : primary.color;

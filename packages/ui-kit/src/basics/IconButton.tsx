@@ -18,7 +18,14 @@ export interface IconButtonProps {
 }
 
 /** A round button that shows only an icon. */
-export const IconButton = steady(function IconButton({ icon, label, onPress, tone = 'primary', disabled, loading }: IconButtonProps): ReactNode {
+export const IconButton = steady(function IconButton({
+  icon,
+  label,
+  onPress,
+  tone = 'primary',
+  disabled,
+  loading,
+}: IconButtonProps): ReactNode {
   const { color } = useTheme().tones[tone];
   return (
     <Touchable

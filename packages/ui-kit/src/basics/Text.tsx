@@ -30,7 +30,11 @@ export function Text({ variant = 'body', tone, align, style, ...rest }: TextProp
   const { colors, tones } = useTheme();
   const color = tone === 'secondary' ? colors.secondaryText : tone ? tones[tone].color : colors.text;
   return (
-    <NativeText maxFontSizeMultiplier={2} {...rest} style={[variants[variant], sharedStyle({ color, textAlign: align }), style]} />
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...rest}
+      style={[variants[variant], sharedStyle({ color, textAlign: align }), style]}
+    />
   );
 }
 

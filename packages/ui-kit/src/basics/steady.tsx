@@ -21,7 +21,10 @@ export function steady<Props extends object>(Component: (props: Props) => ReactN
       const relays: Record<string, Handler> = {};
       return (name: string) => (relays[name] ??= (...args) => latest.current[name]?.(...args));
     });
-    const relayed = Object.entries(props).map(([name, value]) => [name, isHandler(name, value) ? relayOf(name) : value]);
+    const relayed = Object.entries(props).map(([name, value]) => [
+      name,
+      isHandler(name, value) ? relayOf(name) : value,
+    ]);
     return <Memoised {...Object.fromEntries(relayed)} />;
   };
 }

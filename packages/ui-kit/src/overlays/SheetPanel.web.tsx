@@ -4,11 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles } from '../theme/useTheme';
 
-const { slide } = StyleSheet.create({ slide: {
-  animationKeyframes: { from: { transform: 'translateY(32px)' } },
-  animationDuration: '160ms',
-  animationTimingFunction: 'ease-out',
-} as ViewStyle });
+const { slide } = StyleSheet.create({
+  slide: {
+    animationKeyframes: { from: { transform: 'translateY(32px)' } },
+    animationDuration: '160ms',
+    animationTimingFunction: 'ease-out',
+  } as ViewStyle,
+});
 
 /** In a browser the panel is laid out and slid by CSS. The phone's would measure and move it in script, frame by frame. */
 export function SheetPanel({ children }: { children: ReactNode }): ReactNode {
@@ -16,7 +18,11 @@ export function SheetPanel({ children }: { children: ReactNode }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={styles.room}>
-      <ScrollView keyboardShouldPersistTaps="handled" style={[styles.panel, slide]} contentContainerStyle={{ paddingBottom: bottom }}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={[styles.panel, slide]}
+        contentContainerStyle={{ paddingBottom: bottom }}
+      >
         {children}
       </ScrollView>
     </View>

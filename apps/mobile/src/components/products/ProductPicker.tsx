@@ -112,7 +112,17 @@ function OpenProductPicker(props: ProductPickerProps): ReactElement {
       />
       <ScanSheet visible={scanning} onScan={(code) => void scan(code)} onClose={() => setScanning(false)} />
       {typingFor && qtyOf && (
-        <UnitsSheet title="Quantity" subtitle={typingFor.name} initial={qtyOf(typingFor.id)} submitLabel="Done" onSubmit={(qty) => { onChangeQty(typingFor, qty); setTypingFor(undefined); }} onClose={() => setTypingFor(undefined)} />
+        <UnitsSheet
+          title="Quantity"
+          subtitle={typingFor.name}
+          initial={qtyOf(typingFor.id)}
+          submitLabel="Done"
+          onSubmit={(qty) => {
+            onChangeQty(typingFor, qty);
+            setTypingFor(undefined);
+          }}
+          onClose={() => setTypingFor(undefined)}
+        />
       )}
     </ModalScreen>
   );

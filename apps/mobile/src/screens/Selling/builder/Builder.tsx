@@ -1,5 +1,5 @@
 import { countOf } from '@direct-sales/domain';
-import { Button, EmptyState, Grow, Inline, ListRow, SectionHeader, Stack, useToast , Held } from '@direct-sales/ui-kit';
+import { Button, EmptyState, Grow, Inline, ListRow, SectionHeader, Stack, useToast, Held } from '@direct-sales/ui-kit';
 import type { MenuAction } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '../../../components';
@@ -81,32 +81,32 @@ export function Builder(props: DraftProps): ReactElement {
       menu={menu}
       footer={<CartFooter totals={editor.totals} action={pay} />}
     >
-<Held covered={picking}>
-      <Stack padding="md">
-        {sources.order && <ChangedElsewhere open={open} latest={sources.order} />}
-        <SaleCard open={open} partyTitle={sources.party?.title} />
-        {offer}
-      </Stack>
-      {isEmpty ? (
-        <EmptyState
-          icon="cart-outline"
-          title="Nothing in the cart"
-          message="Choose or scan what you sell."
-          action={pick}
-        />
-      ) : (
-        <>
-          <SectionHeader title="Products" figure={countOf(draft.cart.lines.length, 'line')} />
-          <CartLines editor={editor} halfPriceItems={sources.contact?.halfPriceItems} />
-          <ListRow icon="plus" iconTone="primary" title={pick.label} onPress={pick.onPress} />
-          <SectionHeader title="Savings" />
-          <RewardRows editor={editor} host={sources.contact} />
-          <CartCoupons editor={editor} />
-          <SectionHeader title="Delivery and tax" />
-          <DetailRows editor={editor} />
-        </>
-      )}
-</Held>
+      <Held covered={picking}>
+        <Stack padding="md">
+          {sources.order && <ChangedElsewhere open={open} latest={sources.order} />}
+          <SaleCard open={open} partyTitle={sources.party?.title} />
+          {offer}
+        </Stack>
+        {isEmpty ? (
+          <EmptyState
+            icon="cart-outline"
+            title="Nothing in the cart"
+            message="Choose or scan what you sell."
+            action={pick}
+          />
+        ) : (
+          <>
+            <SectionHeader title="Products" figure={countOf(draft.cart.lines.length, 'line')} />
+            <CartLines editor={editor} halfPriceItems={sources.contact?.halfPriceItems} />
+            <ListRow icon="plus" iconTone="primary" title={pick.label} onPress={pick.onPress} />
+            <SectionHeader title="Savings" />
+            <RewardRows editor={editor} host={sources.contact} />
+            <CartCoupons editor={editor} />
+            <SectionHeader title="Delivery and tax" />
+            <DetailRows editor={editor} />
+          </>
+        )}
+      </Held>
       <CartPicker
         editor={editor}
         visible={picking}
