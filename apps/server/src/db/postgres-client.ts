@@ -8,11 +8,17 @@ const MOST_UNANSWERED = 16;
 /** A write that asks for nothing back. */
 const PLAIN_WRITE = /^(insert|update|delete) (?!.* returning )/s;
 
+/**
+ * A plan that is kept suits the average account, and can be a hundred times slower on a large one. So only inserts
+ * and the look-ups of an account by its unique key, which have one plan whoever asks, are kept.
+ */
+const HAS_ONE_PLAN = /^(insert into \S+ \([^)]*\) values|update "accounts" |select "accounts"\.)/;
+
 const names = new Map<string, string>();
 
 /** PostgreSQL parses and plans a named statement once per connection. */
 function nameOf(sql: string): string | undefined {
-  if (!names.has(sql) && names.size < MOST_NAMED && sql.length <= LONGEST_NAMED_SQL && sql.includes('$1')) {
+  if (!names.has(sql) && names.size < MOST_NAMED && sql.length <= LONGEST_NAMED_SQL && HAS_ONE_PLAN.test(sql)) {
     names.set(sql, `statement${names.size}`);
   }
   return names.get(sql);
