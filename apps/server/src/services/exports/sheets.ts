@@ -7,6 +7,7 @@ import type { Books } from '../../db/books';
 import { toOrder } from '../orders/order-rows';
 import { csvLines, toCsv, type Cell } from './csv';
 import { pagesOf } from './pages';
+import { selectStockWithProducts } from '../stock/stock-rows';
 
 type Columns<Row> = Record<string, (row: Row) => Cell>;
 
@@ -26,11 +27,7 @@ function localTime(books: Books, at: number | string | null): Cell {
 
 /** Its headings are those that the import reads. */
 function inventory(books: Books): AsyncGenerator<string> {
-  const rows = books
-    .select('stock')
-    .innerJoin('products', (join) =>
-      join.onRef('products.accountId', '=', 'stock.productOwner').onRef('products.id', '=', 'stock.productId'),
-    )
+  const rows = selectStockWithProducts(books)
     .selectAll('stock')
     .select(['sku', 'name', 'barcode', 'description', 'source', 'priceCents', 'wholesaleCents', 'discontinued']);
   return write(pagesOf(rows, { by: { 'stock.search': 'text', productId: 'text' } }), {

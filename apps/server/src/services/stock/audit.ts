@@ -1,6 +1,7 @@
 import { incomingOf, owedOf, refillNeed, stockChange } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import { Tally, type Audit } from '../check/audit';
+import { selectStockWithProducts } from './stock-rows';
 
 /** Stock equals its ledger, the ledger and every counter equal the orders, and the cart equals the refill rule. */
 export const auditStock: Audit = (books, compare) => {
@@ -30,11 +31,7 @@ export const auditStock: Audit = (books, compare) => {
         const { productId, held, open, short, waiting, dropship } = claim;
         add(productId, { claims: 1, claimsHeld: held, claimsOpen: open, short, waiting: dropship ? 0 : waiting });
       }
-      const items = books
-        .select('stock')
-        .innerJoin('products', (join) =>
-          join.onRef('products.accountId', '=', 'stock.productOwner').onRef('products.id', '=', 'stock.productId'),
-        );
+      const items = selectStockWithProducts(books);
       for (const item of await items.selectAll('stock').select(['name', 'discontinued']).execute()) {
         const sum = (name: string): number => tally.of(`${item.productId} ${name}`);
         const check = (what: string, stored: number, expected: number) =>

@@ -9,7 +9,7 @@ import { NotFound } from '../../errors';
 import { iso } from '../../time';
 import { loadProduct } from '../catalog/product-rows';
 import { changeShelves } from './shelves';
-import { byProduct } from './stock-rows';
+import { byProduct, selectStockWithProducts } from './stock-rows';
 
 /** Each is the condition of an index. */
 export const STOCK_FILTERS = {
@@ -48,11 +48,7 @@ function toItem(row: ItemRow): InventoryItem {
 }
 
 export async function listInventory(books: Books, query: InventoryQuery): Promise<Page<InventoryItem>> {
-  let rows = books
-    .select('stock')
-    .innerJoin('products', (join) =>
-      join.onRef('products.accountId', '=', 'stock.productOwner').onRef('products.id', '=', 'stock.productId'),
-    )
+  let rows = selectStockWithProducts(books)
     .select(['productId', 'stock.search', 'qty', 'minQty', 'held', 'undelivered', 'handedOver', 'incoming', 'waiting'])
     .select(['refillQty', 'manualQty', 'costMills', 'updatedAt', 'source', 'sku', 'name', 'barcode', 'imageUrl'])
     .select(['priceCents', 'wholesaleCents', 'discontinued'])

@@ -1,5 +1,7 @@
 import { EMPTY_STOCK, type Claim, type Product, type Shelf, type Stock } from '@direct-sales/domain';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Books } from '../../db/books';
+import type { Tables } from '../../db/tables';
 import type { ClaimRow, StockRow } from '../../db/tables/stock';
 
 const COUNTERS = Object.keys(EMPTY_STOCK) as (keyof Stock)[];
@@ -31,4 +33,15 @@ export async function toShelves(books: Books, products: Product[], rows: Map<str
 
 export function byProduct<Row extends { productId: string }>(rows: readonly Row[]): Map<string, Row> {
   return new Map(rows.map((row) => [row.productId, row]));
+}
+
+/** Her stock rows, each with the product row that describes it: her own, or the operator's. */
+export function selectStockWithProducts(
+  books: Books,
+): SelectQueryBuilder<Tables, 'stock' | 'products', Record<never, never>> {
+  return books
+    .select('stock')
+    .innerJoin('products', (join) =>
+      join.onRef('products.accountId', '=', 'stock.productOwner').onRef('products.id', '=', 'stock.productId'),
+    );
 }
