@@ -8,15 +8,18 @@ export { Chip } from './basics/Chip';
 export { Held } from './basics/Held';
 export { Icon, RoundIcon, type IconName } from './basics/Icon';
 export { IconButton, type IconButtonProps } from './basics/IconButton';
+export { Later } from './basics/Later';
 export { ProgressBar } from './basics/ProgressBar';
 export { Grow, Inline, Stack } from './basics/Stack';
+export { steady } from './basics/steady';
 export { Text } from './basics/Text';
-export { Touchable } from './basics/Touchable';
+export { Box, Touchable } from './elements';
 
 export { AppBar } from './page/AppBar';
 export { Notice } from './page/Notice';
 export { Page, type PageProps } from './page/Page';
 export { EmptyState, ErrorState, LoadingState, type EmptyStateProps } from './page/states';
+export { TabBar, type TabBarItem } from './page/TabBar';
 export { TotalsFooter } from './page/TotalsFooter';
 
 export { CoveredContext, List, type ListProps } from './lists/List';

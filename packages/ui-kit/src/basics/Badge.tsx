@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '../elements';
 import { sharedStyle } from '../theme/sharedStyle';
 import { radius, spacing, type Tone } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
@@ -17,14 +18,14 @@ export interface BadgeProps {
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
   const { tones } = useTheme();
   return (
-    <View style={styles.line}>
-      <View style={[styles.badge, sharedStyle({ backgroundColor: tones[tone].soft })]}>
+    <Box style={styles.line}>
+      <Box style={[styles.badge, sharedStyle({ backgroundColor: tones[tone].soft })]}>
         {icon && <Icon name={icon} size={14} tone={tone} />}
         <Text variant="label" tone={tone} style={styles.label}>
           {label}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

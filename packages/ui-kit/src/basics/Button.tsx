@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Box, Touchable } from '../elements';
+import { sharedStyle } from '../theme/sharedStyle';
 import { makeStyles, useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
 import { steady } from './steady';
 import { Caption, Text } from './Text';
-import { Touchable } from './Touchable';
 
 /** Something she can do, offered by an empty state, a notice or a header. */
 export interface Action {
@@ -39,18 +40,18 @@ export const Button = steady(function Button(props: ButtonProps): ReactNode {
   const tone = tones[disabled ? 'neutral' : variant === 'danger' || props.destructive ? 'danger' : 'primary'];
   const ink = filled && !disabled ? tone.onColor : tone.color;
   return (
-    <View style={[styles.frame, props.style]}>
+    <Box style={[styles.frame, props.style]}>
       <Touchable
         aria-label={props.accessibilityLabel ?? label}
         aria-busy={loading}
         disabled={disabled || loading}
         filled={variant !== 'text'}
-        onPress={() => onPress()}
+        onPress={onPress}
         style={[
           styles.button,
           !props.compact && variant !== 'text' && styles.roomy,
-          filled && { backgroundColor: disabled ? tone.soft : tone.color },
-          variant === 'outlined' && { borderWidth: 1, borderColor: ink, backgroundColor: colors.card },
+          filled && sharedStyle({ backgroundColor: disabled ? tone.soft : tone.color }),
+          variant === 'outlined' && sharedStyle({ borderWidth: 1, borderColor: ink, backgroundColor: colors.card }),
           disabled && !filled && styles.dimmed,
         ]}
       >
@@ -59,12 +60,12 @@ export const Button = steady(function Button(props: ButtonProps): ReactNode {
         ) : (
           icon && <Icon name={icon} size={20} color={ink} />
         )}
-        <Text variant="strong" align="center" style={[layout.shrink, { color: ink }]}>
+        <Text variant="strong" align="center" style={[layout.shrink, sharedStyle({ color: ink })]}>
           {label}
         </Text>
       </Touchable>
       <Caption align="center">{disabledReason}</Caption>
-    </View>
+    </Box>
   );
 });
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
+import { Box, Touchable } from '../elements';
 import { makeStyles, useTheme } from '../theme/useTheme';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { steady } from './steady';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface ChipProps extends Action {
   /** Given at all, makes the chip a checkbox. */
@@ -40,16 +40,16 @@ export const Chip = steady(function Chip({
       aria-checked={selected}
       aria-label={removable ? `Remove ${label}` : label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.target, disabled && styles.dimmed, style]}
     >
-      <View style={[styles.pill, selected && styles.selected]}>
+      <Box style={[styles.pill, selected && styles.selected]}>
         {icon && <Icon name={icon} size={18} color={ink} />}
         <Text variant="label" style={[layout.shrink, styles.label, { color: ink }]}>
           {label}
         </Text>
         {removable && <Icon name="close" size={16} color={ink} />}
-      </View>
+      </Box>
     </Touchable>
   );
 });

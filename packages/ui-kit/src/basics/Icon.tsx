@@ -1,8 +1,8 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { createContext, use, type ComponentProps, type ReactNode } from 'react';
-import { Text, View } from 'react-native';
 
+import { Box, Words } from '../elements';
 import { sharedStyle } from '../theme/sharedStyle';
 import type { Tone } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
@@ -37,9 +37,9 @@ export function Icon({ name, size = 24, tone = 'primary', color }: IconProps): R
     userSelect: 'none',
   });
   return (
-    <Text aria-hidden allowFontScaling={false} style={style}>
+    <Words aria-hidden allowFontScaling={false} style={style}>
       {loaded && String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
-    </Text>
+    </Words>
   );
 }
 
@@ -48,7 +48,7 @@ export function RoundIcon({ name, size = 36, tone = 'accent' }: Omit<IconProps, 
   const { tones, colors } = useTheme();
   const { mark, onColor } = tones[tone];
   return (
-    <View
+    <Box
       style={sharedStyle({
         width: size,
         height: size,
@@ -59,6 +59,6 @@ export function RoundIcon({ name, size = 36, tone = 'accent' }: Omit<IconProps, 
       })}
     >
       <Icon name={name} size={Math.round(size * 0.56)} color={tone === 'accent' ? colors.white : onColor} />
-    </View>
+    </Box>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { Touchable } from '../elements';
 import { radius, type Tone } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { steady } from './steady';
-import { Touchable } from './Touchable';
 
 export interface IconButtonProps {
   icon: IconName;
@@ -32,7 +32,7 @@ export const IconButton = steady(function IconButton({
       aria-label={label}
       aria-busy={loading}
       disabled={disabled || loading}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, disabled && styles.dimmed]}
     >
       {loading ? <ActivityIndicator aria-hidden color={color} /> : <Icon name={icon} color={color} />}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '../elements';
 import type { Tone } from '../theme/themes';
 import { makeStyles, useTheme } from '../theme/useTheme';
 
@@ -18,7 +18,7 @@ export function ProgressBar({ value, label, tone = 'primary' }: ProgressBarProps
   const { tones } = useTheme();
   const percent = Math.round(Math.min(1, Math.max(0, value || 0)) * 100);
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={label}
@@ -27,8 +27,8 @@ export function ProgressBar({ value, label, tone = 'primary' }: ProgressBarProps
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.done, { width: `${percent}%`, backgroundColor: tones[tone].mark }]} />
-    </View>
+      <Box style={[styles.done, { width: `${percent}%`, backgroundColor: tones[tone].mark }]} />
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { View, type FlexStyle, type StyleProp, type ViewStyle } from 'react-native';
+import type { FlexStyle, StyleProp, ViewStyle } from 'react-native';
 
+import { Box } from '../elements';
 import { hasLargeText } from '../theme/largeText';
 import { sharedStyle } from '../theme/sharedStyle';
 import { spacing, type Space } from '../theme/themes';
@@ -22,7 +23,7 @@ interface InlineProps extends StackProps {
 /** Children one under another, evenly spaced. */
 export function Stack({ children, gap = 'md', padding, align, style }: StackProps): ReactNode {
   const spaces = { gap: gap === 'none' ? 0 : spacing[gap], padding: padding && spacing[padding] };
-  return <View style={[sharedStyle({ ...spaces, alignItems: align }), style]}>{children}</View>;
+  return <Box style={[sharedStyle({ ...spaces, alignItems: align }), style]}>{children}</Box>;
 }
 
 /** Children side by side, evenly spaced. */
@@ -34,7 +35,7 @@ export function Inline({ gap = 'sm', align = 'center', justify, wrap, style, ...
 
 /** Inside an `Inline`, takes an equal share of the room that is left. */
 export function Grow({ children }: { children?: ReactNode }): ReactNode {
-  return <View style={hasLargeText() ? { flexGrow: 1, flexShrink: 1 } : { flex: 1 }}>{children}</View>;
+  return <Box style={hasLargeText() ? { flexGrow: 1, flexShrink: 1 } : { flex: 1 }}>{children}</Box>;
 }
 
 function isGrow(child: ReactNode): boolean {

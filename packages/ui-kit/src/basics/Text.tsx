@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
+import { Words } from '../elements';
+import type { WordsProps } from '../elements/props';
 import { sharedStyle } from '../theme/sharedStyle';
 import type { Tone } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
@@ -19,7 +21,7 @@ const variants = StyleSheet.create({
 
 export type TextTone = Tone | 'secondary';
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends WordsProps {
   variant?: keyof typeof variants;
   tone?: TextTone;
   align?: 'left' | 'center' | 'right';
@@ -30,8 +32,8 @@ export function Text({ variant = 'body', tone, align, style, ...rest }: TextProp
   const { colors, tones } = useTheme();
   const color = tone === 'secondary' ? colors.secondaryText : tone ? tones[tone].color : colors.text;
   return (
-    <NativeText
-      maxFontSizeMultiplier={2}
+    <Words
+      maxFontSizeMultiplier={variant === 'display' ? 1.4 : 2}
       {...rest}
       style={[variants[variant], sharedStyle({ color, textAlign: align }), style]}
     />

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Button, type Action } from '../basics/Button';
 import { layout } from '../basics/layout';
 import { Text } from '../basics/Text';
+import { Box } from '../elements';
 import { makeStyles } from '../theme/useTheme';
 
 interface CardProps {
@@ -20,17 +21,17 @@ interface CardProps {
 export function Card({ children, title, action, flush, style }: CardProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.card, style]}>
+    <Box style={[styles.card, style]}>
       {title ? (
-        <View style={styles.head}>
+        <Box style={styles.head}>
           <Text variant="strong" role="heading" aria-level={2} style={layout.fill}>
             {title}
           </Text>
           {action && <Button {...action} variant="text" />}
-        </View>
+        </Box>
       ) : null}
-      <View style={flush ? styles.rows : [styles.padded, title ? styles.underTitle : null]}>{children}</View>
-    </View>
+      <Box style={flush ? styles.rows : [styles.padded, title ? styles.underTitle : null]}>{children}</Box>
+    </Box>
   );
 }
 

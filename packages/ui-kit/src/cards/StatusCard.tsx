@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Badge } from '../basics/Badge';
 import { IconButton, type IconButtonProps } from '../basics/IconButton';
 import { layout } from '../basics/layout';
 import { Inline } from '../basics/Stack';
 import { Text } from '../basics/Text';
+import { Box } from '../elements';
 import { spacing, type Tone } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 import { Card } from './Card';
@@ -38,10 +39,10 @@ export function StatusCard({
   const { tones } = useTheme();
   return (
     <Card style={[styles.card, style]}>
-      <View style={[styles.stripe, { backgroundColor: tones[tone].mark }]} />
+      <Box style={[styles.stripe, { backgroundColor: tones[tone].mark }]} />
       <Inline gap="md" align="flex-start">
         {leading}
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Inline wrap justify="space-between" gap="xs">
             <Text variant="heading" role="heading" aria-level={2} style={layout.shrink}>
               {title}
@@ -53,11 +54,11 @@ export function StatusCard({
               {line}
             </Text>
           ))}
-        </View>
+        </Box>
         {action && (
-          <View style={styles.action}>
+          <Box style={styles.action}>
             <IconButton {...action} />
-          </View>
+          </Box>
         )}
       </Inline>
       {children}
@@ -68,7 +69,7 @@ export function StatusCard({
 const STRIPE = 7;
 
 const styles = StyleSheet.create({
-  card: { paddingLeft: STRIPE, borderLeftWidth: 0 },
+  card: { position: 'relative', paddingLeft: STRIPE, borderLeftWidth: 0 },
   stripe: { position: 'absolute', top: 0, bottom: 0, left: -STRIPE, width: STRIPE },
   words: { flex: 1, gap: 2 },
   action: { margin: -spacing.md + 2 },

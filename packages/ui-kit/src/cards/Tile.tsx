@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Icon, type IconName } from '../basics/Icon';
 import { layout } from '../basics/layout';
 import { Inline } from '../basics/Stack';
 import { Text } from '../basics/Text';
-import { Touchable } from '../basics/Touchable';
+import { Box, Touchable } from '../elements';
 import type { Tone } from '../theme/themes';
 import { makeStyles, useTheme } from '../theme/useTheme';
 
@@ -34,16 +33,16 @@ export function Tile({ label, icon, count, tone = 'primary', wide, onPress }: Ti
     <Touchable
       filled
       aria-label={count === undefined ? label : `${label}, ${count}`}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.tile, wide && styles.wide, { backgroundColor: tones[tone].deep }]}
     >
-      <View style={styles.top}>
+      <Box style={styles.top}>
         <Icon name={icon} size={40} color={colors.white} />
         {wide && name}
         <Text variant="display" maxFontSizeMultiplier={1.3} style={styles.ink}>
           {count ?? '–'}
         </Text>
-      </View>
+      </Box>
       {!wide && name}
     </Touchable>
   );

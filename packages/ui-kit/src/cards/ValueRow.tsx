@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Text } from '../basics/Text';
+import { Box } from '../elements';
 import { spacing, type Tone } from '../theme/themes';
 
 export interface ValueRowProps {
@@ -17,8 +18,8 @@ export interface ValueRowProps {
 export function ValueRow({ label, value, caption, tone, strong }: ValueRowProps): ReactNode {
   const variant = strong ? 'strong' : 'body';
   return (
-    <View accessible style={styles.row}>
-      <View style={styles.label}>
+    <Box accessible style={styles.row}>
+      <Box style={styles.label}>
         <Text variant={variant} tone={strong ? undefined : 'secondary'}>
           {label}
         </Text>
@@ -27,11 +28,11 @@ export function ValueRow({ label, value, caption, tone, strong }: ValueRowProps)
             {caption}
           </Text>
         ) : null}
-      </View>
+      </Box>
       <Text variant={variant} tone={tone} align="right" style={styles.value}>
         {value}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Text } from '../basics/Text';
+import { Box } from '../elements';
 import { makeStyles } from '../theme/useTheme';
 
 interface BarChartProps {
@@ -24,26 +24,26 @@ export function BarChart({ bars, summary, height = 120 }: BarChartProps): ReactN
   const highest = values.indexOf(high);
   const small = { variant: 'caption', align: 'center', maxFontSizeMultiplier: 1.2 } as const;
   return (
-    <View accessible role="img" aria-label={summary} style={styles.chart}>
+    <Box accessible role="img" aria-label={summary} style={styles.chart}>
       {bars.map(({ label, value, figure }, index) => (
-        <View key={index} style={styles.column}>
+        <Box key={index} style={styles.column}>
           {figure && (bars.length <= ROOM_FOR_FIGURES || index === highest) ? (
             <Text {...small} style={styles.figure}>
               {figure}
             </Text>
           ) : null}
-          <View
+          <Box
             style={[styles.bar, index === bars.length - 1 && styles.latest, { height: Math.max(0, value) * scale }]}
           />
-          <View style={[styles.baseline, { height: 1 - low * scale }]}>
-            <View style={[styles.loss, { height: Math.max(0, -value) * scale }]} />
-          </View>
+          <Box style={[styles.baseline, { height: 1 - low * scale }]}>
+            <Box style={[styles.loss, { height: Math.max(0, -value) * scale }]} />
+          </Box>
           <Text {...small} tone="secondary" numberOfLines={1} style={styles.label}>
             {label}
           </Text>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../basics/Icon';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
-import { Touchable } from '../basics/Touchable';
+import { Touchable } from '../elements';
 import { spacing } from '../theme/themes';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
@@ -33,7 +33,7 @@ export function PickerField({
       <Touchable
         aria-label={`${field.label}, ${value || placeholder}`}
         disabled={field.disabled}
-        onPress={() => onPress()}
+        onPress={onPress}
         style={styles.target}
       >
         <Text tone={value && !field.disabled ? undefined : 'neutral'} numberOfLines={2} style={styles.value}>

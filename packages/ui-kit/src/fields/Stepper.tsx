@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
-import { Touchable } from '../basics/Touchable';
+import { Box, Touchable } from '../elements';
 import { makeStyles } from '../theme/useTheme';
 
 interface StepperProps {
@@ -38,8 +37,8 @@ export function Stepper({
     </Text>
   );
   return (
-    <View style={styles.stepper}>
-      <View style={styles.pill} />
+    <Box style={styles.stepper}>
+      <Box style={styles.pill} />
       {onRemove && value <= min ? (
         <IconButton
           icon="trash-can-outline"
@@ -57,16 +56,11 @@ export function Stepper({
         />
       )}
       {onPressValue ? (
-        <Touchable
-          aria-label={`${label}, ${value}`}
-          disabled={disabled}
-          onPress={() => onPressValue()}
-          style={styles.value}
-        >
+        <Touchable aria-label={`${label}, ${value}`} disabled={disabled} onPress={onPressValue} style={styles.value}>
           {figure}
         </Touchable>
       ) : (
-        <View style={[styles.value, styles.narrow]}>{figure}</View>
+        <Box style={[styles.value, styles.narrow]}>{figure}</Box>
       )}
       <IconButton
         icon="plus"
@@ -74,14 +68,15 @@ export function Stepper({
         disabled={disabled || value >= max}
         onPress={() => onChange(value + 1)}
       />
-    </View>
+    </Box>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
-  stepper: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start' },
+  stepper: { position: 'relative', flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start' },
   pill: {
     position: 'absolute',
+    pointerEvents: 'none',
     top: 3,
     bottom: 3,
     left: 0,

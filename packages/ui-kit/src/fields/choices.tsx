@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '../basics/Chip';
 import type { IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { Box } from '../elements';
 import { spacing } from '../theme/themes';
 import { FieldMessage, type FieldProps } from './FieldFrame';
 import { MarkRow } from './toggles';
@@ -35,7 +36,7 @@ function ChoiceGroup({
   children,
 }: FieldProps & { hideLabel?: boolean; children: ReactNode }): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label}>
+    <Box role="radiogroup" aria-label={label}>
       {!hideLabel && (
         <Text variant="caption" tone="secondary">
           {label}
@@ -43,7 +44,7 @@ function ChoiceGroup({
       )}
       {children}
       <FieldMessage error={error} hint={hint} />
-    </View>
+    </Box>
   );
 }
 
@@ -58,7 +59,7 @@ export function ChoiceChips<Value extends string | number>({
   const reasons = new Set(options.map((option) => option.disabledReason).filter(Boolean));
   return (
     <ChoiceGroup {...field} hint={[field.hint, ...reasons].filter(Boolean).join('\n')}>
-      <View style={[styles.chips, columns ? styles.grid : styles.flowing]}>
+      <Box style={[styles.chips, columns ? styles.grid : styles.flowing]}>
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -71,7 +72,7 @@ export function ChoiceChips<Value extends string | number>({
             onPress={() => onChange(option.value)}
           />
         ))}
-      </View>
+      </Box>
     </ChoiceGroup>
   );
 }

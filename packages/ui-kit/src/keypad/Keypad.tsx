@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
-import { Touchable } from '../basics/Touchable';
+import { Touchable } from '../elements';
 import { makeStyles } from '../theme/useTheme';
 import { typeKey, type NumberFormat } from './typing';
 import { useHardwareKeys } from './useHardwareKeys';

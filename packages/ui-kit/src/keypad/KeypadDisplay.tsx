@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Text } from '../basics/Text';
+import { Box } from '../elements';
 import { FieldMessage, type FieldProps } from '../fields/FieldFrame';
 import { makeStyles } from '../theme/useTheme';
 
@@ -16,7 +16,7 @@ export function KeypadDisplay({ label, value, prefix = '', suffix = '', error, h
   const styles = useStyles();
   const figure = `${prefix}${value || '0'}${suffix}`;
   return (
-    <View style={styles.display}>
+    <Box style={styles.display}>
       <Text
         variant="display"
         role="status"
@@ -27,10 +27,10 @@ export function KeypadDisplay({ label, value, prefix = '', suffix = '', error, h
       >
         {figure}
       </Text>
-      <View style={styles.message}>
+      <Box style={styles.message}>
         <FieldMessage error={error} hint={hint} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,8 +1,10 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { createContext, use, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { createContext, Fragment, use, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { Held } from '../basics/Held';
+import { Later } from '../basics/Later';
 import { EmptyState, ErrorState, LoadingState, type EmptyStateProps } from '../page/states';
+import { toEntries, type Entry } from './entries';
+import { Recycler } from './Recycler';
 import { SectionHeader } from './SectionHeader';
 
 export interface ListProps<Item> {
@@ -23,39 +25,10 @@ export interface ListProps<Item> {
   loadingMore?: boolean;
   header?: ReactElement | null;
   footer?: ReactElement | null;
-  /** Starts at the last row and follows new ones, as a conversation does. */
-  fromBottom?: boolean;
-  onStartReached?: () => void;
 }
 
-type Entry<Item> = { kind: 'row'; key: string; item: Item } | { kind: 'section'; key: string; title: string };
-
-/** The next page is asked for this far from the end, so that it is there before a fast scroll is. */
-const SCREENS_AHEAD = 2;
-/** FlashList would otherwise fill the first screen two rows at a time, measuring after each. */
-const FIRST_SCREEN = { initialDrawBatchSize: 16 };
-const STAY_AT_TOP = { disabled: true };
-const FOLLOW_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
-
-function toEntries<Item>(
-  items: readonly Item[],
-  keyOf: (item: Item) => string,
-  sectionOf?: (item: Item) => string,
-): Entry<Item>[] {
-  const entries: Entry<Item>[] = [];
-  let previous: string | undefined;
-  for (const item of items) {
-    const key = keyOf(item);
-    const title = sectionOf?.(item);
-    if (title && title !== previous) entries.push({ kind: 'section', key: `section:${key}`, title });
-    entries.push({ kind: 'row', key, item });
-    previous = title;
-  }
-  return entries;
-}
-
-const keyOfEntry = ({ key }: Entry<unknown>): string => key;
-const kindOfEntry = ({ kind }: Entry<unknown>): string => kind;
+/** The rows that fill a phone's screen. They are laid out in one go, with nothing measured, and never recycled. */
+const FIRST_ROWS = { alone: 11, underHeader: 4 };
 
 /** True in a screen that another covers. Its lists stay as they are until it is back in view. */
 export const CoveredContext = createContext(false);
@@ -67,15 +40,22 @@ export function List<Item>(props: ListProps<Item>): ReactNode {
 }
 
 function Rows<Item>(props: ListProps<Item>): ReactNode {
-  const { items, keyOf, sectionOf, renderItem, empty, error, onRefresh } = props;
+  const { items, keyOf, sectionOf, renderItem, header, empty, error, onRefresh, onEndReached } = props;
+  const first = header ? FIRST_ROWS.underHeader : FIRST_ROWS.alone;
   const entries = useMemo(() => toEntries(items ?? [], keyOf, sectionOf), [items, keyOf, sectionOf]);
-  const renderEntry = useCallback(
-    ({ item: entry }: ListRenderItemInfo<Entry<Item>>) =>
-      entry.kind === 'row' ? renderItem(entry.item) : <SectionHeader title={entry.title} />,
-    [renderItem],
-  );
+  const byKey = useMemo(() => new Map(entries.map((entry) => [entry.key, entry])), [entries]);
+  const rest = useMemo(() => entries.slice(first), [entries, first]);
 
-  function placeholder(): ReactElement | undefined {
+  const isShort = entries.length > 0 && rest.length === 0;
+  useEffect(() => {
+    if (isShort) onEndReached?.();
+  }, [isShort, onEndReached]);
+
+  function draw(entry: Entry<Item> | undefined): ReactNode {
+    return entry && (entry.kind === 'row' ? renderItem(entry.item) : <SectionHeader title={entry.title} />);
+  }
+
+  function placeholder(): ReactNode {
     if (props.loading) return <LoadingState />;
     if (error) return <ErrorState message={error} onRetry={props.onRetry ?? onRefresh} />;
     if (!items) return <LoadingState />;
@@ -83,23 +63,22 @@ function Rows<Item>(props: ListProps<Item>): ReactNode {
   }
 
   return (
-    <FlashList
-      tabIndex={0}
-      overrideProps={FIRST_SCREEN}
-      data={entries}
-      keyExtractor={keyOfEntry}
-      getItemType={kindOfEntry}
-      renderItem={renderEntry}
-      ListHeaderComponent={props.header}
-      ListEmptyComponent={placeholder()}
-      ListFooterComponent={props.loadingMore ? <LoadingState label="Loading more" /> : props.footer}
+    <Recycler
+      head={
+        <>
+          {header}
+          {entries.slice(0, first).map((entry) => (
+            <Fragment key={entry.key}>{draw(entry)}</Fragment>
+          ))}
+          {entries.length === 0 && placeholder()}
+        </>
+      }
+      slots={rest}
+      draw={(key) => draw(byKey.get(key))}
+      foot={<Later>{props.loadingMore ? <LoadingState label="Loading more" /> : props.footer}</Later>}
       refreshing={props.refreshing ?? false}
       onRefresh={onRefresh}
-      onEndReached={props.onEndReached}
-      onEndReachedThreshold={SCREENS_AHEAD}
-      onStartReached={props.onStartReached}
-      maintainVisibleContentPosition={props.fromBottom ? FOLLOW_BOTTOM : STAY_AT_TOP}
-      keyboardShouldPersistTaps="handled"
+      onEndReached={onEndReached}
     />
   );
 }

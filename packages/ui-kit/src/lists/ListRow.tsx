@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Badge, type BadgeProps } from '../basics/Badge';
 import { Icon, RoundIcon, type IconName } from '../basics/Icon';
 import { steady } from '../basics/steady';
 import { Caption, Text, type TextTone } from '../basics/Text';
-import { Touchable } from '../basics/Touchable';
+import { Box, Touchable } from '../elements';
 import { hasLargeText } from '../theme/largeText';
 import type { Tone } from '../theme/themes';
 import { makeStyles } from '../theme/useTheme';
@@ -49,7 +48,7 @@ export const ListRow = steady(function ListRow(props: ListRowProps): ReactNode {
   const leading = props.leading ?? (icon && <RoundIcon name={icon} tone={disabled ? 'neutral' : props.iconTone} />);
 
   const figures = (figure !== undefined || Boolean(caption)) && (
-    <View style={large ? styles.figuresBelow : styles.figures}>
+    <Box style={large ? styles.figuresBelow : styles.figures}>
       {figure !== undefined && (
         <Text variant="strong" tone={props.figureTone} align="right">
           {figure}
@@ -58,53 +57,53 @@ export const ListRow = steady(function ListRow(props: ListRowProps): ReactNode {
       <Caption tone={props.captionTone ?? 'secondary'} align="right">
         {caption}
       </Caption>
-    </View>
+    </Box>
   );
 
   const content = (
     <>
       {selected ? <RoundIcon name="check-bold" tone="success" /> : !large && leading}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant="strong" tone={disabled ? 'neutral' : undefined} numberOfLines={large ? 4 : 2}>
           {title}
         </Text>
         <Caption>{subtitle}</Caption>
         {large && figures}
         {badges && badges.length > 0 && (
-          <View style={styles.badges}>
+          <Box style={styles.badges}>
             {badges.map((badge, index) => (
               <Badge key={index} {...badge} />
             ))}
-          </View>
+          </Box>
         )}
         {props.children}
-      </View>
+      </Box>
       {!large && figures}
       {props.chevron && <Icon name="chevron-right" size={20} tone="neutral" />}
     </>
   );
   return (
-    <View style={[styles.row, selected && styles.selected]}>
-      <View style={styles.line}>
+    <Box style={[styles.row, selected && styles.selected]}>
+      <Box style={styles.line}>
         {onPress || onLongPress ? (
           <Touchable
             role={selected === undefined ? 'button' : 'checkbox'}
             aria-checked={selected}
             aria-label={props.accessibilityLabel}
             disabled={disabled}
-            onPress={onPress && (() => onPress())}
-            onLongPress={onLongPress && (() => onLongPress())}
+            onPress={onPress}
+            onLongPress={onLongPress}
             style={styles.main}
           >
             {content}
           </Touchable>
         ) : (
-          <View style={styles.main}>{content}</View>
+          <Box style={styles.main}>{content}</Box>
         )}
-        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-      </View>
-      {below ? <View style={styles.below}>{below}</View> : null}
-    </View>
+        {trailing ? <Box style={styles.trailing}>{trailing}</Box> : null}
+      </Box>
+      {below ? <Box style={styles.below}>{below}</Box> : null}
+    </Box>
   );
 });
 

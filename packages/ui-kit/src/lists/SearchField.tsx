@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 
 import { Icon } from '../basics/Icon';
 import { IconButton, type IconButtonProps } from '../basics/IconButton';
+import { Box } from '../elements';
 import { useInputLook } from '../fields/useInputLook';
 import { makeStyles } from '../theme/useTheme';
 
@@ -31,7 +32,7 @@ export function SearchField({
   const styles = useStyles();
   const { focused, inputProps } = useInputLook();
   return (
-    <View style={[styles.box, focused && styles.focused]}>
+    <Box style={[styles.box, focused && styles.focused]}>
       <Icon name="magnify" size={22} tone="neutral" />
       <TextInput
         {...inputProps}
@@ -45,10 +46,11 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.5}
       />
       {value !== '' && <IconButton icon="close" label="Clear search" tone="neutral" onPress={() => onChange('')} />}
       {action && <IconButton {...action} />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,9 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 
 import { steady } from '../basics/steady';
 import { Text } from '../basics/Text';
-import { Touchable } from '../basics/Touchable';
+import { Box, Touchable } from '../elements';
 import { makeStyles } from '../theme/useTheme';
 
 interface SegmentedFilterProps<Value extends string> {
@@ -16,10 +16,6 @@ interface SegmentedFilterProps<Value extends string> {
 
 const ROOM_BEFORE_SELECTED = 120;
 
-function reveal(scroller: ScrollView | null, start = 0): void {
-  scroller?.scrollTo({ x: Math.max(0, start - ROOM_BEFORE_SELECTED) });
-}
-
 /** Joined tabs that choose what a list shows. They scroll sideways when they do not fit. */
 export const SegmentedFilter = steady(function SegmentedFilter<Value extends string>({
   options,
@@ -29,24 +25,29 @@ export const SegmentedFilter = steady(function SegmentedFilter<Value extends str
 }: SegmentedFilterProps<Value>): ReactNode {
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
-  const starts = useRef(new Map<Value, number>());
-  useEffect(() => reveal(scroller.current, starts.current.get(value)), [value]);
+  const width = useRef(0);
+  const share = options.findIndex((option) => option.value === value) / options.length;
 
-  function place(segment: Value, start: number): void {
-    starts.current.set(segment, start);
-    if (segment === value) reveal(scroller.current, start);
-  }
+  const reveal = useCallback(
+    (contentWidth: number) => {
+      width.current = contentWidth;
+      if (contentWidth > 0) scroller.current?.scrollTo({ x: Math.max(0, share * contentWidth - ROOM_BEFORE_SELECTED) });
+    },
+    [share],
+  );
+  useEffect(() => reveal(width.current), [reveal]);
 
   return (
     <ScrollView
       ref={scroller}
       horizontal
+      onContentSizeChange={reveal}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.content}
     >
-      <View role="tablist" aria-label={label} style={styles.segments}>
+      <Box role="tablist" aria-label={label} style={styles.segments}>
         {options.map((option, index) => {
           const selected = option.value === value;
           return (
@@ -55,7 +56,6 @@ export const SegmentedFilter = steady(function SegmentedFilter<Value extends str
               role="tab"
               aria-selected={selected}
               filled={selected}
-              onLayout={({ nativeEvent }) => place(option.value, nativeEvent.layout.x)}
               onPress={() => onChange(option.value)}
               style={[styles.segment, index > 0 && styles.divided, selected && styles.selected]}
             >
@@ -69,7 +69,7 @@ export const SegmentedFilter = steady(function SegmentedFilter<Value extends str
             </Touchable>
           );
         })}
-      </View>
+      </Box>
     </ScrollView>
   );
 });

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Icon } from '../basics/Icon';
 import { layout } from '../basics/layout';
 import { Caption, Text } from '../basics/Text';
-import { Touchable } from '../basics/Touchable';
+import { Box, Touchable } from '../elements';
 import { makeStyles } from '../theme/useTheme';
 import { ModalLayer } from './ModalLayer';
 import type { ActionSheetRequest, MenuAction } from './requests';
@@ -18,16 +17,16 @@ function MenuRow({ label, icon, destructive, disabledReason, onPress }: MenuActi
       aria-label={label}
       accessibilityHint={disabledReason ?? undefined}
       disabled={Boolean(disabledReason)}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
     >
       {icon && <Icon name={icon} size={22} tone={tone} />}
-      <View style={layout.fill}>
+      <Box style={layout.fill}>
         <Text tone={tone} style={styles.label}>
           {label}
         </Text>
         <Caption>{disabledReason}</Caption>
-      </View>
+      </Box>
     </Touchable>
   );
 }
@@ -52,9 +51,9 @@ export function ActionMenu({ title, actions, onClose }: ActionSheetRequest & { o
         {actions.map((action) => (
           <MenuRow key={action.label} {...action} onPress={() => run(action)} />
         ))}
-        <View style={styles.last}>
+        <Box style={styles.last}>
           <MenuRow label="Close" icon={actions.some(({ icon }) => icon) ? 'close' : undefined} onPress={onClose} />
-        </View>
+        </Box>
       </SheetPanel>
     </ModalLayer>
   );

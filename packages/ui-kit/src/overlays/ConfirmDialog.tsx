@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Button } from '../basics/Button';
 import { Inline } from '../basics/Stack';
 import { Text } from '../basics/Text';
+import { Box } from '../elements';
 import { makeStyles } from '../theme/useTheme';
 import { ModalLayer } from './ModalLayer';
 import type { ConfirmRequest } from './requests';
@@ -13,7 +14,7 @@ export function ConfirmDialog(props: ConfirmRequest & { onAnswer: (agreed: boole
   const styles = useStyles();
   return (
     <ModalLayer label={title} onClose={() => onAnswer(false)}>
-      <View style={styles.centre}>
+      <Box style={styles.centre}>
         <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
           <Text variant="title" role="heading">
             {title}
@@ -24,7 +25,7 @@ export function ConfirmDialog(props: ConfirmRequest & { onAnswer: (agreed: boole
             <Button label={confirmLabel} variant={destructive ? 'danger' : 'primary'} onPress={() => onAnswer(true)} />
           </Inline>
         </ScrollView>
-      </View>
+      </Box>
     </ModalLayer>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '../basics/IconButton';
 import { layout } from '../basics/layout';
 import { Caption, Text } from '../basics/Text';
+import { Box } from '../elements';
 import { spacing } from '../theme/themes';
 import { HostLayer } from './HostLayer';
 import { SheetPanel } from './SheetPanel';
@@ -24,16 +25,16 @@ export function Sheet({ visible, title, subtitle, onClose, flush, children }: Sh
   return (
     <HostLayer label={title} onClose={onClose}>
       <SheetPanel onClose={onClose}>
-        <View style={styles.head}>
-          <View style={layout.fill}>
+        <Box style={styles.head}>
+          <Box style={layout.fill}>
             <Text variant="heading" role="heading">
               {title}
             </Text>
             <Caption>{subtitle}</Caption>
-          </View>
+          </Box>
           <IconButton icon="close" label="Close" tone="neutral" onPress={onClose} />
-        </View>
-        <View style={!flush && styles.padded}>{children}</View>
+        </Box>
+        <Box style={!flush && styles.padded}>{children}</Box>
       </SheetPanel>
     </HostLayer>
   );

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Box } from '../elements';
 import { makeStyles } from '../theme/useTheme';
 
 const { slide } = StyleSheet.create({
@@ -17,7 +18,7 @@ export function SheetPanel({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={styles.room}>
+    <Box style={styles.room}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={[styles.panel, slide]}
@@ -25,7 +26,7 @@ export function SheetPanel({ children }: { children: ReactNode }): ReactNode {
       >
         {children}
       </ScrollView>
-    </View>
+    </Box>
   );
 }
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
-import { Touchable } from '../basics/Touchable';
+import { Touchable } from '../elements';
 import { makeStyles, useTheme } from '../theme/useTheme';
 import type { ShownOverlays } from './OverlayProvider';
 import { onTouchInside } from './touchStart';

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, type IconButtonProps } from '../basics/IconButton';
 import { Caption, Text } from '../basics/Text';
+import { Box } from '../elements';
 import { useActionSheet, type MenuAction } from '../overlays/requests';
+import { sharedStyle } from '../theme/sharedStyle';
 import { makeStyles } from '../theme/useTheme';
 
 export interface AppBarProps {
@@ -34,20 +35,20 @@ export function AppBar({ selection, ...own }: AppBarProps): ReactNode {
     : own;
   const { title, subtitle, onBack, onClose, actions, onSave, saving, menu } = shown;
   return (
-    <View style={[styles.bar, selection && styles.selecting, { paddingTop: top }]}>
+    <Box style={[styles.bar, selection && styles.selecting, sharedStyle({ paddingTop: top })]}>
       {onClose ? (
         <IconButton icon="close" label={selection ? 'Clear selection' : 'Close'} onPress={onClose} />
       ) : (
         onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />
       )}
-      <View style={[styles.titles, !onBack && !onClose && styles.indented]}>
+      <Box style={[styles.titles, !onBack && !onClose && styles.indented]}>
         <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
         <Caption numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {subtitle}
         </Caption>
-      </View>
+      </Box>
       {actions?.map((action) => (
         <IconButton key={action.label} {...action} />
       ))}
@@ -55,7 +56,7 @@ export function AppBar({ selection, ...own }: AppBarProps): ReactNode {
       {menu && menu.length > 0 && (
         <IconButton icon="dots-vertical" label="More actions" onPress={() => showActions({ actions: menu })} />
       )}
-    </View>
+    </Box>
   );
 }
 

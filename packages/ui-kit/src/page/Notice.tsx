@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Button, type Action } from '../basics/Button';
 import { Icon, type IconName } from '../basics/Icon';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
+import { Box } from '../elements';
 import { hasLargeText } from '../theme/largeText';
 import type { Tone } from '../theme/themes';
 import { makeStyles, useTheme } from '../theme/useTheme';
@@ -32,22 +32,22 @@ export function Notice({ message, title, tone = 'info', icon, action, onDismiss,
   const { tones } = useTheme();
   const large = hasLargeText();
   return (
-    <View
+    <Box
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.notice, !banner && styles.rounded, { backgroundColor: tones[tone].soft }]}
     >
       <Icon name={icon ?? ICONS[tone] ?? 'information-outline'} size={20} tone={tone} />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         {title ? <Text variant="strong">{title}</Text> : null}
         <Text style={styles.message} maxFontSizeMultiplier={banner ? 1.4 : 2}>
           {message}
         </Text>
         {action && large && <Button {...action} variant="outlined" compact />}
-      </View>
+      </Box>
       {action && !large && <Button {...action} variant="text" style={styles.action} />}
       {onDismiss && <IconButton icon="close" label="Dismiss" onPress={onDismiss} />}
-    </View>
+    </Box>
   );
 }
 

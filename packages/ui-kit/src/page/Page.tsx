@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '../basics/layout';
+import { Box } from '../elements';
+import { sharedStyle } from '../theme/sharedStyle';
 import { spacing } from '../theme/themes';
 import { makeStyles } from '../theme/useTheme';
 import { AppBar, type AppBarProps } from './AppBar';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, MeasuredFooter } from './keyboard';
 
 export interface PageProps extends Omit<AppBarProps, 'title'> {
   /** Without a title there is no app bar. */
@@ -44,11 +45,11 @@ export function Page({
   const homeBar = aboveTabBar ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBar} style={styles.page}>
-      {title === undefined ? <View style={{ height: insets.top }} /> : <AppBar title={title} {...bar} />}
+      {title === undefined ? <Box style={sharedStyle({ height: insets.top })} /> : <AppBar title={title} {...bar} />}
       {notice}
-      {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      {toolbar ? <Box style={styles.toolbar}>{toolbar}</Box> : null}
       {body === 'plain' ? (
-        <View style={layout.fill}>{children}</View>
+        <Box style={layout.fill}>{children}</Box>
       ) : (
         <KeyboardAwareScrollView
           tabIndex={0}
@@ -61,11 +62,11 @@ export function Page({
         </KeyboardAwareScrollView>
       )}
       {footer ? (
-        <View style={styles.footer} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+        <MeasuredFooter style={styles.footer} onHeight={setFooterHeight}>
           {footer}
-        </View>
+        </MeasuredFooter>
       ) : null}
-      <View style={[{ height: homeBar }, footer ? styles.underFooter : null]} />
+      {homeBar > 0 && <Box style={[{ height: homeBar }, footer ? styles.underFooter : null]} />}
     </KeyboardAvoidingView>
   );
 }

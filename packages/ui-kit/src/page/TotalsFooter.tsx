@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { Button, type ButtonProps } from '../basics/Button';
 import { Icon } from '../basics/Icon';
 import { layout } from '../basics/layout';
 import { Caption, Text } from '../basics/Text';
-import { Touchable } from '../basics/Touchable';
 import { ValueRow, type ValueRowProps } from '../cards/ValueRow';
+import { Box, Touchable } from '../elements';
 import type { Tone } from '../theme/themes';
 import { makeStyles } from '../theme/useTheme';
 
@@ -30,10 +30,10 @@ export function TotalsFooter({ label, value, tone, caption, rows = [], action }:
   const summary = (
     <>
       {unfolds && <Icon name={unfolded ? 'chevron-down' : 'chevron-up'} />}
-      <View style={layout.fill}>
+      <Box style={layout.fill}>
         <Text variant="strong">{label}</Text>
         <Caption maxFontSizeMultiplier={1.3}>{caption}</Caption>
-      </View>
+      </Box>
       <Text variant="title" tone={tone} maxFontSizeMultiplier={1.6}>
         {value}
       </Text>
@@ -41,7 +41,7 @@ export function TotalsFooter({ label, value, tone, caption, rows = [], action }:
   );
   return (
     <>
-      <View style={styles.totals}>
+      <Box style={styles.totals}>
         {unfolded && unfolds && (
           <ScrollView tabIndex={0} style={{ maxHeight: height * 0.4 }} contentContainerStyle={styles.steps}>
             {rows.map((row, index) => (
@@ -60,9 +60,9 @@ export function TotalsFooter({ label, value, tone, caption, rows = [], action }:
             {summary}
           </Touchable>
         ) : (
-          <View style={styles.summary}>{summary}</View>
+          <Box style={styles.summary}>{summary}</Box>
         )}
-      </View>
+      </Box>
       {action && <Button {...action} />}
     </>
   );

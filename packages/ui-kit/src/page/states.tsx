@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { Button, type Action } from '../basics/Button';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { Box } from '../elements';
 import type { Tone } from '../theme/themes';
 import { makeStyles, useTheme } from '../theme/useTheme';
 
@@ -28,10 +29,10 @@ export function EmptyState({
   const styles = useStyles();
   const { tones } = useTheme();
   return (
-    <View style={styles.state}>
-      <View style={[styles.disc, { backgroundColor: tones[tone].soft }]}>
+    <Box style={styles.state}>
+      <Box style={[styles.disc, { backgroundColor: tones[tone].soft }]}>
         <Icon name={icon} size={36} tone={tone} />
-      </View>
+      </Box>
       <Text variant="heading" align="center">
         {title}
       </Text>
@@ -42,7 +43,7 @@ export function EmptyState({
       ) : null}
       {action && <Button {...action} style={styles.action} />}
       {secondaryAction && <Button {...secondaryAction} variant="text" />}
-    </View>
+    </Box>
   );
 }
 
@@ -63,9 +64,9 @@ export function LoadingState({ label = 'Loading' }: { label?: string }): ReactNo
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View style={styles.state}>
+    <Box style={styles.state}>
       <ActivityIndicator aria-label={label} size="large" color={colors.primary} />
-    </View>
+    </Box>
   );
 }
 
