@@ -1,5 +1,4 @@
 import { ModalPage, Page, type PageProps } from '@direct-sales/ui-kit';
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { createContext, use, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useBackButton } from '../device/use-back-button';
@@ -23,8 +22,9 @@ export function Screen({ notice, ...page }: PageProps): ReactElement {
   const navigation = useNavigation();
   const { key } = useRoute();
   useBackButton(page.selection?.onClear);
-  const isTab = use(BottomTabBarHeightContext) !== undefined;
-  const isFirst = isTab || navigation.getState()?.routes[0]?.key === key;
+  const navigator = navigation.getState();
+  const isTab = navigator?.type === 'tab';
+  const isFirst = isTab || navigator?.routes[0]?.key === key;
   const onBack = isFirst ? undefined : () => navigation.goBack();
   return <Page aboveTabBar={isTab} onBack={onBack} {...page} notice={underStatus(notice, use(ScreenNotice))} />;
 }

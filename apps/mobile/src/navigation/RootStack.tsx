@@ -1,16 +1,12 @@
-import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import type { StackNavigationOptions } from '@react-navigation/stack';
 import type { ComponentType, ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { createStackNavigator } from './navigators';
 import { sceneLayout } from './Scene';
 import type { ScreenEntry } from './screen-table';
 
 const Stack = createStackNavigator();
 
-const SCREEN_OPTIONS: StackNavigationOptions = {
-  headerShown: false,
-  cardStyle: { flex: 1 },
-  animation: Platform.OS === 'web' ? 'none' : 'default',
-};
+const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
 
 /** A stack of the given screens, which starts at the first. */
 export function RootStack({ screens }: { screens: Record<string, Pick<ScreenEntry, 'component'>> }): ReactElement {

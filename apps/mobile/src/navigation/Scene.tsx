@@ -1,19 +1,32 @@
-import { CoveredContext } from '@direct-sales/ui-kit';
+import { Box, CoveredContext } from '@direct-sales/ui-kit';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 
+const IN_BROWSER = Platform.OS === 'web';
+
+// A phone detaches a covered screen. A browser skips it, keeps its size and scroll position, and lets no focus in.
 const styles = StyleSheet.create({
-  scene: { flex: 1 },
-  // A phone detaches a covered screen. A browser skips it, keeps its size and scroll position, and lets no focus in.
-  covered: { ...Platform.select({ web: { visibility: 'hidden', contentVisibility: 'hidden' } }) } as ViewStyle,
+  scene: (IN_BROWSER ? { position: 'absolute', inset: 0, contain: 'strict' } : { flex: 1 }) as ViewStyle,
+  behind: IN_BROWSER ? { zIndex: -1 } : {},
+  skipped: (IN_BROWSER ? { contentVisibility: 'hidden' } : {}) as ViewStyle,
 });
 
 function Scene({ children }: { children: ReactNode }): ReactElement {
-  const covered = !useIsFocused();
+  const focused = useIsFocused();
+  // A tab that is loaded ahead of need is drawn in full, so that it is ready to show.
+  const [seen, setSeen] = useState(focused);
+  if (focused && !seen) setSeen(true);
+  // Skipping a screen has its cost too, which can wait until the next is in view.
+  const skipped = useDeferredValue(!focused) && !focused;
   return (
-    <CoveredContext value={covered}>
-      <View style={[styles.scene, covered && styles.covered]}>{children}</View>
+    <CoveredContext value={seen && !focused}>
+      <Box
+        aria-hidden={IN_BROWSER && !focused}
+        style={[styles.scene, !focused && styles.behind, skipped && styles.skipped]}
+      >
+        {children}
+      </Box>
     </CoveredContext>
   );
 }

@@ -1,51 +1,52 @@
-import { Icon, Text, useTheme, type IconName } from '@direct-sales/ui-kit';
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TabBar, type TabBarItem } from '@direct-sales/ui-kit';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { CommonActions } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { InventoryScreen } from '../screens/Inventory/InventoryScreen';
 import { MoreScreen } from '../screens/More/MoreScreen';
 import { OrdersScreen } from '../screens/Orders/OrdersScreen';
 import { PartiesScreen } from '../screens/Parties/PartiesScreen';
+import { createBottomTabNavigator } from './navigators';
 import { sceneLayout } from './Scene';
 import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-const BAR_HEIGHT = 58;
-// The margin wins back the tab's padding, which "Inventory" needs on a narrow phone.
-const LABEL = { fontSize: 12, lineHeight: 16, marginHorizontal: -5 };
+const TABS: TabBarItem[] = [
+  { label: 'Home', icon: 'home-outline', chosenIcon: 'home' },
+  { label: 'Inventory', icon: 'archive-outline', chosenIcon: 'archive' },
+  { label: 'Orders', icon: 'clipboard-text-outline', chosenIcon: 'clipboard-text' },
+  { label: 'Parties', icon: 'account-group-outline', chosenIcon: 'account-group' },
+  { label: 'More', icon: 'dots-horizontal-circle-outline', chosenIcon: 'dots-horizontal-circle' },
+];
 
-const ICONS: Record<keyof TabParams, [chosen: IconName, other: IconName]> = {
-  Home: ['home', 'home-outline'],
-  Inventory: ['archive', 'archive-outline'],
-  Orders: ['clipboard-text', 'clipboard-text-outline'],
-  Parties: ['account-group', 'account-group-outline'],
-  More: ['dots-horizontal-circle', 'dots-horizontal-circle-outline'],
-};
+/** The other tabs are drawn one at a time while she reads the first, with room for a tap between them. */
+const PRELOAD_GAP_MS = 100;
+const SCREEN_OPTIONS = { headerShown: false };
+
+function Bar({ state, navigation }: BottomTabBarProps): ReactElement {
+  useEffect(() => {
+    function preload(at: number): void {
+      const { routes, index } = navigation.getState();
+      const route = routes[at];
+      if (route && at !== index) navigation.dispatch(CommonActions.preload(route.name, route.params));
+    }
+    const timers = TABS.map((_, at) => setTimeout(preload, at * PRELOAD_GAP_MS, at));
+    return () => timers.forEach(clearTimeout);
+  }, [navigation]);
+
+  function open(name: string): void {
+    navigation.navigate(name, undefined, { merge: true });
+  }
+  return <TabBar items={TABS} chosen={state.routeNames[state.index]} onChoose={open} />;
+}
+
+const drawBar = (props: BottomTabBarProps): ReactElement => <Bar {...props} />;
 
 export function Tabs(): ReactElement {
-  const { colors, tones } = useTheme();
-  const { bottom } = useSafeAreaInsets();
-
   return (
-    <Tab.Navigator
-      screenLayout={sceneLayout}
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        tabBarAccessibilityLabel: route.name,
-        tabBarActiveTintColor: colors.primary,
-        tabBarInactiveTintColor: tones.neutral.color,
-        tabBarLabelPosition: 'below-icon',
-        tabBarLabel: ({ color }) => (
-          <Text variant="label" maxFontSizeMultiplier={1.15} style={[LABEL, { color }]}>
-            {route.name}
-          </Text>
-        ),
-        tabBarStyle: { height: BAR_HEIGHT + bottom },
-        tabBarIcon: ({ focused, color }) => <Icon name={ICONS[route.name][focused ? 0 : 1]} color={color} />,
-      })}
-    >
+    <Tab.Navigator screenLayout={sceneLayout} screenOptions={SCREEN_OPTIONS} tabBar={drawBar}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Inventory" component={InventoryScreen} />
       <Tab.Screen name="Orders" component={OrdersScreen} />
