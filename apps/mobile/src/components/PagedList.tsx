@@ -40,7 +40,7 @@ export function PagedList<Row>({ pages, empty, filtered, footer, ...list }: Page
         refreshing={pulled}
         onRefresh={refresh}
         onEndReached={pages.loadMore}
-        loadingMore={pages.hasMore && !pages.error}
+        loadingMore={pages.hasMore && pages.fetching && !pages.lagging}
       />
     </>
   );

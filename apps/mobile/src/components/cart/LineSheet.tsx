@@ -41,7 +41,7 @@ export function LineSheet({ line, halfPriceLeft, onChange, onRemove, onClose, ..
   const subtitle = `${formatMoney(priceCents)} each${available === undefined ? '' : ` · ${available} available`}`;
   return (
     <Sheet visible title={name} subtitle={subtitle} onClose={form.guarded(onClose)}>
-      <Inline>
+      <Inline wrap={false}>
         <Grow>
           <FormWholeNumber form={form} name="qty" label="Quantity" />
         </Grow>

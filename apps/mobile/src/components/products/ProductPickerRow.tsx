@@ -1,6 +1,6 @@
 import type { CatalogItem } from '@direct-sales/contract';
 import { formatMoney, MAX_QTY } from '@direct-sales/domain';
-import { ListRow, Stepper, Text } from '@direct-sales/ui-kit';
+import { ListRow, steady, Stepper, Text } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { availability } from './availability';
 import { ProductPicture } from './ProductPicture';
@@ -15,7 +15,8 @@ interface Props {
   onTypeQty: () => void;
 }
 
-export function ProductPickerRow({ product, priceCents, qty, onPress, onChangeQty, onTypeQty }: Props): ReactElement {
+export const ProductPickerRow = steady(function ProductPickerRow(props: Props): ReactElement {
+  const { product, priceCents, qty, onPress, onChangeQty, onTypeQty } = props;
   const { name, sku, available, discontinued } = product;
   const price = formatMoney(priceCents);
   const stock = availability(product);
@@ -36,4 +37,4 @@ export function ProductPickerRow({ product, priceCents, qty, onPress, onChangeQt
       </Text>
     </ListRow>
   );
-}
+});

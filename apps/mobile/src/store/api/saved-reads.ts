@@ -1,5 +1,6 @@
 import type { Page, RouteName } from '@direct-sales/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { shallowEqual } from 'react-redux';
 import { accountKey, keysUnder, removeKeys } from '../account-keys';
 import type { AppThunk } from '../thunk';
 import { isKeyOf } from './read-key';
@@ -63,9 +64,14 @@ export class SavedReads {
   put(key: string, value: unknown): boolean {
     if (this.prefix === null) return false;
     const at = Date.now();
+    const saved = this.entries.get(key);
+    this.entries.delete(key);
+    if (saved && shallowEqual(saved.value, value)) {
+      this.entries.set(key, saved);
+      return true;
+    }
     const text = JSON.stringify({ at, value });
     const bytes = bytesOf(this.prefix + key + text);
-    this.entries.delete(key);
     if (bytes > MAX_ENTRY_BYTES) {
       AsyncStorage.removeItem(this.prefix + key).catch(ignore);
       return false;

@@ -3,6 +3,7 @@ import { qtyInCart, setProductQty, useCart, type CartEditor, type EditCart } fro
 import type { BuilderParams } from '../../../navigation/features/selling';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useAppDispatch, useUser } from '../../../store';
+import { afterPaint } from '../../../store/after-paint';
 import { changeDraft, draftPriced, dropIfEmpty, type Draft } from '../../../store/drafts';
 import { startingDraft, type Sources } from './starting';
 
@@ -52,7 +53,7 @@ export function useDraft({ draftId, kept, params, sources }: DraftProps): OpenDr
   const { totalCents } = editor.totals;
   const isTotalStale = kept !== undefined && kept.totalCents !== totalCents;
   useEffect(() => {
-    if (isTotalStale) dispatch(draftPriced({ id: draftId, totalCents }));
+    if (isTotalStale) void afterPaint().then(() => dispatch(draftPriced({ id: draftId, totalCents })));
   }, [dispatch, draftId, isTotalStale, totalCents]);
 
   return { draft, change, editor };
