@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Contact, LineInput, OrderChange, OrderInput } from '@direct-sales/contract';
 import { assertAction, blankOrder, Conflict, countOf, formatMoney, InvalidInput, sumOf } from '@direct-sales/domain';
 import type { Order, OrderLine } from '@direct-sales/domain';
@@ -94,7 +95,7 @@ export async function updateOrder(tx: Transaction, id: string, change: OrderChan
 export async function currentOrder(books: Books, id: string): Promise<Order> {
   const stored = await loadOrder(books, id);
   if (stored.frozen) return stored;
-  if (JSON.stringify((await priceOrder(books, stored)).order) === JSON.stringify(stored)) return stored;
+  if (isDeepStrictEqual((await priceOrder(books, stored)).order, stored)) return stored;
   return books.transact(async (tx) => {
     const before = await loadOrder(tx, id);
     const { order } = await priceOrder(tx, before);
