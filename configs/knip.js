@@ -2,7 +2,7 @@ export default {
   ignoreExportsUsedInFile: { interface: true, type: true },
   workspaces: {
     '.': {
-      entry: ['configs/*.js', 'bench/api/floor-server.js', 'e2e/pictures/*.{config,pictures}.ts'],
+      entry: ['configs/*.js', 'bench/api/floor-server.js', 'e2e/{pictures,screens}/*.{config,pictures}.ts'],
       // The server's bundle loads these at run time, and scripts/check.js runs the last.
       ignoreDependencies: ['@node-rs/argon2', 'dejavu-fonts-ttf', 'pdfkit', 'socket.io', 'dependency-cruiser'],
     },

@@ -2,8 +2,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, shown } from './support';
+import { layoutFaults } from './tour/layout-faults';
 import { test } from './tour/sample';
-import { STOPS, visit, type Stop } from './tour/stops';
+import { STOPS, type Stop } from './tour/stops';
+import { visit } from './tour/visit';
 
 const NAVIGATION = path.join(import.meta.dirname, '../apps/mobile/src/navigation');
 const stops = Object.entries<Stop>(STOPS);
@@ -15,22 +17,9 @@ function registeredScreens(): string[] {
   return source.match(/\w+(?=: \{\s*component:)|(?<=<Tab\.Screen\s+name=")\w+/g) ?? [];
 }
 
-/** The text that passes the window's edge. Only a row that she can scroll sideways may do so. */
-function cutOffText(page: Page): Promise<string[]> {
-  return page.evaluate(() => {
-    const scrolls = (element: Element | null): boolean =>
-      element !== null && (getComputedStyle(element).overflowX === 'auto' || scrolls(element.parentElement));
-    return [...document.body.querySelectorAll('*')]
-      .filter((element) => element.childElementCount === 0 && element.checkVisibility({ visibilityProperty: true }))
-      .filter((element) => element.getBoundingClientRect().right > innerWidth + 1 && !scrolls(element))
-      .map((element) => element.textContent)
-      .filter(Boolean);
-  });
-}
-
 async function expectSound(page: Page): Promise<void> {
   await expect(shown(page, 'This did not load')).toHaveCount(0);
-  expect(await cutOffText(page)).toEqual([]);
+  expect(await layoutFaults(page)).toEqual([]);
   await expectAccessible(page);
 }
 

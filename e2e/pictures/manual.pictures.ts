@@ -1,9 +1,9 @@
 import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
-import { startServer } from '../support/server';
-import { test as tour } from '../tour/sample';
-import { STOPS, visit, type Stop } from '../tour/stops';
+import { startEveningServer, test as tour } from '../tour/sample';
+import { STOPS, type Stop } from '../tour/stops';
+import { visit } from '../tour/visit';
 
 const DOCS = path.join(import.meta.dirname, '../../docs');
 const OVERVIEW = [STOPS.home, STOPS.inventory, STOPS.cart, STOPS.payment, STOPS['completed-party']];
@@ -15,7 +15,7 @@ const GAP = 24;
 const test = tour.extend({
   server: [
     async ({ browserName: _ }, use) => {
-      const server = await startServer({ PUBLIC_URL: 'https://shop.example' });
+      const server = await startEveningServer({ PUBLIC_URL: 'https://shop.example' });
       await use(server);
       await server.stop();
     },

@@ -1,8 +1,12 @@
 import { createApiClient } from '@direct-sales/api-client';
 import type { Session } from '@direct-sales/contract';
-import type { Page } from '@playwright/test';
+import { dayOf, dayStart } from '@direct-sales/domain';
 import { test as base } from '../support';
 import { Consultant } from '../support/consultant';
+import { startServerAt, type TestServer } from '../support/server';
+
+const TIME_ZONE = 'America/Chicago';
+const EVENING_MS = 19.5 * 3_600_000;
 
 function pick<Item>(items: Item[], matches: (item: Item) => boolean = () => true): Item {
   const item = items.find(matches);
@@ -10,16 +14,14 @@ function pick<Item>(items: Item[], matches: (item: Item) => boolean = () => true
   return item;
 }
 
-/** A time zone where it is now evening, so that the sample's times of day are likely ones. */
-function eveningZone(): string {
-  const hourIn = (timeZone: string): number =>
-    Number(new Date().toLocaleString('en-GB', { timeZone, hour: 'numeric' }));
-  return pick(Intl.supportedValuesOf('timeZone'), (zone) => hourIn(zone) >= 18 && hourIn(zone) <= 20);
+/** Starts a server on which it is this evening, so that the sample's times of day are likely ones. */
+export function startEveningServer(env?: Record<string, string>): Promise<TestServer> {
+  return startServerAt(dayStart(dayOf(Date.now(), TIME_ZONE), TIME_ZONE) + EVENING_MS, env);
 }
 
 /** Opens an account with a month of business, and finds the records that the tour shows. */
 async function openSample(serverUrl: string): Promise<Sample> {
-  const body = { timeZone: eveningZone() };
+  const body = { timeZone: TIME_ZONE };
   const session = await createApiClient({ serverUrl: () => serverUrl }).call('openSampleAccount', { body });
   const api = createApiClient({ serverUrl: () => serverUrl, token: session.token });
   const orders = (await api.call('listOrders')).items;
@@ -57,15 +59,16 @@ export interface Sample extends Record<OrderName | RecordName, string> {
   urls: Record<'invoice' | 'link' | 'rsvp' | 'sales', string>;
 }
 
-/** The tour changes no books, so the tests of a worker share one `sample`, which `shopkeeper` opens. */
+/** The tests of a worker share one `sample`, which `shopkeeper` opens. */
 export const test = base.extend<{ shopkeeper: Consultant }, { sample: Sample }>({
+  server: [
+    async ({ browserName: _ }, use) => {
+      const server = await startEveningServer();
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
   sample: [async ({ server }, use) => use(await openSample(server.url)), { scope: 'worker', timeout: 120_000 }],
   shopkeeper: ({ page, server, sample }, use) => use(new Consultant(page, server.url, sample.session)),
 });
-
-/** Waits until the screen has its answers and its icons. */
-export async function settled(page: Page): Promise<void> {
-  await page.waitForLoadState('networkidle');
-  await page.waitForFunction(() => !document.querySelector('[aria-label="Loading"]')?.checkVisibility());
-  await page.evaluate(() => document.fonts.ready);
-}

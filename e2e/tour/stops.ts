@@ -1,8 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, shown } from '../support';
-import type { Consultant } from '../support/consultant';
-import { Network } from '../support/network';
-import { settled, type Sample } from './sample';
+import type { Sample } from './sample';
 
 export interface Stop {
   /** The name that the screen is registered under. A public page has none. */
@@ -12,8 +9,8 @@ export interface Stop {
   signedOut?: boolean;
   /** Opens it again with no connection. */
   offline?: boolean;
-  /** The button that opens a sheet, to tap once there. */
-  tap?: string | RegExp;
+  /** What to do once there: tap the control of a name, or anything else. */
+  steps?: (string | RegExp | ((page: Page) => Promise<unknown>))[];
 }
 
 /** Every screen of the app and the main public pages, by the name of its picture. */
@@ -28,7 +25,7 @@ export const STOPS = {
   inventory: { screen: 'Inventory', at: 'inventory' },
   offline: { screen: 'Inventory', at: 'inventory', offline: true },
   item: { screen: 'ItemDetail', at: ({ product }) => `inventory/${product}` },
-  'count-keypad': { screen: 'ItemDetail', at: ({ product }) => `inventory/${product}`, tap: 'Count' },
+  'count-keypad': { screen: 'ItemDetail', at: ({ product }) => `inventory/${product}`, steps: ['Count'] },
   count: { screen: 'CountMode', at: 'count' },
   'shelf-value': { screen: 'ShelfValue', at: 'shelf-value' },
   catalog: { screen: 'Catalog', at: 'catalog' },
@@ -42,7 +39,7 @@ export const STOPS = {
   'new-sale': { screen: 'OrderBuilder', at: 'sale' },
   cart: { screen: 'OrderBuilder', at: ({ completedOrder }) => `sale?copyOf=${completedOrder}` },
   payment: { screen: 'Payment', at: ({ partPaidOrder }) => `orders/${partPaidOrder}/payment` },
-  cash: { screen: 'Payment', at: ({ partPaidOrder }) => `orders/${partPaidOrder}/payment`, tap: /^Cash$/ },
+  cash: { screen: 'Payment', at: ({ partPaidOrder }) => `orders/${partPaidOrder}/payment`, steps: [/^Cash$/] },
   orders: { screen: 'Orders', at: 'orders' },
   queue: { screen: 'Orders', at: 'orders?view=queue' },
   order: { screen: 'OrderDetail', at: ({ paidOrder }) => `orders/${paidOrder}` },
@@ -54,7 +51,7 @@ export const STOPS = {
 
   parties: { screen: 'Parties', at: 'parties' },
   party: { screen: 'PartyDetail', at: ({ party }) => `parties/${party}` },
-  'complete-party': { screen: 'PartyDetail', at: ({ party }) => `parties/${party}`, tap: 'Complete party' },
+  'complete-party': { screen: 'PartyDetail', at: ({ party }) => `parties/${party}`, steps: ['Complete party'] },
   'completed-party': { screen: 'PartyDetail', at: ({ completedParty }) => `parties/${completedParty}` },
   'party-editor': { screen: 'PartyEditor', at: ({ party }) => `party-editor?partyId=${party}` },
   credits: { screen: 'Credits', at: 'credits' },
@@ -90,28 +87,3 @@ export const STOPS = {
   'public-rsvp': { at: ({ urls }) => urls.rsvp },
   'public-sales-page': { at: ({ urls }) => urls.sales },
 } satisfies Record<string, Stop>;
-
-/** Opens a stop as this consultant, and waits until it has loaded. */
-export async function visit(page: Page, consultant: Consultant, sample: Sample, stop: Stop): Promise<void> {
-  const address = typeof stop.at === 'string' ? stop.at : stop.at(sample);
-  if (!stop.screen) await page.goto(new URL(address).pathname);
-  else if (stop.signedOut) await page.goto(`/app/${address}`);
-  else await consultant.open(address);
-  await settled(page);
-  if (stop.offline) await goOffline(page);
-  if (stop.tap) await openSheet(page, stop.tap);
-}
-
-async function goOffline(page: Page): Promise<void> {
-  await new Network(page).disconnect();
-  await page.reload();
-  await expect(shown(page, 'You are offline')).toBeVisible();
-}
-
-async function openSheet(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-  const sheetTitle = page.getByRole('dialog').last().getByRole('heading').first();
-  await expect(sheetTitle).toBeInViewport();
-  // A trial tap waits for the sheet to stop sliding.
-  await sheetTitle.click({ trial: true });
-}
