@@ -6,6 +6,8 @@ import type { DownloadedFile } from './types';
 /** The Date header counts whole seconds, so a smaller difference than this says nothing about the clock. */
 const CLOCK_TOLERANCE_MS = 2000;
 
+const SERVER_ERROR = { code: 'serverError', message: 'Something went wrong on the server. Please try again.' };
+
 type RawResponse = AxiosResponse<string | ArrayBuffer>;
 
 function jsonOf({ data }: RawResponse): unknown {
@@ -21,12 +23,13 @@ function fileOf({ data, headers }: RawResponse, mediaType: string): DownloadedFi
   return { name: name ?? 'download', mediaType, bytes: data as ArrayBuffer };
 }
 
-/** What the route promised, or an ApiError. A page from a proxy or a Wi-Fi portal counts as no answer. */
+/** What the route promised, or an ApiError. A Wi-Fi portal, or a proxy that cannot reach the server, counts as no answer. */
 export function readAnswer(route: Route, response: RawResponse): unknown {
   if (response.status >= 300) {
     const refusal = errorSchema.safeParse(jsonOf(response));
     if (refusal.success) throw new ApiError(response.status, refusal.data);
     if (response.status === 413) throw new ApiError(413, { code: 'tooLarge', message: 'That is too large to send.' });
+    if (response.status === 500) throw new ApiError(500, SERVER_ERROR);
     throw ApiError.offline();
   }
   if (route.download) return fileOf(response, route.download);

@@ -42,6 +42,11 @@ test('a refusal keeps its code, message, fields and details', async () => {
   await expect(client.call('getHome')).rejects.toMatchObject({ ...body, status: 422, isRefusal: true });
 });
 
+test('a 500 that is not JSON is still the server’s error, after which a write is in doubt', async () => {
+  const { client } = await clientOf((_, response) => response.writeHead(500).end('Internal Server Error'));
+  await expect(client.call('getHome')).rejects.toMatchObject({ status: 500, isOffline: false, isRefusal: false });
+});
+
 test.each<[string, RequestListener]>([
   ['a time-out', () => undefined],
   ['a dropped connection', (request) => request.socket.destroy()],
