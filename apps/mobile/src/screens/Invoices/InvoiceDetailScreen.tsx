@@ -11,7 +11,7 @@ import { useRead } from '../../store';
 import { DueDateField } from './components/DueDateField';
 import { InvoiceLink } from './components/InvoiceLink';
 import { MessageNotice } from './components/MessageNotice';
-import { INVOICE_STATUSES } from './invoice-status';
+import { useStatusBadge } from './invoice-status';
 import { useInvoiceActions } from './use-invoice-actions';
 
 export function InvoiceDetailScreen({ route }: ScreenProps<'InvoiceDetail'>): ReactElement {
@@ -28,7 +28,7 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
   const navigation = useAppNavigation();
   const dates = useDates();
   const { main, menu } = useInvoiceActions(invoice);
-  const { label, tone } = INVOICE_STATUSES[status];
+  const { label, tone } = useStatusBadge()(invoice);
   const unpaid = isUnpaidInvoice(status);
   const edit = () => navigation.navigate('InvoiceEditor', { invoiceId: id });
 

@@ -1,7 +1,7 @@
 import type { Invoice, OutgoingMessage } from '@direct-sales/contract';
 import { blankOrder } from '@direct-sales/domain';
 import { onePage, sampleContact } from '@direct-sales/stand-ins';
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { press, renderScreen, wait } from '../../test/render-app';
 
 const AT = '2027-03-01T18:00:00.000Z';
@@ -21,14 +21,19 @@ const QUEUED: OutgoingMessage = {
 };
 
 test('an empty list leads to the editor, which asks for a customer', async () => {
-  await renderScreen('Invoices', { answers: { listInvoices: onePage(), listCoupons: onePage() } });
+  await renderScreen('Invoices', {
+    answers: { listInvoices: onePage(), listOutbox: onePage(), listCoupons: onePage() },
+  });
   await press('Create an invoice');
   await press('Send invoice');
   expect(screen.getByText('Choose who the invoice is for.')).toBeTruthy();
 });
 
 test('a sent invoice shows as mailed only once the server has mailed it', async () => {
-  const api = await renderScreen('InvoiceDetail', { params: { invoiceId: 'invoice' }, answers: { getInvoice: DRAFT } });
+  const api = await renderScreen('InvoiceDetail', {
+    params: { invoiceId: 'invoice' },
+    answers: { getInvoice: DRAFT, listOutbox: onePage() },
+  });
   api.answer({ sendInvoice: SENT, getInvoice: SENT, getContact: sampleContact(), listOutbox: onePage(QUEUED) });
   await press('Send invoice');
   expect(await screen.findByText('Being mailed to maya@example.com.')).toBeTruthy();
@@ -37,4 +42,17 @@ test('a sent invoice shows as mailed only once the server has mailed it', async 
   api.answer({ listOutbox: onePage({ ...QUEUED, status: 'mailed', sentAt: AT }) });
   await wait(3500);
   expect(await screen.findByText(/^Mailed to maya@example.com/)).toBeTruthy();
+});
+
+test('R4: an invoice reads "Sent" only once its message has left, in the list and on its screen', async () => {
+  const listOutbox = onePage<OutgoingMessage>({ ...QUEUED, status: 'ready' });
+  const listInvoices = onePage(SENT, { ...SENT, id: 'other', number: 8, contactName: 'Zoë Park' });
+  await renderScreen('Invoices', {
+    answers: { listInvoices, listOutbox, getInvoice: SENT, getContact: sampleContact() },
+  });
+  expect(within(await screen.findByRole('button', { name: /Zoë Park/ })).getByText('Sent')).toBeTruthy();
+  await press('Ready to send');
+  expect(await screen.findByText('Waiting in Ready to send')).toBeTruthy();
+  expect(screen.getByText('Ready to send')).toBeTruthy();
+  expect(screen.queryByText('Sent')).toBeNull();
 });

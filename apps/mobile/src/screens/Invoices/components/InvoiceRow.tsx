@@ -4,10 +4,10 @@ import { ListRow } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useDates } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { INVOICE_STATUSES } from '../invoice-status';
+import type { StatusBadge } from '../invoice-status';
 import { useShowInvoice } from '../use-show-invoice';
 
-export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactElement {
+export function InvoiceRow({ invoice, badge }: { invoice: Invoice; badge: StatusBadge }): ReactElement {
   const navigation = useAppNavigation();
   const dates = useDates();
   const show = useShowInvoice();
@@ -24,7 +24,7 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactElement {
       icon="file-document"
       title={invoice.contactName ?? ''}
       subtitle={status === 'void' ? `#${number}` : `#${number} · ${when}`}
-      badges={[INVOICE_STATUSES[status]]}
+      badges={[badge]}
       figure={formatMoney(invoice.totalCents)}
       caption={isUnpaidInvoice(status) && paidCents > 0 ? `${formatMoney(balanceCents)} due` : null}
       captionTone="warning"
