@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { authenticateAsync, hasHardwareAsync } from 'expo-local-authentication';
 import { press, renderScreen, type, wait } from '../../test/render-app';
 import { joinBlocks } from './chat-blocks';
+import { describeTimeZone } from './time-zones';
 
 const getMailStatus = { canSend: true };
 
@@ -48,4 +49,13 @@ test('chat hours that touch or overlap on one day become one block', () => {
     block(1, '19:00', '24:00'),
     block(2, '10:00', '11:00'),
   ]);
+});
+
+test.each([
+  ['America/Chicago', 'Central time'],
+  ['America/Argentina/Buenos_Aires', 'Buenos Aires time'],
+  ['Etc/GMT+6', 'UTC−6'],
+  ['Etc/GMT-10', 'UTC+10'],
+])('the zone %s reads as %s', (zone, words) => {
+  expect(describeTimeZone(zone)).toBe(words);
 });

@@ -12,12 +12,19 @@ const NAMES: Record<string, string> = {
   'America/Puerto_Rico': 'Puerto Rico',
 };
 
+/** The tz database counts these westward, so `Etc/GMT+6` is six hours behind UTC. */
+function offsetOf(zone: string): string | undefined {
+  const [, sign, hours] = /^Etc\/GMT([+-])([1-9]\d?)$/.exec(zone) ?? [];
+  return hours && `UTC${sign === '+' ? '−' : '+'}${hours}`;
+}
+
 export function placeOf(zone: string): string {
+  if (offsetOf(zone)) return 'No daylight saving';
   return zone.replace(/_/g, ' ').split('/').reverse().join(', ');
 }
 
 export function describeTimeZone(zone: string): string {
-  return `${NAMES[zone] ?? placeOf(zone).split(',')[0]} time`;
+  return offsetOf(zone) ?? `${NAMES[zone] ?? placeOf(zone).split(',')[0]} time`;
 }
 
 /** The zones whose name or place has this text: hers first, then those of the United States, then the rest. */
