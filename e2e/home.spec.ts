@@ -67,3 +67,20 @@ test('sample data opens a marked practice account with work waiting in it', asyn
   await taps.on(/^Orders to fulfill/);
   await expect(page.getByRole('button', { name: /#\d+ ·/ }).first()).toBeVisible();
 });
+
+test('with several deliveries due, she chooses among those alone', async ({ page, consultant, taps }) => {
+  const { api } = consultant;
+  for (const minQty of [2, 3, 4]) {
+    await stockProduct(api, `Balm ${minQty}`, { minQty });
+    const order = await api.call('checkOutWholesaleCart', { body: {} });
+    if (minQty === 2) await api.call('receiveOrder', { params: order, body: { lines: order.lines } });
+  }
+  await consultant.open();
+  await taps.on(/^Receive a delivery/);
+  await expect(page.getByRole('button', { name: /^Order #/ })).toHaveText([
+    /#2.*3 units to come/,
+    /#3.*4 units to come/,
+  ]);
+  await taps.on(/^Order #3/);
+  await expect(page.getByRole('button', { name: 'Receive all 4' })).toBeVisible();
+});

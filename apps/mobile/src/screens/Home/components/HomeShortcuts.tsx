@@ -1,24 +1,25 @@
 import type { ApiAnswer } from '@direct-sales/api-client';
 import { countOf } from '@direct-sales/domain';
 import { Card, ListRow } from '@direct-sales/ui-kit';
-import type { ReactElement } from 'react';
-import { useAppNavigation, useOpenTab } from '../../../navigation/hooks';
+import { useState, type ReactElement } from 'react';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { DeliveriesSheet } from './DeliveriesSheet';
 
 /** The wholesale cart, and whatever else is waiting for her, one tap away. */
 export function HomeShortcuts({ counts }: { counts?: ApiAnswer<'getHome'> }): ReactElement {
   const navigation = useAppNavigation();
-  const openTab = useOpenTab();
+  const [choosing, setChoosing] = useState(false);
   const {
     wholesaleCartProducts: toOrder,
     wholesaleOrdersDue: due = 0,
     messagesToSend = 0,
     unreadNotifications = 0,
   } = counts ?? {};
+  const onlyOrderId = due === 1 ? counts?.firstWholesaleOrderDueId : null;
 
-  function receive(): void {
-    const orderId = counts?.firstWholesaleOrderDueId;
-    if (due === 1 && orderId) navigation.navigate('Receive', { orderId });
-    else openTab('Orders', { view: 'history', kind: 'wholesale' });
+  function receive(orderId: string): void {
+    setChoosing(false);
+    navigation.navigate('Receive', { orderId });
   }
 
   return (
@@ -36,7 +37,7 @@ export function HomeShortcuts({ counts }: { counts?: ApiAnswer<'getHome'> }): Re
           icon="package-down"
           title="Receive a delivery"
           subtitle={`${countOf(due, 'wholesale order')} on the way`}
-          onPress={receive}
+          onPress={() => (onlyOrderId ? receive(onlyOrderId) : setChoosing(true))}
         />
       )}
       {messagesToSend > 0 && (
@@ -56,6 +57,7 @@ export function HomeShortcuts({ counts }: { counts?: ApiAnswer<'getHome'> }): Re
           onPress={() => navigation.navigate('Notifications')}
         />
       )}
+      {choosing && <DeliveriesSheet onPick={receive} onClose={() => setChoosing(false)} />}
     </Card>
   );
 }
