@@ -1,4 +1,5 @@
 export { KitProvider } from './KitProvider';
+export { hasLargeText } from './theme/largeText';
 export { spacing, type Theme, type Tone } from './theme/themes';
 export { makeStyles, useTheme } from './theme/useTheme';
 

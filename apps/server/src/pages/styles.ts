@@ -4,13 +4,13 @@ export const STYLES = `
 @media(prefers-color-scheme:dark){:root{--primary:#9cc7e4;--on-primary:#0e1a24;--text:#e8eef3;--muted:#a9c4da;--page:#0e1a24;--card:#172734;--border:#33475a;--danger:#ff8fab;--success:#a5cf62}}
 *{box-sizing:border-box}
 body{margin:0;background:var(--page);color:var(--text);font:1rem/1.45 -apple-system,BlinkMacSystemFont,"Segoe UI",Roboto,sans-serif;overflow-wrap:anywhere}
-header{background:#18435a;color:#fff;font-weight:700;font-size:1.1rem}
-header p{margin:0 auto;max-width:36rem;padding:.9rem 1rem}
-header .practice{max-width:none;padding:.3rem 1rem;background:#fce4ec;color:#b81450;font-size:.85rem;text-align:center}
-main{max-width:36rem;margin:0 auto;padding:.25rem 1rem 2rem}
+header{background:#18435a;color:#fff;font-weight:700;font-size:min(1.1rem,26px)}
+header p{margin:0 auto;max-width:36rem;padding:14px 16px}
+header .practice{max-width:none;padding:5px 16px;background:#fce4ec;color:#b81450;font-size:min(.85rem,18px);text-align:center}
+main{max-width:36rem;margin:0 auto;padding:.25rem 16px 2rem;container-type:inline-size}
 h1{font-size:1.45rem;margin:1rem 0 .5rem}h2{font-size:1.1rem;margin:1.25rem 0 .5rem}
 a{color:var(--muted)}img,video{max-width:100%}
-.card{background:var(--card);border:1px solid var(--border);border-left:8px solid var(--primary);border-radius:8px;padding:.75rem 1rem;margin:.75rem 0}
+.card{background:var(--card);border:1px solid var(--border);border-left:8px solid var(--primary);border-radius:8px;padding:12px 16px;margin:.75rem 0}
 .card>:first-child{margin-top:0}.card>:last-child{margin-bottom:0}
 .card.success{border-left-color:var(--success)}.card.danger{border-left-color:var(--danger)}
 .muted{color:var(--muted)}.error{color:var(--danger);font-weight:600;margin:.25rem 0}.lines{white-space:pre-line}
@@ -19,10 +19,10 @@ table{width:100%;border-collapse:collapse}th,td{padding:.4rem 0;text-align:left;
 td.muted,th .muted,td .muted{font-size:.9rem}
 .total{font-weight:700;font-size:1.1rem;border-top:1px solid var(--border)}
 label,legend{display:block;font-size:.95rem;font-weight:600;margin:.75rem 0 .25rem;padding:0}fieldset{border:0;margin:0;padding:0}
-input,textarea,select{width:100%;min-height:48px;padding:.6rem .75rem;font:inherit;color:inherit;background:var(--card);border:1px solid var(--muted);border-radius:4px}
+input,textarea,select{width:100%;min-height:48px;padding:10px 12px;font:inherit;color:inherit;background:var(--card);border:1px solid var(--muted);border-radius:4px}
 label.choice{font-size:1rem;display:flex;gap:.75rem;align-items:center;min-height:44px;margin:0;font-weight:400}
 label.choice input{width:1.4rem;min-height:1.4rem;margin:0;flex:none;accent-color:var(--primary)}
-button,.button{display:block;width:100%;min-height:48px;margin:.75rem 0;padding:.7rem 1rem;font:inherit;font-weight:700;text-align:center;text-decoration:none;color:var(--on-primary);background:var(--primary);border:1px solid var(--primary);border-radius:4px;cursor:pointer}
+button,.button{display:block;width:100%;min-height:48px;margin:.75rem 0;padding:11px 16px;font:inherit;font-weight:700;text-align:center;text-decoration:none;color:var(--on-primary);background:var(--primary);border:1px solid var(--primary);border-radius:4px;cursor:pointer}
 .outlined{color:var(--primary);background:var(--card)}button:active,.button:active{opacity:.75}button:disabled{opacity:.5}
 :focus-visible{outline:2px solid #3e92cc;outline-offset:1px}
 .chat{display:flex;flex-direction:column;gap:.4rem;max-height:50vh;overflow-y:auto;margin:.75rem 0}
@@ -30,4 +30,5 @@ button,.button{display:block;width:100%;min-height:48px;margin:.75rem 0;padding:
 .chat .mine{align-self:flex-end;background:var(--primary);border-color:var(--primary);color:var(--on-primary)}.chat small{display:block}
 summary{min-height:44px;padding:.6rem 0;font-weight:700;cursor:pointer}[hidden]{display:none}
 .product{display:flex;gap:.75rem;align-items:center}.product>*{margin:0}.product p{flex:1}.product img{object-fit:cover;border-radius:4px}.product .button{width:auto;margin:0;white-space:nowrap}
+@container(max-width:15rem){h1{font-size:1.1rem}h2{font-size:1rem}tr,.product{display:flex;flex-wrap:wrap}th,.product p{flex:auto}.figure{margin-left:auto;padding-left:8px}.total{font-size:1rem}}
 `;

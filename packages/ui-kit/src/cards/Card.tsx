@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Button, type Action } from '../basics/Button';
-import { layout } from '../basics/layout';
 import { Text } from '../basics/Text';
 import { Box } from '../elements';
+import { hasLargeText } from '../theme/largeText';
 import { makeStyles } from '../theme/useTheme';
 
 interface CardProps {
@@ -23,8 +23,8 @@ export function Card({ children, title, action, flush, style }: CardProps): Reac
   return (
     <Box style={[styles.card, style]}>
       {title ? (
-        <Box style={styles.head}>
-          <Text variant="strong" role="heading" aria-level={2} style={layout.fill}>
+        <Box style={[styles.head, hasLargeText() && styles.wrapping]}>
+          <Text variant="strong" role="heading" aria-level={2} style={styles.title}>
             {title}
           </Text>
           {action && <Button {...action} variant="text" />}
@@ -43,7 +43,9 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
     borderColor: colors.border,
     overflow: 'hidden',
   },
-  head: { flexDirection: 'row', alignItems: 'center', minHeight: 44, paddingLeft: spacing.md },
+  head: { flexDirection: 'row', alignItems: 'center', minHeight: 44 },
+  wrapping: { flexWrap: 'wrap' },
+  title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   padded: { padding: spacing.md, gap: spacing.xs },
   underTitle: { paddingTop: 0 },
   // Hides the last row's rule under the card's own border.

@@ -7,6 +7,7 @@ import { layout } from '../basics/layout';
 import { Inline } from '../basics/Stack';
 import { Text } from '../basics/Text';
 import { Box } from '../elements';
+import { hasLargeText } from '../theme/largeText';
 import { spacing, type Tone } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 import { Card } from './Card';
@@ -41,7 +42,7 @@ export function StatusCard({
     <Card style={[styles.card, style]}>
       <Box style={[styles.stripe, { backgroundColor: tones[tone].mark }]} />
       <Inline gap="md" align="flex-start">
-        {leading}
+        {!hasLargeText() && leading}
         <Box style={styles.words}>
           <Inline wrap justify="space-between" gap="xs">
             <Text variant="heading" role="heading" aria-level={2} style={layout.shrink}>

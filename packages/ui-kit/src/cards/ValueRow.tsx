@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Text } from '../basics/Text';
 import { Box } from '../elements';
+import { hasLargeText } from '../theme/largeText';
 import { spacing, type Tone } from '../theme/themes';
 
 export interface ValueRowProps {
@@ -14,30 +15,31 @@ export interface ValueRowProps {
   strong?: boolean;
 }
 
-/** A label with its value at the right. */
+/** A label with its value at the right, or beneath it when text is large and the two do not fit. */
 export function ValueRow({ label, value, caption, tone, strong }: ValueRowProps): ReactNode {
   const variant = strong ? 'strong' : 'body';
+  const large = hasLargeText();
   return (
     <Box accessible style={styles.row}>
-      <Box style={styles.label}>
-        <Text variant={variant} tone={strong ? undefined : 'secondary'}>
-          {label}
-        </Text>
-        {caption ? (
-          <Text variant="caption" tone="neutral">
-            {caption}
-          </Text>
-        ) : null}
-      </Box>
-      <Text variant={variant} tone={tone} align="right" style={styles.value}>
+      <Text variant={variant} tone={strong ? undefined : 'secondary'} style={large ? styles.whole : styles.label}>
+        {label}
+      </Text>
+      <Text variant={variant} tone={tone} align="right" style={large ? styles.whole : styles.value}>
         {value}
       </Text>
+      {caption ? (
+        <Text variant="caption" tone="neutral" style={styles.caption}>
+          {caption}
+        </Text>
+      ) : null}
     </Box>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: 3 },
-  label: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, paddingVertical: 3 },
+  label: { flex: 1, minWidth: 0 },
   value: { maxWidth: '62%' },
+  whole: { flexGrow: 1, maxWidth: '100%' },
+  caption: { width: '100%' },
 });

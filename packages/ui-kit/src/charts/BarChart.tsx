@@ -28,7 +28,10 @@ export function BarChart({ bars, summary, height = 120 }: BarChartProps): ReactN
       {bars.map(({ label, value, figure }, index) => (
         <Box key={index} style={styles.column}>
           {figure && (bars.length <= ROOM_FOR_FIGURES || index === highest) ? (
-            <Text {...small} style={styles.figure}>
+            <Text
+              {...small}
+              style={[styles.figure, index === 0 && styles.first, index === bars.length - 1 && styles.last]}
+            >
               {figure}
             </Text>
           ) : null}
@@ -50,7 +53,10 @@ export function BarChart({ bars, summary, height = 120 }: BarChartProps): ReactN
 const useStyles = makeStyles(({ colors, tones, spacing }) => ({
   chart: { flexDirection: 'row', alignItems: 'flex-end' },
   column: { flex: 1, alignItems: 'center' },
-  figure: { width: 72, fontSize: 11, fontWeight: '600' },
+  figure: { width: 88, fontSize: 11, fontWeight: '600' },
+  // A figure is wider than its bar, so at either end it leans inward.
+  first: { alignSelf: 'flex-start', textAlign: 'left' },
+  last: { alignSelf: 'flex-end', textAlign: 'right' },
   bar: {
     width: '64%',
     maxWidth: 40,

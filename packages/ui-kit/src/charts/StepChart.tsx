@@ -41,7 +41,7 @@ export function StepChart({
   const across = (x: number): number => ((x - first.x) / (last.x - first.x || 1)) * right;
   const up = (y: number): number => MARGIN + ((high - y) / (high - low)) * (height - 2 * MARGIN);
   const steps = `M0 ${up(first.y)}${points.map(({ x, y }) => `H${across(x)}V${up(y)}`).join('')}H${right}`;
-  const caption = { variant: 'caption', tone: 'secondary' } as const;
+  const caption = { variant: 'caption', tone: 'secondary', maxFontSizeMultiplier: 1.2 } as const;
 
   return (
     <View accessible role="img" aria-label={summary}>
@@ -74,7 +74,7 @@ export function StepChart({
       </Inline>
       <Inline wrap justify="space-between">
         <Text {...caption}>{startLabel}</Text>
-        {threshold && <Text variant="caption" tone="danger">{`- - ${threshold.label}`}</Text>}
+        {threshold && <Text {...caption} tone="danger">{`- - ${threshold.label}`}</Text>}
         <Text {...caption}>{endLabel}</Text>
       </Inline>
     </View>

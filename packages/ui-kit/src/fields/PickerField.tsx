@@ -48,5 +48,5 @@ export function PickerField({
 
 const styles = StyleSheet.create({
   target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.md },
-  value: { flex: 1, fontSize: 16 },
+  value: { flex: 1, minWidth: 0, fontSize: 16 },
 });

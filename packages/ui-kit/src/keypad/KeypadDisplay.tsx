@@ -11,10 +11,12 @@ interface KeypadDisplayProps extends Omit<FieldProps, 'disabled'> {
   suffix?: string;
 }
 
+const inThousands = (text: string): string => text.replace(/\d+/, (whole) => Number(whole).toLocaleString('en-US'));
+
 /** The large figure that a `Keypad` edits, with its hint or error. */
 export function KeypadDisplay({ label, value, prefix = '', suffix = '', error, hint }: KeypadDisplayProps): ReactNode {
   const styles = useStyles();
-  const figure = `${prefix}${value || '0'}${suffix}`;
+  const figure = `${prefix}${inThousands(value || '0')}${suffix}`;
   return (
     <Box style={styles.display}>
       <Text

@@ -45,3 +45,10 @@ test('a refused value is explained and not submitted', () => {
   press('2', 'Save');
   expect(onSubmit).toHaveBeenCalledWith('2');
 });
+
+test('thousands are set apart on the display, and not in what is submitted', () => {
+  const onSubmit = open({ initialValue: '14795.05', decimals: 2, prefix: '$' });
+  expect(screen.getByText('$14,795.05')).toBeOnTheScreen();
+  press('Save');
+  expect(onSubmit).toHaveBeenCalledWith('14795.05');
+});

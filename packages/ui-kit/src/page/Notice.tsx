@@ -31,21 +31,31 @@ export function Notice({ message, title, tone = 'info', icon, action, onDismiss,
   const styles = useStyles();
   const { tones } = useTheme();
   const large = hasLargeText();
+  const actionBeneath = large || Boolean(title && !banner);
   return (
     <Box
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.notice, !banner && styles.rounded, { backgroundColor: tones[tone].soft }]}
+      style={[
+        styles.notice,
+        !banner && styles.rounded,
+        large && styles.iconless,
+        { backgroundColor: tones[tone].soft },
+      ]}
     >
-      <Icon name={icon ?? ICONS[tone] ?? 'information-outline'} size={20} tone={tone} />
+      {!large && <Icon name={icon ?? ICONS[tone] ?? 'information-outline'} size={20} tone={tone} />}
       <Box style={styles.words}>
-        {title ? <Text variant="strong">{title}</Text> : null}
+        {title ? (
+          <Text variant="strong" maxFontSizeMultiplier={banner ? 1.4 : 2}>
+            {title}
+          </Text>
+        ) : null}
         <Text style={styles.message} maxFontSizeMultiplier={banner ? 1.4 : 2}>
           {message}
         </Text>
-        {action && large && <Button {...action} variant="outlined" compact />}
+        {action && actionBeneath && <Button {...action} variant="outlined" compact style={styles.beneath} />}
       </Box>
-      {action && !large && <Button {...action} variant="text" style={styles.action} />}
+      {action && !actionBeneath && <Button {...action} variant="text" style={styles.action} />}
       {onDismiss && <IconButton icon="close" label="Dismiss" onPress={onDismiss} />}
     </Box>
   );
@@ -53,6 +63,8 @@ export function Notice({ message, title, tone = 'info', icon, action, onDismiss,
 
 const useStyles = makeStyles(({ spacing, radius }) => ({
   notice: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.md },
+  iconless: { paddingLeft: 2 },
+  beneath: { marginTop: spacing.xs },
   rounded: { borderRadius: radius.card },
   words: { flex: 1, padding: 10, gap: 2 },
   message: { fontSize: 14, lineHeight: 19 },

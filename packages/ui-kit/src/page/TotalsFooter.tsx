@@ -31,7 +31,9 @@ export function TotalsFooter({ label, value, tone, caption, rows = [], action }:
     <>
       {unfolds && <Icon name={unfolded ? 'chevron-down' : 'chevron-up'} />}
       <Box style={layout.fill}>
-        <Text variant="strong">{label}</Text>
+        <Text variant="strong" maxFontSizeMultiplier={1.6}>
+          {label}
+        </Text>
         <Caption maxFontSizeMultiplier={1.3}>{caption}</Caption>
       </Box>
       <Text variant="title" tone={tone} maxFontSizeMultiplier={1.6}>

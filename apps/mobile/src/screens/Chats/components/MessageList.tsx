@@ -51,7 +51,7 @@ function Bubble({ message: { sender, text, cartUrl }, visitorName, time }: Bubbl
       <Inline gap="xs">
         {cartUrl && <Icon name="link-variant" size={14} color={color} />}
         <Text variant="caption" numberOfLines={1} style={[styles.byline, { color }]}>
-          {`${cartUrl ? 'Cart link' : mine ? 'You' : visitorName} · ${time}`}
+          {`${time} · ${cartUrl ? 'Cart link' : mine ? 'You' : visitorName}`}
         </Text>
       </Inline>
     </View>

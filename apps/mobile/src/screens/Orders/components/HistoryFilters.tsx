@@ -1,5 +1,14 @@
 import { ORDER_STATUS_LABELS, orderStatusSchema, type OrderKind, type OrderStatus } from '@direct-sales/domain';
-import { Chip, Grow, Inline, SearchField, SegmentedFilter, useActionSheet } from '@direct-sales/ui-kit';
+import {
+  Chip,
+  Grow,
+  hasLargeText,
+  IconButton,
+  Inline,
+  SearchField,
+  SegmentedFilter,
+  useActionSheet,
+} from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import type { useSearch } from '../../../components';
 
@@ -28,17 +37,18 @@ const KINDS = [
 export function HistoryFilters({ search, filter, onChange }: Props): ReactElement {
   const showActions = useActionSheet();
   const actions = KINDS.map(({ kind, label }) => ({ label, onPress: () => onChange({ kind }) }));
+  const kindButton = {
+    icon: filter.kind ? 'filter' : 'filter-outline',
+    label: (KINDS.find(({ kind }) => kind === filter.kind) ?? KINDS[0]).label,
+    onPress: () => showActions({ title: 'Kind of order', actions }),
+  } as const;
   return (
     <>
-      <Inline>
+      <Inline wrap={false}>
         <Grow>
           <SearchField label="Search orders" {...search} />
         </Grow>
-        <Chip
-          icon={filter.kind ? 'filter' : 'filter-outline'}
-          label={(KINDS.find(({ kind }) => kind === filter.kind) ?? KINDS[0]).label}
-          onPress={() => showActions({ title: 'Kind of order', actions })}
-        />
+        {hasLargeText() ? <IconButton {...kindButton} /> : <Chip {...kindButton} />}
       </Inline>
       <SegmentedFilter
         label="Status"

@@ -33,7 +33,7 @@ function PeriodStepper({
   };
   const step = (steps: number) => () => onChange(periodOf(unit, day, steps).from);
   return (
-    <Inline>
+    <Inline wrap={false}>
       <IconButton icon="chevron-left" label={`Previous ${unit}`} onPress={step(-1)} />
       <Grow>
         <Text variant="heading" align="center" aria-live="polite">

@@ -19,7 +19,7 @@ export function SaleCard({ open, partyTitle }: { open: OpenDraft; partyTitle?: s
   return (
     <Card>
       {partyId && <Badge icon="party-popper" tone="info" label={partyTitle ?? 'Party order'} />}
-      <Inline gap="xs">
+      <Inline gap="xs" wrap={false}>
         <Grow>
           <PickerField
             label="Customer"

@@ -53,14 +53,16 @@ export function Paid({ order, frame, changeCents, dropshipOrder, exits }: Props)
     <Screen {...frame} footer={footer}>
       <Stack align="center" gap="xs" padding="lg">
         <RoundIcon name="check-bold" tone="success" size={64} />
-        <Text variant="title" role="heading" aria-live="polite">
+        <Text variant="title" role="heading" align="center" aria-live="polite">
           {`Paid in full: ${formatMoney(order.totalCents)}`}
         </Text>
-        <Text tone="secondary">{whatIsNext(order)}</Text>
+        <Text tone="secondary" align="center">
+          {whatIsNext(order)}
+        </Text>
       </Stack>
       {changeCents > 0 && (
         <Card>
-          <Inline justify="space-between">
+          <Inline wrap justify="space-between">
             <Text variant="heading">Change due</Text>
             <Text variant="display" tone="success">
               {formatMoney(changeCents)}
