@@ -85,7 +85,7 @@ test('check 8: she sends a cart link from chat, and it opens the cart', async ({
   await taps.on('Done');
   await expectAccessible(page);
   await taps.on('Send cart link');
-  await expect(shown(page, /^Cart link ·/)).toBeVisible();
+  await expect(shown(page, /· Cart link$/)).toBeVisible();
   await expectGoodPage(customer, 'Open your cart');
 
   await customer.getByRole('link', { name: 'Open your cart' }).click();

@@ -55,6 +55,7 @@ export function OrderRow({ order, title, badges, caption }: Props): ReactElement
       iconTone={order.kind === 'wholesale' ? 'primary' : 'accent'}
       title={title ?? `#${order.number} · ${counterpartOf(order)}`}
       subtitle={products.join(', ')}
+      subtitleLines={2}
       badges={badges ?? badgesOf(order)}
       figure={formatMoney(order.totalCents)}
       caption={caption ?? due}

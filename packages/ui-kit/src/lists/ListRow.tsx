@@ -12,6 +12,8 @@ import { makeStyles } from '../theme/useTheme';
 interface ListRowProps {
   title: string;
   subtitle?: string | null;
+  /** Cuts short a subtitle that only sums up what the row opens. */
+  subtitleLines?: number;
   icon?: IconName;
   iconTone?: Tone;
   /** In place of the round icon, such as a picture of about 40 points. */
@@ -45,6 +47,7 @@ export const ListRow = steady(function ListRow(props: ListRowProps): ReactNode {
     props;
   const styles = useStyles();
   const large = hasLargeText();
+  const main = large ? [styles.main, styles.wide] : styles.main;
   const leading = props.leading ?? (icon && <RoundIcon name={icon} tone={disabled ? 'neutral' : props.iconTone} />);
 
   const figures = (figure !== undefined || Boolean(caption)) && (
@@ -64,10 +67,10 @@ export const ListRow = steady(function ListRow(props: ListRowProps): ReactNode {
     <>
       {selected ? <RoundIcon name="check-bold" tone="success" /> : !large && leading}
       <Box style={styles.words}>
-        <Text variant="strong" tone={disabled ? 'neutral' : undefined} numberOfLines={large ? 4 : 2}>
+        <Text variant="strong" tone={disabled ? 'neutral' : undefined} numberOfLines={large ? 6 : 3}>
           {title}
         </Text>
-        <Caption>{subtitle}</Caption>
+        <Caption numberOfLines={props.subtitleLines}>{subtitle}</Caption>
         {large && figures}
         {badges && badges.length > 0 && (
           <Box style={styles.badges}>
@@ -84,7 +87,7 @@ export const ListRow = steady(function ListRow(props: ListRowProps): ReactNode {
   );
   return (
     <Box style={[styles.row, selected && styles.selected]}>
-      <Box style={styles.line}>
+      <Box style={large ? styles.wrappingLine : styles.line}>
         {onPress || onLongPress ? (
           <Touchable
             role={selected === undefined ? 'button' : 'checkbox'}
@@ -93,12 +96,12 @@ export const ListRow = steady(function ListRow(props: ListRowProps): ReactNode {
             disabled={disabled}
             onPress={onPress}
             onLongPress={onLongPress}
-            style={styles.main}
+            style={main}
           >
             {content}
           </Touchable>
         ) : (
-          <Box style={styles.main}>{content}</Box>
+          <Box style={main}>{content}</Box>
         )}
         {trailing ? <Box style={styles.trailing}>{trailing}</Box> : null}
       </Box>
@@ -111,6 +114,9 @@ const useStyles = makeStyles(({ colors, tones, spacing }) => ({
   row: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.border },
   selected: { backgroundColor: tones.primary.soft },
   line: { flexDirection: 'row', alignItems: 'center' },
+  // With large text, anything wider than an icon button drops beneath the words.
+  wrappingLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', flexWrap: 'wrap' },
+  wide: { minWidth: '72%' },
   main: {
     flex: 1,
     flexDirection: 'row',
@@ -124,6 +130,6 @@ const useStyles = makeStyles(({ colors, tones, spacing }) => ({
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: 2 },
   figures: { maxWidth: '45%', gap: 2 },
   figuresBelow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md },
-  trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
-  below: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm, paddingVertical: spacing.xs },
+  below: { paddingLeft: spacing.md, paddingRight: spacing.sm, paddingBottom: spacing.sm },
 }));

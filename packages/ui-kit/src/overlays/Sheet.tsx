@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '../basics/IconButton';
-import { layout } from '../basics/layout';
 import { Caption, Text } from '../basics/Text';
 import { Box } from '../elements';
-import { spacing } from '../theme/themes';
+import { spacing, TOUCH_TARGET } from '../theme/themes';
 import { HostLayer } from './HostLayer';
 import { SheetPanel } from './SheetPanel';
 
@@ -26,11 +25,11 @@ export function Sheet({ visible, title, subtitle, onClose, flush, children }: Sh
     <HostLayer label={title} onClose={onClose}>
       <SheetPanel onClose={onClose}>
         <Box style={styles.head}>
-          <Box style={layout.fill}>
-            <Text variant="heading" role="heading">
+          <Box style={styles.titles}>
+            <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5}>
               {title}
             </Text>
-            <Caption>{subtitle}</Caption>
+            <Caption maxFontSizeMultiplier={1.3}>{subtitle}</Caption>
           </Box>
           <IconButton icon="close" label="Close" tone="neutral" onPress={onClose} />
         </Box>
@@ -41,6 +40,7 @@ export function Sheet({ visible, title, subtitle, onClose, flush, children }: Sh
 }
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  head: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  titles: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   padded: { padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
 });

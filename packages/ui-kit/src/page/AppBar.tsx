@@ -42,10 +42,10 @@ export function AppBar({ selection, ...own }: AppBarProps): ReactNode {
         onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />
       )}
       <Box style={[styles.titles, !onBack && !onClose && styles.indented]}>
-        <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
-        <Caption numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <Caption numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {subtitle}
         </Caption>
       </Box>
