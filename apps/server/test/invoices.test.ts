@@ -96,6 +96,22 @@ describe('R1: an invoice and its order', () => {
     expect(await current()).toMatchObject({ status: 'sent', nextReminderOn: '2027-03-07' });
   });
 
+  it.each([
+    { payment: { method: 'cash' }, alerts: 0 },
+    { payment: { cardToken: 'test_succeeded' }, alerts: 1 },
+  ] as const)('alerts her that it is paid, unless she recorded that herself: $payment', async ({ payment, alerts }) => {
+    const { shop, draft, send, order, notices } = await billing({ practice: true });
+    await send();
+    const alerted = vi.fn();
+    server.app.events.on('notification', alerted);
+    await shop.pay(await order(), payment);
+    server.app.events.off('notification', alerted);
+
+    expect(await notices()).toEqual([{ kind: 'invoicePaid', refId: draft.id }]);
+    expect(alerted).toHaveBeenCalledTimes(alerts);
+    expect((await shop.call('getHome')).unreadNotifications).toBe(alerts);
+  });
+
   it('refunds a card when it is voided, and is void when its order is cancelled', async () => {
     const first = await billing({ practice: true });
     await first.send();

@@ -1,4 +1,11 @@
-import { formatMoney, invoiceStatusOf, isUnpaidInvoice, nextReminderDay, type Order } from '@direct-sales/domain';
+import {
+  formatMoney,
+  invoiceStatusOf,
+  isLive,
+  isUnpaidInvoice,
+  nextReminderDay,
+  type Order,
+} from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import type { InvoiceRow } from '../../db/tables/invoices';
 import { found } from '../../errors';
@@ -22,7 +29,9 @@ export async function saveInvoice(tx: Transaction, invoice: StoredInvoice, order
 
   const name = `Invoice #${order.number} for ${order.contactName}`;
   if (status === 'paid' && invoice.status !== 'paid') {
-    await notify(tx, 'invoicePaid', id, `${name} is paid: ${formatMoney(order.totalCents)}.`);
+    // Only she can record a payment that does not go through the gateway.
+    const knows = !order.payments.findLast(isLive)?.viaGateway;
+    await notify(tx, 'invoicePaid', id, `${name} is paid: ${formatMoney(order.totalCents)}.`, { knows });
   }
   if (status === 'overdue' && invoice.status !== 'overdue') {
     await notify(tx, 'invoiceOverdue', id, `${name} is overdue: ${formatMoney(order.balanceCents)} is unpaid.`);

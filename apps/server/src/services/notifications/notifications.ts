@@ -5,9 +5,17 @@ import { mapPage, readPage } from '../../db/paging';
 import { newId } from '../../ids';
 import { iso } from '../../time';
 
-export async function notify(tx: Transaction, kind: Notification['kind'], refId: string, text: string): Promise<void> {
+/** One that she `knows` already is listed as read, and does not alert her. */
+export async function notify(
+  tx: Transaction,
+  kind: Notification['kind'],
+  refId: string,
+  text: string,
+  { knows = false } = {},
+): Promise<void> {
   const notice = { id: newId(), kind, refId, text };
-  await tx.insert('notifications', [{ ...notice, read: 0, at: tx.now }]);
+  await tx.insert('notifications', [{ ...notice, read: Number(knows), at: tx.now }]);
+  if (knows) return;
   tx.afterCommit(() => tx.app.events.emit('notification', tx.account.id, { ...notice, read: false, at: iso(tx.now) }));
 }
 
