@@ -1,6 +1,7 @@
 import type { LinkInput } from '@direct-sales/contract';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { openBooks } from '../src/db/books';
+import { runJobs } from '../src/jobs/scheduler';
 import { orderPageUrl } from '../src/services/links/order-page';
 import { productPageUrl } from '../src/services/links/product-page';
 import { DAY, HOUR } from '../src/time';
@@ -67,6 +68,43 @@ describe('R6: link figures', () => {
     await shop.call('returnOrder', { params: { id: first!.id }, body: { lines } });
     await shop.call('cancelOrder', { params: { id: second!.id } });
     expect(await figures()).toMatchObject({ salesCount: 1, revenueCents: 2000 });
+  });
+});
+
+describe('a checkout that is left unfinished', () => {
+  async function runJobsAfter(days: number) {
+    vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + days * DAY });
+    await runJobs(server.app, 'all');
+  }
+
+  it('is cancelled after a week in which nothing happened to it', async () => {
+    const { shop, url, orders } = await linking();
+    const statuses = async () => (await orders()).map(({ status }) => status).reverse();
+    const leave = async () => shopper.chooseCard(await shopper.open(url));
+    const confirmation = await leave();
+    await shopper.buy(url, 'test_failed');
+    await leave();
+    await runJobsAfter(6);
+    expect(await statuses()).toEqual(['draft', 'awaitingPayment', 'draft']);
+
+    const [noted, , left] = await orders();
+    await shop.call('updateOrder', { params: { id: noted!.id }, body: { note: 'Call her' } });
+    await runJobsAfter(2);
+    expect(await statuses()).toEqual(['cancelled', 'cancelled', 'draft']);
+    const { timeline } = await shop.call('getOrderProgress', { params: { id: left!.id } });
+    expect(timeline.at(-1)?.text).toBe('Cancelled: the customer did not finish checking out');
+    await shopper.submit(confirmation);
+    expect((await shop.reload(left!)).payments).toEqual([]);
+  });
+
+  it('is not her own draft, an invoice, or an order that was placed unpaid', async () => {
+    const { shop, productId, url, orders } = await linking({ practice: false });
+    const lines = [{ productId, qty: 1 }];
+    await shop.order(lines);
+    await shop.call('createInvoice', { body: { contactId: await shop.contact(), lines, dueDate: '2099-01-01' } });
+    await shopper.submit(await shopper.open(url), BUYER);
+    await runJobsAfter(8);
+    expect((await orders()).map(({ status }) => status)).toEqual(['awaitingPayment', 'draft', 'draft']);
   });
 });
 

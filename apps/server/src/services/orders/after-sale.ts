@@ -45,11 +45,11 @@ export async function returnOrder(
   return { refundCents, order: await saveOrder(tx, before, refund(order, refundCents, stampOf(tx)), event) };
 }
 
-export async function cancelOrder(tx: Transaction, id: string): Promise<Order> {
+export async function cancelOrder(tx: Transaction, id: string, event = 'Cancelled'): Promise<Order> {
   const before = await loadOrder(tx, id);
   const order = cancel(before, stampOf(tx));
   if (order.kind === 'wholesale') await unplace(tx, before);
-  return saveOrder(tx, before, order, 'Cancelled');
+  return saveOrder(tx, before, order, event);
 }
 
 export async function setOrderStatus(tx: Transaction, id: string, status: OrderStatus): Promise<Order> {
