@@ -156,6 +156,9 @@ test('orders filter by status, kind and words, follow a renamed contact, and nev
   expect(await numbers({})).toEqual([2, 1]);
   expect(await numbers({ status: 'completed' })).toEqual([2]);
   expect(await numbers({ q: 'zoe' })).toEqual([1]);
+  const first = await shop.call('listOrders', { query: { q: 'item', limit: 1 } });
+  expect([first.items[0]?.number, await numbers({ q: 'item', cursor: first.nextCursor })]).toEqual([2, [1]]);
+  expect(await numbers({ q: 'item', status: 'paid' })).toEqual([1]);
   await shop.checkOut();
   expect(await numbers({ kind: 'wholesale' })).toEqual([3]);
   expect((await shop.call('getContact', { params: { id: contactId } })).status).toBe('customer');

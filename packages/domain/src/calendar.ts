@@ -5,9 +5,15 @@ import { parseISO } from 'date-fns/parseISO';
 
 const DAY_FORMAT = 'yyyy-MM-dd';
 
+/** What a clock in a time zone shows at a moment, as `YYYY-MM-DD HH:mm:ss`. */
+export function wallClock(at: number, timeZone: string): string {
+  const shifted = new Date(at + tzOffset(timeZone, new Date(at)) * 60_000).toISOString();
+  return `${shifted.slice(0, 10)} ${shifted.slice(11, 19)}`;
+}
+
 /** The `YYYY-MM-DD` date that a moment falls on in a time zone. */
 export function dayOf(at: number, timeZone: string): string {
-  return new Date(at + tzOffset(timeZone, new Date(at)) * 60_000).toISOString().slice(0, DAY_FORMAT.length);
+  return wallClock(at, timeZone).slice(0, DAY_FORMAT.length);
 }
 
 /** The moment at which a `YYYY-MM-DD` date begins in a time zone. */

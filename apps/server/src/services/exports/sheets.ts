@@ -1,7 +1,5 @@
 import type { ExportName } from '@direct-sales/contract';
-import { costOfUnits, expectedCount, owedOf, unitCostMills, type Order } from '@direct-sales/domain';
-import { TZDate } from '@date-fns/tz';
-import { lightFormat } from 'date-fns/lightFormat';
+import { costOfUnits, expectedCount, owedOf, unitCostMills, wallClock, type Order } from '@direct-sales/domain';
 import { OPERATOR_ID } from '../../db/account';
 import type { Books } from '../../db/books';
 import { toOrder } from '../orders/order-rows';
@@ -21,8 +19,7 @@ const money = (cents: number | null): Cell => (cents === null ? null : { cents }
 
 /** In her time zone, and in a form that spreadsheets take for a date. */
 function localTime(books: Books, at: number | string | null): Cell {
-  if (at === null) return null;
-  return lightFormat(new TZDate(new Date(at), books.account.settings.timeZone), 'yyyy-MM-dd HH:mm:ss');
+  return at === null ? null : wallClock(new Date(at).getTime(), books.account.settings.timeZone);
 }
 
 /** Its headings are those that the import reads. */
@@ -82,16 +79,18 @@ interface LineOfOrder {
   order: Order;
   line: Order['lines'][number] | undefined;
   isFirst: boolean;
+  /** Worked out once for all the order's lines, since time zones are slow. */
+  times: { created: Cell; paid: Cell };
 }
 
 async function* linesOfOrders(books: Books): AsyncGenerator<LineOfOrder[]> {
-  const orders = books.select('orders').select(['number', 'id', 'document']);
-  for await (const rows of pagesOf(orders, { by: { number: 'int', id: 'text' } }, 100)) {
-    yield rows
-      .map(toOrder)
-      .flatMap((order) =>
-        (order.lines.length > 0 ? order.lines : [undefined]).map((line, at) => ({ order, line, isFirst: at === 0 })),
-      );
+  const orders = books.select('orders').select(['number', 'document']);
+  for await (const rows of pagesOf(orders, { by: { number: 'int' } }, 100)) {
+    yield rows.map(toOrder).flatMap((order) => {
+      const times = { created: localTime(books, order.createdAt), paid: localTime(books, order.paidAt) };
+      const lines = order.lines.length > 0 ? order.lines : [undefined];
+      return lines.map((line, at) => ({ order, line, isFirst: at === 0, times }));
+    });
   }
 }
 
@@ -107,8 +106,8 @@ function orders(books: Books): AsyncGenerator<string> {
       money(isFirst ? order[field] : null);
   return write(linesOfOrders(books), {
     Order: ({ order }) => order.number,
-    Created: ({ order }) => localTime(books, order.createdAt),
-    'Paid on': ({ order }) => localTime(books, order.paidAt),
+    Created: ({ times }) => times.created,
+    'Paid on': ({ times }) => times.paid,
     Kind: ({ order }) => order.kind,
     Status: ({ order }) => order.status,
     Customer: ({ order }) => order.contactName,

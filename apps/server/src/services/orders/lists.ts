@@ -2,15 +2,17 @@ import type { OrderQuery, Page, QueuedOrder, ResponseOf, Routes, Wait } from '@d
 import type { Order } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import type { Books } from '../../db/books';
-import { mapPage, readPage } from '../../db/paging';
+import { afterCursor, mapPage, readPage, type Sort } from '../../db/paging';
 import { matches } from '../../db/search';
 import { ReadyJson } from '../../routes/handler';
 import { iso } from '../../time';
 import { findProducts } from '../catalog/product-rows';
 import { loadOrder, OPEN_STATUSES, toOrder } from './order-rows';
 
+const NEWEST_FIRST: Sort = { by: { number: 'int' }, descending: true };
+
 function selectOrders(books: Books, query: OrderQuery) {
-  let rows = books.select('orders').select(['number', 'document']).where(matches('search', query.q));
+  let rows = books.select('orders').select('number').where(matches('search', query.q));
   if (query.status) rows = rows.where('status', '=', query.status);
   if (query.open) rows = rows.where('status', 'in', OPEN_STATUSES);
   if (query.kind) rows = rows.where('kind', '=', sql.lit(query.kind));
@@ -20,7 +22,15 @@ function selectOrders(books: Books, query: OrderQuery) {
 }
 
 export async function listOrders(books: Books, query: OrderQuery): Promise<ReadyJson<Page<Order>>> {
-  const page = await readPage(selectOrders(books, query), { by: { number: 'int' }, descending: true }, query);
+  let rows = selectOrders(books, query);
+  if (query.q) {
+    // A search may pass over every order. Asking only for numbers keeps it in an index, away from the documents.
+    rows = books
+      .select('orders')
+      .select('number')
+      .where('number', 'in', afterCursor(rows, NEWEST_FIRST, query));
+  }
+  const page = await readPage(rows.select('document'), NEWEST_FIRST, query);
   const items = page.items.map((row) => row.document).join();
   return new ReadyJson(`{"items":[${items}],"nextCursor":${JSON.stringify(page.nextCursor)}}`);
 }
@@ -48,7 +58,9 @@ async function loadWaits(books: Books, orderIds: string[]): Promise<(orderId: st
 }
 
 export async function listFulfillmentQueue(books: Books, query: OrderQuery): Promise<Page<QueuedOrder>> {
-  const rows = selectOrders(books, query).select(['id', 'queuePriority']).where('queuePriority', 'is not', null);
+  const rows = selectOrders(books, query)
+    .select(['id', 'queuePriority', 'document'])
+    .where('queuePriority', 'is not', null);
   const page = await readPage(rows, { by: { queuePriority: 'int', number: 'int' } }, query);
   const waitsOf = await loadWaits(
     books,

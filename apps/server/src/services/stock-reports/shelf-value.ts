@@ -1,8 +1,8 @@
 import type { ShelfValue } from '@direct-sales/contract';
 import { costOfUnits, dayStart, InvalidInput, MILLS_PER_CENT, shiftDay, sumOf } from '@direct-sales/domain';
 import { sql, type RawBuilder } from 'kysely';
-import { OPERATOR_ID } from '../../db/account';
 import type { Books } from '../../db/books';
+import { byProduct, selectStockWithProducts } from '../stock/stock-rows';
 
 const LARGEST = 100;
 
@@ -14,43 +14,41 @@ interface Holding {
   priceCents: number;
 }
 
-/** `levels` gives each item's `productId`, `qty` and `costMills`. Her own product row comes before the operator's. */
-async function holdings(
-  books: Books,
-  levels: RawBuilder<unknown>,
-  priceCents: RawBuilder<unknown>,
-): Promise<Holding[]> {
-  const { rows } = await sql<Holding>`
-    select level."productId", level.qty, product.name, ${priceCents} as "priceCents",
-      coalesce(level."costMills", product."wholesaleCents" * ${sql.lit(MILLS_PER_CENT)}) as "costMills"
-    from (${levels}) level
-    join products product on product.id = level."productId" and product."accountId" = coalesce(
-      (select own."accountId" from products own where own."accountId" = ${books.account.id} and own.id = level."productId"),
-      ${OPERATOR_ID}
-    )`.execute(books.db);
-  return rows;
+/** In the order of the indexes that the queries go on to read. */
+function selectStocked(books: Books) {
+  return selectStockWithProducts(books).select(['productId', 'name']).orderBy('productId');
 }
 
 function holdingsNow(books: Books): Promise<Holding[]> {
-  const levels = sql`select "productId", qty, "costMills" from stock where "accountId" = ${books.account.id} and qty > 0`;
-  return holdings(books, levels, sql`product."priceCents"`);
+  const costMills = sql<number>`coalesce("costMills", "wholesaleCents" * ${sql.lit(MILLS_PER_CENT)})`;
+  return selectStocked(books)
+    .select(['qty', 'priceCents', costMills.as('costMills')])
+    .where('qty', '>', 0)
+    .execute();
 }
 
-/** The ledger up to `end`, at the cost that its last move left and the price that the next change replaced. */
-function holdingsBefore(books: Books, end: number): Promise<Holding[]> {
-  const before = sql`"accountId" = ${books.account.id} and at < ${end}`;
-  const levels = sql`
-    select "productId", sum(delta) as qty, (
-      select "costMills" from "stockMoves" latest
-      where ${before} and latest."productId" = moves."productId" order by at desc, id desc limit 1
-    ) as "costMills"
-    from "stockMoves" moves where ${before} group by "productId" having sum(delta) > 0`;
-  const priceThen = sql`coalesce((
-    select "previousPriceCents" from "priceChanges" change
-    where change."accountId" = product."accountId" and change."productId" = product.id and change.at >= ${end}
-    order by change.at, change.id limit 1
-  ), product."priceCents")`;
-  return holdings(books, levels, priceThen);
+/**
+ * Today's quantities less what has moved since `end`, so that the years before it are never read. Each is at the cost
+ * that its last move left and the price that the next change replaced.
+ */
+async function holdingsBefore(books: Books, end: number): Promise<Holding[]> {
+  const moves = sql`"stockMoves" where "accountId" = ${books.account.id} and "productId" = products.id`;
+  const figures = (qtyNow: RawBuilder<unknown>) => [
+    sql<number>`${qtyNow} - coalesce((select sum(delta) from ${moves} and at >= ${end}), 0)`.as('qty'),
+    sql<number>`(select "costMills" from ${moves} and at < ${end} order by at desc, id desc limit 1)`.as('costMills'),
+    sql<number>`coalesce((
+      select "previousPriceCents" from "priceChanges"
+      where "accountId" = products."accountId" and "productId" = products.id and at >= ${end} order by at, id limit 1
+    ), "priceCents")`.as('priceCents'),
+  ];
+  const stocked = selectStocked(books).select(figures(sql`qty`));
+  const deleted = books
+    .select('products')
+    .select(['id as productId', 'name', ...figures(sql`0`)])
+    .where('matchKey', 'is', null);
+  // A product that is deleted between the two queries is in both.
+  const held = byProduct([...(await stocked.execute()), ...(await deleted.execute())]);
+  return [...held.values()].filter(({ qty }) => qty > 0);
 }
 
 /** Units that are owed have no value, and take nothing off the others. */
