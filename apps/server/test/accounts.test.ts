@@ -1,6 +1,7 @@
-import { routes } from '@direct-sales/contract';
+import { DEFAULT_SETTINGS, routes } from '@direct-sales/contract';
 import request from 'supertest';
 import { afterEach, expect, test, vi } from 'vitest';
+import { Books } from '../src/db/books';
 import { Client } from './support/client';
 import { useServer } from './support/server';
 import { openShop, PASSWORD } from './support/shop';
@@ -63,6 +64,24 @@ test('an idempotency key belongs to one account and route, and a refusal does no
   await one.refused('checkOutWholesaleCart', { key: 'k', body: {} });
   await one.product({ minQty: 1 });
   expect((await one.call('checkOutWholesaleCart', { key: 'k', body: {} })).status).toBe('awaitingPayment');
+});
+
+test('an idempotency key is looked up once, and again only where another command came between', async () => {
+  const shop = await openShop(server);
+  const select = vi.spyOn(Books.prototype, 'select');
+  await shop.call('createContact', { key: 'alone', body: { name: 'Alone' } });
+  expect(select.mock.calls.filter(([table]) => table === 'idempotencyKeys')).toHaveLength(1);
+  select.mockRestore();
+
+  const repeat = () => shop.call('createContact', { key: 'together', body: { name: 'Together' } });
+  await Promise.all([repeat(), repeat(), repeat()]);
+  expect((await shop.call('listContacts')).items.map(({ name }) => name)).toEqual(['Alone', 'Together']);
+});
+
+test('a new account has the default settings', async () => {
+  const shop = await openShop(server);
+  const { displayName, timeZone } = shop.user;
+  expect(await shop.call('getSettings')).toEqual({ ...DEFAULT_SETTINGS, displayName, timeZone });
 });
 
 test('every failure has the one error shape', async () => {

@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { openBooks, type Transaction } from '../src/db/books';
+import { runKept } from '../src/db/kept-sql';
 import { createContact } from '../src/services/contacts/contacts';
 import { useServer } from './support/server';
 import { openShop } from './support/shop';
@@ -32,4 +33,31 @@ test('commands that run together stand or fall alone, and a write that fails is 
   ]);
   expect((await shop.call('listContacts')).items.map(({ name }) => name)).toEqual(['First', 'Last']);
   expect(followedUp.sort()).toEqual(['First', 'Last']);
+});
+
+test('more commands than share one commit all run, in their order, past those that fail', async () => {
+  const shop = await openShop(server);
+  const books = await openBooks(server.app, shop.user.id);
+  const session = { tokenHash: 'twice', lastUsedAt: 0 };
+  const outcomes = await Promise.allSettled(
+    Array.from({ length: 100 }, (_, index) =>
+      books.transact(async (tx) => {
+        await tx.updateAccount({ lastOrderNumber: tx.account.lastOrderNumber + 1 });
+        if (index % 2) await tx.insert('sessions', [session, session]);
+        return tx.account.lastOrderNumber;
+      }),
+    ),
+  );
+  const numbers = outcomes.flatMap((outcome) => (outcome.status === 'fulfilled' ? [outcome.value] : []));
+  expect(numbers).toEqual(Array.from({ length: 50 }, (_, index) => index + 1));
+  expect((await openBooks(server.app, shop.user.id)).account.lastOrderNumber).toBe(50);
+});
+
+test('a kept query is built once and takes new values, and is refused if they are not its own', async () => {
+  const { reader } = server.app.database;
+  const build = vi.fn((id: string) => reader.selectFrom('accounts').select('id').where('id', '=', id));
+  const find = (id: string) => runKept(reader, 'an account', [id], () => build(id));
+  expect([await find('nobody'), await find('operator')]).toEqual([[], [{ id: 'operator' }]]);
+  expect(build).toHaveBeenCalledOnce();
+  await expect(runKept(reader, 'a slip', ['one'], () => build('another'))).rejects.toThrow('a slip');
 });

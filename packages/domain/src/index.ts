@@ -3,6 +3,7 @@ export * from './catalog';
 export * from './chat-hours';
 export * from './coupons';
 export * from './errors';
+export * from './group-by';
 export * from './invoices';
 export * from './limits';
 export * from './money';

@@ -1,5 +1,5 @@
 import type { ApiAnswer } from '@direct-sales/api-client';
-import type { CatalogItem, Contact, Page, User } from '@direct-sales/contract';
+import { DEFAULT_SETTINGS, type CatalogItem, type Contact, type Page, type User } from '@direct-sales/contract';
 
 /* Valid records for the fake API to answer with. A test names only the fields that it cares about. */
 
@@ -9,6 +9,7 @@ export function onePage<Item>(...items: Item[]): Page<Item> {
 
 export function sampleUser(changes: Partial<User> = {}): User {
   return {
+    ...DEFAULT_SETTINGS,
     id: 'user-1',
     email: 'consultant@example.com',
     emailConfirmed: false,
@@ -20,14 +21,6 @@ export function sampleUser(changes: Partial<User> = {}): User {
     merchantStatus: 'none',
     merchantAccountId: null,
     expiresAt: null,
-    defaultOrderMode: 'inventory',
-    fulfillmentOptions: ['inventory', 'dropship', 'openOrder'],
-    minShippingCents: 0,
-    shippingRateCents: 0,
-    taxPercent: 0,
-    paymentInstructions: null,
-    chatBlocks: [],
-    biometricEnabled: false,
     ...changes,
   };
 }

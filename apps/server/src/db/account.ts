@@ -1,4 +1,4 @@
-import type { Settings } from '@direct-sales/contract';
+import { DEFAULT_SETTINGS, type Settings } from '@direct-sales/contract';
 import type { AccountRow } from './tables/accounts';
 
 /** The row that owns the shared catalog and corporate coupons. Every account can read them; nobody signs in to it. */
@@ -18,19 +18,6 @@ export interface Account extends Omit<AccountRow, 'settings' | 'cart'> {
   settings: Settings;
   cart: CartSettings;
 }
-
-export const DEFAULT_SETTINGS: Settings = {
-  displayName: '',
-  timeZone: 'UTC',
-  defaultOrderMode: 'inventory',
-  fulfillmentOptions: ['inventory', 'dropship', 'openOrder'],
-  minShippingCents: 0,
-  shippingRateCents: 0,
-  taxPercent: 0,
-  paymentInstructions: null,
-  chatBlocks: [],
-  biometricEnabled: false,
-};
 
 export function toAccount(row: AccountRow): Account {
   const settings = { ...DEFAULT_SETTINGS, ...(JSON.parse(row.settings) as Partial<Settings>) };

@@ -1,10 +1,11 @@
 import { dayOf } from '@direct-sales/domain';
 import { sql, type DeleteQueryBuilder, type DeleteResult, type Kysely, type SelectQueryBuilder } from 'kysely';
-import type { UpdateQueryBuilder, UpdateResult } from 'kysely';
+import type { Compilable, UpdateQueryBuilder, UpdateResult } from 'kysely';
 import type { App } from '../app';
 import { found, Unauthorized } from '../errors';
 import { describeError } from '../log';
 import { OPERATOR_ID, toAccount, type Account } from './account';
+import { runKept } from './kept-sql';
 import type { Tables } from './tables';
 
 type AccountTable = { [T in keyof Tables]: Tables[T] extends { accountId: string } ? T : never }[keyof Tables];
@@ -60,19 +61,40 @@ export class Books {
     return this.selectOwnedBy(table, [this.account.id, OPERATOR_ID]);
   }
 
+  /** The whole rows whose `column` is one of `values`: hers, or those of `owners`. The quickest way to read by key. */
+  async find<T extends AccountTable>(
+    table: T,
+    column: keyof Tables[T] & string,
+    values: readonly string[],
+    owners = [this.account.id],
+  ): Promise<Tables[T][]> {
+    if (values.length === 0) return [];
+    const shape = `find ${table} ${owners.length} ${column} ${values.length}`;
+    const rows = await runKept(this.db, shape, [...owners, ...values], () =>
+      this.anyTables
+        .selectFrom(table as string)
+        .selectAll()
+        .where('accountId', 'in', owners)
+        .where(sql.ref(column), 'in', values),
+    );
+    return rows as unknown as Tables[T][];
+  }
+
   /**
    * Runs one command as one transaction. Bumping the account's revision locks it on either database, so commands on
    * one account never interleave. Nothing inside may wait on the network.
    */
   async transact<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
     const followUps: FollowUp[] = [];
-    const result = await this.app.database.transact(async (db) => {
-      const row = await db
-        .updateTable('accounts')
-        .set({ revision: sql`revision + 1` })
-        .where('id', '=', this.account.id)
-        .returningAll()
-        .executeTakeFirst();
+    const { id } = this.account;
+    const result = await this.app.database.transact(id, async (db) => {
+      const [row] = await runKept(db, 'lock account', [id], () =>
+        db
+          .updateTable('accounts')
+          .set({ revision: sql`revision + 1` })
+          .where('id', '=', id)
+          .returningAll(),
+      );
       if (!row) throw new Unauthorized();
       return work(new Transaction(this, toAccount(row), db, followUps));
     });
@@ -114,6 +136,11 @@ export class Transaction extends Books {
     return work(this);
   }
 
+  /** Whether no other command has come between the opening of `books` and this one, so that what they read still holds. */
+  directlyFollows(books: Books): boolean {
+    return this.account.revision === books.account.revision + 1;
+  }
+
   /** For socket events and mail: it runs once the transaction has committed, and never if it fails. */
   afterCommit(followUp: FollowUp): void {
     this.followUps.push(followUp);
@@ -133,19 +160,23 @@ export class Transaction extends Books {
     rows: readonly NewRow<T>[],
     changed?: readonly string[],
   ): Promise<void> {
-    const name: string = table;
     const keyColumns: string[] = ['accountId', ...key];
+    const columns = Object.keys(rows[0] ?? {}).filter((column) => column !== 'accountId');
+    const replaced = key.length > 0 ? (changed ?? columns).filter((column) => !keyColumns.includes(column)) : [];
+    const build = (values: unknown[][]): Compilable => {
+      const names = ['accountId', ...columns];
+      const records = values.map((row) => Object.fromEntries(names.map((column, index) => [column, row[index]])));
+      const query = this.anyTables.insertInto(table as string).values(records);
+      if (key.length === 0) return query;
+      const updates = Object.fromEntries(replaced.map((column) => [column, sql.raw(`excluded."${column}"`)]));
+      return query.onConflict((conflict) => conflict.columns(keyColumns).doUpdateSet(updates));
+    };
     for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
       const values = rows
         .slice(start, start + ROWS_PER_STATEMENT)
-        .map((row) => ({ ...row, accountId: this.account.id }));
-      let query = this.anyTables.insertInto(name).values(values);
-      if (key.length > 0) {
-        const others = (changed ?? Object.keys(values[0] ?? {})).filter((column) => !keyColumns.includes(column));
-        const replaced = Object.fromEntries(others.map((column) => [column, sql.raw(`excluded."${column}"`)]));
-        query = query.onConflict((conflict) => conflict.columns(keyColumns).doUpdateSet(replaced));
-      }
-      await query.execute();
+        .map((row) => [this.account.id, ...columns.map((column) => row[column as keyof NewRow<T>] ?? null)]);
+      const shape = `upsert ${table} ${values.length} ${columns.join()} ${key.join()} ${replaced.join()}`;
+      await runKept(this.db, shape, ([] as unknown[]).concat(...values), () => build(values));
     }
   }
 
@@ -160,12 +191,14 @@ export class Transaction extends Books {
   }
 
   async updateAccount(change: Partial<Omit<Account, 'id' | 'revision'>>): Promise<void> {
-    const { settings, cart, ...columns } = change;
-    await this.db
-      .updateTable('accounts')
-      .set({ ...columns, settings: settings && JSON.stringify(settings), cart: cart && JSON.stringify(cart) })
-      .where('id', '=', this.account.id)
-      .execute();
+    const { id } = this.account;
+    const { settings, cart, ...plain } = change;
+    const row = { ...plain, settings: settings && JSON.stringify(settings), cart: cart && JSON.stringify(cart) };
+    const given = Object.entries(row).filter(([, value]) => value !== undefined);
+    const shape = `update account ${given.map(([column]) => column).join()}`;
+    await runKept(this.db, shape, [...given.map(([, value]) => value), id], () =>
+      this.db.updateTable('accounts').set(row).where('id', '=', id),
+    );
     this.account = { ...this.account, ...change };
   }
 }

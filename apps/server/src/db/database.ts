@@ -9,8 +9,8 @@ export interface Database {
   /** Sees committed data only, and never waits for a transaction. */
   reader: Kysely<Tables>;
   writer: Kysely<Tables>;
-  /** Runs work as one durable, all-or-nothing change. */
-  transact<T>(work: (db: Kysely<Tables>) => Promise<T>): Promise<T>;
+  /** Runs work on one account as a durable, all-or-nothing change. */
+  transact<T>(accountId: string, work: (db: Kysely<Tables>) => Promise<T>): Promise<T>;
   /** On PostgreSQL, for the libraries that share state between processes. */
   pool?: Pool;
   close(): Promise<void>;

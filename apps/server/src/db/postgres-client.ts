@@ -6,7 +6,7 @@ const LONGEST_NAMED_SQL = 4000;
 const MOST_UNANSWERED = 16;
 
 /** A write that asks for nothing back. */
-const PLAIN_WRITE = /^(insert|update|delete) (?!.* returning )/s;
+const PLAIN_WRITE = /^(insert|update|delete|savepoint) (?!.* returning )/s;
 
 /**
  * A plan that is kept suits the average account, and can be a hundred times slower on a large one. So only inserts
@@ -32,9 +32,13 @@ function nameOf(sql: string): string | undefined {
  */
 export function pipelined(client: PoolClient): PostgresPoolClient {
   const unanswered: Promise<unknown>[] = [];
+  const socket = client.connection.stream;
   let state: 'outside' | 'beginning' | 'inside' = 'outside';
 
   async function query(sql: string, values: readonly unknown[]): Promise<Partial<QueryResult>> {
+    // Statements that are given in one go leave in one packet.
+    socket.cork();
+    process.nextTick(() => socket.uncork());
     const answer = client.query({ name: nameOf(sql), text: sql, values: values as unknown[] });
     if (sql === 'begin' || (state === 'inside' && unanswered.length < MOST_UNANSWERED && PLAIN_WRITE.test(sql))) {
       if (sql === 'begin') state = 'beginning';
@@ -44,7 +48,7 @@ export function pipelined(client: PoolClient): PostgresPoolClient {
     }
     if (state !== 'outside') state = sql === 'commit' || sql === 'rollback' ? 'outside' : 'inside';
     const earlier = unanswered.splice(0);
-    return (await Promise.all([answer, ...(sql === 'rollback' ? [] : earlier)]))[0];
+    return (await Promise.all([answer, ...(sql.startsWith('rollback') ? [] : earlier)]))[0];
   }
   return { query, release: (discard?: boolean) => client.release(discard) } as PostgresPoolClient;
 }

@@ -3,6 +3,7 @@ import pg from 'pg';
 import type { Logger } from 'winston';
 import { describeError } from '../log';
 import type { Database } from './database';
+import { groupCommits } from './group-commit';
 import { pipelined } from './postgres-client';
 import type { Tables } from './tables';
 
@@ -30,7 +31,7 @@ export function openPostgres(url: string, log: Logger): Database {
     kind: 'postgres',
     reader: over(readPool),
     writer,
-    transact: (work) => writer.transaction().execute(work),
+    transact: groupCommits(writer, (accountId) => accountId),
     pool: readPool,
     async close() {
       await Promise.all([readPool.end(), writePool.end()]);

@@ -8,6 +8,7 @@ import type { Tables } from './tables';
 
 const KEPT_STATEMENTS = 400;
 const LONGEST_KEPT_SQL = 8000;
+const WRITER_CACHE_KB = 2000;
 
 /** The driver builds a row's object across the native boundary, name by name; from an array it takes half the time. */
 function withQuickRows(statement: BetterSqlite.Statement): SqliteStatement {
@@ -48,12 +49,14 @@ export function openSqlite(dataDir: string): Database {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const file = join(dataDir, 'direct-sales.sqlite');
   const connections = [new BetterSqlite(file), new BetterSqlite(file)] as const;
+  // Some commits walk the whole page cache, so with a large one a sale costs more as the data grows.
+  connections[1].pragma(`cache_size = -${WRITER_CACHE_KB}`);
   const [reader, writer] = [connect(connections[0]), connect(connections[1])];
   return {
     kind: 'sqlite',
     reader,
     writer,
-    transact: groupCommits(writer),
+    transact: groupCommits(writer, () => 'the whole file'),
     async close() {
       // Kysely closes only a connection that it has used.
       await Promise.all([reader.destroy(), writer.destroy()]);

@@ -47,7 +47,7 @@ export async function answerOnce(
   let stored: string | null | undefined;
   const commit: Commit = (work) =>
     books.transact(async (tx) => {
-      await assertNew(tx);
+      if (!tx.directlyFollows(books)) await assertNew(tx);
       const result = await work(tx);
       stored = toJson(result);
       await record(tx, stored);
@@ -55,7 +55,7 @@ export async function answerOnce(
     });
 
   try {
-    // A handler may work before its commit, or have none, so the key is checked here too.
+    // A handler may work before its commit, or have none, so the key is checked first.
     await assertNew(books);
     const answer = toJson(await handle(commit));
     // It may also go on after it, as a card payment does with the gateway.

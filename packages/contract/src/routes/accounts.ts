@@ -44,6 +44,20 @@ export const settingsSchema = z
   .meta({ id: 'Settings' });
 export type Settings = z.infer<typeof settingsSchema>;
 
+/** What a new account starts with. */
+export const DEFAULT_SETTINGS: Settings = {
+  displayName: '',
+  timeZone: 'UTC',
+  defaultOrderMode: 'inventory',
+  fulfillmentOptions: ['inventory', 'dropship', 'openOrder'],
+  minShippingCents: 0,
+  shippingRateCents: 0,
+  taxPercent: 0,
+  paymentInstructions: null,
+  chatBlocks: [],
+  biometricEnabled: false,
+};
+
 export const userSchema = settingsSchema
   .extend({
     id: z.string(),

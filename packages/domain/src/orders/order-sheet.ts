@@ -1,3 +1,4 @@
+import { groupBy } from '../group-by';
 import { sumOf } from '../money';
 import type { Order, OrderLine } from './model';
 
@@ -25,18 +26,8 @@ export interface OrderSheet {
   subtotalCents: number;
 }
 
-function groupBy(lines: readonly OrderLine[], keyOf: (line: OrderLine) => string): [OrderLine, ...OrderLine[]][] {
-  const groups = new Map<string, [OrderLine, ...OrderLine[]]>();
-  for (const line of lines) {
-    const group = groups.get(keyOf(line));
-    if (group) group.push(line);
-    else groups.set(keyOf(line), [line]);
-  }
-  return [...groups.values()];
-}
-
 function rowsOf(lines: readonly OrderLine[]): SheetRow[] {
-  return groupBy(lines, (line) => line.productId).map((group) => {
+  return [...groupBy(lines, (line) => line.productId).values()].map((group) => {
     const [{ sku, name, unitCents }] = group;
     const qty = sumOf(group, (line) => line.qty);
     return { sku, name, qty, unitCents, totalCents: qty * unitCents };
@@ -52,7 +43,7 @@ function headingOf(shipTo: Shipment['shipTo']): string {
 /** A wholesale order as she keys it in with the company: corporate products only, a row per product and address. */
 export function orderSheet(order: Order): OrderSheet {
   const lines = order.lines.filter((line) => line.source === 'corporate');
-  const shipments = groupBy(lines, (line) => line.shipTo?.orderId ?? '')
+  const shipments = [...groupBy(lines, (line) => line.shipTo?.orderId ?? '').values()]
     .map((group) => {
       const shipTo = group[0].shipTo ?? null;
       return { heading: headingOf(shipTo), shipTo, rows: rowsOf(group) };

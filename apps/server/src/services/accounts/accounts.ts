@@ -1,7 +1,6 @@
-import type { Session, Settings, User } from '@direct-sales/contract';
+import { DEFAULT_SETTINGS, type Session, type Settings, type User } from '@direct-sales/contract';
 import { fold, InvalidInput, Refusal } from '@direct-sales/domain';
 import type { App } from '../../app';
-import { DEFAULT_SETTINGS } from '../../db/account';
 import { openBooks, type Books, type Transaction } from '../../db/books';
 import { newId } from '../../ids';
 import { forEachAccount } from '../../jobs/job';

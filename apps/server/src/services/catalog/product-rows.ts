@@ -47,10 +47,8 @@ async function findBy(
   column: 'id' | 'matchKey',
   values: Iterable<string>,
 ): Promise<Map<string, Product>> {
-  const wanted = [...new Set(values)];
   const products = new Map<string, Product>();
-  if (wanted.length === 0) return products;
-  for (const row of await books.selectOwnAndShared('products').selectAll().where(column, 'in', wanted).execute()) {
+  for (const row of await books.find('products', column, [...new Set(values)], [books.account.id, OPERATOR_ID])) {
     const key = row[column];
     const hidden = row.accountId === OPERATOR_ID && products.has(key ?? '');
     if (key && row.matchKey && !hidden) products.set(key, toProduct(row));

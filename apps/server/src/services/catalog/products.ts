@@ -6,17 +6,25 @@ import { contains } from '../../db/search';
 import { found } from '../../errors';
 import { newId } from '../../ids';
 import { OPEN_STATUSES } from '../orders/order-rows';
-import { changeShelves } from '../stock/shelves';
+import { changeShelves, type ShelfOptions, type Shelves } from '../stock/shelves';
 import { removeUpload } from '../uploads/uploads';
 import { findProducts, findProductsByKey, loadProduct, matchKeyOf, toProductRow } from './product-rows';
 
-/** The one writer of products. Each that is not a bundle gets its place in her inventory. */
+interface Stocking extends Pick<ShelfOptions, 'move'> {
+  change(shelves: Shelves): unknown;
+}
+
+/**
+ * The one writer of products. One with no `before` is new. Each that is not a bundle gets its place in her inventory,
+ * where `stocking` may change it in the same write.
+ */
 export async function storeProducts(
   tx: Transaction,
   changes: readonly { before?: Product; after: Product }[],
+  { change, move }: Stocking = { change: () => undefined },
 ): Promise<void> {
-  const products = changes.map(({ after }) => after);
-  await tx.upsert('products', ['id'], products.map(toProductRow));
+  const rows = changes.filter(({ before, after }) => before !== after).map(({ after }) => toProductRow(after));
+  await tx.upsert('products', ['id'], rows);
   await tx.insert(
     'priceChanges',
     changes.flatMap(({ before, after }) =>
@@ -26,8 +34,10 @@ export async function storeProducts(
     ),
   );
   if (tx.isOperator) return;
-  const stocked = products.filter(({ source }) => source !== 'bundle').map(({ id }) => id);
-  await changeShelves(tx, stocked, () => undefined, { products: new Map(products.map((each) => [each.id, each])) });
+  const stocked = changes.filter(({ after }) => after.source !== 'bundle');
+  const products = new Map(stocked.map(({ after }) => [after.id, after]));
+  const newIds = new Set(stocked.filter(({ before }) => !before).map(({ after }) => after.id));
+  await changeShelves(tx, products.keys(), change, { move, products, newIds });
 }
 
 /** Merges repeated components, and gives the bundle their cost. */

@@ -45,9 +45,8 @@ export async function listContacts(books: Books, query: ContactQuery): Promise<P
 }
 
 export async function loadContact(books: Books, id: string): Promise<Contact> {
-  return toContact(
-    found(await books.select('contacts').selectAll().where('id', '=', id).executeTakeFirst(), 'contact'),
-  );
+  const [row] = await books.find('contacts', 'id', [id]);
+  return toContact(found(row, 'contact'));
 }
 
 export async function createContact(tx: Transaction, input: ContactInput): Promise<Contact> {

@@ -44,5 +44,5 @@ export async function planAhead<P>(
 ): Promise<(tx: Transaction) => Promise<P>> {
   const books = await openBooks(app, account.id, origin);
   const early = await plan(books);
-  return async (tx) => (tx.account.revision === books.account.revision + 1 ? early : plan(tx));
+  return async (tx) => (tx.directlyFollows(books) ? early : plan(tx));
 }

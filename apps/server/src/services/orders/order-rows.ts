@@ -36,14 +36,11 @@ export function storeOrder(tx: Transaction, before: Order | null, after: Order):
 
 /** An order as it was last stored. */
 export async function loadOrder(books: Books, id: string): Promise<Order> {
-  return toOrder(
-    found(await books.select('orders').select('document').where('id', '=', id).executeTakeFirst(), 'order'),
-  );
+  const [row] = await books.find('orders', 'id', [id]);
+  return toOrder(found(row, 'order'));
 }
 
 export async function findOrders(books: Books, ids: Iterable<string>): Promise<Map<string, Order>> {
-  const wanted = [...new Set(ids)];
-  const rows =
-    wanted.length > 0 ? await books.select('orders').select('document').where('id', 'in', wanted).execute() : [];
+  const rows = await books.find('orders', 'id', [...new Set(ids)]);
   return new Map(rows.map(toOrder).map((order) => [order.id, order]));
 }

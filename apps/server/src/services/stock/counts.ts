@@ -54,7 +54,7 @@ async function loseUnits(tx: Transaction, productId: string, missing: number, so
 export async function count(tx: Transaction, input: CountInput): Promise<StockMove & { notice: string | null }> {
   const { productId, counted } = input;
   const at = Math.min(input.countedAt ? Date.parse(input.countedAt) : tx.now, tx.now);
-  const stock = await tx.select('stock').selectAll().where('productId', '=', productId).executeTakeFirst();
+  const [stock] = await tx.find('stock', 'productId', [productId]);
   if (input.countedAt && at < (stock?.countedAt ?? at)) {
     throw new Conflict('countSuperseded', 'A newer count of this item is already saved, so this one changed nothing.');
   }

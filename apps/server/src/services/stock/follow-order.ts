@@ -7,7 +7,7 @@ import {
   isOversold,
   isSold,
 } from '@direct-sales/domain';
-import { orderShortages, partsOf, stockChange, sumOf, unitCostMills } from '@direct-sales/domain';
+import { groupBy, orderShortages, partsOf, stockChange, sumOf, unitCostMills } from '@direct-sales/domain';
 import type { Order, OrderLine, Product } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
 import { partyTerms } from '../parties/order-terms';
@@ -43,9 +43,10 @@ export async function followStock(
   const tag =
     after.partyId && mayOwe && (await partyTerms(tx, after.partyId)).completed ? 'partyOwed' : 'customerOrder';
 
+  const byProduct = groupBy(changes, (change) => change.productId);
+  const changesOf = (productId: string) => byProduct.get(productId) ?? [];
   let { lines } = after;
   const apply = (shelves: Shelves): void => {
-    const changesOf = (productId: string) => changes.filter((change) => change.productId === productId);
     if (shelves.all.some((shelf) => isOversold(shelf, changesOf(shelf.productId)))) throw outOfStock(after, shelves);
     lines = lines.map((line) => (uncosted.has(line) ? withCost(line, shelves) : line));
     for (const shelf of shelves.all) applyFootprint(shelf, after, changesOf(shelf.productId), tag);

@@ -62,7 +62,7 @@ export async function listInventory(books: Books, query: InventoryQuery): Promis
 export async function loadInventoryItem(books: Books, productId: string): Promise<InventoryItem> {
   const product = await loadProduct(books, productId);
   if (product.source === 'bundle') throw new NotFound('inventory item');
-  const stock = await books.select('stock').selectAll().where('productId', '=', productId).executeTakeFirst();
+  const [stock] = await books.find('stock', 'productId', [productId]);
   return toItem({ ...product, ...(stock ?? { ...EMPTY_STOCK, productId, updatedAt: books.now }) });
 }
 

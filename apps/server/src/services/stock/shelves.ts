@@ -17,13 +17,15 @@ export interface Shelves {
   all: Shelf[];
 }
 
-interface Options {
+export interface ShelfOptions {
   /** Why a quantity changed. A change that can move stock must say. */
   move?: (delta: number, productId: string) => MoveReason;
   /** Write a move even where the quantity stays, as a count that finds no difference does. */
   evenIfUnchanged?: boolean;
   /** Products that the caller has just loaded. */
   products?: Map<string, Product>;
+  /** Products that the caller has just made, which have no stock to load. */
+  newIds?: Set<string>;
 }
 
 function cartRankOf({ stock, claims }: Shelf): number | null {
@@ -81,12 +83,13 @@ export async function changeShelves(
   tx: Transaction,
   productIds: Iterable<string>,
   change: (shelves: Shelves) => unknown,
-  options: Options = {},
+  options: ShelfOptions = {},
 ): Promise<{ shelves: Shelf[]; moves: NewMove[] }> {
   const ids = [...new Set(productIds)];
   if (ids.length === 0) return { shelves: [], moves: [] };
   const products = await loadStocked(tx, ids, options.products);
-  const stored = byProduct(await tx.select('stock').selectAll().where('productId', 'in', ids).execute());
+  const olderIds = ids.filter((id) => !options.newIds?.has(id));
+  const stored = byProduct(await tx.find('stock', 'productId', olderIds));
   const shelves = await toShelves(tx, [...products.values()], stored);
   const claimsBefore = claimRowsOf(shelves);
 

@@ -2,7 +2,6 @@ import { moveStock, qtyAfterCount, setMinimum, type Product } from '@direct-sale
 import type { Transaction } from '../../../db/books';
 import { storeProducts } from '../../catalog/products';
 import { count } from '../../stock/counts';
-import { changeShelves } from '../../stock/shelves';
 
 /** What is to be written for one product. What stays as it is, is left out. */
 export interface Change {
@@ -17,13 +16,10 @@ export interface Change {
 const NOTE = 'Imported from a file';
 
 export async function storeChanges(tx: Transaction, changes: Change[]): Promise<void> {
-  // Shelves go first, so that a new product's stock row is written once, with its quantity.
   const stocked = changes.filter(({ counted, minQty }) => counted !== undefined || minQty !== undefined);
   const byId = new Map(stocked.map((change) => [change.after.id, change]));
-  await changeShelves(
-    tx,
-    byId.keys(),
-    (shelves) => {
+  await storeProducts(tx, changes, {
+    change(shelves) {
       for (const { after, counted, minQty, isHeld } of stocked) {
         const shelf = shelves.of(after.id);
         if (minQty !== undefined) setMinimum(shelf, minQty);
@@ -32,15 +28,8 @@ export async function storeChanges(tx: Transaction, changes: Change[]): Promise<
         shelf.stock.countedAt = tx.now;
       }
     },
-    {
-      products: new Map(stocked.map(({ after }) => [after.id, after])),
-      move: (_, id) => ({ reason: 'adjust', kind: 'count', counted: byId.get(id)?.counted ?? null, note: NOTE }),
-    },
-  );
-  await storeProducts(
-    tx,
-    changes.filter(({ before, after }) => before !== after),
-  );
+    move: (_, id) => ({ reason: 'adjust', kind: 'count', counted: byId.get(id)?.counted ?? null, note: NOTE }),
+  });
   for (const { after, counted, isHeld } of stocked) {
     if (isHeld && counted !== undefined) await count(tx, { kind: 'count', productId: after.id, counted, note: NOTE });
   }

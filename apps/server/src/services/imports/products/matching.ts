@@ -1,4 +1,4 @@
-import { fold, type Product } from '@direct-sales/domain';
+import { fold, groupBy, type Product } from '@direct-sales/domain';
 import type { Books } from '../../../db/books';
 import { findProducts, findProductsByKey } from '../../catalog/product-rows';
 import { pagesOf } from '../../exports/pages';
@@ -24,13 +24,7 @@ async function unclaimedByName(books: Books, names: Set<string>, claimed: Set<st
       }
     }
   }
-  const byName = new Map<string, Named[]>();
-  for (const product of byId.values()) {
-    const namesakes = byName.get(fold(product.name)) ?? [];
-    byName.set(fold(product.name), namesakes);
-    namesakes.push(product);
-  }
-  return byName;
+  return groupBy(byId.values(), (product) => fold(product.name));
 }
 
 /** Rows match by SKU. Where the row or the product has none, a name that only one product has will do. */
