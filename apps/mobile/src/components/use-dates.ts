@@ -1,7 +1,9 @@
 import { TZDate } from '@date-fns/tz';
 import { dayOf, shiftDay } from '@direct-sales/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { useMemo } from 'react';
 import { serverNow, useAppDispatch, useAppSelector } from '../store';
 import { selectSession } from '../store/session/selectors';
@@ -26,19 +28,20 @@ export function useDates(): Dates {
   const timeZone = useAppSelector((state) => selectSession(state).user.timeZone);
 
   return useMemo(() => {
-    const today = (): string => dayOf(dispatch(serverNow()), timeZone);
-    const day = (when: string): string => (when.includes('T') ? dayOf(Date.parse(when), timeZone) : when);
+    const dayAt = weakMapMemoize((at: number) => dayOf(at, timeZone));
+    const today = (): string => dayAt(startOfMinute(dispatch(serverNow())).getTime());
+    const day = (when: string): string => (when.includes('T') ? dayAt(Date.parse(when)) : when);
     const clock = (at: string, pattern: string): string => format(new TZDate(Date.parse(at), timeZone), pattern);
 
-    function dayHeading(when: string): string {
-      const [shown, now] = [day(when), today()];
+    // A list asks for every row's heading each time that it is drawn.
+    const headingOf = weakMapMemoize((shown: string, now: string): string => {
       const nearby = { [shiftDay(now, -1)]: 'Yesterday', [now]: 'Today', [shiftDay(now, 1)]: 'Tomorrow' };
       return nearby[shown] ?? format(parseISO(shown), 'EEE, MMM d, yyyy');
-    }
+    });
 
     return {
       today,
-      dayHeading,
+      dayHeading: (when) => headingOf(day(when), today()),
       date: (when) => format(parseISO(day(when)), 'MMM d, yyyy'),
       time: (at) => clock(at, 'h:mm a'),
       dateTime: (at) => clock(at, 'MMM d, yyyy, h:mm a'),

@@ -1,13 +1,13 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 interface Search {
   /** Spread on a `SearchField`. */
   field: { value: string; onChange: (text: string) => void };
-  /** The query's `q`: it follows each letter once that is on screen, and is undefined while the field is empty. */
+  /** The query's `q`, which is undefined while the field is empty. */
   q: string | undefined;
 }
 
 export function useSearch(): Search {
   const [text, setText] = useState('');
-  return { field: { value: text, onChange: setText }, q: useDeferredValue(text.trim()) || undefined };
+  return { field: { value: text, onChange: setText }, q: text.trim() || undefined };
 }

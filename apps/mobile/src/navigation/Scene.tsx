@@ -1,6 +1,6 @@
 import { Box, CoveredContext } from '@direct-sales/ui-kit';
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 
 const IN_BROWSER = Platform.OS === 'web';
@@ -14,13 +14,10 @@ const styles = StyleSheet.create({
 
 function Scene({ children }: { children: ReactNode }): ReactElement {
   const focused = useIsFocused();
-  // A tab that is loaded ahead of need is drawn in full, so that it is ready to show.
-  const [seen, setSeen] = useState(focused);
-  if (focused && !seen) setSeen(true);
   // Skipping a screen has its cost too, which can wait until the next is in view.
   const skipped = useDeferredValue(!focused) && !focused;
   return (
-    <CoveredContext value={seen && !focused}>
+    <CoveredContext value={!focused}>
       <Box
         aria-hidden={IN_BROWSER && !focused}
         style={[styles.scene, !focused && styles.behind, skipped && styles.skipped]}

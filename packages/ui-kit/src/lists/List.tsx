@@ -1,4 +1,14 @@
-import { createContext, Fragment, use, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  Fragment,
+  startTransition,
+  use,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 import { Held } from '../basics/Held';
 import { Later } from '../basics/Later';
@@ -36,7 +46,11 @@ export const CoveredContext = createContext(false);
 /** A recycling list of any length, with its loading, empty and error states. It fills a `plain` page. */
 export function List<Item>(props: ListProps<Item>): ReactNode {
   const rows = useMemo(() => <Rows {...props} />, [props]);
-  return <Held covered={use(CoveredContext)}>{rows}</Held>;
+  // A tab that is loaded ahead of need takes its first rows under cover, so that it is ready to show.
+  const [filled, setFilled] = useState(false);
+  const hasItems = props.items !== undefined;
+  useEffect(() => startTransition(() => setFilled(hasItems)), [hasItems]);
+  return <Held covered={use(CoveredContext) && filled}>{rows}</Held>;
 }
 
 function Rows<Item>(props: ListProps<Item>): ReactNode {

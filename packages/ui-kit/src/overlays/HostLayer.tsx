@@ -1,4 +1,4 @@
-import { use, useEffect, useId, type ReactNode } from 'react';
+import { use, useId, useLayoutEffect, type ReactNode } from 'react';
 
 import { ModalLayer, type ModalLayerProps } from './ModalLayer';
 import { OverlayOutlet } from './OverlayOutlet';
@@ -10,7 +10,8 @@ export function HostLayer({ children, ...modal }: Omit<ModalLayerProps, 'covered
   const layer = useId();
   const { raiseLayer } = useOverlayCommands();
   const { layers, question, menu } = use(ShownOverlaysContext);
-  useEffect(() => raiseLayer(layer), [raiseLayer, layer]);
+  // Before paint: in a browser this also brings forward the render in which `Modal` stops being transparent.
+  useLayoutEffect(() => raiseLayer(layer), [raiseLayer, layer]);
   return (
     <ModalLayer {...modal} covered={layers.slice(0, -1).includes(layer) || Boolean(question ?? menu)}>
       {children}

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { lightTheme, type Theme } from './themes';
+import { darkTheme, lightTheme, type Theme } from './themes';
 
 export const ThemeContext = createContext(lightTheme);
 
@@ -10,15 +10,13 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
-/** Turns a style sheet written from the theme into a hook. The sheet is built once per theme. */
+/** Turns a style sheet written from the theme into a hook. Both sheets are built at the start, so no tap waits for one. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const sheets = new Map<Theme, Styles>();
+  const light = StyleSheet.create(build(lightTheme));
+  const dark = StyleSheet.create(build(darkTheme));
   return function useStyles() {
-    const theme = useTheme();
-    const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
-    sheets.set(theme, sheet);
-    return sheet;
+    return useTheme().dark ? dark : light;
   };
 }

@@ -1,6 +1,18 @@
 import { countOf } from '@direct-sales/domain';
-import { Button, EmptyState, Grow, Inline, ListRow, SectionHeader, Stack, useToast, Held } from '@direct-sales/ui-kit';
+import {
+  Button,
+  EmptyState,
+  Grow,
+  hasLargeText,
+  Held,
+  Inline,
+  ListRow,
+  SectionHeader,
+  Stack,
+  useToast,
+} from '@direct-sales/ui-kit';
 import type { MenuAction } from '@direct-sales/ui-kit';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '../../../components';
 import { CartCoupons, CartFooter, CartLines, CartPicker } from '../../../components/cart';
@@ -28,11 +40,15 @@ export function Builder(props: DraftProps): ReactElement {
   const { draft, editor } = open;
   const { send, sending } = useSendDraft(open, kept ? undefined : sources.order);
   const isEmpty = draft.cart.lines.length === 0;
+  const focused = useIsFocused();
   const [picking, setPicking] = useState(isEmpty && !sources.product);
+  // Where she pays straight from the picker, the cart is not drawn unless she comes back to it.
+  const [passedOver, setPassedOver] = useState(false);
   const pick = { label: 'Add products', icon: 'plus', onPress: () => setPicking(true) } as const;
 
   async function takePayment(): Promise<void> {
     const order = await send('pay');
+    setPassedOver(picking);
     setPicking(false);
     if (order) navigation.navigate('Payment', { orderId: order.id });
   }
@@ -69,43 +85,47 @@ export function Builder(props: DraftProps): ReactElement {
     disabledReason: isEmpty ? null : (editor.obstacle ?? (offline ? OFFLINE_REASON : null)),
     onPress: () => void takePayment(),
   };
+  const large = hasLargeText();
+  const review = <Button label="Review cart" variant="outlined" onPress={() => setPicking(false)} />;
   const offer = <RewardsOffer editor={editor} host={sources.contact} />;
 
   return (
-    <Screen
-      title={draft.order ? `Order #${draft.order.number}` : 'New sale'}
-      subtitle={kept && !isEmpty ? 'Draft kept on this phone' : undefined}
-      body="scroll"
-      onSave={() => void save()}
-      saving={sending === 'save'}
-      menu={menu}
-      footer={<CartFooter totals={editor.totals} action={pay} />}
-    >
-      <Held covered={picking}>
-        <Stack padding="md">
-          {sources.order && <ChangedElsewhere open={open} latest={sources.order} />}
-          <SaleCard open={open} partyTitle={sources.party?.title} />
-          {offer}
-        </Stack>
-        {isEmpty ? (
-          <EmptyState
-            icon="cart-outline"
-            title="Nothing in the cart"
-            message="Choose or scan what you sell."
-            action={pick}
-          />
-        ) : (
-          <>
-            <SectionHeader title="Products" figure={countOf(draft.cart.lines.length, 'line')} />
-            <CartLines editor={editor} halfPriceItems={sources.contact?.halfPriceItems} />
-            <ListRow icon="plus" iconTone="primary" title={pick.label} onPress={pick.onPress} />
-            <SectionHeader title="Savings" />
-            <RewardRows editor={editor} host={sources.contact} />
-            <CartCoupons editor={editor} />
-            <SectionHeader title="Delivery and tax" />
-            <DetailRows editor={editor} />
-          </>
-        )}
+    <>
+      <Held covered={picking || (passedOver && !focused)}>
+        <Screen
+          title={draft.order ? `Order #${draft.order.number}` : 'New sale'}
+          subtitle={kept && !isEmpty ? 'Draft kept on this phone' : undefined}
+          body="scroll"
+          onSave={() => void save()}
+          saving={sending === 'save'}
+          menu={menu}
+          footer={<CartFooter totals={editor.totals} action={pay} />}
+        >
+          <Stack padding="md">
+            {sources.order && <ChangedElsewhere open={open} latest={sources.order} />}
+            <SaleCard open={open} partyTitle={sources.party?.title} />
+            {offer}
+          </Stack>
+          {isEmpty ? (
+            <EmptyState
+              icon="cart-outline"
+              title="Nothing in the cart"
+              message="Choose or scan what you sell."
+              action={pick}
+            />
+          ) : (
+            <>
+              <SectionHeader title="Products" figure={countOf(draft.cart.lines.length, 'line')} />
+              <CartLines editor={editor} halfPriceItems={sources.contact?.halfPriceItems} />
+              <ListRow icon="plus" iconTone="primary" title={pick.label} onPress={pick.onPress} />
+              <SectionHeader title="Savings" />
+              <RewardRows editor={editor} host={sources.contact} />
+              <CartCoupons editor={editor} />
+              <SectionHeader title="Delivery and tax" />
+              <DetailRows editor={editor} />
+            </>
+          )}
+        </Screen>
       </Held>
       <CartPicker
         editor={editor}
@@ -115,10 +135,10 @@ export function Builder(props: DraftProps): ReactElement {
         footer={
           <>
             <CartFooter totals={editor.totals} />
-            {offer}
-            {isEmpty ? !draft.customer && <OtherDrafts /> : <DeliveryChoice editor={editor} onlyIfCharged />}
+            {!large && offer}
+            {isEmpty ? !draft.customer && <OtherDrafts /> : !large && <DeliveryChoice editor={editor} onlyIfCharged />}
             <Inline align="flex-start">
-              <Button label="Review cart" variant="outlined" onPress={() => setPicking(false)} />
+              {large ? <Grow>{review}</Grow> : review}
               <Grow>
                 <Button {...pay} />
               </Grow>
@@ -126,6 +146,6 @@ export function Builder(props: DraftProps): ReactElement {
           </>
         }
       />
-    </Screen>
+    </>
   );
 }

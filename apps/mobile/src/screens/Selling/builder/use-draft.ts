@@ -43,7 +43,9 @@ export function useDraft({ draftId, kept, params, sources }: DraftProps): OpenDr
   const takeParams = useEffectEvent(() => {
     const { product } = sources;
     if (product) edit((cart) => setProductQty(cart, product, qtyInCart(cart, product.id) + 1, defaultOrderMode));
-    navigation.setParams({ draftId, orderId: draft.order?.id, productId: undefined });
+    const address = { draftId, orderId: draft.order?.id, productId: undefined };
+    if (product) navigation.setParams(address);
+    else void afterPaint().then(() => navigation.setParams(address));
   });
   useEffect(() => {
     takeParams();
