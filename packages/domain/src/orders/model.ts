@@ -136,6 +136,10 @@ export const orderSchema = z
     refundedCents: z.int(),
     payments: z.array(paymentSchema),
     refunds: z.array(refundSchema),
+    alreadyBought: z
+      .record(z.string(), z.int())
+      .optional()
+      .describe('Open-order units, by product, that had left the wholesale cart when a payment was voided'),
     createdAt: z.iso.datetime(),
     paidAt: z.iso.datetime().nullable(),
   })

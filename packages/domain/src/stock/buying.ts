@@ -66,6 +66,7 @@ export function limitWaiting(shelf: Shelf, qty: number): void {
   const claims = queuedClaims(shelf);
   const left = handOut(shelf.stock.waiting - qty, claims, (claim) => claim.waiting - claim.short, lower);
   handOut(left, claims, (claim) => claim.waiting, lower);
+  shelf.stock.waiting = sumOf(claims, (claim) => claim.waiting);
 }
 
 /** Moves the buyers of a wholesale line from the cart to the placed order, back again, or off the books. */

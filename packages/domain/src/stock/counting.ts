@@ -10,10 +10,9 @@ export function expectedCount({ qty, held }: Pick<Stock, 'qty' | 'held'>): numbe
   return Math.max(qty, held);
 }
 
-/** The quantity that a count gives, when `movedSince` units have moved since it was made. What is owed stays owed. */
-export function qtyAfterCount(stock: Pick<Stock, 'qty' | 'held'>, counted: number, movedSince = 0): number {
-  const owedThen = movedSince === 0 ? owedOf(stock) : Math.max(0, movedSince - stock.qty);
-  return counted - owedThen + movedSince;
+/** The quantity that a count gives, from the item's level when it was made. What is owed stays owed. */
+export function qtyAfterCount(level: Pick<Stock, 'qty' | 'held'>, counted: number): number {
+  return counted - owedOf(level);
 }
 
 export function adjustStock(shelf: Shelf, delta: number): void {

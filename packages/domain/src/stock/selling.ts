@@ -64,16 +64,20 @@ function claimFor(shelf: Shelf, order: Order, { lineId, dropship }: StockFootpri
   return claim;
 }
 
-/** Puts the change in one order's footprint on a product's shelf. */
+/**
+ * Puts the change in one order's footprint on a product's shelf. It gives the open-order units that were bought for the
+ * order and that it does not want just now, which must not enter the cart again if it comes to want them.
+ */
 export function applyFootprint(
   shelf: Shelf,
   order: Order,
   changes: readonly StockFootprint[],
   tag: Claim['tag'],
-): void {
+): number {
   const { stock } = shelf;
   const owedBefore = owedOf(stock);
   const opened: Claim[] = [];
+  let bought = order.alreadyBought?.[shelf.productId] ?? 0;
 
   for (const change of changes) {
     const claim = claimFor(shelf, order, change, tag);
@@ -86,7 +90,9 @@ export function applyFootprint(
     if (change.open > 0) opened.push(claim);
 
     // Units that are no longer wanted leave the cart first, and then the placed order's list of buyers.
-    const waiting = claim.waiting + change.wanted;
+    const covered = change.dropship ? 0 : Math.min(bought, Math.max(0, change.wanted));
+    const waiting = claim.waiting + change.wanted - covered;
+    if (!change.dropship) bought += Math.max(0, -waiting) - covered;
     claim.waiting = Math.max(0, waiting);
     claim.placed = Math.max(0, claim.placed + Math.min(0, waiting));
 
@@ -103,4 +109,5 @@ export function applyFootprint(
     (claim) => claim.open - claim.short,
     (claim, units) => (claim.short += units),
   );
+  return bought;
 }

@@ -6,6 +6,7 @@ import { afterCursor, toPage, type Sort } from '../../db/paging';
 import { matches } from '../../db/search';
 import { toOrder } from '../orders/order-rows';
 import { loadFreeUnits } from '../stock/inventory';
+import { findComponents, wholesaleCentsOf } from './bundles';
 import { findProducts, loadProduct, matchKeyOf, toProduct } from './product-rows';
 
 const BY_NAME: Sort = { by: { search: 'text', id: 'text' } };
@@ -14,7 +15,12 @@ const RECENT_ORDERS = 30;
 async function withAvailability(books: Books, products: Product[]): Promise<CatalogItem[]> {
   const items = products.map((product) => ({ productId: product.id, components: product.components, product }));
   const free = await loadFreeUnits(books, items.flatMap(partsOf));
-  return items.map((item) => ({ ...item.product, available: unitsAvailable(item, free) }));
+  const components = await findComponents(books, products);
+  return items.map((item) => ({
+    ...item.product,
+    wholesaleCents: wholesaleCentsOf(item.product, components),
+    available: unitsAvailable(item, free),
+  }));
 }
 
 async function idsWithCode(books: Books, code: string): Promise<string[]> {
@@ -61,13 +67,15 @@ export async function describeProduct(books: Books, id: string): Promise<Product
   const product = await loadProduct(books, id);
   const item = { productId: id, components: product.components };
   const free = await loadFreeUnits(books, partsOf(item));
-  const products = await findProducts(
-    books,
-    product.components.map((part) => part.productId),
-  );
+  const components = await findComponents(books, [product]);
   const parts = product.components.map((part) => {
-    const { name = '', sku = '' } = products.get(part.productId) ?? {};
+    const { name = '', sku = '' } = components.get(part.productId) ?? {};
     return { ...part, name, sku, available: free(part.productId) };
   });
-  return { ...product, available: unitsAvailable(item, free), parts };
+  return {
+    ...product,
+    wholesaleCents: wholesaleCentsOf(product, components),
+    available: unitsAvailable(item, free),
+    parts,
+  };
 }

@@ -61,8 +61,13 @@ export function findProducts(books: Books, ids: Iterable<string>): Promise<Map<s
   return findBy(books, 'id', ids);
 }
 
-export function findProductsByKey(books: Books, matchKeys: Iterable<string>): Promise<Map<string, Product>> {
-  return findBy(books, 'matchKey', matchKeys);
+/** A shared product is left out where a row of hers has its id: that row hides it, also under another SKU. */
+export async function findProductsByKey(books: Books, matchKeys: Iterable<string>): Promise<Map<string, Product>> {
+  const products = await findBy(books, 'matchKey', matchKeys);
+  if (books.isOperator) return products;
+  const sharedIds = [...products.values()].filter(({ shared }) => shared).map(({ id }) => id);
+  const hidden = new Set((await books.find('products', 'id', sharedIds)).map(({ id }) => id));
+  return new Map([...products].filter(([, { id }]) => !hidden.has(id)));
 }
 
 export async function loadProduct(books: Books, id: string): Promise<Product> {

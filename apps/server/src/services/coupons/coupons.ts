@@ -69,7 +69,13 @@ export async function createCoupon(tx: Transaction, input: CouponInput): Promise
 export async function updateCoupon(tx: Transaction, id: string, change: Partial<CouponInput>): Promise<Coupon> {
   const before = await loadOwnCoupon(tx, id);
   await assertProducts(tx, change.productIds?.filter((productId) => !before.productIds.includes(productId)) ?? []);
-  return storeCoupon(tx, couponInputSchema.parse({ ...before, ...change }), id);
+  // Cents are not a percentage, and a BOGO's 100% is not hers to keep: another kind of coupon needs its value said.
+  const keepsValue = before.scope !== 'bogo' && (change.type ?? before.type) === before.type;
+  return storeCoupon(
+    tx,
+    couponInputSchema.parse({ ...before, value: keepsValue ? before.value : undefined, ...change }),
+    id,
+  );
 }
 
 export async function deleteCoupon(tx: Transaction, id: string): Promise<void> {

@@ -9,7 +9,7 @@ import { createOrder, currentOrder, toLineInput, updateOrder } from '../orders/b
 import { loadOrder } from '../orders/order-rows';
 import { saveOrder } from '../orders/save-order';
 import { loadInvoice } from './invoice-rows';
-import { writeToCustomer } from './letters';
+import { rewriteUnsent, writeToCustomer } from './letters';
 import { loadInvoiceRow, saveInvoice } from './standing';
 
 const NOT_SENT = {
@@ -43,7 +43,7 @@ export async function updateInvoice(tx: Transaction, id: string, change: Partial
   const order = await loadOrder(tx, before.orderId);
   if (dueDate && dueDate !== before.dueDate) {
     assertDueDate(dueDate, tx.today);
-    await saveInvoice(tx, { ...before, dueDate, nextReminderOn: null }, order);
+    await rewriteUnsent(tx, await saveInvoice(tx, { ...before, dueDate, nextReminderOn: null }, order), order);
   }
   if (Object.keys(entered).length > 0) {
     const { fulfillment = before.fulfillment, lines = order.lines.map(toLineInput), ...rest } = entered;

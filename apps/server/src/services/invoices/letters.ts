@@ -3,7 +3,7 @@ import { originOf, type Transaction } from '../../db/books';
 import { found } from '../../errors';
 import { loadContact } from '../contacts/contacts';
 import { findOrderPage, urlOfOrderPage } from '../links/order-page';
-import { queueMessage, withdrawMessages } from '../messages/outbox';
+import { hasUnsentMessage, queueMessage, withdrawMessages } from '../messages/outbox';
 import type { StoredInvoice } from './standing';
 
 /** The invoice itself, or a reminder of it, short enough to go as a text too. It replaces one that still waits. */
@@ -26,4 +26,10 @@ export async function writeToCustomer(
   const text = [`Hello ${name},`, news, `See it and pay here:\n${url}`, `Thank you,\n${displayName}`].join('\n\n');
   await withdrawMessages(tx, invoice.id);
   await queueMessage(tx, { to: { name, email, phone }, subject, text, refId: invoice.id });
+}
+
+/** For an invoice whose amount or due date has changed: a message that has not gone out yet says what holds now. */
+export async function rewriteUnsent(tx: Transaction, invoice: StoredInvoice, order: Order): Promise<void> {
+  if (!(await hasUnsentMessage(tx, invoice.id))) return;
+  await writeToCustomer(tx, invoice, order, invoice.lastReminderAt === null ? 'invoice' : 'reminder');
 }

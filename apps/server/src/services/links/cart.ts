@@ -1,9 +1,9 @@
 import type { LineInput } from '@direct-sales/contract';
-import { blankOrder, type Order, type Product } from '@direct-sales/domain';
+import { blankOrder, type Order } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import { digest } from '../../ids';
 import { iso } from '../../time';
-import { findProducts } from '../catalog/product-rows';
+import { findForSale } from '../catalog/bundles';
 import { createOrder, toLineInput } from '../orders/building';
 import { priceOrder } from '../orders/pricing';
 import { enterDetails, type CheckoutDetails } from './checkout';
@@ -16,20 +16,24 @@ export interface OpenCart {
   partyId: string | null;
 }
 
-/** A line as she can sell it today: by the way it names, else by her default mode, else not at all. */
-function sellable({ account: { settings } }: Books, line: LineInput, product?: Product): LineInput[] {
-  if (!product) return [];
-  const ways = product.discontinued ? (['inventory'] as const) : [line.fulfillment, settings.defaultOrderMode];
-  const fulfillment = ways.find((way) => way && settings.fulfillmentOptions.includes(way));
-  return fulfillment ? [{ ...line, fulfillment }] : [];
+/** The lines as she can sell them today: each by the way it names, else by her default mode, else not at all. */
+export async function sellableLines(books: Books, lines: LineInput[]): Promise<LineInput[]> {
+  const { defaultOrderMode, fulfillmentOptions } = books.account.settings;
+  const products = await findForSale(
+    books,
+    lines.map(({ productId }) => productId),
+  );
+  return lines.flatMap((line) => {
+    const product = products.get(line.productId);
+    if (!product) return [];
+    const ways = product.discontinued ? (['inventory'] as const) : [line.fulfillment, defaultOrderMode];
+    const fulfillment = ways.find((way) => way && fulfillmentOptions.includes(way));
+    return fulfillment ? [{ ...line, fulfillment }] : [];
+  });
 }
 
 /** The order that buying a cart would make today, without storing it. What has gone since is left out. */
 export async function priceCart(books: Books, { lines, couponCodes, partyId }: OpenCart): Promise<Order> {
-  const products = await findProducts(
-    books,
-    lines.map(({ productId }) => productId),
-  );
   const party = partyId
     ? await books.select('parties').select(['id', 'type']).where('id', '=', partyId).executeTakeFirst()
     : undefined;
@@ -39,8 +43,8 @@ export async function priceCart(books: Books, { lines, couponCodes, partyId }: O
     handOver: party?.type === 'inPerson',
     coupons: couponCodes.map((code) => ({ code, savedCents: 0 })),
   };
-  const offered = lines.flatMap((line) => sellable(books, line, products.get(line.productId)));
-  const { order } = await priceOrder(books, start, { lines: offered });
+
+  const { order } = await priceOrder(books, start, { lines: await sellableLines(books, lines) });
   return { ...order, balanceCents: order.totalCents };
 }
 

@@ -1,7 +1,7 @@
 import { isHolding, orderShortages, partsOf, payableCents, tenderObstacle } from '@direct-sales/domain';
 import type { Order, Shortage } from '@direct-sales/domain';
 import type { Books } from '../../db/books';
-import { findProducts } from '../catalog/product-rows';
+import { coverObstacle } from '../orders/ways-out';
 import { merchantOf } from '../payments/merchant';
 import { loadFreeUnits } from '../stock/inventory';
 
@@ -19,16 +19,6 @@ export interface CheckoutTerms {
   address: 'required' | 'optional' | 'none';
 }
 
-async function canOrderIn(books: Books, order: Order, shortages: Shortage[]): Promise<boolean> {
-  if (!books.account.settings.fulfillmentOptions.includes('openOrder')) return false;
-  const lines = order.lines.filter(({ id }) => shortages.some(({ lineId }) => lineId === id));
-  const products = await findProducts(
-    books,
-    lines.flatMap(partsOf).map(({ productId }) => productId),
-  );
-  return [...products.values()].every(({ discontinued }) => !discontinued);
-}
-
 function addressTerms(order: Order): CheckoutTerms['address'] {
   if (order.handOver && order.lines.every((line) => line.fulfillment !== 'dropship')) return 'none';
   return order.address || order.invoiceId ? 'optional' : 'required';
@@ -37,7 +27,7 @@ function addressTerms(order: Order): CheckoutTerms['address'] {
 export async function checkoutTerms(books: Books, order: Order): Promise<CheckoutTerms> {
   const free = await loadFreeUnits(books, order.lines.flatMap(partsOf));
   const shortages = isHolding(order) ? [] : orderShortages(order, free);
-  const canFollow = shortages.length === 0 || (await canOrderIn(books, order, shortages));
+  const canFollow = shortages.length === 0 || !(await coverObstacle(books, order, shortages));
   const offered = ONLINE_METHODS.filter((method) => !tenderObstacle(order, method, merchantOf(books)));
   return {
     methods: canFollow && payableCents(order) > 0 ? offered : [],

@@ -9,7 +9,7 @@ import { newId, newSecret } from '../../ids';
 import { iso } from '../../time';
 import { priceOrder } from '../orders/pricing';
 import { partyTerms } from '../parties/order-terms';
-import { priceCart, type OpenCart } from './cart';
+import { priceCart, sellableLines, type OpenCart } from './cart';
 
 type StoredLink = Omit<LinkRow, 'accountId'>;
 
@@ -52,7 +52,8 @@ async function changedCart(books: Books, before: OpenCart, change: Partial<LinkI
   if (change.partyId) await partyTerms(books, change.partyId);
   if (change.cartLines ?? change.couponCodes) {
     const blank = blankOrder({ id: '', number: 0, kind: 'customer', createdAt: iso(books.now) });
-    await priceOrder(books, blank, { lines, couponCodes: change.couponCodes });
+    const checked = change.cartLines ?? (await sellableLines(books, lines));
+    await priceOrder(books, blank, { lines: checked, couponCodes: change.couponCodes });
   }
   return { lines, couponCodes, partyId };
 }

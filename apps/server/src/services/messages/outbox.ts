@@ -2,6 +2,7 @@ import type { MessageOutcome, OutboxQuery, OutgoingMessage, Page } from '@direct
 import { Conflict } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import type { Books, Transaction } from '../../db/books';
+import { countRows } from '../../db/count';
 import { mapPage, readPage } from '../../db/paging';
 import type { OutboxRow } from '../../db/tables/messages';
 import { found } from '../../errors';
@@ -40,10 +41,16 @@ export async function queueMessage(tx: Transaction, message: NewMessage): Promis
   return toMessage(row);
 }
 
+const UNSENT: OutgoingMessage['status'][] = ['ready', 'queued'];
+
+export async function hasUnsentMessage(books: Books, refId: string): Promise<boolean> {
+  return (await countRows(books.select('outbox').where('refId', '=', refId).where('status', 'in', UNSENT))) > 0;
+}
+
 /** Drops the messages about some things that have not gone out yet, because they are no longer true. */
 export async function withdrawMessages(tx: Transaction, ...refIds: string[]): Promise<void> {
   if (refIds.length === 0) return;
-  await tx.delete('outbox').where('refId', 'in', refIds).where('status', 'in', ['ready', 'queued']).execute();
+  await tx.delete('outbox').where('refId', 'in', refIds).where('status', 'in', UNSENT).execute();
 }
 
 export async function listOutbox(books: Books, query: OutboxQuery): Promise<Page<OutgoingMessage>> {

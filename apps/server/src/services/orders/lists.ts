@@ -7,6 +7,7 @@ import { matches } from '../../db/search';
 import { ReadyJson } from '../../routes/handler';
 import { iso } from '../../time';
 import { findProducts } from '../catalog/product-rows';
+import { byProduct } from '../stock/stock-rows';
 import { loadOrder, OPEN_STATUSES, toOrder } from './order-rows';
 
 const NEWEST_FIRST: Sort = { by: { number: 'int' }, descending: true };
@@ -40,10 +41,9 @@ async function loadWaits(books: Books, orderIds: string[]): Promise<(orderId: st
   const query = books.select('claims').selectAll().where('orderId', 'in', orderIds);
   const claims = orderIds.length > 0 ? await query.execute() : [];
   const waiting = claims.filter((claim) => claim.short > 0 || (claim.dropship && claim.waiting > 0));
-  const products = await findProducts(
-    books,
-    waiting.map((claim) => claim.productId),
-  );
+  const productIds = [...byProduct(waiting).keys()];
+  const products = await findProducts(books, productIds);
+  const stock = byProduct(await books.find('stock', 'productId', productIds));
   return (orderId) =>
     waiting
       .filter((claim) => claim.orderId === orderId)
@@ -52,7 +52,8 @@ async function loadWaits(books: Books, orderIds: string[]): Promise<(orderId: st
         productId,
         name: products.get(productId)?.name ?? '',
         qty: dropship ? inCart : short,
-        reason: inCart > 0 ? 'toOrder' : 'onItsWay',
+        // What was ordered for this line may have gone to one ahead of it in the queue.
+        reason: inCart === 0 && stock.get(productId)?.incoming ? 'onItsWay' : 'toOrder',
         dropship: Boolean(dropship),
       }));
 }

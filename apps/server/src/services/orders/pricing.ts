@@ -4,7 +4,7 @@ import type { Coupon, Fulfillment, Order, Product, Totals, UnpricedLine } from '
 import type { Books } from '../../db/books';
 import { found } from '../../errors';
 import { newId } from '../../ids';
-import { findProducts } from '../catalog/product-rows';
+import { findForSale } from '../catalog/bundles';
 import { resolveCoupons } from '../coupons/coupons';
 
 export const FULFILLMENT_NAMES: Record<Fulfillment, string> = {
@@ -20,6 +20,10 @@ interface Entered {
   creditCents?: number;
 }
 
+export function describeDiscontinued({ name, source }: Product): string {
+  return `${name}${source === 'bundle' ? ', or an item in it,' : ''} is discontinued, so it can only be sold from inventory.`;
+}
+
 function enteredLine({ account }: Books, input: LineInput, product: Product, index: number): UnpricedLine {
   const { qty, halfPriceQty = 0, fulfillment = account.settings.defaultOrderMode } = input;
   const invalid = (field: string, message: string) => new InvalidInput(`lines.${index}.${field}`, message);
@@ -27,7 +31,7 @@ function enteredLine({ account }: Books, input: LineInput, product: Product, ind
     throw invalid('fulfillment', `${FULFILLMENT_NAMES[fulfillment]} is not among your fulfillment options.`);
   }
   if (product.discontinued && fulfillment !== 'inventory') {
-    throw invalid('fulfillment', `${product.name} is discontinued, so it can only be sold from inventory.`);
+    throw invalid('fulfillment', describeDiscontinued(product));
   }
   if (halfPriceQty > qty) throw invalid('halfPriceQty', `This line has only ${qty} to put at half price.`);
   const discount = halfPriceQty > 0 ? null : (input.discount ?? null);
@@ -68,7 +72,7 @@ export async function priceOrder(
   entered: Entered = {},
 ): Promise<{ order: Order; products?: Map<string, Product> }> {
   if (order.frozen) return { order };
-  const products = await findProducts(
+  const products = await findForSale(
     books,
     (entered.lines ?? order.lines).map((line) => line.productId),
   );

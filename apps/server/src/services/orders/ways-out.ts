@@ -7,16 +7,30 @@ import {
   partsOf,
   toOpenOrder,
 } from '@direct-sales/domain';
-import type { Order } from '@direct-sales/domain';
-import type { Transaction } from '../../db/books';
+import type { Order, Shortage } from '@direct-sales/domain';
+import type { Books, Transaction } from '../../db/books';
 import { newId } from '../../ids';
+import { findForSale } from '../catalog/bundles';
 import { resolveCoupons } from '../coupons/coupons';
 import { loadFreeUnits } from '../stock/inventory';
 import { createOrder, currentOrder, toLineInput } from './building';
-import { FULFILLMENT_NAMES, priceOrder } from './pricing';
+import { describeDiscontinued, FULFILLMENT_NAMES, priceOrder } from './pricing';
 import { saveOrder } from './save-order';
 
 /* What the app offers when a payment is refused: for too little stock, and for cash on dropship lines. */
+
+/** Why the units that are short cannot be sold as open-order, or null if they can. */
+export async function coverObstacle(books: Books, order: Order, shortages: Shortage[]): Promise<Conflict | null> {
+  if (!books.account.settings.fulfillmentOptions.includes('openOrder')) {
+    return new Conflict('notOffered', `${FULFILLMENT_NAMES.openOrder} is not among your fulfillment options.`);
+  }
+  const products = await findForSale(
+    books,
+    shortages.map(({ lineId }) => lineById(order, lineId, 'lines').productId),
+  );
+  const gone = [...products.values()].find(({ discontinued }) => discontinued);
+  return gone ? new Conflict('discontinued', describeDiscontinued(gone)) : null;
+}
 
 export async function coverShortages(tx: Transaction, id: string): Promise<Order> {
   const before = await currentOrder(tx, id);
@@ -24,9 +38,8 @@ export async function coverShortages(tx: Transaction, id: string): Promise<Order
   const free = await loadFreeUnits(tx, before.lines.flatMap(partsOf));
   const shortages = before.kind === 'customer' && !isHolding(before) ? orderShortages(before, free) : [];
   if (shortages.length === 0) return before;
-  if (!tx.account.settings.fulfillmentOptions.includes('openOrder')) {
-    throw new Conflict('notOffered', `${FULFILLMENT_NAMES.openOrder} is not among your fulfillment options.`);
-  }
+  const obstacle = await coverObstacle(tx, before, shortages);
+  if (obstacle) throw obstacle;
   const split = shortages.reduce(
     (order, { lineId, wanted, available }) =>
       toOpenOrder(order, lineById(order, lineId, 'lines'), wanted - available, newId()),

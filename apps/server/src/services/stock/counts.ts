@@ -1,11 +1,11 @@
 import type { CountInput, StockMove } from '@direct-sales/contract';
-import { Conflict, countOf, dueQty, isHolding, isSold, moveStock, owedOf, partsOf } from '@direct-sales/domain';
-import { qtyAfterCount, sumOf, toOpenOrder, type Order } from '@direct-sales/domain';
+import { Conflict, countOf, dueQty, isHolding, isLive, isSold, moveStock, owedOf, partsOf } from '@direct-sales/domain';
+import { qtyAfterCount, sumOf, toOpenOrder, type Order, type OrderLine } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
 import { found } from '../../errors';
 import { newId } from '../../ids';
 import { notify } from '../notifications/notifications';
-import { loadOrder } from '../orders/order-rows';
+import { loadOrder, toOrder } from '../orders/order-rows';
 import { saveOrder } from '../orders/save-order';
 import { toMove } from './moves';
 import { changeShelves } from './shelves';
@@ -16,13 +16,19 @@ interface Lost {
   notices: string[];
 }
 
+type MoveSince = Pick<StockMove, 'delta' | 'kind' | 'refId'>;
+
+function perUnitOf(line: OrderLine, productId: string): number {
+  return partsOf(line).find((part) => part.productId === productId)?.qty ?? 0;
+}
+
 /** Makes up to `units` of a product on an order's undelivered inventory lines open-order. */
 function reopen(order: Order, productId: string, units: number): { order: Order; units: number } {
   const result = { order, units: 0 };
   for (const line of order.lines.filter(({ fulfillment }) => fulfillment === 'inventory')) {
-    const perUnit = partsOf(line).find((part) => part.productId === productId)?.qty;
+    const perUnit = perUnitOf(line, productId);
     const qty = perUnit ? Math.min(dueQty(line), Math.ceil((units - result.units) / perUnit)) : 0;
-    if (!perUnit || qty <= 0 || line.returnedQty > 0) continue;
+    if (qty <= 0 || line.returnedQty > 0) continue;
     result.order = toOpenOrder(result.order, line, qty, newId());
     result.units += qty * perUnit;
   }
@@ -50,6 +56,27 @@ async function loseUnits(tx: Transaction, productId: string, missing: number, so
   return lost;
 }
 
+/** The units that orders held at a past time. `since` is the item's moves from then on, latest first. */
+async function heldAt(tx: Transaction, productId: string, at: number, since: MoveSince[]): Promise<number> {
+  const holding = tx.select('claims').select('orderId').where('productId', '=', productId).where('held', '>', 0);
+  const moved = tx.select('stockMoves').where('productId', '=', productId).where('at', '>', at);
+  const candidates = holding.union(moved.select('refId as orderId').$castTo<{ orderId: string }>());
+  const rows = tx.select('orders').select('document').where('id', 'in', candidates).where('createdAt', '<=', at);
+
+  // An order whose first move since then is not a sale had already taken its units.
+  const firstMoves = new Map(since.map(({ refId, kind }) => [refId, kind]));
+  const holders = (await rows.execute())
+    .map(toOrder)
+    .filter(({ id }) => (firstMoves.get(id) ?? 'sale') === 'sale')
+    .filter(({ payments }) => payments.some((payment) => isLive(payment) && Date.parse(payment.at) <= at));
+  return sumOf(holders, (order) =>
+    sumOf(
+      order.lines.filter(({ fulfillment }) => fulfillment === 'inventory'),
+      (line) => (isSold(order) ? line.qty : dueQty(line)) * perUnitOf(line, productId),
+    ),
+  );
+}
+
 /** Applies a count as of the time it was made. A time in the future is taken as now. */
 export async function count(tx: Transaction, input: CountInput): Promise<StockMove & { notice: string | null }> {
   const { productId, counted } = input;
@@ -63,7 +90,8 @@ export async function count(tx: Transaction, input: CountInput): Promise<StockMo
   const since = input.countedAt ? await moves.where('at', '>', at).orderBy('at', 'desc').execute() : [];
   const level = stock ?? { qty: 0, held: 0 };
   const movedSince = sumOf(since, (move) => move.delta);
-  const qty = qtyAfterCount(level, counted, movedSince);
+  const held = since.length > 0 ? await heldAt(tx, productId, at, since) : level.held;
+  const qty = qtyAfterCount({ qty: level.qty - movedSince, held }, counted) + movedSince;
 
   const missing = owedOf({ ...level, qty }) - owedOf(level);
   const soldSince = since.flatMap(({ kind, refId }) => (kind === 'sale' && refId ? [refId] : []));

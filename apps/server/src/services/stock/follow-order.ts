@@ -45,11 +45,14 @@ export async function followStock(
 
   const byProduct = groupBy(changes, (change) => change.productId);
   const changesOf = (productId: string) => byProduct.get(productId) ?? [];
-  let { lines } = after;
+  // A voided payment can set the prices free again, and the cost goes with them.
+  let lines = before?.frozen && !after.frozen ? after.lines.map((line) => ({ ...line, costCents: null })) : after.lines;
+  const bought = { ...after.alreadyBought };
   const apply = (shelves: Shelves): void => {
     if (shelves.all.some((shelf) => isOversold(shelf, changesOf(shelf.productId)))) throw outOfStock(after, shelves);
     lines = lines.map((line) => (uncosted.has(line) ? withCost(line, shelves) : line));
-    for (const shelf of shelves.all) applyFootprint(shelf, after, changesOf(shelf.productId), tag);
+    for (const shelf of shelves.all)
+      bought[shelf.productId] = applyFootprint(shelf, after, changesOf(shelf.productId), tag);
   };
   await changeShelves(tx, productIds, apply, {
     products,
@@ -60,5 +63,6 @@ export async function followStock(
       orderNumber: after.number,
     }),
   });
-  return { ...after, lines };
+  const kept = after.status === 'awaitingPayment' ? Object.entries(bought).filter(([, units]) => units > 0) : [];
+  return { ...after, lines, alreadyBought: kept.length > 0 ? Object.fromEntries(kept) : undefined };
 }
