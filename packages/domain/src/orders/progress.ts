@@ -68,9 +68,17 @@ export function withProgress(order: Order, now: string): Order {
   return { ...next, priority: priorityOf(next) };
 }
 
-export function blankOrder(start: Pick<Order, 'id' | 'number' | 'kind' | 'createdAt'>): Order {
+export function blankOrder({
+  id,
+  number,
+  kind,
+  createdAt,
+}: Pick<Order, 'id' | 'number' | 'kind' | 'createdAt'>): Order {
   return {
-    ...start,
+    id,
+    number,
+    kind,
+    createdAt,
     revision: 0,
     status: 'draft',
     priority: 1,
