@@ -1,9 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 import { expect, expectAccessible, shown } from './support';
+import { enlargeText } from './tour/large-text';
 import { layoutFaults } from './tour/layout-faults';
+import { lengthenNames } from './tour/long-names';
 import { test } from './tour/sample';
+import { SIDE_STOPS } from './tour/side-stops';
 import { STOPS, type Stop } from './tour/stops';
 import { visit } from './tour/visit';
 
@@ -46,4 +50,55 @@ test.describe('in the dark', () => {
       await expectSound(page);
     });
   }
+});
+
+test.describe('with long names and text at 200%', () => {
+  test.beforeEach(({ page }) => Promise.all([lengthenNames(page), enlargeText(page)]));
+  test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
+
+  // Between them, these have each part of the kit.
+  const names = ['home', 'item', 'cart', 'payment', 'orders', 'order', 'party', 'bundle-editor', 'takings'] as const;
+  for (const name of [...names, 'public-cart', 'public-sales-page'] as const) {
+    test(`${name} keeps its words whole`, async ({ page, shopkeeper, sample }) => {
+      await visit(page, shopkeeper, sample, STOPS[name]);
+      expect(await layoutFaults(page)).toEqual([]);
+    });
+  }
+
+  test('a stepper drops beneath the name that it would squeeze', async ({ page, shopkeeper, sample }) => {
+    await visit(page, shopkeeper, sample, STOPS.deliver);
+    const name = (await shown(page, /^Lemon Verbena/).boundingBox())!;
+    const minus = (await page.getByRole('button', { name: /^Decrease Lemon Verbena/ }).boundingBox())!;
+    expect(name.width).toBeGreaterThan(300);
+    expect(minus.y).toBeGreaterThan(name.y + name.height);
+  });
+
+  test('a keypad’s button stays in view under a long name', async ({ page, shopkeeper, sample }) => {
+    await visit(page, shopkeeper, sample, SIDE_STOPS.minimum);
+    await expect(page.getByRole('button', { name: 'Save' })).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test('a record’s card has its stripe', async ({ page, shopkeeper, sample }) => {
+  await visit(page, shopkeeper, sample, STOPS.order);
+  const title = (await page.getByRole('heading', { name: 'Beth Olsen' }).boundingBox())!;
+  const picture = await page.screenshot({ clip: { x: 15, y: title.y + title.height, width: 1, height: 1 } });
+  expect([...(await sharp(picture).removeAlpha().raw().toBuffer())]).toEqual([0x06, 0x56, 0x7d]);
+});
+
+test('the layout check finds each kind of fault', async ({ page }) => {
+  await page.setContent(`
+    <p style="width: 20px; overflow: hidden">Clipped</p>
+    <p style="width: 20px; overflow-wrap: anywhere">$18.00</p>
+    <p style="margin: 0; height: 0">Under</p><p style="margin: 0">Over</p>
+    <div style="height: 40px; overflow-y: auto"><p style="height: 200px">Body</p></div>
+    <p style="width: 40px; overflow: hidden; text-overflow: ellipsis">Shortened</p>
+    <hr style="width: 400px">`);
+  expect(await layoutFaults(page)).toEqual([
+    'clipped: Clipped',
+    'word broken: $18.00',
+    'over "Under": Over',
+    'no room to scroll in: Body',
+    'scrolls sideways: ',
+  ]);
 });

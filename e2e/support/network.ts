@@ -1,6 +1,6 @@
 import type { Page, Route } from '@playwright/test';
 
-export const isApi = (url: URL): boolean => !url.pathname.startsWith('/app/');
+export const isApi = (url: URL): boolean => !/^\/app\b/.test(url.pathname);
 const drop = (route: Route): Promise<void> => route.abort('internetdisconnected');
 
 /** Breaks the page's connection to the API. The app's own files still load, as they do on a phone. */

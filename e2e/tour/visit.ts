@@ -27,7 +27,7 @@ export async function visit(page: Page, consultant: Consultant, sample: Sample, 
 export async function reopenOffline(page: Page): Promise<void> {
   await new Network(page).disconnect();
   await page.reload();
-  await expect(shown(page, 'You are offline')).toBeVisible();
+  await expect(shown(page, 'You are offline').last()).toBeVisible();
   await drawn(page);
 }
 

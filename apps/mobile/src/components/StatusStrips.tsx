@@ -9,7 +9,7 @@ export function StatusStrips(): ReactElement {
   const signedIn = useAppSelector(({ session }) => session.active !== null);
   const practice = useAppSelector(({ session }) => session.active?.user.practice);
   const offlineMessage = signedIn
-    ? 'You are offline. Showing what is saved on this phone.'
+    ? 'You are offline. Showing what is saved.'
     : 'You are offline, or the server is not answering. Check your connection and the server address.';
 
   return (

@@ -64,7 +64,9 @@ export const Button = steady(function Button(props: ButtonProps): ReactNode {
           {label}
         </Text>
       </Touchable>
-      <Caption align="center">{disabledReason}</Caption>
+      <Caption align="center" maxFontSizeMultiplier={1.3}>
+        {disabledReason}
+      </Caption>
     </Box>
   );
 });

@@ -8,6 +8,7 @@ import { Inline } from '../basics/Stack';
 import { Text } from '../basics/Text';
 import { Box } from '../elements';
 import { hasLargeText } from '../theme/largeText';
+import { sharedStyle } from '../theme/sharedStyle';
 import { spacing, type Tone } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 import { Card } from './Card';
@@ -39,8 +40,7 @@ export function StatusCard({
 }: StatusCardProps): ReactNode {
   const { tones } = useTheme();
   return (
-    <Card style={[styles.card, style]}>
-      <Box style={[styles.stripe, { backgroundColor: tones[tone].mark }]} />
+    <Card style={[sharedStyle({ borderLeftWidth: STRIPE, borderLeftColor: tones[tone].mark }), style]}>
       <Inline gap="md" align="flex-start">
         {!hasLargeText() && leading}
         <Box style={styles.words}>
@@ -70,8 +70,6 @@ export function StatusCard({
 const STRIPE = 7;
 
 const styles = StyleSheet.create({
-  card: { position: 'relative', paddingLeft: STRIPE, borderLeftWidth: 0 },
-  stripe: { position: 'absolute', top: 0, bottom: 0, left: -STRIPE, width: STRIPE },
   words: { flex: 1, gap: 2 },
   action: { margin: -spacing.md + 2 },
 });

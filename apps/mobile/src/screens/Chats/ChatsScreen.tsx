@@ -3,7 +3,7 @@ import { ListRow, SegmentedFilter } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { PagedList, Screen, useDates } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { putRead, useAppDispatch, usePages } from '../../store';
+import { useIsOffline, putRead, useAppDispatch, usePages } from '../../store';
 import { ConnectionNotice } from './components/ConnectionNotice';
 import { PushOffer } from './components/PushOffer';
 
@@ -13,6 +13,7 @@ const FILTERS = [
 ] as const;
 
 export function ChatsScreen({ navigation, route }: ScreenProps<'Chats'>): ReactElement {
+  const offline = useIsOffline();
   const dispatch = useAppDispatch();
   const dates = useDates();
   const unread = route.params?.filter === 'unread';
@@ -34,10 +35,12 @@ export function ChatsScreen({ navigation, route }: ScreenProps<'Chats'>): ReactE
       body="plain"
       actions={[{ ...salesPage, label: 'Sales page' }]}
       notice={
-        <>
-          <ConnectionNotice />
-          <PushOffer />
-        </>
+        !offline && (
+          <>
+            <ConnectionNotice />
+            <PushOffer />
+          </>
+        )
       }
       toolbar={
         <SegmentedFilter

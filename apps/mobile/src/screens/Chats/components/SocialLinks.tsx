@@ -27,7 +27,7 @@ export function SocialLinks({ form }: { form: AppForm<SalesPageInput> }): ReactE
       ))}
       {fields.length < MAX_SOCIAL_LINKS && (
         <Button
-          variant="text"
+          variant="outlined"
           icon="plus"
           label="Add a link"
           onPress={() => showActions({ title: 'Link to', actions })}
