@@ -16,5 +16,6 @@ export { useDates } from './use-dates';
 export { useSearch } from './use-search';
 export { useShare } from './use-share';
 export { useShowError } from './use-show-error';
+export { useUnitEntries } from './use-unit-entries';
 export { UnitsSheet } from './UnitsSheet';
 export { UnitsStepper } from './UnitsStepper';

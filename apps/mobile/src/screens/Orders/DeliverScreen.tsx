@@ -1,7 +1,7 @@
 import { countOf, dueQty, sumOf, type Order, type OrderLine } from '@direct-sales/domain';
-import { Button, List } from '@direct-sales/ui-kit';
-import { useState, type ReactElement } from 'react';
-import { Screen } from '../../components';
+import { Button, List, Notice } from '@direct-sales/ui-kit';
+import type { ReactElement } from 'react';
+import { Screen, useUnitEntries } from '../../components';
 import { counterpartOf } from '../../components/order-words';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
@@ -26,19 +26,24 @@ function Delivery({ order, onlyLineId }: { order: Order; onlyLineId?: string }):
   const deliver = useWrite('deliverOrder');
   const params = { id: order.id };
   const waits = useRead('getOrderProgress', { params }).data?.waitingFor ?? [];
-  const [chosen, setChosen] = useState<Record<string, number>>({});
+  const { entries: chosen, outdated, enter } = useUnitEntries<number>(sumOf(order.lines, dueQty));
 
   const due = order.lines.filter((line) => dueQty(line) > 0);
   const handsOver = due.some((line) => line.fulfillment !== 'dropship');
   const isMeant = (line: OrderLine): boolean =>
     onlyLineId ? line.id === onlyLineId : line.fulfillment !== 'dropship' || !handsOver;
-  const suggested = (line: OrderLine): number => (isMeant(line) ? readyQty(line, waits) : 0);
-  const qtyOf = (line: OrderLine): number => Math.min(chosen[line.id] ?? suggested(line), dueQty(line));
+  const suggested = (line: OrderLine): number => (isMeant(line) && !outdated ? readyQty(line, waits) : 0);
+  const qtyOf = (line: OrderLine): number => Math.min(chosen?.[line.id] ?? suggested(line), dueQty(line));
   const lines = due.map((line) => ({ lineId: line.id, qty: qtyOf(line) })).filter(({ qty }) => qty > 0);
   const units = countOf(
     sumOf(lines, ({ qty }) => qty),
     'unit',
   );
+
+  function choose(line: OrderLine, qty: number): void {
+    const none = outdated ? Object.fromEntries(due.map(({ id }) => [id, 0])) : {};
+    enter({ ...none, [line.id]: qty });
+  }
 
   function save(): void {
     deliver.run({ params, body: { lines } }, (saved) => {
@@ -52,6 +57,15 @@ function Delivery({ order, onlyLineId }: { order: Order; onlyLineId?: string }):
       title="Deliver"
       subtitle={`#${order.number} · ${counterpartOf(order)}`}
       body="plain"
+      notice={
+        outdated && (
+          <Notice
+            banner
+            tone="warning"
+            message="Part of this order was just delivered. These are the units that are still due."
+          />
+        )
+      }
       footer={
         <Button
           icon="check"
@@ -72,7 +86,7 @@ function Delivery({ order, onlyLineId }: { order: Order; onlyLineId?: string }):
             badges={waitsOf(line, waits).map((wait) => waitBadge(wait, line.name))}
             qty={qtyOf(line)}
             max={dueQty(line)}
-            onChange={(qty) => setChosen({ ...chosen, [line.id]: qty })}
+            onChange={(qty) => choose(line, qty)}
           />
         )}
       />

@@ -1,5 +1,5 @@
 import { countOf, formatMoney, sumOf, type Order } from '@direct-sales/domain';
-import { CheckboxRow, List, TotalsFooter } from '@direct-sales/ui-kit';
+import { CheckboxRow, List, Notice, TotalsFooter } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components';
 import { counterpartOf } from '../../components/order-words';
@@ -24,7 +24,7 @@ function Return({ order }: { order: Order }): ReactElement {
   const navigation = useAppNavigation();
   const showChange = useShowChange();
   const returnOrder = useWrite('returnOrder');
-  const { parts, units, refundCents, creditCents, choose, chooseAll } = useReturn(order);
+  const { parts, units, refundCents, creditCents, outdated, choose, chooseAll } = useReturn(order);
   const count = sumOf(units, ({ qty }) => qty);
   const outcome = [
     ...previewRefund(order, refundCents),
@@ -66,6 +66,15 @@ function Return({ order }: { order: Order }): ReactElement {
       subtitle={`#${order.number} · ${counterpartOf(order)}`}
       body="plain"
       actions={[{ icon: 'check-all', label: 'Select everything', onPress: chooseAll }]}
+      notice={
+        outdated && (
+          <Notice
+            banner
+            tone="warning"
+            message="Part of this order was just returned. These are the units that are left."
+          />
+        )
+      }
       footer={
         <TotalsFooter
           label="Refund"

@@ -1,5 +1,13 @@
-import { creditInUse, dueQty, takeBack, type Order, type OrderLine, type ReturnedUnits } from '@direct-sales/domain';
-import { useState } from 'react';
+import {
+  creditInUse,
+  dueQty,
+  sumOf,
+  takeBack,
+  type Order,
+  type OrderLine,
+  type ReturnedUnits,
+} from '@direct-sales/domain';
+import { useUnitEntries } from '../../components';
 
 /** The delivered or the undelivered units of a line, and how many of them come back. */
 export interface ReturnPart extends ReturnedUnits {
@@ -16,13 +24,15 @@ interface ReturnForm {
   units: ReturnedUnits[];
   refundCents: number;
   creditCents: number;
+  outdated: boolean;
   choose: (part: ReturnPart, choice: Choice) => void;
   chooseAll: () => void;
 }
 
 /** What she has picked to take back, and what the customer gets for it, by the rule that the server applies. */
 export function useReturn(order: Order): ReturnForm {
-  const [choices, setChoices] = useState<Record<string, Choice>>({});
+  const unitsLeft = sumOf(order.lines, (line) => line.qty - line.returnedQty);
+  const { entries: choices = {}, outdated, enter } = useUnitEntries<Choice>(unitsLeft);
 
   function partOf(line: OrderLine, delivered: boolean): ReturnPart {
     const key = `${line.id} ${delivered}`;
@@ -44,7 +54,8 @@ export function useReturn(order: Order): ReturnForm {
     units,
     refundCents: after.refundCents,
     creditCents: creditInUse(order).amountCents - creditInUse(after.order).amountCents,
-    choose: ({ key }, choice) => setChoices({ ...choices, [key]: { ...choices[key], ...choice } }),
-    chooseAll: () => setChoices(Object.fromEntries(parts.map(({ key, max, restock }) => [key, { qty: max, restock }]))),
+    outdated,
+    choose: ({ key }, choice) => enter({ [key]: { ...choices[key], ...choice } }),
+    chooseAll: () => enter(Object.fromEntries(parts.map(({ key, max, restock }) => [key, { qty: max, restock }]))),
   };
 }

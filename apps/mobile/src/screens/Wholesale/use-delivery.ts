@@ -1,7 +1,7 @@
 import type { Covered } from '@direct-sales/contract';
 import { incomingOf, sumOf, type Order } from '@direct-sales/domain';
 import { useState } from 'react';
-import { useShowError } from '../../components';
+import { useShowError, useUnitEntries } from '../../components';
 import { putRead, useAppDispatch, useWrite } from '../../store';
 import { unitsByProduct, type ProductUnits } from '../../components/units-by-product';
 
@@ -25,7 +25,6 @@ interface Delivery {
   damaged: number;
   missing: number;
   changed: boolean;
-  /** What she entered was for an earlier state of the order, as after an answer that was lost. */
   outdated: boolean;
   enter: (lines: Record<string, Arrived>) => void;
   /** Books what she entered, and closes the order short if told to. */
@@ -41,15 +40,14 @@ export function useDelivery(order: Order): Delivery {
   const receive = useWrite('receiveOrder');
   const setStatus = useWrite('setOrderStatus');
   const due = sumOf(order.lines, incomingOf);
-  const [entered, setEntered] = useState<{ due: number; lines: Record<string, Arrived> }>();
+  const { entries, outdated, enter } = useUnitEntries<Arrived>(due);
   const [receipt, setReceipt] = useState<Receipt>();
 
-  const own = entered?.due === due ? entered.lines : undefined;
   const lines = unitsByProduct(order.lines, incomingOf).map((line) => ({
     ...line,
     qty: line.units,
     damagedQty: 0,
-    ...own?.[line.productId],
+    ...entries?.[line.productId],
   }));
   const good = sumOf(lines, (line) => line.qty);
   const damaged = sumOf(lines, (line) => line.damagedQty);
@@ -76,9 +74,9 @@ export function useDelivery(order: Order): Delivery {
     good,
     damaged,
     missing: due - good - damaged,
-    changed: own !== undefined && !receipt,
-    outdated: entered !== undefined && !own,
-    enter: (changes) => setEntered({ due, lines: { ...own, ...changes } }),
+    changed: entries !== undefined && !receipt,
+    outdated,
+    enter,
     save: (closeShort) => void book(closeShort).catch(showError),
     saving: receive.busy || setStatus.busy,
     receipt,

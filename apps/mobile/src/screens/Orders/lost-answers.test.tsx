@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+import { press, renderScreen, wait } from '../../test/render-app';
+import { paidInCash, sampleLine, sampleOrder } from '../../test/sample-orders';
+
+const params = { orderId: 'order-1' };
+const threeUnits = (progress: { deliveredQty: number; returnedQty?: number }) =>
+  paidInCash(sampleOrder([sampleLine({ qty: 3, ...progress })]));
+
+test('a return whose answer was lost is not offered again for the units that are left', async () => {
+  const api = await renderScreen('Return', { params, answers: { getOrder: threeUnits({ deliveredQty: 3 }) } });
+  await press('Increase Rose lip balm');
+  await press('Increase Rose lip balm');
+  const order = threeUnits({ deliveredQty: 3, returnedQty: 2 });
+  api.answer({ returnOrder: { refundCents: 4000, order }, getOrder: order });
+  api.losingAnswers = true;
+  await press('Return 2 units');
+  api.losingAnswers = false;
+  await wait(2500);
+  await wait();
+
+  expect(screen.getByText('Up to 1')).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Return 0 units' })).toBeDisabled();
+  expect(screen.getByText(/Part of this order was just returned/)).toBeTruthy();
+});
+
+test('a delivery whose answer was lost is not offered again for the units that are left', async () => {
+  const api = await renderScreen('Deliver', {
+    params,
+    answers: { getOrder: threeUnits({ deliveredQty: 0 }), getOrderProgress: { waitingFor: [], timeline: [] } },
+  });
+  await press('Decrease Rose lip balm');
+  const order = threeUnits({ deliveredQty: 2 });
+  api.answer({ deliverOrder: order, getOrder: order });
+  api.losingAnswers = true;
+  await press('Mark 2 units delivered');
+  api.losingAnswers = false;
+  await wait(2500);
+  await wait();
+
+  expect(screen.getByText('1 to deliver')).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Mark 0 units delivered' })).toBeDisabled();
+  expect(screen.getByText(/Part of this order was just delivered/)).toBeTruthy();
+});
