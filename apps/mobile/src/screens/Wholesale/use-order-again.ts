@@ -2,11 +2,17 @@ import { ApiError } from '@direct-sales/api-client';
 import { countOf, type Order, type OrderLine } from '@direct-sales/domain';
 import { useToast } from '@direct-sales/ui-kit';
 import { useShowError } from '../../components';
+import { unitsByProduct } from '../../components/units-by-product';
+import { messageOf } from '../../components/use-show-error';
 import { useAppNavigation } from '../../navigation/hooks';
 import { callRoute, putRead, useAppDispatch, useWrite } from '../../store';
-import { unitsByProduct } from '../../components/units-by-product';
 
 const forHerShelf = ({ qty, fulfillment }: OrderLine): number => (fulfillment === 'dropship' ? 0 : qty);
+const naming = (heading: string, names: string[]): string =>
+  names.length > 0 ? ` ${heading}: ${names.join(', ')}.` : '';
+
+/** It outlives the screen that began it. A second at the same time would add the same units again. */
+let topUpUnderWay: Promise<void> | undefined;
 
 /**
  * Tops the wholesale cart up to what a past order had for her shelf, and opens it. Units that are in the cart already
@@ -25,6 +31,7 @@ export function useOrderAgain(order: Order): (() => void) | undefined {
     const inCart = new Map(unitsByProduct(cart.lines, forHerShelf).map(({ productId, units }) => [productId, units]));
     let added = 0;
     const gone: string[] = [];
+    const discontinued: string[] = [];
     for (const { productId, name, units } of wanted) {
       const qty = units - (inCart.get(productId) ?? 0);
       if (qty <= 0) continue;
@@ -32,15 +39,27 @@ export function useOrderAgain(order: Order): (() => void) | undefined {
         cart = await add.send({ body: { productId, qty } });
         added += qty;
       } catch (error) {
-        if (!(error instanceof ApiError && error.status === 404)) throw error;
-        gone.push(name);
+        if (error instanceof ApiError && error.status === 404) gone.push(name);
+        else if (error instanceof ApiError && error.code === 'discontinued') discontinued.push(name);
+        else if (added === 0) throw error;
+        else {
+          const progress = `Only ${countOf(added, 'unit')} got into the cart. Order again adds the rest.`;
+          return toast(`${messageOf(error)} ${progress}`, { tone: 'danger' });
+        }
       }
     }
     dispatch(putRead('getWholesaleCart', {}, cart));
-    navigation.navigate('WholesaleCart');
-    const leftOut = gone.length > 0 ? ` No longer in your catalog: ${gone.join(', ')}.` : '';
+    if (navigation.isFocused()) navigation.navigate('WholesaleCart');
+    const leftOut = naming('No longer in your catalog', gone) + naming('Discontinued', discontinued);
     toast(`${added > 0 ? `Added ${countOf(added, 'unit')} by hand.` : 'Nothing to add.'}${leftOut}`);
   }
 
-  return wanted.length > 0 ? () => void topUp().catch(showError) : undefined;
+  function start(): void {
+    toast(topUpUnderWay ? 'Still adding to your wholesale cart…' : 'Adding to your wholesale cart…', { tone: 'info' });
+    topUpUnderWay ??= topUp()
+      .catch(showError)
+      .finally(() => (topUpUnderWay = undefined));
+  }
+
+  return wanted.length > 0 ? start : undefined;
 }
