@@ -1,7 +1,7 @@
 import { ApiError } from '@direct-sales/api-client';
 import { useToast } from '@direct-sales/ui-kit';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   get,
   useController,
@@ -24,6 +24,7 @@ export const REFUSAL = 'root';
 interface FormOptions<Input extends FieldValues, Output> {
   /** The contract's schema for the body, or one built from its fields. */
   schema: z.ZodType<Output, Input>;
+  /** The form follows these until she changes something, since it may open on a saved copy of its record. */
   defaultValues: DefaultValues<NoInfer<Input>>;
   /** Gets checked values. Whatever it throws is shown, at its fields where it names any. */
   onSubmit: (values: Output) => unknown;
@@ -56,6 +57,9 @@ export function useAppForm<Input extends FieldValues, Output>(options: FormOptio
   const form = useForm({ defaultValues, resolver });
   const { isDirty, isSubmitting } = form.formState;
   useLeaveGuard(guard && isDirty, () => submitting.current);
+  useOnChange(JSON.stringify(defaultValues), () => {
+    if (!isDirty && !submitting.current) form.reset(defaultValues);
+  });
 
   function refuse(message: string): void {
     setRefusal(message);
@@ -101,6 +105,15 @@ export function useAppForm<Input extends FieldValues, Output>(options: FormOptio
   };
 
   return { ...form, submit, saving: isSubmitting, refusal, guarded, shown };
+}
+
+function useOnChange(value: string, react: () => void): void {
+  const seen = useRef(value);
+  const changed = useEffectEvent(react);
+  useEffect(() => {
+    if (seen.current !== value) changed();
+    seen.current = value;
+  }, [value]);
 }
 
 export function useShownOnForm({ shown }: { shown: Set<string> }, name: string): void {

@@ -49,7 +49,7 @@ function LinkForm({ link, partyId = null }: { link?: Link; partyId?: string | nu
   const chosenId = useWatch({ control, name: 'partyId' });
   const inPerson = useRead('getParty', chosenId ? { params: { id: chosenId } } : null).data?.type === 'inPerson';
   // What is bought for an in-person party is handed over there, so the total has no shipping.
-  useEffect(() => setValue('cart.handOver', inPerson), [setValue, inPerson]);
+  useEffect(() => setValue('cart.handOver', inPerson), [setValue, inPerson, link]);
   const save = { label: link ? 'Save link' : 'Create link', loading: form.saving, onPress: form.submit };
 
   return (

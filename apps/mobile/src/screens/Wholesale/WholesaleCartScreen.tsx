@@ -14,14 +14,15 @@ import { CorporateCoupons } from './components/CorporateCoupons';
 import { useCartEntries, useCartPricing, useLeftOut } from './use-cart';
 
 export function WholesaleCartScreen(): ReactElement {
+  const read = useRead('getWholesaleCart');
   return (
-    <Loaded read={useRead('getWholesaleCart')} screenTitle="Wholesale cart">
-      {(cart) => <Cart cart={cart} />}
+    <Loaded read={read} screenTitle="Wholesale cart">
+      {(cart) => <Cart cart={cart} unconfirmed={read.fetching} />}
     </Loaded>
   );
 }
 
-function Cart({ cart }: { cart: WholesaleCart }): ReactElement {
+function Cart({ cart, unconfirmed }: { cart: WholesaleCart; unconfirmed: boolean }): ReactElement {
   const openTab = useOpenTab();
   const entries = useCartEntries(cart);
   const { leaveOut, setLeftOut } = useLeftOut(cart);
@@ -94,7 +95,7 @@ function Cart({ cart }: { cart: WholesaleCart }): ReactElement {
         />
       )}
       {step === 'checkout' && (
-        <Checkout cart={cart} leaveOut={leaveOut} price={price} onClose={() => setStep(undefined)} />
+        <Checkout {...{ cart, unconfirmed, leaveOut, price }} onClose={() => setStep(undefined)} />
       )}
     </Screen>
   );

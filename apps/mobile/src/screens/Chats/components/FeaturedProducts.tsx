@@ -12,12 +12,12 @@ interface Props {
 
 export function FeaturedProducts({ form, saved }: Props): ReactElement {
   const { value: ids, onChange, error } = useFormField(form, 'featuredProductIds');
-  const [known, setKnown] = useState(saved);
+  const [picked, setPicked] = useState<Product[]>([]);
   const [picking, setPicking] = useState(false);
-  const products = ids.flatMap((id) => known.find((product) => product.id === id) ?? []);
+  const products = ids.flatMap((id) => [...saved, ...picked].find((product) => product.id === id) ?? []);
 
   function add(product: Product): void {
-    setKnown([product, ...known]);
+    setPicked([product, ...picked]);
     if (!ids.includes(product.id)) onChange([...ids, product.id]);
   }
 

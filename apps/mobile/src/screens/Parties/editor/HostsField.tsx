@@ -8,12 +8,13 @@ import type { PartyFormState } from './use-party-form';
 export function HostsField({ form, hosts }: { form: PartyFormState; hosts: PartyHost[] }): ReactElement {
   const toast = useToast();
   const { value: ids, onChange, error } = useFormField(form, 'hostIds');
-  const [names, setNames] = useState(() => Object.fromEntries(hosts.map((host) => [host.contactId, host.name])));
+  const [added, setAdded] = useState<Record<string, string>>({});
   const [picking, setPicking] = useState(false);
+  const names = { ...added, ...Object.fromEntries(hosts.map((host) => [host.contactId, host.name])) };
 
   function add({ id, name }: Contact): void {
     if (ids.includes(id)) return toast(`${name} is already a host of this party.`, { tone: 'info' });
-    setNames({ ...names, [id]: name });
+    setAdded({ ...added, [id]: name });
     onChange([...ids, id]);
   }
 

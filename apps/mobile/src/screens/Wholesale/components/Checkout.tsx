@@ -23,22 +23,24 @@ function chargesOf(typed: Partial<Charges>): Charges {
 
 interface Props {
   cart: WholesaleCart;
+  /** The cart is the phone's saved copy, which may be of an order that has since been placed. */
+  unconfirmed: boolean;
   leaveOut: string[];
   price: (charges: Charges) => Totals<OrderLine>;
   onClose: () => void;
 }
 
 /** Takes what the company charges for shipping and tax, and places the order at the total that she sees. */
-export function Checkout({ cart, leaveOut, price, onClose }: Props): ReactElement {
+export function Checkout({ cart, unconfirmed, leaveOut, price, onClose }: Props): ReactElement {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const update = useWrite('updateOrder');
   const checkOut = useWrite('checkOutWholesaleCart');
-  const [orderId] = useState(cart.id);
+  const [orderId, setOrderId] = useState<string>();
   const [answered, setAnswered] = useState(false);
 
   // The order takes the cart's id, so a cart with a new id means that it was placed, even if the answer was lost.
-  const placed = answered || cart.id !== orderId;
+  const placed = orderId !== undefined && (answered || cart.id !== orderId);
   useEffect(() => {
     if (!placed) return;
     onClose();
@@ -51,8 +53,9 @@ export function Checkout({ cart, leaveOut, price, onClose }: Props): ReactElemen
     defaultValues: { shippingRateCents: cart.shippingRateCents || undefined, taxCents: cart.taxCents || undefined },
     async onSubmit(values) {
       const charges = chargesOf(values);
-      const params = { id: orderId };
+      const params = { id: cart.id };
       await update.send({ params, body: charges });
+      setOrderId(cart.id);
       const order = await checkOut
         .send({ body: { leaveOut, expectedTotalCents: price(charges).totalCents } })
         .finally(() => dispatch(markStale(['getWholesaleCart'])));
@@ -77,7 +80,7 @@ export function Checkout({ cart, leaveOut, price, onClose }: Props): ReactElemen
           label="Total"
           caption={countOf(products.length, 'product')}
           value={formatMoney(totals.totalCents)}
-          action={{ label: 'Place order', loading: form.saving, onPress: form.submit }}
+          action={{ label: 'Place order', loading: form.saving || unconfirmed, onPress: form.submit }}
         />
       }
     >
