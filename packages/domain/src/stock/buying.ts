@@ -1,4 +1,5 @@
 import { Conflict, InvalidInput } from '../errors';
+import { groupBy } from '../group-by';
 import { scale, sumOf } from '../money';
 import { dueQty } from '../orders/lines';
 import type { CartTag, Order, OrderLine } from '../orders/model';
@@ -33,14 +34,16 @@ function needOf(tag: CartTag, claims: Claim[], dropship: boolean): CartNeed {
 export function cartNeeds({ stock, claims }: Pick<Shelf, 'stock' | 'claims'>): CartNeed[] {
   const waiting = claims.filter((claim) => claim.waiting > 0);
   const forShelf = (tag: CartTag): Claim[] => waiting.filter((claim) => !claim.dropship && claim.tag === tag);
-  const dropship = waiting.filter((claim) => claim.dropship);
-  const forOrder = (orderId: string): Claim[] => dropship.filter((claim) => claim.orderId === orderId);
+  const dropshipByOrder = groupBy(
+    waiting.filter((claim) => claim.dropship),
+    (claim) => claim.orderId,
+  );
   const needs: CartNeed[] = [
     needOf('partyOwed', forShelf('partyOwed'), false),
     needOf('customerOrder', forShelf('customerOrder'), false),
     { tag: 'minStock', qty: stock.refillQty, dropship: false, buyers: [] },
     { tag: 'manual', qty: stock.manualQty, dropship: false, buyers: [] },
-    ...[...new Set(dropship.map((claim) => claim.orderId))].map((id) => needOf('customerOrder', forOrder(id), true)),
+    ...[...dropshipByOrder.values()].map((forOrder) => needOf('customerOrder', forOrder, true)),
   ];
   return needs.filter((need) => need.qty > 0);
 }

@@ -1,5 +1,5 @@
 import type { ProductChange, ProductInput } from '@direct-sales/contract';
-import { Conflict, InvalidInput, moveStock, Refusal, sumOf, type Product } from '@direct-sales/domain';
+import { Conflict, InvalidInput, moveStock, Refusal, type Product } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import type { Books, Transaction } from '../../db/books';
 import { contains } from '../../db/search';
@@ -8,6 +8,7 @@ import { newId } from '../../ids';
 import { OPEN_STATUSES } from '../orders/order-rows';
 import { changeShelves, type ShelfOptions, type Shelves } from '../stock/shelves';
 import { removeUpload } from '../uploads/uploads';
+import { wholesaleCentsOf } from './bundles';
 import { findProducts, findProductsByKey, loadProduct, matchKeyOf, toProductRow } from './product-rows';
 
 interface Stocking extends Pick<ShelfOptions, 'move'> {
@@ -52,15 +53,11 @@ async function withCheckedComponents(books: Books, product: Product): Promise<Pr
     quantities.set(productId, (quantities.get(productId) ?? 0) + qty);
 
   const products = await findProducts(books, quantities.keys());
-  const parts = [...quantities].map(([id, qty]) => ({ part: found(products.get(id), 'product'), qty }));
-  if (parts.some(({ part }) => part.source === 'bundle')) {
+  if ([...quantities.keys()].some((id) => found(products.get(id), 'product').source === 'bundle')) {
     throw new InvalidInput('components', 'A bundle cannot contain a bundle.');
   }
-  return {
-    ...product,
-    components: parts.map(({ part, qty }) => ({ productId: part.id, qty })),
-    wholesaleCents: sumOf(parts, ({ part, qty }) => part.wholesaleCents * qty),
-  };
+  const bundle = { ...product, components: [...quantities].map(([productId, qty]) => ({ productId, qty })) };
+  return { ...bundle, wholesaleCents: wholesaleCentsOf(bundle, products) };
 }
 
 async function productWithSameKey(books: Books, product: Product): Promise<Product | undefined> {

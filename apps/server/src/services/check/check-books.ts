@@ -1,25 +1,14 @@
-import type { Order } from '@direct-sales/domain';
 import type { App } from '../../app';
 import { OPERATOR_ID } from '../../db/account';
 import { openBooks, type Books } from '../../db/books';
-import { readPage } from '../../db/paging';
 import { auditCredit } from '../credits/audit';
+import { pagesOf } from '../exports/pages';
 import { toOrder } from '../orders/order-rows';
 import { auditMoney } from '../payments/audit';
 import { auditStock } from '../stock/audit';
 import type { Audit } from './audit';
 
 const AUDITS: Audit[] = [auditStock, auditMoney, auditCredit];
-
-async function* everyOrder(books: Books): AsyncGenerator<Order> {
-  let cursor: string | undefined;
-  do {
-    const rows = books.select('orders').select(['number', 'document']);
-    const page = await readPage(rows, { by: { number: 'int' } }, { limit: 500, cursor });
-    yield* page.items.map(toOrder);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-}
 
 /** What does not add up in one account. It is read under the account's lock, so a running server cannot confuse it. */
 export function checkAccount(books: Books): Promise<string[]> {
@@ -30,7 +19,9 @@ export function checkAccount(books: Books): Promise<string[]> {
         if (stored !== expected) problems.push(`${what} is ${stored}, and should be ${expected}.`);
       }),
     );
-    for await (const order of everyOrder(tx)) for (const auditor of auditors) auditor.seeOrder(order);
+    for await (const rows of pagesOf(tx.select('orders').select(['number', 'document']), { by: { number: 'int' } })) {
+      for (const order of rows.map(toOrder)) for (const auditor of auditors) auditor.seeOrder(order);
+    }
     for (const auditor of auditors) await auditor.finish();
     return problems;
   });

@@ -8,6 +8,7 @@ import type { CreditEntryRow } from '../../db/tables/parties';
 import { iso } from '../../time';
 import { loadContact } from '../contacts/contacts';
 import { loadParty } from '../parties/party-rows';
+import { total } from '../reports/ledger';
 import { loadLedger, postEntry } from './ledger';
 
 /** Worded as the index `contactsWithCredit` is. */
@@ -66,8 +67,7 @@ export async function listCreditBalances(books: Books, query: PageQuery): Promis
 }
 
 export function creditTotals(books: Books): Promise<ResponseOf<Routes['getCreditTotals']>> {
-  const sumAboveZero = (figure: string) =>
-    sql<number>`coalesce(sum(${sql.raw(`case when ${figure} > 0 then ${figure} end`)}), 0)`;
+  const sumAboveZero = (figure: string) => total(sql.raw(`case when ${figure} > 0 then ${figure} end`));
   return books
     .select('contacts')
     .select([

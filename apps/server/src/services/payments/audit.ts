@@ -1,6 +1,6 @@
 import { isSold, saleFigures, sumOf } from '@direct-sales/domain';
-import { sql } from 'kysely';
 import { Tally, type Audit } from '../check/audit';
+import { total } from '../reports/ledger';
 
 const FIGURES = ['orders', 'goodsCents', 'taxCents', 'shippingCents', 'costCents'] as const;
 
@@ -40,7 +40,7 @@ export const auditMoney: Audit = (books, compare) => {
         compare(`${name}: pending`, pendingCents, ledger.of(`${id} pending`));
         compare(`${name}: refunded`, refundedCents, Math.abs(ledger.of(`${id} refund`)));
       }
-      const sums = FIGURES.map((figure) => sql<number>`coalesce(sum(${sql.ref(figure)}), 0)`.as(figure));
+      const sums = FIGURES.map((figure) => total(figure).as(figure));
       const sales = await books.select('sales').select(sums).executeTakeFirstOrThrow();
       for (const figure of FIGURES) compare(`The sales ledger’s ${figure}`, sales[figure], totals.of(figure));
     },
