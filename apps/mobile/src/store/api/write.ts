@@ -3,6 +3,7 @@ import { routes, type Route, type RouteName } from '@direct-sales/contract';
 import { randomId } from '../../device/random-id';
 import type { AppThunk } from '../thunk';
 import { callAnyRoute } from './call';
+import { markStale } from './freshness';
 
 const OFFLINE_MESSAGE = 'You are offline, so nothing was sent. Try again when the connection is back.';
 
@@ -31,7 +32,9 @@ export class Writer {
       this.unsettledKeys.delete(identity);
       const sent = dispatch(callAnyRoute(this.name, request, { idempotencyKey, ...options }))
         .catch((error: unknown) => {
-          if (error instanceof ApiError && !error.isRefusal) this.unsettledKeys.set(identity, idempotencyKey);
+          // A refusal often means that the phone is behind. Reading again shows what has changed.
+          if (error instanceof ApiError && error.isRefusal) dispatch(markStale());
+          else this.unsettledKeys.set(identity, idempotencyKey);
           throw error;
         })
         .finally(() => this.underWay.delete(identity));
