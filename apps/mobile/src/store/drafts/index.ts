@@ -1,3 +1,3 @@
 export { selectDrafts, selectPartyDrafts } from './selectors';
 export { draftDropped, draftKept, draftPriced, type Draft, type Guest } from './slice';
-export { changeDraft, dropIfEmpty } from './thunks';
+export { changeDraft, dropIfEmpty, keptDraft } from './thunks';

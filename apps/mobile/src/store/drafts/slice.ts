@@ -1,4 +1,4 @@
-import type { ContactInput } from '@direct-sales/contract';
+import type { ContactInput, OrderInput } from '@direct-sales/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Cart } from '../../components/cart/cart';
 
@@ -14,6 +14,8 @@ export interface Draft {
   partyId: string | null;
   /** The stored order that this changes, at the revision that she started from. */
   order: { id: string; number: number; revision: number } | null;
+  /** A request to store it whose outcome is not known. It goes again as it was, so that it makes one order. */
+  firstTry?: { key: string; body: OrderInput };
   /** As last shown in the builder. */
   totalCents: number;
   updatedAt: string;

@@ -9,6 +9,10 @@ export function changeDraft(start: Draft, update: (draft: Draft) => Draft): AppT
   };
 }
 
+export function keptDraft(id: string): AppThunk<Draft | undefined> {
+  return (_dispatch, getState) => getState().drafts.byId[id];
+}
+
 export function dropIfEmpty(id: string): AppThunk {
   return (dispatch, getState) => {
     if (getState().drafts.byId[id]?.cart.lines.length === 0) dispatch(draftDropped(id));
