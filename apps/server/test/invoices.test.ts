@@ -165,6 +165,19 @@ describe('R2, R3: due dates and reminders', () => {
     expect(extended).toMatchObject({ status: 'sent', nextReminderOn: '2027-03-17' });
   });
 
+  it('holds a reminder back while a pending payment covers the balance, and sends it if that fails', async () => {
+    const { shop, send, order, waiting } = await billing({ practice: true });
+    const reminders = async () => (await waiting()).filter(({ subject }) => subject?.startsWith('Reminder'));
+    await send();
+    const pending = await shop.pay(await order(), { cardToken: 'test_pending' });
+    await runJobsAt('2027-03-07T18:00:00Z');
+    expect(await reminders()).toEqual([]);
+
+    await shop.decidePending(pending, 'reject');
+    await runJobsAt('2027-03-08T18:00:00Z');
+    expect(await reminders()).toHaveLength(1);
+  });
+
   it('mails the invoice, reminds on the 7th, 10th, 17th and 24th, and stops once it is paid', async () => {
     const { shop, email, send, order } = await billing({ mail: true });
     const { url } = await send();

@@ -44,6 +44,11 @@ export class Books {
     return dayOf(this.now, this.account.settings.timeZone);
   }
 
+  /** Whether the addresses of public pages open from anywhere. */
+  get originIsPublic(): boolean {
+    return Boolean(this.app.config.publicUrl);
+  }
+
   get isOperator(): boolean {
     return this.account.id === OPERATOR_ID;
   }

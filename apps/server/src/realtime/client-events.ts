@@ -5,7 +5,7 @@ import type { App } from '../app';
 import type { Books } from '../db/books';
 import { NotFound, Unauthorized } from '../errors';
 import { failureOf } from '../middleware/errors';
-import { cartOf, sendCartLink, updateCart } from '../services/chat/cart';
+import { loadChatCart, sendCartLink, updateCart } from '../services/chat/cart';
 import { loadConversationRow } from '../services/chat/conversations';
 import { messagesAfter, postMessage, readMessages } from '../services/chat/messages';
 import { toVisitorCart } from '../services/chat/visitor-cart';
@@ -18,7 +18,7 @@ type EventHandlers = {
 
 const handlers: EventHandlers = {
   async join(books, { conversationId, afterSeq }, caller) {
-    const cart = await cartOf(books, await loadConversationRow(books, conversationId));
+    const cart = await loadChatCart(books, await loadConversationRow(books, conversationId));
     const online = isChatOnline(books.account.settings, books.now);
     if (caller.side === 'visitor') caller.toldOnline = online;
     return { ...(await messagesAfter(books, conversationId, afterSeq)), cart: cart && toVisitorCart(cart), online };

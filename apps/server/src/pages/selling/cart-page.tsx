@@ -2,7 +2,7 @@ import { idField } from '@direct-sales/contract';
 import type { JSX } from 'preact';
 import type { Books } from '../../db/books';
 import { newSecret } from '../../ids';
-import { buyCart, priceCart, type OpenCart } from '../../services/links/cart';
+import { buyCart, priceOpenCart, type OpenCart } from '../../services/links/cart';
 import { checkoutTerms } from '../../services/links/checkout-terms';
 import { BLANK_FORM } from '../Field';
 import { Layout } from '../Layout';
@@ -22,7 +22,7 @@ export interface Offer {
 export async function showOffer(visit: Visit, offer: Offer, form = BLANK_FORM, message?: string): Promise<JSX.Element> {
   const { books, title, cart, lead } = offer;
   const { account } = books;
-  const order = await priceCart(books, cart);
+  const order = await priceOpenCart(books, cart);
   if (order.lines.length === 0) {
     visit.ctx.status = 410;
     return (
@@ -51,7 +51,7 @@ export async function takeOffer(visit: Visit, offer: Offer): Promise<PageAnswer>
   return tryForm(
     visit,
     async () => {
-      const terms = await checkoutTerms(books, await priceCart(books, cart));
+      const terms = await checkoutTerms(books, await priceOpenCart(books, cart));
       const details = readDetails(visit.form, terms);
       const purchaseKey = idField.parse(visit.form.purchaseKey);
       const page = await books.transact((tx) => buyCart(tx, cart, purchaseKey, details));

@@ -10,7 +10,7 @@ import { loadConversation, loadConversationRow } from './conversations';
 import { postMessage } from './messages';
 import { toVisitorCart } from './visitor-cart';
 
-export async function cartOf(books: Books, { cartOrderId }: ConversationRow): Promise<Order | null> {
+export async function loadChatCart(books: Books, { cartOrderId }: ConversationRow): Promise<Order | null> {
   return cartOrderId ? currentOrder(books, cartOrderId) : null;
 }
 
@@ -20,7 +20,7 @@ const isEditable = (cart: Order | null): cart is Order => cart !== null && !acti
 export async function updateCart(tx: Transaction, change: EventPayload<'cart:update'>): Promise<Order> {
   const { conversationId, orderId, revision, ...input } = change;
   const conversation = await loadConversationRow(tx, conversationId);
-  if (orderId ? orderId !== conversation.cartOrderId : isEditable(await cartOf(tx, conversation))) {
+  if (orderId ? orderId !== conversation.cartOrderId : isEditable(await loadChatCart(tx, conversation))) {
     throw new Conflict('staleOrder', 'This cart was changed somewhere else. Look at it again before you change it.');
   }
   if (orderId) return updateOrder(tx, orderId, { ...input, revision });
@@ -34,7 +34,7 @@ export async function updateCart(tx: Transaction, change: EventPayload<'cart:upd
 }
 
 export async function sendCartLink(tx: Transaction, request: EventPayload<'cart:link'>): Promise<ChatMessage> {
-  const cart = await cartOf(tx, await loadConversationRow(tx, request.conversationId));
+  const cart = await loadChatCart(tx, await loadConversationRow(tx, request.conversationId));
   if (!cart) throw new Conflict('emptyCart', 'Add a product to the cart first.');
   assertAction(cart, 'pay');
   const cartUrl = await orderPageUrl(tx, cart.id);
@@ -42,7 +42,7 @@ export async function sendCartLink(tx: Transaction, request: EventPayload<'cart:
 }
 
 export async function linkContact(tx: Transaction, id: string, contactId: string | null): Promise<Conversation> {
-  const cart = await cartOf(tx, await loadConversationRow(tx, id));
+  const cart = await loadChatCart(tx, await loadConversationRow(tx, id));
   if (contactId) await loadContact(tx, contactId);
   if (isEditable(cart)) await updateOrder(tx, cart.id, { contactId });
   await tx.update('conversations').set({ contactId }).where('id', '=', id).execute();

@@ -37,7 +37,7 @@ export async function loadSalesPage(books: Books): Promise<SalesPage> {
     ...stored,
     userId: books.account.id,
     url: books.origin + salesPagePath(books.account.slug),
-    urlIsPublic: books.app.config.publicUrl !== undefined,
+    urlIsPublic: books.originIsPublic,
     featuredProductIds: featuredProducts.map(({ id }) => id),
     featuredProducts,
   };

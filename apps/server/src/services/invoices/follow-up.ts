@@ -1,4 +1,4 @@
-import { dayOf, nextReminderDay } from '@direct-sales/domain';
+import { dayOf, nextReminderDay, payableCents } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import type { App } from '../../app';
 import type { Transaction } from '../../db/books';
@@ -23,7 +23,8 @@ export function invoicesToFollowUp({ database: { reader } }: App): Promise<{ acc
 export async function followUp(tx: Transaction, id: string): Promise<void> {
   const stored = await loadInvoiceRow(tx, id);
   const order = await loadOrder(tx, stored.orderId);
-  const reminds = stored.nextReminderOn !== null && stored.nextReminderOn <= tx.today;
+  // While a pending payment covers the balance the reminder waits, and goes out if that payment fails.
+  const reminds = stored.nextReminderOn !== null && stored.nextReminderOn <= tx.today && payableCents(order) > 0;
   const reminded = { lastReminderAt: tx.now, nextReminderOn: nextReminderDay(stored.dueDate, tx.today) };
   await saveInvoice(tx, reminds ? { ...stored, ...reminded } : stored, order);
   if (reminds) await writeToCustomer(tx, stored, order, 'reminder');

@@ -34,7 +34,7 @@ function toInvoice(books: Books, row: StoredInvoice & { secret: string }, order:
     lastReminderAt: lastReminderAt === null ? null : iso(lastReminderAt),
     nextReminderOn,
     url: urlOfOrderPage(books, row),
-    urlIsPublic: Boolean(books.app.config.publicUrl),
+    urlIsPublic: books.originIsPublic,
     ...invoiceOrderSchema.parse(order),
   };
 }

@@ -33,7 +33,7 @@ export async function sellableLines(books: Books, lines: LineInput[]): Promise<L
 }
 
 /** The order that buying a cart would make today, without storing it. What has gone since is left out. */
-export async function priceCart(books: Books, { lines, couponCodes, partyId }: OpenCart): Promise<Order> {
+export async function priceOpenCart(books: Books, { lines, couponCodes, partyId }: OpenCart): Promise<Order> {
   const party = partyId
     ? await books.select('parties').select(['id', 'type']).where('id', '=', partyId).executeTakeFirst()
     : undefined;
@@ -59,7 +59,7 @@ export async function buyCart(
   const earlier = await findOrderPage(tx, 'secret', secret);
   if (earlier) return earlier;
 
-  const { lines, coupons, partyId } = await priceCart(tx, cart);
+  const { lines, coupons, partyId } = await priceOpenCart(tx, cart);
   const input = { lines: lines.map(toLineInput), couponCodes: coupons.map(({ code }) => code), partyId };
   const order = await createOrder(tx, input, { linkId: cart.linkId ?? null });
   const page = await addOrderPage(tx, order.id, secret);

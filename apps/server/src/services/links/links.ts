@@ -9,7 +9,7 @@ import { newId, newSecret } from '../../ids';
 import { iso } from '../../time';
 import { priceOrder } from '../orders/pricing';
 import { partyTerms } from '../parties/order-terms';
-import { priceCart, sellableLines, type OpenCart } from './cart';
+import { priceOpenCart, sellableLines, type OpenCart } from './cart';
 
 type StoredLink = Omit<LinkRow, 'accountId'>;
 
@@ -22,12 +22,12 @@ export function cartOf({ cart }: StoredLink): OpenCart {
 
 async function toLink(books: Books, row: StoredLink): Promise<Link> {
   const { id, slug, title, clicks, uniqueClicks, salesCount, revenueCents } = row;
-  const { lines, coupons, partyId, totalCents } = await priceCart(books, cartOf(row));
+  const { lines, coupons, partyId, totalCents } = await priceOpenCart(books, cartOf(row));
   return {
     id,
     slug,
     url: `${books.origin}/l/${slug}`,
-    urlIsPublic: Boolean(books.app.config.publicUrl),
+    urlIsPublic: books.originIsPublic,
     title,
     active: Boolean(row.active),
     partyId,

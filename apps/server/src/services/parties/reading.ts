@@ -26,7 +26,7 @@ function toSummary(books: Books, party: PartyRecord, hosts: Hosts): PartySummary
     status: statusOf(party, books.now),
     hostNames: party.hostIds.map((id) => hosts.get(id)?.name ?? ''),
     rsvpUrl: books.origin + rsvpPath(party),
-    urlIsPublic: books.app.config.publicUrl !== undefined,
+    urlIsPublic: books.originIsPublic,
   };
 }
 

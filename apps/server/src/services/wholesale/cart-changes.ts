@@ -8,7 +8,7 @@ import { assertCouponsApply, assertWithinLimit } from '../orders/pricing';
 import { nextOrderNumber, saveOrder } from '../orders/save-order';
 import { assertTotalIs } from '../payments/paying';
 import { changeShelves } from '../stock/shelves';
-import { loadCart, priceCart } from './cart';
+import { loadCart, priceCartLines } from './cart';
 
 function setManualQty(shelf: Shelf, qty: number): void {
   if (shelf.discontinued && qty > shelf.stock.manualQty) {
@@ -73,7 +73,7 @@ export async function checkOut(tx: Transaction, { leaveOut, expectedTotalCents }
   const left = new Set(leaveOut);
   const lines = (await loadCart(tx)).lines.filter((line) => !left.has(line.productId));
   if (lines.length === 0) throw new Conflict('emptyCart', 'There is nothing in the wholesale cart to order.');
-  const { order } = await priceCart(
+  const { order } = await priceCartLines(
     tx,
     lines.map((line) => ({ ...line, id: newId() })),
   );

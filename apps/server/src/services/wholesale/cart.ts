@@ -58,7 +58,7 @@ async function withDeliveryDetails(books: Books, lines: UnpricedLine[]): Promise
 }
 
 /** The cart's lines as an order at wholesale prices, with the coupons, shipping and tax that she has entered. */
-export async function priceCart(
+export async function priceCartLines(
   books: Books,
   lines: readonly UnpricedLine[],
 ): Promise<{ order: Order; problems: string[] }> {
@@ -87,7 +87,7 @@ export async function loadCart(books: Books): Promise<WholesaleCart> {
     rows.push(toRow(shelf, productOf(shelf.productId)));
     lines.push(...own);
   }
-  const { order, problems } = await priceCart(books, await withDeliveryDetails(books, lines));
+  const { order, problems } = await priceCartLines(books, await withDeliveryDetails(books, lines));
   const moreProducts = (stock.size < MAX_ORDER_LINES ? stock.size : await countRows(inCart)) - rows.length;
   return { ...order, rows, couponCodes: books.account.cart.couponCodes, couponProblems: problems, moreProducts };
 }
