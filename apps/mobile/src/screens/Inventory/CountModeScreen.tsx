@@ -47,6 +47,12 @@ export function CountModeScreen({ navigation }: ScreenProps<'CountMode'>): React
     dispatch(walkEntered({ ...dispatch(makeCount(item, counted)), expected }));
   }
 
+  async function scan(code: string): Promise<void> {
+    const item = await lookUp(code);
+    // A package may carry a second code, whose look-up ends while she is already typing.
+    setCounting((open) => open ?? item);
+  }
+
   async function discard(): Promise<void> {
     const title = `Discard ${countOf(entered, 'entry', 'entries')}?`;
     if (await confirm({ title, confirmLabel: 'Discard', destructive: true })) dispatch(walkDiscarded());
@@ -99,7 +105,7 @@ export function CountModeScreen({ navigation }: ScreenProps<'CountMode'>): React
       />
       <ScanSheet
         visible={scanning && !counting}
-        onScan={(code) => void lookUp(code).then(setCounting)}
+        onScan={(code) => void scan(code)}
         onClose={() => setScanning(false)}
       />
       {counting && (

@@ -2,7 +2,7 @@ import { ApiError } from '@direct-sales/api-client';
 import type { InventoryItem, StockMove } from '@direct-sales/contract';
 import { onePage, sampleProduct, type FakeAnswers, type FakeApi } from '@direct-sales/stand-ins';
 import { screen } from '@testing-library/react-native';
-import { press, renderScreen, wait } from '../../test/render-app';
+import { press, renderScreen, type, wait } from '../../test/render-app';
 
 const balm: InventoryItem = {
   ...sampleProduct(),
@@ -88,4 +88,27 @@ test('a 401 keeps the queue for that account, and for no other', async () => {
   screen.unmount();
   expect(sentFor(other)).toEqual([]);
   expect(sentFor(await renderScreen('Inventory', { answers }))).toEqual(['balm', 'toner']);
+});
+
+test('a second code on the package does not close the count that the first has opened', async () => {
+  const api = await renderScreen('CountMode', {
+    answers: {
+      ...answers,
+      listProducts: ({ query }) => (query?.code === 'BALM' ? onePage(sampleProduct()) : onePage()),
+    },
+  });
+  await press('Scan a barcode');
+  for (const [code, delayMs] of [
+    ['BALM', 500],
+    ['QR', 2000],
+  ] as const) {
+    api.delayMs = delayMs;
+    type('Barcode or SKU', code);
+    await press('Look up');
+    api.delayMs = 0;
+  }
+  await wait(1000);
+  expect(await screen.findByText('Matches the 2 expected')).toBeTruthy();
+  await wait(2000);
+  expect(screen.getByText('Matches the 2 expected')).toBeTruthy();
 });
