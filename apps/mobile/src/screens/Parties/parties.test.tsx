@@ -81,7 +81,11 @@ test('credit by hand that is refused keeps what she typed', async () => {
   await press('Credit by hand for Zoë Park');
   type('Amount', '5');
   await press('Referral');
-  api.refusing = new ApiError(409, { code: 'refused', message: 'Not now.' });
+  api.answer({
+    addHostCredit() {
+      throw new ApiError(409, { code: 'refused', message: 'Not now.' });
+    },
+  });
   await press('Add credit');
   expect(api.callsTo('addHostCredit')).toMatchObject([
     { body: { contactId: 'zoe', partyId: 'party', amountCents: 500, reason: 'Referral' } },
