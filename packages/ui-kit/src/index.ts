@@ -16,7 +16,6 @@ export { steady } from './basics/steady';
 export { Text } from './basics/Text';
 export { Box, Touchable } from './elements';
 
-export { AppBar } from './page/AppBar';
 export { Notice } from './page/Notice';
 export { Page, type PageProps } from './page/Page';
 export { EmptyState, ErrorState, LoadingState, type EmptyStateProps } from './page/states';
@@ -37,14 +36,13 @@ export { ValueRow, type ValueRowProps } from './cards/ValueRow';
 export { DateField, type CalendarFieldProps } from './fields/DateField';
 export { TimeField } from './fields/TimeField';
 export { ChoiceChips, RadioList, type Choice, type ChoiceProps } from './fields/choices';
+export { FieldMessage } from './fields/FieldFrame';
 export { PickerField } from './fields/PickerField';
 export { SelectField } from './fields/SelectField';
 export { Stepper } from './fields/Stepper';
 export { TextField, type TextFieldProps } from './fields/TextField';
 export { CheckboxRow, SwitchRow, type ToggleProps } from './fields/toggles';
 
-export { Keypad } from './keypad/Keypad';
-export { KeypadDisplay } from './keypad/KeypadDisplay';
 export { KeypadSheet } from './keypad/KeypadSheet';
 
 export { ModalPage } from './overlays/ModalPage';

@@ -4,6 +4,7 @@ export { markStale } from './api/freshness';
 export type { RowOf } from './api/route-kinds';
 export { useDownload } from './api/use-download';
 export { usePages, type Pages } from './api/use-pages';
+export { usePolling } from './api/use-polling';
 export { useRead, type Read } from './api/use-read';
 export { useWrite } from './api/use-write';
 export { useIsOffline } from './connection/hooks';

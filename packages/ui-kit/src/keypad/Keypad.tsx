@@ -16,8 +16,8 @@ interface KeypadProps extends NumberFormat {
 }
 
 const DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9'];
-const NAMES: Record<string, string> = { '.': 'Decimal point', '-': 'Change sign', Delete: 'Clear' };
-const FACES: Record<string, string> = { '-': '±', Delete: 'C' };
+const NAMES: Record<string, string> = { '.': 'Decimal point', Delete: 'Clear' };
+const FACES: Record<string, string> = { Delete: 'C' };
 
 const PadKey = memo(function PadKey({ code, onKey }: { code: string; onKey: (key: string) => void }) {
   const styles = useStyles();
@@ -59,11 +59,10 @@ export function Keypad(props: KeypadProps): ReactNode {
   }, []);
   useHardwareKeys(pad, onKey);
 
-  const extras = [...(props.decimals ? ['.'] : []), ...(props.signed ? ['-'] : [])];
-  const [corner = 'Delete', ...overflow] = extras;
+  const corner = props.decimals ? '.' : 'Delete';
   return (
     <View ref={pad} role="group" aria-label="Keypad" tabIndex={-1} style={styles.pad}>
-      {[...DIGITS, corner, '0', 'Backspace', ...overflow].map((code) => (
+      {[...DIGITS, corner, '0', 'Backspace'].map((code) => (
         <PadKey key={code} code={code} onKey={onKey} />
       ))}
     </View>

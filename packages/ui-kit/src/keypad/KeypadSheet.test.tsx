@@ -27,8 +27,6 @@ test.each([
   ],
   ['a trailing point is dropped', { decimals: 2 }, ['7', 'Decimal point'], '7'],
   ['leading zeros are dropped', {}, ['0', '0', '5'], '5'],
-  ['the sign turns a prefilled value', { initialValue: '3', signed: true }, ['Change sign'], '-3'],
-  ['a sign alone is zero', { signed: true }, ['Change sign'], '0'],
   ['a cleared value is zero', { initialValue: '3' }, ['Clear'], '0'],
 ])('%s', (_, props, keys, expected) => {
   const onSubmit = open(props);

@@ -40,7 +40,7 @@ function KeypadEntry(props: KeypadSheetProps): ReactNode {
 
   function submit(): void {
     if (submitting) return;
-    const entered = text.replace(/\.$|^-$/, '') || '0';
+    const entered = text.replace(/\.$/, '') || '0';
     const found = props.validate?.(entered);
     setProblem(found);
     if (!found) props.onSubmit(entered);
@@ -57,7 +57,7 @@ function KeypadEntry(props: KeypadSheetProps): ReactNode {
         hint={typeof hint === 'function' ? hint(text) : hint}
       />
       {typeof children === 'function' ? children(text, change) : children}
-      <Keypad value={text} onChange={change} onSubmit={submit} decimals={props.decimals} signed={props.signed} />
+      <Keypad value={text} onChange={change} onSubmit={submit} decimals={props.decimals} />
       <Button label={props.submitLabel ?? 'Save'} loading={submitting} onPress={submit} />
     </>
   );

@@ -1,23 +1,18 @@
 export interface NumberFormat {
   /** Digits allowed after the point: 0 for quantities, 2 for money. */
   decimals?: number;
-  /** Offers a ± key. */
-  signed?: boolean;
 }
 
 const MAX_WHOLE_DIGITS = 7;
 
-/** The text after one key: a digit, `.`, `-`, `Backspace` or `Delete`. A key that does not fit changes nothing. */
-export function typeKey(text: string, key: string, { decimals = 0, signed = false }: NumberFormat): string {
+/** The text after one key: a digit, `.`, `Backspace` or `Delete`. A key that does not fit changes nothing. */
+export function typeKey(text: string, key: string, { decimals = 0 }: NumberFormat): string {
   if (key === 'Delete') return '';
   if (key === 'Backspace') return text.slice(0, -1);
-  const sign = text.startsWith('-') ? '-' : '';
-  const digits = text.slice(sign.length);
-  if (key === '-') return signed ? (sign ? digits : `-${digits}`) : text;
 
-  const [whole = '', fraction] = digits.split('.');
-  if (key === '.') return decimals > 0 && fraction === undefined ? `${sign}${whole || '0'}.` : text;
+  const [whole = '', fraction] = text.split('.');
+  if (key === '.') return decimals > 0 && fraction === undefined ? `${whole || '0'}.` : text;
   if (fraction !== undefined) return fraction.length < decimals ? text + key : text;
-  if (whole === '0') return sign + key;
+  if (whole === '0') return key;
   return whole.length < MAX_WHOLE_DIGITS ? text + key : text;
 }

@@ -2,7 +2,7 @@
 import { useEffect, useEffectEvent, type RefObject } from 'react';
 import type { View } from 'react-native';
 
-const TYPED = /^([\d.,-]|Backspace|Delete)$/;
+const TYPED = /^([\d.,]|Backspace|Delete)$/;
 
 function isInFront(pad: HTMLElement): boolean {
   const dialog = [...document.querySelectorAll('[aria-modal="true"]')].at(-1);

@@ -12,7 +12,7 @@ import {
 
 import { Held } from '../basics/Held';
 import { Later } from '../basics/Later';
-import { EmptyState, ErrorState, LoadingState, type EmptyStateProps } from '../page/states';
+import { EmptyState, LoadingState, type EmptyStateProps } from '../page/states';
 import { toEntries, type Entry } from './entries';
 import { Recycler } from './Recycler';
 import { SectionHeader } from './SectionHeader';
@@ -26,9 +26,6 @@ export interface ListProps<Item> {
   sectionOf?: (item: Item) => string;
   empty?: EmptyStateProps;
   loading?: boolean;
-  /** Shown, with "Try again", in place of the rows when there are none. */
-  error?: string | null;
-  onRetry?: () => void;
   refreshing?: boolean;
   onRefresh?: () => void;
   onEndReached?: () => void;
@@ -43,7 +40,7 @@ const FIRST_ROWS = { alone: 11, underHeader: 4 };
 /** True in a screen that another covers. Its lists stay as they are until it is back in view. */
 export const CoveredContext = createContext(false);
 
-/** A recycling list of any length, with its loading, empty and error states. It fills a `plain` page. */
+/** A recycling list of any length, with its loading and empty states. It fills a `plain` page. */
 export function List<Item>(props: ListProps<Item>): ReactNode {
   const rows = useMemo(() => <Rows {...props} />, [props]);
   // A tab that is loaded ahead of need takes its first rows under cover, so that it is ready to show.
@@ -54,7 +51,7 @@ export function List<Item>(props: ListProps<Item>): ReactNode {
 }
 
 function Rows<Item>(props: ListProps<Item>): ReactNode {
-  const { items, keyOf, sectionOf, renderItem, header, empty, error, onRefresh, onEndReached } = props;
+  const { items, keyOf, sectionOf, renderItem, header, empty, onRefresh, onEndReached } = props;
   const first = header ? FIRST_ROWS.underHeader : FIRST_ROWS.alone;
   const entries = useMemo(() => toEntries(items ?? [], keyOf, sectionOf), [items, keyOf, sectionOf]);
   const byKey = useMemo(() => new Map(entries.map((entry) => [entry.key, entry])), [entries]);
@@ -70,9 +67,7 @@ function Rows<Item>(props: ListProps<Item>): ReactNode {
   }
 
   function placeholder(): ReactNode {
-    if (props.loading) return <LoadingState />;
-    if (error) return <ErrorState message={error} onRetry={props.onRetry ?? onRefresh} />;
-    if (!items) return <LoadingState />;
+    if (props.loading || !items) return <LoadingState />;
     return empty && <EmptyState {...empty} />;
   }
 

@@ -25,7 +25,7 @@ export interface AppBarProps {
   selection?: { count: number; onClear: () => void; actions: readonly IconButtonProps[] };
 }
 
-/** The bar at the top of a screen. `Page` draws it; use it alone only for a frame of your own. */
+/** The bar at the top of a screen. `Page` draws it. */
 export function AppBar({ selection, ...own }: AppBarProps): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();

@@ -1,9 +1,8 @@
 import type { GuestList, Party, PartyCart } from '@direct-sales/contract';
 import { sumOf } from '@direct-sales/domain';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { WALK_UP } from '../../components/order-words';
-import { markStale, useAppDispatch, useAppSelector, type Read } from '../../store';
+import { useAppSelector, usePolling, type Read } from '../../store';
 import { selectPartyDrafts, type Draft } from '../../store/drafts';
 import { attendeesOf, isUnpaid, type Attendee } from './attendees';
 
@@ -25,16 +24,11 @@ export interface PartyBoard {
 }
 
 export function usePartyBoard(party: Party, guests: Read<GuestList>): PartyBoard {
-  const dispatch = useAppDispatch();
   const drafts = useAppSelector((state) => selectPartyDrafts(state, party.id));
   const list = guests.data ?? NO_GUESTS;
 
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setInterval(() => dispatch(markStale(['getParty', 'getGuestList'])), REFRESH_MS);
-      return () => clearInterval(timer);
-    }, [dispatch]),
-  );
+  usePolling('getParty', REFRESH_MS);
+  usePolling('getGuestList', REFRESH_MS);
 
   const figures = useMemo(() => {
     const stored = list.carts.filter(

@@ -3,10 +3,11 @@ import type { MerchantStatus } from '@direct-sales/domain';
 import { Button, StatusCard, type Tone } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { Loaded, Screen } from '../../components';
-import { markStale, useAppDispatch, useRead, useWrite } from '../../store';
+import { markStale, useAppDispatch, usePolling, useRead, useWrite } from '../../store';
 import { GatewayPage } from './cards/GatewayPage';
 import { OwnCards } from './cards/OwnCards';
-import { usePolling } from './use-polling';
+
+const ASK_AGAIN_MS = 2000;
 
 const TITLE = 'Merchant account';
 
@@ -48,7 +49,7 @@ const NO_GATEWAY: Standing = {
 
 export function MerchantScreen(): ReactElement {
   const merchant = useRead('getMerchant');
-  usePolling(merchant, merchant.data?.status === 'pending');
+  usePolling('getMerchant', ASK_AGAIN_MS, merchant.data?.status === 'pending');
   return (
     <Loaded read={merchant} screenTitle={TITLE}>
       {(data) => <Merchant merchant={data} />}

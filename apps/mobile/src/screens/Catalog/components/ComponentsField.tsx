@@ -1,6 +1,6 @@
 import type { CatalogItem, ProductDetail } from '@direct-sales/contract';
 import { countOf, formatMoney, MAX_QTY, sumOf } from '@direct-sales/domain';
-import { Button, Card, ListRow, Stack, Stepper, Text, ValueRow } from '@direct-sales/ui-kit';
+import { Button, Card, FieldMessage, ListRow, Stack, Stepper, Text, ValueRow } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { ProductPicker, useFormField } from '../../../components';
 import { useRead } from '../../../store';
@@ -49,11 +49,7 @@ export function ComponentsField({ form, parts }: { form: ProductForm; parts: Pro
             <ValueRow label="Wholesale cost" value={total('wholesaleCents')} />
           </>
         )}
-        {error && (
-          <Text tone="danger" role="alert">
-            {error}
-          </Text>
-        )}
+        <FieldMessage error={error} />
       </Stack>
       <ProductPicker
         visible={picking}

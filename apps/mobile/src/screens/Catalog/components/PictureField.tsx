@@ -1,5 +1,5 @@
 import { MAX_PICTURE_BYTES } from '@direct-sales/contract';
-import { Button, Inline, Text } from '@direct-sales/ui-kit';
+import { Button, FieldMessage, Inline } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { ProductPicture, useFormField, useShowError } from '../../../components';
 import { files } from '../../../device/files';
@@ -40,11 +40,7 @@ export function PictureField({ form, imageUrl }: { form: ProductForm; imageUrl: 
           />
         )}
       </Inline>
-      {error && (
-        <Text variant="caption" tone="danger" role="alert">
-          {error}
-        </Text>
-      )}
+      <FieldMessage error={error} />
     </>
   );
 }

@@ -1,25 +1,19 @@
 import type { OutgoingMessage } from '@direct-sales/contract';
 import { Notice } from '@direct-sales/ui-kit';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useDates } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { markStale, useAppDispatch, useRead } from '../../../store';
+import { usePolling, useRead } from '../../../store';
 
 const ASK_AGAIN_MS = 3000;
 
 /** What truly became of the invoice's latest message: mailed, on its way, or waiting for her. */
 export function MessageNotice({ invoiceId }: { invoiceId: string }): ReactElement | null {
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const dates = useDates();
   const message = useRead('listOutbox', { query: { refId: invoiceId, limit: 1 } }).data?.items[0];
   const underWay = message?.status === 'queued' || message?.status === 'mailing';
-
-  useEffect(() => {
-    if (!underWay) return;
-    const timer = setInterval(() => dispatch(markStale(['listOutbox'])), ASK_AGAIN_MS);
-    return () => clearInterval(timer);
-  }, [dispatch, underWay]);
+  usePolling('listOutbox', ASK_AGAIN_MS, underWay);
 
   if (!message) return null;
   const { name, email, status, problem, sentAt } = message;

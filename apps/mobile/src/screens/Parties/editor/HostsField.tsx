@@ -1,5 +1,5 @@
 import type { Contact, PartyHost } from '@direct-sales/contract';
-import { Card, IconButton, Inline, ListRow, SectionHeader, Text, useToast } from '@direct-sales/ui-kit';
+import { Card, FieldMessage, IconButton, Inline, ListRow, SectionHeader, useToast } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { ContactPicker, useFormField } from '../../../components';
 import type { PartyFormState } from './use-party-form';
@@ -50,11 +50,7 @@ export function HostsField({ form, hosts }: { form: PartyFormState; hosts: Party
         ))}
         <ListRow icon="account-plus" iconTone="primary" title="Add a host" onPress={() => setPicking(true)} />
       </Card>
-      {error && (
-        <Text role="alert" variant="caption" tone="danger">
-          {error}
-        </Text>
-      )}
+      <FieldMessage error={error} />
       <ContactPicker visible={picking} title="Choose a host" onPick={add} onClose={() => setPicking(false)} />
     </>
   );

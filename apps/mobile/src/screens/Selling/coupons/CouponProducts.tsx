@@ -1,4 +1,4 @@
-import { Card, IconButton, ListRow, Text } from '@direct-sales/ui-kit';
+import { Card, FieldMessage, IconButton, ListRow } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { ProductPicker } from '../../../components';
 import { useCurrentProducts } from '../../../components/cart';
@@ -42,11 +42,7 @@ export function CouponProducts({ ids, onChange, hint, error }: Props): ReactElem
           />
         )}
       </Card>
-      {error && (
-        <Text variant="caption" tone="danger" role="alert">
-          {error}
-        </Text>
-      )}
+      <FieldMessage error={error} />
       <ProductPicker
         visible={picking}
         onPick={({ id }) => onChange?.([...new Set([...ids, id])])}

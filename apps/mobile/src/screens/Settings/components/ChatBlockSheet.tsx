@@ -1,5 +1,5 @@
 import { settingsSchema } from '@direct-sales/contract';
-import { Button, Chip, Grow, Inline, Sheet, Text } from '@direct-sales/ui-kit';
+import { Button, Chip, FieldMessage, Grow, Inline, Sheet } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { FormRefusal, FormTime, useAppForm, useFormField } from '../../../components';
@@ -36,11 +36,7 @@ export function ChatBlockSheet({ onClose }: { onClose: () => void }): ReactEleme
           <Chip key={day} label={short} selected={days.value.includes(day)} onPress={() => toggle(day)} />
         ))}
       </Inline>
-      {days.error && (
-        <Text variant="caption" tone="danger" role="alert">
-          {days.error}
-        </Text>
-      )}
+      <FieldMessage error={days.error} />
       <Inline align="flex-start">
         <Grow>
           <FormTime form={form} name="start" label="From" />

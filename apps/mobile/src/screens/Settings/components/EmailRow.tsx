@@ -1,26 +1,19 @@
 import { Button, ListRow, useToast } from '@direct-sales/ui-kit';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
-import { markStale, useAppDispatch, useRead, useUser, useWrite } from '../../../store';
+import { useState, type ReactElement } from 'react';
+import { usePolling, useRead, useUser, useWrite } from '../../../store';
 
 const CHECK_EVERY_MS = 4000;
 
 /** Her address, and the way to confirm it where the server can send mail. */
 export function EmailRow(): ReactElement {
   const { email, emailConfirmed, practice } = useUser();
-  const dispatch = useAppDispatch();
   const toast = useToast();
   const canSend = useRead('getMailStatus').data?.canSend;
   const request = useWrite('requestEmailConfirmation');
   const [sent, setSent] = useState(false);
 
   // She follows the link outside the app, so nothing else would tell this screen.
-  const waiting = useIsFocused() && sent && !emailConfirmed;
-  useEffect(() => {
-    if (!waiting) return;
-    const timer = setInterval(() => dispatch(markStale(['getAccount'])), CHECK_EVERY_MS);
-    return () => clearInterval(timer);
-  }, [waiting, dispatch]);
+  usePolling('getAccount', CHECK_EVERY_MS, sent && !emailConfirmed);
 
   function send(): void {
     request.run({}, () => {
