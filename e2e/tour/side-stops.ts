@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { field } from '../support';
+import { field, shown } from '../support';
 import { chooseFile } from '../support/files';
+import { Network } from '../support/network';
 import { STOPS, type Stop } from './stops';
 
 const SHEET = `Item #,Description,Retail,Shelf,Reorder at
@@ -29,6 +30,10 @@ const payment = (name: 'paid' | 'wholesale'): Stop => ({
   at: (sample) => `orders/${sample[`${name}Order`]}/payment`,
 });
 
+const until = (text: string | RegExp) => (page: Page) => shown(page, text).first().waitFor();
+const disconnect = (page: Page) => new Network(page).disconnect();
+
+const stranger = typing({ 'E-mail': 'nobody@example.com', Password: 'not her password' });
 const guest = typing({ 'Your name': 'Lena Novak', 'E-mail': 'lena@example.com' });
 const hostCart: Stop = {
   screen: 'OrderBuilder',
@@ -41,6 +46,8 @@ const publicAnswer = from(STOPS['public-rsvp'], guest, 'Send my answer', reload)
 /** The sheets, pickers, dialogs and further views that the stops lead to. */
 export const SIDE_STOPS = {
   'server-address': from(STOPS['sign-in'], /^Server:/),
+  'sign-in-refused': from(STOPS['sign-in'], stranger, 'Sign in', until(/e-mail.*password/i)),
+  'sign-in-offline': from(STOPS['sign-in'], stranger, disconnect, 'Sign in', until('You are offline')),
   'sign-up-refused': from(STOPS['sign-up'], 'Sign up'),
 
   'inventory-menu': from(STOPS.inventory, 'More actions'),

@@ -11,7 +11,7 @@ export function ReadFailure({ read: { error, refresh } }: { read: Read<unknown> 
     <EmptyState
       icon="cloud-off-outline"
       tone="warning"
-      title="Not saved on this phone"
+      title="No copy on this phone"
       message="This will load by itself when the connection is back."
       action={{ label: 'Try again', onPress: retry }}
     />
@@ -19,9 +19,10 @@ export function ReadFailure({ read: { error, refresh } }: { read: Read<unknown> 
 }
 
 /** Over an earlier answer that could not be refreshed, unless the offline banner already says so. */
-export function StaleNotice({ read: { error, refresh } }: { read: Read<unknown> }): ReactElement | null {
+export function StaleNotice({ read: { data, error, refresh } }: { read: Read<unknown> }): ReactElement | null {
   const offline = useIsOffline();
   if (!error || error.isOffline || offline) return null;
   const action = { label: 'Try again', onPress: () => void refresh() };
-  return <Notice banner tone="warning" title="This may be out of date" message={error.message} action={action} />;
+  const title = data === undefined ? 'This did not load' : 'This may be out of date';
+  return <Notice banner tone="warning" title={title} message={error.message} action={action} />;
 }

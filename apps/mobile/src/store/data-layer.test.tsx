@@ -51,7 +51,7 @@ describe('reading', () => {
     screen.unmount();
     api.offline = true;
     await renderScreen('Contacts', { api, user: { id: 'user-2' } });
-    expect(screen.getByText('Not saved on this phone')).toBeTruthy();
+    expect(screen.getByText('No copy on this phone')).toBeTruthy();
     expect(screen.queryByText('Maya Chen')).toBeNull();
   });
 

@@ -107,7 +107,7 @@ function OpenProductPicker(props: ProductPickerProps): ReactElement {
           icon: 'tag-outline',
           title: 'No products yet',
           message: 'Add what you sell, and it will be here to choose.',
-          action: { label: 'Add a product', onPress: addFirstProduct },
+          action: { icon: 'plus', label: 'Add a product', onPress: addFirstProduct },
         }}
       />
       <ScanSheet visible={scanning} onScan={(code) => void scan(code)} onClose={() => setScanning(false)} />

@@ -7,7 +7,7 @@ import { useDownload } from '../../store';
 const SHEETS: Record<ExportName, { title: string; subtitle: string; icon: IconName }> = {
   inventory: { title: 'Inventory', subtitle: 'Prices, quantities and their value', icon: 'package-variant-closed' },
   'stock-moves': { title: 'Stock moves', subtitle: 'Every sale, arrival and count', icon: 'swap-vertical' },
-  orders: { title: 'Orders', subtitle: 'Customer and wholesale, a row per line', icon: 'receipt' },
+  orders: { title: 'Orders', subtitle: 'Customer and wholesale, a row per line', icon: 'clipboard-text' },
   payments: { title: 'Payments', subtitle: 'With refunds', icon: 'cash' },
   'host-credits': { title: 'Host credit', subtitle: 'Earned, given and spent', icon: 'gift' },
   contacts: { title: 'Contacts', subtitle: 'With their credit', icon: 'account-multiple' },

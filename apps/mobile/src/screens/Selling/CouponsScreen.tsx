@@ -70,7 +70,7 @@ export function CouponsScreen({ navigation }: ScreenProps<'Coupons'>): ReactElem
             onPress={() => open(coupon)}
           />
         )}
-        empty={{ ...empty, icon: 'ticket-percent-outline', action: { label, onPress: add } }}
+        empty={{ ...empty, icon: 'ticket-percent-outline', action: { icon: 'plus', label, onPress: add } }}
       />
     </Screen>
   );
