@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Box, Touchable } from '../elements';
+import { hasLargeText } from '../theme/largeText';
 import { sharedStyle } from '../theme/sharedStyle';
 import { makeStyles, useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
@@ -58,7 +59,7 @@ export const Button = steady(function Button(props: ButtonProps): ReactNode {
         {loading ? (
           <ActivityIndicator aria-hidden size="small" color={ink} />
         ) : (
-          icon && <Icon name={icon} size={20} color={ink} />
+          icon && !hasLargeText() && <Icon name={icon} size={20} color={ink} />
         )}
         <Text variant="strong" align="center" style={[layout.shrink, sharedStyle({ color: ink })]}>
           {label}

@@ -4,7 +4,7 @@ import { COLUMN_WIDTH } from '../theme/themes';
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   column: {
     flex: 1,
     width: '100%',

@@ -20,14 +20,15 @@ interface CardProps {
 /** A white panel that groups what belongs together. */
 export function Card({ children, title, action, flush, style }: CardProps): ReactNode {
   const styles = useStyles();
+  const large = hasLargeText();
   return (
     <Box style={[styles.card, style]}>
       {title ? (
-        <Box style={[styles.head, hasLargeText() && styles.wrapping]}>
+        <Box style={[styles.head, large && styles.wrapping]}>
           <Text variant="strong" role="heading" aria-level={2} style={styles.title}>
             {title}
           </Text>
-          {action && <Button {...action} variant="text" />}
+          {action && <Button {...action} compact variant={large ? 'outlined' : 'text'} style={large && styles.apart} />}
         </Box>
       ) : null}
       <Box style={flush ? styles.rows : [styles.padded, title ? styles.underTitle : null]}>{children}</Box>
@@ -44,6 +45,7 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
     overflow: 'hidden',
   },
   head: { flexDirection: 'row', alignItems: 'center', minHeight: 44 },
+  apart: { marginHorizontal: spacing.md, marginVertical: spacing.xs, flexShrink: 1 },
   wrapping: { flexWrap: 'wrap' },
   title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   padded: { padding: spacing.md, gap: spacing.xs },

@@ -46,7 +46,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={1.4}
       />
       {value !== '' && <IconButton icon="close" label="Clear search" tone="neutral" onPress={() => onChange('')} />}
       {action && <IconButton {...action} />}

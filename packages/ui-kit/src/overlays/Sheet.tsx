@@ -26,7 +26,7 @@ export function Sheet({ visible, title, subtitle, onClose, flush, children }: Sh
       <SheetPanel onClose={onClose}>
         <Box style={styles.head}>
           <Box style={styles.titles}>
-            <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5}>
+            <Text variant="heading" role="heading" maxFontSizeMultiplier={1.8}>
               {title}
             </Text>
             <Caption maxFontSizeMultiplier={1.3}>{subtitle}</Caption>

@@ -5,7 +5,7 @@ import { UnitsStepper } from '../../../components';
 /** A number of units beside its name. */
 export function UnitsLine({ hint, ...stepper }: ComponentProps<typeof UnitsStepper> & { hint?: string }): ReactElement {
   return (
-    <Inline>
+    <Inline justify="flex-end">
       <Grow>
         <Text>{stepper.label}</Text>
         {hint ? (
