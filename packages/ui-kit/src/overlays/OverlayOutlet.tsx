@@ -1,8 +1,8 @@
-import { use, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { ActionMenu } from './ActionMenu';
 import { ConfirmDialog } from './ConfirmDialog';
-import { ShownOverlaysContext } from './OverlayProvider';
+import { useShownOverlays } from './shown';
 import { Toast } from './Toast';
 
 /**
@@ -10,7 +10,7 @@ import { Toast } from './Toast';
  * because it covers the app's own, and because iOS presents a second modal only from inside the first.
  */
 export function OverlayOutlet({ layer }: { layer?: string }): ReactNode {
-  const { layers, toast, question, menu } = use(ShownOverlaysContext);
+  const { layers, toast, question, menu } = useShownOverlays();
   if (layers.at(-1) !== layer) return null;
   return (
     <>

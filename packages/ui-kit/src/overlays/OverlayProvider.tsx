@@ -1,31 +1,18 @@
-import { createContext, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { layout } from '../basics/layout';
 import { ModalTurns } from './modalTurns';
-import {
-  OverlayCommandsContext,
-  type ActionSheetRequest,
-  type ConfirmRequest,
-  type OverlayCommands,
-  type ToastOptions,
-} from './requests';
+import { OverlayCommandsContext, type OverlayCommands } from './requests';
+import { ShownStore, ShownStoreContext, type ShownOverlays } from './shown';
 import { onTouchInside } from './touchStart';
 
-export interface ShownOverlays {
-  layers: readonly string[];
-  toast?: ToastOptions & { message: string; onClose: () => void };
-  question?: ConfirmRequest & { onAnswer: (agreed: boolean) => void };
-  menu?: ActionSheetRequest & { onClose: () => void };
-}
-
-export const ShownOverlaysContext = createContext<ShownOverlays>({ layers: [] });
-
 export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
-  const [shown, setShown] = useState<ShownOverlays>({ layers: [] });
+  const [store] = useState(() => new ShownStore());
   const resolveQuestion = useRef<(agreed: boolean) => void>(undefined);
 
   const commands = useMemo((): OverlayCommands => {
+    const setShown = store.update;
     const show = (change: Partial<ShownOverlays>): void => setShown((current) => ({ ...current, ...change }));
     return {
       modalTurns: new ModalTurns(),
@@ -51,15 +38,15 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
         return () => setShown((current) => ({ ...current, layers: current.layers.filter((layer) => layer !== id) }));
       },
     };
-  }, []);
+  }, [store]);
 
   return (
     <OverlayCommandsContext value={commands}>
-      <ShownOverlaysContext value={shown}>
+      <ShownStoreContext value={store}>
         <View style={layout.fill} {...onTouchInside(commands.dismissToast)}>
           {children}
         </View>
-      </ShownOverlaysContext>
+      </ShownStoreContext>
     </OverlayCommandsContext>
   );
 }

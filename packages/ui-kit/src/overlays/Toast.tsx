@@ -6,7 +6,7 @@ import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Touchable } from '../elements';
 import { makeStyles, useTheme } from '../theme/useTheme';
-import type { ShownOverlays } from './OverlayProvider';
+import type { ShownOverlays } from './shown';
 import { onTouchInside } from './touchStart';
 
 const ICONS = { success: 'check-circle', danger: 'alert-circle', info: 'information' } as const;

@@ -1,0 +1,35 @@
+import { createContext, use, useSyncExternalStore } from 'react';
+
+import type { ActionSheetRequest, ConfirmRequest, ToastOptions } from './requests';
+
+export interface ShownOverlays {
+  layers: readonly string[];
+  toast?: ToastOptions & { message: string; onClose: () => void };
+  question?: ConfirmRequest & { onAnswer: (agreed: boolean) => void };
+  menu?: ActionSheetRequest & { onClose: () => void };
+}
+
+/** Kept outside React, which would search every open screen for the readers of a context that changed. */
+export class ShownStore {
+  private shown: ShownOverlays = { layers: [] };
+  private readonly listeners = new Set<() => void>();
+
+  readonly read = (): ShownOverlays => this.shown;
+
+  readonly update = (change: (shown: ShownOverlays) => ShownOverlays): void => {
+    this.shown = change(this.shown);
+    for (const listener of this.listeners) listener();
+  };
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+}
+
+export const ShownStoreContext = createContext(new ShownStore());
+
+export function useShownOverlays(): ShownOverlays {
+  const { subscribe, read } = use(ShownStoreContext);
+  return useSyncExternalStore(subscribe, read);
+}
