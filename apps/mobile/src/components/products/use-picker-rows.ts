@@ -22,7 +22,11 @@ export function usePickerRows(q: string | undefined, stocked: boolean): Pages<Pi
   const [recentIds, setRecentIds] = useState<string[]>();
   if (!recentIds && recent.data) setRecentIds(recent.data.items.map(({ id }) => id));
 
-  const top = q
+  // Until a search is answered the rows stay as they are, the recent ones too.
+  const [searched, setSearched] = useState(Boolean(q));
+  if (!products.lagging && searched !== Boolean(q)) setSearched(Boolean(q));
+
+  const top = searched
     ? []
     : (recentIds ?? []).flatMap((id) => recent.data?.items.find((item) => item.id === id) ?? []).filter(isOffered);
   const rest = products.data?.filter((product) => !top.some(({ id }) => id === product.id));

@@ -24,6 +24,12 @@ export function readKey(kind: ReadKind, { name, request }: ReadArg): string {
   return `${name}/${kind}/${JSON.stringify([filledIn(request.params), filledIn(request.query)])}`;
 }
 
+/** The request that a key was made from. */
+export function argOf(key: string): ReadArg {
+  const [params, query] = (JSON.parse(key.slice(key.indexOf('['))) as [string, never][][]).map(Object.fromEntries);
+  return { name: key.slice(0, key.indexOf('/')) as RouteName, request: { params, query } };
+}
+
 export function isKeyOf(name: RouteName, key: string): boolean {
   return key.startsWith(`${name}/`);
 }

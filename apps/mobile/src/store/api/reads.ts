@@ -1,14 +1,12 @@
 import type { ApiError } from '@direct-sales/api-client';
 import type { Page } from '@direct-sales/contract';
-import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import { afterPaint } from '../after-paint';
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query';
 import { callAnyRoute } from './call';
 import { readKey, type ReadArg } from './read-key';
 
 const KEEP_UNUSED_SECONDS = 120;
 
 const baseQuery: BaseQueryFn<ReadArg, unknown, ApiError> = async ({ name, request }, { dispatch }) => {
-  await afterPaint();
   try {
     return { data: await dispatch(callAnyRoute(name, request)) };
   } catch (error) {

@@ -1,17 +1,13 @@
-import type { AnyRequest, ApiError, RequestArgs } from '@direct-sales/api-client';
+import type { AnyRequest, RequestArgs } from '@direct-sales/api-client';
 import type { Page } from '@direct-sales/contract';
-import { skipToken } from '@reduxjs/toolkit/query';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useIsOffline } from '../connection/hooks';
 import { useAppDispatch } from '../hooks';
 import { addPage } from './cache';
-import { readArg, readKey } from './read-key';
-import { readsApi } from './reads';
 import type { ListName, RowOf } from './route-kinds';
 import { getSavedReads } from './saved-reads';
-import { selectShown } from './shown';
+import { useCached } from './use-cached';
 import type { Read } from './use-read';
-import { useRefresh } from './use-refresh';
 
 export interface Pages<Row> extends Read<Row[]> {
   /** The rows are still those of the previous search or filter. */
@@ -33,28 +29,22 @@ export function usePages<Name extends ListName>(
   const dispatch = useAppDispatch();
   const savedReads = dispatch(getSavedReads());
   const isOffline = useIsOffline();
-  const arg = request === null ? null : readArg(name, request as AnyRequest | undefined);
-  const key = arg && readKey('pages', arg);
-  const query = readsApi.usePagesInfiniteQuery(arg ?? skipToken, {
-    selectFromResult: (state) => ({
-      ...selectShown(state),
-      latest: state.data,
-      hasNextPage: state.hasNextPage,
-      addingPage: state.isFetchingNextPage,
-    }),
-  });
-  const { hasNextPage, addingPage, refetch } = query;
-  const awaited = key !== null && query.awaited;
-  useRefresh(key, refetch);
+  const asked = request as AnyRequest | null | undefined;
+  const { key, answer, error, awaited, addingPage, refresh } = useCached('pages', name, asked);
 
-  const loaded = query.currentData?.pages;
-  const isSearch = arg?.request.query?.q !== undefined;
+  const loaded = (answer as { pages: Page<unknown>[] } | undefined)?.pages;
+  const hasNextPage = Boolean(loaded?.at(-1)?.nextCursor);
+  const isSearch = Boolean(asked?.query?.q);
   useEffect(() => {
     if (key !== null && loaded && !isSearch) savedReads.putPages(key, loaded);
   }, [savedReads, key, loaded, isSearch]);
 
   const own = key === null ? undefined : (loaded ?? (savedReads.get(key) as Page<unknown>[] | undefined));
-  const previous = awaited ? query.latest?.pages : undefined;
+  const lastShown = useRef(own);
+  useEffect(() => {
+    if (own || key === null) lastShown.current = own;
+  });
+  const previous = awaited ? lastShown.current : undefined;
   const pages = own ?? previous;
   const rows = useMemo(() => pages?.flatMap((page) => page.items as RowOf<Name>[]), [pages]);
 
@@ -64,13 +54,13 @@ export function usePages<Name extends ListName>(
   const picked = saved.length > 0 ? pickOffline?.(saved) : undefined;
   return {
     data: picked ?? rows,
-    error: key === null ? undefined : (query.error as ApiError | undefined),
+    error,
     fetching: awaited || addingPage,
     lagging: !picked && !own && previous !== undefined,
     hasMore: hasNextPage && !isOffline,
     loadMore: useCallback(() => {
       if (key !== null && hasNextPage && !addingPage && !isOffline) void dispatch(addPage(key));
     }, [dispatch, key, hasNextPage, addingPage, isOffline]),
-    refresh: useCallback(async () => key !== null && refetch(), [key, refetch]),
+    refresh,
   };
 }

@@ -1,13 +1,9 @@
 import type { AnyRequest, ApiAnswer, ApiError, RequestArgs } from '@direct-sales/api-client';
-import { skipToken } from '@reduxjs/toolkit/query';
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useAppDispatch } from '../hooks';
-import { readArg, readKey } from './read-key';
-import { readsApi } from './reads';
 import type { ReadName } from './route-kinds';
 import { getSavedReads } from './saved-reads';
-import { selectShown } from './shown';
-import { useRefresh } from './use-refresh';
+import { useCached } from './use-cached';
 
 export interface Read<Data> {
   /** The latest answer, or the saved copy until one comes. */
@@ -25,22 +21,17 @@ export function useRead<Name extends ReadName>(
   ...[request]: RequestArgs<Name, [], null>
 ): Read<ApiAnswer<Name>> {
   const savedReads = useAppDispatch()(getSavedReads());
-  const arg = request === null ? null : readArg(name, request as AnyRequest | undefined);
-  const key = arg && readKey('one', arg);
-  const query = readsApi.useOneQuery(arg ?? skipToken, { selectFromResult: selectShown });
-  const { currentData, refetch } = query;
-  useRefresh(key, refetch);
+  const { key, answer, error, awaited, refresh } = useCached('one', name, request as AnyRequest | null | undefined);
 
   useEffect(() => {
-    if (key !== null && currentData !== undefined) savedReads.put(key, currentData);
-  }, [savedReads, key, currentData]);
+    if (key !== null && answer !== undefined) savedReads.put(key, answer);
+  }, [savedReads, key, answer]);
 
-  const error = key === null ? undefined : (query.error as ApiError | undefined);
   const isGone = error?.status === 404;
   return {
-    data: key === null || isGone ? undefined : ((currentData ?? savedReads.get(key)) as ApiAnswer<Name> | undefined),
+    data: key === null || isGone ? undefined : ((answer ?? savedReads.get(key)) as ApiAnswer<Name> | undefined),
     error,
-    fetching: key !== null && query.awaited,
-    refresh: useCallback(async () => key !== null && refetch(), [key, refetch]),
+    fetching: awaited,
+    refresh,
   };
 }

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useStore } from 'react-redux';
+import { afterPaint } from '../after-paint';
 import type { RootState } from '../store';
 
 /**
@@ -14,19 +15,21 @@ export function useRefresh(key: string | null, refetch: () => unknown): void {
     useCallback(() => {
       if (key === null) return;
       let watching = true;
-      let fetching = false;
+      let fetching = true;
       const isDue = (): boolean => watching && !store.getState().freshness[key];
+      const lastRequest = (): string | undefined => store.getState().reads.queries[key]?.requestId;
 
       // `refetch` joins a request that is under way, even after `putRead`, and the read is then still stale.
-      async function fetchUntilFresh(): Promise<void> {
+      async function fetchUntilFresh(atLeastOnce: boolean): Promise<void> {
         fetching = true;
-        do await refetch();
-        while (isDue());
+        if (atLeastOnce) await refetch();
+        while (isDue()) await refetch();
         fetching = false;
       }
 
-      void fetchUntilFresh();
-      const unsubscribe = store.subscribe(() => queueMicrotask(() => !fetching && isDue() && fetchUntilFresh()));
+      const before = lastRequest();
+      void afterPaint().then(() => fetchUntilFresh(watching && lastRequest() === before));
+      const unsubscribe = store.subscribe(() => queueMicrotask(() => !fetching && isDue() && fetchUntilFresh(false)));
       return () => {
         watching = false;
         unsubscribe();
