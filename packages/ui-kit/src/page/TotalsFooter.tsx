@@ -72,7 +72,7 @@ export function TotalsFooter({ label, value, tone, caption, rows = [], action }:
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
   totals: { marginHorizontal: -spacing.md, marginTop: -spacing.md, marginBottom: spacing.xs },
-  steps: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  steps: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, backgroundColor: colors.page },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
