@@ -22,12 +22,17 @@ export function OfflineCopies(): null {
 
   useEffect(() => {
     if (offline) return;
-    function save(): void {
-      void Promise.allSettled(COPIES.map((copy) => dispatch(copy)));
+    let stopped = false;
+    // One list at a time: storing one takes long enough that several in a row would hold up a tap.
+    async function save(): Promise<void> {
       timer = setTimeout(save, REPEAT_MS);
+      for (const copy of COPIES) if (!stopped) await dispatch(copy).catch(() => undefined);
     }
     let timer = setTimeout(save, START_DELAY_MS);
-    return () => clearTimeout(timer);
+    return () => {
+      stopped = true;
+      clearTimeout(timer);
+    };
   }, [dispatch, offline]);
 
   return null;
