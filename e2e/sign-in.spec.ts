@@ -44,8 +44,10 @@ test('the offline notice comes and goes by itself', async ({ page, network }) =>
 
 test('a revoked token returns her to Sign in', async ({ page, consultant }) => {
   await consultant.open('contacts');
+  // With the app open, a read in the background could meet the revoked token first.
+  await page.goto('/health');
   await consultant.api.call('signOut');
-  await page.reload();
+  await page.goto('/app/contacts');
   await expect(shown(page, 'Your session has ended')).toBeVisible();
   expect(await page.evaluate(() => sessionStorage.length)).toBe(0);
 });
