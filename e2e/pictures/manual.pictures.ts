@@ -1,6 +1,7 @@
 import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
+import { workerServer } from '../support/server';
 import { startEveningServer, test as tour } from '../tour/sample';
 import { STOPS, type Stop } from '../tour/stops';
 import { visit } from '../tour/visit';
@@ -13,14 +14,7 @@ const GAP = 24;
 
 /** Its server has a public address, so that links look as they do in use. */
 const test = tour.extend({
-  server: [
-    async ({ browserName: _ }, use) => {
-      const server = await startEveningServer({ PUBLIC_URL: 'https://shop.example' });
-      await use(server);
-      await server.stop();
-    },
-    { scope: 'worker', timeout: 120_000 },
-  ],
+  server: workerServer(() => startEveningServer({ PUBLIC_URL: 'https://shop.example' })),
 });
 
 /** The stops that a page of the manual shows. To add a picture, link to `../img/<stop>.webp`. */

@@ -1,7 +1,7 @@
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import { Consultant } from './consultant';
 import { Network } from './network';
-import { startServer, type TestServer } from './server';
+import { startServer, workerServer, type TestServer } from './server';
 import { Taps } from './taps';
 
 export { expectAccessible } from './accessibility';
@@ -22,14 +22,7 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures, { server: TestServer }>({
-  server: [
-    async ({ browserName: _ }, use) => {
-      const server = await startServer();
-      await use(server);
-      await server.stop();
-    },
-    { scope: 'worker', timeout: 120_000 },
-  ],
+  server: workerServer(startServer),
   baseURL: ({ server }, use) => use(server.url),
   consultant: async ({ page, server }, use) => use(await Consultant.signUp(page, server.url, false)),
   practiceConsultant: async ({ page, server }, use) => use(await Consultant.signUp(page, server.url, true)),

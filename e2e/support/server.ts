@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { createApiClient } from '@direct-sales/api-client';
+import type { PlaywrightWorkerOptions, WorkerFixture } from '@playwright/test';
 import { freePort } from '../../apps/server/test/support/postgres';
 
 const ROOT = path.join(import.meta.dirname, '../..');
@@ -61,4 +62,18 @@ export function startServerAt(time: number, env: Record<string, string> = {}): P
     NODE_OPTIONS: `--import ${new URL('shifted-clock.js', import.meta.url).href}`,
     CLOCK_SHIFT_MS: String(time - Date.now()),
   });
+}
+
+/** The fixture of a server that a worker's tests share. */
+export function workerServer(
+  start: () => Promise<TestServer>,
+): [WorkerFixture<TestServer, PlaywrightWorkerOptions>, { scope: 'worker'; timeout: number }] {
+  return [
+    async ({ browserName: _ }, use) => {
+      const server = await start();
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ];
 }

@@ -3,7 +3,7 @@ import type { Session } from '@direct-sales/contract';
 import { dayOf, dayStart } from '@direct-sales/domain';
 import { test as base } from '../support';
 import { Consultant } from '../support/consultant';
-import { startServerAt, type TestServer } from '../support/server';
+import { startServerAt, workerServer, type TestServer } from '../support/server';
 
 const TIME_ZONE = 'America/Chicago';
 const EVENING_MS = 19.5 * 3_600_000;
@@ -61,14 +61,7 @@ export interface Sample extends Record<OrderName | RecordName, string> {
 
 /** The tests of a worker share one `sample`, which `shopkeeper` opens. */
 export const test = base.extend<{ shopkeeper: Consultant }, { sample: Sample }>({
-  server: [
-    async ({ browserName: _ }, use) => {
-      const server = await startEveningServer();
-      await use(server);
-      await server.stop();
-    },
-    { scope: 'worker', timeout: 120_000 },
-  ],
+  server: workerServer(startEveningServer),
   sample: [async ({ server }, use) => use(await openSample(server.url)), { scope: 'worker', timeout: 120_000 }],
   shopkeeper: ({ page, server, sample }, use) => use(new Consultant(page, server.url, sample.session)),
 });

@@ -1,3 +1,4 @@
+import type { FakeApi } from '@direct-sales/stand-ins';
 import { screen } from '@testing-library/react-native';
 import { press, renderScreen, wait } from '../../test/render-app';
 import { paidInCash, sampleLine, sampleOrder } from '../../test/sample-orders';
@@ -6,17 +7,22 @@ const params = { orderId: 'order-1' };
 const threeUnits = (progress: { deliveredQty: number; returnedQty?: number }) =>
   paidInCash(sampleOrder([sampleLine({ qty: 3, ...progress })]));
 
+/** The server acts on the press, its answer is lost, and the connection comes back. */
+async function pressLosingAnswer(api: FakeApi, name: string): Promise<void> {
+  api.losingAnswers = true;
+  await press(name);
+  api.losingAnswers = false;
+  await wait(2500);
+  await wait();
+}
+
 test('a return whose answer was lost is not offered again for the units that are left', async () => {
   const api = await renderScreen('Return', { params, answers: { getOrder: threeUnits({ deliveredQty: 3 }) } });
   await press('Increase Rose lip balm');
   await press('Increase Rose lip balm');
   const order = threeUnits({ deliveredQty: 3, returnedQty: 2 });
   api.answer({ returnOrder: { refundCents: 4000, order }, getOrder: order });
-  api.losingAnswers = true;
-  await press('Return 2 units');
-  api.losingAnswers = false;
-  await wait(2500);
-  await wait();
+  await pressLosingAnswer(api, 'Return 2 units');
 
   expect(screen.getByText('Up to 1')).toBeTruthy();
   expect(screen.getByRole('button', { name: 'Return 0 units' })).toBeDisabled();
@@ -31,11 +37,7 @@ test('a delivery whose answer was lost is not offered again for the units that a
   await press('Decrease Rose lip balm');
   const order = threeUnits({ deliveredQty: 2 });
   api.answer({ deliverOrder: order, getOrder: order });
-  api.losingAnswers = true;
-  await press('Mark 2 units delivered');
-  api.losingAnswers = false;
-  await wait(2500);
-  await wait();
+  await pressLosingAnswer(api, 'Mark 2 units delivered');
 
   expect(screen.getByText('1 to deliver')).toBeTruthy();
   expect(screen.getByRole('button', { name: 'Mark 0 units delivered' })).toBeDisabled();
