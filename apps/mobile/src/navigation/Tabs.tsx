@@ -25,6 +25,7 @@ const TABS: TabBarItem[] = [
 const PRELOAD_GAP_MS = 100;
 const SCREEN_OPTIONS = { headerShown: false };
 
+/** In a browser it is given `state` and `navigation` alone. */
 function Bar({ state, navigation }: BottomTabBarProps): ReactElement {
   useEffect(() => {
     function preload(at: number): void {

@@ -7,7 +7,6 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { createNavigatorFactory, StackRouter, TabRouter, useNavigationBuilder } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 type NavigatorProps = Parameters<typeof useNavigationBuilder>[1];
 
@@ -27,7 +26,6 @@ function TabNavigator({
   ...props
 }: NavigatorProps & { tabBar: (props: BottomTabBarProps) => ReactNode }): ReactElement {
   const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(TabRouter, props);
-  const insets = useSafeAreaInsets();
   const { routes, index, preloadedRouteKeys } = state as BottomTabBarProps['state'];
   const [loaded, setLoaded] = useState<string[]>([]);
   const wanted = routes.filter(
@@ -38,7 +36,7 @@ function TabNavigator({
   return (
     <NavigationContent>
       <Box style={styles.scenes}>{wanted.map(({ key }) => descriptors[key]?.render())}</Box>
-      {tabBar({ state, descriptors, navigation, insets } as unknown as BottomTabBarProps)}
+      {tabBar({ state, navigation } as unknown as BottomTabBarProps)}
     </NavigationContent>
   );
 }

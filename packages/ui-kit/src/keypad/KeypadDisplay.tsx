@@ -25,7 +25,6 @@ export function KeypadDisplay({ label, value, prefix = '', suffix = '', error, h
         aria-label={`${label}, ${figure}`}
         aria-live="polite"
         tone={value ? undefined : 'neutral'}
-        maxFontSizeMultiplier={1.4}
       >
         {figure}
       </Text>

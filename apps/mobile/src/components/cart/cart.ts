@@ -1,4 +1,4 @@
-import type { Discount, Fulfillment, Product } from '@direct-sales/domain';
+import { sumOf, type Discount, type Fulfillment, type Product } from '@direct-sales/domain';
 
 /** What a line remembers of its product, so that it can be shown and priced with no connection. */
 export type CartProduct = Pick<Product, 'id' | 'name' | 'source' | 'components' | 'priceCents'> &
@@ -41,7 +41,7 @@ export const EMPTY_CART: Cart = {
 };
 
 export function qtyInCart({ lines }: Cart, productId: string): number {
-  return lines.reduce((qty, line) => qty + (line.product.id === productId ? line.qty : 0), 0);
+  return sumOf(lines, (line) => (line.product.id === productId ? line.qty : 0));
 }
 
 /** Puts a line at `index`, under a key that no other line has. */

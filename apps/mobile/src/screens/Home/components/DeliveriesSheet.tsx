@@ -1,4 +1,4 @@
-import { countOf, dueQty } from '@direct-sales/domain';
+import { countOf, dueQty, sumOf } from '@direct-sales/domain';
 import { ListRow, Sheet } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { Loaded, useDates } from '../../../components';
@@ -17,20 +17,19 @@ export function DeliveriesSheet({ onPick, onClose }: Props): ReactElement {
     <Sheet visible flush title="Which order came?" onClose={onClose}>
       <Loaded read={orders}>
         {({ items }) =>
-          [...items].reverse().map(({ id, number, confirmationNumber, createdAt, lines }) => (
-            <ListRow
-              key={id}
-              chevron
-              icon="truck-delivery"
-              iconTone="primary"
-              title={[`Order #${number}`, confirmationNumber].filter(Boolean).join(' · ')}
-              subtitle={`Placed ${dates.date(createdAt)} · ${countOf(
-                lines.reduce((units, line) => units + dueQty(line), 0),
-                'unit',
-              )} to come`}
-              onPress={() => onPick(id)}
-            />
-          ))
+          [...items]
+            .reverse()
+            .map(({ id, number, confirmationNumber, createdAt, lines }) => (
+              <ListRow
+                key={id}
+                chevron
+                icon="truck-delivery"
+                iconTone="primary"
+                title={[`Order #${number}`, confirmationNumber].filter(Boolean).join(' · ')}
+                subtitle={`Placed ${dates.date(createdAt)} · ${countOf(sumOf(lines, dueQty), 'unit')} to come`}
+                onPress={() => onPick(id)}
+              />
+            ))
         }
       </Loaded>
     </Sheet>
