@@ -1,5 +1,5 @@
 import { formatMoney, ORDER_STATUS_LABELS, type Order, type OrderStatus } from '@direct-sales/domain';
-import { ListRow, steady, type BadgeProps, type Tone } from '@direct-sales/ui-kit';
+import { ListRow, type BadgeProps, type Tone } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/hooks';
 import { putRead, useAppDispatch } from '../store';
@@ -35,7 +35,7 @@ interface Props {
 }
 
 /** An order in a list, which opens it. */
-export const OrderRow = steady(function OrderRow({ order, title, badges, caption }: Props): ReactElement {
+export function OrderRow({ order, title, badges, caption }: Props): ReactElement {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const { id, status, lines } = order;
@@ -63,4 +63,4 @@ export const OrderRow = steady(function OrderRow({ order, title, badges, caption
       onPress={open}
     />
   );
-});
+}

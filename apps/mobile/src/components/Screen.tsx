@@ -1,7 +1,8 @@
 import { ModalPage, Page, type PageProps } from '@direct-sales/ui-kit';
-import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useIsFocused, useRoute, type NavigationState } from '@react-navigation/native';
 import { createContext, use, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useBackButton } from '../device/use-back-button';
+import { useAppNavigation } from '../navigation/hooks';
 import { StatusStrips } from './StatusStrips';
 
 /** A notice for the `Screen` further down. */
@@ -19,12 +20,12 @@ function underStatus(notice: ReactNode, inherited?: ReactNode): ReactElement {
 
 /** The frame of every screen: the kit's `Page` with Back, the practice mark and the offline banner. */
 export function Screen({ notice, ...page }: PageProps): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const { key } = useRoute();
   useBackButton(page.selection?.onClear);
-  const navigator = navigation.getState();
-  const isTab = navigator?.type === 'tab';
-  const isFirst = isTab || navigator?.routes[0]?.key === key;
+  const navigator = navigation.getState() as NavigationState;
+  const isTab = navigator.type === 'tab';
+  const isFirst = isTab || navigator.routes[0]?.key === key;
   const onBack = isFirst ? undefined : () => navigation.goBack();
   return <Page aboveTabBar={isTab} onBack={onBack} {...page} notice={underStatus(notice, use(ScreenNotice))} />;
 }

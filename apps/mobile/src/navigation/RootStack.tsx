@@ -1,7 +1,6 @@
 import type { StackNavigationOptions } from '@react-navigation/stack';
 import type { ComponentType, ReactElement } from 'react';
 import { createStackNavigator } from './navigators';
-import { ownScreenRouter } from './own-screen-router';
 import { sceneLayout } from './Scene';
 import type { ScreenEntry } from './screen-table';
 
@@ -12,7 +11,7 @@ const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: 
 /** A stack of the given screens, which starts at the first. */
 export function RootStack({ screens }: { screens: Record<string, Pick<ScreenEntry, 'component'>> }): ReactElement {
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={sceneLayout} UNSTABLE_router={ownScreenRouter}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={sceneLayout}>
       {Object.entries(screens).map(([name, { component }]) => (
         <Stack.Screen key={name} name={name} component={component as ComponentType} />
       ))}

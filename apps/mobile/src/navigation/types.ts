@@ -1,21 +1,21 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
-import type { StackScreenProps } from '@react-navigation/stack';
-import type { CatalogParams } from './features/catalog';
-import type { ChatsParams } from './features/chats';
-import type { ContactsParams } from './features/contacts';
-import type { FilesParams } from './features/files';
-import type { InventoryParams, InventoryTabParams } from './features/inventory';
-import type { InvoicesParams } from './features/invoices';
-import type { LinksParams } from './features/links';
-import type { MessagesParams } from './features/messages';
-import type { OrdersParams, OrdersTabParams } from './features/orders';
-import type { PartiesParams, PartiesTabParams } from './features/parties';
-import type { ReportsParams } from './features/reports';
-import type { SellingParams } from './features/selling';
-import type { SettingsParams } from './features/settings';
-import type { SignedOutParams } from './features/sign-in';
-import type { WholesaleParams } from './features/wholesale';
+import type { CompositeScreenProps, NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { CatalogParams } from './params/catalog';
+import type { ChatsParams } from './params/chats';
+import type { ContactsParams } from './params/contacts';
+import type { FilesParams } from './params/files';
+import type { InventoryParams, InventoryTabParams } from './params/inventory';
+import type { InvoicesParams } from './params/invoices';
+import type { LinksParams } from './params/links';
+import type { MessagesParams } from './params/messages';
+import type { OrdersParams, OrdersTabParams } from './params/orders';
+import type { PartiesParams, PartiesTabParams } from './params/parties';
+import type { ReportsParams } from './params/reports';
+import type { SellingParams } from './params/selling';
+import type { SettingsParams } from './params/settings';
+import type { SignedOutParams } from './params/sign-in';
+import type { WholesaleParams } from './params/wholesale';
 
 export type TabParams = {
   Home: undefined;
@@ -41,8 +41,11 @@ export type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined }
   WholesaleParams &
   SignedOutParams;
 
-/** The `route` and `navigation` that a screen of the stack is given. */
-export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;
+/** What a screen of the stack is given. It closes itself through `useAppNavigation`. */
+export interface ScreenProps<Name extends keyof StackParams> {
+  route: RouteProp<StackParams, Name>;
+  navigation: Omit<StackNavigationProp<StackParams, Name>, 'goBack' | 'pop' | 'replace'>;
+}
 
 /** The same for a tab's screen. */
 export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<

@@ -1,6 +1,6 @@
 import type { CatalogItem } from '@direct-sales/contract';
 import { formatMoney, MAX_QTY } from '@direct-sales/domain';
-import { ListRow, steady, Stepper, Text } from '@direct-sales/ui-kit';
+import { ListRow, Stepper, Text } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { availability } from './availability';
 import { ProductPicture } from './ProductPicture';
@@ -15,7 +15,7 @@ interface Props {
   onTypeQty: () => void;
 }
 
-export const ProductPickerRow = steady(function ProductPickerRow(props: Props): ReactElement {
+export function ProductPickerRow(props: Props): ReactElement {
   const { product, priceCents, qty, onPress, onChangeQty, onTypeQty } = props;
   const { name, sku, available, discontinued } = product;
   const price = formatMoney(priceCents);
@@ -37,4 +37,4 @@ export const ProductPickerRow = steady(function ProductPickerRow(props: Props): 
       </Text>
     </ListRow>
   );
-});
+}

@@ -1,13 +1,8 @@
 import { CatalogScreen } from '../../screens/Catalog/CatalogScreen';
 import { ProductDetailScreen } from '../../screens/Catalog/ProductDetailScreen';
 import { ProductEditorScreen } from '../../screens/Catalog/ProductEditorScreen';
+import type { CatalogParams } from '../params/catalog';
 import type { ScreenTable } from '../screen-table';
-
-export type CatalogParams = {
-  Catalog: undefined;
-  ProductDetail: { productId: string };
-  ProductEditor: { productId?: string; bundle?: boolean } | undefined;
-};
 
 export const catalogScreens: ScreenTable<CatalogParams> = {
   Catalog: { component: CatalogScreen, path: 'catalog' },

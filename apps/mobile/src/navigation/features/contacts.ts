@@ -1,13 +1,8 @@
 import { ContactDetailScreen } from '../../screens/Contacts/ContactDetailScreen';
 import { ContactEditorScreen } from '../../screens/Contacts/ContactEditorScreen';
 import { ContactsScreen } from '../../screens/Contacts/ContactsScreen';
+import type { ContactsParams } from '../params/contacts';
 import type { ScreenTable } from '../screen-table';
-
-export type ContactsParams = {
-  Contacts: undefined;
-  ContactDetail: { contactId: string };
-  ContactEditor: { contactId?: string } | undefined;
-};
 
 export const contactsScreens: ScreenTable<ContactsParams> = {
   Contacts: { component: ContactsScreen, path: 'contacts' },

@@ -1,13 +1,8 @@
 import { LinkDetailScreen } from '../../screens/Links/LinkDetailScreen';
 import { LinkEditorScreen } from '../../screens/Links/LinkEditorScreen';
 import { LinksScreen } from '../../screens/Links/LinksScreen';
+import type { LinksParams } from '../params/links';
 import type { ScreenTable } from '../screen-table';
-
-export type LinksParams = {
-  Links: undefined;
-  LinkDetail: { linkId: string };
-  LinkEditor: { linkId?: string; partyId?: string } | undefined;
-};
 
 export const linksScreens: ScreenTable<LinksParams> = {
   Links: { component: LinksScreen, path: 'links' },

@@ -1,17 +1,8 @@
-import type { Order } from '@direct-sales/domain';
 import { DeliverScreen } from '../../screens/Orders/DeliverScreen';
 import { OrderDetailScreen } from '../../screens/Orders/OrderDetailScreen';
 import { ReturnScreen } from '../../screens/Orders/ReturnScreen';
+import type { OrdersParams } from '../params/orders';
 import type { ScreenTable } from '../screen-table';
-
-export type OrdersTabParams =
-  { view?: 'history' | 'queue'; status?: Order['status']; kind?: Order['kind'] } | undefined;
-
-export type OrdersParams = {
-  OrderDetail: { orderId: string };
-  Deliver: { orderId: string; lineId?: string };
-  Return: { orderId: string };
-};
 
 export const ordersScreens: ScreenTable<OrdersParams> = {
   OrderDetail: { component: OrderDetailScreen, path: 'orders/:orderId' },

@@ -4,16 +4,8 @@ import { DeleteAccountScreen } from '../../screens/Settings/DeleteAccountScreen'
 import { OrderSettingsScreen } from '../../screens/Settings/OrderSettingsScreen';
 import { ProfileScreen } from '../../screens/Settings/ProfileScreen';
 import { SettingsScreen } from '../../screens/Settings/SettingsScreen';
+import type { SettingsParams } from '../params/settings';
 import type { ScreenTable } from '../screen-table';
-
-export type SettingsParams = {
-  Settings: undefined;
-  OrderSettings: undefined;
-  ChatHours: undefined;
-  Profile: undefined;
-  ChangePassword: undefined;
-  DeleteAccount: undefined;
-};
 
 export const settingsScreens: ScreenTable<SettingsParams> = {
   Settings: { component: SettingsScreen, path: 'settings' },

@@ -1,13 +1,8 @@
 import { ResetPasswordScreen } from '../../screens/Settings/ResetPasswordScreen';
 import { SignInScreen } from '../../screens/SignIn/SignInScreen';
 import { SignUpScreen } from '../../screens/SignIn/SignUpScreen';
+import type { SignedOutParams } from '../params/sign-in';
 import type { ScreenTable } from '../screen-table';
-
-export type SignedOutParams = {
-  SignIn: undefined;
-  SignUp: undefined;
-  ResetPassword: undefined;
-};
 
 export const signedOutScreens: ScreenTable<SignedOutParams> = {
   SignIn: { component: SignInScreen, path: 'sign-in' },

@@ -3,7 +3,7 @@ import { countOf } from '@direct-sales/domain';
 import { Button, SearchField, SegmentedFilter, useConfirm } from '@direct-sales/ui-kit';
 import { useEffect, useState, type ReactElement } from 'react';
 import { PagedList, ScanSheet, Screen, useSearch } from '../../components';
-import type { ScreenProps } from '../../navigation/types';
+import { useAppNavigation } from '../../navigation/hooks';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { saveForOffline } from '../../store/api/cache';
 import { walkDiscarded, walkEntered } from '../../store/count-queue/slice';
@@ -22,7 +22,8 @@ const SCOPES = [
 ] as const;
 
 /** She walks the shelf with one entry an item. Entries stay on the phone until she saves or discards them. */
-export function CountModeScreen({ navigation }: ScreenProps<'CountMode'>): ReactElement {
+export function CountModeScreen(): ReactElement {
+  const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const search = useSearch();

@@ -1,5 +1,5 @@
 import type { InventoryItem } from '@direct-sales/contract';
-import { Button, Grow, Inline, Later, Stack } from '@direct-sales/ui-kit';
+import { Button, Grow, Inline, Stack } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { Loaded, PagedList, Screen, useDates } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -71,7 +71,7 @@ function ItemDetail({ item }: { item: InventoryItem }): ReactElement {
         header={
           <Stack padding="md">
             <ItemSummary item={item} onSetMinimum={() => setSheet('minimum')} />
-            <Later>{moves.data?.length !== 0 && <InsightCard item={item} />}</Later>
+            {moves.data?.length !== 0 && <InsightCard item={item} />}
           </Stack>
         }
         keyOf={(move) => move.id}

@@ -2,16 +2,16 @@ import type { InventoryItem } from '@direct-sales/contract';
 import { useToast } from '@direct-sales/ui-kit';
 import { matchingProducts, useProductLookup, useShowError } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
+import type { InventoryFilter } from '../../navigation/params/inventory';
 import { callRoute, putRead, savedRows, useAppDispatch, usePages, type Pages } from '../../store';
 
 /** The server's filters, for the rows that are saved on the phone. */
-const FILTERS = {
-  kept: (item: InventoryItem) => item.qty !== 0 || item.minQty > 0,
-  low: (item: InventoryItem) => item.qty < item.minQty,
-  owed: (item: InventoryItem) => item.owed > 0,
-  out: (item: InventoryItem) => item.qty <= 0,
+const FILTERS: Record<InventoryFilter, (item: InventoryItem) => boolean> = {
+  kept: (item) => item.qty !== 0 || item.minQty > 0,
+  low: (item) => item.qty < item.minQty,
+  owed: (item) => item.owed > 0,
+  out: (item) => item.qty <= 0,
 };
-export type InventoryFilter = keyof typeof FILTERS;
 
 export function useInventory(q: string | undefined, filter?: InventoryFilter): Pages<InventoryItem> {
   return usePages(

@@ -1,5 +1,4 @@
 import { actionObstacle } from '@direct-sales/domain';
-import { Later } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { Loaded } from '../../components';
 import { randomId } from '../../device/random-id';
@@ -21,9 +20,7 @@ export function OrderBuilderScreen({ route: { params = {} } }: ScreenProps<'Orde
     <Loaded read={sources} screenTitle={params.orderId ? 'Order' : 'New sale'}>
       {(data) =>
         data.order && actionObstacle(data.order, 'edit') ? (
-          <Later>
-            <LockedOrder order={data.order} unsentDraftId={kept?.id} />
-          </Later>
+          <LockedOrder order={data.order} unsentDraftId={kept?.id} />
         ) : (
           <Builder draftId={draftId} kept={kept} params={params} sources={data} />
         )

@@ -2,10 +2,11 @@ import { routes } from '@direct-sales/contract';
 import { useToast } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { FormRefusal, FormText, Screen, useAppForm } from '../../components';
-import type { ScreenProps } from '../../navigation/types';
+import { useAppNavigation } from '../../navigation/hooks';
 import { useWrite } from '../../store';
 
-export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
+export function ChangePasswordScreen(): ReactElement {
+  const navigation = useAppNavigation();
   const toast = useToast();
   const change = useWrite('changePassword');
   const form = useAppForm({

@@ -2,10 +2,11 @@ import { routes } from '@direct-sales/contract';
 import { Button, EmptyState, Text } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { FormRefusal, FormText, Screen, useAppForm } from '../../components';
-import type { ScreenProps } from '../../navigation/types';
+import { useAppNavigation } from '../../navigation/hooks';
 import { useRead, useWrite } from '../../store';
 
-export function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>): ReactElement {
+export function ResetPasswordScreen(): ReactElement {
+  const navigation = useAppNavigation();
   const canSend = useRead('getMailStatus').data?.canSend ?? true;
   const [sentTo, setSentTo] = useState<string>();
   const back = { label: 'Back to sign in', onPress: () => navigation.goBack() };

@@ -1,6 +1,6 @@
 import type { InventoryItem, ItemInsight } from '@direct-sales/contract';
 import { countOf } from '@direct-sales/domain';
-import { Button, Card, Grow, Inline, steady, StepChart, Text, useToast } from '@direct-sales/ui-kit';
+import { Button, Card, Grow, Inline, StepChart, Text, useToast } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useDates } from '../../../components';
 import { useRead, useWrite } from '../../../store';
@@ -16,7 +16,7 @@ function reasoning({ soldUnits, days, deliveryDays, deliveriesMeasured, suggesti
 }
 
 /** Stock against the minimum, how long it will last, and the minimum that her sales call for. */
-export const InsightCard = steady(function InsightCard({ item }: { item: InventoryItem }): ReactElement | null {
+export function InsightCard({ item }: { item: InventoryItem }): ReactElement | null {
   const dates = useDates();
   const toast = useToast();
   const params = { productId: item.productId };
@@ -62,4 +62,4 @@ export const InsightCard = steady(function InsightCard({ item }: { item: Invento
       </Text>
     </Card>
   );
-});
+}

@@ -1,5 +1,5 @@
 import type { InventoryItem } from '@direct-sales/contract';
-import { ListRow, steady, type BadgeProps } from '@direct-sales/ui-kit';
+import { ListRow, type BadgeProps } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { ProductPicture } from '../../../components';
 import { useCountedItem } from '../use-counts';
@@ -12,7 +12,7 @@ interface Props {
   onLongPress: () => void;
 }
 
-export const InventoryRow = steady(function InventoryRow({ item: saved, ...row }: Props): ReactElement {
+export function InventoryRow({ item: saved, ...row }: Props): ReactElement {
   const { item, waiting } = useCountedItem(saved);
   const status = stockStatus(item);
   const needsHer = status.tone === 'danger' || status.tone === 'warning';
@@ -33,4 +33,4 @@ export const InventoryRow = steady(function InventoryRow({ item: saved, ...row }
       caption={`min ${item.minQty}`}
     />
   );
-});
+}

@@ -1,16 +1,13 @@
 import type { InventoryItem } from '@direct-sales/contract';
 import { formatMoney } from '@direct-sales/domain';
-import { Inline, spacing, StatusCard, steady, ValueRow } from '@direct-sales/ui-kit';
+import { Inline, spacing, StatusCard, ValueRow } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { ProductPicture } from '../../../components';
 import { useCountedItem } from '../use-counts';
 import { stockStatus, unitsText } from '../wording';
 import { Figure } from './Figure';
 
-export const ItemSummary = steady(function ItemSummary(props: {
-  item: InventoryItem;
-  onSetMinimum: () => void;
-}): ReactElement {
+export function ItemSummary(props: { item: InventoryItem; onSetMinimum: () => void }): ReactElement {
   const { item } = useCountedItem(props.item);
   const { label, tone } = stockStatus(item);
   const details = [
@@ -39,4 +36,4 @@ export const ItemSummary = steady(function ItemSummary(props: {
       {details.map((row) => row.value > 0 && <ValueRow key={row.label} {...row} />)}
     </StatusCard>
   );
-});
+}

@@ -1,5 +1,5 @@
 import type { StockMove } from '@direct-sales/contract';
-import { ListRow, steady, type IconName, type Tone } from '@direct-sales/ui-kit';
+import { ListRow, type IconName, type Tone } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useDates } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
@@ -20,11 +20,7 @@ function titleOf({ kind, reason, cause, counted }: StockMove): string {
 }
 
 /** One move of an item's history, with the balance it left. It opens its order. */
-export const MoveRow = steady(function MoveRow({
-  move,
-}: {
-  move: StockMove & { balance: number | null };
-}): ReactElement {
+export function MoveRow({ move }: { move: StockMove & { balance: number | null } }): ReactElement {
   const navigation = useAppNavigation();
   const dates = useDates();
   const { refId, orderNumber, balance } = move;
@@ -39,4 +35,4 @@ export const MoveRow = steady(function MoveRow({
       onPress={refId ? () => navigation.push('OrderDetail', { orderId: refId }) : undefined}
     />
   );
-});
+}

@@ -1,5 +1,5 @@
 import { formatMoney, sumOf } from '@direct-sales/domain';
-import { IconButton, ListRow, steady, type Tone } from '@direct-sales/ui-kit';
+import { IconButton, ListRow, type Tone } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { isUnpaid, type Attendee } from '../attendees';
 
@@ -19,7 +19,7 @@ function cartFigure({ drafts: [draft], carts }: Attendee): { cents: number; capt
     : null;
 }
 
-export const GuestRow = steady(function GuestRow({ attendee, onPress, onMenu }: GuestRowProps): ReactElement {
+export function GuestRow({ attendee, onPress, onMenu }: GuestRowProps): ReactElement {
   const { name, contactId, rsvps } = attendee;
   const [first, latest] = [rsvps[0], rsvps.at(-1)];
   const figure = cartFigure(attendee);
@@ -42,4 +42,4 @@ export const GuestRow = steady(function GuestRow({ attendee, onPress, onMenu }: 
       onPress={() => onPress(attendee)}
     />
   );
-});
+}

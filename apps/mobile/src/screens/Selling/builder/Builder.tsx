@@ -4,7 +4,6 @@ import {
   EmptyState,
   Grow,
   hasLargeText,
-  Held,
   Inline,
   ListRow,
   SectionHeader,
@@ -12,7 +11,6 @@ import {
   useToast,
 } from '@direct-sales/ui-kit';
 import type { MenuAction } from '@direct-sales/ui-kit';
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '../../../components';
 import { CartCoupons, CartFooter, CartLines, CartPicker } from '../../../components/cart';
@@ -40,15 +38,11 @@ export function Builder(props: DraftProps): ReactElement {
   const { draft, editor } = open;
   const { send, sending } = useSendDraft(open, kept ? undefined : sources.order);
   const isEmpty = draft.cart.lines.length === 0;
-  const focused = useIsFocused();
   const [picking, setPicking] = useState(isEmpty && !sources.product);
-  // Where she pays straight from the picker, the cart is not drawn unless she comes back to it.
-  const [passedOver, setPassedOver] = useState(false);
   const pick = { label: 'Add products', icon: 'plus', onPress: () => setPicking(true) } as const;
 
   async function takePayment(): Promise<void> {
     const order = await send('pay');
-    setPassedOver(picking);
     setPicking(false);
     if (order) navigation.navigate('Payment', { orderId: order.id });
   }
@@ -91,42 +85,41 @@ export function Builder(props: DraftProps): ReactElement {
 
   return (
     <>
-      <Held covered={picking || (passedOver && !focused)}>
-        <Screen
-          title={draft.order ? `Order #${draft.order.number}` : 'New sale'}
-          subtitle={kept && !isEmpty ? 'Draft kept on this phone' : undefined}
-          body="scroll"
-          onSave={() => void save()}
-          saving={sending === 'save'}
-          menu={menu}
-          footer={<CartFooter totals={editor.totals} action={pay} />}
-        >
-          <Stack padding="md">
-            {sources.order && <ChangedElsewhere open={open} latest={sources.order} />}
-            <SaleCard open={open} partyTitle={sources.party?.title} />
-            {offer}
-          </Stack>
-          {isEmpty ? (
-            <EmptyState
-              icon="cart-outline"
-              title="Nothing in the cart"
-              message="Choose or scan what you sell."
-              action={pick}
-            />
-          ) : (
-            <>
-              <SectionHeader title="Products" figure={countOf(draft.cart.lines.length, 'line')} />
-              <CartLines editor={editor} halfPriceItems={sources.contact?.halfPriceItems} />
-              <ListRow icon="plus" iconTone="primary" title={pick.label} onPress={pick.onPress} />
-              <SectionHeader title="Savings" />
-              <RewardRows editor={editor} host={sources.contact} />
-              <CartCoupons editor={editor} />
-              <SectionHeader title="Delivery and tax" />
-              <DetailRows editor={editor} />
-            </>
-          )}
-        </Screen>
-      </Held>
+      <Screen
+        title={draft.order ? `Order #${draft.order.number}` : 'New sale'}
+        subtitle={kept && !isEmpty ? 'Draft kept on this phone' : undefined}
+        body="scroll"
+        onSave={() => void save()}
+        saving={sending === 'save'}
+        menu={menu}
+        footer={<CartFooter totals={editor.totals} action={pay} />}
+      >
+        <Stack padding="md">
+          {sources.order && <ChangedElsewhere open={open} latest={sources.order} />}
+          <SaleCard open={open} partyTitle={sources.party?.title} />
+          {offer}
+        </Stack>
+        {isEmpty ? (
+          <EmptyState
+            icon="cart-outline"
+            title="Nothing in the cart"
+            message="Choose or scan what you sell."
+            action={pick}
+          />
+        ) : (
+          <>
+            <SectionHeader title="Products" figure={countOf(draft.cart.lines.length, 'line')} />
+            <CartLines editor={editor} halfPriceItems={sources.contact?.halfPriceItems} />
+            <ListRow icon="plus" iconTone="primary" title={pick.label} onPress={pick.onPress} />
+            <SectionHeader title="Savings" />
+            <RewardRows editor={editor} host={sources.contact} />
+            <CartCoupons editor={editor} />
+            <SectionHeader title="Delivery and tax" />
+            <DetailRows editor={editor} />
+          </>
+        )}
+      </Screen>
+
       <CartPicker
         editor={editor}
         visible={picking}

@@ -1,6 +1,6 @@
 import { sampleContact, sampleProduct } from '@direct-sales/stand-ins';
 import { EMPTY_CART, setProductQty } from '../../../components/cart';
-import type { BuilderParams } from '../../../navigation/features/selling';
+import type { BuilderParams } from '../../../navigation/params/selling';
 import type { Draft } from '../../../store/drafts';
 import { withRewards } from './rewards';
 import { findDraft, startingDraft, withCustomer } from './starting';

@@ -1,7 +1,7 @@
 import type { CatalogItem, Contact } from '@direct-sales/contract';
 import type { Order } from '@direct-sales/domain';
 import { cartFromLines, cartFromOrder, EMPTY_CART, withoutRewards } from '../../../components/cart';
-import type { BuilderParams } from '../../../navigation/features/selling';
+import type { BuilderParams } from '../../../navigation/params/selling';
 import type { Draft, Guest } from '../../../store/drafts';
 
 /** The records that the builder's params name. */

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef } from 'react';
 import { qtyInCart, setProductQty, useCart, type CartEditor, type EditCart } from '../../../components/cart';
-import type { BuilderParams } from '../../../navigation/features/selling';
+import type { BuilderParams } from '../../../navigation/params/selling';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useAppDispatch, useUser } from '../../../store';
 import { afterPaint } from '../../../store/after-paint';

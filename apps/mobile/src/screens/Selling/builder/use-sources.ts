@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { BuilderParams } from '../../../navigation/features/selling';
+import type { BuilderParams } from '../../../navigation/params/selling';
 import { savedRows, useAppDispatch, useIsOffline, useRead, type Read } from '../../../store';
 import type { Draft } from '../../../store/drafts';
 import type { Sources } from './starting';

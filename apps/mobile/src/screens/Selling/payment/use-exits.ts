@@ -1,6 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { actionObstacle, type Order } from '@direct-sales/domain';
-import type { BuilderParams } from '../../../navigation/features/selling';
+import type { BuilderParams } from '../../../navigation/params/selling';
 import { useAppNavigation } from '../../../navigation/hooks';
 
 export interface Exits {

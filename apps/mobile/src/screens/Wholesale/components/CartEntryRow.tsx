@@ -1,5 +1,5 @@
 import { formatMoney, sumOf, type CartTag, type OrderLine } from '@direct-sales/domain';
-import { Button, Grow, Inline, ListRow, steady, Text, type BadgeProps, type Tone } from '@direct-sales/ui-kit';
+import { Button, Grow, Inline, ListRow, Text, type BadgeProps, type Tone } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { ProductPicture } from '../../../components';
 import { CART_TAG_LABELS } from '../../../components/order-words';
@@ -32,7 +32,7 @@ interface Props {
 }
 
 /** A product in the wholesale cart, with a chip for each reason that it is there. */
-export const CartEntryRow = steady(function CartEntryRow({ entry, leftOut, onPutBack, onPress }: Props): ReactElement {
+export function CartEntryRow({ entry, leftOut, onPutBack, onPress }: Props): ReactElement {
   const navigation = useAppNavigation();
   const { change } = useRowChanges();
   const { productId, name, lines, refillNeed, refillQty } = entry;
@@ -80,7 +80,7 @@ export const CartEntryRow = steady(function CartEntryRow({ entry, leftOut, onPut
       below={notes.length > 0 && notes}
     />
   );
-});
+}
 
 interface NoteProps {
   text: string;

@@ -1,0 +1,5 @@
+export type ContactsParams = {
+  Contacts: undefined;
+  ContactDetail: { contactId: string };
+  ContactEditor: { contactId?: string } | undefined;
+};

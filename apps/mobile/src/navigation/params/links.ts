@@ -1,0 +1,5 @@
+export type LinksParams = {
+  Links: undefined;
+  LinkDetail: { linkId: string };
+  LinkEditor: { linkId?: string; partyId?: string } | undefined;
+};

@@ -1,0 +1,3 @@
+export type MessagesParams = {
+  ReadyToSend: undefined;
+};

@@ -1,0 +1,5 @@
+export type SignedOutParams = {
+  SignIn: undefined;
+  SignUp: undefined;
+  ResetPassword: undefined;
+};

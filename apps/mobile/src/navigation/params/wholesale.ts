@@ -1,0 +1,5 @@
+export type WholesaleParams = {
+  WholesaleCart: undefined;
+  OrderPlaced: { orderId: string };
+  Receive: { orderId: string };
+};
