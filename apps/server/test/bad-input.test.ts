@@ -4,7 +4,8 @@ import { describe, expect, test } from 'vitest';
 import { PUBLIC_PAGES } from '../src/pages';
 import { leavesOf, replaced } from './support/leaves';
 import { planParty } from './support/parties';
-import { sampleRequest, visitorChat } from './support/route-samples';
+import { sampleRequest } from './support/route-samples';
+import { visitorChat } from './support/route-samples/chat';
 import { useServer } from './support/server';
 import { openShop } from './support/shop';
 

@@ -2,11 +2,12 @@ import { sql, type Kysely } from 'kysely';
 import { OperatorError } from '../operator-error';
 import type { Database } from './database';
 import { firstRelease } from './migrations/001-first-release';
+import { secondRelease } from './migrations/002-second-release';
 import { SchemaBuilder } from './migrations/schema-builder';
 import type { Tables } from './tables';
 
 /** In order. A released migration never changes. A database's version is the number of these that it has had. */
-const MIGRATIONS = [firstRelease];
+const MIGRATIONS = [firstRelease, secondRelease];
 
 export const LATEST_VERSION = MIGRATIONS.length;
 

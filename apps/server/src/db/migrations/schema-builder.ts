@@ -6,11 +6,16 @@ type ColumnType = 'text' | 'int' | 'bytes';
 /** A trailing `?` allows null. */
 type Columns = Record<string, ColumnType | `${ColumnType}?`>;
 
+/** A column that allows null starts as null. Any other needs the value that existing rows get. */
+type NewColumns = Record<string, `${ColumnType}?` | ['text', string] | ['int', number]>;
+
+const BATCH_ROWS = 200;
+
 /** Tables and indexes in the SQL that SQLite and PostgreSQL share. */
 export class SchemaBuilder {
   constructor(
     readonly db: Kysely<unknown>,
-    private readonly kind: Database['kind'],
+    readonly kind: Database['kind'],
   ) {}
 
   /** A table whose rows belong to no account. */
@@ -39,21 +44,66 @@ export class SchemaBuilder {
     await index.execute();
   }
 
+  async addColumns(table: string, columns: NewColumns): Promise<void> {
+    for (const [name, column] of Object.entries(columns)) {
+      const [type, value] = typeof column === 'string' ? [column] : column;
+      await this.db.schema
+        .alterTable(table)
+        .addColumn(name, this.dataType(type), (added) =>
+          value === undefined ? added : added.notNull().defaultTo(value),
+        )
+        .execute();
+    }
+  }
+
+  /** Every row of a table, a few at a time, in the order of `key`, which must be its whole primary key. */
+  async *batches<Row extends object>(table: string, key: (keyof Row & string)[]): AsyncGenerator<Row[]> {
+    const columns = sql.join(key.map((column) => sql.id(column)));
+    let after = sql`true`;
+    for (;;) {
+      const { rows } = await sql<Row>`select * from ${sql.id(table)} where ${after}
+        order by ${columns} limit ${sql.lit(BATCH_ROWS)}`.execute(this.db);
+      const last = rows.at(-1);
+      if (!last) return;
+      yield rows;
+      after = sql`(${columns}) > (${sql.join(key.map((column) => last[column]))})`;
+    }
+  }
+
+  /** Replaces the JSON in a column, row by row. `key` is the table's whole primary key. */
+  async rewrite<Stored>(
+    table: string,
+    key: string[],
+    column: string,
+    change: (stored: Stored, row: Record<string, unknown>) => object,
+  ): Promise<void> {
+    const columns = sql.join(key.map((name) => sql.id(name)));
+    for await (const rows of this.batches<Record<string, unknown>>(table, key)) {
+      for (const row of rows) {
+        const before = row[column];
+        if (typeof before !== 'string') continue;
+        const after = JSON.stringify(change(JSON.parse(before) as Stored, row));
+        if (after === before) continue;
+        await sql`update ${sql.id(table)} set ${sql.id(column)} = ${after}
+          where (${columns}) = (${sql.join(key.map((name) => row[name]))})`.execute(this.db);
+      }
+    }
+  }
+
+  private dataType(type: Columns[string]): ColumnDataType {
+    const types = { text: 'text', int: 'bigint', bytes: this.kind === 'sqlite' ? 'blob' : 'bytea' } as const;
+    return types[type.replace('?', '') as ColumnType];
+  }
+
   private withColumns(
     start: CreateTableBuilder<string, string>,
     name: string,
     key: string[],
     columns: Columns,
   ): CreateTableBuilder<string, string> {
-    const types: Record<ColumnType, ColumnDataType> = {
-      text: 'text',
-      int: 'bigint',
-      bytes: this.kind === 'sqlite' ? 'blob' : 'bytea',
-    };
     let table = start;
     for (const [column, type] of Object.entries(columns)) {
-      const dataType = types[type.replace('?', '') as ColumnType];
-      table = table.addColumn(column, dataType, (builder) => (type.endsWith('?') ? builder : builder.notNull()));
+      table = table.addColumn(column, this.dataType(type), (added) => (type.endsWith('?') ? added : added.notNull()));
     }
     return table.addPrimaryKeyConstraint(`${name}Key`, key);
   }

@@ -1,0 +1,18 @@
+import { inDays, paid, stocked, type Samples } from './records';
+
+export const inventorySamples: Samples = {
+  getInventoryItem: async (shop) => ({ params: { productId: await stocked(shop) } }),
+  getItemInsight: async (shop) => ({ params: { productId: (await paid(shop)).lines[0]!.productId } }),
+  getShelfValue: async () => ({ query: { date: inDays(-30) } }),
+  setMinimum: async (shop) => ({ params: { productId: await stocked(shop) }, body: { minQty: 4 } }),
+  setMinimums: async (shop) => ({ body: { productIds: [await stocked(shop)], minQty: 4 } }),
+  listStockMoves: async (shop) => ({ query: { productId: await stocked(shop) } }),
+  addStockMove: async (shop) => ({
+    body: {
+      productId: await stocked(shop),
+      kind: 'count',
+      counted: 7,
+      countedAt: new Date(Date.now() + 1000).toISOString(),
+    },
+  }),
+};
