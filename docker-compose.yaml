@@ -4,13 +4,14 @@ services:
     build: .
     restart: unless-stopped
     # Only this computer can reach it. Put an HTTPS proxy in front, and set TRUST_PROXY=1.
-    ports: ['127.0.0.1:3000:3000']
+    ports: ['127.0.0.1:${PORT:-3000}:3000']
+    env_file: .env
+    # These describe the container, so they go before what .env says.
     environment:
+      HOST: 0.0.0.0
+      PORT: 3000
+      DATA_DIR: /data
       DATABASE_URL: postgres://direct_sales:${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD}@postgres/direct_sales
-      PUBLIC_URL: ${PUBLIC_URL:-}
-      SMTP_URL: ${SMTP_URL:-}
-      MAIL_FROM: ${MAIL_FROM:-}
-      TRUST_PROXY: ${TRUST_PROXY:-0}
     volumes: ['backups:/data']
     stop_grace_period: 45s
     depends_on:

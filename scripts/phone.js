@@ -17,6 +17,9 @@ const serverUrl = `http://${address}:${process.env.PORT || 3000}`;
 
 await import('./start.js');
 console.log(`The server and Metro are open to everyone on this network, at ${address}, without encryption.`);
+console.log(`Any phone: open ${serverUrl}/app/ in its browser.`);
+console.log('Android: scan the QR code below with Expo Go.');
+console.log('iPhone: Expo Go asks for an Expo account. The browser and your own build do not (docs/phone.md).');
 
 const metro = spawn(process.execPath, ['expo.js', 'start'], {
   cwd: join(ROOT, 'apps/mobile'),

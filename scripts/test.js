@@ -1,12 +1,23 @@
 import { install } from './lib/install.js';
-import { run } from './lib/run.js';
+import { run, runSideBySide } from './lib/run.js';
 
 install();
 run('node scripts/build.js server');
-run('npx vitest run');
-run('npm test -w apps/mobile');
+runSideBySide({ server: 'npx vitest run', app: 'npm test -w apps/mobile' });
+
+if (process.argv.includes('no-browser')) {
+  console.log('The browser tests were left out, as asked.');
+  process.exit();
+}
 
 const { tsImport } = await import('tsx/esm/api');
 const { findChromium } = await tsImport('../e2e/support/chromium.ts', import.meta.url);
-if (findChromium() || process.env.CI) run('npm run test:browser');
-else console.log('Skipped the browser tests: no Chromium was found. Install it, or name it in CHROMIUM_PATH.');
+if (!findChromium()) {
+  console.error('The other tests passed, but the browser tests need Chromium, and none was found.');
+  console.error(
+    'Run `npx playwright install chromium`, or name one in CHROMIUM_PATH. To go without: `npm test no-browser`.',
+  );
+  process.exit(1);
+}
+// These wait for screens to be drawn, so nothing else runs beside them.
+run('npm run test:browser');

@@ -1,5 +1,10 @@
-// Fits the generated iOS and Android projects to a self-hosted server and to local notifications.
-const { AndroidConfig, withAndroidManifest, withEntitlementsPlist } = require('expo/config-plugins');
+// Fits the generated iOS and Android projects to a self-hosted server, local notifications and a whole offline copy.
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withEntitlementsPlist,
+  withGradleProperties,
+} = require('expo/config-plugins');
 
 /** An Android release refuses plain http. It is allowed only in a build made for such a server. */
 function withCleartextForPlainServer(config) {
@@ -18,5 +23,14 @@ function withoutRemotePush(config) {
   });
 }
 
+/** AsyncStorage on Android refuses to grow past 6 MB, which a large catalog does. */
+function withRoomForTheCatalog(config) {
+  return withGradleProperties(config, (mod) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    mod.modResults = [...mod.modResults.filter((item) => item.key !== key), { type: 'property', key, value: '200' }];
+    return mod;
+  });
+}
+
 // Plugins' changes run last to first, so this one stands first in app.json.
-module.exports = (config) => withoutRemotePush(withCleartextForPlainServer(config));
+module.exports = (config) => withoutRemotePush(withCleartextForPlainServer(withRoomForTheCatalog(config)));
