@@ -50,9 +50,12 @@ test('she adds chat hours for several days, up to midnight, and removes one', as
   await taps.on('Until, 5:00 PM');
   await choose('Half of the day', 'AM');
   await taps.on('Done');
-  await taps.on('Save hours');
-  await expect(shown(page, 'The end must come after the start.')).toBeVisible();
   await taps.on('Until, 5:00 AM');
+  await choose('Hour', '9');
+  await taps.on('Done');
+  await taps.on('Save hours');
+  await expect(shown(page, 'The end must differ from the start.')).toBeVisible();
+  await taps.on('Until, 9:00 AM');
   await choose('Hour', '12');
   await taps.on('Done');
   await taps.on('Save hours');

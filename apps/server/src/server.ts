@@ -7,7 +7,7 @@ import { createApp } from './create-app';
 import { createHttp } from './http';
 import { startJobs } from './jobs/scheduler';
 import { attachRealtime } from './realtime';
-import { finishMailing } from './services/messages/delivery';
+import { finishMailing, mailOutbox } from './services/messages/delivery';
 
 export interface RunningServer {
   app: App;
@@ -40,6 +40,7 @@ export async function startServer(config: Config): Promise<RunningServer> {
     const work = handle(request, response).finally(() => underWay.delete(work));
     underWay.add(work);
   });
+  app.events.on('mailQueued', () => void mailOutbox(app));
   const realtime = await attachRealtime(app, http);
   const jobs = await startJobs(app);
   await once(http.listen(config.port, config.host), 'listening');

@@ -27,3 +27,4 @@ export * from './stock/selling';
 export * from './stock/shelf';
 export * from './text';
 export * from './typed-numbers';
+export * from './ways-to-pay';

@@ -148,6 +148,7 @@ export function sampleConversation(changes: Partial<Conversation> = {}): Convers
     lastText: 'Is the balm in stock?',
     unread: 0,
     cartOrderId: null,
+    blocked: false,
     ...changes,
   };
 }

@@ -14,6 +14,7 @@ export function forwardAppEvents({ events }: App, io: ChatServer): void {
     // An empty list of rooms would mean every socket.
     if (tokenHashes.length > 0) io.in(tokenHashes.map(rooms.session)).disconnectSockets(true);
   });
+  events.on('conversationEnded', (id) => io.in(rooms.visitor(id)).disconnectSockets(true));
   events.on('accountDeleted', (accountId) => {
     io.in([rooms.consultant(accountId), rooms.visitors(accountId)]).disconnectSockets(true);
   });

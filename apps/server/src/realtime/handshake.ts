@@ -3,7 +3,7 @@ import { handshakeSchema } from '@direct-sales/contract';
 import Koa from 'koa';
 import type { App } from '../app';
 import { openBooks, originOf, type Books } from '../db/books';
-import { Unauthorized } from '../errors';
+import { NotFound, Unauthorized } from '../errors';
 import { authenticate } from '../services/accounts/sessions';
 import { findVisit } from '../services/chat/entry';
 import type { Caller, ChatSocket } from './sockets';
@@ -25,7 +25,8 @@ export function createIdentifier(app: App): (socket: ChatSocket) => Promise<Call
       const { books, tokenHash } = await authenticate(app, auth.token, origin);
       return { side: 'consultant', accountId: books.account.id, ip, origin, token: auth.token, tokenHash };
     }
-    const { accountId, id } = (await findVisit(app, auth.visitor, origin)).conversation;
+    const { accountId, id, blocked } = (await findVisit(app, auth.visitor, origin)).conversation;
+    if (blocked) throw new NotFound('conversation');
     return { side: 'visitor', accountId, ip, origin, conversationId: id };
   };
 }

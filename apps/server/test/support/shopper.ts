@@ -17,7 +17,7 @@ export class Shopper {
   ) {}
 
   async open(address: string, init: RequestInit = {}): Promise<ShownPage> {
-    const { pathname, search } = new URL(address);
+    const { pathname, search } = new URL(address, this.server.url);
     const url = this.server.url + pathname + search;
     const headers = { cookie: this.cookie, 'user-agent': this.userAgent };
     const response = await fetch(url, { ...init, headers, redirect: 'manual' });

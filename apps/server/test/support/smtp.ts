@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll } from 'vitest';
@@ -19,17 +19,25 @@ interface TestSmtp {
   mailTo(address: string): ReceivedMail[];
   /** Recipients to turn away, each with its SMTP code. */
   refusals: Map<string, number>;
+  /** How it behaves to everyone. `beforeAnswer` runs once a recipient is named, and holds the answer up. */
+  trouble: { wrongPassword?: boolean; drops?: boolean; beforeAnswer?: () => Promise<unknown> };
 }
 
 /** A real SMTP server on the loopback address, for one test file. */
 export function useSmtp(): TestSmtp {
   const received: ReceivedMail[] = [];
   const refusals = new Map<string, number>();
+  const trouble: TestSmtp['trouble'] = {};
+  const sockets = new Set<Socket>();
   const smtp = new SMTPServer({
-    authOptional: true,
+    allowInsecureAuth: true,
+    onAuth: ({ username }, _session, done) =>
+      done(trouble.wrongPassword ? new Error('Wrong password') : null, { user: username }),
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
-    onRcptTo({ address }, _session, done) {
+    async onRcptTo({ address }, _session, done) {
+      await trouble.beforeAnswer?.();
+      if (trouble.drops) return sockets.forEach((socket) => socket.destroy());
       const responseCode = refusals.get(address);
       done(responseCode ? Object.assign(new Error('Refused'), { responseCode }) : null);
     },
@@ -41,15 +49,17 @@ export function useSmtp(): TestSmtp {
       }, done);
     },
   });
+  smtp.server.on('connection', (socket) => sockets.add(socket));
   beforeAll(() => once(smtp.listen(0, '127.0.0.1'), 'listening'));
   afterAll(() => new Promise<void>((resolve) => smtp.close(resolve)));
   return {
     settings: () => ({
-      SMTP_URL: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+      SMTP_URL: `smtp://shop:secret@127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
       PUBLIC_URL: 'https://shop.example.com',
     }),
     mailTo: (address) => received.filter(({ to }) => to.includes(address)),
     refusals,
+    trouble,
   };
 }
 

@@ -26,7 +26,15 @@ const chatBlockSchema = z
     start: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time, like 09:00.'),
     end: z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Enter a time, like 17:00.'),
   })
-  .refine((block) => block.start < block.end, { path: ['end'], error: 'The end must come after the start.' });
+  .refine((block) => block.start !== block.end, { path: ['end'], error: 'The end must differ from the start.' })
+  .describe('One that ends before it starts runs past midnight');
+
+export const MAX_WAYS_TO_PAY = 8;
+
+export const wayToPaySchema = z.object({
+  name: requiredText(40, 'Enter a name, like Venmo.'),
+  address: requiredText(300, 'Enter your link or handle.').describe('A link or handle. The server never calls it'),
+});
 
 export const settingsSchema = z
   .object({
@@ -38,6 +46,7 @@ export const settingsSchema = z
     shippingRateCents: priceField,
     taxPercent: percentField,
     paymentInstructions: optionalText(1000).unwrap(),
+    waysToPay: z.array(wayToPaySchema).max(MAX_WAYS_TO_PAY, `List at most ${MAX_WAYS_TO_PAY} ways.`),
     chatBlocks: z.array(chatBlockSchema).max(70),
     biometricEnabled: z.boolean(),
   })
@@ -54,6 +63,7 @@ export const DEFAULT_SETTINGS: Settings = {
   shippingRateCents: 0,
   taxPercent: 0,
   paymentInstructions: null,
+  waysToPay: [],
   chatBlocks: [],
   biometricEnabled: false,
 };

@@ -31,6 +31,7 @@ export const conversationSchema = z
     lastText: z.string().nullable().describe('How its last message begins'),
     unread: z.int(),
     cartOrderId: z.string().nullable(),
+    blocked: z.boolean().describe('Its visitor can no longer write'),
   })
   .meta({ id: 'Conversation' });
 export type Conversation = z.infer<typeof conversationSchema>;
@@ -81,6 +82,9 @@ export type SalesPage = z.infer<typeof salesPageSchema>;
 const conversationQuery = pageQuery.extend({ partyId: idField.optional(), unread: flagField.optional() });
 export type ConversationQuery = z.output<typeof conversationQuery>;
 
+const conversationChangeSchema = z.object({ contactId: idField.nullable(), blocked: z.boolean() }).partial();
+export type ConversationChange = z.output<typeof conversationChangeSchema>;
+
 export const chatRoutes = defineRoutes({
   listConversations: {
     method: 'GET',
@@ -98,9 +102,14 @@ export const chatRoutes = defineRoutes({
   updateConversation: {
     method: 'PATCH',
     path: '/conversations/:id',
-    summary: 'Say which contact the visitor is. A cart that can still change follows',
-    body: z.object({ contactId: idField.nullable() }),
+    summary: 'Block the visitor, or say which contact she is. A cart that can still change follows',
+    body: conversationChangeSchema,
     response: conversationSchema,
+  },
+  deleteConversation: {
+    method: 'DELETE',
+    path: '/conversations/:id',
+    summary: 'Delete a conversation with its messages. Its orders stay',
   },
   listChatMessages: {
     method: 'GET',

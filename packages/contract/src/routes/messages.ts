@@ -3,9 +3,13 @@ import { flagField } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import { defineRoutes } from '../route';
 
+const messageKindSchema = z.enum(['invoice', 'invoiceReminder', 'partyReminder']);
+export type MessageKind = z.infer<typeof messageKindSchema>;
+
 const messageSchema = z
   .object({
     id: z.string(),
+    kind: messageKindSchema,
     refId: z.string().describe('The invoice, RSVP or other thing that it is about'),
     name: z.string(),
     email: z.string().nullable(),
@@ -17,6 +21,7 @@ const messageSchema = z
       .describe('`ready` waits for her to send it; `queued` and `mailing` are with the server'),
     problem: z.string().nullable().describe('Why the server did not mail it, where it could have'),
     createdAt: z.iso.datetime(),
+    openedAt: z.iso.datetime().nullable().describe('When she opened it in her own mail or text app'),
     sentAt: z.iso.datetime().nullable(),
   })
   .meta({ id: 'OutgoingMessage' });
@@ -38,9 +43,15 @@ export const messageRoutes = defineRoutes({
   listOutbox: {
     method: 'GET',
     path: '/outbox',
-    summary: 'Her invoices and reminders as messages, newest first',
+    summary: 'Her invoices and reminders as messages, newest first. Those that wait read as they would be sent now',
     query: outboxQuery,
     response: pageOf(messageSchema),
+  },
+  openMessage: {
+    method: 'POST',
+    path: '/outbox/:id/open',
+    summary: 'Write a message afresh for her own mail or text app. For one that has gone out, this makes a new one',
+    response: messageSchema,
   },
   markMessage: {
     method: 'PATCH',

@@ -18,6 +18,7 @@ const SENT: Invoice = { ...DRAFT, status: 'sent', frozen: true, sentAt: AT, next
 const QUEUED: OutgoingMessage = {
   ...{ id: 'message', refId: 'invoice', name: 'Maya Chen', email: 'maya@example.com', phone: null },
   ...{ subject: 'Invoice', text: 'Hello', status: 'queued', problem: null, createdAt: AT, sentAt: null },
+  ...{ kind: 'invoice', openedAt: null },
 };
 
 test('an empty list leads to the editor, which asks for a customer', async () => {

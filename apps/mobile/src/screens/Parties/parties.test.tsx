@@ -98,7 +98,9 @@ test('a message that the server could not mail says why, and offers only the way
   const message: OutgoingMessage = {
     ...{
       id: 'message',
+      kind: 'partyReminder',
       refId: '1',
+      openedAt: null,
       name: 'Ann Lee',
       email: 'ann@example.com',
       phone: null,

@@ -15,6 +15,7 @@ export interface ConversationRow {
   lastText: string | null;
   unread: number;
   cartOrderId: string | null;
+  blocked: number;
 }
 
 export interface ChatMessageRow extends Omit<ChatMessage, 'at'> {

@@ -5,6 +5,7 @@ import { chatPagePath, findVisit } from '../../services/chat/entry';
 import { salesPagePath } from '../../services/chat/sales-page';
 import { Layout } from '../Layout';
 import type { PublicPage } from '../page';
+import { ChatHours } from './ChatHours';
 
 const script = readPublicFile('chat.js');
 
@@ -12,10 +13,18 @@ const script = readPublicFile('chat.js');
 export const chatPage: PublicPage = {
   path: chatPagePath(':secret'),
   script,
-  async get({ app, origin, param }) {
+  async get({ app, ctx, origin, param }) {
     const { books, conversation } = await findVisit(app, param('secret'), origin);
     const { account } = books;
     const name = account.settings.displayName;
+    if (conversation.blocked) {
+      ctx.status = 410;
+      return (
+        <Layout title={`Chat with ${name}`} account={account}>
+          <p class="card">This chat has ended.</p>
+        </Layout>
+      );
+    }
     const online = isChatOnline(account.settings, books.now);
     return (
       <Layout title={`Chat with ${name}`} account={account}>
@@ -23,9 +32,12 @@ export const chatPage: PublicPage = {
           <p id="online" class="card success" hidden={!online}>
             <strong>Online.</strong> You are chatting as {conversation.visitorName}.
           </p>
-          <p id="offline" class="card" hidden={online}>
-            <strong>Offline.</strong> Leave a message, and come back to this page for the answer.
-          </p>
+          <div id="offline" class="card" hidden={online}>
+            <p>
+              <strong>Offline.</strong> Leave a message, and come back to this page for the answer.
+            </p>
+            <ChatHours books={books} />
+          </div>
         </div>
         <div
           id="messages"

@@ -2,7 +2,7 @@ import { chatRequestSchema, idField } from '@direct-sales/contract';
 import type { JSX } from 'preact';
 import type { Books } from '../../db/books';
 import { readPublicFile } from '../../public-files';
-import { chatPagePath, requestChat } from '../../services/chat/entry';
+import { chatPagePath, findOwnChat, requestChat } from '../../services/chat/entry';
 import { loadSalesPage, openBooksBySlug, salesPagePath } from '../../services/chat/sales-page';
 import { listOpenParties } from '../../services/parties/public';
 import { DAY } from '../../time';
@@ -20,16 +20,18 @@ const script = readPublicFile('welcome.js');
 
 const openShop = (visit: Visit): Promise<Books> => openBooksBySlug(visit.app, visit.param('slug'), visit.origin);
 
-async function show({ ctx }: Visit, books: Books, form = BLANK_FORM, problem?: string): Promise<JSX.Element> {
+const secretOf = ({ ctx }: Visit): string | undefined => idField.safeParse(ctx.cookies.get(CHAT_COOKIE)).data;
+
+async function show(visit: Visit, books: Books, form = BLANK_FORM, problem?: string): Promise<JSX.Element> {
   const page = await loadSalesPage(books);
   const parties = page.showParties ? await listOpenParties(books) : [];
-  const secret = idField.safeParse(ctx.cookies.get(CHAT_COOKIE)).data;
+  const own = await findOwnChat(books, secretOf(visit));
   return (
     <Layout title={`Shop with ${books.account.settings.displayName}`} account={books.account}>
       {page.videoUrl && (
         <video src={page.videoUrl} aria-label="Welcome video" width={576} preload="metadata" controls playsinline />
       )}
-      <ChatEntry {...{ books, form, problem }} ownChat={secret ? chatPagePath(secret) : null} open={!page.videoUrl} />
+      <ChatEntry {...{ books, form, problem, own }} open={!page.videoUrl} />
       <Showcase {...{ books, page, parties }} />
       {page.videoUrl && <script type="module" dangerouslySetInnerHTML={{ __html: script }} />}
     </Layout>
@@ -46,7 +48,7 @@ export const salesPage: PublicPage = {
       visit,
       async () => {
         const request = chatRequestSchema.parse(visit.form);
-        const secret = await books.transact((tx) => requestChat(tx, request));
+        const secret = await books.transact((tx) => requestChat(tx, request, secretOf(visit)));
         const path = salesPagePath(books.account.slug);
         visit.ctx.cookies.set(CHAT_COOKIE, secret, { path, maxAge: CHAT_COOKIE_MS, sameSite: 'lax' });
         return { redirect: chatPagePath(secret) };

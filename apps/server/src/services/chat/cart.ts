@@ -1,4 +1,4 @@
-import type { ChatMessage, Conversation, EventPayload } from '@direct-sales/contract';
+import type { ChatMessage, Conversation, ConversationChange, EventPayload } from '@direct-sales/contract';
 import { actionObstacle, assertAction, Conflict, type Order } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import type { ConversationRow } from '../../db/tables/chat';
@@ -8,6 +8,7 @@ import { createOrder, currentOrder, updateOrder } from '../orders/building';
 import { announce } from './announce';
 import { loadConversation, loadConversationRow } from './conversations';
 import { postMessage } from './messages';
+import { setBlocked } from './moderation';
 import { toVisitorCart } from './visitor-cart';
 
 export async function loadChatCart(books: Books, { cartOrderId }: ConversationRow): Promise<Order | null> {
@@ -41,10 +42,19 @@ export async function sendCartLink(tx: Transaction, request: EventPayload<'cart:
   return postMessage(tx, { ...request, sender: 'consultant', text: 'Here is your cart.', cartUrl });
 }
 
-export async function linkContact(tx: Transaction, id: string, contactId: string | null): Promise<Conversation> {
+async function linkContact(tx: Transaction, id: string, contactId: string | null): Promise<void> {
   const cart = await loadChatCart(tx, await loadConversationRow(tx, id));
   if (contactId) await loadContact(tx, contactId);
   if (isEditable(cart)) await updateOrder(tx, cart.id, { contactId });
   await tx.update('conversations').set({ contactId }).where('id', '=', id).execute();
+}
+
+export async function updateConversation(
+  tx: Transaction,
+  id: string,
+  change: ConversationChange,
+): Promise<Conversation> {
+  if (change.contactId !== undefined) await linkContact(tx, id, change.contactId);
+  if (change.blocked !== undefined) await setBlocked(tx, id, change.blocked);
   return loadConversation(tx, id);
 }

@@ -17,6 +17,7 @@ async function withNames(books: Books, rows: ConversationRow[]): Promise<Convers
   const parties = await books.select('parties').select(['id', 'title']).where('id', 'in', ids('partyId')).execute();
   return rows.map(({ accountId, secret, entryKey, lastSeq, lastMessageAt, ...conversation }) => ({
     ...conversation,
+    blocked: Boolean(conversation.blocked),
     contactName: contacts.find(({ id }) => id === conversation.contactId)?.name ?? null,
     partyTitle: parties.find(({ id }) => id === conversation.partyId)?.title ?? null,
     lastMessageAt: iso(lastMessageAt),

@@ -18,7 +18,7 @@ async function openConversation(tx: Transaction, { key, ...visitor }: Entry): Pr
     .executeTakeFirst();
   if (known) return known;
   const fresh = { id: newId(), secret: newSecret() };
-  const blank = { lastSeq: 0, lastMessageAt: tx.now, lastText: null, unread: 0, cartOrderId: null };
+  const blank = { lastSeq: 0, lastMessageAt: tx.now, lastText: null, unread: 0, cartOrderId: null, blocked: 0 };
   await tx.insert('conversations', [{ ...fresh, ...blank, ...visitor, entryKey: key }]);
   return fresh;
 }
@@ -33,10 +33,15 @@ export async function openGuestConversation(tx: Transaction, guest: Entry): Prom
   return { url: tx.origin + chatPagePath(secret) };
 }
 
-/** Starts a conversation from the sales page with its first message, and gives its secret. */
-export async function requestChat(tx: Transaction, { key, name, text }: ChatRequest): Promise<string> {
+/** The conversation of hers that a secret opens, unless she has deleted it. */
+export async function findOwnChat(books: Books, secret?: string): Promise<ConversationRow | undefined> {
+  return (await books.find('conversations', 'secret', secret ? [secret] : []))[0];
+}
+
+/** Takes a message from the sales page, into the conversation that the browser has or a new one, and gives its secret. */
+export async function requestChat(tx: Transaction, { key, name, text }: ChatRequest, own?: string): Promise<string> {
   const entry = { partyId: null, contactId: null, visitorName: name, key: `page:${key}` };
-  const { id, secret } = await openConversation(tx, entry);
+  const { id, secret } = (await findOwnChat(tx, own)) ?? (await openConversation(tx, entry));
   await postMessage(tx, { conversationId: id, clientId: key, sender: 'visitor', text });
   return secret;
 }
@@ -50,4 +55,10 @@ export async function findVisit(
   const bySecret = app.database.reader.selectFrom('conversations').selectAll().where('secret', '=', secret);
   const conversation = found(await bySecret.executeTakeFirst(), 'conversation');
   return { books: await openBooks(app, conversation.accountId, origin), conversation };
+}
+
+/** The way back to a conversation from the page of its cart, while its visitor can still write. */
+export async function chatPathOf(books: Books, conversationId: string | null): Promise<string | null> {
+  const [conversation] = await books.find('conversations', 'id', conversationId ? [conversationId] : []);
+  return conversation && !conversation.blocked ? chatPagePath(conversation.secret) : null;
 }

@@ -1,4 +1,5 @@
 import type { ChatMessage, Page, PageQuery } from '@direct-sales/contract';
+import { Conflict } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import { countRows } from '../../db/count';
 import { mapPage, readPage } from '../../db/paging';
@@ -29,6 +30,10 @@ export async function postMessage(tx: Transaction, message: NewMessage): Promise
     .where('sender', '=', sender)
     .executeTakeFirst();
   if (stored) return toMessage(stored);
+  if (conversation.blocked) {
+    const why = sender === 'visitor' ? 'This chat has ended.' : 'You blocked this visitor. Unblock the chat to write.';
+    throw new Conflict('chatBlocked', why);
+  }
 
   const row = { conversationId, seq: conversation.lastSeq + 1, clientId, sender, text, cartUrl, at: tx.now };
   const lastText = [...text.replace(/\s+/g, ' ')].slice(0, PREVIEW_LENGTH).join('');

@@ -1,6 +1,5 @@
 import { InvalidInput, type Fulfillment, type Order } from '@direct-sales/domain';
 import type { OrderFollower } from '../orders/follower';
-import { rewriteUnsent } from './letters';
 import { loadInvoiceRow, saveInvoice } from './standing';
 
 /** The one method of lines that were entered anew. Lines that a shortage has split keep their ids, and are let be. */
@@ -18,5 +17,4 @@ export const followInvoice: OrderFollower = async (tx, before, after) => {
   if (!after.contactId) throw new InvalidInput('contactId', 'An invoice needs a customer.');
   const invoice = await loadInvoiceRow(tx, after.invoiceId);
   await saveInvoice(tx, { ...invoice, fulfillment: enteredFulfillment(before, after) ?? invoice.fulfillment }, after);
-  if (after.balanceCents !== before.balanceCents) await rewriteUnsent(tx, invoice, after);
 };

@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import type { App } from '../../app';
 import type { Transaction } from '../../db/books';
 import { loadOrder } from '../orders/order-rows';
-import { writeToCustomer } from './letters';
 import { loadInvoiceRow, saveInvoice } from './standing';
+import { writeToCustomer } from './write-to-customer';
 
 /** The first time zone to reach each new day. */
 const EARLIEST_ZONE = 'Pacific/Kiritimati';
@@ -27,5 +27,5 @@ export async function followUp(tx: Transaction, id: string): Promise<void> {
   const reminds = stored.nextReminderOn !== null && stored.nextReminderOn <= tx.today && payableCents(order) > 0;
   const reminded = { lastReminderAt: tx.now, nextReminderOn: nextReminderDay(stored.dueDate, tx.today) };
   await saveInvoice(tx, reminds ? { ...stored, ...reminded } : stored, order);
-  if (reminds) await writeToCustomer(tx, stored, order, 'reminder');
+  if (reminds) await writeToCustomer(tx, id, 'invoiceReminder');
 }

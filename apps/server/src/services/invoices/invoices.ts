@@ -9,8 +9,8 @@ import { createOrder, currentOrder, toLineInput, updateOrder } from '../orders/b
 import { loadOrder } from '../orders/order-rows';
 import { saveOrder } from '../orders/save-order';
 import { loadInvoice } from './invoice-rows';
-import { rewriteUnsent, writeToCustomer } from './letters';
 import { loadInvoiceRow, saveInvoice } from './standing';
+import { writeToCustomer } from './write-to-customer';
 
 const NOT_SENT = {
   status: 'draft',
@@ -43,7 +43,7 @@ export async function updateInvoice(tx: Transaction, id: string, change: Partial
   const order = await loadOrder(tx, before.orderId);
   if (dueDate && dueDate !== before.dueDate) {
     assertDueDate(dueDate, tx.today);
-    await rewriteUnsent(tx, await saveInvoice(tx, { ...before, dueDate, nextReminderOn: null }, order), order);
+    await saveInvoice(tx, { ...before, dueDate, nextReminderOn: null }, order);
   }
   if (Object.keys(entered).length > 0) {
     const { fulfillment = before.fulfillment, lines = order.lines.map(toLineInput), ...rest } = entered;
@@ -62,13 +62,8 @@ export async function sendInvoice(tx: Transaction, id: string): Promise<Invoice>
   if (before.lines.length === 0) throw new Conflict('invoiceState', 'Add an item before sending the invoice.');
 
   await saveInvoice(tx, { ...draft, sentAt: tx.now, sentOrigin: tx.origin }, before);
-  const order = await saveOrder(
-    tx,
-    before,
-    { ...before, status: 'awaitingPayment', invoiceSent: true },
-    'Invoice sent',
-  );
-  await writeToCustomer(tx, draft, order, 'invoice');
+  await saveOrder(tx, before, { ...before, status: 'awaitingPayment', invoiceSent: true }, 'Invoice sent');
+  await writeToCustomer(tx, id, 'invoice');
   return loadInvoice(tx, id);
 }
 

@@ -4,12 +4,13 @@ import {
   isLive,
   isUnpaidInvoice,
   nextReminderDay,
+  payableCents,
   type Order,
 } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import type { InvoiceRow } from '../../db/tables/invoices';
 import { found } from '../../errors';
-import { withdrawMessages } from '../messages/outbox';
+import { withdrawMessages } from '../messages/queue';
 import { notify } from '../notifications/notifications';
 
 export type StoredInvoice = Omit<InvoiceRow, 'accountId'>;
@@ -25,7 +26,8 @@ export async function saveInvoice(tx: Transaction, invoice: StoredInvoice, order
   const reminder = invoice.nextReminderOn ?? nextReminderDay(dueDate, tx.today);
   const saved = { ...invoice, status, nextReminderOn: isUnpaidInvoice(status) ? reminder : null };
   await tx.upsert('invoices', ['id'], [saved]);
-  if (status === 'paid' || status === 'void') await withdrawMessages(tx, id);
+  if (status === 'paid' || status === 'void' || (order.pendingCents > 0 && payableCents(order) === 0))
+    await withdrawMessages(tx, id);
 
   const name = `Invoice #${order.number} for ${order.contactName}`;
   if (status === 'paid' && invoice.status !== 'paid') {

@@ -1,10 +1,12 @@
 import type { App } from '../../app';
 import { openBooks, type Books, type Transaction } from '../../db/books';
 import { countRows } from '../../db/count';
-import type { OutboxRow } from '../../db/tables/messages';
 import { describeError } from '../../log';
 import { DAY, MINUTE } from '../../time';
+import { faultOf, type MailError } from './mail-faults';
 import { canMailFor, sendMail } from './mailer';
+import { changeMessage, WITHDRAWN, type StoredMessage } from './queue';
+import { wordingOf } from './writers';
 
 /** How many messages the server mails for one account in any 24 hours. */
 export const DAILY_MAIL_CAP = 200;
@@ -14,66 +16,59 @@ const RETRY_MINUTES = [1, 5, 30, 120];
 const CLAIM_LASTS = 10 * MINUTE;
 const MOST_PER_RUN = 500;
 
-type Change = Partial<Omit<OutboxRow, 'accountId' | 'id'>>;
+type Change = Partial<StoredMessage>;
 
 const handOver = (problem: string | null): Change => ({ status: 'ready', dueAt: null, problem });
 
-function change(tx: Transaction, id: string, values: Change): Promise<unknown> {
-  return tx.update('outbox').set(values).where('id', '=', id).execute();
-}
-
-async function obstacle(tx: Transaction, row: OutboxRow): Promise<Change | null> {
-  if (row.status === 'mailing') return handOver('The server stopped while mailing this. It may not have arrived.');
-  if (!canMailFor(tx.app, tx.account)) return handOver(null);
+async function obstacle(tx: Transaction, row: StoredMessage): Promise<Change | null> {
+  if (row.status === 'mailing') return handOver('Sending this e-mail was cut short. It may not have arrived.');
+  if (!row.email || !canMailFor(tx.app, tx.account)) return handOver(null);
   const others = tx.select('outbox').where('id', '!=', row.id);
   const tried = await countRows(others.where('triedAt', '>', tx.now - DAY));
-  return tried < DAILY_MAIL_CAP ? null : handOver(`The server mails at most ${DAILY_MAIL_CAP} messages a day for you.`);
+  return tried < DAILY_MAIL_CAP ? null : handOver(`At most ${DAILY_MAIL_CAP} e-mails a day are sent for you.`);
 }
 
-/** Takes a message under the account's lock, so that of several processes only one gets it. */
-async function claim(tx: Transaction, id: string): Promise<OutboxRow | null> {
-  const row = await tx
-    .select('outbox')
-    .selectAll()
-    .where('id', '=', id)
-    .where('dueAt', '<=', tx.now)
-    .executeTakeFirst();
-  if (!row) return null;
-  const stop = await obstacle(tx, row);
-  const claimed = {
+/** Takes a message under the account's lock, so that of several processes only one gets it, and writes it afresh. */
+async function claim(tx: Transaction, id: string): Promise<StoredMessage | null> {
+  const due = tx.select('outbox').selectAll().where('id', '=', id).where('dueAt', '<=', tx.now);
+  const stored = await due.executeTakeFirst();
+  if (!stored) return null;
+  const wording = await wordingOf(tx, stored);
+  const row = { ...stored, ...wording };
+  const stop = wording ? await obstacle(tx, row) : WITHDRAWN;
+  const claimed: Change = {
     status: 'mailing',
     attempts: row.attempts + 1,
     triedAt: tx.now,
     dueAt: tx.now + CLAIM_LASTS,
-  } as const;
-  await change(tx, id, stop ?? claimed);
+  };
+  await changeMessage(tx, id, stop ?? { ...wording, ...claimed });
   return stop ? null : row;
 }
 
-function afterFailure({ attempts }: OutboxRow, smtpCode: number | undefined): Change {
-  if (smtpCode && smtpCode >= 500) return handOver('The mail server refused this message. Check the address.');
-  const minutes = RETRY_MINUTES[attempts];
-  if (!minutes) return handOver('The mail server did not take this message, though it was tried several times.');
-  return { status: 'queued', dueAt: Date.now() + minutes * MINUTE };
+async function afterFailure(tx: Transaction, row: StoredMessage, error: MailError): Promise<Change> {
+  // Nothing withdraws a message while it is being mailed.
+  if (!(await wordingOf(tx, row))) return WITHDRAWN;
+  const { final, problem } = faultOf(error);
+  const minutes = final ? undefined : RETRY_MINUTES[row.attempts];
+  return minutes ? { status: 'queued', dueAt: tx.now + minutes * MINUTE } : handOver(problem);
 }
 
-/** Answers false if the SMTP server could not be reached at all. */
+/** Answers false if the SMTP server takes no mail at all. */
 async function deliver(books: Books, id: string): Promise<boolean> {
   const row = await books.transact((tx) => claim(tx, id));
   if (!row?.email) return true;
-  let outcome: Change;
-  let reached = true;
   try {
     await sendMail(books.app, { to: row.email, subject: row.subject, text: row.text, sender: books.account });
-    outcome = { status: 'mailed', dueAt: null, sentAt: Date.now() };
-  } catch (error) {
-    const { responseCode, code } = error as { responseCode?: number; code?: string };
-    books.app.log.warn('A message could not be mailed', { messageId: id, code, responseCode });
-    outcome = afterFailure(row, responseCode);
-    reached = responseCode !== undefined;
+  } catch (thrown) {
+    const error = thrown as MailError;
+    const { code, command, responseCode } = error;
+    books.app.log.warn('A message could not be mailed', { messageId: id, code, command, responseCode });
+    await books.transact(async (tx) => changeMessage(tx, id, await afterFailure(tx, row, error)));
+    return !faultOf(error).general;
   }
-  await books.transact((tx) => change(tx, id, outcome));
-  return reached;
+  await books.transact((tx) => changeMessage(tx, id, { status: 'mailed', dueAt: null, sentAt: tx.now }));
+  return true;
 }
 
 async function deliverDue(app: App): Promise<void> {

@@ -2,70 +2,78 @@ import type { MessageOutcome, OutboxQuery, OutgoingMessage, Page } from '@direct
 import { Conflict } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import type { Books, Transaction } from '../../db/books';
-import { countRows } from '../../db/count';
-import { mapPage, readPage } from '../../db/paging';
-import type { OutboxRow } from '../../db/tables/messages';
+import { readPage } from '../../db/paging';
 import { found } from '../../errors';
 import { newId } from '../../ids';
 import { iso } from '../../time';
-import { mailOutbox } from './delivery';
-import { canMailFor } from './mailer';
+import { changeMessage, WAITING, withdrawMessages, WITHDRAWN, type StoredMessage } from './queue';
+import { wordingOf } from './writers';
 
-export interface NewMessage {
-  to: { name: string; email: string | null; phone: string | null };
-  subject: string;
-  text: string;
-  refId: string;
-  /** Keeps it for her to send even where the server could, and says why. */
-  heldBecause?: string;
+const isoOrNull = (at: number | null): string | null => (at === null ? null : iso(at));
+
+function toMessage(row: StoredMessage): OutgoingMessage {
+  const { id, kind, refId, name, email, phone, subject, text, problem } = row;
+  const status = row.status === 'withdrawn' ? 'dismissed' : row.status;
+  const times = { createdAt: iso(row.createdAt), openedAt: isoOrNull(row.openedAt), sentAt: isoOrNull(row.sentAt) };
+  return { id, kind, refId, name, email, phone, subject, text, status, problem, ...times };
 }
 
-function toMessage(row: Omit<OutboxRow, 'accountId'>): OutgoingMessage {
-  const { id, refId, name, email, phone, subject, text, status, problem, createdAt, sentAt } = row;
-  const times = { createdAt: iso(createdAt), sentAt: sentAt === null ? null : iso(sentAt) };
-  return { id, refId, name, email, phone, subject, text, status, problem, ...times };
-}
-
-/** The server mails it after the commit where it may. Otherwise it waits in her "Ready to send" list. */
-export async function queueMessage(tx: Transaction, message: NewMessage): Promise<OutgoingMessage> {
-  const { to, subject, text, refId, heldBecause = null } = message;
-  const mailable = to.email !== null && canMailFor(tx.app, tx.account);
-  const queued = mailable && !heldBecause;
-  const row = {
-    ...{ id: newId(), refId, name: to.name, email: to.email, phone: to.phone, subject, text },
-    ...{ status: queued ? ('queued' as const) : ('ready' as const), problem: mailable ? heldBecause : null },
-    ...{ attempts: 0, dueAt: queued ? tx.now : null, triedAt: null, createdAt: tx.now, sentAt: null },
-  };
-  await tx.insert('outbox', [row]);
-  if (queued) tx.afterCommit(() => void mailOutbox(tx.app));
-  return toMessage(row);
-}
-
-const UNSENT: OutgoingMessage['status'][] = ['ready', 'queued'];
-
-export async function hasUnsentMessage(books: Books, refId: string): Promise<boolean> {
-  return (await countRows(books.select('outbox').where('refId', '=', refId).where('status', 'in', UNSENT))) > 0;
-}
-
-/** Drops the messages about some things that have not gone out yet, because they are no longer true. */
-export async function withdrawMessages(tx: Transaction, ...refIds: string[]): Promise<void> {
-  if (refIds.length === 0) return;
-  await tx.delete('outbox').where('refId', 'in', refIds).where('status', 'in', UNSENT).execute();
-}
-
+/** Those that wait are listed as they would go out now. One whose reason has gone is withdrawn instead. */
 export async function listOutbox(books: Books, query: OutboxQuery): Promise<Page<OutgoingMessage>> {
-  let rows = books.select('outbox').selectAll();
+  let rows = books.select('outbox').selectAll().where('status', '!=', 'withdrawn');
   if (query.ready !== undefined) rows = rows.where('status', query.ready ? '=' : '!=', sql.lit('ready'));
   if (query.refId) rows = rows.where('refId', '=', query.refId);
-  return mapPage(await readPage(rows, { by: { id: 'text' }, descending: true }, query), toMessage);
+  const page = await readPage(rows, { by: { id: 'text' }, descending: true }, query);
+
+  const items: OutgoingMessage[] = [];
+  for (const row of page.items) {
+    const wording = WAITING.includes(row.status) ? await wordingOf(books, row) : row;
+    if (wording) items.push(toMessage({ ...row, ...wording }));
+    else await books.transact((tx) => withdrawIfPointless(tx, row.id));
+  }
+  return { ...page, items };
+}
+
+async function loadMessage(books: Books, id: string): Promise<StoredMessage> {
+  return found(await books.select('outbox').selectAll().where('id', '=', id).executeTakeFirst(), 'message');
+}
+
+async function withdrawIfPointless(tx: Transaction, id: string): Promise<void> {
+  const row = await loadMessage(tx, id);
+  if (WAITING.includes(row.status) && !(await wordingOf(tx, row))) await changeMessage(tx, id, WITHDRAWN);
+}
+
+async function rewritten(books: Books, row: StoredMessage): Promise<StoredMessage> {
+  const wording = await wordingOf(books, row);
+  if (!wording) throw new Conflict('messageOutdated', 'This message is no longer true, so there is nothing to send.');
+  return { ...row, ...wording };
+}
+
+/** It becomes the one message that waits about its subject. */
+async function keepReady(tx: Transaction, row: StoredMessage, openedAt: number | null): Promise<OutgoingMessage> {
+  const ready = { ...(await rewritten(tx, row)), status: 'ready', dueAt: null, sentAt: null, openedAt } as const;
+  await withdrawMessages(tx, row.refId);
+  await tx.upsert('outbox', ['id'], [ready]);
+  return toMessage(ready);
+}
+
+/** Writes a message for her own mail or text app. One that has gone out stays on record, and a new one is written. */
+export async function openMessage(tx: Transaction, id: string): Promise<OutgoingMessage> {
+  const row = await loadMessage(tx, id);
+  const again = { id: newId(), createdAt: tx.now, problem: null, attempts: 0, triedAt: null };
+  return keepReady(tx, WAITING.includes(row.status) ? row : { ...row, ...again }, tx.now);
 }
 
 export async function markMessage(tx: Transaction, id: string, status: MessageOutcome): Promise<OutgoingMessage> {
-  const row = found(await tx.select('outbox').selectAll().where('id', '=', id).executeTakeFirst(), 'message');
+  const row = await loadMessage(tx, id);
   if (row.status === 'mailed' || row.status === 'mailing') {
-    throw new Conflict('alreadyMailed', 'The server has taken this message, so it cannot be changed.');
+    throw new Conflict('alreadyMailed', 'This message was e-mailed for you, so it cannot be changed.');
   }
-  const change = { status, dueAt: null, sentAt: status === 'sentByHand' ? tx.now : null };
-  await tx.update('outbox').set(change).where('id', '=', id).execute();
+  if (status === 'ready') return keepReady(tx, row, null);
+  if (status === row.status) return toMessage(row);
+  // What she opened is what she sent, whatever has changed since.
+  const wording = row.openedAt === null ? await wordingOf(tx, row) : null;
+  const change = { ...wording, status, dueAt: null, sentAt: status === 'sentByHand' ? tx.now : null };
+  await changeMessage(tx, id, change);
   return toMessage({ ...row, ...change });
 }

@@ -6,7 +6,7 @@ import type { RsvpRow } from '../../db/tables/parties';
 import { newId } from '../../ids';
 import { iso } from '../../time';
 import { findOrCreateContact, loadContact } from '../contacts/contacts';
-import { withdrawMessages } from '../messages/outbox';
+import { withdrawMessages } from '../messages/queue';
 import { toOrder } from '../orders/order-rows';
 import { loadParty } from './party-rows';
 

@@ -6,9 +6,9 @@ import type { Books, Transaction } from '../../db/books';
 import type { RsvpRow } from '../../db/tables/parties';
 import { DAY, HOUR } from '../../time';
 import { loadContact, nameKeyOf } from '../contacts/contacts';
-import { queueMessage, withdrawMessages, type NewMessage } from '../messages/outbox';
+import { queueMessage, withdrawMessages } from '../messages/queue';
+import { reminderOf } from './letters';
 import { IS_OPEN, loadParty, type PartyRecord } from './party-rows';
-import { describeStart } from './public';
 
 /** Anyone can type any address into the public form, so the server mails only this many of those per party unasked. */
 export const MOST_STRANGERS_MAILED = 20;
@@ -17,18 +17,6 @@ const HELD = 'Many new guests signed up for this party. Send this if you know wh
 
 type Guest = RsvpRow & { known: boolean };
 type Reminded = ResponseOf<Routes['remindGuests']>;
-
-/** Nothing that a guest typed goes into the text, so the form cannot be used to write to someone. */
-function reminderOf(books: Books, party: PartyRecord): Pick<NewMessage, 'subject' | 'text'> {
-  const lines = [
-    `A reminder that ${party.title} is on ${describeStart(books, party.startsAt)}.`,
-    party.location && `Where: ${party.location}`,
-    party.onlineUrl && `Join online: ${party.onlineUrl}`,
-    'If your plans have changed, just reply.',
-    `See you there!\n${books.account.settings.displayName}`,
-  ];
-  return { subject: `Reminder: ${party.title}`, text: lines.filter(Boolean).join('\n\n') };
-}
 
 /** Those who said yes or maybe. A guest whom she added is reached at her contact's details as they are today. */
 async function loadExpected(books: Books, partyId: string): Promise<Guest[]> {
@@ -72,7 +60,13 @@ async function remind(
     if (done.has(addressOf(guest))) continue;
     done.add(addressOf(guest));
     const heldBecause = held.includes(guest) ? HELD : undefined;
-    const { status } = await queueMessage(tx, { to: guest, ...reminder, refId: guest.id, heldBecause });
+    const { status } = await queueMessage(tx, {
+      kind: 'partyReminder',
+      to: guest,
+      ...reminder,
+      refId: guest.id,
+      heldBecause,
+    });
     counts[status === 'queued' ? 'queued' : 'ready'] += 1;
   }
   return counts;

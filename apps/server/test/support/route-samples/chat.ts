@@ -17,6 +17,7 @@ const MP4 = Buffer.concat([Buffer.from('\0\0\0\x18ftypmp42\0\0\0\0mp42isom', 'la
 export const chatSamples: Samples = {
   getConversation: async (shop) => byId(await visitorChat(shop)),
   updateConversation: async (shop) => ({ ...byId(await visitorChat(shop)), body: { contactId: await shop.contact() } }),
+  deleteConversation: async (shop) => byId(await visitorChat(shop)),
   listChatMessages: async (shop) => byId(await visitorChat(shop)),
   updateSalesPage: async (shop) => ({
     body: { featuredProductIds: [await stocked(shop)], socialLinks: [{ kind: 'website', url: 'https://example.com' }] },

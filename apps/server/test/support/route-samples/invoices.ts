@@ -10,14 +10,17 @@ async function invoiceBody(shop: Shop) {
 }
 const invoice = async (shop: Shop) => shop.call('createInvoice', { body: await invoiceBody(shop) });
 
+async function message(shop: Shop) {
+  const { id: refId } = await shop.call('sendInvoice', byId(await invoice(shop)));
+  return byId((await shop.call('listOutbox', { query: { refId } })).items[0]!);
+}
+
 export const invoiceSamples: Samples = {
   createInvoice: async (shop) => ({ body: { ...(await invoiceBody(shop)), partyId: (await party(shop)).id } }),
   getInvoice: async (shop) => byId(await invoice(shop)),
   updateInvoice: async (shop) => ({ ...byId(await invoice(shop)), body: await invoiceBody(shop) }),
   sendInvoice: async (shop) => byId(await invoice(shop)),
   voidInvoice: async (shop) => byId(await invoice(shop)),
-  async markMessage(shop) {
-    const { id: refId } = await shop.call('sendInvoice', byId(await invoice(shop)));
-    return { ...byId((await shop.call('listOutbox', { query: { refId } })).items[0]!), body: { status: 'sentByHand' } };
-  },
+  openMessage: message,
+  markMessage: async (shop) => ({ ...(await message(shop)), body: { status: 'sentByHand' } }),
 };
