@@ -39,7 +39,7 @@ test('acceptance 3: a line discount, a coupon and minimum shipping make $38.50',
   await taps.on(row(page, 'Add a coupon'));
   await field(page, 'Coupon code').fill('nope');
   await taps.on('Apply');
-  await expect(shown(page, 'You have no coupon NOPE.')).toBeVisible();
+  await expect(shown(page, 'There is no coupon with the code NOPE.')).toBeVisible();
   await field(page, 'Coupon code').fill(' ten ');
   await taps.on('Apply');
   await expect(total(page)).toContainText('$38.50');

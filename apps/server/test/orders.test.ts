@@ -178,3 +178,30 @@ test.each([
   const refusal = await shop.refused('createOrder', { body });
   expect([refusal.status, Object.keys(refusal.fields!)]).toEqual([422, [field]]);
 });
+
+test('renaming a contact writes to none of her orders, and they all show the new name', async () => {
+  const shop = await openShop(server);
+  const contactId = await shop.contact('Old Name', { phone: '202 555 0177' });
+  const { id } = await shop.sell([{ productId: await shop.product({ qty: 1 }), qty: 1 }], { contactId });
+  const stored = () => server.app.database.reader.selectFrom('orders').selectAll().where('id', '=', id).execute();
+  const before = await stored();
+  await shop.call('updateContact', { params: { id: contactId }, body: { name: 'New Name' } });
+  expect(await stored()).toEqual(before);
+  expect((await shop.call('getOrder', { params: { id } })).contactName).toBe('New Name');
+  const found = async (q: string) => (await shop.call('listOrders', { query: { q } })).items.length;
+  expect([await found('item new'), await found('old'), await found('0177')]).toEqual([1, 0, 0]);
+});
+
+test('a product is in use while an open order has it inside a bundle, and not when a note names its id', async () => {
+  const shop = await openShop(server);
+  const [part, other, named] = [await shop.product({ qty: 5 }), await shop.product(), await shop.product()];
+  const { id } = await shop.call('createProduct', {
+    body: { source: 'bundle', sku: 'SET', name: 'Set', priceCents: 900, components: [{ productId: part, qty: 1 }] },
+  });
+  const order = await shop.sell([{ productId: id, qty: 1 }], { note: named });
+  await shop.call('updateProduct', { params: { id }, body: { components: [{ productId: other, qty: 1 }] } });
+  const remove = (id: string) => shop.call('deleteProduct', { params: { id } });
+  await expect(remove(part)).rejects.toThrow(`open order #${order.number}`);
+  await expect(remove(other)).rejects.toThrow('in the bundle Set');
+  await remove(named);
+});

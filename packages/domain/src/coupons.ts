@@ -31,3 +31,15 @@ export function couponObstacle(coupon: Coupon, kind: 'customer' | 'wholesale', t
   if (endsAt && today > endsAt) return `${code} ended on ${endsAt}.`;
   return null;
 }
+
+/** The coupon that a code stands for on this kind of order today, hers before a shared one, or why there is none. */
+export function chooseCoupon(
+  code: string,
+  known: readonly Coupon[],
+  kind: 'customer' | 'wholesale',
+  today: string,
+): Coupon | string {
+  const candidates = known.filter((each) => each.code === code).sort((a, b) => Number(a.shared) - Number(b.shared));
+  const obstacles = candidates.map((coupon) => couponObstacle(coupon, kind, today));
+  return candidates[obstacles.indexOf(null)] ?? obstacles[0] ?? `There is no coupon with the code ${code}.`;
+}

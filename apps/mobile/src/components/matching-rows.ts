@@ -1,4 +1,4 @@
-import { fold } from '@direct-sales/domain';
+import { hasWords, searchText, searchWords } from '@direct-sales/domain';
 
 /** Searches saved rows on the phone: every word must be in one of a row's texts. The rows come sorted by name. */
 export function matchingRows<Row extends { name: string }>(
@@ -6,10 +6,10 @@ export function matchingRows<Row extends { name: string }>(
   q: string | undefined,
   textsOf: (row: Row) => (string | null)[],
 ): Row[] {
-  const words = fold(q ?? '').split(' ');
+  const words = searchWords(q);
   return rows
-    .map((row) => ({ row, text: fold([row.name, ...textsOf(row)].join(' ')) }))
-    .filter(({ text }) => words.every((word) => text.includes(word)))
+    .map((row) => ({ row, text: searchText(row.name, ...textsOf(row)) }))
+    .filter(({ text }) => hasWords(text, words))
     .sort((a, b) => (a.text < b.text ? -1 : 1))
     .map(({ row }) => row);
 }

@@ -1,7 +1,8 @@
 import type { App } from '../app';
 import { readConfig, type Config } from '../config';
 import { createApp } from '../create-app';
-import { openDatabase, type Database } from '../db/database';
+import type { Database } from '../db/database';
+import { openDatabase } from '../db/open';
 import { versionOf } from '../db/migrate';
 import { createLog } from '../log';
 import { OperatorError } from '../operator-error';

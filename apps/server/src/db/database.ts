@@ -1,7 +1,5 @@
 import type { Kysely } from 'kysely';
 import type { Pool } from 'pg';
-import type { Logger } from 'winston';
-import type { Config } from '../config';
 import type { Tables } from './tables';
 
 export interface Database {
@@ -14,9 +12,4 @@ export interface Database {
   /** On PostgreSQL, for the libraries that share state between processes. */
   pool?: Pool;
   close(): Promise<void>;
-}
-
-export async function openDatabase(config: Pick<Config, 'databaseUrl' | 'dataDir'>, log: Logger): Promise<Database> {
-  if (config.databaseUrl) return (await import('./postgres')).openPostgres(config.databaseUrl, log);
-  return (await import('./sqlite')).openSqlite(config.dataDir);
 }

@@ -1,23 +1,11 @@
-import type { Readable } from 'node:stream';
 import type { ParamsOf, ResponseOf, Route } from '@direct-sales/contract';
 import type { z } from 'zod';
 import type { App } from '../app';
 import type { Books, Transaction } from '../db/books';
-
-/** An answer that is stored as JSON already, and goes out without being parsed and written again. */
-export class ReadyJson<T> {
-  declare readonly shape: T;
-
-  constructor(readonly text: string) {}
-}
-
-export interface Download {
-  filename: string;
-  content: Buffer | Readable | string;
-}
+import type { Download } from '../download';
 
 type Result<R extends Route> = ResponseOf<R, Download>;
-type Answer<R extends Route> = Result<R> extends undefined ? unknown : Result<R> | ReadyJson<Result<R>>;
+type Answer<R extends Route> = Result<R> extends undefined ? unknown : Result<R>;
 
 export interface OpenRequest<R extends Route> {
   app: App;

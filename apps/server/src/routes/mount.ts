@@ -5,10 +5,10 @@ import type { RouterContext } from '@koa/router';
 import readRawBody from 'raw-body';
 import type { App } from '../app';
 import { originOf, type Transaction } from '../db/books';
+import type { Download } from '../download';
 import { NotFound, TooLarge } from '../errors';
 import { digest } from '../ids';
 import { authenticate } from '../services/accounts/sessions';
-import { ReadyJson, type Download } from './handler';
 import { answerOnce } from './idempotency';
 import { handlers } from './table';
 
@@ -44,8 +44,7 @@ function respond(ctx: RouterContext, json: string | null): void {
 async function serve(app: App, ctx: RouterContext, name: RouteName): Promise<void> {
   const route: Route = routes[name];
   const handler = handlers[name] as (request: object) => Promise<unknown>;
-  const toJson = (answer: unknown): string | null =>
-    answer instanceof ReadyJson ? answer.text : route.response ? JSON.stringify(answer) : null;
+  const toJson = (answer: unknown): string | null => (route.response ? JSON.stringify(answer) : null);
   const caller = { app, ip: ctx.ip, origin: originOf(app, `${ctx.protocol}://${ctx.host}`) };
   ctx.set('Cache-Control', 'no-store');
   if (route.open) return respond(ctx, toJson(await handler({ ...caller, ...(await readInput(ctx, route)) })));

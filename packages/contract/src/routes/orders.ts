@@ -42,6 +42,13 @@ export function linesOf<Line extends z.ZodType>(line: Line): z.ZodArray<Line> {
 
 export const couponCodesField = z.array(requiredText(40, 'Enter a code.')).max(20, 'Use at most 20 coupons.');
 
+/** What an order still takes once it is frozen. */
+export const orderNotesSchema = z.object({
+  address: optionalText(500),
+  note: optionalText(2000),
+  confirmationNumber: optionalText(80),
+});
+
 export const orderInputSchema = z.object({
   contactId: idField.nullish(),
   newContact: contactInputSchema.optional().describe('In place of `contactId`: found among her contacts, or added'),
@@ -52,14 +59,13 @@ export const orderInputSchema = z.object({
   taxPercent: percentField.nullish().describe('Null follows her settings'),
   shippingRateCents: priceField.nullish().describe('Null follows her settings'),
   handOver: z.boolean().optional(),
-  address: optionalText(500),
-  note: optionalText(2000),
+  ...orderNotesSchema.omit({ confirmationNumber: true }).shape,
 });
 export type OrderInput = z.output<typeof orderInputSchema>;
 
 const orderChangeSchema = orderInputSchema.partial().extend({
   revision: z.int().optional().describe('The revision that the change was made on; a later one is a 409 `staleOrder`'),
-  confirmationNumber: optionalText(80),
+  ...orderNotesSchema.shape,
   taxCents: amountField.nullish().describe('Wholesale cart only: the tax that the company charges'),
 });
 export type OrderChange = z.output<typeof orderChangeSchema>;

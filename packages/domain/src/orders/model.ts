@@ -145,3 +145,56 @@ export const orderSchema = z
   })
   .meta({ id: 'Order' });
 export type Order = z.infer<typeof orderSchema>;
+
+/** What an order hands on to one that is split off it. Every other field is in `blankOrder`, and starts afresh. */
+const SHARED_ON_SPLIT = {
+  contactId: null,
+  contactName: null,
+  partyId: null,
+  linkId: null,
+  handOver: false,
+  address: null,
+  note: null,
+  overrides: {},
+} satisfies Partial<Order>;
+
+type Identity = Pick<Order, 'id' | 'number' | 'kind' | 'createdAt'>;
+
+export function blankOrder({ id, number, kind, createdAt }: Identity, splitFrom?: Order): Order {
+  const shared = Object.entries(splitFrom ?? {}).filter(([field]) => field in SHARED_ON_SPLIT);
+  return {
+    id,
+    number,
+    kind,
+    createdAt,
+    ...SHARED_ON_SPLIT,
+    ...Object.fromEntries(shared),
+    revision: 0,
+    status: 'draft',
+    priority: 1,
+    frozen: false,
+    conversationId: null,
+    invoiceId: null,
+    invoiceSent: false,
+    lines: [],
+    couponIds: [],
+    coupons: [],
+    confirmationNumber: null,
+    taxPercent: 0,
+    shippingRateCents: 0,
+    subtotalCents: 0,
+    discountCents: 0,
+    couponCents: 0,
+    creditCents: 0,
+    taxCents: 0,
+    shippingCents: 0,
+    totalCents: 0,
+    paidCents: 0,
+    pendingCents: 0,
+    balanceCents: 0,
+    refundedCents: 0,
+    payments: [],
+    refunds: [],
+    paidAt: null,
+  };
+}

@@ -1,8 +1,7 @@
 import type { Settings } from '@direct-sales/contract';
-import { computeTotals, couponObstacle, findShortages } from '@direct-sales/domain';
+import { chooseCoupon, computeTotals, findShortages, saleObstacle } from '@direct-sales/domain';
 import type { Coupon, CouponOutcome, Fulfillment, PriceableLine, Totals } from '@direct-sales/domain';
 import type { Cart, CartLine, CartProduct } from './cart';
-import { FULFILLMENT_LABELS } from './fulfillment';
 
 export interface Pricing {
   settings: Pick<Settings, 'taxPercent' | 'shippingRateCents' | 'minShippingCents' | 'fulfillmentOptions'>;
@@ -38,21 +37,16 @@ function currentLine(entered: CartLine, { products, settings, ...pricing }: Pric
   const { qty, discount, halfPriceQty } = entered;
   const fulfillment = pricing.fulfillment ?? entered.fulfillment;
 
-  let problem: string | null = null;
-  if (known === null) problem = 'No longer in your catalog';
-  else if (product.discontinued && fulfillment !== 'inventory') problem = 'Discontinued: sell it from inventory';
-  else if (!settings.fulfillmentOptions.includes(fulfillment)) {
-    problem = `${FULFILLMENT_LABELS[fulfillment]} is not among your fulfillment options`;
-  }
+  const obstacle = saleObstacle(product, fulfillment, settings.fulfillmentOptions);
+  const problem = known === null ? 'No longer in your catalog' : (obstacle?.message ?? null);
   const unitCents = product.priceCents;
   return { entered, product, problem, productId: product.id, unitCents, qty, fulfillment, discount, halfPriceQty };
 }
 
 function lookUpCoupon(code: string, { coupons, today }: Pricing): Coupon | string {
-  const matches = coupons?.filter((coupon) => coupon.code === code) ?? [];
-  const coupon = matches.find(({ owner }) => owner === 'consultant') ?? matches[0];
-  if (!coupon) return coupons ? `You have no coupon ${code}.` : `${code} cannot be checked until your coupons load.`;
-  return couponObstacle(coupon, 'customer', today) ?? coupon;
+  return coupons
+    ? chooseCoupon(code, coupons, 'customer', today)
+    : `${code} cannot be checked until your coupons load.`;
 }
 
 function shortagesOf(lines: Line[], { products }: Pricing): Map<string, number> {

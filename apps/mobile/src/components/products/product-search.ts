@@ -1,6 +1,6 @@
 import { ApiError } from '@direct-sales/api-client';
 import type { CatalogItem } from '@direct-sales/contract';
-import { fold } from '@direct-sales/domain';
+import { hasCode } from '@direct-sales/domain';
 import { useToast } from '@direct-sales/ui-kit';
 import { callRoute, savedRows, useAppDispatch } from '../../store';
 import type { AppThunk } from '../../store/thunk';
@@ -18,9 +18,6 @@ export function matchingProducts<Row extends Coded>(rows: readonly Row[], q: str
   return matchingRows(rows, q, ({ sku, barcode }) => [sku, barcode]);
 }
 
-/** A phone reads an EAN that starts with a zero as the 12-digit UPC of the same number. */
-const asEan = (code: string): string => code.replace(/^(?=\d{12}$)/, '0');
-
 function findByCode(code: string): AppThunk<Promise<CatalogItem | undefined>> {
   return async (dispatch, getState) => {
     try {
@@ -29,9 +26,7 @@ function findByCode(code: string): AppThunk<Promise<CatalogItem | undefined>> {
     } catch (error) {
       if (!(error instanceof ApiError && error.isOffline)) throw error;
     }
-    return dispatch(savedRows('listProducts')).find(
-      ({ sku, barcode }) => (barcode && asEan(barcode) === asEan(code)) || fold(sku) === fold(code),
-    );
+    return dispatch(savedRows('listProducts')).find((product) => hasCode(product, code));
   };
 }
 

@@ -56,6 +56,16 @@ export class SchemaBuilder {
     }
   }
 
+  async insert(table: string, rows: readonly object[]): Promise<void> {
+    const db = this.db as Kysely<Record<string, object>>;
+    for (let start = 0; start < rows.length; start += BATCH_ROWS) {
+      await db
+        .insertInto(table)
+        .values(rows.slice(start, start + BATCH_ROWS))
+        .execute();
+    }
+  }
+
   /** Every row of a table, a few at a time, in the order of `key`, which must be its whole primary key. */
   async *batches<Row extends object>(table: string, key: (keyof Row & string)[]): AsyncGenerator<Row[]> {
     const columns = sql.join(key.map((column) => sql.id(column)));

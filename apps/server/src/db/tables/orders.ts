@@ -1,9 +1,20 @@
 import type { Contact, SavedCard } from '@direct-sales/contract';
-import type { Coupon, Order, OrderKind, OrderStatus, Payment, Refund, SaleFigures } from '@direct-sales/domain';
+import type {
+  Coupon,
+  Order,
+  OrderKind,
+  OrderLine,
+  OrderStatus,
+  Payment,
+  Refund,
+  SaleFigures,
+} from '@direct-sales/domain';
 
 export interface ContactRow extends Omit<Contact, 'createdAt'> {
   accountId: string;
   search: string;
+  /** The name alone, by which her orders are found. */
+  nameSearch: string;
   /** The folded name and the normalised phone, by which a contact with no e-mail is matched. */
   nameKey: string;
   createdAt: number;
@@ -14,7 +25,7 @@ export interface CouponRow extends Pick<Coupon, 'id' | 'code' | 'owner'> {
   terms: string;
 }
 
-/** `document` is the order as the API gives it. The other columns repeat what queries need. */
+/** `document` is the order as the API gives it, less its contact's name. The other columns repeat what queries need. */
 export interface OrderRow extends Pick<Order, 'id' | 'number' | 'kind' | 'status' | 'contactId' | 'partyId'> {
   accountId: string;
   queuePriority: number | null;
@@ -22,6 +33,15 @@ export interface OrderRow extends Pick<Order, 'id' | 'number' | 'kind' | 'status
   createdAt: number;
   search: string;
   document: string;
+}
+
+/** What queries need of a line. */
+export interface OrderLineRow extends Pick<
+  OrderLine,
+  'id' | 'productId' | 'qty' | 'returnedQty' | 'netCents' | 'costCents'
+> {
+  accountId: string;
+  orderId: string;
 }
 
 /** The money ledger: a row per payment and per refund. A refund's amount is negative. */
@@ -48,6 +68,9 @@ export interface OrderTables {
   contacts: ContactRow;
   coupons: CouponRow;
   orders: OrderRow;
+  orderLines: OrderLineRow;
+  /** The products inside an order's bundles. */
+  orderParts: { accountId: string; orderId: string; productId: string };
   orderEvents: { accountId: string; orderId: string; revision: number; status: OrderStatus; text: string; at: number };
   payments: PaymentRow;
   /** The sales ledger: what each payment in full, return and cancellation added or took away. */

@@ -1,10 +1,10 @@
 import type { CatalogItem, Page, ProductDetail, ProductQuery } from '@direct-sales/contract';
-import { cleanSku, partsOf, unitsAvailable, type Product } from '@direct-sales/domain';
+import { barcodesLike, partsOf, unitsAvailable, type Product } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import type { Books } from '../../db/books';
 import { afterCursor, toPage, type Sort } from '../../db/paging';
 import { matches } from '../../db/search';
-import { toOrder } from '../orders/order-rows';
+import { ORDER, toOrder } from '../orders/order-rows';
 import { loadFreeUnits } from '../stock/inventory';
 import { findComponents, wholesaleCentsOf } from './bundles';
 import { findProducts, loadProduct, matchKeyOf, toProduct } from './product-rows';
@@ -25,9 +25,8 @@ async function withAvailability(books: Books, products: Product[]): Promise<Cata
 
 async function idsWithCode(books: Books, code: string): Promise<string[]> {
   const products = books.selectOwnAndShared('products').select('id');
-  const bySku = products.where('matchKey', '=', matchKeyOf({ sku: cleanSku(code), name: '' }));
-  // A phone may read a 12-digit UPC as the same number with a leading zero.
-  const byBarcode = products.where('barcode', 'in', [code, `0${code}`, code.replace(/^0(?=\d{12}$)/, '')]);
+  const bySku = products.where('matchKey', '=', matchKeyOf({ sku: code, name: '' }));
+  const byBarcode = products.where('barcode', 'in', barcodesLike(code));
   return (await bySku.unionAll(byBarcode).execute()).map(({ id }) => id);
 }
 
@@ -55,7 +54,7 @@ export async function listProducts(books: Books, query: ProductQuery): Promise<P
 }
 
 export async function listRecentProducts(books: Books, limit: number): Promise<Page<CatalogItem>> {
-  const latest = books.select('orders').select('document').where('kind', '!=', 'wholesale').orderBy('number', 'desc');
+  const latest = books.select('orders').select(ORDER).where('kind', '!=', 'wholesale').orderBy('number', 'desc');
   const orders = (await latest.limit(RECENT_ORDERS).execute()).map(toOrder);
   const ids = [...new Set(orders.flatMap((order) => order.lines.map((line) => line.productId)))].slice(0, limit);
   const products = await findProducts(books, ids);

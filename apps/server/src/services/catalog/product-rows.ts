@@ -1,17 +1,12 @@
-import { fold, type Component, type Product } from '@direct-sales/domain';
+import { fold, productSearchText, skuKey, type Component, type Product } from '@direct-sales/domain';
 import { OPERATOR_ID } from '../../db/account';
 import type { Books } from '../../db/books';
-import { searchText } from '../../db/search';
 import type { ProductRow } from '../../db/tables/stock';
 import { found } from '../../errors';
 
 /** Products are the same one by SKU, whatever its letter case, or by name where they have none. */
 export function matchKeyOf({ sku, name }: Pick<Product, 'sku' | 'name'>): string {
-  return sku ? `sku:${sku.toLowerCase()}` : `name:${fold(name)}`;
-}
-
-export function productSearchText({ name, sku, barcode }: Product): string {
-  return searchText(name, sku, barcode);
+  return sku ? `sku:${skuKey(sku)}` : `name:${fold(name)}`;
 }
 
 export function toProduct(row: ProductRow): Product {

@@ -2,14 +2,13 @@ import type { ProductChange, ProductInput } from '@direct-sales/contract';
 import { Conflict, InvalidInput, moveStock, Refusal, type Product } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import type { Books, Transaction } from '../../db/books';
-import { contains } from '../../db/search';
 import { found } from '../../errors';
 import { newId } from '../../ids';
-import { OPEN_STATUSES } from '../orders/order-rows';
+import { openOrderWith } from '../orders/line-rows';
 import { changeShelves, type ShelfOptions, type Shelves } from '../stock/shelves';
 import { removeUpload } from '../uploads/uploads';
 import { wholesaleCentsOf } from './bundles';
-import { findProducts, findProductsByKey, loadProduct, matchKeyOf, toProductRow } from './product-rows';
+import { findProducts, findProductsByKey, loadProduct, matchKeyOf, toProduct, toProductRow } from './product-rows';
 
 interface Stocking extends Pick<ShelfOptions, 'move'> {
   change(shelves: Shelves): unknown;
@@ -107,12 +106,13 @@ export async function updateProduct(
 }
 
 async function assertUnused(books: Books, { id, name }: Product): Promise<void> {
-  const bundles = books.select('products').select('name').where('source', '=', sql.lit('bundle'));
-  const bundle = await bundles.where('matchKey', 'is not', null).where(contains('components', id)).executeTakeFirst();
+  const bundles = books.select('products').selectAll().where('source', '=', sql.lit('bundle'));
+  const bundle = (await bundles.where('matchKey', 'is not', null).execute())
+    .map(toProduct)
+    .find(({ components }) => components.some(({ productId }) => productId === id));
   if (bundle) throw new Conflict('productInUse', `${name} is in the bundle ${bundle.name}, so it cannot be deleted.`);
 
-  const orders = books.select('orders').select('number').where('status', 'in', OPEN_STATUSES);
-  const order = await orders.where(contains('document', id)).limit(1).executeTakeFirst();
+  const order = await openOrderWith(books, id);
   if (order) throw new Conflict('productInUse', `${name} is on open order #${order.number}, so it cannot be deleted.`);
 }
 

@@ -1,14 +1,27 @@
+import { orderSchema, type Order } from '@direct-sales/domain';
+import { ZodError } from 'zod';
 import type { App } from '../../app';
 import { OPERATOR_ID } from '../../db/account';
 import { openBooks, type Books } from '../../db/books';
 import { auditCredit } from '../credits/audit';
 import { pagesOf } from '../exports/pages';
-import { toOrder } from '../orders/order-rows';
+import { auditLines } from '../orders/line-rows';
+import { ORDER, toOrder } from '../orders/order-rows';
 import { auditMoney } from '../payments/audit';
 import { auditStock } from '../stock/audit';
 import type { Audit } from './audit';
 
-const AUDITS: Audit[] = [auditStock, auditMoney, auditCredit];
+const AUDITS: Audit[] = [auditStock, auditMoney, auditCredit, auditLines];
+
+/** A stored order if it fits its schema, and otherwise what is wrong with it. */
+function readOrder(row: Parameters<typeof toOrder>[0]): Order | string {
+  try {
+    return orderSchema.parse(toOrder(row));
+  } catch (error) {
+    if (!(error instanceof ZodError)) return 'it is not a JSON object';
+    return error.issues.map(({ path, message }) => `${path.join('.')} (${message})`).join(', ');
+  }
+}
 
 /** What does not add up in one account. It is read under the account's lock, so a running server cannot confuse it. */
 export function checkAccount(books: Books): Promise<string[]> {
@@ -19,8 +32,12 @@ export function checkAccount(books: Books): Promise<string[]> {
         if (stored !== expected) problems.push(`${what} is ${stored}, and should be ${expected}.`);
       }),
     );
-    for await (const rows of pagesOf(tx.select('orders').select(['number', 'document']), { by: { number: 'int' } })) {
-      for (const order of rows.map(toOrder)) for (const auditor of auditors) auditor.seeOrder(order);
+    for await (const rows of pagesOf(tx.select('orders').select(['number', ...ORDER]), { by: { number: 'int' } })) {
+      for (const row of rows) {
+        const order = readOrder(row);
+        if (typeof order === 'string') problems.push(`Order #${row.number} is damaged: ${order}.`);
+        else for (const auditor of auditors) auditor.seeOrder(order);
+      }
     }
     for (const auditor of auditors) await auditor.finish();
     return problems;

@@ -1,14 +1,13 @@
 import type { Contact, ContactInput, ContactQuery, Page } from '@direct-sales/contract';
-import { fold } from '@direct-sales/domain';
+import { fold, searchText } from '@direct-sales/domain';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { Books, Transaction } from '../../db/books';
 import { mapPage, readPage } from '../../db/paging';
-import { matches, searchText } from '../../db/search';
+import { matches } from '../../db/search';
 import type { ContactRow } from '../../db/tables/orders';
 import { found } from '../../errors';
 import { newId } from '../../ids';
 import { iso } from '../../time';
-import { storeOrder, toOrder } from '../orders/order-rows';
 
 type Identity = Pick<ContactInput, 'name' | 'email' | 'phone'>;
 
@@ -18,7 +17,7 @@ export function nameKeyOf({ name, phone }: Identity): string {
   return `${number} ${fold(name)}`;
 }
 
-export function toContact({ accountId, search, nameKey, createdAt, ...contact }: ContactRow): Contact {
+export function toContact({ accountId, search, nameSearch, nameKey, createdAt, ...contact }: ContactRow): Contact {
   return { ...contact, createdAt: iso(createdAt) };
 }
 
@@ -32,6 +31,7 @@ export function storeContacts(tx: Transaction, contacts: readonly Contact[]): Pr
   const rows = contacts.map((contact) => ({
     ...contact,
     search: searchText(contact.name, contact.email, contact.phone, contact.phone?.replace(/\D/g, '') ?? null),
+    nameSearch: searchText(contact.name),
     nameKey: nameKeyOf(contact),
     createdAt: Date.parse(contact.createdAt),
   }));
@@ -70,12 +70,7 @@ export async function findOrCreateContact(tx: Transaction, input: ContactInput):
 }
 
 export async function updateContact(tx: Transaction, id: string, change: Partial<ContactInput>): Promise<Contact> {
-  const before = await loadContact(tx, id);
-  const contact = { ...before, ...change };
+  const contact = { ...(await loadContact(tx, id)), ...change };
   await storeContacts(tx, [contact]);
-  if (contact.name !== before.name) {
-    const orders = (await tx.select('orders').select('document').where('contactId', '=', id).execute()).map(toOrder);
-    for (const order of orders) await storeOrder(tx, order, { ...order, contactName: contact.name });
-  }
   return contact;
 }

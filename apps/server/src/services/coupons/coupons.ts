@@ -1,5 +1,5 @@
 import { couponInputSchema, type CouponInput, type Page, type PageQuery } from '@direct-sales/contract';
-import { cleanCouponCode, Conflict, couponObstacle, Refusal, type Coupon, type OrderKind } from '@direct-sales/domain';
+import { chooseCoupon, cleanCouponCode, Conflict, Refusal, type Coupon, type OrderKind } from '@direct-sales/domain';
 import { OPERATOR_ID } from '../../db/account';
 import type { Books, Transaction } from '../../db/books';
 import { mapPage, readPage } from '../../db/paging';
@@ -92,16 +92,9 @@ export async function resolveCoupons(
   const codes = [...new Set(typedCodes.map(cleanCouponCode))];
   const query = books.selectOwnAndShared('coupons').selectAll().where('code', 'in', codes);
   const known = codes.length > 0 ? (await query.execute()).map(toCoupon) : [];
-  known.sort((a, b) => Number(a.shared) - Number(b.shared));
-
-  const coupons: Coupon[] = [];
-  const problems: string[] = [];
-  for (const code of codes) {
-    const candidates = known.filter((coupon) => coupon.code === code);
-    const obstacles = candidates.map((coupon) => couponObstacle(coupon, kind, books.today));
-    const usable = candidates[obstacles.indexOf(null)];
-    if (usable) coupons.push(usable);
-    else problems.push(obstacles[0] ?? `There is no coupon with the code ${code}.`);
-  }
-  return { coupons, problems };
+  const chosen = codes.map((code) => chooseCoupon(code, known, kind, books.today));
+  return {
+    coupons: chosen.filter((each) => typeof each !== 'string'),
+    problems: chosen.filter((each) => typeof each === 'string'),
+  };
 }

@@ -1,8 +1,9 @@
 import { countOf, formatDecimal, formatMoney, orderSheet, type SheetRow } from '@direct-sales/domain';
 import type { Books } from '../../db/books';
-import type { Download } from '../../routes/handler';
+import type { Download } from '../../download';
 import { toCsv } from '../exports/csv';
-import { loadOrderOfKind, printOrder, textBlock, type Block, type Column } from './paper';
+import type { Block, Column } from './blocks';
+import { loadOrderOfKind, printOrder, textBlock } from './paper';
 
 const COLUMNS: Column[] = [
   { title: 'SKU', width: 80 },

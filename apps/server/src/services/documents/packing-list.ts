@@ -1,8 +1,9 @@
 import { dueQty, type OrderLine } from '@direct-sales/domain';
 import type { Books } from '../../db/books';
-import type { Download } from '../../routes/handler';
+import type { Download } from '../../download';
 import { findProducts } from '../catalog/product-rows';
-import { loadOrderOfKind, printOrder, textBlock, type Block, type Column } from './paper';
+import type { Block, Column } from './blocks';
+import { loadOrderOfKind, printOrder, textBlock } from './paper';
 
 const COLUMNS: Column[] = [
   { title: '', width: 12 },

@@ -1,35 +1,8 @@
 import { Conflict, type Order, type OrderKind } from '@direct-sales/domain';
 import type { Books } from '../../db/books';
-import type { Download } from '../../routes/handler';
+import type { Download } from '../../download';
 import { currentOrder } from '../orders/building';
-
-export interface Column {
-  title: string;
-  /** In points. The one column without a width takes what the others leave. */
-  width?: number;
-  align?: 'right';
-}
-
-export interface Figure {
-  label: string;
-  value: string;
-  strong?: boolean;
-}
-
-export type Block =
-  | { kind: 'text'; heading: string; text: string }
-  | { kind: 'table'; heading?: string; columns: Column[]; rows: string[][] }
-  | { kind: 'figures'; figures: Figure[] };
-
-/** What a printed document says, apart from how it is drawn. */
-export interface Paper {
-  title: string;
-  issuer: string;
-  subtitle: string;
-  /** Stands at the head of every page. */
-  warning: string | null;
-  blocks: Block[];
-}
+import type { Block } from './blocks';
 
 export function textBlock(heading: string, ...lines: (string | null)[]): Block[] {
   const text = lines.filter(Boolean).join('\n');

@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 import { sumOf } from '@direct-sales/domain';
 import PDFDocument from 'pdfkit';
-import type { Block, Column, Figure, Paper } from './paper';
+import type { Block, Column, Figure, Paper } from './blocks';
 
 type Pdf = PDFKit.PDFDocument;
 

@@ -1,7 +1,8 @@
 import { describeTender, formatMoney, isLive, totalSteps, type Order, type OrderLine } from '@direct-sales/domain';
 import type { Books } from '../../db/books';
-import type { Download } from '../../routes/handler';
-import { loadOrderOfKind, printedDate, printOrder, textBlock, type Column, type Figure } from './paper';
+import type { Download } from '../../download';
+import type { Column, Figure } from './blocks';
+import { loadOrderOfKind, printedDate, printOrder, textBlock } from './paper';
 
 const COLUMNS: Column[] = [
   { title: 'Item' },

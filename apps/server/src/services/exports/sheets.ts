@@ -2,7 +2,7 @@ import type { ExportName } from '@direct-sales/contract';
 import { costOfUnits, expectedCount, owedOf, unitCostMills, wallClock, type Order } from '@direct-sales/domain';
 import { OPERATOR_ID } from '../../db/account';
 import type { Books } from '../../db/books';
-import { toOrder } from '../orders/order-rows';
+import { ORDER, toOrder } from '../orders/order-rows';
 import { csvLines, toCsv, type Cell } from './csv';
 import { pagesOf } from './pages';
 import { selectStockWithProducts } from '../stock/stock-rows';
@@ -84,7 +84,7 @@ interface LineOfOrder {
 }
 
 async function* linesOfOrders(books: Books): AsyncGenerator<LineOfOrder[]> {
-  const orders = books.select('orders').select(['number', 'document']);
+  const orders = books.select('orders').select(['number', ...ORDER]);
   for await (const rows of pagesOf(orders, { by: { number: 'int' } }, 100)) {
     yield rows.map(toOrder).flatMap((order) => {
       const times = { created: localTime(books, order.createdAt), paid: localTime(books, order.paidAt) };

@@ -3,7 +3,7 @@ import type { App } from '../../app';
 import type { Transaction } from '../../db/books';
 import { DAY } from '../../time';
 import { cancelOrder } from '../orders/after-sale';
-import { loadOrder, toOrder } from '../orders/order-rows';
+import { loadOrder, ORDER, toOrder } from '../orders/order-rows';
 
 const PATIENCE = 7 * DAY;
 
@@ -20,7 +20,7 @@ export async function unfinishedCheckouts({ database }: App): Promise<{ accountI
     .innerJoin('orders', (join) =>
       join.onRef('orders.accountId', '=', 'orderPages.accountId').onRef('orders.id', '=', 'orderPages.orderId'),
     )
-    .select(['orders.accountId', 'id', 'document'])
+    .select(['orders.accountId', 'id', ...ORDER])
     .where('placedAt', 'is', null)
     .where('status', 'in', ['draft', 'awaitingPayment'])
     .where('createdAt', '<', Date.now() - PATIENCE)

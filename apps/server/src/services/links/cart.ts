@@ -4,8 +4,8 @@ import type { Books, Transaction } from '../../db/books';
 import { digest } from '../../ids';
 import { iso } from '../../time';
 import { findForSale } from '../catalog/bundles';
-import { createOrder, toLineInput } from '../orders/building';
-import { priceOrder } from '../orders/pricing';
+import { createOrder } from '../orders/building';
+import { priceOrder, toLineInput } from '../orders/pricing';
 import { enterDetails, type CheckoutDetails } from './checkout';
 import { addOrderPage, findOrderPage, type OrderPage } from './order-page';
 

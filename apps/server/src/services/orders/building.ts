@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Contact, LineInput, OrderChange, OrderInput } from '@direct-sales/contract';
+import { orderNotesSchema, type Contact, type OrderChange, type OrderInput } from '@direct-sales/contract';
 import { assertAction, blankOrder, Conflict, countOf, formatMoney, InvalidInput, sumOf } from '@direct-sales/domain';
-import type { Order, OrderLine } from '@direct-sales/domain';
+import type { Order } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import { newId } from '../../ids';
 import { iso } from '../../time';
@@ -13,13 +13,6 @@ import { nextOrderNumber, saveOrder } from './save-order';
 
 /** The way of selling that an order came from, beside the builder. */
 export type OrderSource = Partial<Pick<Order, 'linkId' | 'conversationId' | 'invoiceId'>>;
-
-/** What a frozen order still takes. */
-const NOTES = ['address', 'note', 'confirmationNumber'] as const;
-
-export function toLineInput({ productId, qty, fulfillment, discount, halfPriceQty }: OrderLine): LineInput {
-  return { productId, qty, fulfillment, discount, halfPriceQty };
-}
 
 function assertCreditCovers(contact: Contact | null, creditCents: number, order: Order): void {
   const halfPriceItems = sumOf(order.lines, (line) => line.halfPriceQty);
@@ -35,44 +28,57 @@ function assertCreditCovers(contact: Contact | null, creditCents: number, order:
   }
 }
 
-function withNotes(order: Order, change: OrderChange): Order {
-  const given = NOTES.filter((field) => change[field] !== undefined).map((field) => [field, change[field]]);
-  return { ...order, ...(Object.fromEntries(given) as Partial<Order>) };
+/** Puts fields on an order as they were entered. One that an order does not have fails to compile. */
+function withFields<Fields extends Partial<Order>>(
+  order: Order,
+  fields: Fields & Record<Exclude<keyof Fields, keyof Order>, never>,
+): Order {
+  return { ...order, ...Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) };
 }
 
 /** Puts what she entered on an order that is not frozen, and prices it. */
-async function compose(tx: Transaction, start: Order, change: OrderChange): Promise<Order> {
-  const { contactId = start.contactId, partyId = start.partyId, newContact } = change;
+async function compose(tx: Transaction, start: Order, change: Omit<OrderChange, 'revision'>): Promise<Order> {
+  const {
+    contactId = start.contactId,
+    newContact,
+    partyId = start.partyId,
+    taxPercent = start.overrides.taxPercent,
+    shippingRateCents = start.overrides.shippingRateCents,
+    lines,
+    couponCodes,
+    creditCents,
+    taxCents,
+    ...asEntered
+  } = change;
   const contact = newContact
     ? await findOrCreateContact(tx, newContact)
     : contactId
       ? await loadContact(tx, contactId)
       : null;
   const joined = partyId && partyId !== start.partyId ? await partyTerms(tx, partyId) : null;
-  const { taxPercent = start.overrides.taxPercent, shippingRateCents = start.overrides.shippingRateCents } = change;
 
   const draft: Order = {
-    ...withNotes(start, change),
+    ...withFields(start, asEntered),
     contactId: contact?.id ?? null,
     contactName: contact?.name ?? null,
     partyId,
     handOver: change.handOver ?? joined?.inPerson ?? start.handOver,
     overrides: { taxPercent: taxPercent ?? undefined, shippingRateCents: shippingRateCents ?? undefined },
   };
-  const { order } = await priceOrder(tx, draft, change);
-  assertCreditCovers(contact, change.creditCents ?? order.creditCents, order);
+  const { order } = await priceOrder(tx, draft, { lines, couponCodes, creditCents });
+  assertCreditCovers(contact, creditCents ?? order.creditCents, order);
   return order;
+}
+
+/** A numbered customer order that is not stored yet. */
+export async function startOrder(tx: Transaction, splitFrom?: Order): Promise<Order> {
+  const number = await nextOrderNumber(tx);
+  return blankOrder({ id: newId(), number, kind: 'customer', createdAt: iso(tx.now) }, splitFrom);
 }
 
 /** Every way to sell starts its order here. */
 export async function createOrder(tx: Transaction, input: OrderInput, source: OrderSource = {}): Promise<Order> {
-  const blank = blankOrder({
-    id: newId(),
-    number: await nextOrderNumber(tx),
-    kind: 'customer',
-    createdAt: iso(tx.now),
-  });
-  return saveOrder(tx, null, await compose(tx, { ...blank, ...source }, input), 'Order started');
+  return saveOrder(tx, null, await compose(tx, { ...(await startOrder(tx)), ...source }, input), 'Order started');
 }
 
 export async function updateOrder(tx: Transaction, id: string, change: OrderChange): Promise<Order> {
@@ -81,12 +87,10 @@ export async function updateOrder(tx: Transaction, id: string, change: OrderChan
   if (revision !== before.revision) {
     throw new Conflict('staleOrder', 'This order was changed somewhere else. Look at it again before you save.');
   }
-  const notes: readonly string[] = NOTES;
-  if (Object.keys(entered).every((field) => notes.includes(field))) {
-    return saveOrder(tx, before, withNotes(before, change), 'Details changed');
-  }
+  const notes = orderNotesSchema.strict().safeParse(entered);
+  if (notes.success) return saveOrder(tx, before, withFields(before, notes.data), 'Details changed');
   assertAction(before, 'edit');
-  const order = await compose(tx, before, change);
+  const order = await compose(tx, before, entered);
   const totalMoved = order.totalCents !== before.totalCents;
   return saveOrder(tx, before, order, `Order changed${totalMoved ? `, now ${formatMoney(order.totalCents)}` : ''}`);
 }

@@ -3,17 +3,18 @@ import type { Order } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import type { Books } from '../../db/books';
 import { afterCursor, mapPage, readPage, type Sort } from '../../db/paging';
-import { matches } from '../../db/search';
-import { ReadyJson } from '../../routes/handler';
+import { contains, everyWord } from '../../db/search';
 import { iso } from '../../time';
 import { findProducts } from '../catalog/product-rows';
 import { byProduct } from '../stock/stock-rows';
-import { loadOrder, OPEN_STATUSES, toOrder } from './order-rows';
+import { loadOrder, OPEN_STATUSES, ORDER, toOrder } from './order-rows';
 
 const NEWEST_FIRST: Sort = { by: { number: 'int' }, descending: true };
 
 function selectOrders(books: Books, query: OrderQuery) {
-  let rows = books.select('orders').select('number').where(matches('search', query.q));
+  const named = (word: string) => books.select('contacts').select('id').where(contains('nameSearch', word));
+  const words = everyWord(query.q, (word) => sql`(${contains('search', word)} or "contactId" in ${named(word)})`);
+  let rows = books.select('orders').select('number').where(words);
   if (query.status) rows = rows.where('status', '=', query.status);
   if (query.open) rows = rows.where('status', 'in', OPEN_STATUSES);
   if (query.kind) rows = rows.where('kind', '=', sql.lit(query.kind));
@@ -22,7 +23,7 @@ function selectOrders(books: Books, query: OrderQuery) {
   return rows;
 }
 
-export async function listOrders(books: Books, query: OrderQuery): Promise<ReadyJson<Page<Order>>> {
+export async function listOrders(books: Books, query: OrderQuery): Promise<Page<Order>> {
   let rows = selectOrders(books, query);
   if (query.q) {
     // A search may pass over every order. Asking only for numbers keeps it in an index, away from the documents.
@@ -31,9 +32,7 @@ export async function listOrders(books: Books, query: OrderQuery): Promise<Ready
       .select('number')
       .where('number', 'in', afterCursor(rows, NEWEST_FIRST, query));
   }
-  const page = await readPage(rows.select('document'), NEWEST_FIRST, query);
-  const items = page.items.map((row) => row.document).join();
-  return new ReadyJson(`{"items":[${items}],"nextCursor":${JSON.stringify(page.nextCursor)}}`);
+  return mapPage(await readPage(rows.select(ORDER), NEWEST_FIRST, query), toOrder);
 }
 
 /** A look-up of what each of some orders still waits for. */
@@ -60,7 +59,7 @@ async function loadWaits(books: Books, orderIds: string[]): Promise<(orderId: st
 
 export async function listFulfillmentQueue(books: Books, query: OrderQuery): Promise<Page<QueuedOrder>> {
   const rows = selectOrders(books, query)
-    .select(['id', 'queuePriority', 'document'])
+    .select(['id', 'queuePriority', ...ORDER])
     .where('queuePriority', 'is not', null);
   const page = await readPage(rows, { by: { queuePriority: 'int', number: 'int' } }, query);
   const waitsOf = await loadWaits(

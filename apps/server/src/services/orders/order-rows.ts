@@ -1,13 +1,20 @@
-import type { Order, OrderStatus } from '@direct-sales/domain';
+import { searchText, type Order, type OrderStatus } from '@direct-sales/domain';
+import { sql } from 'kysely';
 import { changedColumns, type Books, type Transaction } from '../../db/books';
-import { searchText } from '../../db/search';
 import type { OrderRow } from '../../db/tables/orders';
 import { found } from '../../errors';
 
 export const OPEN_STATUSES: OrderStatus[] = ['draft', 'awaitingPayment', 'paid', 'fulfilling'];
 
-export function toOrder({ document }: Pick<OrderRow, 'document'>): Order {
-  return JSON.parse(document) as Order;
+/** What a query on `orders` selects for `toOrder`. The name is the contact's present one, and is not stored twice. */
+export const ORDER = [
+  'orders.document',
+  sql<string | null>`(select name from contacts
+    where contacts."accountId" = orders."accountId" and contacts.id = orders."contactId")`.as('contactName'),
+] as const;
+
+export function toOrder({ document, contactName }: Pick<OrderRow, 'document'> & Pick<Order, 'contactName'>): Order {
+  return Object.assign(JSON.parse(document) as Order, { contactName });
 }
 
 function queryColumns(order: Order): Omit<OrderRow, 'accountId' | 'document'> {
@@ -24,23 +31,25 @@ function queryColumns(order: Order): Omit<OrderRow, 'accountId' | 'document'> {
     partyId,
     balanceCents,
     createdAt: Date.parse(order.createdAt),
-    search: searchText(`#${number}`, order.contactName, order.confirmationNumber, ...names),
+    search: searchText(`#${number}`, order.confirmationNumber, ...names),
   };
 }
 
+/** For `saveOrder` alone. */
 export function storeOrder(tx: Transaction, before: Order | null, after: Order): Promise<void> {
   const columns = queryColumns(after);
   const changed = [...changedColumns(columns, before && queryColumns(before)), 'document'];
-  return tx.upsert('orders', before ? ['id'] : [], [{ ...columns, document: JSON.stringify(after) }], changed);
+  const document = JSON.stringify({ ...after, contactName: undefined });
+  return tx.upsert('orders', before ? ['id'] : [], [{ ...columns, document }], changed);
 }
 
 /** An order as it was last stored. */
 export async function loadOrder(books: Books, id: string): Promise<Order> {
-  const [row] = await books.find('orders', 'id', [id]);
-  return toOrder(found(row, 'order'));
+  return toOrder(found(await books.select('orders').select(ORDER).where('id', '=', id).executeTakeFirst(), 'order'));
 }
 
 export async function findOrders(books: Books, ids: Iterable<string>): Promise<Map<string, Order>> {
-  const rows = await books.find('orders', 'id', [...new Set(ids)]);
+  const wanted = [...new Set(ids)];
+  const rows = wanted.length > 0 ? await books.select('orders').select(ORDER).where('id', 'in', wanted).execute() : [];
   return new Map(rows.map(toOrder).map((order) => [order.id, order]));
 }

@@ -1,17 +1,19 @@
 import type { LineInput } from '@direct-sales/contract';
-import { computeTotals, formatMoney, InvalidInput, MAX_ORDER_CENTS, newLine, sumOf } from '@direct-sales/domain';
-import type { Coupon, Fulfillment, Order, Product, Totals, UnpricedLine } from '@direct-sales/domain';
+import {
+  computeTotals,
+  formatMoney,
+  InvalidInput,
+  MAX_ORDER_CENTS,
+  newLine,
+  saleObstacle,
+  sumOf,
+} from '@direct-sales/domain';
+import type { Coupon, Order, OrderLine, Product, Totals, UnpricedLine } from '@direct-sales/domain';
 import type { Books } from '../../db/books';
 import { found } from '../../errors';
 import { newId } from '../../ids';
 import { findForSale } from '../catalog/bundles';
 import { resolveCoupons } from '../coupons/coupons';
-
-export const FULFILLMENT_NAMES: Record<Fulfillment, string> = {
-  inventory: 'Selling from inventory',
-  dropship: 'Dropship',
-  openOrder: 'Open-order',
-};
 
 /** What is new on the order. These are checked; what it already had is carried over, less any coupon that has lapsed. */
 interface Entered {
@@ -20,22 +22,32 @@ interface Entered {
   creditCents?: number;
 }
 
-export function describeDiscontinued({ name, source }: Product): string {
-  return `${name}${source === 'bundle' ? ', or an item in it,' : ''} is discontinued, so it can only be sold from inventory.`;
+/** All that she entered for a line. */
+export function toLineInput({
+  productId,
+  qty,
+  fulfillment,
+  discount,
+  halfPriceQty,
+}: OrderLine): Pick<OrderLine, keyof LineInput> {
+  return { productId, qty, fulfillment, discount, halfPriceQty };
 }
 
 function enteredLine({ account }: Books, input: LineInput, product: Product, index: number): UnpricedLine {
   const { qty, halfPriceQty = 0, fulfillment = account.settings.defaultOrderMode } = input;
   const invalid = (field: string, message: string) => new InvalidInput(`lines.${index}.${field}`, message);
-  if (!account.settings.fulfillmentOptions.includes(fulfillment)) {
-    throw invalid('fulfillment', `${FULFILLMENT_NAMES[fulfillment]} is not among your fulfillment options.`);
-  }
-  if (product.discontinued && fulfillment !== 'inventory') {
-    throw invalid('fulfillment', describeDiscontinued(product));
-  }
+  const obstacle = saleObstacle(product, fulfillment, account.settings.fulfillmentOptions);
+  if (obstacle) throw invalid('fulfillment', obstacle.message);
   if (halfPriceQty > qty) throw invalid('halfPriceQty', `This line has only ${qty} to put at half price.`);
   const discount = halfPriceQty > 0 ? null : (input.discount ?? null);
-  return newLine(product, { id: newId(), qty, unitCents: product.priceCents, fulfillment, discount, halfPriceQty });
+  return newLine(product, {
+    ...input,
+    id: newId(),
+    unitCents: product.priceCents,
+    fulfillment,
+    discount,
+    halfPriceQty,
+  });
 }
 
 export function assertWithinLimit(cents: number): void {
@@ -80,9 +92,8 @@ export async function priceOrder(
   const lines =
     entered.lines?.map((line, index) => enteredLine(books, line, productOf(line), index)) ??
     order.lines.map((line) => {
-      const { id, qty, fulfillment, discount, halfPriceQty } = line;
       const product = productOf(line);
-      return newLine(product, { id, qty, fulfillment, discount, halfPriceQty, unitCents: product.priceCents });
+      return newLine(product, { ...toLineInput(line), id: line.id, unitCents: product.priceCents });
     });
   assertWithinLimit(sumOf(lines, (line) => line.qty * line.unitCents));
 

@@ -10,9 +10,11 @@ import { followParty } from '../parties/follow-order';
 import { followPayments, followSales } from '../payments/ledgers';
 import { followStock } from '../stock/follow-order';
 import type { OrderFollower } from './follower';
+import { followLines } from './line-rows';
 import { storeOrder } from './order-rows';
 
 const FOLLOWERS: OrderFollower[] = [
+  followLines,
   followPayments,
   followSales,
   followCredit,

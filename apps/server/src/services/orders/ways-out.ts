@@ -5,6 +5,7 @@ import {
   lineById,
   orderShortages,
   partsOf,
+  saleObstacle,
   toOpenOrder,
 } from '@direct-sales/domain';
 import type { Order, Shortage } from '@direct-sales/domain';
@@ -13,23 +14,23 @@ import { newId } from '../../ids';
 import { findForSale } from '../catalog/bundles';
 import { resolveCoupons } from '../coupons/coupons';
 import { loadFreeUnits } from '../stock/inventory';
-import { createOrder, currentOrder, toLineInput } from './building';
-import { describeDiscontinued, FULFILLMENT_NAMES, priceOrder } from './pricing';
+import { currentOrder, startOrder } from './building';
+import { priceOrder } from './pricing';
 import { saveOrder } from './save-order';
 
 /* What the app offers when a payment is refused: for too little stock, and for cash on dropship lines. */
 
 /** Why the units that are short cannot be sold as open-order, or null if they can. */
 export async function coverObstacle(books: Books, order: Order, shortages: Shortage[]): Promise<Conflict | null> {
-  if (!books.account.settings.fulfillmentOptions.includes('openOrder')) {
-    return new Conflict('notOffered', `${FULFILLMENT_NAMES.openOrder} is not among your fulfillment options.`);
-  }
   const products = await findForSale(
     books,
     shortages.map(({ lineId }) => lineById(order, lineId, 'lines').productId),
   );
-  const gone = [...products.values()].find(({ discontinued }) => discontinued);
-  return gone ? new Conflict('discontinued', describeDiscontinued(gone)) : null;
+  const { fulfillmentOptions } = books.account.settings;
+  const [obstacle] = [...products.values()].flatMap(
+    (each) => saleObstacle(each, 'openOrder', fulfillmentOptions) ?? [],
+  );
+  return obstacle ? new Conflict(obstacle.code, obstacle.message) : null;
 }
 
 export async function coverShortages(tx: Transaction, id: string): Promise<Order> {
@@ -57,27 +58,18 @@ export async function splitOffDropship(tx: Transaction, id: string): Promise<{ o
     throw new Conflict('nothingToSplit', 'Only an order with both dropship and other lines can be split.');
   }
   const { order } = await priceOrder(tx, { ...before, lines: kept });
-  const { contactId, partyId, address, note, handOver, overrides } = before;
-  const input = { contactId, partyId, address, note, handOver, ...overrides, lines: moved.map(toLineInput) };
-  const started = await createOrder(
-    tx,
-    { ...input, creditCents: before.creditCents - order.creditCents },
-    { linkId: before.linkId },
-  );
 
   // A percentage or BOGO coupon serves both orders. An amount comes off once, so it stays where it can still apply.
   const amounts = await amountCodes(tx, order);
-  const coupons = before.coupons.filter(({ code }) => !amounts.has(code));
-  const priced = await priceOrder(tx, { ...started, coupons });
-  const dropshipOrder = await saveOrder(
-    tx,
-    started,
-    priced.order,
-    `Dropship lines moved here from order #${before.number}`,
-  );
+  const { order: split } = await priceOrder(tx, {
+    ...(await startOrder(tx, before)),
+    lines: moved.map((line) => ({ ...line, id: newId() })),
+    coupons: before.coupons.filter(({ code }) => !amounts.has(code)),
+    creditCents: before.creditCents - order.creditCents,
+  });
   return {
-    order: await saveOrder(tx, before, order, `Dropship lines moved to order #${started.number}`),
-    dropshipOrder,
+    dropshipOrder: await saveOrder(tx, null, split, `Dropship lines moved here from order #${before.number}`),
+    order: await saveOrder(tx, before, order, `Dropship lines moved to order #${split.number}`),
   };
 }
 

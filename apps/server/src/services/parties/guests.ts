@@ -7,7 +7,7 @@ import { newId } from '../../ids';
 import { iso } from '../../time';
 import { findOrCreateContact, loadContact } from '../contacts/contacts';
 import { withdrawMessages } from '../messages/queue';
-import { toOrder } from '../orders/order-rows';
+import { ORDER, toOrder } from '../orders/order-rows';
 import { loadParty } from './party-rows';
 
 const MAX_RSVPS = 1000;
@@ -49,12 +49,7 @@ function toCart(order: Order): PartyCart {
 export async function loadGuestList(books: Books, partyId: string): Promise<GuestList> {
   await loadParty(books, partyId);
   const rsvps = await books.select('rsvps').selectAll().where('partyId', '=', partyId).orderBy('id').execute();
-  const orders = await books
-    .select('orders')
-    .select('document')
-    .where('partyId', '=', partyId)
-    .orderBy('number')
-    .execute();
+  const orders = await books.select('orders').select(ORDER).where('partyId', '=', partyId).orderBy('number').execute();
   const carts = orders.map(toOrder).filter(({ status }) => status !== 'cancelled');
   return { rsvps: rsvps.map(toRsvp), carts: carts.map(toCart) };
 }

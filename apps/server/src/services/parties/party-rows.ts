@@ -1,8 +1,7 @@
 import type { PartySummary } from '@direct-sales/contract';
-import { dayStart, shiftDay, type CreditRule } from '@direct-sales/domain';
+import { dayStart, searchText, shiftDay, type CreditRule } from '@direct-sales/domain';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Books, Transaction } from '../../db/books';
-import { searchText } from '../../db/search';
 import type { PartyRow } from '../../db/tables/parties';
 import { found } from '../../errors';
 

@@ -5,7 +5,7 @@ import type { Transaction } from '../../db/books';
 import { found } from '../../errors';
 import { newId } from '../../ids';
 import { notify } from '../notifications/notifications';
-import { loadOrder, toOrder } from '../orders/order-rows';
+import { loadOrder, ORDER, toOrder } from '../orders/order-rows';
 import { saveOrder } from '../orders/save-order';
 import { toMove } from './moves';
 import { changeShelves } from './shelves';
@@ -61,7 +61,7 @@ async function heldAt(tx: Transaction, productId: string, at: number, since: Mov
   const holding = tx.select('claims').select('orderId').where('productId', '=', productId).where('held', '>', 0);
   const moved = tx.select('stockMoves').where('productId', '=', productId).where('at', '>', at);
   const candidates = holding.union(moved.select('refId as orderId').$castTo<{ orderId: string }>());
-  const rows = tx.select('orders').select('document').where('id', 'in', candidates).where('createdAt', '<=', at);
+  const rows = tx.select('orders').select(ORDER).where('id', 'in', candidates).where('createdAt', '<=', at);
 
   // An order whose first move since then is not a sale had already taken its units.
   const firstMoves = new Map(since.map(({ refId, kind }) => [refId, kind]));

@@ -1,10 +1,10 @@
-import { Conflict, rebalance, unitCostMills, type Product, type Shelf } from '@direct-sales/domain';
+import { Conflict, productSearchText, rebalance, unitCostMills, type Product, type Shelf } from '@direct-sales/domain';
 import { OPERATOR_ID } from '../../db/account';
 import { changedColumns, type Transaction } from '../../db/books';
 import type { ClaimRow, StockMoveRow, StockRow } from '../../db/tables/stock';
 import { found } from '../../errors';
 import { newId } from '../../ids';
-import { findProducts, productSearchText } from '../catalog/product-rows';
+import { findProducts } from '../catalog/product-rows';
 import { byProduct, toShelves } from './stock-rows';
 
 type NewMove = Omit<StockMoveRow, 'accountId'>;

@@ -22,6 +22,7 @@ function upgradeLine(line: StoredLine): object {
 function upgradeOrder(order: StoredOrder): object {
   return {
     ...order,
+    contactName: undefined,
     lines: order.lines.map(upgradeLine),
   };
 }

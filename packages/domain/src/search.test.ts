@@ -1,0 +1,18 @@
+import { expect, test } from 'vitest';
+import { hasCode, hasWords, productSearchText, searchWords } from './search';
+
+test('a search needs every word, in any order, case and accent', () => {
+  const text = productSearchText({ name: 'Crème  Brûlée Candle', sku: 'CB-01', barcode: null });
+  const finds = (typed?: string) => hasWords(text, searchWords(typed));
+  expect(['candle CREME', ' cb-01 ', '', undefined, 'creme soap'].map(finds)).toEqual([true, true, true, true, false]);
+});
+
+test.each([
+  ['012345678905', '0012345678905', true],
+  ['0012345678905', '012345678905', true],
+  ['012345678905', '12345678906', false],
+  ['123', '0123', false],
+  [null, "'ab-1 ", true],
+])('with the barcode %s and the SKU AB-1, the code %s matches: %s', (barcode, code, expected) => {
+  expect(hasCode({ sku: 'AB-1', barcode }, code)).toBe(expected);
+});

@@ -1,0 +1,41 @@
+import type { Product } from './catalog';
+import { cleanSku, fold } from './text';
+
+/** PostgreSQL limits an index entry to about 2,700 bytes. */
+const SEARCH_LENGTH = 600;
+const MOST_WORDS = 8;
+
+/** What a search looks through, and what lists sort by. */
+export function searchText(...parts: (string | null)[]): string {
+  return fold(parts.filter(Boolean).join(' '))
+    .slice(0, SEARCH_LENGTH)
+    .replace(/[\ud800-\udbff]$/, '');
+}
+
+/** A record is found when its search text holds every one of these. */
+export function searchWords(typed = ''): string[] {
+  return fold(typed).split(' ').filter(Boolean).slice(0, MOST_WORDS);
+}
+
+export function hasWords(text: string, words: readonly string[]): boolean {
+  return words.every((word) => text.includes(word));
+}
+
+export function productSearchText({ name, sku, barcode }: Pick<Product, 'name' | 'sku' | 'barcode'>): string {
+  return searchText(name, sku, barcode);
+}
+
+/** A SKU as it is compared. */
+export function skuKey(sku: string): string {
+  return cleanSku(sku).toLowerCase();
+}
+
+/** The ways that a scanned barcode may be stored: a 12-digit UPC and its EAN differ by a leading zero. */
+export function barcodesLike(code: string): string[] {
+  return [code, `0${code}`, code.replace(/^0(?=\d{12}$)/, '')];
+}
+
+/** Whether a scanned or typed code is the product's barcode or SKU. */
+export function hasCode({ sku, barcode }: Pick<Product, 'sku' | 'barcode'>, code: string): boolean {
+  return (barcode !== null && barcodesLike(code).includes(barcode)) || (sku !== '' && skuKey(sku) === skuKey(code));
+}
