@@ -15,7 +15,7 @@ export { ModalScreen, Screen } from './Screen';
 export { useDates } from './use-dates';
 export { useSearch } from './use-search';
 export { useShare } from './use-share';
-export { useShowError } from './use-show-error';
+export { useShowError } from '../store';
 export { useUnitEntries } from './use-unit-entries';
 export { UnitsSheet } from './UnitsSheet';
 export { UnitsStepper } from './UnitsStepper';

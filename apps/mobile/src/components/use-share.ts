@@ -1,7 +1,7 @@
 import { useToast } from '@direct-sales/ui-kit';
 import { copyText } from '../device/clipboard';
 import { shareText } from '../device/share-text';
-import { useShowError } from './use-show-error';
+import { useShowError } from '../store';
 
 /** Copies or shares text or a link, and tells her when it went to the clipboard. */
 export function useShare(): Record<'copy' | 'share', (text: string) => void> {

@@ -1,11 +1,10 @@
-import type { RouteName } from '@direct-sales/contract';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { markStale, useAppDispatch, useIsOffline } from '../store';
 import { useChat } from '../store/chat/hooks';
 import { usePush } from './use-push';
 
-const CONVERSATIONS: RouteName[] = ['listConversations', 'getConversation'];
+const CONVERSATIONS = ['listConversations', 'getConversation'] as const;
 
 /** Holds the socket for chat and notifications, and makes stale whatever its events have changed. */
 export function LiveConnection(): null {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useAppDispatch, useIsOffline } from '../store';
-import { saveForOffline } from '../store/api/cache';
+import { saveForOffline } from '../store/api/call';
 
 const COPIES = [
   saveForOffline('listProducts'),

@@ -1,8 +1,13 @@
 import { ApiError } from '@direct-sales/api-client';
-import { onePage, sampleContact, sampleHome, sampleUser } from '@direct-sales/stand-ins';
+import { FakeApi, onePage, sampleContact, sampleHome, sampleUser } from '@direct-sales/stand-ins';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { press, renderScreen, type, wait } from '../test/render-app';
+import { StackActions } from '@react-navigation/native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useAppNavigation } from '../navigation/hooks';
+import { press, renderPart, renderScreen, type, wait } from '../test/render-app';
+import { sampleOrder } from '../test/sample-orders';
+import { markStale, useAppDispatch, usePages, type Pages } from '.';
+import type { AppDispatch } from './thunk';
 
 const maya = sampleContact();
 const answers = { listContacts: onePage(maya, sampleContact({ id: 'contact-2', name: 'Zoë Park' })) };
@@ -44,6 +49,43 @@ describe('reading', () => {
     await wait();
     expect(screen.getByText('Zoë Park')).toBeTruthy();
     expect(screen.queryByText('Maya Chen')).toBeNull();
+  });
+
+  test('a list that was covered during a write comes back with as many pages as she had scrolled through', async () => {
+    let pages!: Pages<{ id: string }>;
+    let navigation!: ReturnType<typeof useAppNavigation>;
+    let dispatch!: AppDispatch;
+    function Part() {
+      [pages, navigation, dispatch] = [usePages('listOrders'), useAppNavigation(), useAppDispatch()];
+      return <></>;
+    }
+    const listOrders = ({ query }: { query?: { cursor?: string } }) => ({
+      items: [sampleOrder([], { id: query?.cursor ?? 'first' })],
+      nextCursor: query?.cursor ? null : 'second',
+    });
+    const api = await renderPart(Part, { answers: { listOrders } });
+    const first = navigation;
+    pages.loadMore();
+    await wait();
+    act(() => first.dispatch(StackActions.push('Cover')));
+    await wait(1000);
+    act(() => void dispatch(markStale()));
+    await wait();
+    expect(api.callsTo('listOrders')).toHaveLength(2);
+
+    act(() => first.dispatch({ ...StackActions.pop(), source: undefined }));
+    await wait(1000);
+    expect(api.callsTo('listOrders')).toHaveLength(4);
+    expect(pages.data?.map(({ id }) => id)).toEqual(['first', 'second']);
+  });
+
+  test('a saved answer whose shape is not today’s is passed over', async () => {
+    const value = { lowStock: 7 };
+    await AsyncStorage.setItem('account/user-1/reads/getHome/one/[[],[]]', JSON.stringify({ at: 1, value }));
+    const api = new FakeApi();
+    api.offline = true;
+    await renderScreen('Home', { api });
+    expect(screen.queryByRole('button', { name: 'Low stock, 7' })).toBeNull();
   });
 
   test('another account never sees the saved list', async () => {

@@ -1,14 +1,27 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Reducer, Store } from '@reduxjs/toolkit';
-import { persistReducer, persistStore, REHYDRATE, type Persistor } from 'redux-persist';
+import {
+  createMigrate,
+  persistReducer,
+  persistStore,
+  REHYDRATE,
+  type MigrationManifest,
+  type PersistedState,
+  type Persistor,
+} from 'redux-persist';
 import { onStoredElsewhere } from '../device/other-tabs';
 import { accountKey } from './account-keys';
-import type { AppThunk } from './thunk';
 
 interface Slice<State> {
   name: string;
   reducer: Reducer<State>;
 }
+
+/**
+ * By version, the step up to it from the one before. The last is the slice's present version. What 0.1.0 stored has no
+ * version, and takes every step.
+ */
+export type Migrations = Record<number, (stored: never) => object>;
 
 /** Keeps chosen slices in AsyncStorage. */
 export class Persistence {
@@ -17,22 +30,23 @@ export class Persistence {
   /** By key, what another tab stored last, which is not to be stored again over something newer. */
   private readonly adopted = new Map<string, string>();
   private readonly accountKeys = new Set<string>();
+  private readonly versions = new Map<string, number>();
   private readonly failedKeys = new Set<string>();
   private readonly lastWrites = new Map<string, Promise<unknown>>();
 
   constructor(private readonly accountId: string | null) {}
 
   /** The slice outlives a restart, a sign-out and an expired session, and loads for this account alone. */
-  perAccount<State extends object>({ name, reducer }: Slice<State>): Reducer<State> {
+  perAccount<State extends object>({ name, reducer }: Slice<State>, migrations: Migrations): Reducer<State> {
     if (this.accountId === null) return reducer;
     const key = accountKey(this.accountId, name);
     this.accountKeys.add(key);
-    return this.keep(key, reducer);
+    return this.keep(key, reducer, migrations);
   }
 
   /** The slice is the same whoever is signed in. */
-  perDevice<State extends object>({ name, reducer }: Slice<State>): Reducer<State> {
-    return this.keep(`device/${name}`, reducer);
+  perDevice<State extends object>({ name, reducer }: Slice<State>, migrations: Migrations): Reducer<State> {
+    return this.keep(`device/${name}`, reducer, migrations);
   }
 
   /** Loads the slices into the store, and from then on takes over what another tab stores of this account's. */
@@ -40,9 +54,12 @@ export class Persistence {
     this.persistor = persistStore(store, null, onLoaded);
     this.stopFollowing = onStoredElsewhere((key, value) => {
       if (!this.accountKeys.has(key)) return;
-      this.adopted.set(key, value);
       const fields = Object.entries<string>(JSON.parse(value)).map(([name, text]) => [name, JSON.parse(text)]);
-      store.dispatch({ type: REHYDRATE, key, payload: Object.fromEntries(fields) });
+      const payload: PersistedState = Object.fromEntries(fields);
+      // A tab that was opened before an upgrade still runs the old release.
+      if (payload?._persist.version !== this.versions.get(key)) return;
+      this.adopted.set(key, value);
+      store.dispatch({ type: REHYDRATE, key, payload });
     });
   }
 
@@ -59,10 +76,16 @@ export class Persistence {
     this.persistor?.pause();
   }
 
-  private keep<State extends object>(key: string, reducer: Reducer<State>): Reducer<State> {
+  private keep<State extends object>(key: string, reducer: Reducer<State>, migrations: Migrations): Reducer<State> {
     const storage = { getItem: AsyncStorage.getItem, removeItem: AsyncStorage.removeItem, setItem: this.write };
+    const version = Math.max(...Object.keys(migrations).map(Number));
+    const migrate = createMigrate(migrations as MigrationManifest);
+    this.versions.set(key, version);
     // With a time-out, a slow read would start the slice empty and then save that over what was there.
-    return persistReducer({ key, keyPrefix: '', storage, timeout: 0 }, reducer) as unknown as Reducer<State>;
+    return persistReducer(
+      { key, keyPrefix: '', storage, version, migrate, timeout: 0 },
+      reducer,
+    ) as unknown as Reducer<State>;
   }
 
   private readonly write = (key: string, value: string): Promise<unknown> => {
@@ -75,9 +98,4 @@ export class Persistence {
     this.lastWrites.set(key, written);
     return written;
   };
-}
-
-/** Resolves once every persisted slice is on the phone's storage: to true, or to false where the phone refused. */
-export function storeNow(): AppThunk<Promise<boolean>> {
-  return (_dispatch, _getState, { persistence }) => persistence.flush();
 }

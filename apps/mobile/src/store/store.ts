@@ -1,17 +1,16 @@
 import { createApiClient, type ApiClientOptions } from '@direct-sales/api-client';
-import { combineReducers, configureStore } from '@reduxjs/toolkit';
-import { freshnessSlice } from './api/freshness';
-import { readsApi } from './api/reads';
+import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { api, markStale } from './api/api';
 import { SavedReads } from './api/saved-reads';
-import { connectionSlice } from './connection/slice';
-import { countQueueSlice } from './count-queue/slice';
-import { draftsSlice } from './drafts/slice';
-import { leftOutSlice } from './left-out/slice';
 import { Persistence } from './persistence';
-import { clockOffsetMeasured, preferencesSlice } from './preferences/slice';
+import { clockOffsetMeasured } from './preferences/slice';
+import { rootReducer, type RootState } from './root-reducer';
+import type { Services } from './services';
 import { selectServerUrl } from './session/selectors';
-import { sessionSlice, type ActiveSession } from './session/slice';
-import type { Services } from './thunk';
+import type { ActiveSession } from './session/slice';
+import type { AppDispatch } from './thunk';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export interface StoreOptions {
   session: ActiveSession | null;
@@ -20,32 +19,21 @@ export interface StoreOptions {
   adapter?: ApiClientOptions['adapter'];
 }
 
-function rootReducer(persistence: Persistence) {
-  return combineReducers({
-    session: sessionSlice.reducer,
-    connection: connectionSlice.reducer,
-    reads: readsApi.reducer,
-    freshness: freshnessSlice.reducer,
-    preferences: persistence.perDevice(preferencesSlice),
-    drafts: persistence.perAccount(draftsSlice),
-    countQueue: persistence.perAccount(countQueueSlice),
-    leftOut: persistence.perAccount(leftOutSlice),
+function buildStore(services: Services, session: ActiveSession | null): AppStore {
+  const listeners = createListenerMiddleware<RootState>();
+  listeners.startListening({
+    predicate: (_action, now, before) => before.connection.offline && !now.connection.offline,
+    effect: (_action, { dispatch }) => void dispatch(markStale()),
   });
-}
-
-function buildStore(services: Services, session: ActiveSession | null) {
   return configureStore({
     reducer: rootReducer(services.persistence),
     preloadedState: { session: { active: session } },
     middleware: (defaults) =>
-      defaults({ thunk: { extraArgument: services }, serializableCheck: false, immutableCheck: false }).concat(
-        readsApi.middleware,
-      ),
+      defaults({ thunk: { extraArgument: services }, serializableCheck: false, immutableCheck: false })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
   });
 }
-
-export type RootState = ReturnType<ReturnType<typeof rootReducer>>;
-export type AppStore = ReturnType<typeof buildStore>;
 
 /**
  * Opens a store with what the phone has saved for this session's account. Each session has a store of its own, so

@@ -82,11 +82,13 @@ export function renderScreen<Name extends keyof AnyParams>(
   return renderWith(<AppNavigation initialState={signedIn ? stateAt(name, params) : undefined} />, signedIn, options);
 }
 
-/** Renders one component as the only screen of a signed-in app. */
+const Cover = (): null => null;
+
+/** Renders one component as the first screen of a signed-in app. An empty one, `Cover`, can be pushed over it. */
 export function renderPart(component: () => ReactElement, options: Options = {}): Promise<FakeApi> {
   const app = (
     <NavigationContainer>
-      <RootStack screens={{ Part: { component } }} />
+      <RootStack screens={{ Part: { component }, Cover: { component: Cover } }} />
     </NavigationContainer>
   );
   return renderWith(app, true, options);

@@ -1,30 +1,7 @@
-import { sumOf, type Discount, type Fulfillment, type Product } from '@direct-sales/domain';
+import { sumOf, type Fulfillment } from '@direct-sales/domain';
+import type { Cart, CartLine, CartProduct } from '../../store/drafts';
 
-/** What a line remembers of its product, so that it can be shown and priced with no connection. */
-export type CartProduct = Pick<Product, 'id' | 'name' | 'source' | 'components' | 'priceCents'> &
-  Partial<Pick<Product, 'imageUrl' | 'discontinued'>> & { available?: number };
-
-export interface CartLine {
-  /** Unique within its cart. */
-  key: string;
-  product: CartProduct;
-  qty: number;
-  fulfillment: Fulfillment;
-  discount: Discount | null;
-  halfPriceQty: number;
-}
-
-/** What she has entered for one sale, as plain data. A null rate follows her settings. */
-export interface Cart {
-  lines: CartLine[];
-  couponCodes: string[];
-  creditCents: number;
-  handOver: boolean;
-  taxPercent: number | null;
-  shippingRateCents: number | null;
-  address: string | null;
-  note: string | null;
-}
+export type { Cart, CartLine, CartProduct };
 
 /** Applies a change to the cart as it stands. The setter of `useState<Cart>` fits. */
 export type EditCart = (change: (cart: Cart) => Cart) => void;

@@ -14,7 +14,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { messageOf } from '../use-show-error';
+import { messageOf } from '../../store';
 import { settleBlanks } from './blanks';
 import { useConfirmDiscard, useLeaveGuard } from './use-leave-guard';
 

@@ -2,10 +2,9 @@ import { ApiError } from '@direct-sales/api-client';
 import type { CatalogItem } from '@direct-sales/contract';
 import { hasCode } from '@direct-sales/domain';
 import { useToast } from '@direct-sales/ui-kit';
-import { callRoute, savedRows, useAppDispatch } from '../../store';
+import { callRoute, messageOf, savedRows, useAppDispatch } from '../../store';
 import type { AppThunk } from '../../store/thunk';
 import { matchingRows } from '../matching-rows';
-import { messageOf } from '../use-show-error';
 
 interface Coded {
   name: string;

@@ -5,10 +5,9 @@ import { useToast } from '@direct-sales/ui-kit';
 import { useRef } from 'react';
 import { z } from 'zod';
 import { useAppForm, type AppForm } from '../../components';
-import { messageOf } from '../../components/use-show-error';
 import type { PickedFile } from '../../device/types';
 import { useAppNavigation } from '../../navigation/hooks';
-import { useAppDispatch, useWrite } from '../../store';
+import { messageOf, useAppDispatch, useWrite } from '../../store';
 import { countQueued } from '../../store/count-queue/slice';
 import { makeCount } from '../../store/count-queue/thunks';
 

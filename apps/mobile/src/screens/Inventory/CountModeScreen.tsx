@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { PagedList, ScanSheet, Screen, useSearch } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useAppDispatch, useAppSelector } from '../../store';
-import { saveForOffline } from '../../store/api/cache';
+import { saveForOffline } from '../../store/api/call';
 import { walkDiscarded, walkEntered } from '../../store/count-queue/slice';
 import { makeCount } from '../../store/count-queue/thunks';
 import { CountReview } from './components/CountReview';

@@ -12,10 +12,13 @@ import { useOpenCart } from './use-open-cart';
 import { usePartyBoard } from './use-party-board';
 import { usePartyMenu } from './use-party-menu';
 
+/** Guests answer and pay on their own phones, so the board asks again by itself. */
+const REFRESH_MS = 15_000;
+
 export function PartyDetailScreen({ route }: ScreenProps<'PartyDetail'>): ReactElement {
   const request = { params: { id: route.params.partyId } };
-  const party = useRead('getParty', request);
-  const guests = useRead('getGuestList', request);
+  const party = useRead('getParty', request, { pollMs: REFRESH_MS });
+  const guests = useRead('getGuestList', request, { pollMs: REFRESH_MS });
   return (
     <Loaded read={party} screenTitle="Party">
       {(data) => <PartyDetail party={data} guests={guests} />}

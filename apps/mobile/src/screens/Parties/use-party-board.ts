@@ -2,12 +2,9 @@ import type { GuestList, Party, PartyCart } from '@direct-sales/contract';
 import { sumOf } from '@direct-sales/domain';
 import { useMemo } from 'react';
 import { WALK_UP } from '../../components/order-words';
-import { useAppSelector, usePolling, type Read } from '../../store';
+import { useAppSelector, type Read } from '../../store';
 import { selectPartyDrafts, type Draft } from '../../store/drafts';
 import { attendeesOf, isUnpaid, type Attendee } from './attendees';
-
-/** Guests answer and pay on their own phones, so the board asks again by itself. */
-const REFRESH_MS = 15_000;
 
 const NO_GUESTS: GuestList = { rsvps: [], carts: [] };
 
@@ -26,9 +23,6 @@ export interface PartyBoard {
 export function usePartyBoard(party: Party, guests: Read<GuestList>): PartyBoard {
   const drafts = useAppSelector((state) => selectPartyDrafts(state, party.id));
   const list = guests.data ?? NO_GUESTS;
-
-  usePolling('getParty', REFRESH_MS);
-  usePolling('getGuestList', REFRESH_MS);
 
   const figures = useMemo(() => {
     const stored = list.carts.filter(

@@ -3,7 +3,7 @@ import type { MerchantStatus } from '@direct-sales/domain';
 import { Button, StatusCard, type Tone } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { Loaded, Screen } from '../../components';
-import { markStale, useAppDispatch, usePolling, useRead, useWrite } from '../../store';
+import { markStale, useAppDispatch, useRead, useWrite } from '../../store';
 import { GatewayPage } from './cards/GatewayPage';
 import { OwnCards } from './cards/OwnCards';
 
@@ -48,8 +48,11 @@ const NO_GATEWAY: Standing = {
 };
 
 export function MerchantScreen(): ReactElement {
-  const merchant = useRead('getMerchant');
-  usePolling('getMerchant', ASK_AGAIN_MS, merchant.data?.status === 'pending');
+  const merchant = useRead(
+    'getMerchant',
+    {},
+    { pollMs: ASK_AGAIN_MS, pollWhile: ({ status }) => status === 'pending' },
+  );
   return (
     <Loaded read={merchant} screenTitle={TITLE}>
       {(data) => <Merchant merchant={data} />}

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { Loaded } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { usePolling, useRead } from '../../store';
+import { useRead } from '../../store';
 import { Till } from './payment/Till';
 
 const ASK_AGAIN_MS = 2000;
 
 export function PaymentScreen({ route }: ScreenProps<'Payment'>): ReactElement {
-  const order = useRead('getOrder', { params: { id: route.params.orderId } });
-  usePolling('getOrder', ASK_AGAIN_MS, Boolean(order.data?.pendingCents));
+  const order = useRead(
+    'getOrder',
+    { params: { id: route.params.orderId } },
+    { pollMs: ASK_AGAIN_MS, pollWhile: ({ pendingCents }) => pendingCents > 0 },
+  );
   return (
     <Loaded read={order} screenTitle="Payment">
       {(data) => <Till key={data.id} order={data} />}

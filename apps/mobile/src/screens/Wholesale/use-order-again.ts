@@ -3,9 +3,8 @@ import { countOf, type Order, type OrderLine } from '@direct-sales/domain';
 import { useToast } from '@direct-sales/ui-kit';
 import { useShowError } from '../../components';
 import { unitsByProduct } from '../../components/units-by-product';
-import { messageOf } from '../../components/use-show-error';
 import { useAppNavigation } from '../../navigation/hooks';
-import { callRoute, putRead, useAppDispatch, useWrite } from '../../store';
+import { callRoute, messageOf, putRead, useAppDispatch, useWrite } from '../../store';
 
 const forHerShelf = ({ qty, fulfillment }: OrderLine): number => (fulfillment === 'dropship' ? 0 : qty);
 const naming = (heading: string, names: string[]): string =>

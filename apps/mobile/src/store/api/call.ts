@@ -1,40 +1,62 @@
-import { ApiError, type AnyRequest, type ApiAnswer, type ApiRequest, type CallOptions } from '@direct-sales/api-client';
-import { routes, type Route, type RouteName } from '@direct-sales/contract';
-import { createAction } from '@reduxjs/toolkit';
-import { noteConnection } from '../connection/thunks';
+import type { AnyRequest, ApiAnswer, ApiRequest, CallOptions } from '@direct-sales/api-client';
+import { routes, type Page, type Route, type RouteName } from '@direct-sales/contract';
 import type { AppThunk } from '../thunk';
+import { api } from './api';
+import { readEndpoint, writeEndpoint } from './endpoints';
+import { readKey } from './read-key';
+import type { ListName, ReadName, RowOf, WriteName } from './route-kinds';
 
-/** The server answered a call with success. */
-export const answered = createAction<{ name: RouteName; answer: unknown }>('api/answered');
+const WHOLE_LIST = { pages: 5, limit: 200 };
 
-/** Every call passes here, which is how the app learns that it is offline, signed out or holding stale reads. */
-export function callAnyRoute(name: RouteName, request?: AnyRequest, options?: CallOptions): AppThunk<Promise<unknown>> {
-  return async (dispatch, _getState, { client, onExpired }) => {
-    try {
-      const answer = await client.callAny(name, request, options);
-      dispatch(noteConnection(true));
-      dispatch(answered({ name, answer }));
-      return answer;
-    } catch (error) {
-      if (error instanceof ApiError) {
-        dispatch(noteConnection(!error.isOffline));
-        if (endsSession(routes[name], error)) onExpired();
-      }
-      throw error;
-    }
-  };
+/** `callRoute`, for code that handles every route alike. */
+export function callAnyRoute(
+  name: RouteName,
+  request: AnyRequest = {},
+  options?: CallOptions,
+): AppThunk<Promise<unknown>> {
+  const route: Route = routes[name];
+  return (dispatch) =>
+    route.method === 'GET' && !route.download
+      ? dispatch(readEndpoint(name as ReadName).initiate(request, { subscribe: false, forceRefetch: true })).unwrap()
+      : dispatch(writeEndpoint(name as WriteName).initiate({ ...request, options }, { track: false })).unwrap();
 }
 
-/** A 401 about a field is a mistyped password, and says nothing of the token. */
-function endsSession(route: Route, error: ApiError): boolean {
-  return error.status === 401 && !route.open && !error.fields;
-}
-
-/** One uncached call, for thunks and one-off look-ups. Rejects with an ApiError. */
+/** Asks the server now, for thunks and one-off look-ups. Rejects with an ApiError. */
 export function callRoute<Name extends RouteName>(
   name: Name,
   request: ApiRequest<Name>,
   options?: CallOptions,
 ): AppThunk<Promise<ApiAnswer<Name>>> {
   return callAnyRoute(name, request as AnyRequest, options) as AppThunk<Promise<ApiAnswer<Name>>>;
+}
+
+/** Makes a write's answer the answer of a `useRead`, so that its screen shows the change with no wait. */
+export function putRead<Name extends ReadName>(
+  name: Name,
+  request: ApiRequest<Name>,
+  value: ApiAnswer<Name>,
+): AppThunk {
+  return (dispatch) =>
+    void dispatch(api.util.upsertQueryEntries([{ endpointName: name, arg: request, value } as never]));
+}
+
+/** Saves a list's first thousand rows ahead of need, for `savedRows` and the `offline` option of `usePages`. */
+export function saveForOffline(name: ListName, query?: AnyRequest['query']): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { savedReads }) => {
+    const pages: Page<unknown>[] = [];
+    let cursor: string | null | undefined;
+    while (cursor !== null && pages.length < WHOLE_LIST.pages) {
+      const page = (await dispatch(
+        callAnyRoute(name, { query: { ...query, limit: WHOLE_LIST.limit, cursor } }),
+      )) as Page<unknown>;
+      pages.push(page);
+      cursor = page.nextCursor;
+    }
+    savedReads.putPages(readKey(name, 'whole', { query }), pages);
+  };
+}
+
+/** Every row of a list that the phone has saved, in no particular order. */
+export function savedRows<Name extends ListName>(name: Name): AppThunk<RowOf<Name>[]> {
+  return (_dispatch, _getState, { savedReads }) => savedReads.rowsOf(name) as RowOf<Name>[];
 }

@@ -6,6 +6,6 @@ type NamesWhere<Shape> = { [Name in RouteName]: Routes[Name] extends Shape ? Nam
 export type ReadName = NamesWhere<{ method: 'GET'; response: unknown }>;
 export type WriteName = Exclude<RouteName, NamesWhere<{ method: 'GET' }>>;
 export type DownloadName = NamesWhere<{ download: string }>;
-export type ListName = { [Name in ReadName]: ApiAnswer<Name> extends Page<unknown> ? Name : never }[ReadName];
+export type ListName = NamesWhere<{ method: 'GET'; query: { shape: { cursor: unknown } } }>;
 
 export type RowOf<Name extends ListName> = ApiAnswer<Name> extends Page<infer Row> ? Row : never;

@@ -2,8 +2,7 @@ import type { Page, RouteName } from '@direct-sales/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { shallowEqual } from 'react-redux';
 import { accountKey, keysUnder, removeKeys } from '../account-keys';
-import type { AppThunk } from '../thunk';
-import { isKeyOf } from './read-key';
+import type { z } from 'zod';
 
 // Android allows about 2 MB a key and 6 MB in all. The rest is left for drafts and queued counts.
 const MAX_ENTRY_BYTES = 750_000;
@@ -15,6 +14,8 @@ interface Entry {
   at: number;
   value: unknown;
   bytes: number;
+  /** Loaded from storage, where an earlier release may have left an answer of another shape. */
+  unchecked?: boolean;
 }
 
 const bytesOf = (text: string): number => new TextEncoder().encode(text).length;
@@ -39,7 +40,7 @@ export class SavedReads {
       await removeKeys(keys.filter((key) => !key.startsWith(prefix)));
       const stored = await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(prefix)));
       const entries = stored.flatMap(([key, text]): [string, Entry][] =>
-        text ? [[key.slice(prefix.length), { ...JSON.parse(text), bytes: bytesOf(key + text) }]] : [],
+        text ? [[key.slice(prefix.length), { ...JSON.parse(text), bytes: bytesOf(key + text), unchecked: true }]] : [],
       );
       return new SavedReads(prefix, new Map(entries.sort(([, a], [, b]) => a.at - b.at)));
     } catch {
@@ -48,16 +49,19 @@ export class SavedReads {
     }
   }
 
-  get(key: string): unknown {
-    return this.entries.get(key)?.value;
+  get(key: string, schema?: z.ZodType): unknown {
+    const entry = this.entries.get(key);
+    if (entry?.unchecked && schema)
+      Object.assign(entry, { value: schema.safeParse(entry.value).data, unchecked: false });
+    return entry?.value;
   }
 
   /** Every saved row of a list, whatever its filter, each once and as last seen. */
   rowsOf(name: RouteName): unknown[] {
     const rows = [...this.entries]
-      .filter(([key]) => isKeyOf(name, key))
-      .flatMap(([, { value }]) => [value as Page<{ id?: string; productId?: string }>].flat())
-      .flatMap((page) => page.items);
+      .filter(([key]) => key.startsWith(`${name}/`))
+      .flatMap(([, { value }]) => [value as Page<{ id?: string; productId?: string }> | undefined].flat())
+      .flatMap((page) => page?.items ?? []);
     return [...new Map(rows.map((row) => [row.id ?? row.productId ?? row, row])).values()];
   }
 
@@ -108,8 +112,4 @@ export class SavedReads {
     }
     return evicted;
   }
-}
-
-export function getSavedReads(): AppThunk<SavedReads> {
-  return (_dispatch, _getState, { savedReads }) => savedReads;
 }

@@ -1,6 +1,6 @@
 import type { AnyRequest, DownloadedFile, RequestArgs } from '@direct-sales/api-client';
 import { useState } from 'react';
-import { useShowError } from '../../components/use-show-error';
+import { useShowError } from '../use-show-error';
 import { files } from '../../device/files';
 import { useAppDispatch } from '../hooks';
 import { callAnyRoute } from './call';

@@ -1,12 +1,15 @@
-import type { AnyRequest, RequestArgs } from '@direct-sales/api-client';
-import type { Page } from '@direct-sales/contract';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import type { AnyRequest, ApiError, RequestArgs } from '@direct-sales/api-client';
+import { routes, type Page } from '@direct-sales/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useIsOffline } from '../connection/hooks';
-import { useAppDispatch } from '../hooks';
-import { addPage } from './cache';
+import { useAppDispatch, useServices } from '../hooks';
+import { api } from './api';
+import { pagesEndpoint } from './endpoints';
+import { readKey } from './read-key';
 import type { ListName, RowOf } from './route-kinds';
-import { getSavedReads } from './saved-reads';
-import { useCached } from './use-cached';
+import { useLastAnswer } from './use-last-answer';
 import type { Read } from './use-read';
 
 export interface Pages<Row> extends Read<Row[]> {
@@ -21,32 +24,53 @@ interface PagesOptions<Row> {
   offline?: (savedRows: Row[]) => Row[];
 }
 
-/** Reads a list page by page and keeps it fresh. A request of `null` reads nothing. */
+/** A list's infinite query, as `useRead` is a route's query. A request of `null` reads nothing. */
 export function usePages<Name extends ListName>(
   name: Name,
-  ...[request, options]: RequestArgs<Name, [options?: PagesOptions<RowOf<Name>>], null>
+  ...[request = {} as never, options]: RequestArgs<Name, [options?: PagesOptions<RowOf<Name>>], null>
 ): Pages<RowOf<Name>> {
   const dispatch = useAppDispatch();
-  const savedReads = dispatch(getSavedReads());
+  const { savedReads } = useServices();
   const isOffline = useIsOffline();
-  const asked = request as AnyRequest | null | undefined;
-  const { key, answer, error, awaited, addingPage, refresh } = useCached('pages', name, asked);
+  const focused = useIsFocused();
+  const endpoint = pagesEndpoint<RowOf<Name>>(name);
+  const arg = (request as AnyRequest | null) ?? skipToken;
+  const key = arg === skipToken ? null : readKey(name, 'pages', arg);
 
-  const loaded = (answer as { pages: Page<unknown>[] } | undefined)?.pages;
-  const hasNextPage = Boolean(loaded?.at(-1)?.nextCursor);
-  const isSearch = Boolean(asked?.query?.q);
+  const state = endpoint.useInfiniteQueryState(arg);
+  const loaded = useLastAnswer(key, state.currentData);
+  const isSearch = arg !== skipToken && Boolean(arg.query?.q);
   useEffect(() => {
-    if (key !== null && loaded && !isSearch) savedReads.putPages(key, loaded);
+    if (key !== null && loaded && !isSearch) savedReads.putPages(key, loaded.pages);
   }, [savedReads, key, loaded, isSearch]);
 
-  const own = key === null ? undefined : (loaded ?? (savedReads.get(key) as Page<unknown>[] | undefined));
-  const lastShown = useRef(own);
-  useEffect(() => {
-    if (own || key === null) lastShown.current = own;
+  // Put back before the subscription, so that as many pages are fetched again as she had scrolled through.
+  const putBack = useEffectEvent(() => {
+    if (!loaded || state.currentData) return;
+    dispatch(api.util.upsertQueryEntries([{ endpointName: `${name}Pages`, arg, value: loaded } as never]));
   });
-  const previous = awaited ? lastShown.current : undefined;
-  const pages = own ?? previous;
-  const rows = useMemo(() => pages?.flatMap((page) => page.items as RowOf<Name>[]), [pages]);
+  useEffect(() => {
+    if (focused) putBack();
+  }, [focused]);
+  endpoint.useInfiniteQuerySubscription(arg, { skip: !focused });
+
+  const savedPages = (): unknown => key !== null && savedReads.get(key, routes[name].response.array());
+  const own = loaded?.pages ?? ((savedPages() || undefined) as Page<RowOf<Name>>[] | undefined);
+  const awaited = key !== null && !loaded && (state.isFetching || state.isUninitialized);
+  const lastShown = useLastAnswer(key && name, own);
+  const pages = awaited ? lastShown : own;
+  const rows = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
+
+  const hasMore = Boolean(loaded?.pages.at(-1)?.nextCursor) && !isOffline;
+  const fetchPages = async (how: { forceRefetch: true } | { direction: 'forward' }): Promise<unknown> =>
+    arg !== skipToken && dispatch(endpoint.initiate(arg, { subscribe: false, ...how }));
+  const refresh = (): Promise<unknown> => fetchPages({ forceRefetch: true });
+  async function loadMore(): Promise<void> {
+    if (!hasMore || state.isFetchingNextPage) return;
+    // A page that is asked for during a refetch would only join it.
+    if (state.isFetching) await refresh();
+    await fetchPages({ direction: 'forward' });
+  }
 
   const isWhole = own?.at(-1)?.nextCursor === null;
   const pickOffline = isOffline && key !== null && !isWhole ? options?.offline : undefined;
@@ -54,13 +78,11 @@ export function usePages<Name extends ListName>(
   const picked = saved.length > 0 ? pickOffline?.(saved) : undefined;
   return {
     data: picked ?? rows,
-    error,
-    fetching: awaited || addingPage,
-    lagging: !picked && !own && previous !== undefined,
-    hasMore: hasNextPage && !isOffline,
-    loadMore: useCallback(() => {
-      if (key !== null && hasNextPage && !addingPage && !isOffline) void dispatch(addPage(key));
-    }, [dispatch, key, hasNextPage, addingPage, isOffline]),
+    error: state.error as ApiError | undefined,
+    fetching: awaited || state.isFetchingNextPage,
+    lagging: !picked && !own && pages !== undefined,
+    hasMore,
+    loadMore: () => void loadMore(),
     refresh,
   };
 }

@@ -1,6 +1,6 @@
 import type { AnyRequest, ApiAnswer, CallOptions, RequestArgs } from '@direct-sales/api-client';
 import { useMemo, useState } from 'react';
-import { useShowError } from '../../components/use-show-error';
+import { useShowError } from '../use-show-error';
 import { useAppDispatch } from '../hooks';
 import type { WriteName } from './route-kinds';
 import { Writer } from './write';

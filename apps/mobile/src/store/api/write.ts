@@ -3,7 +3,6 @@ import { routes, type Route, type RouteName } from '@direct-sales/contract';
 import { randomId } from '../../device/random-id';
 import type { AppThunk } from '../thunk';
 import { callAnyRoute } from './call';
-import { markStale } from './freshness';
 
 const OFFLINE_MESSAGE = 'You are offline, so nothing was sent. Try again when the connection is back.';
 
@@ -32,9 +31,7 @@ export class Writer {
       this.unsettledKeys.delete(identity);
       const sent = dispatch(callAnyRoute(this.name, request, { idempotencyKey, ...options }))
         .catch((error: unknown) => {
-          // A refusal often means that the phone is behind. Reading again shows what has changed.
-          if (error instanceof ApiError && error.isRefusal) dispatch(markStale());
-          else this.unsettledKeys.set(identity, idempotencyKey);
+          if (!(error instanceof ApiError && error.isRefusal)) this.unsettledKeys.set(identity, idempotencyKey);
           throw error;
         })
         .finally(() => this.underWay.delete(identity));

@@ -3,7 +3,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'react-redux';
 import { useIsOffline } from '../connection/hooks';
 import { selectSession } from '../session/selectors';
-import type { RootState } from '../store';
+import type { RootState } from '../root-reducer';
 
 /** Each session has a store of its own, and so a socket of its own. */
 const clients = new WeakMap<object, ChatClient>();

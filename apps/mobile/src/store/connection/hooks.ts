@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { markStale } from '../api/freshness';
+import { markStale } from '../api/api';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import { selectServerUrl } from '../session/selectors';
 import { probeServer } from './thunks';

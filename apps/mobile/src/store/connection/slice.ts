@@ -1,16 +1,13 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export const connectionSlice = createSlice({
   name: 'connection',
   initialState: { offline: false },
   reducers: {
-    connectionLost(state) {
-      state.offline = true;
-    },
-    connectionRestored(state) {
-      state.offline = false;
+    connectionNoted(state, { payload }: PayloadAction<{ reachable: boolean }>) {
+      state.offline = !payload.reachable;
     },
   },
 });
 
-export const { connectionLost, connectionRestored } = connectionSlice.actions;
+export const { connectionNoted } = connectionSlice.actions;

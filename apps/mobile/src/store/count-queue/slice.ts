@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Migrations } from '../persistence';
 
 export interface Count {
   /** Its `Idempotency-Key`, the same on every try. */
@@ -21,16 +22,18 @@ export interface WalkEntry extends Count {
   expected: number;
 }
 
-/** Stored on the phone: a change of shape needs a new `version`, and a way up from the old one. */
 interface CountQueue {
-  version: 1;
   /** Oldest first. */
   waiting: Count[];
   replies: CountReply[];
   walk: Record<string, WalkEntry>;
 }
 
-const initialState: CountQueue = { version: 1, waiting: [], replies: [], walk: {} };
+const initialState: CountQueue = { waiting: [], replies: [], walk: {} };
+
+export const countQueueMigrations: Migrations = {
+  1: ({ version, ...queue }: CountQueue & { version: 1 }) => queue,
+};
 
 function removeEntry(queue: CountQueue, productId: string): void {
   const { [productId]: removed, ...rest } = queue.walk;

@@ -1,9 +1,7 @@
 import { ApiError } from '@direct-sales/api-client';
 import { randomId } from '../../device/random-id';
-import { putRead } from '../api/cache';
-import { callRoute } from '../api/call';
-import { serverNow } from '../preferences/slice';
-import type { AppThunk } from '../thunk';
+import { callRoute, putRead } from '../api/call';
+import { serverNow, type AppThunk } from '../thunk';
 import { countAnswered, type Count } from './slice';
 
 /** These say nothing of the count itself: the session has ended, or the server wants a pause. */

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { RootState } from '../store';
-import type { Draft } from './slice';
+import type { RootState } from '../root-reducer';
+import type { Draft } from './stored';
 
 /** The drafts that hold something, the latest first. */
 export const selectDrafts = createSelector(

@@ -1,5 +1,6 @@
 import type { AppThunk } from '../thunk';
-import { draftDropped, draftKept, type Draft } from './slice';
+import { draftDropped, draftKept } from './slice';
+import type { Draft } from './stored';
 
 /** Changes the draft as it stands, or `start` where it has not been kept yet. */
 export function changeDraft(start: Draft, update: (draft: Draft) => Draft): AppThunk {

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Migrations } from '../persistence';
 
 /** The products that she leaves out of one checkout. Placing the order gives the cart a new id, and so ends it. */
 export interface LeftOut {
@@ -7,6 +8,8 @@ export interface LeftOut {
 }
 
 const initialState: LeftOut = { cartId: null, productIds: [] };
+
+export const leftOutMigrations: Migrations = { 1: (stored: LeftOut) => stored };
 
 export const leftOutSlice = createSlice({
   name: 'leftOut',

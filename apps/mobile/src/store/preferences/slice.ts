@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { defaultServerUrl } from '../../device/default-server';
-import type { AppThunk } from '../thunk';
+import type { Migrations } from '../persistence';
 
 interface Preferences {
   /** An address that she typed in place of the default. */
@@ -11,6 +11,8 @@ interface Preferences {
 }
 
 const initialState: Preferences = { chosenServerUrl: null, clockOffsetMs: 0, faceUnlockOffered: false };
+
+export const preferencesMigrations: Migrations = { 1: (stored: Preferences) => stored };
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
@@ -29,8 +31,3 @@ export const preferencesSlice = createSlice({
 });
 
 export const { serverChosen, clockOffsetMeasured, faceUnlockOfferAnswered } = preferencesSlice.actions;
-
-/** The time by the server's clock, in epoch milliseconds. It holds offline too. */
-export function serverNow(): AppThunk<number> {
-  return (_dispatch, getState) => Date.now() + getState().preferences.clockOffsetMs;
-}

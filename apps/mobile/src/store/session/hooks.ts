@@ -1,6 +1,6 @@
 import type { User } from '@direct-sales/contract';
 import { useCallback, useEffect } from 'react';
-import { useShowError } from '../../components/use-show-error';
+import { useShowError } from '../use-show-error';
 import { callRoute } from '../api/call';
 import { useRead } from '../api/use-read';
 import { useAppDispatch, useAppSelector } from '../hooks';

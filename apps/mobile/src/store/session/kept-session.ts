@@ -1,3 +1,4 @@
+import { DEFAULT_SETTINGS } from '@direct-sales/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { tokenStorage } from '../../device/token-storage';
 import { accountKey } from '../account-keys';
@@ -26,7 +27,8 @@ export async function loadKeptSession(): Promise<ActiveSession | null> {
     if (!kept) return null;
     const { token, serverUrl, userId } = JSON.parse(kept) as KeptToken;
     const user = await AsyncStorage.getItem(userKey(userId));
-    return user ? { token, serverUrl, user: JSON.parse(user) } : null;
+    // A copy from an earlier release lacks the settings that have come since.
+    return user ? { token, serverUrl, user: { ...DEFAULT_SETTINGS, ...JSON.parse(user) } } : null;
   } catch {
     return null;
   }

@@ -1,5 +1,5 @@
 import { defaultServerUrl } from '../../device/default-server';
-import type { RootState } from '../store';
+import type { RootState } from '../root-reducer';
 import type { ActiveSession } from './slice';
 
 export function selectServerUrl({ session, preferences }: RootState): string {

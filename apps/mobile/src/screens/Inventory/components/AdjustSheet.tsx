@@ -2,8 +2,7 @@ import { qtyField, type InventoryItem } from '@direct-sales/contract';
 import { adjustmentCauseSchema, type AdjustmentCause } from '@direct-sales/domain';
 import { ChoiceChips, SegmentedFilter, useToast } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
-import { messageOf } from '../../../components/use-show-error';
-import { useWrite } from '../../../store';
+import { messageOf, useWrite } from '../../../store';
 import { CAUSE_LABELS, signed, unitsText } from '../wording';
 import { UnitsSheet } from '../../../components';
 

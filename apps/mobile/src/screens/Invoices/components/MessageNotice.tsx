@@ -3,17 +3,21 @@ import { Notice } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useDates } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { usePolling, useRead } from '../../../store';
+import { useRead } from '../../../store';
 
 const ASK_AGAIN_MS = 3000;
+
+const isUnderWay = ({ status }: OutgoingMessage): boolean => status === 'queued' || status === 'mailing';
 
 /** What truly became of the invoice's latest message: mailed, on its way, or waiting for her. */
 export function MessageNotice({ invoiceId }: { invoiceId: string }): ReactElement | null {
   const navigation = useAppNavigation();
   const dates = useDates();
-  const message = useRead('listOutbox', { query: { refId: invoiceId, limit: 1 } }).data?.items[0];
-  const underWay = message?.status === 'queued' || message?.status === 'mailing';
-  usePolling('listOutbox', ASK_AGAIN_MS, underWay);
+  const message = useRead(
+    'listOutbox',
+    { query: { refId: invoiceId, limit: 1 } },
+    { pollMs: ASK_AGAIN_MS, pollWhile: ({ items }) => items.some(isUnderWay) },
+  ).data?.items[0];
 
   if (!message) return null;
   const { name, email, status, problem, sentAt } = message;

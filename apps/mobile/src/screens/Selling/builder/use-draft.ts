@@ -3,7 +3,6 @@ import { qtyInCart, setProductQty, useCart, type CartEditor, type EditCart } fro
 import type { BuilderParams } from '../../../navigation/params/selling';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useAppDispatch, useUser } from '../../../store';
-import { afterPaint } from '../../../store/after-paint';
 import { changeDraft, draftPriced, dropIfEmpty, type Draft } from '../../../store/drafts';
 import { startingDraft, type Sources } from './starting';
 
@@ -43,9 +42,7 @@ export function useDraft({ draftId, kept, params, sources }: DraftProps): OpenDr
   const takeParams = useEffectEvent(() => {
     const { product } = sources;
     if (product) edit((cart) => setProductQty(cart, product, qtyInCart(cart, product.id) + 1, defaultOrderMode));
-    const address = { draftId, orderId: draft.order?.id, productId: undefined };
-    if (product) navigation.setParams(address);
-    else void afterPaint().then(() => navigation.setParams(address));
+    navigation.setParams({ draftId, orderId: draft.order?.id, productId: undefined });
   });
   useEffect(() => {
     takeParams();
@@ -55,7 +52,7 @@ export function useDraft({ draftId, kept, params, sources }: DraftProps): OpenDr
   const { totalCents } = editor.totals;
   const isTotalStale = kept !== undefined && kept.totalCents !== totalCents;
   useEffect(() => {
-    if (isTotalStale) void afterPaint().then(() => dispatch(draftPriced({ id: draftId, totalCents })));
+    if (isTotalStale) dispatch(draftPriced({ id: draftId, totalCents }));
   }, [dispatch, draftId, isTotalStale, totalCents]);
 
   return { draft, change, editor };

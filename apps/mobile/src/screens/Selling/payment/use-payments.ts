@@ -2,9 +2,8 @@ import { ApiError } from '@direct-sales/api-client';
 import type { PaymentInput } from '@direct-sales/contract';
 import type { Order } from '@direct-sales/domain';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { messageOf } from '../../../components/use-show-error';
 import { randomId } from '../../../device/random-id';
-import { markStale, putRead, useAppDispatch, useIsOffline, useWrite } from '../../../store';
+import { markStale, messageOf, putRead, useAppDispatch, useIsOffline, useWrite } from '../../../store';
 
 /** One tender, and what follows from it if it is taken. */
 export interface Tendered {

@@ -1,6 +1,6 @@
 import { Button, ListRow, useToast } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
-import { usePolling, useRead, useUser, useWrite } from '../../../store';
+import { useRead, useUser, useWrite } from '../../../store';
 
 const CHECK_EVERY_MS = 4000;
 
@@ -13,7 +13,7 @@ export function EmailRow(): ReactElement {
   const [sent, setSent] = useState(false);
 
   // She follows the link outside the app, so nothing else would tell this screen.
-  usePolling('getAccount', CHECK_EVERY_MS, sent && !emailConfirmed);
+  useRead('getAccount', sent && !emailConfirmed ? {} : null, { pollMs: CHECK_EVERY_MS });
 
   function send(): void {
     request.run({}, () => {

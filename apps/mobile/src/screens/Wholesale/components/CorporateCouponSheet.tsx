@@ -6,9 +6,8 @@ import { useState, type ReactElement } from 'react';
 import { useDates } from '../../../components';
 import { describeCoupon } from '../../../components/cart/describe-coupon';
 import { suggestCoupons } from '../../../components/cart/suggest-coupons';
-import { messageOf } from '../../../components/use-show-error';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { useWrite } from '../../../store';
+import { messageOf, useWrite } from '../../../store';
 import { useCorporateCoupons } from '../use-cart';
 
 /** Takes a corporate coupon's code. It steps aside while she enters one from a flyer, and then offers that too. */

@@ -1,0 +1,63 @@
+import type { OrderInput } from '@direct-sales/contract';
+import type { Migrations } from '../persistence';
+
+/* A draft as the phone stores it. These types borrow from no other, so they change only here, with a migration. */
+
+/** What a line remembers of its product, so that it can be shown and priced whatever becomes of that. */
+export interface CartProduct {
+  id: string;
+  name: string;
+  source: 'corporate' | 'custom' | 'bundle';
+  components: { productId: string; qty: number }[];
+  priceCents: number;
+  imageUrl?: string | null;
+  discontinued?: boolean;
+  available?: number;
+}
+
+export interface CartLine {
+  /** Unique within its cart. */
+  key: string;
+  product: CartProduct;
+  qty: number;
+  fulfillment: 'inventory' | 'dropship' | 'openOrder';
+  discount: { type: 'amount' | 'percent'; value: number } | null;
+  halfPriceQty: number;
+}
+
+/** What she has entered for one sale, as plain data. A null rate follows her settings. */
+export interface Cart {
+  lines: CartLine[];
+  couponCodes: string[];
+  creditCents: number;
+  handOver: boolean;
+  taxPercent: number | null;
+  shippingRateCents: number | null;
+  address: string | null;
+  note: string | null;
+}
+
+/** A customer who is not a contact yet. She becomes one when the order reaches the server. */
+export interface Guest {
+  name: string;
+  email?: string | null;
+  phone?: string | null;
+}
+
+/** A sale that only this phone knows of, or changes to a stored order that have not been sent. */
+export interface Draft {
+  id: string;
+  cart: Cart;
+  /** A contact, a guest (who has no `contactId`), or null for a walk-up sale. */
+  customer: (Guest & { contactId?: string }) | null;
+  partyId: string | null;
+  /** The stored order that this changes, at the revision that she started from. */
+  order: { id: string; number: number; revision: number } | null;
+  /** A request to store it whose outcome is not known. It goes again as it was, so that it makes one order. */
+  firstTry?: { key: string; body: OrderInput };
+  /** As last shown in the builder. */
+  totalCents: number;
+  updatedAt: string;
+}
+
+export const draftMigrations: Migrations = { 1: (stored: { byId: Record<string, Draft> }) => stored };

@@ -1,0 +1,28 @@
+import { combineReducers, type Reducer, type StateFromReducersMapObject, type UnknownAction } from '@reduxjs/toolkit';
+import { api } from './api/api';
+import { connectionSlice } from './connection/slice';
+import { countQueueMigrations, countQueueSlice } from './count-queue/slice';
+import { draftsSlice } from './drafts/slice';
+import { draftMigrations } from './drafts/stored';
+import { leftOutMigrations, leftOutSlice } from './left-out/slice';
+import type { Persistence } from './persistence';
+import { preferencesMigrations, preferencesSlice } from './preferences/slice';
+import { sessionSlice } from './session/slice';
+
+function reducersOf(persistence: Persistence) {
+  return {
+    session: sessionSlice.reducer,
+    connection: connectionSlice.reducer,
+    api: api.reducer,
+    preferences: persistence.perDevice(preferencesSlice, preferencesMigrations),
+    drafts: persistence.perAccount(draftsSlice, draftMigrations),
+    countQueue: persistence.perAccount(countQueueSlice, countQueueMigrations),
+    leftOut: persistence.perAccount(leftOutSlice, leftOutMigrations),
+  };
+}
+
+export type RootState = StateFromReducersMapObject<ReturnType<typeof reducersOf>>;
+
+export function rootReducer(persistence: Persistence): Reducer<RootState, UnknownAction, Partial<RootState>> {
+  return combineReducers(reducersOf(persistence));
+}
