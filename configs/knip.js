@@ -22,6 +22,8 @@ export default {
         'absent-module.js',
         'local-build-plugin.js',
         'assets/render.mjs',
+        'web/*.{js,mjs}',
+        'test/*.test.js',
         '{babel,metro}.config.js',
       ],
       // Expo links native code only for what the app itself lists, so the app repeats its libraries' native needs.

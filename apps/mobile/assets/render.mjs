@@ -1,4 +1,5 @@
-// Renders mark.svg into the pictures that app.json names. Run `node apps/mobile/assets/render.mjs` after changing it.
+// Renders mark.svg into the pictures that app.json and the web app's manifest name.
+// Run `node apps/mobile/assets/render.mjs` after changing it.
 import path from 'node:path';
 import sharp from 'sharp';
 
@@ -11,6 +12,8 @@ const PICTURES = [
   { name: 'splash', side: 1024, share: 0.7 },
   { name: 'notification-icon', side: 96, share: 0.92, white: true },
   { name: 'favicon', side: 48, share: 0.8, ground: NAVY },
+  { name: '../public/icon-192', side: 192, share: 0.62, ground: NAVY },
+  { name: '../public/icon-512', side: 512, share: 0.54, ground: NAVY },
 ];
 
 async function render({ name, side, share, ground, white }) {
