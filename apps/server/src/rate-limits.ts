@@ -24,7 +24,7 @@ export interface RateLimits {
 }
 
 /** One subscriber has a whole /64 of IPv6 addresses, so these count as one. */
-function callerOf(key: string): string {
+export function networkOf(key: string): string {
   if (!isIPv6(key) || key.includes('.')) return key;
   const [head = [], tail = []] = key.split('::').map((half) => half.split(':').filter(Boolean));
   return [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail].slice(0, 4).join(':');
@@ -43,7 +43,7 @@ export function createRateLimits(config: Config, { pool }: Database): RateLimits
     async take(rate, key) {
       if (!config.rateLimits) return;
       try {
-        await limiters.get(rate)?.consume(digest(callerOf(key)));
+        await limiters.get(rate)?.consume(digest(networkOf(key)));
       } catch (error) {
         throw error instanceof RateLimiterRes ? new TooManyRequests(Math.ceil(error.msBeforeNext / 1000)) : error;
       }

@@ -1,7 +1,8 @@
 import { DEFAULT_SETTINGS, routes } from '@direct-sales/contract';
 import request from 'supertest';
 import { afterEach, expect, test, vi } from 'vitest';
-import { Books } from '../src/db/books';
+import { Books, openBooks } from '../src/db/books';
+import { removeExpiredAccounts } from '../src/services/accounts/accounts';
 import { Client } from './support/client';
 import { useServer } from './support/server';
 import { openShop, PASSWORD } from './support/shop';
@@ -43,6 +44,46 @@ test('only hashes of the password and the token are stored, and signing out revo
 
   await shop.call('signOut');
   expect((await shop.refused('getAccount')).status).toBe(401);
+});
+
+test('a password change whose answer was lost can be sent again, and a wrong password is still wrong', async () => {
+  const shop = await openShop(server);
+  const body = { password: PASSWORD, newPassword: 'another horse' };
+  await shop.call('changePassword', { body });
+  await shop.call('changePassword', { body });
+  const wrong = await shop.refused('changePassword', { body: { ...body, newPassword: 'a third horse' } });
+  expect(wrong).toMatchObject({ status: 422, fields: { password: 'That password is wrong.' } });
+  await shop.signIn('another horse');
+});
+
+test('each phone of a deleted account is told so, and one that had signed out is not', async () => {
+  const shop = await openShop(server);
+  const signedOut = new Client(server, shop.token);
+  await shop.call('signOut');
+  await shop.signIn();
+  const otherPhone = new Client(server, shop.token);
+  await shop.signIn();
+  await shop.call('deleteAccount', { body: { password: PASSWORD } });
+  const codes = [shop, otherPhone, signedOut].map(async (phone) => (await phone.refused('getAccount')).code);
+  expect(await Promise.all(codes)).toEqual(['accountDeleted', 'accountDeleted', 'unauthorized']);
+});
+
+test('P8: a practice account gives way to a real one with her sign-in and settings, and no test money', async () => {
+  const shop = await openShop(server, { practice: true });
+  const practiceId = shop.user.id;
+  await shop.call('updateSettings', { body: { taxPercent: 8.25 } });
+  await shop.sell([{ productId: await shop.product({ qty: 1 }), qty: 1 }]);
+  expect((await shop.refused('moveToRealAccount', { body: { password: 'wrong' } })).status).toBe(422);
+
+  const { user } = await shop.call('moveToRealAccount', { body: { password: PASSWORD } });
+  expect(user).toMatchObject({ email: shop.user.email, practice: false, taxPercent: 8.25, merchantStatus: 'none' });
+  expect(await shop.refused('getAccount')).toMatchObject({ status: 401, code: 'accountMoved' });
+  await shop.signIn();
+  expect([shop.user.id, (await shop.call('listOrders')).items]).toEqual([user.id, []]);
+  expect((await shop.refused('moveToRealAccount', { body: { password: PASSWORD } })).code).toBe('alreadyReal');
+
+  await removeExpiredAccounts(server.app);
+  await expect(openBooks(server.app, practiceId)).rejects.toThrow('not found');
 });
 
 test('a token lasts 90 days from its last use', async () => {

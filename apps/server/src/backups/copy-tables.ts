@@ -1,5 +1,6 @@
 import { sql, type Kysely } from 'kysely';
 import type { Database } from '../db/database';
+import type { Tables } from '../db/tables';
 
 type Row = Record<string, unknown>;
 type AnyTables = Kysely<Record<string, Row>>;
@@ -35,9 +36,14 @@ async function* batchesOf(kind: Store['kind'], db: AnyTables, table: string): As
 
 /**
  * Replaces every row of `target` with those of `source`, which is of the same version. The source is read as of one
- * moment and the target changes in one transaction, so a server may be running on either.
+ * moment and the target changes in one transaction, so a server may be running on either. `prepare` sees
+ * both once the target can no longer change.
  */
-export async function copyTables(source: Store, target: Store): Promise<void> {
+export async function copyTables(
+  source: Store,
+  target: Store,
+  prepare?: (from: Kysely<Tables>, to: Kysely<Tables>) => Promise<void>,
+): Promise<void> {
   const [reader, writer] = [source.reader, target.writer] as unknown as [AnyTables, AnyTables];
   const tables = await sharedTables(reader, writer);
   await reader.transaction().execute(async (from) => {
@@ -45,6 +51,7 @@ export async function copyTables(source: Store, target: Store): Promise<void> {
     await writer.transaction().execute(async (to) => {
       // Every command starts by writing to its account, so this waits for those under way and holds back the rest.
       if (target.kind === 'postgres') await sql`lock table accounts in exclusive mode`.execute(to);
+      await prepare?.(...([from, to] as unknown as [Kysely<Tables>, Kysely<Tables>]));
       for (const table of tables.toReversed()) await to.deleteFrom(table).execute();
       for (const table of tables) {
         for await (const rows of batchesOf(source.kind, from, table)) await to.insertInto(table).values(rows).execute();

@@ -6,6 +6,7 @@ import { migrate, versionOf } from '../db/migrate';
 import { OperatorError } from '../operator-error';
 import { backUpFor } from './back-up';
 import { copyTables } from './copy-tables';
+import { keepSignIns } from './keep-sign-ins';
 import { withScratchFolder } from './scratch-folder';
 import { withSqliteFile } from './sqlite-file';
 
@@ -26,7 +27,7 @@ export function restore({ database, config }: App, file: string): Promise<string
       }
       await migrate(backup);
       const replaced = await backUpFor('before-restore', database, config);
-      await copyTables(backup, database);
+      await copyTables(backup, database, keepSignIns);
       return replaced;
     });
   });

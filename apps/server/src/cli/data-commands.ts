@@ -43,6 +43,7 @@ export function restoreCommand(file: string): Promise<void> {
   return withApp(async (app) => {
     const replaced = await restore(app, file);
     console.log(`Restored ${file}. The data that it replaced is in ${replaced}`);
+    console.log('Everyone is signed out. Accounts that were here keep their present address and password.');
     await reportOnBooks(app);
   });
 }

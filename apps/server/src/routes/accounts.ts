@@ -1,30 +1,29 @@
 import type { accountRoutes } from '@direct-sales/contract';
 import { createAccount, deleteAccount, openSession, updateSettings, userOf } from '../services/accounts/accounts';
+import { moveToRealAccount } from '../services/accounts/address';
 import { homeCounts } from '../services/accounts/home';
-import { booksByPassword, confirmPassword, hashPassword, replacePassword } from '../services/accounts/passwords';
+import { changePassword, confirmPassword, hashPassword } from '../services/accounts/passwords';
 import { endSessions } from '../services/accounts/sessions';
+import { admit, signIn } from '../services/accounts/sign-in';
 import { createSampleAccount } from '../services/sample/sample-account';
 import type { Handlers } from './handler';
 
 export const accountHandlers: Handlers<typeof accountRoutes> = {
   async signUp({ app, body, ip, origin }) {
     await app.limits.take('signUp', ip);
-    return openSession(await createAccount(app, { ...body, passwordHash: await hashPassword(body.password) }, origin));
+    const books = await createAccount(app, { ...body, passwordHash: await hashPassword(body.password) }, origin);
+    return admit(books, { ip, deviceKey: body.deviceKey });
   },
-  async signIn({ app, body, ip, origin }) {
-    await app.limits.take('signIn', ip);
-    await app.limits.take('signIn', body.email);
-    return openSession(await booksByPassword(app, body.email, body.password, origin));
-  },
+  signIn: ({ app, body, ip, origin }) => signIn(app, { ...body, ip }, origin),
   async openSampleAccount({ app, body, ip, origin }) {
     await app.limits.take('sampleAccount', ip);
     return openSession(await createSampleAccount(app, body.timeZone, origin));
   },
   signOut: ({ commit, tokenHash }) => commit((tx) => endSessions(tx, { only: tokenHash })),
-  async changePassword({ books, body, commit, tokenHash }) {
+  changePassword: ({ books, body, tokenHash }) => changePassword(books, body, tokenHash),
+  async moveToRealAccount({ books, body, ip }) {
     await confirmPassword(books, body.password);
-    const passwordHash = await hashPassword(body.newPassword);
-    await commit((tx) => replacePassword(tx, passwordHash, tokenHash));
+    return moveToRealAccount(books, { ip, deviceKey: body.deviceKey });
   },
   getAccount: async ({ books }) => userOf(books),
   async deleteAccount({ books, body, commit }) {

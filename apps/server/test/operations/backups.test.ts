@@ -11,7 +11,7 @@ import { runJobs } from '../../src/jobs/scheduler';
 import { storeUpload } from '../../src/services/uploads/uploads';
 import { DAY } from '../../src/time';
 import { ON_POSTGRES, test, type Installation } from '../support/installation';
-import { openShop, PASSWORD } from '../support/shop';
+import { openShop, PASSWORD, Shop } from '../support/shop';
 import { Trade } from '../support/trade';
 
 const NOT_COPIED = ['migrations', 'rateLimits', 'socket_io_attachments'];
@@ -53,10 +53,10 @@ test('a backup holds every row, and restores into a new installation', async ({ 
   expect(await site.run(['backup', file])).toEqual(succeeds);
   expect(statSync(file).mode & 0o077).toBe(0);
   expect(await spare.run(['restore', file])).toEqual(succeeds);
-  expect(await spare.inspect(everything)).toEqual(await site.inspect(everything));
+  expect(await spare.inspect(everything)).toEqual({ ...(await site.inspect(everything)), sessions: [] });
 
   site.url = (await spare.serve()).url;
-  await shop.call('signIn', { body: { email: shop.user.email, password: PASSWORD } });
+  await shop.signIn();
   expect((await shop.sell([{ productId: await shop.product({ qty: 1 }), qty: 1 }])).status).toBe('paid');
   await spare.expectBalancedBooks();
 });
@@ -80,6 +80,27 @@ test('a backup made under load is of one moment, with all that was acknowledged 
   await spare.expectBalancedBooks();
 });
 
+test('a restore ends every session, and brings back no old password or address', async ({ site }) => {
+  await site.serve();
+  const [shop, deleted, untouched] = [await openShop(site), await openShop(site), await openShop(site)];
+  const [oldEmail, takenOver] = [shop.user.email, deleted.user.email];
+  const thief = new Shop(site);
+  await thief.signIn(PASSWORD, oldEmail);
+  const file = fileIn(site, 'copy.sqlite');
+  await site.run(['backup', file]);
+  await deleted.call('deleteAccount', { body: { password: PASSWORD } });
+  await shop.call('changeEmail', { body: { email: takenOver, password: PASSWORD } });
+  await shop.call('changePassword', { body: { password: PASSWORD, newPassword: 'another horse' } });
+
+  expect(await site.run(['restore', file])).toEqual({ status: 0, output: expect.stringContaining('signed out') });
+  for (const phone of [shop, thief, deleted, untouched]) expect((await phone.refused('getAccount')).status).toBe(401);
+  for (const email of [oldEmail, takenOver]) await expect(thief.signIn(PASSWORD, email)).rejects.toThrow('401');
+  await thief.signIn('another horse', takenOver);
+  expect(thief.user.id).toBe(shop.user.id);
+  await untouched.signIn();
+  await site.expectBalancedBooks();
+});
+
 test('a restore takes effect in the running server, and can itself be undone', async ({ site }) => {
   await site.serve();
   const shop = await openShop(site);
@@ -89,11 +110,13 @@ test('a restore takes effect in the running server, and can itself be undone', a
   expect((await shop.item(productId)).qty).toBe(3);
 
   const replaced = /is in (\S+)/.exec((await site.run(['restore', file])).output)![1]!;
+  await shop.signIn();
   expect((await shop.item(productId)).qty).toBe(5);
   await shop.sell([{ productId, qty: 1 }]);
   expect((await shop.item(productId)).qty).toBe(4);
 
   expect(await site.run(['restore', replaced])).toEqual(succeeds);
+  await shop.signIn();
   expect((await shop.item(productId)).qty).toBe(3);
   await site.expectBalancedBooks();
 });
@@ -179,7 +202,7 @@ describe.runIf(ON_POSTGRES)('between the two databases', () => {
     await fill(site);
     await site.run(['backup', fileIn(site, 'copy.sqlite')]);
     expect(await spare.run(['restore', fileIn(site, 'copy.sqlite')])).toEqual(succeeds);
-    expect(await spare.inspect(everything)).toEqual(await site.inspect(everything));
+    expect(await spare.inspect(everything)).toEqual({ ...(await site.inspect(everything)), sessions: [] });
     await spare.expectBalancedBooks();
   });
 });

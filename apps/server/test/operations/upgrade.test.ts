@@ -26,5 +26,6 @@ test('a backup is made before an upgrade, and the older version can restore it',
   const restored = await spare.run(['restore', join(folder, file)]);
   expect(restored).toEqual({ status: 0, output: expect.stringContaining('The books balance.') });
   site.url = (await spare.serve()).url;
+  await shop.signIn();
   expect((await shop.item(productId)).qty).toBe(3);
 });

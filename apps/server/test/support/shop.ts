@@ -9,6 +9,10 @@ export const PASSWORD = 'correct horse';
 export class Shop extends Client {
   user!: User;
 
+  async signIn(password = PASSWORD, email = this.user.email) {
+    Object.assign(this, await this.call('signIn', { body: { email, password } }));
+  }
+
   /** A product, at $20 with a cost of $10 unless told, and its id. */
   async product({ qty, minQty, ...product }: Partial<ProductInput> & { qty?: number; minQty?: number } = {}) {
     const sku = randomUUID().slice(0, 8);
@@ -91,7 +95,8 @@ export class Shop extends Client {
   }
 
   postForm(url: string, fields: Record<string, string>) {
-    return fetch(this.server.url + new URL(url).pathname, { method: 'POST', body: new URLSearchParams(fields) });
+    const { pathname, search } = new URL(url);
+    return fetch(this.server.url + pathname + search, { method: 'POST', body: new URLSearchParams(fields) });
   }
 }
 

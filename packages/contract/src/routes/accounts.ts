@@ -13,7 +13,11 @@ function isTimeZone(name: string): boolean {
 
 const timeZoneField = text(64).refine(isTimeZone, 'Enter a time zone, like America/Chicago.');
 const displayNameField = requiredText(80, 'Enter your name.');
-const typedPasswordField = z.string('Enter your password.').min(1, 'Enter your password.').max(200);
+export const typedPasswordField = z.string('Enter your password.').min(1, 'Enter your password.').max(200);
+
+const deviceKeyField = text(64)
+  .optional()
+  .describe('A secret that a phone makes up once. Guessers cannot use up the tries of a phone that has signed in');
 
 export const newPasswordField = z
   .string('Choose a password.')
@@ -98,6 +102,7 @@ export const accountRoutes = defineRoutes({
       displayName: displayNameField,
       timeZone: timeZoneField.default('UTC'),
       practice: z.boolean().default(false),
+      deviceKey: deviceKeyField,
     }),
     response: sessionSchema,
   },
@@ -106,7 +111,7 @@ export const accountRoutes = defineRoutes({
     path: '/auth/signin',
     summary: 'Sign in',
     open: true,
-    body: z.object({ email: emailField, password: typedPasswordField }),
+    body: z.object({ email: emailField, password: typedPasswordField, deviceKey: deviceKeyField }),
     response: sessionSchema,
   },
   openSampleAccount: {
@@ -123,6 +128,13 @@ export const accountRoutes = defineRoutes({
     path: '/auth/password',
     summary: 'Change the password and end every other session',
     body: z.object({ password: typedPasswordField, newPassword: newPasswordField }),
+  },
+  moveToRealAccount: {
+    method: 'POST',
+    path: '/auth/real-account',
+    summary: 'Replace a practice account by an empty real one with the same address, password and settings',
+    body: z.object({ password: typedPasswordField, deviceKey: deviceKeyField }),
+    response: sessionSchema,
   },
   getAccount: { method: 'GET', path: '/account', summary: 'The signed-in user', response: userSchema },
   deleteAccount: {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { emailField } from '../fields';
 import { defineRoutes } from '../route';
+import { typedPasswordField } from './accounts';
 
 export const recoveryRoutes = defineRoutes({
   getMailStatus: {
@@ -17,6 +18,13 @@ export const recoveryRoutes = defineRoutes({
       'Mail a link for choosing a new password. The answer is the same whether or not the address has an account',
     open: true,
     body: z.object({ email: emailField }),
+  },
+  changeEmail: {
+    method: 'POST',
+    path: '/auth/email',
+    summary: 'Change the sign-in address: by a link mailed to the new one, or at once on a server that sends no mail',
+    body: z.object({ email: emailField, password: typedPasswordField }),
+    response: z.object({ linkSent: z.boolean() }),
   },
   requestEmailConfirmation: {
     method: 'POST',

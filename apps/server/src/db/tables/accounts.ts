@@ -22,6 +22,10 @@ export interface AccountRow {
 export interface AccountTables {
   accounts: AccountRow;
   sessions: { accountId: string; tokenHash: string; lastUsedAt: number };
+  /** The sessions of accounts that are gone, so that a phone can be told why it was signed out. */
+  orphanedSessions: { tokenHash: string; cause: 'accountDeleted' | 'accountMoved'; at: number };
+  /** The phones and networks that have signed in. */
+  knownCallers: { accountId: string; callerHash: string; at: number };
   idempotencyKeys: {
     accountId: string;
     path: string;

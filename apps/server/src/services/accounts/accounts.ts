@@ -1,12 +1,14 @@
 import { DEFAULT_SETTINGS, type Session, type Settings, type User } from '@direct-sales/contract';
 import { fold, InvalidInput, Refusal } from '@direct-sales/domain';
+import type { Kysely } from 'kysely';
 import type { App } from '../../app';
 import { openBooks, type Books, type Transaction } from '../../db/books';
+import type { Tables } from '../../db/tables';
 import { newId } from '../../ids';
 import { forEachAccount } from '../../jobs/job';
 import { iso } from '../../time';
 import { merchantOf } from '../payments/merchant';
-import { endSessions, startSession } from './sessions';
+import { orphanSessions, startSession } from './sessions';
 
 export function userOf(books: Books): User {
   const { id, email, emailConfirmed, slug, practice, merchantAccountId, expiresAt, settings } = books.account;
@@ -25,23 +27,28 @@ export function userOf(books: Books): User {
 
 interface NewAccount {
   email: string;
+  emailConfirmed?: number;
   passwordHash: string | null;
-  displayName: string;
-  timeZone: string;
   practice: boolean;
   expiresAt?: number;
 }
 
-export async function createAccount(app: App, account: NewAccount, origin?: string): Promise<Books> {
-  const { email, passwordHash, displayName, timeZone } = account;
+export function emailTaken(): Refusal {
+  const message = 'An account with this e-mail address already exists. If the address is yours, reset its password.';
+  return new Refusal('emailTaken', message, { email: message });
+}
+
+/** Gives the new account's id. */
+export async function insertAccount(db: Kysely<Tables>, account: NewAccount & { settings: Settings }): Promise<string> {
+  const { email, emailConfirmed = 0, passwordHash, settings } = account;
   const id = newId();
-  const name = fold(displayName).match(/[a-z0-9]+/g) ?? [];
-  const created = await app.database.writer
+  const name = fold(settings.displayName).match(/[a-z0-9]+/g) ?? [];
+  const created = await db
     .insertInto('accounts')
     .values({
       id,
       email,
-      emailConfirmed: 0,
+      emailConfirmed,
       passwordHash,
       slug: [name.join('-').slice(0, 40), id.slice(-8)].filter(Boolean).join('-'),
       practice: Number(account.practice),
@@ -51,17 +58,23 @@ export async function createAccount(app: App, account: NewAccount, origin?: stri
       lastOrderNumber: 0,
       createdAt: Date.now(),
       expiresAt: account.expiresAt ?? null,
-      settings: JSON.stringify({ ...DEFAULT_SETTINGS, displayName, timeZone }),
+      settings: JSON.stringify(settings),
       cart: JSON.stringify({ id: newId(), couponCodes: [] }),
     })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (!created) {
-    const message = 'An account with this e-mail address already exists.';
-    throw new Refusal('emailTaken', message, { email: message });
-  }
-  return openBooks(app, id, origin);
+  if (!created) throw emailTaken();
+  return id;
+}
+
+export async function createAccount(
+  app: App,
+  { displayName, timeZone, ...account }: NewAccount & Pick<Settings, 'displayName' | 'timeZone'>,
+  origin?: string,
+): Promise<Books> {
+  const settings = { ...DEFAULT_SETTINGS, displayName, timeZone };
+  return openBooks(app, await insertAccount(app.database.writer, { ...account, settings }), origin);
 }
 
 export function openSession(books: Books): Promise<Session> {
@@ -81,7 +94,7 @@ export async function updateSettings(tx: Transaction, change: Partial<Settings>)
 
 /** Every table's rows go with the account's. */
 export async function deleteAccount(tx: Transaction): Promise<void> {
-  await endSessions(tx);
+  await orphanSessions(tx, 'accountDeleted');
   await tx.db.deleteFrom('accounts').where('id', '=', tx.account.id).execute();
   tx.afterCommit(() => tx.app.events.emit('accountDeleted', tx.account.id));
 }

@@ -1,8 +1,6 @@
 import { InvalidInput } from '@direct-sales/domain';
 import { hash, verify } from '@node-rs/argon2';
-import type { App } from '../../app';
-import { openBooks, type Books, type Transaction } from '../../db/books';
-import { Unauthorized } from '../../errors';
+import type { Books, Transaction } from '../../db/books';
 import { endSessions } from './sessions';
 
 /** Argon2id at the library's defaults. It takes a while, so it never runs inside a transaction. */
@@ -10,20 +8,11 @@ export function hashPassword(password: string): Promise<string> {
   return hash(password.normalize());
 }
 
-async function isPassword(password: string, passwordHash: string | null | undefined): Promise<boolean> {
+export async function isPassword(password: string, passwordHash: string | null | undefined): Promise<boolean> {
   if (passwordHash) return verify(passwordHash, password.normalize());
   // The same wait as for a wrong password, so that the time taken does not show who has an account.
   await hashPassword(password);
   return false;
-}
-
-export async function booksByPassword(app: App, email: string, password: string, origin: string): Promise<Books> {
-  const accounts = app.database.reader.selectFrom('accounts').select(['id', 'passwordHash']);
-  const row = await accounts.where('email', '=', email).executeTakeFirst();
-  if (!(await isPassword(password, row?.passwordHash)) || !row) {
-    throw new Unauthorized('The e-mail address or password is wrong.', 'wrongCredentials');
-  }
-  return openBooks(app, row.id, origin);
 }
 
 /** For a signed-in user. A mistake is a 422 at the field, since a 401 would sign her out. */
@@ -36,4 +25,19 @@ export async function confirmPassword({ app, account }: Books, password = ''): P
 export async function replacePassword(tx: Transaction, passwordHash: string, keptTokenHash?: string): Promise<void> {
   await tx.updateAccount({ passwordHash });
   await endSessions(tx, { except: keptTokenHash });
+}
+
+export async function changePassword(
+  books: Books,
+  { password, newPassword }: { password: string; newPassword: string },
+  tokenHash: string,
+): Promise<void> {
+  try {
+    await confirmPassword(books, password);
+  } catch (error) {
+    // After a lost answer she sends the same again, and the new password is already in force.
+    if (!(error instanceof InvalidInput && (await isPassword(newPassword, books.account.passwordHash)))) throw error;
+  }
+  const passwordHash = await hashPassword(newPassword);
+  await books.transact((tx) => replacePassword(tx, passwordHash, tokenHash));
 }

@@ -11,6 +11,17 @@ const LIFETIME = 90 * DAY;
 /** A use is written down only this often, so that reading does not turn into writing. */
 const USE_GRAIN = MINUTE;
 
+const FAREWELLS = {
+  accountDeleted: 'Your account and all its data have been deleted.',
+  accountMoved: 'Your real account is ready. Sign in with the same e-mail address and password.',
+};
+
+async function refusalOf({ database }: App, tokenHash: string): Promise<Unauthorized> {
+  const orphans = database.reader.selectFrom('orphanedSessions').select('cause');
+  const orphan = await orphans.where('tokenHash', '=', tokenHash).executeTakeFirst();
+  return orphan ? new Unauthorized(FAREWELLS[orphan.cause], orphan.cause) : new Unauthorized();
+}
+
 /** Only the token's hash is stored, so a copy of the database signs nobody in. */
 export async function startSession(tx: Transaction): Promise<string> {
   const token = newSecret(32);
@@ -34,7 +45,8 @@ export async function authenticate(
       .where('tokenHash', '=', tokenHash),
   );
   const now = Date.now();
-  if (!row || now - row.lastUsedAt > LIFETIME || now > (row.expiresAt ?? now)) throw new Unauthorized();
+  if (!row || now - row.lastUsedAt > LIFETIME) throw await refusalOf(app, tokenHash);
+  if (now > (row.expiresAt ?? now)) throw new Unauthorized(FAREWELLS.accountDeleted, 'accountDeleted');
 
   if (now - row.lastUsedAt > USE_GRAIN) {
     // A read goes on even when this write has to wait or fails, as on a full disk.
@@ -53,9 +65,15 @@ export async function endSessions(tx: Transaction, which: { only?: string; excep
   tx.afterCommit(() => tx.app.events.emit('sessionsEnded', tokenHashes));
 }
 
-export async function removeExpiredSessions({ database }: App): Promise<void> {
-  await database.writer
-    .deleteFrom('sessions')
-    .where('lastUsedAt', '<', Date.now() - LIFETIME)
-    .execute();
+/** Ends the sessions of an account that is going, and keeps the cause for each phone's next call. */
+export async function orphanSessions(tx: Transaction, cause: keyof typeof FAREWELLS): Promise<void> {
+  const orphans = tx.select('sessions').select((eb) => ['tokenHash', eb.val(cause).as('cause'), 'lastUsedAt']);
+  await tx.db.insertInto('orphanedSessions').columns(['tokenHash', 'cause', 'at']).expression(orphans).execute();
+  await endSessions(tx);
+}
+
+export async function removeExpiredSessions({ database: { writer } }: App): Promise<void> {
+  const oldest = Date.now() - LIFETIME;
+  await writer.deleteFrom('sessions').where('lastUsedAt', '<', oldest).execute();
+  await writer.deleteFrom('orphanedSessions').where('at', '<', oldest).execute();
 }

@@ -39,7 +39,7 @@ const SAMPLES: Samples = {
 };
 
 /** Routes that end the session or change the account for good, so that each call needs an account of its own. */
-export const ONCE_PER_ACCOUNT: RouteName[] = ['signOut', 'deleteAccount', 'applyForMerchant'];
+export const ONCE_PER_ACCOUNT: RouteName[] = ['signOut', 'deleteAccount', 'moveToRealAccount', 'applyForMerchant'];
 
 export async function sampleRequest<Name extends RouteName>(name: Name, shop: Shop): Promise<Request<Name>> {
   return (await SAMPLES[name]?.(shop)) ?? ({} as Request<Name>);

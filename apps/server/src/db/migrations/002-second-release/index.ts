@@ -2,8 +2,10 @@ import type { SchemaBuilder } from '../schema-builder';
 import { upgradeDocuments } from './documents';
 import { upgradeMessages } from './messages';
 import { upgradeOrderTables } from './orders';
+import { createSignInTables } from './sign-in';
 
 export async function secondRelease(schema: SchemaBuilder): Promise<void> {
+  await createSignInTables(schema);
   await upgradeDocuments(schema);
   await upgradeOrderTables(schema);
   await upgradeMessages(schema);
