@@ -98,13 +98,13 @@ describe('planning', () => {
     expect((await first.read()).creditRule.percent).toBe(12.5);
   });
 
-  it('deletes only a party without orders, and a late cart brings it back', async () => {
+  it('deletes only a party without orders, and a late cart shows it again as called off', async () => {
     const party = await planParty(shop);
     await shop.call('deleteParty', { params: party.params });
     expect((await shop.refused('getParty', { params: party.params })).status).toBe(404);
     expect((await shop.call('listParties')).items).toEqual([]);
     await party.sell(1000);
-    expect((await party.read()).salesCents).toBe(1000);
+    expect(await party.read()).toMatchObject({ salesCents: 1000, status: 'cancelled' });
     expect((await shop.refused('deleteParty', { params: party.params })).status).toBe(409);
   });
 });

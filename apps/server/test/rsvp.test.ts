@@ -4,7 +4,7 @@ import { openBooks } from '../src/db/books';
 import { runJobs } from '../src/jobs/scheduler';
 import { finishMailing } from '../src/services/messages/delivery';
 import { listOpenParties } from '../src/services/parties/public';
-import { MOST_STRANGERS_MAILED } from '../src/services/parties/reminders';
+import { MOST_STRANGERS_MAILED } from '../src/services/parties/mailing';
 import { DAY, HOUR, iso } from '../src/time';
 import { planParty } from './support/parties';
 import { useServer } from './support/server';
@@ -68,14 +68,14 @@ describe('the public form', () => {
     const email = newAddress();
     const id = await shop.contact('Private Name', { email, phone: '555 010 0199' });
     const contact = await shop.call('getContact', { params: { id } });
-    const first = await answer({ email });
+    const first = await answer({ email, name: 'name, private', phone: '555 010 0142' });
     const second = await answer({ email: email.toUpperCase(), name: 'Someone', response: 'no' });
 
-    expect(await second.text()).not.toMatch(/Private|0199|Guest/);
+    expect(await second.text()).not.toMatch(/private|0199|0142/i);
     expect(second.url).not.toBe(first.url);
     expect(await rsvps()).toMatchObject([
       { contactId: id, response: 'yes' },
-      { contactId: id, response: 'no' },
+      { contactId: expect.not.stringMatching(id), name: 'Someone', response: 'no' },
     ]);
     expect(await shop.call('getContact', { params: { id } })).toEqual(contact);
   });
@@ -113,6 +113,97 @@ describe('her own guest list', () => {
     expect(await rsvps()).toMatchObject([{ contactId, response: 'maybe' }]);
     await shop.call('removeGuest', { params: { ...party.params, contactId } });
     expect(await rsvps()).toEqual([]);
+  });
+});
+
+describe('one row per guest', () => {
+  it('C1: lists a couple who share an address as two people, and reminds them once', async () => {
+    const email = newAddress();
+    await answer({ name: 'Mary Smith', email });
+    await answer({ name: 'Tom Smith', email });
+    expect((await rsvps()).map(({ name }) => name)).toEqual(['Mary Smith', 'Tom Smith']);
+    await runJobsAt(DAY);
+    expect(smtp.mailTo(email)).toHaveLength(1);
+  });
+
+  it('takes her latest answer, whoever put her on the list', async () => {
+    const guest = { name: 'Ann Lee', phone: '555 010 0100' };
+    await shop.call('addGuest', { params: party.params, body: { newContact: guest } });
+    const no = await answer({ ...guest, response: 'no' });
+    await runJobsAt(DAY);
+    expect([await rsvps(), await waiting()]).toMatchObject([[{ response: 'no' }], []]);
+    await answer(guest);
+    expect(await rsvps()).toMatchObject([{ response: 'yes' }]);
+    expect(await (await visit(no.url)).text()).toContain('A later answer was sent');
+    await shop.postForm(no.url, { response: 'no' });
+    expect(await rsvps()).toMatchObject([{ response: 'no' }]);
+  });
+
+  it('shows and reminds her under her contact’s name and number of today', async () => {
+    await answer({ name: 'Ann Lee', phone: '555 010 0100' });
+    await runJobsAt(DAY);
+    const body = { name: 'Ann Park', phone: '555 010 0177' };
+    await shop.call('updateContact', { params: { id: (await rsvps())[0]!.contactId }, body });
+    expect([await rsvps(), await waiting()]).toMatchObject([[body], [body]]);
+  });
+
+  it('adds many at once, and leaves the answers of those who are on the list', async () => {
+    const contactIds = [await shop.contact('A'), await shop.contact('B')];
+    await shop.call('addGuest', { params: party.params, body: { contactId: contactIds[0], response: 'no' } });
+    expect(await shop.call('addGuests', { params: party.params, body: { contactIds } })).toEqual({ added: 1 });
+    expect((await rsvps()).map(({ response }) => response)).toEqual(['no', 'yes']);
+  });
+});
+
+describe('H9: calling off', () => {
+  const move = () => shop.call('updateParty', { params: party.params, body: { location: '9 Oak Lane' } });
+
+  it.each(['cancelParty', 'deleteParty'] as const)(
+    '%s closes the form, tells yes and maybe once, and stops reminders',
+    async (route) => {
+      const [maybe, no] = [newAddress(), newAddress()];
+      const { url } = await answer({ phone: '555 010 0100' });
+      await answer({ email: maybe, response: 'maybe' });
+      await answer({ email: no, response: 'no' });
+      await shop.call(route, { params: party.params });
+      await shop.send('cancelParty', { params: party.params });
+      await runJobsAt(DAY);
+
+      expect(await waiting()).toMatchObject([{ subject: 'Called off: Spring Party' }]);
+      expect([smtp.mailTo(maybe), smtp.mailTo(no)]).toMatchObject([[{ subject: 'Called off: Spring Party' }], []]);
+      for (const page of [await visit(url), await visit(party.rsvpUrl), await answer({ email: newAddress() })]) {
+        expect(await page.text()).toContain('This party was called off');
+      }
+    },
+  );
+
+  it('tells of a new place in one message, however often it changes', async () => {
+    await answer({ phone: '555 010 0100' });
+    await shop.call('updateParty', { params: party.params, body: { title: 'Spa Night' } });
+    expect(await waiting()).toEqual([]);
+    await shop.call('updateParty', { params: party.params, body: { location: '1 Ash Road' } });
+    await move();
+    expect(await waiting()).toMatchObject([{ text: expect.stringContaining('Where: 9 Oak Lane') }]);
+  });
+
+  it('when it is brought back, writes only to those who heard that it was off, unless it has moved', async () => {
+    const email = newAddress();
+    await answer({ email });
+    await answer({ phone: '555 010 0100' });
+    await party.cancel();
+    await finishMailing(server.app);
+    expect((await party.reopen()).status).toBe('upcoming');
+    await finishMailing(server.app);
+    expect(smtp.mailTo(email).map(({ subject }) => subject)).toEqual([
+      'Called off: Spring Party',
+      'New plans: Spring Party',
+    ]);
+    expect(await waiting()).toEqual([]);
+
+    await party.cancel();
+    await move();
+    await party.reopen();
+    expect(await waiting()).toMatchObject([{ kind: 'partyChanged' }]);
   });
 });
 
@@ -161,9 +252,9 @@ describe('R2: reminders', () => {
       params: party.params,
       body: { startsAt: iso(Date.parse(party.startsAt) + HOUR) },
     });
-    expect(await waiting()).toEqual([]);
+    expect(await waiting()).toMatchObject([{ kind: 'partyChanged' }]);
     await runJobsAt(19 * HOUR);
-    expect(await waiting()).toHaveLength(1);
+    expect(await waiting()).toMatchObject([{ kind: 'partyReminder' }, { kind: 'partyChanged' }]);
     await shop.postForm(url, { response: 'no' });
     expect(await waiting()).toEqual([]);
   });
@@ -176,7 +267,7 @@ describe('R2: reminders', () => {
       for (const email of typed) await answer({ email, name: 'Visit spam.example' });
       const customer = newAddress();
       await shop.contact('Customer', { email: customer, status: 'customer' });
-      await answer({ email: customer });
+      await answer({ email: customer, name: 'Customer' });
       expect(typed.flatMap(smtp.mailTo)).toEqual([]);
 
       await runJobsAt(DAY);

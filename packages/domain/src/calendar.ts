@@ -25,3 +25,10 @@ export function dayStart(day: string, timeZone: string): number {
 export function shiftDay(day: string, days: number): string {
   return lightFormat(addDays(parseISO(day), days), DAY_FORMAT);
 }
+
+/** `March 14, 2027` for a `YYYY-MM-DD` date, and `March 14` for a birthday that is only `MM-DD`. */
+export function describeDay(day: string): string {
+  const hasYear = day.length === DAY_FORMAT.length;
+  const style = { month: 'long', day: 'numeric', year: hasYear ? 'numeric' : undefined } as const;
+  return parseISO(hasYear ? day : `2000-${day}`).toLocaleDateString('en-US', style);
+}

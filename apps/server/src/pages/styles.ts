@@ -28,6 +28,7 @@ button,.button{display:block;width:100%;min-height:48px;margin:.75rem 0;padding:
 .chat{display:flex;flex-direction:column;gap:.4rem;max-height:50vh;overflow-y:auto;margin:.75rem 0}
 .chat p{margin:0;max-width:85%;padding:.5rem .75rem;border:1px solid var(--border);border-radius:8px;background:var(--card);white-space:pre-wrap;align-self:flex-start}
 .chat .mine{align-self:flex-end;background:var(--primary);border-color:var(--primary);color:var(--on-primary)}.chat small{display:block}
+progress{display:block;width:100%;height:1rem;margin-bottom:.25rem;accent-color:var(--primary)}
 summary{min-height:44px;padding:.6rem 0;font-weight:700;cursor:pointer}[hidden]{display:none}
 .product{display:flex;gap:.75rem;align-items:center}.product>*{margin:0}.product p{flex:1}.product img{object-fit:cover;border-radius:4px}.product .button{width:auto;margin:0;white-space:nowrap}
 @container(max-width:15rem){h1{font-size:1.1rem}h2{font-size:1rem}tr,.product{display:flex;flex-wrap:wrap}th,.product p{flex:auto}.figure{margin-left:auto;padding-left:8px}.total{font-size:1rem}}

@@ -7,8 +7,9 @@ import {
   listHostCredits,
 } from '../services/credits/credits';
 import { loadDefaultRule } from '../services/credits/default-rule';
-import { addGuest, loadGuestList, removeGuest } from '../services/parties/guests';
-import { completeParty, createParty, deleteParty, startParty, updateParty } from '../services/parties/parties';
+import { addGuest, addGuests, loadGuestList, removeGuest } from '../services/parties/guests';
+import { createParty, updateParty } from '../services/parties/parties';
+import { cancelParty, completeParty, deleteParty, reopenParty, startParty } from '../services/parties/stages';
 import { loadParty } from '../services/parties/party-rows';
 import { describeParty, listParties } from '../services/parties/reading';
 import { remindGuests } from '../services/parties/reminders';
@@ -22,9 +23,12 @@ export const partyHandlers: Handlers<typeof partyRoutes> = {
   deleteParty: ({ params, commit }) => commit((tx) => deleteParty(tx, params.id)),
   startParty: ({ params, commit }) => commit((tx) => startParty(tx, params.id)),
   completeParty: ({ params, commit }) => commit((tx) => completeParty(tx, params.id)),
+  cancelParty: ({ params, commit }) => commit((tx) => cancelParty(tx, params.id)),
+  reopenParty: ({ params, commit }) => commit((tx) => reopenParty(tx, params.id)),
 
   getGuestList: ({ books, params }) => loadGuestList(books, params.id),
   addGuest: ({ params, body, commit }) => commit((tx) => addGuest(tx, params.id, body)),
+  addGuests: ({ params, body, commit }) => commit((tx) => addGuests(tx, params.id, body.contactIds, body.response)),
   removeGuest: ({ params, commit }) => commit((tx) => removeGuest(tx, params.id, params.contactId)),
   remindGuests: ({ params, body, commit }) => commit((tx) => remindGuests(tx, params.id, body.contactId)),
 

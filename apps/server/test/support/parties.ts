@@ -30,6 +30,8 @@ export async function planParty(shop: Shop, { hosts = 1, ...more }: Partial<Part
     sell: async (...args: Parameters<typeof cart>) => shop.pay(await cart(...args)),
     read: (): Promise<Party> => shop.call('getParty', { params }),
     complete: (): Promise<Party> => shop.call('completeParty', { params }),
+    cancel: (): Promise<Party> => shop.call('cancelParty', { params }),
+    reopen: (): Promise<Party> => shop.call('reopenParty', { params }),
     credits: async () => (await shop.call('listHostCredits', { query: { partyId: party.id, limit: 200 } })).items,
   };
 }

@@ -1,7 +1,11 @@
+import { MAX_OTHER_DETAILS } from '@direct-sales/domain';
 import { z } from 'zod';
-import { emailField, optionalText, phoneField, requiredText } from '../fields';
+import { emailField, idField, optionalText, phoneField, requiredText } from '../fields';
 import { pageOf, searchQuery } from '../paging';
 import { defineRoutes } from '../route';
+
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_CONTACTS_AT_ONCE = 1000;
 
 export const contactStatusSchema = z.enum(['lead', 'customer', 'host', 'inactive']);
 export type ContactStatus = z.infer<typeof contactStatusSchema>;
@@ -12,7 +16,10 @@ const contactSchema = z
     name: z.string(),
     email: z.string().nullable(),
     phone: z.string().nullable(),
+    otherEmails: z.array(z.string()).describe('She is known by these too, but messages go to `email`'),
+    otherPhones: z.array(z.string()),
     address: z.string().nullable(),
+    birthday: z.string().nullable().describe('`YYYY-MM-DD`, or `MM-DD` where the year is not known'),
     note: z.string().nullable(),
     status: contactStatusSchema,
     creditBalanceCents: z.int().describe('Negative when overdrawn'),
@@ -22,18 +29,41 @@ const contactSchema = z
   .meta({ id: 'Contact' });
 export type Contact = z.infer<typeof contactSchema>;
 
+const birthdayField = z
+  .string('Enter a birthday, like March 14.')
+  .refine(
+    (day) => z.iso.date().safeParse(day.length > 5 ? day : `2000-${day}`).success,
+    'Enter a birthday, like March 14.',
+  );
+
+const tooMany = `Keep this to ${MAX_OTHER_DETAILS}.`;
+
+export const contactIdsField = z
+  .array(idField, 'Choose some contacts.')
+  .min(1, 'Choose some contacts.')
+  .max(MAX_CONTACTS_AT_ONCE, `Choose at most ${MAX_CONTACTS_AT_ONCE} at a time.`);
+
 export const contactInputSchema = z.object({
   name: requiredText(200, 'Enter a name.'),
   email: emailField.nullish(),
   phone: phoneField.nullish(),
+  otherEmails: z.array(emailField).max(MAX_OTHER_DETAILS, tooMany).optional(),
+  otherPhones: z.array(phoneField).max(MAX_OTHER_DETAILS, tooMany).optional(),
   address: optionalText(500),
-  note: optionalText(2000),
+  birthday: birthdayField.nullish(),
+  note: optionalText(MAX_NOTE_LENGTH),
   status: contactStatusSchema.optional(),
 });
 export type ContactInput = z.output<typeof contactInputSchema>;
 
 const contactQuery = searchQuery.extend({ status: contactStatusSchema.optional() });
 export type ContactQuery = z.output<typeof contactQuery>;
+
+const deletionsSchema = z.object({
+  deleted: z.int(),
+  kept: z.array(z.object({ id: z.string(), reason: z.string() })).describe('Those who cannot be deleted yet'),
+});
+export type Deletions = z.infer<typeof deletionsSchema>;
 
 export const contactRoutes = defineRoutes({
   listContacts: {
@@ -57,5 +87,24 @@ export const contactRoutes = defineRoutes({
     summary: 'Change a contact',
     body: contactInputSchema.partial(),
     response: contactSchema,
+  },
+  mergeContacts: {
+    method: 'POST',
+    path: '/contacts/:id/merge',
+    summary: 'Move another contact’s details, orders, credit, cards, parties and chats to this one',
+    body: z.object({ contactId: idField.describe('The one that goes') }),
+    response: contactSchema,
+  },
+  deleteContact: {
+    method: 'DELETE',
+    path: '/contacts/:id',
+    summary: 'Delete a contact who has no open order, credit or party to host. Past orders keep her name alone',
+  },
+  deleteContacts: {
+    method: 'POST',
+    path: '/contacts/deletions',
+    summary: 'Delete several contacts, leaving those who cannot be deleted',
+    body: z.object({ contactIds: contactIdsField }),
+    response: deletionsSchema,
   },
 });

@@ -1,4 +1,4 @@
-import { formatMoney, MAX_ORDER_CENTS } from '@direct-sales/domain';
+import { CREDIT_KINDS, formatMoney, MAX_ORDER_CENTS } from '@direct-sales/domain';
 import { z } from 'zod';
 import { amountField, idField, percentField, requiredText, wholeNumber } from '../fields';
 import { pageOf, pageQuery } from '../paging';
@@ -6,11 +6,17 @@ import { defineRoutes } from '../route';
 
 export const MAX_CREDIT_TIERS = 10;
 const MAX_HALF_PRICE_ITEMS = 1000;
+const MAX_LIFE_DAYS = 3650;
 
 const tierSchema = z.object({ thresholdCents: z.int(), percent: z.number(), halfPriceItems: z.int() });
 
 export const creditRuleSchema = tierSchema
-  .extend({ auto: z.boolean(), tiers: z.array(tierSchema).describe('The higher tiers, in rising order') })
+  .extend({
+    auto: z.boolean(),
+    tiers: z.array(tierSchema).describe('The higher tiers, in rising order'),
+    bookingCents: z.int().describe('For each party booked from this one, once that is completed'),
+    lifeDays: z.int().nullable().describe('How long credit lasts from the day it is posted. Null for no end'),
+  })
   .meta({ id: 'CreditRule' });
 
 const tierInputSchema = z.object({
@@ -23,6 +29,8 @@ export const creditRuleInputSchema = tierInputSchema
   .extend({
     auto: z.boolean().default(true),
     tiers: z.array(tierInputSchema).max(MAX_CREDIT_TIERS, `Add at most ${MAX_CREDIT_TIERS} tiers.`).default([]),
+    bookingCents: amountField.default(0),
+    lifeDays: wholeNumber(1, MAX_LIFE_DAYS).nullable().default(null),
   })
   .superRefine((rule, context) => {
     rule.tiers.forEach((tier, index) => {
@@ -38,6 +46,7 @@ export const creditRuleInputSchema = tierInputSchema
 
 const entrySchema = z.object({
   id: z.string(),
+  kind: z.enum(CREDIT_KINDS),
   contactId: z.string(),
   partyId: z.string().nullable(),
   orderId: z.string().nullable().describe('The order that spent it, or whose payment or return corrected it'),
@@ -48,11 +57,12 @@ const entrySchema = z.object({
   at: z.iso.datetime(),
 });
 
-const hostCreditSchema = entrySchema.extend({ auto: z.boolean() }).meta({ id: 'HostCredit' });
+const hostCreditSchema = entrySchema
+  .extend({ auto: z.boolean().describe('Not made by hand') })
+  .meta({ id: 'HostCredit' });
 export type HostCredit = z.infer<typeof hostCreditSchema>;
 
 const statementLineSchema = entrySchema.extend({
-  kind: z.enum(['auto', 'manual', 'spend']),
   partyTitle: z.string().nullable(),
   balanceCents: z.int().describe('After this entry'),
 });
@@ -61,7 +71,14 @@ export type StatementLine = z.infer<typeof statementLineSchema>;
 const balanceSchema = z.object({ id: z.string(), name: z.string(), balanceCents: z.int(), halfPriceItems: z.int() });
 export type CreditBalance = z.infer<typeof balanceSchema>;
 
-const statementSchema = balanceSchema.extend({ lines: z.array(statementLineSchema).describe('Newest first') });
+const expiringSchema = z.object({ lastDay: z.iso.date(), amountCents: z.int(), halfPriceItems: z.int() });
+export type ExpiringCredit = z.infer<typeof expiringSchema>;
+
+const statementSchema = balanceSchema.extend({
+  expiring: z.array(expiringSchema).describe('What she must spend by when, soonest first'),
+  parties: z.array(z.object({ id: z.string(), title: z.string() })).describe('Those that she hosts, latest first'),
+  lines: z.array(statementLineSchema).describe('Newest first'),
+});
 export type CreditStatement = z.infer<typeof statementSchema>;
 
 const withinLimit = `Enter ${formatMoney(MAX_ORDER_CENTS)} or less.`;
@@ -90,7 +107,8 @@ export const creditRoutes = defineRoutes({
   listHostCredits: {
     method: 'GET',
     path: '/host-credits',
-    summary: 'Credit given or taken back, oldest first. A host’s balance is the sum of amountCents − redeemedCents',
+    summary:
+      'Credit given, taken back or expired, oldest first. A host’s balance is the sum of amountCents − redeemedCents',
     query: hostCreditQuery,
     response: pageOf(hostCreditSchema),
   },

@@ -29,8 +29,11 @@ export const IMPORT_FIELDS = {
     email: 'E-mail',
     phone: 'Phone',
     address: 'Address',
+    birthday: 'Birthday',
     note: 'Note',
     status: 'Status',
+    id: 'Contact ID',
+    checkCode: 'Check code',
   },
   coupons: {
     code: 'Code',
@@ -45,6 +48,9 @@ export const IMPORT_FIELDS = {
 
 const columnRef = z.union([wholeNumber(0), text(500)]);
 
+const personChoiceSchema = z.enum(['separate', 'join', 'leaveOut']);
+export type PersonChoice = z.infer<typeof personChoiceSchema>;
+
 export const importChoicesSchema = z.object({
   mapping: z
     .record(text(40), z.union([columnRef, z.array(columnRef).max(50), z.null()]))
@@ -54,6 +60,10 @@ export const importChoicesSchema = z.object({
   headerRow: wholeNumber(0).optional().describe('The row of the headings, or 0 where there are none'),
   decimalMark: z.enum(['point', 'comma']).optional().describe('Settles numbers such as 1,250'),
   dateOrder: z.enum(['monthFirst', 'dayFirst']).optional().describe('Settles dates such as 3/4/2027'),
+  people: z
+    .record(z.string().regex(/^\d{1,7}$/), personChoiceSchema)
+    .optional()
+    .describe('By row of a contacts file: add it as a `separate` person, `join` it to its match, or `leaveOut`'),
 });
 export type ImportChoices = z.output<typeof importChoicesSchema>;
 
@@ -63,6 +73,10 @@ const importRowSchema = z.object({
   name: z.string(),
   detail: z.string().describe('What will be stored or changed, or why nothing will'),
   warning: z.string().optional().describe('What is left out of a row that is imported'),
+  match: z
+    .object({ name: z.string(), joined: z.boolean() })
+    .optional()
+    .describe('The contact, or earlier row, that this is or may be, and whether it is taken as that person'),
 });
 export type ImportRow = z.infer<typeof importRowSchema>;
 

@@ -2,7 +2,7 @@ import { orderStatusSchema } from '@direct-sales/domain';
 import { z } from 'zod';
 import { emailField, idField, phoneField, requiredText } from '../fields';
 import { defineRoutes } from '../route';
-import { contactInputSchema } from './contacts';
+import { contactIdsField, contactInputSchema } from './contacts';
 
 export const rsvpResponseField = z.enum(['yes', 'no', 'maybe'], 'Choose yes, maybe or no.');
 export type RsvpResponse = z.infer<typeof rsvpResponseField>;
@@ -12,7 +12,7 @@ const rsvpSchema = z
     id: z.string(),
     partyId: z.string(),
     contactId: z.string(),
-    name: z.string().describe('As the guest typed it, like the e-mail address and phone'),
+    name: z.string().describe('As on her contact today, like the e-mail address and phone'),
     email: z.string().nullable(),
     phone: z.string().nullable(),
     response: rsvpResponseField,
@@ -57,12 +57,17 @@ const cartSchema = z.object({
   totalCents: z.int(),
   balanceCents: z.int(),
   refundedCents: z.int(),
+  refundDueCents: z.int().describe('The part of `refundedCents` that she has yet to hand back'),
+  isRequest: z.boolean().describe('A visitor’s order that is neither paid nor accepted'),
+  isReward: z.boolean().describe('A host spent her rewards on it, so it is not among the party’s sales'),
 });
 export type PartyCart = z.infer<typeof cartSchema>;
 
 const guestListSchema = z.object({
-  rsvps: z.array(rsvpSchema).describe('Oldest first. A guest who fills the form in again has more than one'),
-  carts: z.array(cartSchema).describe('The party’s orders that are not cancelled, oldest first'),
+  rsvps: z.array(rsvpSchema).describe('One per guest, with her latest answer, in the order that they were added'),
+  carts: z
+    .array(cartSchema)
+    .describe('The party’s orders that are not cancelled or still have a refund due, oldest first'),
 });
 export type GuestList = z.infer<typeof guestListSchema>;
 
@@ -79,6 +84,13 @@ export const guestRoutes = defineRoutes({
     summary: 'Put a contact on the guest list or, if she is on it, set her answer',
     body: guestInputSchema,
     response: rsvpSchema,
+  },
+  addGuests: {
+    method: 'POST',
+    path: '/parties/:id/guests',
+    summary: 'Put several contacts on the guest list. Those who are on it keep their answers',
+    body: z.object({ contactIds: contactIdsField, response: rsvpResponseField.default('yes') }),
+    response: z.object({ added: z.int() }),
   },
   removeGuest: {
     method: 'DELETE',

@@ -3,7 +3,7 @@ import { flagField } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import { defineRoutes } from '../route';
 
-const messageKindSchema = z.enum(['invoice', 'invoiceReminder', 'partyReminder']);
+const messageKindSchema = z.enum(['invoice', 'invoiceReminder', 'partyReminder', 'partyChanged', 'partyCancelled']);
 export type MessageKind = z.infer<typeof messageKindSchema>;
 
 const messageSchema = z

@@ -12,7 +12,7 @@ export * from './guests';
 const MAX_HOSTS = 20;
 
 const partyTypeField = z.enum(['inPerson', 'virtual'], 'Choose in person or virtual.');
-const partyStatusField = z.enum(['upcoming', 'active', 'completed']);
+const partyStatusField = z.enum(['upcoming', 'active', 'completed', 'cancelled']);
 
 const partySummarySchema = z.object({
   id: z.string(),
@@ -30,6 +30,7 @@ const partySummarySchema = z.object({
   rsvpUrl: z.string(),
   urlIsPublic: urlIsPublicField,
   completedAt: z.iso.datetime().nullable(),
+  bookedFromId: z.string().nullable(),
 });
 export type PartySummary = z.infer<typeof partySummarySchema>;
 
@@ -37,9 +38,12 @@ const hostSchema = z.object({
   contactId: z.string(),
   name: z.string(),
   autoCents: z.int().describe('A forecast until the party is completed, and posted from then on'),
+  bookingCents: z.int().describe('Posted for the parties that were booked from this one'),
   manualCents: z.int().describe('Given by hand for this party'),
   halfPriceItems: z.int().describe('For this party, automatic and by hand'),
   balanceCents: z.int().describe('All her credit, from every party'),
+  balanceItems: z.int().describe('All her half-price items, likewise'),
+  pageUrl: z.string().describe('Her private page, with the party’s sales and what she has to spend'),
 });
 export type PartyHost = z.infer<typeof hostSchema>;
 
@@ -59,8 +63,22 @@ const owedItemSchema = z
   .meta({ id: 'OwedItem' });
 export type OwedItem = z.infer<typeof owedItemSchema>;
 
+const bookingSchema = partySummarySchema.pick({
+  id: true,
+  title: true,
+  startsAt: true,
+  status: true,
+  hostIds: true,
+  hostNames: true,
+});
+
 const partySchema = partySummarySchema
-  .extend({ hosts: z.array(hostSchema), owedItems: z.array(owedItemSchema) })
+  .extend({
+    hosts: z.array(hostSchema),
+    owedItems: z.array(owedItemSchema),
+    bookedFromTitle: z.string().nullable(),
+    bookings: z.array(bookingSchema).describe('The parties that were booked from this one, soonest first'),
+  })
   .meta({ id: 'Party' });
 export type Party = z.infer<typeof partySchema>;
 
@@ -77,14 +95,15 @@ export const partyInputSchema = z.object({
     .refine((ids) => new Set(ids).size === ids.length, 'The same host is listed twice.')
     .describe('In order: the first gets any cent left over'),
   creditRule: creditRuleInputSchema,
+  bookedFromId: idField.nullish().describe('The party at which this one was booked'),
   saveAsDefault: z.boolean().optional().describe('New parties start with this credit rule'),
 });
 export type PartyInput = z.output<typeof partyInputSchema>;
 
 const partyQuery = searchQuery.extend({
   status: partyStatusField.optional(),
-  open: flagField.optional().describe('Not completed'),
-  today: flagField.optional().describe('Starting today, and not completed'),
+  open: flagField.optional().describe('Neither completed nor called off'),
+  today: flagField.optional().describe('Starting today, and open'),
 });
 export type PartyQuery = z.output<typeof partyQuery>;
 
@@ -119,7 +138,7 @@ export const partyRoutes = defineRoutes({
   deleteParty: {
     method: 'DELETE',
     path: '/parties/:id',
-    summary: 'Delete a party that has no orders and gave no credit',
+    summary: 'Call off and remove a party that has no orders or bookings and gave no credit',
   },
   startParty: {
     method: 'POST',
@@ -131,6 +150,19 @@ export const partyRoutes = defineRoutes({
     method: 'POST',
     path: '/parties/:id/complete',
     summary: 'Post the hosts’ credit and record what is owed. Doing it again changes nothing',
+    response: partySchema,
+  },
+  cancelParty: {
+    method: 'POST',
+    path: '/parties/:id/cancel',
+    summary: 'Call a party off: its links close, its guests are told and it gives no automatic credit. Its orders stay',
+    response: partySchema,
+  },
+  reopenParty: {
+    method: 'POST',
+    path: '/parties/:id/reopen',
+    summary:
+      'Bring back a party that was called off, or reopen a completed one and take back the credit that it posted',
     response: partySchema,
   },
   ...guestRoutes,

@@ -1,67 +1,145 @@
-/** An `auto` or `manual` entry gives credit or takes it back. A `spend` is an order using it, or giving it back. */
-export interface LedgerEntry {
-  id: string;
-  kind: 'auto' | 'manual' | 'spend';
-  partyId: string | null;
-  orderId: string | null;
-  amountCents: number;
+import { sumOf } from '../money';
+import type { CreditUse } from '../orders/footprint';
+
+export const NO_CREDIT: CreditUse = { amountCents: 0, halfPriceItems: 0 };
+
+export const isNothing = (credit: CreditUse): boolean => credit.amountCents === 0 && credit.halfPriceItems === 0;
+
+export function totalCredit(entries: readonly CreditUse[]): CreditUse {
+  return {
+    amountCents: sumOf(entries, (entry) => entry.amountCents),
+    halfPriceItems: sumOf(entries, (entry) => entry.halfPriceItems),
+  };
 }
 
-interface Lot {
-  entry: LedgerEntry;
-  left: number;
-  redeemed: number;
-}
-
-/** Empties the lots in the order given, up to an amount, and says how much came from each. */
-function drain(lots: readonly Lot[], cents: number): { lot: Lot; cents: number }[] {
-  const draws = [];
-  let wanted = cents;
-  for (const lot of lots) {
-    const taken = Math.min(wanted, lot.left);
-    if (taken === 0) continue;
-    lot.left -= taken;
-    wanted -= taken;
-    draws.push({ lot, cents: taken });
-  }
-  return draws;
+/** Null where nothing has changed. */
+export function creditChange(now: CreditUse, was: CreditUse): CreditUse | null {
+  const change = {
+    amountCents: now.amountCents - was.amountCents,
+    halfPriceItems: now.halfPriceItems - was.halfPriceItems,
+  };
+  return isNothing(change) ? null : change;
 }
 
 /**
- * How much of each credit given has been spent, by entry id, from one host's whole ledger, oldest first. Spending
- * draws on the oldest credit; an order gives back to the credit that it drew on; and what is taken back comes off the
- * same party's credit first, so that it is never counted as spent.
+ * `auto`, `booking` and `manual` entries give credit or take it back. A `spend` is an order using it, or giving it
+ * back. An `expiry` removes what is left of one entry, or undoes that.
  */
-export function redeemedByEntry(ledger: readonly LedgerEntry[]): Map<string, number> {
-  const lots: Lot[] = [];
-  const drawsOf = new Map<string | null, { lot: Lot; cents: number }[]>();
-  let overdrawn = 0;
-  const takeBack = (from: readonly Lot[]): void => {
-    if (overdrawn > 0) for (const draw of drain(from, overdrawn)) overdrawn -= draw.cents;
+export const CREDIT_KINDS = ['auto', 'booking', 'manual', 'spend', 'expiry'] as const;
+
+export interface LedgerEntry extends CreditUse {
+  id: string;
+  kind: (typeof CREDIT_KINDS)[number];
+  partyId: string | null;
+  orderId: string | null;
+  /** The booked party of a `booking`, and the entry that an `expiry` ends. */
+  sourceId: string | null;
+}
+
+/** What has become of one entry that gave credit, in cents or in half-price items. */
+export interface Lot {
+  entry: LedgerEntry;
+  left: number;
+  redeemed: number;
+  expired: number;
+}
+
+type Origin = Pick<LedgerEntry, 'kind' | 'partyId' | 'sourceId'>;
+
+interface Draw {
+  lot: Lot;
+  amount: number;
+}
+
+/** What has left the balance and is not covered by any lot yet. A spend's has the list of its order's draws. */
+interface Debt {
+  amount: number;
+  draws?: Draw[];
+}
+
+/** Empties the lots in the order given until a debt is covered. */
+function cover(debt: Debt, lots: readonly Lot[]): void {
+  for (const lot of lots) {
+    if (debt.amount === 0) return;
+    const amount = Math.min(debt.amount, lot.left);
+    lot.left -= amount;
+    debt.amount -= amount;
+    if (!debt.draws || amount === 0) continue;
+    lot.redeemed += amount;
+    debt.draws.unshift({ lot, amount });
+  }
+}
+
+/** Undoes an order's spending: first what overdrew the balance, and then its latest draws. */
+function giveBack(amount: number, draws: Draw[], debts: Debt[]): void {
+  let owed = amount;
+  const take = (from: { amount: number }): number => {
+    const back = Math.min(owed, from.amount);
+    from.amount -= back;
+    owed -= back;
+    return back;
   };
+  debts.filter((debt) => debt.draws === draws).forEach(take);
+  for (const draw of draws) {
+    const back = take(draw);
+    draw.lot.redeemed -= back;
+    draw.lot.left += back;
+  }
+}
+
+/** The lots that were given for the same thing, newest first. */
+function lotsFrom(lots: Iterable<Lot>, { kind, partyId, sourceId }: Origin): Lot[] {
+  return [...lots]
+    .filter(({ entry }) => entry.kind === kind && entry.partyId === partyId && entry.sourceId === sourceId)
+    .reverse();
+}
+
+/**
+ * The lots of one host's whole ledger, given oldest first, by entry id. Spending draws on the oldest credit; an order
+ * gives back to the credit that it drew on; and what is taken back comes off the same party's credit first, so that it
+ * is never counted as spent.
+ */
+export function traceCredit(ledger: readonly LedgerEntry[], measure: keyof CreditUse): Map<string, Lot> {
+  const lots = new Map<string, Lot>();
+  const drawsOf = new Map<string | null, Draw[]>();
+  let debts: Debt[] = [];
 
   for (const entry of ledger) {
-    const { kind, amountCents, orderId, partyId } = entry;
-    if (kind !== 'spend' && amountCents > 0) {
-      lots.push({ entry, left: amountCents, redeemed: 0 });
-    } else if (kind !== 'spend') {
-      overdrawn -= amountCents;
-      takeBack(lots.filter((lot) => lot.entry.partyId === partyId && lot.entry.kind === kind).reverse());
-    } else if (amountCents < 0) {
-      const draws = drain(lots, -amountCents);
-      for (const draw of draws) draw.lot.redeemed += draw.cents;
-      drawsOf.set(orderId, [...draws.reverse(), ...(drawsOf.get(orderId) ?? [])]);
+    const amount = entry[measure];
+    const debt: Debt = { amount: Math.max(0, -amount) };
+    const ended = entry.kind === 'expiry' ? lots.get(entry.sourceId ?? '') : undefined;
+    if (entry.kind === 'spend') {
+      debt.draws = drawsOf.get(entry.orderId) ?? [];
+      drawsOf.set(entry.orderId, debt.draws);
+      if (amount > 0) giveBack(amount, debt.draws, debts);
+    } else if (ended) {
+      ended.expired -= amount;
+      ended.left += Math.max(0, amount);
+      cover(debt, [ended]);
+    } else if (amount > 0) {
+      lots.set(entry.id, { entry, left: amount, redeemed: 0, expired: 0 });
     } else {
-      let owed = amountCents;
-      for (const draw of drawsOf.get(orderId) ?? []) {
-        const back = Math.min(owed, draw.cents);
-        draw.cents -= back;
-        draw.lot.redeemed -= back;
-        draw.lot.left += back;
-        owed -= back;
-      }
+      cover(debt, lotsFrom(lots.values(), entry));
     }
-    takeBack(lots);
+    debts = [...debts, debt].filter((open) => open.amount > 0);
+    for (const open of debts) cover(open, [...lots.values()]);
   }
-  return new Map(lots.map(({ entry, redeemed }) => [entry.id, redeemed]));
+  return lots;
+}
+
+/**
+ * Credit that has expired cannot be taken from her a second time. This is how much of each lot's expiry must be undone
+ * before `amount` is taken back, so that only what she spent can overdraw her.
+ */
+export function expiryToUndo(lots: Map<string, Lot>, origin: Origin, amount: number): Map<string, number> {
+  const own = lotsFrom(lots.values(), origin);
+  let short = own.reduce((rest, lot) => rest - lot.left, amount);
+  const undone = new Map<string, number>();
+  for (const { entry, expired } of own) {
+    const part = Math.min(short, expired);
+    if (part <= 0) continue;
+    undone.set(entry.id, part);
+    short -= part;
+  }
+  return undone;
 }

@@ -12,6 +12,10 @@ export interface CreditTier {
 export interface CreditRule extends CreditTier {
   auto: boolean;
   tiers: CreditTier[];
+  /** For each party booked from this one, once that is completed. */
+  bookingCents: number;
+  /** How long the credit that the rule gives lasts. Null for no end. */
+  lifeDays: number | null;
 }
 
 export interface CreditStanding {
@@ -39,6 +43,14 @@ export function creditStanding(rule: CreditRule, salesCents: number, hosts: numb
       halfPriceItems: shareOf(reached?.halfPriceItems ?? 0, hosts, index),
     })),
   };
+}
+
+/** Each host's part of the reward for one booking, in the hosts' order. */
+export function bookingShares({ bookingCents }: CreditRule, hosts: number): CreditUse[] {
+  return Array.from({ length: hosts }, (_, index) => ({
+    amountCents: shareOf(bookingCents, hosts, index),
+    halfPriceItems: 0,
+  }));
 }
 
 /** The sum behind the credit: `$301.00 × 10% ÷ 2 = $15.05`. */

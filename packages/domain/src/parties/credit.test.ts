@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { percentOf, sumOf } from '../money';
-import { redeemedByEntry, type LedgerEntry } from './credit-ledger';
+import { traceCredit, type LedgerEntry } from './credit-ledger';
 import { creditStanding, describeCredit, describeCreditSum, describeNextTier, type CreditRule } from './credit-rule';
 
 const RULE: CreditRule = {
@@ -10,6 +10,8 @@ const RULE: CreditRule = {
   thresholdCents: 20_000,
   halfPriceItems: 1,
   tiers: [{ thresholdCents: 50_000, percent: 15, halfPriceItems: 3 }],
+  bookingCents: 0,
+  lifeDays: null,
 };
 
 describe('H2: automatic credit', () => {
@@ -93,9 +95,15 @@ describe('H5: what was spent of each credit', () => {
     orderId,
     amountCents: -cents,
   });
-  const redeemed = (entries: Omit<LedgerEntry, 'id'>[]) => [
-    ...redeemedByEntry(entries.map((entry, index) => ({ ...entry, id: String(index) }))).values(),
-  ];
+  const redeemed = (entries: Omit<LedgerEntry, 'id' | 'sourceId' | 'halfPriceItems'>[]) => {
+    const ledger = entries.map((entry, index) => ({ ...entry, id: String(index), sourceId: null, halfPriceItems: 0 }));
+    return [...traceCredit(ledger, 'amountCents').values()].map((lot) => lot.redeemed);
+  };
+
+  it('counts what a late sale overspent against the next credit, unless it is given back first', () => {
+    expect(redeemed([given('a', 10), spent('x', 25), given('b', 20)])).toEqual([10, 15]);
+    expect(redeemed([given('a', 10), spent('x', 25), spent('x', -20), given('b', 20)])).toEqual([5, 0]);
+  });
 
   it('draws on the oldest first', () => {
     expect(redeemed([given('a', 30), given('b', 20), spent('x', 35)])).toEqual([30, 5]);

@@ -5,6 +5,7 @@ export const PARTY_STATUSES: Record<PartySummary['status'], { label: string; ton
   upcoming: { label: 'Upcoming', tone: 'info' },
   active: { label: 'Active', tone: 'warning' },
   completed: { label: 'Completed', tone: 'success' },
+  cancelled: { label: 'Called off', tone: 'danger' },
 };
 
 export const PARTY_TYPES: Record<PartySummary['type'], { label: string; icon: IconName }> = {

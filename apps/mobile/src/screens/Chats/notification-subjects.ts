@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../navigation/hooks';
 import type { StackParams } from '../../navigation/types';
 
 interface Kind {
-  about: 'conversation' | 'invoice' | 'order' | 'party';
+  about: 'conversation' | 'invoice' | 'order' | 'party' | 'credit';
   icon: IconName;
   tone: Tone;
 }
@@ -19,6 +19,7 @@ export const NOTIFICATION_KINDS: Record<Notification['kind'], Kind> = {
   paymentSettled: { about: 'order', icon: 'credit-card', tone: 'info' },
   stockShort: { about: 'order', icon: 'alert', tone: 'warning' },
   rsvp: { about: 'party', icon: 'party-popper', tone: 'info' },
+  creditExpiring: { about: 'credit', icon: 'timer-sand', tone: 'warning' },
 };
 
 /** Opens what a notification is about. */
@@ -33,6 +34,7 @@ export function useOpenSubject(): (notification: Notification) => void {
       if (about === 'conversation') open('Conversation', { conversationId: refId });
       else if (about === 'invoice') open('InvoiceDetail', { invoiceId: refId });
       else if (about === 'order') open('OrderDetail', { orderId: refId });
+      else if (about === 'credit') open('CreditLedger', { contactId: refId });
       else open('PartyDetail', { partyId: refId });
     },
     [navigation],

@@ -6,6 +6,7 @@ import { press, renderScreen, type } from '../../test/render-app';
 
 const host = (contactId: string, name: string) => ({
   ...{ contactId, name, autoCents: 1505, manualCents: 0, halfPriceItems: 0, balanceCents: 0 },
+  ...{ bookingCents: 0, balanceItems: 0, pageUrl: `https://shop.test/host/a/${contactId}` },
 });
 
 const party: Party = {
@@ -15,12 +16,15 @@ const party: Party = {
     salesCents: 30_100,
     paidOrders: 2,
     owedItems: [],
+    bookedFromId: null,
+    bookedFromTitle: null,
+    bookings: [],
     hostIds: ['maya', 'zoe'],
     hostNames: ['Maya Chen', 'Zoë Park'],
   },
   hosts: [host('maya', 'Maya Chen'), host('zoe', 'Zoë Park')],
   creditRule: {
-    ...{ auto: true, percent: 10, thresholdCents: 20_000, halfPriceItems: 0 },
+    ...{ auto: true, percent: 10, thresholdCents: 20_000, halfPriceItems: 0, bookingCents: 0, lifeDays: null },
     tiers: [{ thresholdCents: 32_500, percent: 15, halfPriceItems: 0 }],
   },
 };
@@ -43,6 +47,7 @@ const guests: GuestList = {
     {
       ...{ id: 'order', number: 3, status: 'awaitingPayment', contactId: 'ann', contactName: 'Ann Lee' },
       ...{ frozen: true, invoiceId: null, units: 1, totalCents: 5000, balanceCents: 2000, refundedCents: 0 },
+      ...{ refundDueCents: 0, isRequest: false, isReward: false },
     },
   ],
 };

@@ -1,4 +1,4 @@
-import type { Contact, SavedCard } from '@direct-sales/contract';
+import type { SavedCard } from '@direct-sales/contract';
 import type {
   Coupon,
   Order,
@@ -9,16 +9,7 @@ import type {
   Refund,
   SaleFigures,
 } from '@direct-sales/domain';
-
-export interface ContactRow extends Omit<Contact, 'createdAt'> {
-  accountId: string;
-  search: string;
-  /** The name alone, by which her orders are found. */
-  nameSearch: string;
-  /** The folded name and the normalised phone, by which a contact with no e-mail is matched. */
-  nameKey: string;
-  createdAt: number;
-}
+import type { ContactRow } from './contacts';
 
 export interface CouponRow extends Pick<Coupon, 'id' | 'code' | 'owner'> {
   accountId: string;

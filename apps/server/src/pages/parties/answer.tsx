@@ -1,6 +1,7 @@
 import { rsvpResponseField, type RsvpResponse } from '@direct-sales/contract';
 import type { JSX } from 'preact';
 import { openGuestConversation } from '../../services/chat/entry';
+import { isOpen } from '../../services/parties/party-rows';
 import { changeAnswer, openAnswer, type Answer } from '../../services/parties/rsvp-form';
 import { Layout } from '../Layout';
 import type { PageAnswer, PublicPage, Visit } from '../page';
@@ -16,18 +17,32 @@ export function answerPath(token: string): string {
   return `/rsvp/answer/${token}`;
 }
 
-function AnswerPage({ books, party, rsvp, token }: Answer & { token: string }): JSX.Element {
-  const over = party.completedAt !== null;
+function Standing({ party, rsvp, superseded }: Answer): JSX.Element {
+  const [tone, text] =
+    party.cancelledAt !== null
+      ? ['danger', `Sorry, ${rsvp.name}. This party was called off.`]
+      : party.completedAt !== null
+        ? ['success', `Thank you, ${rsvp.name}. This party is over.`]
+        : superseded
+          ? ['', `Thank you, ${rsvp.name}. A later answer was sent in your name. To replace it, answer again here.`]
+          : ['success', `Thank you, ${rsvp.name}. ${THANKS[rsvp.response]}`];
+  return (
+    <p class={`card ${tone}`} role="status">
+      {text}
+    </p>
+  );
+}
+
+function AnswerPage({ token, ...answer }: Answer & { token: string }): JSX.Element {
+  const { books, party, rsvp } = answer;
   return (
     <Layout title={party.title} account={books.account}>
-      <p class="card success" role="status">
-        Thank you, {rsvp.name}. {over ? 'This party is over.' : THANKS[rsvp.response]}
-      </p>
-      <WhenAndWhere books={books} party={party} withPlace={rsvp.response !== 'no'} />
+      <Standing {...answer} />
+      {party.cancelledAt === null && <WhenAndWhere books={books} party={party} withPlace={rsvp.response !== 'no'} />}
       <form method="post" action={`${answerPath(token)}/chat`}>
         <button>Chat and shop with {books.account.settings.displayName}</button>
       </form>
-      {!over && (
+      {isOpen(party) && (
         <form method="post">
           <ResponseChoice form={{ values: { response: rsvp.response }, errors: {} }} legend="Plans changed?" />
           <button class="outlined">Change my answer</button>

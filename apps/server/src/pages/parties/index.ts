@@ -1,5 +1,6 @@
 import type { PublicPage } from '../page';
 import { answerPages } from './answer';
+import { hostPage } from './host';
 import { invitationPage } from './invitation';
 
-export const partyPages: PublicPage[] = [invitationPage, ...answerPages];
+export const partyPages: PublicPage[] = [invitationPage, ...answerPages, hostPage];

@@ -1,6 +1,7 @@
 import { rsvpFormSchema } from '@direct-sales/contract';
 import type { JSX } from 'preact';
 import { newSecret } from '../../ids';
+import { isOpen } from '../../services/parties/party-rows';
 import { answerInvitation, openInvitation, type Invitation } from '../../services/parties/rsvp-form';
 import { Field, type FormState } from '../Field';
 import { Layout } from '../Layout';
@@ -16,7 +17,7 @@ function InvitationPage({
 }: Invitation & { form: FormState; message?: string }): JSX.Element {
   return (
     <Layout title={party.title} account={books.account}>
-      {party.completedAt === null ? (
+      {isOpen(party) ? (
         <form method="post">
           <WhenAndWhere books={books} party={party} withPlace={false} />
           <Refusal form={form} message={message} />
@@ -29,7 +30,9 @@ function InvitationPage({
           <button>Send my answer</button>
         </form>
       ) : (
-        <p class="card">This party is over, so it takes no more answers.</p>
+        <p class="card">
+          This party {party.cancelledAt === null ? 'is over' : 'was called off'}, so it takes no more answers.
+        </p>
       )}
     </Layout>
   );

@@ -1,43 +1,74 @@
-import { creditStanding, describeCreditSum, sumOf, type CreditUse } from '@direct-sales/domain';
+import { bookingShares, creditChange, creditStanding, describeCreditSum, formatMoney } from '@direct-sales/domain';
+import { NO_CREDIT, totalCredit, type CreditUse } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
-import type { PartyRecord } from '../parties/party-rows';
+import type { CreditEntryRow } from '../../db/tables/parties';
+import { loadBookings, type PartyRecord } from '../parties/party-rows';
+import { startLife, undoExpiry } from './expiry';
 import { loadPartyEntries, postEntry } from './ledger';
 
-export function totalOf(entries: readonly CreditUse[]): CreditUse {
-  return {
-    amountCents: sumOf(entries, (entry) => entry.amountCents),
-    halfPriceItems: sumOf(entries, (entry) => entry.halfPriceItems),
-  };
+/** One thing that a party's rule pays its hosts for: its sales, or a party booked from it. */
+interface Reward extends Pick<CreditEntryRow, 'kind' | 'sourceId' | 'orderId' | 'reason'> {
+  /** In the hosts' order. None where it is not earned. */
+  shares: CreditUse[];
 }
 
-export function differenceOf(now: CreditUse, was: CreditUse): CreditUse | null {
-  const change = {
-    amountCents: now.amountCents - was.amountCents,
-    halfPriceItems: now.halfPriceItems - was.halfPriceItems,
-  };
-  return change.amountCents === 0 && change.halfPriceItems === 0 ? null : change;
+/** What the rule gives each host for a party's sales as they stand: a forecast, until it is completed. */
+export function salesShares({ creditRule, salesCents, hostIds, cancelledAt }: PartyRecord): CreditUse[] {
+  return cancelledAt === null ? creditStanding(creditRule, salesCents, hostIds.length).shares : [];
 }
 
-/** What the rule gives a contact for a party's sales as they stand: nothing, unless she hosts it. */
-export function shareOf({ creditRule, salesCents, hostIds }: PartyRecord, contactId: string): CreditUse {
-  return creditStanding(creditRule, salesCents, hostIds.length).shares[hostIds.indexOf(contactId)] ?? totalOf([]);
+/** Brings what was posted for a reward up or down to its shares, by an entry for each difference. */
+async function settle(tx: Transaction, party: PartyRecord, entries: CreditEntryRow[], reward: Reward): Promise<void> {
+  const { shares, ...about } = reward;
+  const posted = entries.filter(({ kind, sourceId }) => kind === about.kind && sourceId === about.sourceId);
+  for (const contactId of new Set([...party.hostIds, ...posted.map((entry) => entry.contactId)])) {
+    const place = party.hostIds.indexOf(contactId);
+    const hers = posted.filter((entry) => entry.contactId === contactId);
+    const change = creditChange(shares[place] ?? NO_CREDIT, totalCredit(hers));
+    if (!change) continue;
+    const reason = place < 0 ? 'No longer a host of this party' : about.reason;
+    const entry = { ...about, ...change, contactId, partyId: party.id, reason };
+    const amounts = [change.amountCents, change.halfPriceItems];
+    if (amounts.some((amount) => amount < 0)) await undoExpiry(tx, entry);
+    const row = await postEntry(tx, entry);
+    const { lifeDays } = party.creditRule;
+    if (lifeDays !== null && amounts.some((amount) => amount > 0)) await startLife(tx, row, lifeDays);
+  }
 }
 
-/** Brings a completed party's automatic credit up or down to its rule, by an entry for each difference. */
+/** The credit for a party's sales, which only a completed party gives. */
 export async function settleCredit(
   tx: Transaction,
   party: PartyRecord,
   cause: string,
   orderId: string | null = null,
 ): Promise<void> {
-  if (party.completedAt === null) return;
-  const posted = (await loadPartyEntries(tx, party.id)).filter(({ kind }) => kind === 'auto');
   const sum = describeCreditSum(party.creditRule, party.salesCents, party.hostIds.length);
-  for (const contactId of new Set([...party.hostIds, ...posted.map((entry) => entry.contactId)])) {
-    const hers = posted.filter((entry) => entry.contactId === contactId);
-    const change = differenceOf(shareOf(party, contactId), totalOf(hers));
-    if (!change) continue;
-    const reason = party.hostIds.includes(contactId) ? `${cause}: ${sum}` : 'No longer a host of this party';
-    await postEntry(tx, { kind: 'auto', contactId, partyId: party.id, orderId, ...change, reason });
+  const earned =
+    party.completedAt === null
+      ? { shares: [], reason: cause }
+      : { shares: salesShares(party), reason: `${cause}: ${sum}` };
+  await settle(tx, party, await loadPartyEntries(tx, party.id), { kind: 'auto', sourceId: null, orderId, ...earned });
+}
+
+/** The reward for each completed party that was booked from this one, with automatic credit on or off. */
+export async function settleBookings(tx: Transaction, party: PartyRecord): Promise<void> {
+  const { creditRule, hostIds } = party;
+  const entries = (await loadPartyEntries(tx, party.id)).filter(({ kind }) => kind === 'booking');
+  const bookings = new Map<string | null, PartyRecord>((await loadBookings(tx, party.id)).map((one) => [one.id, one]));
+  const sum = `${formatMoney(creditRule.bookingCents)}${hostIds.length > 1 ? ` ÷ ${hostIds.length}` : ''}`;
+  for (const sourceId of new Set([...bookings.keys(), ...entries.map((entry) => entry.sourceId)])) {
+    const booked = bookings.get(sourceId);
+    const lost = booked ? `${booked.title} was ${booked.cancelledAt === null ? 'reopened' : 'called off'}` : null;
+    const earned = booked?.completedAt
+      ? { shares: bookingShares(creditRule, hostIds.length), reason: `Booking reward for ${booked.title}: ${sum}` }
+      : { shares: [], reason: `Booking reward taken back: ${lost ?? 'it was not booked from this party'}` };
+    await settle(tx, party, entries, { kind: 'booking', sourceId, orderId: null, ...earned });
   }
+}
+
+/** All that a party's rule gives, after its hosts or its rule have changed. */
+export async function settleRewards(tx: Transaction, party: PartyRecord, cause: string): Promise<void> {
+  await settleCredit(tx, party, cause);
+  await settleBookings(tx, party);
 }

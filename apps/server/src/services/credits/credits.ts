@@ -1,29 +1,31 @@
 import type { CreditBalance, CreditStatement, HostCredit, HostCreditInput } from '@direct-sales/contract';
 import type { HostCreditQuery, Page, PageQuery, ResponseOf, Routes } from '@direct-sales/contract';
-import { redeemedByEntry } from '@direct-sales/domain';
+import { traceCredit, type Lot } from '@direct-sales/domain';
 import { sql, type SqlBool } from 'kysely';
 import type { Books, Transaction } from '../../db/books';
 import { mapPage, readPage } from '../../db/paging';
 import type { CreditEntryRow } from '../../db/tables/parties';
 import { iso } from '../../time';
 import { loadContact } from '../contacts/contacts';
-import { loadParty } from '../parties/party-rows';
+import { loadHostedParties, loadParty } from '../parties/party-rows';
 import { total } from '../reports/ledger';
+import { listExpiring } from './expiry';
 import { loadLedger, postEntry } from './ledger';
 
 /** Worded as the index `contactsWithCredit` is. */
 const HAS_CREDIT = sql<SqlBool>`("creditBalanceCents" <> 0 or "halfPriceItems" <> 0)`;
 
-function toEntry(row: CreditEntryRow, redeemedCents = 0): Omit<HostCredit, 'auto'> {
-  const { id, contactId, partyId, orderId, amountCents, halfPriceItems, reason, at } = row;
-  return { id, contactId, partyId, orderId, amountCents, halfPriceItems, redeemedCents, reason, at: iso(at) };
+function toEntry(row: CreditEntryRow, lots?: Map<string, Lot>): Omit<HostCredit, 'auto'> {
+  const { id, kind, contactId, partyId, orderId, amountCents, halfPriceItems, reason, at } = row;
+  const redeemedCents = lots?.get(id)?.redeemed ?? 0;
+  return { id, kind, contactId, partyId, orderId, amountCents, halfPriceItems, redeemedCents, reason, at: iso(at) };
 }
 
 export async function addHostCredit(tx: Transaction, input: HostCreditInput): Promise<HostCredit> {
   const { partyId = null, ...given } = input;
   await loadContact(tx, input.contactId);
   if (partyId) await loadParty(tx, partyId);
-  return { ...toEntry(await postEntry(tx, { ...given, kind: 'manual', partyId, orderId: null })), auto: false };
+  return { ...toEntry(await postEntry(tx, { ...given, kind: 'manual', partyId })), auto: false };
 }
 
 export async function listHostCredits(books: Books, query: HostCreditQuery): Promise<Page<HostCredit>> {
@@ -31,13 +33,13 @@ export async function listHostCredits(books: Books, query: HostCreditQuery): Pro
   if (query.partyId) rows = rows.where('partyId', '=', query.partyId);
   if (query.contactId) rows = rows.where('contactId', '=', query.contactId);
   const page = await readPage(rows, { by: { revision: 'int', id: 'text' } }, query);
-  const redeemed = new Map<string, Map<string, number>>();
+  const lots = new Map<string, Map<string, Lot>>();
   for (const contactId of new Set(page.items.map((row) => row.contactId))) {
-    redeemed.set(contactId, redeemedByEntry(await loadLedger(books, contactId)));
+    lots.set(contactId, traceCredit(await loadLedger(books, contactId), 'amountCents'));
   }
   return mapPage(page, (row) => ({
-    ...toEntry(row, redeemed.get(row.contactId)?.get(row.id)),
-    auto: row.kind === 'auto',
+    ...toEntry(row, lots.get(row.contactId)),
+    auto: row.kind !== 'manual',
   }));
 }
 
@@ -47,14 +49,19 @@ export async function creditStatement(books: Books, contactId: string): Promise<
   const partyIds = books.select('creditEntries').select('partyId').where('contactId', '=', contactId);
   const parties = await books.select('parties').select(['id', 'title']).where('id', 'in', partyIds).execute();
   const titles = new Map<string | null, string>(parties.map((party) => [party.id, party.title]));
-  const redeemed = redeemedByEntry(ledger);
+  const lots = traceCredit(ledger, 'amountCents');
   let balanceCents = 0;
   const lines = ledger.map((row) => {
     balanceCents += row.amountCents;
     const partyTitle = titles.get(row.partyId) ?? null;
-    return { ...toEntry(row, redeemed.get(row.id)), kind: row.kind, partyTitle, balanceCents };
+    return { ...toEntry(row, lots), partyTitle, balanceCents };
   });
-  return { id, name, balanceCents, halfPriceItems, lines: lines.reverse() };
+  const hosted = (await loadHostedParties(books, id)).filter(({ deleted }) => !deleted);
+  const expiring = await listExpiring(books, id);
+  return {
+    ...{ id, name, balanceCents, halfPriceItems, expiring, lines: lines.reverse() },
+    parties: hosted.sort((a, b) => b.startsAt - a.startsAt).map((party) => ({ id: party.id, title: party.title })),
+  };
 }
 
 export async function listCreditBalances(books: Books, query: PageQuery): Promise<Page<CreditBalance>> {

@@ -1,8 +1,15 @@
 import type { Contact } from '@direct-sales/contract';
-import { Conflict, countOf, creditInUse, formatMoney, type CreditUse, type Order } from '@direct-sales/domain';
+import {
+  Conflict,
+  countOf,
+  creditChange,
+  creditInUse,
+  formatMoney,
+  type CreditUse,
+  type Order,
+} from '@direct-sales/domain';
 import { loadContact } from '../contacts/contacts';
 import type { OrderFollower } from '../orders/follower';
-import { differenceOf } from './automatic';
 import { postEntry } from './ledger';
 
 function assertCovered({ name, creditBalanceCents, halfPriceItems }: Contact, wanted: CreditUse): void {
@@ -18,12 +25,12 @@ export const followCredit: OrderFollower = async (tx, before, after) => {
   for (const contactId of new Set([before?.contactId, after.contactId])) {
     if (!contactId) continue;
     const usedBy = (order: Order | null): CreditUse => creditInUse(order?.contactId === contactId ? order : null);
-    const spent = differenceOf(usedBy(after), usedBy(before));
+    const spent = creditChange(usedBy(after), usedBy(before));
     if (!spent) continue;
     const spending = spent.amountCents > 0 || spent.halfPriceItems > 0;
     if (spending) assertCovered(await loadContact(tx, contactId), spent);
     await postEntry(tx, {
-      ...{ kind: 'spend', contactId, partyId: null, orderId: after.id },
+      ...{ kind: 'spend', contactId, orderId: after.id },
       ...{ amountCents: 0 - spent.amountCents, halfPriceItems: 0 - spent.halfPriceItems },
       reason: `${spending ? 'Spent on' : 'Given back from'} order #${after.number}`,
     });

@@ -1,8 +1,11 @@
 import type { ExportName } from '@direct-sales/contract';
+import { describeDay } from '@direct-sales/domain';
 import { costOfUnits, expectedCount, owedOf, unitCostMills, wallClock, type Order } from '@direct-sales/domain';
 import { OPERATOR_ID } from '../../db/account';
 import type { Books } from '../../db/books';
 import { ORDER, toOrder } from '../orders/order-rows';
+import { selectContacts, toContact } from '../contacts/contact-rows';
+import { checkCodeOf } from '../imports/contacts/changes';
 import { csvLines, toCsv, type Cell } from './csv';
 import { pagesOf } from './pages';
 import { selectStockWithProducts } from '../stock/stock-rows';
@@ -186,15 +189,20 @@ function hostCredits(books: Books): AsyncGenerator<string> {
 }
 
 function contacts(books: Books): AsyncGenerator<string> {
-  return write(pagesOf(books.select('contacts').selectAll(), { by: { search: 'text', id: 'text' } }), {
+  return write(pagesOf(selectContacts(books).selectAll(), { by: { search: 'text', id: 'text' } }), {
     Name: (row) => row.name,
     'E-mail': (row) => row.email,
     Phone: (row) => row.phone,
+    'Other e-mails': (row) => toContact(row).otherEmails.join('; '),
+    'Other phones': (row) => toContact(row).otherPhones.join('; '),
     Address: (row) => row.address,
+    Birthday: ({ birthday }) => (birthday?.length === 'MM-DD'.length ? describeDay(birthday) : birthday),
     Status: (row) => row.status,
     Note: (row) => row.note,
     'Host credit': (row) => money(row.creditBalanceCents),
     Added: (row) => localTime(books, row.createdAt),
+    'Contact ID': (row) => row.id,
+    'Check code': (row) => checkCodeOf(toContact(row)),
   });
 }
 

@@ -11,9 +11,16 @@ export class Report {
   readonly notes: string[] = [];
   readonly questions = new Set<ImportPreview['questions'][number]>();
 
-  add(row: number, action: ImportRow['action'], name: string, detail: string, warnings: string[] = []): void {
+  add(
+    row: number,
+    action: ImportRow['action'],
+    name: string,
+    detail: string,
+    warnings: string[] = [],
+    match?: ImportRow['match'],
+  ): void {
     const warning = warnings.join(' ') || undefined;
-    this.rows.push({ row, action, name: shorten(name, 200), detail, warning });
+    this.rows.push({ row, action, name: shorten(name, 200), detail, warning, match });
   }
 
   /** A record that is stored already, with what the row changes in it. */

@@ -2,13 +2,15 @@ import type { MessageKind } from '@direct-sales/contract';
 import type { Books } from '../../db/books';
 import type { OutboxRow } from '../../db/tables/messages';
 import { writeInvoice, writeInvoiceReminder } from '../invoices/letters';
-import { writePartyReminder } from '../parties/letters';
+import { partyLetterWriter } from '../parties/letters';
 import type { LetterWriter } from './letter';
 
 const WRITERS: Record<MessageKind, LetterWriter> = {
   invoice: writeInvoice,
   invoiceReminder: writeInvoiceReminder,
-  partyReminder: writePartyReminder,
+  partyReminder: partyLetterWriter('partyReminder'),
+  partyChanged: partyLetterWriter('partyChanged'),
+  partyCancelled: partyLetterWriter('partyCancelled'),
 };
 
 type Wording = Pick<OutboxRow, 'name' | 'email' | 'phone' | 'subject' | 'text'>;

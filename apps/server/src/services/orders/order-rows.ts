@@ -35,7 +35,7 @@ function queryColumns(order: Order): Omit<OrderRow, 'accountId' | 'document'> {
   };
 }
 
-/** For `saveOrder` alone. */
+/** For `saveOrder`, and for tidying contacts, which moves nothing in the books. */
 export function storeOrder(tx: Transaction, before: Order | null, after: Order): Promise<void> {
   const columns = queryColumns(after);
   const changed = [...changedColumns(columns, before && queryColumns(before)), 'document'];

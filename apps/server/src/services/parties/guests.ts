@@ -3,91 +3,111 @@ import { Conflict, sumOf, type Order } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import { countRows } from '../../db/count';
 import type { RsvpRow } from '../../db/tables/parties';
+import { found } from '../../errors';
 import { newId } from '../../ids';
 import { iso } from '../../time';
+import { selectContacts } from '../contacts/contact-rows';
 import { findOrCreateContact, loadContact } from '../contacts/contacts';
 import { withdrawMessages } from '../messages/queue';
 import { ORDER, toOrder } from '../orders/order-rows';
+import { loadGuests, type Guest } from './guest-rows';
 import { loadParty } from './party-rows';
 
 const MAX_RSVPS = 1000;
 
-type StoredRsvp = Omit<RsvpRow, 'accountId'>;
+type NewAnswer = Pick<RsvpRow, 'contactId' | 'name' | 'response'> &
+  Partial<Pick<RsvpRow, 'tokenHash' | 'email' | 'phone'>>;
 
-function toRsvp({ id, partyId, contactId, name, email, phone, response, remindedAt }: StoredRsvp): Rsvp {
-  return {
-    id,
-    partyId,
-    contactId,
-    name,
-    email,
-    phone,
-    response,
-    remindedAt: remindedAt === null ? null : iso(remindedAt),
-  };
+function toRsvp({ answerIds, latestId, isStranger, remindedAt, ...guest }: Guest): Rsvp {
+  return { ...guest, remindedAt: remindedAt === null ? null : iso(remindedAt) };
 }
 
-function toCart(order: Order): PartyCart {
+function toCart(order: Order, isReward: boolean): PartyCart {
   const { id, number, status, contactId, contactName, frozen, invoiceId, totalCents, balanceCents, refundedCents } =
     order;
-  const units = sumOf(order.lines, (line) => line.qty - line.returnedQty);
   return {
-    id,
-    number,
-    status,
-    contactId,
-    contactName,
-    frozen,
-    invoiceId,
-    units,
-    totalCents,
-    balanceCents,
-    refundedCents,
+    ...{ id, number, status, contactId, contactName, frozen, invoiceId, totalCents, balanceCents, refundedCents },
+    units: sumOf(order.lines, (line) => line.qty - line.returnedQty),
+    refundDueCents: sumOf(order.refunds, (refund) => (refund.status === 'due' ? refund.amountCents : 0)),
+    isRequest: order.linkId !== null && !order.frozen,
+    isReward,
   };
 }
 
 export async function loadGuestList(books: Books, partyId: string): Promise<GuestList> {
   await loadParty(books, partyId);
-  const rsvps = await books.select('rsvps').selectAll().where('partyId', '=', partyId).orderBy('id').execute();
-  const orders = await books.select('orders').select(ORDER).where('partyId', '=', partyId).orderBy('number').execute();
-  const carts = orders.map(toOrder).filter(({ status }) => status !== 'cancelled');
-  return { rsvps: rsvps.map(toRsvp), carts: carts.map(toCart) };
+  const orders = books.select('orders').where('partyId', '=', partyId);
+  const rewards = books.select('rewardOrders').select('orderId').where('orderId', 'in', orders.select('id'));
+  const rewardIds = new Set((await rewards.execute()).map(({ orderId }) => orderId));
+  const carts = (await orders.select(ORDER).orderBy('number').execute())
+    .map(toOrder)
+    .map((order) => toCart(order, rewardIds.has(order.id)))
+    .filter(({ status, refundDueCents }) => status !== 'cancelled' || refundDueCents > 0);
+  return { rsvps: (await loadGuests(books, partyId)).map(toRsvp), carts };
 }
 
-export async function insertRsvp(tx: Transaction, rsvp: Omit<StoredRsvp, 'id' | 'remindedAt'>): Promise<Rsvp> {
-  if ((await countRows(tx.select('rsvps').where('partyId', '=', rsvp.partyId))) >= MAX_RSVPS) {
-    throw new Conflict('partyFull', 'The guest list of this party is full.');
+export async function insertAnswers(tx: Transaction, partyId: string, answers: NewAnswer[]): Promise<void> {
+  if ((await countRows(tx.select('rsvps').where('partyId', '=', partyId))) + answers.length > MAX_RSVPS) {
+    throw new Conflict('partyFull', `The guest list of this party has room for ${MAX_RSVPS} answers, and no more.`);
   }
-  const row = { ...rsvp, id: newId(), remindedAt: null };
-  await tx.insert('rsvps', [row]);
-  return toRsvp(row);
+  const blank = {
+    partyId,
+    tokenHash: null,
+    email: null,
+    phone: null,
+    answeredIn: tx.account.revision,
+    remindedAt: null,
+  };
+  await tx.insert(
+    'rsvps',
+    answers.map((answer) => ({ ...blank, ...answer, id: newId() })),
+  );
 }
 
-export async function setResponse(tx: Transaction, { partyId, id }: StoredRsvp, response: RsvpResponse): Promise<void> {
-  await tx.update('rsvps').set({ response }).where('partyId', '=', partyId).where('id', '=', id).execute();
-  if (response === 'no') await withdrawMessages(tx, id);
-}
-
-function rsvpsOf(books: Books, partyId: string, contactId: string): Promise<RsvpRow[]> {
-  const rsvps = books.select('rsvps').selectAll().where('partyId', '=', partyId);
-  return rsvps.where('contactId', '=', contactId).orderBy('id').execute();
+/** Makes one of a guest's answers the one that stands. */
+export async function setResponse(
+  tx: Transaction,
+  guest: Guest,
+  answerId: string,
+  response: RsvpResponse,
+): Promise<void> {
+  const answer = tx.update('rsvps').where('partyId', '=', guest.partyId).where('id', '=', answerId);
+  await answer.set({ response, answeredIn: tx.account.revision }).execute();
+  if (response === 'no') await withdrawMessages(tx, ...guest.answerIds);
 }
 
 export async function addGuest(tx: Transaction, partyId: string, input: GuestInput): Promise<Rsvp> {
-  const { contactId = '', newContact, response } = input;
+  const { newContact, response } = input;
   await loadParty(tx, partyId);
-  const { id, name, email, phone } = await (newContact
+  const { id: contactId, name } = await (newContact
     ? findOrCreateContact(tx, newContact)
-    : loadContact(tx, contactId));
-  const answers = await rsvpsOf(tx, partyId, id);
-  for (const answer of answers) await setResponse(tx, answer, response);
-  if (answers[0]) return toRsvp({ ...answers[0], response });
-  return insertRsvp(tx, { partyId, contactId: id, tokenHash: null, name, email, phone, response });
+    : loadContact(tx, input.contactId ?? ''));
+  const [listed] = await loadGuests(tx, partyId, contactId);
+  if (listed) await setResponse(tx, listed, listed.latestId, response);
+  else await insertAnswers(tx, partyId, [{ contactId, name, response }]);
+  return toRsvp(found((await loadGuests(tx, partyId, contactId))[0], 'guest'));
+}
+
+export async function addGuests(
+  tx: Transaction,
+  partyId: string,
+  contactIds: string[],
+  response: RsvpResponse,
+): Promise<{ added: number }> {
+  await loadParty(tx, partyId);
+  const contacts = await selectContacts(tx).select(['id', 'name']).where('id', 'in', contactIds).execute();
+  const names = new Map(contacts.map(({ id, name }) => [id, name]));
+  const listed = new Set((await loadGuests(tx, partyId)).map(({ contactId }) => contactId));
+  const answers = [...new Set(contactIds)]
+    .map((contactId) => ({ contactId, name: found(names.get(contactId), 'contact'), response }))
+    .filter(({ contactId }) => !listed.has(contactId));
+  await insertAnswers(tx, partyId, answers);
+  return { added: answers.length };
 }
 
 export async function removeGuest(tx: Transaction, partyId: string, contactId: string): Promise<void> {
   await loadParty(tx, partyId);
   await loadContact(tx, contactId);
-  await withdrawMessages(tx, ...(await rsvpsOf(tx, partyId, contactId)).map(({ id }) => id));
-  await tx.delete('rsvps').where('partyId', '=', partyId).where('contactId', '=', contactId).execute();
+  const answers = tx.delete('rsvps').where('partyId', '=', partyId).where('contactId', '=', contactId);
+  await withdrawMessages(tx, ...(await answers.returning('id').execute()).map(({ id }) => id));
 }

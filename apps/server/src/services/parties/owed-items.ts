@@ -1,20 +1,24 @@
 import type { OwedItem } from '@direct-sales/contract';
-import { dueQty, isSold, partyOwedLines, type Order } from '@direct-sales/domain';
+import { dueQty, partyOwedLines, type Order } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import type { PartyRecord } from './party-rows';
 
 /** Keeps a row for each line that a party's order owes. Once the party is completed, a cleared row stays as a record. */
-export async function recordOwed(tx: Transaction, party: PartyRecord, order: Order): Promise<void> {
-  const { id: orderId, number: orderNumber, contactId } = order;
-  const ofOrder = { partyId: party.id, orderId, orderNumber, contactId, fulfilled: 0 };
-  if (party.completedAt !== null && isSold(order)) {
+export async function recordOwed(
+  tx: Transaction,
+  party: PartyRecord,
+  orderId: string,
+  sold: Order | null,
+): Promise<void> {
+  if (party.completedAt !== null && sold) {
     const rows = tx.update('owedItems').where('partyId', '=', party.id).where('orderId', '=', orderId);
-    await rows.set({ fulfilled: 1 }).execute();
+    await rows.set({ fulfilled: 1, contactId: sold.contactId }).execute();
   } else {
     await tx.delete('owedItems').where('partyId', '=', party.id).where('orderId', '=', orderId).execute();
   }
-  const owed = partyOwedLines(order).map((line) => ({
-    ...ofOrder,
+  if (!sold) return;
+  const owed = partyOwedLines(sold).map((line) => ({
+    ...{ partyId: party.id, orderId, orderNumber: sold.number, contactId: sold.contactId, fulfilled: 0 },
     ...{ lineId: line.id, productId: line.productId, name: line.name, qty: dueQty(line) },
   }));
   await tx.upsert('owedItems', ['partyId', 'orderId', 'lineId'], owed);

@@ -1,14 +1,16 @@
 import type { RsvpForm, RsvpResponse } from '@direct-sales/contract';
-import { Conflict } from '@direct-sales/domain';
+import { detailKeysOf, phoneKeyOf } from '@direct-sales/domain';
 import type { App } from '../../app';
 import { openBooks, type Books, type Transaction } from '../../db/books';
 import type { RsvpRow } from '../../db/tables/parties';
 import { found } from '../../errors';
 import { digest, newSecret } from '../../ids';
 import { findOrCreateContact } from '../contacts/contacts';
+import { withdrawMessages } from '../messages/queue';
 import { notify } from '../notifications/notifications';
-import { insertRsvp, setResponse } from './guests';
-import { loadParty, type PartyRecord } from './party-rows';
+import { loadGuests } from './guest-rows';
+import { insertAnswers, setResponse } from './guests';
+import { assertOpen, loadParty, type PartyRecord } from './party-rows';
 
 export interface Invitation {
   books: Books;
@@ -17,6 +19,8 @@ export interface Invitation {
 
 export interface Answer extends Invitation {
   rsvp: RsvpRow;
+  /** The form was filled in again for this guest, and that answer stands. */
+  superseded: boolean;
 }
 
 const SAID: Record<RsvpResponse, string> = { yes: 'is coming to', maybe: 'may come to', no: 'cannot come to' };
@@ -26,7 +30,7 @@ export async function openInvitation(app: App, token: string, origin: string): P
   const parties = app.database.reader.selectFrom('parties').select(['accountId', 'id']);
   const { accountId, id } = found(await parties.where('token', '=', token).executeTakeFirst(), 'party');
   const books = await openBooks(app, accountId, origin);
-  return { books, party: await loadParty(books, id) };
+  return { books, party: await loadParty(books, id, { evenIfDeleted: true }) };
 }
 
 /** The RSVP whose private link ends in this token. */
@@ -34,19 +38,20 @@ export async function openAnswer(app: App, token: string, origin: string): Promi
   const rsvps = app.database.reader.selectFrom('rsvps').selectAll();
   const rsvp = found(await rsvps.where('tokenHash', '=', digest(token)).executeTakeFirst(), 'RSVP');
   const books = await openBooks(app, rsvp.accountId, origin);
-  return { books, rsvp, party: await loadParty(books, rsvp.partyId) };
+  const [guest] = await loadGuests(books, rsvp.partyId, rsvp.contactId);
+  const party = await loadParty(books, rsvp.partyId, { evenIfDeleted: true });
+  return { books, rsvp, party, superseded: guest?.latestId !== rsvp.id };
 }
 
 async function loadOpenParty(books: Books, id: string): Promise<PartyRecord> {
-  const party = await loadParty(books, id);
-  if (party.completedAt !== null)
-    throw new Conflict('partyCompleted', 'This party is over, so it takes no more answers.');
+  const party = await loadParty(books, id, { evenIfDeleted: true });
+  assertOpen(party, 'it takes no more answers');
   return party;
 }
 
 /**
  * Stores an answer and gives the token of its private link. Typing an address proves nothing, so an earlier answer
- * with the same one is neither changed nor revealed. Only the same form, posted twice as it was, counts once.
+ * of the same person's is neither changed nor revealed, though the later one stands. Only the same form, posted twice as it was, counts once.
  */
 export async function answerInvitation(tx: Transaction, partyId: string, form: RsvpForm): Promise<string> {
   const { name, email = null, phone = null, response, key = newSecret() } = form;
@@ -59,14 +64,22 @@ export async function answerInvitation(tx: Transaction, partyId: string, form: R
     return token;
   }
   const contact = await findOrCreateContact(tx, { name, email, phone });
-  await insertRsvp(tx, { partyId, contactId: contact.id, tokenHash, name, email, phone, response });
+  const onCard = detailKeysOf(contact);
+  const typed = {
+    email: email && !onCard.includes(email) ? email : null,
+    phone: phone && !onCard.includes(phoneKeyOf(phone)) ? phone : null,
+  };
+  const [listed] = await loadGuests(tx, partyId, contact.id);
+  if (listed && response === 'no') await withdrawMessages(tx, ...listed.answerIds);
+  await insertAnswers(tx, partyId, [{ contactId: contact.id, tokenHash, name, ...typed, response }]);
   await notify(tx, 'rsvp', partyId, `${name} ${SAID[response]} ${party.title}.`);
   return token;
 }
 
 export async function changeAnswer(tx: Transaction, rsvp: RsvpRow, response: RsvpResponse): Promise<void> {
   const party = await loadOpenParty(tx, rsvp.partyId);
-  if (response === rsvp.response) return;
-  await setResponse(tx, rsvp, response);
+  const guest = found((await loadGuests(tx, party.id, rsvp.contactId))[0], 'RSVP');
+  await setResponse(tx, guest, rsvp.id, response);
+  if (response === guest.response) return;
   await notify(tx, 'rsvp', party.id, `${rsvp.name} ${SAID[response]} ${party.title}.`);
 }

@@ -8,7 +8,8 @@ import { createInvoice, sendInvoice } from '../invoices/invoices';
 import { createLink } from '../links/links';
 import { returnOrder } from '../orders/after-sale';
 import { addGuest } from '../parties/guests';
-import { completeParty, createParty } from '../parties/parties';
+import { createParty } from '../parties/parties';
+import { completeParty } from '../parties/stages';
 import { sendRefunds } from '../payments/settle';
 import { adjust } from '../stock/moves';
 import { changeCart, checkOut } from '../wholesale/cart-changes';
@@ -22,6 +23,8 @@ const CREDIT_RULE: PartyInput['creditRule'] = {
   thresholdCents: 20_000,
   halfPriceItems: 0,
   tiers: [{ percent: 15, thresholdCents: 40_000, halfPriceItems: 2 }],
+  bookingCents: 1500,
+  lifeDays: null,
 };
 
 function planParty(

@@ -10,7 +10,7 @@ async function partyWithGuest(shop: Shop) {
 }
 
 export const partySamples: Samples = {
-  createParty: async (shop) => ({ body: partyBody([await shop.contact()]) }),
+  createParty: async (shop) => ({ body: partyBody([await shop.contact()], { bookedFromId: (await party(shop)).id }) }),
   getParty: async (shop) => byId(await partyWithGuest(shop)),
   updateParty: async (shop) => ({
     ...byId(await party(shop)),
@@ -19,6 +19,9 @@ export const partySamples: Samples = {
   deleteParty: async (shop) => byId(await party(shop)),
   startParty: async (shop) => byId(await party(shop)),
   completeParty: async (shop) => byId(await partyWithGuest(shop)),
+  cancelParty: async (shop) => byId(await partyWithGuest(shop)),
+  reopenParty: async (shop) => byId(await shop.call('completeParty', byId(await partyWithGuest(shop)))),
+  addGuests: async (shop) => ({ ...byId(await party(shop)), body: { contactIds: [await shop.contact()] } }),
   getGuestList: async (shop) => byId(await partyWithGuest(shop)),
   addGuest: async (shop) => ({ ...byId(await party(shop)), body: { contactId: await shop.contact() } }),
   removeGuest: async (shop) => ({ params: await partyWithGuest(shop) }),

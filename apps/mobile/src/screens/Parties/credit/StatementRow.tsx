@@ -6,6 +6,8 @@ import { useAppNavigation } from '../../../navigation/hooks';
 
 const KINDS = {
   auto: { icon: 'party-popper', badge: 'Automatic' },
+  booking: { icon: 'calendar-heart', badge: 'Booking' },
+  expiry: { icon: 'timer-sand-complete', badge: null },
   manual: { icon: 'hand-coin', badge: 'By hand' },
   spend: { icon: 'cart', badge: null },
 } as const;

@@ -3,10 +3,12 @@ import { upgradeDocuments } from './documents';
 import { upgradeMessages } from './messages';
 import { upgradeOrderTables } from './orders';
 import { createSignInTables } from './sign-in';
+import { upgradePeople } from './people';
 
 export async function secondRelease(schema: SchemaBuilder): Promise<void> {
   await createSignInTables(schema);
   await upgradeDocuments(schema);
   await upgradeOrderTables(schema);
+  await upgradePeople(schema);
   await upgradeMessages(schema);
 }

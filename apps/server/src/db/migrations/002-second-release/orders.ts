@@ -43,11 +43,6 @@ export async function upgradeOrderTables(schema: SchemaBuilder): Promise<void> {
   });
   await schema.accountTable('orderParts', ['orderId', 'productId'], { orderId: 'text', productId: 'text' });
 
-  // A name key is a phone number with no space in it, a space, and the folded name.
-  await schema.addColumns('contacts', { nameSearch: ['text', ''] });
-  const find = sql.raw(schema.kind === 'sqlite' ? 'instr' : 'strpos');
-  await sql`update contacts set "nameSearch" = substr("nameKey", ${find}("nameKey", ' ') + 1)`.execute(schema.db);
-
   await schema.db.schema.dropIndex('ordersByNumber').execute();
   type Row = { accountId: string; id: string; document: string };
   for await (const rows of schema.batches<Row>('orders', ['accountId', 'id'])) {

@@ -1,14 +1,11 @@
-import {
-  contactInputSchema,
-  emailField,
-  phoneField,
-  type ContactInput,
-  type ContactStatus,
-} from '@direct-sales/contract';
+import { contactInputSchema, emailField, MAX_NOTE_LENGTH, phoneField } from '@direct-sales/contract';
+import type { ContactInput, ContactStatus, ImportChoices } from '@direct-sales/contract';
+import { describeDay, distinctBy, emailKeyOf, MAX_OTHER_DETAILS, phoneKeyOf } from '@direct-sales/domain';
 import type { z } from 'zod';
 import { SEVERAL_VALUES } from '../layouts/contacts';
 import type { RawRow } from '../reading/table';
 import type { Sheet } from '../sheet';
+import { dateOrderOf, readBirthdays } from '../values/dates';
 import { cellText, isSpreadsheetError, quoted, RowProblem, shorten } from '../values/text';
 
 const STATUSES: [ContactStatus, RegExp][] = [
@@ -18,6 +15,9 @@ const STATUSES: [ContactStatus, RegExp][] = [
   ['inactive', /^inactive$/i],
 ];
 const BETWEEN_VALUES = new RegExp(`${SEVERAL_VALUES}|[;,\\n]| / | or `);
+const YES_OR_NO = /^(y|n|yes|no|true|false)$/i;
+/** An empty cell, or Outlook's empty date. */
+const NO_VALUE = /^(0\/0\/00|-*)$/;
 
 export function contactName(sheet: Sheet, row: RawRow): string {
   const [whole = '', first = '', last = ''] = ['name', 'firstName', 'lastName'].map((field) => sheet.line(row, field));
@@ -50,40 +50,101 @@ function barePhone(text: string): string {
 
 const bareEmail = (text: string): string => (/<([^<>]+)>/.exec(text)?.[1] ?? text).replace(/^mailto:/i, '');
 
-/** The first value that passes. Where there are only others, she is told. */
-function firstValid(texts: string[], field: z.ZodString, what: string, warnings: string[]): string | undefined {
+/** The values that pass, once each. She is told of one that does not, where none does. */
+function validAmong(texts: string[], field: z.ZodString, what: string, warnings: string[]): string[] {
   const values = texts.flatMap((text) => text.split(BETWEEN_VALUES, 20)).filter((value) => value.trim());
-  const valid = values.map((value) => field.safeParse(value).data).find(Boolean);
-  if (!valid && values[0]) warnings.push(`${quoted(values[0])} is not ${what}, and is left out.`);
-  return valid;
+  const valid = values.flatMap((value) => field.safeParse(value).data ?? []);
+  if (valid.length === 0 && values[0]) warnings.push(`${quoted(values[0])} is not ${what}, and is left out.`);
+  return distinctBy(valid, field === phoneField ? phoneKeyOf : emailKeyOf).slice(0, MAX_OTHER_DETAILS + 1);
 }
 
-export function readContact(sheet: Sheet, row: RawRow, name: string, warnings: string[]): ContactInput {
-  const emails = sheet.texts(row, 'email').map(bareEmail);
-  const email = firstValid(emails, emailField, 'an e-mail address', warnings);
-  const phone = firstValid(phoneCells(sheet, row).map(barePhone), phoneField, 'a phone number', warnings);
-  if (!name && !email && !phone) throw new RowProblem('It has no name, e-mail address or phone number.');
-  if (isSpreadsheetError(name)) throw new RowProblem(`Name ${quoted(name)} is a spreadsheet error.`);
+/** Reads the rows of one sheet. */
+export class ContactReader {
+  /** Some birthday could be read two ways. */
+  asksDateOrder = false;
+  private readonly dateOrder: ImportChoices['dateOrder'];
+  private readonly addressColumns: number[];
+  private readonly noteColumns: number[];
 
-  const stated = sheet.line(row, 'status');
-  const status = STATUSES.find(([, words]) => words.test(stated))?.[0];
-  if (stated && !status)
-    warnings.push(`Status ${quoted(stated)} is not lead, customer, host or inactive, and is left out.`);
-  const fitted = (text: string, length: number, what: string): string | undefined => {
-    if (text.length > length) warnings.push(`The ${what} is shortened.`);
-    return shorten(text, length) || undefined;
-  };
-  const address = fitted(sheet.texts(row, 'address').join(', '), 500, 'address');
-  const note = fitted(sheet.texts(row, 'note').join('\n'), 2000, 'note');
+  constructor(
+    private readonly sheet: Sheet,
+    private readonly today: string,
+  ) {
+    const { mapping, headings, rows, choices } = sheet;
+    const isYesOrNo = (column: number): boolean => {
+      const texts = rows.map(({ cells }) => cellText(cells[column])).filter(Boolean);
+      return texts.length > 0 && texts.every((text) => YES_OR_NO.test(text));
+    };
+    this.dateOrder = choices.dateOrder ?? dateOrderOf(rows.map((row) => sheet.line(row, 'birthday')));
+    this.addressColumns = (mapping.address ?? []).filter((column) => !isYesOrNo(column));
+    const { company, address, ...fields } = mapping;
+    const known = new Set([...Object.values(fields).flat(), ...this.addressColumns]);
+    this.noteColumns = [...headings.keys()].filter((column) => !known.has(column));
+  }
 
-  const { data, error } = contactInputSchema.safeParse({
-    name: name || email || phone,
-    email,
-    phone,
-    address,
-    note,
-    status,
-  });
-  if (!data) throw new RowProblem(`Name ${quoted(name)}: ${error.issues[0]?.message}`);
-  return data;
+  /** What she should know of how the columns are read. */
+  get notes(): string[] {
+    const { rows, headings } = this.sheet;
+    const filled = this.noteColumns.filter((column) =>
+      rows.some(({ cells }) => !NO_VALUE.test(cellText(cells[column]))),
+    );
+    const names = filled.map((column) => quoted(headings[column] ?? ''));
+    return names.length > 0 ? [`These columns go into each contact’s note: ${names.join(', ')}.`] : [];
+  }
+
+  read(row: RawRow, name: string, warnings: string[]): ContactInput {
+    const { sheet } = this;
+    const emails = sheet.texts(row, 'email').map(bareEmail);
+    const [email, ...otherEmails] = validAmong(emails, emailField, 'an e-mail address', warnings);
+    const [phone, ...otherPhones] = validAmong(
+      phoneCells(sheet, row).map(barePhone),
+      phoneField,
+      'a phone number',
+      warnings,
+    );
+    if (!name && !email && !phone) throw new RowProblem('It has no name, e-mail address or phone number.');
+    if (isSpreadsheetError(name)) throw new RowProblem(`Name ${quoted(name)} is a spreadsheet error.`);
+
+    const stated = sheet.line(row, 'status');
+    const status = STATUSES.find(([, words]) => words.test(stated))?.[0];
+    if (stated && !status)
+      warnings.push(`Status ${quoted(stated)} is not lead, customer, host or inactive, and is left out.`);
+    const fitted = (parts: string[], between: string, length: number, what: string): string | undefined => {
+      const text = parts.filter(Boolean).join(between);
+      if (text.length > length) warnings.push(`The ${what} is shortened.`);
+      return shorten(text, length) || undefined;
+    };
+    const birthday = this.birthday(row, warnings);
+    const noted = birthday ? this.noteColumns : [...(sheet.mapping.birthday ?? []), ...this.noteColumns];
+    const extras = noted.map((column) => {
+      const text = cellText(row.cells[column]);
+      return text === name || NO_VALUE.test(text) ? '' : `${sheet.headings[column]}: ${text}`;
+    });
+    const addressParts = this.addressColumns.map((column) => this.addressPart(row, column));
+
+    const { data, error } = contactInputSchema.safeParse({
+      ...{ name: name || email || phone, email, phone, otherEmails, otherPhones, birthday, status },
+      address: fitted(addressParts, ', ', 500, 'address'),
+      note: fitted([...sheet.texts(row, 'note'), ...extras], '\n', MAX_NOTE_LENGTH, 'note'),
+    });
+    if (!data) throw new RowProblem(`Name ${quoted(name)}: ${error.issues[0]?.message}`);
+    return data;
+  }
+
+  /** A spreadsheet drops a ZIP code's leading zero, unless an apostrophe keeps it text. */
+  private addressPart(row: RawRow, column: number): string {
+    const text = cellText(row.cells[column]).replace(/^'(?=\d)/, '');
+    return /zip/i.test(this.sheet.headings[column] ?? '') && /^\d{4}$/.test(text) ? `0${text}` : text;
+  }
+
+  private birthday(row: RawRow, warnings: string[]): string | undefined {
+    const text = this.sheet.line(row, 'birthday');
+    if (NO_VALUE.test(text)) return undefined;
+    const [day, other] = readBirthdays(text, this.dateOrder, this.today);
+    if (day && !other) return day;
+    if (other) this.asksDateOrder = true;
+    const fault = day && other ? `could mean ${describeDay(day)} or ${describeDay(other)}` : 'is not a date';
+    warnings.push(`Birthday ${quoted(text)} ${fault}, so it goes into the note.`);
+    return undefined;
+  }
 }

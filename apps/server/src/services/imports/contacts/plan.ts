@@ -1,120 +1,119 @@
-import { IMPORT_FIELDS, type Contact, type ContactInput } from '@direct-sales/contract';
+import type { Contact, ContactInput } from '@direct-sales/contract';
+import { groupBy, nameKeyOf } from '@direct-sales/domain';
+import { validate as isUuid } from 'uuid';
 import type { Books, Transaction } from '../../../db/books';
-import { nameKeyOf, newContact, storeContacts, toContact, updateContact } from '../../contacts/contacts';
-import { pagesOf } from '../../exports/pages';
+import { newContact, storeContacts } from '../../contacts/contact-rows';
+import { followRename } from '../../contacts/contacts';
 import { planOf, Report, type Plan } from '../plan';
+import type { RawRow } from '../reading/table';
 import type { Sheet } from '../sheet';
-import { oneLine, shorten } from '../values/text';
-import { contactName, readContact } from './entries';
+import { describeChanges, withAdditions, withEdits } from './changes';
+import { ContactReader, contactName } from './entries';
+import { Roster, type Match } from './roster';
 
-interface Known {
-  contact: Contact;
-  nameKey: string;
-  storedName?: string;
-  /** The first row that was about this contact. */
-  row?: number;
+interface Entry {
+  row: RawRow;
+  input: ContactInput;
+  id: string;
+  warnings: string[];
 }
 
-/** Her contacts, and those that earlier rows add, by what a row can match them on. */
-class Directory {
-  private readonly byKey = new Map<string, Known>();
+const describeDetails = ({ email, phone }: ContactInput): string =>
+  [email, phone].filter(Boolean).join(' · ') || 'No e-mail or phone';
 
-  /** A name alone matches only a contact who has nothing but that name. */
-  private static keysOf({ email, phone }: Pick<ContactInput, 'email' | 'phone'>, nameKey: string): string[] {
-    const byEmail = email ? [`both ${email} ${nameKey}`, `email ${email}`] : [];
-    return phone || !email ? [...byEmail, `name ${nameKey}`] : byEmail;
+/** Works out what each row of one file does. */
+class Planner {
+  readonly report = new Report();
+  readonly changed = new Set<Contact>();
+  readonly renamed = new Set<Contact>();
+
+  constructor(
+    private readonly books: Books,
+    private readonly sheet: Sheet,
+    private readonly roster: Roster,
+  ) {}
+
+  take(entry: Entry): void {
+    const { row, input, id } = entry;
+    const choice = this.sheet.choices.people?.[row.number];
+    const match = this.roster.match(input, id);
+    const successor = this.roster.successorOf(id);
+    if (choice === 'leaveOut') {
+      const shown = match && { name: match.contact.name, joined: false };
+      this.report.add(row.number, 'skip', input.name, 'You chose to leave it out.', [], shown);
+    } else if (successor) {
+      this.report.add(row.number, 'skip', input.name, `This contact has since been merged into ${successor.name}.`);
+    } else if (match && (choice ? choice === 'join' : match.by !== 'maybe')) {
+      this.join(entry, match);
+    } else {
+      if (match && !choice) entry.warnings.push(`May be ${match.contact.name}. Both are kept unless you join them.`);
+      this.create(entry, match);
+    }
   }
 
-  add(known: Known): void {
-    for (const key of Directory.keysOf(known.contact, known.nameKey))
-      if (!this.byKey.has(key)) this.byKey.set(key, known);
+  /** A contact of our export keeps her id in another account, so that the same file finds her there again. */
+  private create({ row, input, id, warnings }: Entry, match?: Match): void {
+    const contact = newContact(this.books, input);
+    if (isUuid(id) && !this.roster.isTaken(id)) contact.id = id;
+    this.keep(contact, row, id);
+    this.changed.add(contact);
+    const shown = match && { name: match.contact.name, joined: false };
+    this.report.add(row.number, 'create', input.name, describeDetails(input), warnings, shown);
   }
 
-  find(input: ContactInput, nameKey: string): Known | undefined {
-    return Directory.keysOf(input, nameKey)
-      .map((key) => this.byKey.get(key))
-      .find(Boolean);
+  private join({ row, input, id, warnings }: Entry, { contact, by }: Match): void {
+    const before = { ...contact };
+    const firstRow = this.roster.firstRows.get(contact);
+    const after =
+      by === 'id'
+        ? withEdits(contact, input, this.sheet.line(row, 'checkCode'), this.sheet.mapping)
+        : withAdditions(contact, firstRow ? { ...input, status: undefined } : input);
+    const changes = describeChanges(before, after);
+    if (changes.length > 0) this.changed.add(Object.assign(contact, after));
+    if (after.name !== before.name) this.renamed.add(contact);
+    this.keep(contact, row, id);
+
+    const [action, detail] = firstRow
+      ? (['skip', `The same person as row ${firstRow}, so the two become one contact.`] as const)
+      : ([changes.length > 0 ? 'update' : 'unchanged', changes.join(' · ') || 'Already up to date.'] as const);
+    this.report.add(row.number, action, input.name, detail, warnings, { name: before.name, joined: true });
   }
 
-  change(known: Known, change: Partial<Contact>): void {
-    for (const key of Directory.keysOf(known.contact, known.nameKey))
-      if (this.byKey.get(key) === known) this.byKey.delete(key);
-    known.contact = { ...known.contact, ...change };
-    known.nameKey = nameKeyOf(known.contact);
-    this.add(known);
+  private keep(contact: Contact, { number }: RawRow, id: string): void {
+    this.roster.file(contact, { hasId: id !== '' });
+    if (!this.roster.firstRows.has(contact)) this.roster.firstRows.set(contact, number);
   }
 }
 
-/** What a row changes. Her e-mail addresses and notes are never replaced, and a repeated row only fills gaps. */
-function changeOf(contact: Contact, input: ContactInput, onlyGaps: boolean): Partial<Contact> {
-  const change: Partial<Contact> = {};
-  const isNews = (stored: string | null, value: string): boolean =>
-    !stored || (!onlyGaps && oneLine(stored) !== oneLine(value));
-  const dialled = (phone: string | null): string => nameKeyOf({ name: '', phone });
-  const { name, email, phone, address, note, status } = input;
-  if (name !== email && name !== phone && isNews(contact.name, name)) change.name = name;
-  if (email && !contact.email) change.email = email;
-  if (phone && isNews(contact.phone, phone) && dialled(phone) !== dialled(contact.phone)) change.phone = phone;
-  if (address && isNews(contact.address, address)) change.address = address;
-  if (status && isNews(contact.status, status)) change.status = status;
-  if (note && !oneLine(contact.note ?? '').includes(oneLine(note))) {
-    const joined = shorten([contact.note, note].filter(Boolean).join('\n'), 2000);
-    if (joined !== contact.note) change.note = joined;
+/** Where she has copied a row to add someone, the id is that of the row which still has the contact's name. */
+async function ownersOfIds(books: Books, sheet: Sheet): Promise<Map<RawRow, string>> {
+  const rows = sheet.rows.filter((row) => sheet.line(row, 'id'));
+  const owners = new Map<RawRow, string>();
+  for (const [id, sharing] of groupBy(rows, (row) => sheet.line(row, 'id'))) {
+    const [stored] = sharing.length > 1 ? await books.find('contacts', 'id', [id]) : [];
+    owners.set(sharing.find((row) => nameKeyOf(contactName(sheet, row)) === stored?.nameKey) ?? sharing[0], id);
   }
-  return change;
-}
-
-function describe(change: Partial<Contact>): string[] {
-  return (['name', 'email', 'phone', 'address', 'status', 'note'] as const).flatMap((field) => {
-    const value = change[field];
-    return value ? [`${IMPORT_FIELDS.contacts[field]}: ${shorten(oneLine(value), 60)}`] : [];
-  });
-}
-
-async function store(tx: Transaction, batch: Known[]): Promise<void> {
-  for (const { contact, storedName } of batch) {
-    // Her orders carry the name too.
-    if (storedName && storedName !== contact.name) await updateContact(tx, contact.id, { name: contact.name });
-  }
-  await storeContacts(
-    tx,
-    batch.map(({ contact }) => contact),
-  );
+  return owners;
 }
 
 export async function planContacts(books: Books, sheet: Sheet): Promise<Plan> {
-  const directory = new Directory();
-  for await (const rows of pagesOf(books.select('contacts').selectAll(), { by: { id: 'text' } })) {
-    for (const row of rows) directory.add({ contact: toContact(row), nameKey: row.nameKey, storedName: row.name });
-  }
-
-  const report = new Report();
-  const changed = new Set<Known>();
+  const ids = await ownersOfIds(books, sheet);
+  const planner = new Planner(books, sheet, await Roster.load(books, ids.values()));
+  const reader = new ContactReader(sheet, books.today);
+  const { report, changed, renamed } = planner;
   await report.readRows(
     sheet,
     (row) => contactName(sheet, row),
     (row, name) => {
       const warnings: string[] = [];
-      const input = readContact(sheet, row, name, warnings);
-      const nameKey = nameKeyOf(input);
-      const known = directory.find(input, nameKey);
-      if (!known) {
-        const added = { contact: newContact(books, input), nameKey, row: row.number };
-        directory.add(added);
-        changed.add(added);
-        const detail = [input.email, input.phone].filter(Boolean).join(' · ') || 'No e-mail or phone';
-        return report.add(row.number, 'create', input.name, detail, warnings);
-      }
-      const change = changeOf(known.contact, input, known.row !== undefined);
-      if (Object.keys(change).length > 0) {
-        directory.change(known, change);
-        changed.add(known);
-      }
-      if (known.row)
-        return report.add(row.number, 'skip', input.name, `It is merged with row ${known.row}, the same contact.`);
-      known.row = row.number;
-      report.addMatch(row.number, input.name, describe(change), warnings);
+      planner.take({ row, input: reader.read(row, name, warnings), id: ids.get(row) ?? '', warnings });
     },
   );
-  return planOf(report, [...changed], store);
+  if (reader.asksDateOrder) report.questions.add('dateOrder');
+  report.notes.push(...reader.notes);
+
+  return planOf(report, [...changed], async (tx: Transaction, batch) => {
+    await storeContacts(tx, batch);
+    for (const contact of batch) if (renamed.has(contact)) await followRename(tx, contact);
+  });
 }

@@ -14,10 +14,19 @@ const google: Layout = {
     phone: ['phone \\d+ value'],
     phoneLabel: ['phone \\d+ (type|label)'],
     address: ['address 1 formatted'],
+    birthday: ['birthday'],
     note: ['notes'],
     company: ['organization( 1)? name'],
+    unused: [
+      '.* (type|label)',
+      'address 1 .*',
+      'address \\d+ (?!formatted).*',
+      '.*(yomi|phonetic).*',
+      'name|file as',
+      'photo',
+    ],
   },
-  several: ['email', 'phone', 'phoneLabel'],
+  several: ['email', 'phone', 'phoneLabel', 'unused'],
 };
 
 const outlook: Layout = {
@@ -29,10 +38,12 @@ const outlook: Layout = {
     email: ['e mail( \\d)? address'],
     phone: ['mobile phone', 'primary phone', 'home phone( 2)?', '(business|company main|other|car) phone( 2)?'],
     address: ['home street( \\d)?', 'home city', 'home state', 'home postal code', 'home country( region)?'],
+    birthday: ['birthday'],
     note: ['notes'],
     company: ['company'],
+    unused: ['e mail( \\d)? (type|display name)', 'gender|initials|priority|private|sensitivity'],
   },
-  several: ['email', 'phone', 'address'],
+  several: ['email', 'phone', 'address', 'unused'],
 };
 
 const WHO = '(customer|client|contact|guest|hostess|host)';
@@ -45,23 +56,38 @@ const ownSheet: Layout = {
     name: [`((full|display|${WHO}) )?name`, WHO],
     firstName: ['(first|given)( name)?|f name'],
     lastName: ['(last|family)( name)?|surname|l name'],
-    email: [`((${WHO}|primary|home|work|personal) )?e mail( address)?( \\d)?`, 'secondary e mail|mail'],
+    email: [
+      `((${WHO}|primary|home|work|personal) )?e mail( address)?( \\d)?`,
+      '(secondary|other|alternate) e mails?|mail',
+    ],
     phone: [
       `(mobile|cell)( phone)?${NUMBER}|phone (mobile|cell)`,
       `((${WHO}|primary) )?(phone|telephone|tel|ph)${NUMBER}|contact (no|number)`,
-      `(home|work|business|default address) phone${NUMBER}`,
+      `(home|work|business|default address|other|alternate) phones?${NUMBER}`,
     ],
     address: [
       '((street|mailing|shipping|home|default address) )?address( line)?( [12])?|street',
       '(default address )?(city|town)',
-      '(default address )?(state|province|province code)',
-      '(default address )?(zip|zip code|postal code|post code)',
+      '(default address )?(state|province|province code|state province|province state|st)',
+      '(default address )?(zip|zip code|postal code|post code|zip postal( code)?|postal( code)? zip( code)?)',
     ],
+    birthday: ['birthday|b day|birth date|date of birth|dob'],
     note: ['notes?|comments?|memo'],
     status: ['status', `${WHO} (status|type)`],
     company: ['company( name)?|organization|business'],
+    id: ['contact id'],
+    checkCode: ['check code'],
   },
   several: ['email', 'phone', 'address'],
 };
 
-export const CONTACT_LAYOUTS: Layout[] = [google, outlook, ownSheet];
+/** Credit is a ledger, which no sheet can set. */
+const ourExport: Layout = {
+  ...ownSheet,
+  name: 'Direct Sales Manager',
+  marks: ['host credit', 'added|contact id'],
+  columns: { ...ownSheet.columns, unused: ['host credit|added'] },
+  several: ['email', 'phone', 'address', 'unused'],
+};
+
+export const CONTACT_LAYOUTS: Layout[] = [google, outlook, ourExport, ownSheet];

@@ -8,10 +8,15 @@ import { tooManyRows, unreadable, type RawRow, type Table } from './table';
 
 type Property = VCard.Property & Partial<Record<'type' | 'encoding' | 'charset' | 'pref', string | string[]>>;
 
-const HEADINGS = ['Name', 'E-mail', 'Phone', 'Address', 'Note'];
+const HEADINGS = ['Name', 'E-mail', 'Phone', 'Address', 'Birthday', 'Note'];
 const MAX_CARD_LINE = 100_000;
 
 const typesOf = (property: Property): string => [property.type, property.encoding].flat().join(' ').toLowerCase();
+
+/** The parser would end a quoted parameter, such as an address's LABEL, at a colon or semicolon inside it. */
+function withPlainParameters(start: string): string {
+  return start.replace(/"[^"]*"/g, (value) => value.replace(/[:;]/g, ' '));
+}
 
 /** The parser wants Windows line ends, and does not know that a quoted-printable line goes on after `=`. */
 function toLines(card: string): string {
@@ -22,7 +27,8 @@ function toLines(card: string): string {
     goesOn = line.trimEnd().endsWith('=') && /^[^:]*QUOTED-PRINTABLE/i.test(whole) && whole.length < MAX_CARD_LINE;
     if (whole.trim()) lines.push(goesOn ? whole.trimEnd().slice(0, -1) : whole.slice(0, MAX_CARD_LINE));
   }
-  return lines.slice(0, lines.findIndex((line) => /^END:VCARD/i.test(line)) + 1).join('\r\n');
+  const folded = lines.slice(0, lines.findIndex((line) => /^END:VCARD/i.test(line)) + 1).join('\r\n');
+  return folded.replace(/\r\n[ \t]/g, '').replace(/^(?:[^":\r]|"[^"\r]*")*/gm, withPlainParameters);
 }
 
 function decoded(property: Property): string {
@@ -46,6 +52,13 @@ function partsOf(property: Property | undefined): string[] {
     : [];
 }
 
+/** `19800314` and `--0314` get their hyphens. Apple writes the year 1604 for none. */
+function birthdayOf(property: Property): string {
+  const [text, year, month, day] = /^(\d{4}|-)-?(\d\d)-?(\d\d)/.exec(textOf(property)) ?? [];
+  if (!text) return textOf(property);
+  return `${year === '1604' ? '-' : year}-${month}-${day}`;
+}
+
 /** A mobile number before a preferred one, and either before the rest. */
 function rankOf(property: Property): number {
   const types = typesOf(property);
@@ -62,6 +75,7 @@ function toCells(card: VCard): string[] {
     all('email').map(textOf).join(SEVERAL_VALUES),
     phones.map(textOf).join(SEVERAL_VALUES),
     partsOf(all('adr')[0]).filter(Boolean).join(', '),
+    all('bday').map(birthdayOf)[0] ?? '',
     all('note').map(textOf).join('\n'),
   ];
 }

@@ -15,12 +15,16 @@ const FORMATS: Record<Order, string[]> = {
 /** Two-digit years are read as the ones nearest to this. */
 const MID_CENTURY = new Date(2050, 0, 1);
 
-function dayIn(text: string, order: Order): string | undefined {
-  const words = text
+function wordsOf(text: string): string {
+  return text
     .slice(0, 60)
     .replace(/[T ]\d\d?:\d\d.*$/, '')
     .replace(/(?<=\d)(st|nd|rd|th)\b/i, '')
     .replace(/[\s,./-]+/g, ' ');
+}
+
+function dayIn(text: string, order: Order): string | undefined {
+  const words = wordsOf(text);
   for (const format of FORMATS[order]) {
     const date = parse(words, format, MID_CENTURY);
     if (isValid(date) && date.getFullYear() >= 1970) return lightFormat(date, 'yyyy-MM-dd');
@@ -32,7 +36,7 @@ function dayIn(text: string, order: Order): string | undefined {
 export function dateOrderOf(texts: Iterable<string>): Order | undefined {
   const seen = new Set<Order>();
   for (const text of new Set(texts)) {
-    const [, first = 0, second = 0] = (/^(\d\d?)[./-](\d\d?)[./-]\d/.exec(text) ?? []).map(Number);
+    const [, first = 0, second = 0] = (/^(\d\d?)[./-](\d\d?)(?:[./-]\d|$)/.exec(text) ?? []).map(Number);
     if (first > 12 !== second > 12) seen.add(first > 12 ? 'dayFirst' : 'monthFirst');
   }
   return seen.size === 1 ? [...seen][0] : undefined;
@@ -45,4 +49,28 @@ export function readDay(text: string, label: string, order: Order | undefined): 
   if (!other) return day;
   const fix = 'Choose the order of day and month, or write the year first.';
   throw new RowProblem(`${label} ${quoted(text)} could mean ${day} or ${other}. ${fix}`, 'dateOrder');
+}
+
+const YEARLESS: Record<Order, string[]> = {
+  monthFirst: ['MMMM d', 'd MMMM', 'M d'],
+  dayFirst: ['MMMM d', 'd MMMM', 'd M'],
+};
+/** A leap year, for February 29. Two-digit years are read as the ones nearest to it. */
+const BIRTH_YEARS = new Date(1980, 0, 1);
+
+/** `YYYY-MM-DD`, or `MM-DD` with no year. A spreadsheet gives a date typed without one this year, which is dropped. */
+function birthdayIn(text: string, order: Order, today: string): string | undefined {
+  const words = wordsOf(text).trim();
+  for (const format of [...(text.startsWith('--') ? ['M d'] : YEARLESS[order]), ...FORMATS[order]]) {
+    const date = parse(words, format, BIRTH_YEARS);
+    if (!isValid(date) || date.getFullYear() < 1900) continue;
+    const hasYear = format.includes('y') && date.getFullYear() < Number(today.slice(0, 4));
+    return lightFormat(date, hasYear ? 'yyyy-MM-dd' : 'MM-dd');
+  }
+  return undefined;
+}
+
+/** What a birthday may mean: nothing, one day, or two where the order of day and month is not known. */
+export function readBirthdays(text: string, order: Order | undefined, today: string): string[] {
+  return [...new Set((order ? [order] : ORDERS).flatMap((candidate) => birthdayIn(text, candidate, today) ?? []))];
 }

@@ -1,0 +1,61 @@
+import { IMPORT_FIELDS, MAX_NOTE_LENGTH, type Contact, type ContactInput } from '@direct-sales/contract';
+import { combineCards, describeDay, emailsOf, isNameless, phoneKeyOf, phonesOf } from '@direct-sales/domain';
+import { digest } from '../../../ids';
+import type { Mapping } from '../columns';
+import { oneLine, shorten } from '../values/text';
+
+const FIELDS = ['name', 'email', 'phone', 'address', 'birthday', 'status', 'note'] as const;
+type Field = (typeof FIELDS)[number];
+
+const MARK_LENGTH = 4;
+
+/** A field as it compares, whatever a spreadsheet does to its spaces or a number's punctuation. */
+function valueOf(card: ContactInput, field: Field): string {
+  if (field === 'email') return emailsOf(card).join();
+  if (field === 'phone') return phonesOf(card).map(phoneKeyOf).join();
+  return oneLine(card[field] ?? '');
+}
+
+const markOf = (card: ContactInput, field: Field): string => digest(valueOf(card, field)).slice(0, MARK_LENGTH);
+
+/** A mark of each field as it was exported. It starts with a letter, so that a spreadsheet leaves it alone. */
+export function checkCodeOf(contact: Contact): string {
+  return `c${FIELDS.map((field) => markOf(contact, field)).join('')}`;
+}
+
+/**
+ * A contact after the row that carries her id. Only the cells that were edited since the export count, so an old file
+ * undoes nothing that has changed in the app.
+ */
+export function withEdits(contact: Contact, row: ContactInput, checkCode: string, mapping: Mapping): Contact {
+  const { name, email = null, phone = null, otherEmails = [], otherPhones = [], status = contact.status } = row;
+  const { address = null, birthday = null, note = null } = row;
+  const cells: Record<Field, Partial<Contact>> = {
+    ...{ name: isNameless(row) ? {} : { name }, email: { email, otherEmails }, phone: { phone, otherPhones } },
+    ...{ address: { address }, birthday: { birthday }, status: { status }, note: { note } },
+  };
+  return FIELDS.reduce((edited, field, at) => {
+    const exported = checkCode.slice(1 + at * MARK_LENGTH, 1 + (at + 1) * MARK_LENGTH);
+    const isGiven = field in mapping || valueOf(row, field) !== '';
+    const isEdit = isGiven && markOf(row, field) !== exported && valueOf(row, field) !== valueOf(contact, field);
+    return isEdit ? { ...edited, ...cells[field] } : edited;
+  }, contact);
+}
+
+/** A contact after any other row that is about her. It adds to what she has, and replaces nothing but her status. */
+export function withAdditions(contact: Contact, row: ContactInput): Contact {
+  const card = combineCards(contact, row);
+  const status = row.status && row.status !== 'lead' ? row.status : contact.status;
+  return { ...contact, ...card, status, note: card.note && shorten(card.note, MAX_NOTE_LENGTH) };
+}
+
+export function describeChanges(before: Contact, after: Contact): string[] {
+  const shown: Record<Field, string | null> = {
+    ...after,
+    ...{ email: emailsOf(after).join(', '), phone: phonesOf(after).join(', ') },
+    birthday: after.birthday && describeDay(after.birthday),
+  };
+  return FIELDS.filter((field) => valueOf(before, field) !== valueOf(after, field)).map(
+    (field) => `${IMPORT_FIELDS.contacts[field]}: ${shorten(oneLine(shown[field] ?? ''), 60) || 'cleared'}`,
+  );
+}
