@@ -52,7 +52,8 @@ describe('R1: an invoice and its order', () => {
 
     await shop.call('updateProduct', { params: { id: productId }, body: { priceCents: 9900 } });
     expect((await current()).totalCents).toBe(3850);
-    expect((await shop.refused('updateInvoice', { params, body: { lines } })).status).toBe(409);
+    const more = { lines: [{ ...lines[0]!, qty: 3 }] };
+    expect((await shop.call('updateInvoice', { params, body: more })).totalCents, 'T10').toBe(5650);
     expect((await shop.refused('sendInvoice', { params })).status).toBe(409);
     expect((await shop.item(productId)).qty).toBe(5);
   });

@@ -38,7 +38,7 @@ describe('totals', () => {
       return shop.order(lines, { couponCodes: [code] });
     };
     expect((await tryCoupon('LAST', { endsAt: '2027-03-10' })).couponCents).toBe(100);
-    await expect(tryCoupon('OLD', { endsAt: '2027-03-09' })).rejects.toThrow('OLD ended on 2027-03-09');
+    await expect(tryCoupon('OLD', { endsAt: '2027-03-09' })).rejects.toThrow('OLD ended on March 9, 2027');
     await expect(tryCoupon('SOON', { startsAt: '2027-03-11' })).rejects.toThrow('SOON starts on');
     await expect(tryCoupon('OFF', { active: false })).rejects.toThrow('switched off');
     await expect(tryCoupon('CORP', { owner: 'corporate' })).rejects.toThrow('for wholesale orders');

@@ -37,7 +37,9 @@ function units(orders: Order[], productId: string, of: (line: Order['lines'][num
 }
 const held = (world: World, productId: string) =>
   units(
-    ordersOf(world, 'customer', 'awaitingPayment').filter((order) => order.paidCents + order.pendingCents > 0),
+    ordersOf(world, 'customer', 'awaitingPayment').filter((order) =>
+      order.payments.some(({ status }) => status !== 'failed'),
+    ),
     productId,
     (line) => (line.fulfillment === 'inventory' ? dueQty(line) : 0),
   );

@@ -27,10 +27,12 @@ export type Product = z.infer<typeof productSchema>;
 interface Stockable {
   productId: string;
   components: readonly Component[];
+  stockless?: boolean;
 }
 
 /** The stock that one unit of a line moves: a bundle's components, or the product itself. */
-export function partsOf({ productId, components }: Stockable): readonly Component[] {
+export function partsOf({ productId, components, stockless }: Stockable): readonly Component[] {
+  if (stockless) return [];
   return components.length > 0 ? components : [{ productId, qty: 1 }];
 }
 

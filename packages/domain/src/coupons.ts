@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { spellDay } from './calendar';
+import { countOf } from './text';
 
 export const reductionTypeSchema = z.enum(['amount', 'percent']);
 export const couponScopeSchema = z.enum(['product', 'cart', 'bogo']);
@@ -13,6 +15,9 @@ export const couponSchema = z
     productIds: z.array(z.string()),
     type: reductionTypeSchema,
     value: z.number(),
+    minSpendCents: z.int().nullable().describe('Of goods, after line discounts'),
+    maxUses: z.int().nullable(),
+    uses: z.int().describe('The frozen orders that it applies to'),
     startsAt: z.iso.date().nullable(),
     endsAt: z.iso.date().nullable(),
     active: z.boolean(),
@@ -21,14 +26,26 @@ export const couponSchema = z
   .meta({ id: 'Coupon' });
 export type Coupon = z.infer<typeof couponSchema>;
 
+/** All that the calculator needs of a coupon, and so what an order keeps of it. */
+export const couponTermsSchema = couponSchema
+  .pick({ code: true, scope: true, productIds: true, type: true, value: true })
+  .extend({ owner: couponOwnerSchema.optional(), minSpendCents: z.int().nullish() });
+export type CouponTerms = z.infer<typeof couponTermsSchema>;
+
+export function termsOf({ code, scope, productIds, type, value, owner, minSpendCents }: CouponTerms): CouponTerms {
+  return { code, scope, productIds, type, value, owner, minSpendCents };
+}
+
 /** Why a coupon cannot be used on this kind of order today, or null if it can. */
 export function couponObstacle(coupon: Coupon, kind: 'customer' | 'wholesale', today: string): string | null {
-  const { code, owner, startsAt, endsAt } = coupon;
+  const { code, owner, startsAt, endsAt, maxUses } = coupon;
   if (owner === 'corporate' && kind === 'customer') return `${code} is a corporate coupon, for wholesale orders.`;
   if (owner === 'consultant' && kind === 'wholesale') return `${code} is your own coupon, for customer orders.`;
   if (!coupon.active) return `${code} is switched off.`;
-  if (startsAt && today < startsAt) return `${code} starts on ${startsAt}.`;
-  if (endsAt && today > endsAt) return `${code} ended on ${endsAt}.`;
+  if (startsAt && today < startsAt) return `${code} starts on ${spellDay(startsAt)}.`;
+  if (endsAt && today > endsAt) return `${code} ended on ${spellDay(endsAt)}.`;
+  if (maxUses !== null && coupon.uses >= maxUses)
+    return `${code} is used up: it was good for ${countOf(maxUses, 'order')}.`;
   return null;
 }
 

@@ -22,7 +22,7 @@ describe('R2: reminders', () => {
   });
 
   it('make a sent invoice overdue on the day after its due date, and never a draft', () => {
-    const sent = { status: 'awaitingPayment', paidAt: null, invoiceSent: true } as const;
+    const sent = { status: 'awaitingPayment', paidAt: null, writtenOffAt: null, invoiceSent: true } as const;
     expect(invoiceStatusOf(sent, DUE, DUE)).toBe('sent');
     expect(invoiceStatusOf(sent, DUE, '2027-03-11')).toBe('overdue');
     expect(invoiceStatusOf({ ...sent, invoiceSent: false }, DUE, '2027-03-11')).toBe('draft');

@@ -1,10 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
-import { shiftDay } from './calendar';
+import { shiftDay, spellDay } from './calendar';
 import { InvalidInput } from './errors';
 import type { Order } from './orders/model';
+import { isGivenUp } from './orders/progress';
 
 export const invoiceStatusSchema = z.enum(['draft', 'sent', 'paid', 'overdue', 'void']);
 export type InvoiceStatus = z.infer<typeof invoiceStatusSchema>;
@@ -14,11 +14,11 @@ const REMINDER_INTERVAL_DAYS = 7;
 
 /** An invoice has no state of its own: its order and the calendar decide. */
 export function invoiceStatusOf(
-  order: Pick<Order, 'status' | 'paidAt' | 'invoiceSent'>,
+  order: Pick<Order, 'status' | 'paidAt' | 'invoiceSent' | 'writtenOffAt'>,
   dueDate: string,
   today: string,
 ): InvoiceStatus {
-  if (order.status === 'cancelled') return 'void';
+  if (isGivenUp(order)) return 'void';
   if (order.paidAt !== null) return 'paid';
   if (!order.invoiceSent) return 'draft';
   return today > dueDate ? 'overdue' : 'sent';
@@ -42,5 +42,5 @@ export function assertDueDate(dueDate: string, today: string): void {
 /** `is due today`, `is due on March 10, 2027`, `was due on March 10, 2027`. */
 export function describeDue(dueDate: string, today: string): string {
   if (dueDate === today) return 'is due today';
-  return `${dueDate < today ? 'was' : 'is'} due on ${format(parseISO(dueDate), 'MMMM d, yyyy')}`;
+  return `${dueDate < today ? 'was' : 'is'} due on ${spellDay(dueDate)}`;
 }

@@ -60,6 +60,11 @@ export class Shop extends Client {
     return (await this.call('payOrder', { params: { id: order.id }, body })).order;
   }
 
+  /** Puts an order on account, and hands its goods over if told to. */
+  place({ id }: Order, deliver = false) {
+    return this.call('placeOrder', { params: { id }, body: { deliver } });
+  }
+
   /** An order paid in full: in cash, or by test card where it has a dropship line. */
   async sell(lines: LineInput[], more: Partial<OrderInput> = {}) {
     const byCard = lines.some((line) => line.fulfillment === 'dropship');

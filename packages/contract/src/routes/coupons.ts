@@ -6,7 +6,7 @@ import {
   reductionTypeSchema,
 } from '@direct-sales/domain';
 import { z } from 'zod';
-import { checkReduction, dateField, idField, requiredText } from '../fields';
+import { amountField, checkReduction, dateField, idField, qtyField, requiredText } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import { defineRoutes } from '../route';
 
@@ -17,6 +17,8 @@ const couponFields = z.object({
   type: reductionTypeSchema.optional(),
   value: z.number('Enter what it takes off.').optional(),
   productIds: z.array(idField).max(500).optional(),
+  minSpendCents: amountField.nullish(),
+  maxUses: qtyField.nullish(),
   startsAt: dateField.nullish(),
   endsAt: dateField.nullish(),
   active: z.boolean().optional(),

@@ -16,7 +16,10 @@ export const invoiceOrderSchema = orderSchema.pick({
   coupons: true,
   subtotalCents: true,
   discountCents: true,
+  couponEntries: true,
+  discount: true,
   couponCents: true,
+  orderDiscountCents: true,
   creditCents: true,
   taxCents: true,
   shippingCents: true,
@@ -46,7 +49,7 @@ const invoiceSchema = invoiceOrderSchema
 export type Invoice = z.infer<typeof invoiceSchema>;
 
 export const invoiceInputSchema = orderInputSchema
-  .pick({ partyId: true, couponCodes: true, taxPercent: true, shippingRateCents: true, handOver: true })
+  .pick({ partyId: true, couponCodes: true, discount: true, taxPercent: true, shippingRateCents: true, handOver: true })
   .extend({
     contactId: z.string('Choose who the invoice is for.').pipe(idField),
     lines: linesOf(lineInputSchema.omit({ fulfillment: true })).min(1, 'Add at least one item.'),

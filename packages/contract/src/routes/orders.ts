@@ -1,9 +1,12 @@
 import {
+  couponScopeSchema,
+  cleanCouponCode,
   fulfillmentSchema,
   MAX_ORDER_LINES,
   orderKindSchema,
   orderSchema,
   orderStatusSchema,
+  outsideMethodSchema,
   reductionTypeSchema,
 } from '@direct-sales/domain';
 import { z } from 'zod';
@@ -17,6 +20,7 @@ import {
   priceField,
   qtyField,
   requiredText,
+  timeField,
   unitsField,
 } from '../fields';
 import { pageOf, searchQuery } from '../paging';
@@ -28,8 +32,11 @@ export const discountInputSchema = z
   .superRefine(checkReduction);
 
 export const lineInputSchema = z.object({
-  productId: idField,
+  id: idField.optional().describe('The line of a frozen order that this one is, where several have the product'),
+  productId: idField.describe('`amount` for a plain amount, which needs `unitCents` and moves no stock'),
+  name: optionalText(200).describe('What a plain amount is for'),
   qty: qtyField,
+  unitCents: priceField.nullish().describe('Her own price for this line'),
   fulfillment: fulfillmentSchema.optional().describe('Her default order mode unless set'),
   discount: discountInputSchema.nullish(),
   halfPriceQty: unitsField.optional().describe('A host’s half-price items, in place of a discount'),
@@ -42,7 +49,7 @@ export function linesOf<Line extends z.ZodType>(line: Line): z.ZodArray<Line> {
 
 export const couponCodesField = z.array(requiredText(40, 'Enter a code.')).max(20, 'Use at most 20 coupons.');
 
-/** What an order still takes once it is frozen. */
+/** What an order takes in any state, beside another customer. */
 export const orderNotesSchema = z.object({
   address: optionalText(500),
   note: optionalText(2000),
@@ -55,6 +62,7 @@ export const orderInputSchema = z.object({
   partyId: idField.nullish(),
   lines: linesOf(lineInputSchema),
   couponCodes: couponCodesField.optional(),
+  discount: discountInputSchema.nullish().describe('For the whole order, in place of a cart coupon'),
   creditCents: amountField.optional(),
   taxPercent: percentField.nullish().describe('Null follows her settings'),
   shippingRateCents: priceField.nullish().describe('Null follows her settings'),
@@ -69,6 +77,39 @@ const orderChangeSchema = orderInputSchema.partial().extend({
   taxCents: amountField.nullish().describe('Wholesale cart only: the tax that the company charges'),
 });
 export type OrderChange = z.output<typeof orderChangeSchema>;
+
+const soldCouponSchema = z
+  .object({
+    code: requiredText(40, 'Enter a code.').overwrite(cleanCouponCode),
+    scope: couponScopeSchema,
+    productIds: z.array(idField).max(500),
+    type: reductionTypeSchema,
+    value: z.number('Enter what it takes off.'),
+    minSpendCents: amountField.nullish(),
+  })
+  .superRefine(checkReduction);
+
+const expectedTotalField = z.int().optional().describe('The total that she saw; another is a 409 `totalChanged`');
+
+export const saleInputSchema = orderInputSchema.extend({
+  lines: orderInputSchema.shape.lines.min(1, 'Add an item.'),
+  payments: z
+    .array(z.object({ method: outsideMethodSchema, amountCents: amountField, label: optionalText(60) }))
+    .max(20, 'Use at most 20 payments.')
+    .default([])
+    .describe('What they leave unpaid is on account'),
+  soldAt: timeField
+    .optional()
+    .describe('For a sale that has already happened. What would have refused it is then among the `notices`'),
+  expectedTotalCents: expectedTotalField,
+  minShippingCents: priceField.optional().describe('The minimum that she sold at, in place of her setting'),
+  couponTerms: z
+    .array(soldCouponSchema)
+    .max(20, 'Use at most 20 coupons.')
+    .optional()
+    .describe('With `soldAt`: what the `couponCodes` stood for then, should they have changed since'),
+});
+export type SaleInput = z.output<typeof saleInputSchema>;
 
 const orderQuery = searchQuery.extend({
   status: orderStatusSchema.optional(),
@@ -94,6 +135,14 @@ export type QueuedOrder = z.infer<typeof queuedOrderSchema>;
 
 const lineUnits = z.object({ lineId: idField, qty: qtyField });
 
+const returnInputSchema = z.object({
+  lines: linesOf(lineUnits.extend({ restock: z.boolean().default(false), delivered: z.boolean().optional() })),
+  refundShipping: z.boolean().optional().describe('It goes back by itself when everything does, none of it delivered'),
+  refundMethod: outsideMethodSchema.optional().describe('She has handed the whole refund back herself, in this way'),
+  refundLabel: optionalText(60),
+});
+export type ReturnInput = z.output<typeof returnInputSchema>;
+
 export const orderRoutes = defineRoutes({
   listOrders: {
     method: 'GET',
@@ -116,6 +165,13 @@ export const orderRoutes = defineRoutes({
     body: orderInputSchema,
     response: orderSchema,
   },
+  recordSale: {
+    method: 'POST',
+    path: '/sales',
+    summary: 'A whole sale at once: the order, its outside payments and, with `handOver`, its delivery',
+    body: saleInputSchema,
+    response: z.object({ order: orderSchema, notices: z.array(z.string()) }),
+  },
   getOrder: {
     method: 'GET',
     path: '/orders/:id',
@@ -137,7 +193,7 @@ export const orderRoutes = defineRoutes({
     method: 'PATCH',
     path: '/orders/:id',
     summary:
-      'Change an order or the wholesale cart. Once frozen, it takes only an address, note or confirmation number',
+      'Change an order or the wholesale cart. Once paid, it takes only a customer, address, note or confirmation number',
     body: orderChangeSchema,
     response: orderSchema,
   },
@@ -154,6 +210,34 @@ export const orderRoutes = defineRoutes({
     summary: 'Cancel an order, refunding its payments and putting back its stock and credit',
     response: orderSchema,
   },
+  placeOrder: {
+    method: 'POST',
+    path: '/orders/:id/place',
+    summary: 'Put an order on account, or accept a request: it freezes, holds its stock and is owed',
+    body: z.object({
+      expectedTotalCents: expectedTotalField,
+      deliver: z.boolean().optional().describe('Also hand over its inventory lines'),
+    }),
+    response: orderSchema,
+  },
+  writeOffOrder: {
+    method: 'POST',
+    path: '/orders/:id/write-off',
+    summary: 'Give up on what an order still owes. Undelivered units go back, and what was paid is the sale',
+    response: orderSchema,
+  },
+  reopenOrder: {
+    method: 'POST',
+    path: '/orders/:id/reopen',
+    summary: 'Take a write-off back',
+    response: orderSchema,
+  },
+  undoOrderStep: {
+    method: 'POST',
+    path: '/orders/:id/undo',
+    summary: 'Undo an order’s latest delivery, or a wholesale order’s latest arrival',
+    response: orderSchema,
+  },
   deliverOrder: {
     method: 'POST',
     path: '/orders/:id/deliveries',
@@ -164,13 +248,9 @@ export const orderRoutes = defineRoutes({
   returnOrder: {
     method: 'POST',
     path: '/orders/:id/returns',
-    summary: 'Take units back and refund them. Undelivered units go first, unless `delivered` is set',
-    body: z.object({
-      lines: linesOf(lineUnits.extend({ restock: z.boolean().default(false), delivered: z.boolean().optional() })).min(
-        1,
-        'Choose what comes back.',
-      ),
-    }),
+    summary:
+      'Take units back: off the balance, and the rest as a refund. Undelivered units go first, unless `delivered` is set',
+    body: returnInputSchema,
     response: z.object({ refundCents: z.int(), order: orderSchema }),
   },
   coverShortages: {
@@ -182,7 +262,13 @@ export const orderRoutes = defineRoutes({
   splitOffDropship: {
     method: 'POST',
     path: '/orders/:id/split-dropship',
-    summary: 'Move the dropship lines to an order of their own',
+    summary: 'Move the dropship lines to an order of their own. The two share the one total',
     response: z.object({ order: orderSchema, dropshipOrder: orderSchema }),
+  },
+  makeDropshipOpenOrder: {
+    method: 'POST',
+    path: '/orders/:id/dropship-to-open-order',
+    summary: 'Make the dropship lines open-order, at the same prices, so that she buys and delivers them',
+    response: orderSchema,
   },
 });

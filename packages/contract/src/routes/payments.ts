@@ -1,6 +1,12 @@
-import { merchantStatusSchema, orderSchema, paymentMethodSchema, paymentSchema } from '@direct-sales/domain';
+import {
+  merchantStatusSchema,
+  orderSchema,
+  outsideMethodSchema,
+  paymentMethodSchema,
+  paymentSchema,
+} from '@direct-sales/domain';
 import { z } from 'zod';
-import { amountField, idField, optionalText, requiredText, text } from '../fields';
+import { amountField, idField, optionalText, requiredText, text, timeField } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import { defineRoutes } from '../route';
 
@@ -13,6 +19,7 @@ export const paymentInputSchema = z.object({
   savedCardId: idField.optional(),
   saveCard: z.boolean().optional().describe('Keep the new card, with its holder’s consent'),
   label: optionalText(60),
+  receivedAt: timeField.optional().describe('When she got an outside payment, if that was earlier'),
   confirmationNumber: optionalText(80).describe('Required with the `company` method'),
   expectedTotalCents: z.int().optional().describe('The total that she saw; another is a 409 `totalChanged`'),
   deliver: z.boolean().optional().describe('Deliver the inventory lines if this payment settles the order'),
@@ -60,13 +67,20 @@ export const paymentRoutes = defineRoutes({
   voidPayment: {
     method: 'POST',
     path: '/orders/:id/payments/:paymentId/void',
-    summary: 'Void an outside payment that was recorded by mistake',
+    summary: 'Void an outside payment that was recorded by mistake, or bounced',
     response: orderSchema,
   },
   markRefunded: {
     method: 'POST',
     path: '/orders/:id/refunds/:refundId/done',
-    summary: 'Tick off a refund that she has handed back',
+    summary: 'Tick off a refund that she has handed back, in the tender of its payment unless she says another',
+    body: z.object({ method: outsideMethodSchema.optional(), label: optionalText(60) }),
+    response: orderSchema,
+  },
+  markRefundDue: {
+    method: 'POST',
+    path: '/orders/:id/refunds/:refundId/due',
+    summary: 'Take back the tick on a refund that she has not handed back after all',
     response: orderSchema,
   },
   listCards: {

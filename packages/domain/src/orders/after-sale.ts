@@ -1,14 +1,13 @@
 import { Conflict } from '../errors';
-import { sumOf } from '../money';
 import { countOf } from '../text';
-import { dueQty, keptOf, lineById, withLine } from './lines';
-import type { Order, OrderLine, Payment, Refund } from './model';
+import { returnedOf, unpaidOf } from './balance';
+import type { LineUnits } from './deliveries';
+import { dueQty, lineById, withCustomerQty, withLine } from './lines';
+import type { Order, OrderLine } from './model';
+import { hasDelivered } from './progress';
+import { refundExcess, type Stamp } from './refunds';
 import { assertAction } from './states';
-
-export interface LineUnits {
-  lineId: string;
-  qty: number;
-}
+import { assertPaymentsFit } from './tenders';
 
 export interface ReturnedUnits extends LineUnits {
   restock: boolean;
@@ -16,34 +15,17 @@ export interface ReturnedUnits extends LineUnits {
   delivered?: boolean;
 }
 
-/** The time and the ids that new refunds get. */
-export interface Stamp {
-  at: string;
-  newId: () => string;
-}
-
-export function deliver(order: Order, units: readonly LineUnits[]): Order {
-  assertAction(order, 'deliver');
-  return units.reduce((current, { lineId, qty }, index) => {
-    const line = lineById(current, lineId, `lines.${index}.lineId`);
-    if (qty > dueQty(line)) {
-      throw new Conflict('tooMany', `${line.name} has ${countOf(dueQty(line), 'unit')} left to deliver.`);
-    }
-    return withLine(current, { ...line, deliveredQty: line.deliveredQty + qty });
-  }, order);
-}
-
-/** Everything still due on the lines that pass the test. */
-export function dueUnits(order: Order, include: (line: OrderLine) => boolean = () => true): LineUnits[] {
-  return order.lines
-    .filter((line) => dueQty(line) > 0 && include(line))
-    .map((line) => ({ lineId: line.id, qty: dueQty(line) }));
+export interface Return {
+  order: Order;
+  /** What comes off the order. It lowers the balance first, and the rest is `refundCents`. */
+  valueCents: number;
+  refundCents: number;
 }
 
 function returnFromLine(line: OrderLine, { qty, restock, delivered }: ReturnedUnits): OrderLine {
   const left = line.qty - line.returnedQty;
   if (qty > left) throw new Conflict('tooMany', `${line.name} has ${countOf(left, 'unit')} left to return.`);
-  const undelivered = delivered ? Math.max(0, qty - (left - dueQty(line))) : Math.min(qty, dueQty(line));
+  const undelivered = delivered ? Math.max(0, qty - withCustomerQty(line)) : Math.min(qty, dueQty(line));
   return {
     ...line,
     returnedQty: line.returnedQty + qty,
@@ -52,50 +34,48 @@ function returnFromLine(line: OrderLine, { qty, restock, delivered }: ReturnedUn
   };
 }
 
-function keptMoney(order: Order): number {
-  return sumOf(order.lines, (line) => keptOf(line, line.netCents) + keptOf(line, line.taxCents));
+export function hasShippingToReturn({ shippingCents, shippingReturned }: Order): boolean {
+  return shippingCents > 0 && !shippingReturned;
 }
 
-/** Takes units off an order and says what money goes back for them. The refund itself is a step of its own. */
-export function takeBack(order: Order, units: readonly ReturnedUnits[]): { order: Order; refundCents: number } {
+/**
+ * Takes units off an order, and its shipping if she says so or nothing is left that ever went out. The refund itself
+ * is a step of its own.
+ */
+export function takeBack(order: Order, units: readonly ReturnedUnits[], withShipping = false): Return {
   assertAction(order, 'return');
-  const next = units.reduce(
-    (current, each, index) =>
-      withLine(current, returnFromLine(lineById(current, each.lineId, `lines.${index}.lineId`), each)),
-    order,
-  );
-  return { order: next, refundCents: keptMoney(order) - keptMoney(next) };
-}
-
-function refundableOf(order: Order, payment: Payment): number {
-  const refunds = order.refunds.filter((refund) => refund.paymentId === payment.id);
-  return payment.status === 'succeeded' ? payment.amountCents - sumOf(refunds, (refund) => refund.amountCents) : 0;
-}
-
-/** Gives money back, up to what was paid: to cards first, and the rest as a refund due from her. */
-export function refund(order: Order, cents: number, { at, newId }: Stamp): Order {
-  const refunds: Refund[] = [];
-  let left = cents;
-  for (const payment of [...order.payments].sort((a, b) => Number(b.viaGateway) - Number(a.viaGateway))) {
-    const amountCents = Math.min(left, refundableOf(order, payment));
-    if (amountCents === 0) continue;
-    refunds.push({
-      id: newId(),
-      paymentId: payment.id,
-      amountCents,
-      status: payment.viaGateway ? 'pending' : 'due',
-      at,
-    });
-    left -= amountCents;
-  }
-  return { ...order, refunds: [...order.refunds, ...refunds] };
-}
-
-export function refundAll(order: Order, stamp: Stamp): Order {
-  return refund(order, Infinity, stamp);
+  const lighter = units.reduce((current, each, index) => {
+    const line = lineById(current, each.lineId, `lines.${index}.lineId`);
+    // A write-off has already sent the undelivered units back.
+    return withLine(
+      current,
+      returnFromLine(line, { ...each, delivered: each.delivered ?? order.writtenOffAt !== null }),
+    );
+  }, order);
+  const neverShipped = !hasDelivered(lighter) && lighter.lines.every((line) => line.returnedQty === line.qty);
+  const next = { ...lighter, shippingReturned: order.shippingReturned || withShipping || neverShipped };
+  assertPaymentsFit(next);
+  return { order: next, valueCents: returnedOf(next) - returnedOf(order), refundCents: Math.max(0, -unpaidOf(next)) };
 }
 
 export function cancel(order: Order, stamp: Stamp): Order {
   assertAction(order, 'cancel');
-  return refundAll({ ...order, status: 'cancelled' }, stamp);
+  return refundExcess({ ...order, status: 'cancelled' }, stamp);
+}
+
+/** Puts an order on account, or accepts a visitor's request. */
+export function place(order: Order, at: string): Order {
+  assertAction(order, 'place');
+  return { ...order, status: 'awaitingPayment', placedAt: at };
+}
+
+export function writeOff(order: Order, at: string): Order {
+  assertAction(order, 'writeOff');
+  return { ...order, writtenOffAt: at };
+}
+
+/** Takes a write-off back, for a customer who pays after all. */
+export function reopenDebt(order: Order): Order {
+  assertAction(order, 'reopen');
+  return { ...order, writtenOffAt: null };
 }

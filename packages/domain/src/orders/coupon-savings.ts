@@ -1,8 +1,7 @@
-import type { Coupon } from '../coupons';
-import { allocate, percentOf, sumOf } from '../money';
+import type { ProductSource } from '../catalog';
+import type { CouponTerms } from '../coupons';
+import { allocate, formatMoney, percentOf, sumOf } from '../money';
 import type { Discount } from './model';
-
-export type CouponTerms = Pick<Coupon, 'code' | 'scope' | 'productIds' | 'type' | 'value'>;
 
 export interface CouponOutcome {
   code: string;
@@ -14,6 +13,7 @@ export interface CouponOutcome {
 /** A line after its own discount. Coupons add what they save to `couponCents`. */
 export interface CouponTarget {
   productId: string;
+  source?: ProductSource;
   qty: number;
   totalCents: number;
   couponCents: number;
@@ -83,35 +83,55 @@ function applyProductCoupon(coupon: CouponTerms, runs: Run[]): number {
   return applyToSum(coupon, cents);
 }
 
+/** The company's coupons are for the company's goods. */
+function isFor({ owner }: CouponTerms, line: CouponTarget): boolean {
+  return owner !== 'corporate' || line.source === 'corporate';
+}
+
+function shortOfSpend(coupon: CouponTerms, lines: CouponTarget[]): string | null {
+  if (!coupon.minSpendCents) return null;
+  const spentCents = sumOf(lines, (line) => (isFor(coupon, line) ? line.totalCents : 0));
+  if (spentCents >= coupon.minSpendCents) return null;
+  return `needs an order of ${formatMoney(coupon.minSpendCents)} or more: add ${formatMoney(coupon.minSpendCents - spentCents)}`;
+}
+
+const SCOPES_IN_TURN = ['bogo', 'product', 'cart'] as const;
+
 /** Applies BOGO, then product, then cart coupons, and says what came of each in that order. */
 export function applyCoupons(lines: CouponTarget[], coupons: readonly CouponTerms[]): CouponOutcome[] {
-  const runs = coupons.length > 0 ? lines.flatMap(runsOf) : [];
-  const qualifying = ({ productIds }: CouponTerms): Run[] => {
-    const listed = new Set(productIds);
-    return runs.filter((run) => run.units * run.unitCents > 0 && (listed.size === 0 || listed.has(run.line.productId)));
+  if (coupons.length === 0) return [];
+  const runs = lines.flatMap(runsOf);
+  const qualifying = (coupon: CouponTerms): Run[] => {
+    const listed = new Set(coupon.productIds);
+    const isListed = (line: CouponTarget): boolean => listed.size === 0 || listed.has(line.productId);
+    return runs.filter(({ line, units, unitCents }) => units * unitCents > 0 && isListed(line) && isFor(coupon, line));
   };
-  const outcomes: CouponOutcome[] = [];
-  const saves = ({ code }: CouponTerms, savedCents: number) => outcomes.push({ code, savedCents, problem: null });
-  const fails = ({ code }: CouponTerms, why: string) =>
-    outcomes.push({ code, savedCents: 0, problem: `${code} ${why}.` });
+  let hasCartCoupon = false;
 
-  for (const coupon of coupons.filter(({ scope }) => scope === 'bogo')) {
-    const free = qualifying(coupon);
-    if (sumOf(free, (run) => run.units) < 2) fails(coupon, 'needs two qualifying items that have no other coupon');
-    else saves(coupon, applyBogo(free));
-  }
-  for (const coupon of coupons.filter(({ scope }) => scope === 'product')) {
-    const free = qualifying(coupon);
-    if (free.length === 0) fails(coupon, 'needs a qualifying item that has no other coupon');
-    else saves(coupon, applyProductCoupon(coupon, free));
-  }
-  coupons
-    .filter(({ scope }) => scope === 'cart')
-    .forEach((coupon, index) => {
-      const cents = new Map(lines.map((line) => [line, line.totalCents - line.couponCents]));
-      if (index > 0) fails(coupon, 'cannot be added: an order takes one whole-cart coupon');
-      else if (![...cents.values()].some((left) => left > 0)) fails(coupon, 'has nothing to apply to');
-      else saves(coupon, applyToSum(coupon, cents));
-    });
-  return outcomes;
+  /** Each gives what the coupon saves, or why it cannot apply. */
+  const apply: Record<CouponTerms['scope'], (coupon: CouponTerms) => number | string> = {
+    bogo(coupon) {
+      const free = qualifying(coupon);
+      const hasPair = sumOf(free, (run) => run.units) >= 2;
+      return hasPair ? applyBogo(free) : 'needs two qualifying items that have no other coupon';
+    },
+    product(coupon) {
+      const free = qualifying(coupon);
+      return free.length > 0 ? applyProductCoupon(coupon, free) : 'needs a qualifying item that has no other coupon';
+    },
+    cart(coupon) {
+      if (hasCartCoupon) return 'cannot be added: an order takes one whole-cart coupon or discount';
+      const open = lines.filter((line) => isFor(coupon, line) && line.totalCents > line.couponCents);
+      if (open.length === 0) return 'has nothing to apply to';
+      hasCartCoupon = true;
+      return applyToSum(coupon, new Map(open.map((line) => [line, line.totalCents - line.couponCents])));
+    },
+  };
+  return SCOPES_IN_TURN.flatMap((scope) => coupons.filter((coupon) => coupon.scope === scope)).map((coupon) => {
+    const { code } = coupon;
+    const result = shortOfSpend(coupon, lines) ?? apply[coupon.scope](coupon);
+    return typeof result === 'number'
+      ? { code, savedCents: result, problem: null }
+      : { code, savedCents: 0, problem: `${code} ${result}.` };
+  });
 }

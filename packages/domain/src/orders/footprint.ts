@@ -1,8 +1,9 @@
 import { partsOf } from '../catalog';
-import { sumOf } from '../money';
+import { allocate, sumOf } from '../money';
+import { keptCents } from './balance';
 import { dueQty, keptOf } from './lines';
 import type { Order, OrderLine } from './model';
-import { isHolding, isSold } from './progress';
+import { isGivenUp, isHolding, isSold } from './progress';
 import { isChargedByCompany } from './tenders';
 
 /*
@@ -15,7 +16,7 @@ const UNIT_KINDS = ['held', 'taken', 'fromShelf', 'undelivered', 'open', 'delive
 
 /**
  * Units of one product on one line.
- * - `held`: reserved for an order that is part paid.
+ * - `held`: reserved for an order that is part paid or on account.
  * - `taken`: gone from the item's quantity.
  * - `fromShelf`: held or taken by an inventory line, so they must have been free.
  * - `undelivered`: taken and not yet handed over; `open` is the same for open-order lines alone.
@@ -37,12 +38,12 @@ function unitsOf(order: Order, line: OrderLine): Units {
   const undelivered = sold ? dueQty(line) : 0;
   if (line.fulfillment === 'dropship') return { ...NO_UNITS, wanted: isChargedByCompany(order) ? 0 : undelivered };
 
-  // Delivered units stay gone even when a voided payment makes their order unpaid again.
-  const taken = sold ? line.qty - line.restockedQty : line.deliveredQty;
+  // Units leave when they are paid or delivered, whichever is first.
+  const taken = line.qty - line.restockedQty - (sold ? 0 : dueQty(line));
   const units = { ...NO_UNITS, taken, undelivered, delivered: line.deliveredQty };
   if (line.fulfillment === 'openOrder') return { ...units, open: undelivered, wanted: undelivered + line.deliveredQty };
 
-  const unpaid = sold || order.status === 'cancelled' ? 0 : dueQty(line);
+  const unpaid = sold || isGivenUp(order) ? 0 : dueQty(line);
   const held = isHolding(order) ? unpaid : 0;
   return { ...units, held, fromShelf: held + taken, handedOver: order.handOver ? unpaid : 0 };
 }
@@ -64,6 +65,11 @@ export function stockChange(before: Order | null, after: Order): StockFootprint[
   };
   if (before) add(before, -1);
   add(after, 1);
+  // Only a payment lets an open-order line go below zero, so what is handed over unpaid must be free.
+  if (!isSold(after)) {
+    const open = new Set(after.lines.filter((line) => line.fulfillment === 'openOrder').map(({ id }) => id));
+    for (const change of changes.values()) if (open.has(change.lineId)) change.fromShelf += Math.max(0, change.taken);
+  }
   return [...changes.values()].filter((change) => UNIT_KINDS.some((kind) => change[kind] !== 0));
 }
 
@@ -76,28 +82,54 @@ export interface SaleFigures {
   costCents: number;
 }
 
+const NO_SALE: Readonly<SaleFigures> = { orders: 0, goodsCents: 0, taxCents: 0, shippingCents: 0, costCents: 0 };
+
+/** The line as it stands once a write-off has sent its undelivered units back. */
+function lessGivenUp(order: Order, line: OrderLine): OrderLine {
+  const back = order.writtenOffAt === null ? 0 : dueQty(line);
+  if (back === 0) return line;
+  const { returnedQty, withdrawnQty, restockedQty } = line;
+  return {
+    ...line,
+    returnedQty: returnedQty + back,
+    withdrawnQty: withdrawnQty + back,
+    restockedQty: restockedQty + back,
+  };
+}
+
 /** A returned unit stops being a cost only if it went back into stock or was never bought. */
 function costOf(line: OrderLine): number {
   const recovered = line.fulfillment === 'dropship' ? line.withdrawnQty : line.restockedQty;
   return keptOf({ ...line, returnedQty: recovered }, line.costCents ?? 0);
 }
 
-/** What an order counts for in takings, party sales and link revenue. */
-export function saleFigures(order: Order | null): SaleFigures {
-  if (order?.kind !== 'customer' || !isSold(order)) {
-    return { orders: 0, goodsCents: 0, taxCents: 0, shippingCents: 0, costCents: 0 };
-  }
+function figuresOf(order: Order): SaleFigures {
   return {
     orders: 1,
     goodsCents: sumOf(order.lines, (line) => keptOf(line, line.netCents)),
     taxCents: sumOf(order.lines, (line) => keptOf(line, line.taxCents)),
-    shippingCents: order.shippingCents,
-    costCents: sumOf(order.lines, costOf),
+    shippingCents: order.shippingReturned ? 0 : order.shippingCents,
+    costCents: sumOf(order.lines, (line) => costOf(lessGivenUp(order, line))),
   };
 }
 
-export function saleChange(before: Order | null, after: Order): SaleFigures {
-  const [was, now] = [saleFigures(before), saleFigures(after)];
+/** What a fully paid order counts for, as party sales and link revenue see it. */
+export function saleFigures(order: Order | null): SaleFigures {
+  return order?.kind === 'customer' && isSold(order) ? figuresOf(order) : NO_SALE;
+}
+
+/** What an order counts for in the sales ledger. Of one that was written off, what was paid is the sale. */
+export function ledgerFigures(order: Order | null): SaleFigures {
+  if (!order?.writtenOffAt) return saleFigures(order);
+  const whole = figuresOf(order);
+  const paidCents = keptCents(order);
+  const weights = [whole.taxCents, whole.shippingCents, whole.goodsCents];
+  const [taxCents = 0, shippingCents = 0] = allocate(Math.max(0, paidCents), weights);
+  const goodsCents = paidCents - taxCents - shippingCents;
+  return { ...whole, orders: Number(paidCents > 0), goodsCents, taxCents, shippingCents };
+}
+
+export function figuresChange(was: SaleFigures, now: SaleFigures): SaleFigures {
   return {
     orders: now.orders - was.orders,
     goodsCents: now.goodsCents - was.goodsCents,
@@ -105,6 +137,10 @@ export function saleChange(before: Order | null, after: Order): SaleFigures {
     shippingCents: now.shippingCents - was.shippingCents,
     costCents: now.costCents - was.costCents,
   };
+}
+
+export function saleChange(before: Order | null, after: Order): SaleFigures {
+  return figuresChange(saleFigures(before), saleFigures(after));
 }
 
 /** Goods less their cost. Tax and shipping pass through her hands, so they are left out. */
@@ -119,7 +155,8 @@ export interface CreditUse {
 
 /** The host credit that an order holds or has spent. A sent invoice counts, since its price can no longer change. */
 export function creditInUse(order: Order | null): CreditUse {
-  const lines = order && order.frozen && order.status !== 'cancelled' ? order.lines : [];
+  const lines =
+    order?.frozen && order.status !== 'cancelled' ? order.lines.map((line) => lessGivenUp(order, line)) : [];
   return {
     amountCents: sumOf(lines, (line) => keptOf(line, line.creditCents)),
     halfPriceItems: sumOf(lines, (line) => Math.min(line.halfPriceQty, line.qty - line.returnedQty)),

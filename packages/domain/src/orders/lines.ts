@@ -5,9 +5,12 @@ import type { LineAmounts, Order, OrderLine } from './model';
 
 export type UnpricedLine = Omit<OrderLine, keyof LineAmounts>;
 
+/** The `productId` of a line for a plain amount, which has only the name and price that she gives it. */
+export const PLAIN_AMOUNT = 'amount';
+
 /** A new line with the product's name and parts frozen on it, for `computeTotals` to price. */
 export function newLine(
-  product: Product,
+  product: Pick<Product, 'id' | 'sku' | 'name' | 'source' | 'components'>,
   line: Pick<OrderLine, 'id' | 'qty' | 'unitCents' | 'fulfillment'> & Partial<UnpricedLine>,
 ): UnpricedLine {
   return {
@@ -32,6 +35,13 @@ export function newLine(
 /** Units still to hand over or, on a wholesale order, still to arrive. */
 export function dueQty(line: OrderLine): number {
   return line.qty - line.deliveredQty - line.withdrawnQty;
+}
+
+type Units = Pick<OrderLine, 'deliveredQty' | 'withdrawnQty' | 'returnedQty'>;
+
+/** Delivered units that have not come back. */
+export function withCustomerQty({ deliveredQty, withdrawnQty, returnedQty }: Units): number {
+  return deliveredQty - (returnedQty - withdrawnQty);
 }
 
 export function lineById(order: Order, lineId: string, field: string): OrderLine {

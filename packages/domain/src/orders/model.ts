@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { componentSchema, productSourceSchema } from '../catalog';
-import { reductionTypeSchema } from '../coupons';
+import { couponTermsSchema, reductionTypeSchema } from '../coupons';
 
 export const fulfillmentSchema = z.enum(['inventory', 'dropship', 'openOrder']);
 export type Fulfillment = z.infer<typeof fulfillmentSchema>;
@@ -17,6 +17,10 @@ export type OrderStatus = z.infer<typeof orderStatusSchema>;
 /** `company` records an all-dropship order that the company charged for itself. */
 export const paymentMethodSchema = z.enum(['card', 'payLater', 'cash', 'check', 'other', 'company']);
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
+
+/** The tenders that pass through her own hands, so that recording one is only bookkeeping. */
+export const outsideMethodSchema = paymentMethodSchema.extract(['cash', 'check', 'other']);
+export type OutsideMethod = z.infer<typeof outsideMethodSchema>;
 
 const discountSchema = z.object({ type: reductionTypeSchema, value: z.number() });
 export type Discount = z.infer<typeof discountSchema>;
@@ -51,6 +55,8 @@ const orderLineSchema = z
     components: z.array(componentSchema),
     qty: z.int(),
     unitCents: z.int(),
+    ownPrice: z.boolean().optional().describe('She set `unitCents` herself, so it does not follow the product'),
+    stockless: z.boolean().optional().describe('No stock is behind it: a plain amount, or a product deleted since'),
     discount: discountSchema.nullable(),
     halfPriceQty: z.int(),
     fulfillment: fulfillmentSchema,
@@ -91,9 +97,26 @@ const refundSchema = z.object({
   paymentId: z.string(),
   amountCents: z.int(),
   status: z.enum(['pending', 'due', 'succeeded']).describe('`pending` is with the gateway; `due` is hers to hand back'),
+  givenAs: z
+    .object({ method: outsideMethodSchema, label: z.string().nullable() })
+    .optional()
+    .describe('How she handed it back, where that is not simply the tender of its payment'),
   at: z.iso.datetime(),
 });
 export type Refund = z.infer<typeof refundSchema>;
+
+const couponEntrySchema = z.object({
+  code: z.string(),
+  couponId: z.string().nullable().describe('The coupon whose use this order takes'),
+  terms: couponTermsSchema.nullable().describe('As they were when the order was priced; null if it could not be used'),
+  problem: z.string().nullable().describe('Why it saves nothing just now'),
+});
+export type CouponEntry = z.infer<typeof couponEntrySchema>;
+
+const deliverySchema = z.object({
+  at: z.iso.datetime(),
+  lines: z.array(z.object({ lineId: z.string(), qty: z.int() })),
+});
 
 export const orderSchema = z
   .object({
@@ -103,7 +126,12 @@ export const orderSchema = z
     kind: orderKindSchema,
     status: orderStatusSchema,
     priority: z.int().describe('Its group in the fulfillment queue, lowest first'),
-    frozen: z.boolean().describe('Its lines and prices can no longer change'),
+    frozen: z.boolean().describe('Its prices, coupon terms and rates are fixed. Until it is paid, its lines are not'),
+    request: z
+      .object({ name: z.string(), email: z.string().nullable(), phone: z.string().nullable() })
+      .nullable()
+      .describe('Who a visitor says she is, until the order is accepted or paid. A request is no debt'),
+    splitWith: z.object({ id: z.string(), number: z.int() }).nullable().describe('The other half of a split order'),
     contactId: z.string().nullable(),
     contactName: z.string().nullable(),
     partyId: z.string().nullable(),
@@ -113,35 +141,47 @@ export const orderSchema = z
     invoiceSent: z.boolean(),
     lines: z.array(orderLineSchema),
     couponIds: z.array(z.string()),
-    coupons: z.array(z.object({ code: z.string(), savedCents: z.int() })),
+    coupons: z.array(z.object({ code: z.string(), savedCents: z.int() })).describe('Those that apply'),
+    couponEntries: z.array(couponEntrySchema).describe('Every code on the order, as entered'),
+    discount: discountSchema.nullable().describe('Typed for the whole order. It takes the place of a cart coupon'),
     handOver: z.boolean(),
     address: z.string().nullable(),
     note: z.string().nullable(),
     confirmationNumber: z.string().nullable(),
     taxPercent: z.number(),
     shippingRateCents: z.int(),
+    minShippingCents: z.int(),
     overrides: z
       .object({ taxPercent: z.number().optional(), shippingRateCents: z.int().optional() })
       .describe('The rates that this order sets itself; the others follow her settings until it is frozen'),
     subtotalCents: z.int(),
     discountCents: z.int(),
-    couponCents: z.int(),
+    couponCents: z.int().describe('With orderDiscountCents'),
+    orderDiscountCents: z.int(),
     creditCents: z.int(),
     taxCents: z.int(),
     shippingCents: z.int(),
     totalCents: z.int(),
     paidCents: z.int(),
     pendingCents: z.int(),
-    balanceCents: z.int().describe('totalCents − paidCents; pending payments hold their part of it'),
+    returnedCents: z.int().describe('What returns took off the total, tax and any shipping included'),
+    shippingReturned: z.boolean(),
+    writtenOffCents: z.int(),
+    balanceCents: z
+      .int()
+      .describe('The total less returns, a write-off and the money kept; pending payments hold their part of it'),
     refundedCents: z.int(),
     payments: z.array(paymentSchema),
     refunds: z.array(refundSchema),
+    deliveries: z.array(deliverySchema).describe('To the customer, oldest first'),
     alreadyBought: z
       .record(z.string(), z.int())
       .optional()
       .describe('Open-order units, by product, that had left the wholesale cart when a payment was voided'),
     createdAt: z.iso.datetime(),
+    placedAt: z.iso.datetime().nullable().describe('When it went on account, or first had money on it'),
     paidAt: z.iso.datetime().nullable(),
+    writtenOffAt: z.iso.datetime().nullable().describe('When it was ended without being paid in full'),
   })
   .meta({ id: 'Order' });
 export type Order = z.infer<typeof orderSchema>;
@@ -156,6 +196,9 @@ const SHARED_ON_SPLIT = {
   address: null,
   note: null,
   overrides: {},
+  taxPercent: 0,
+  request: null,
+  placedAt: null,
 } satisfies Partial<Order>;
 
 type Identity = Pick<Order, 'id' | 'number' | 'kind' | 'createdAt'>;
@@ -173,28 +216,37 @@ export function blankOrder({ id, number, kind, createdAt }: Identity, splitFrom?
     status: 'draft',
     priority: 1,
     frozen: false,
+    splitWith: null,
     conversationId: null,
     invoiceId: null,
     invoiceSent: false,
     lines: [],
     couponIds: [],
     coupons: [],
+    couponEntries: [],
+    discount: null,
     confirmationNumber: null,
-    taxPercent: 0,
     shippingRateCents: 0,
+    minShippingCents: 0,
     subtotalCents: 0,
     discountCents: 0,
     couponCents: 0,
+    orderDiscountCents: 0,
     creditCents: 0,
     taxCents: 0,
     shippingCents: 0,
     totalCents: 0,
     paidCents: 0,
     pendingCents: 0,
+    returnedCents: 0,
+    shippingReturned: false,
+    writtenOffCents: 0,
     balanceCents: 0,
     refundedCents: 0,
     payments: [],
     refunds: [],
+    deliveries: [],
     paidAt: null,
+    writtenOffAt: null,
   };
 }

@@ -1,4 +1,5 @@
 import { sumOf } from '../money';
+import { returnedOf, unpaidOf } from './balance';
 import { dueQty } from './lines';
 import type { Order, OrderLine, OrderStatus, Payment } from './model';
 
@@ -12,9 +13,33 @@ export function isSold(order: Order): boolean {
   return order.paidAt !== null && order.status !== 'cancelled';
 }
 
-/** From its first live payment, an order holds its stock and its host credit. */
+/** A visitor's order that she has not accepted or had money on. Its prices are frozen, but it is no debt. */
+export function isRequest(order: Pick<Order, 'request' | 'placedAt'>): boolean {
+  return order.request !== null && order.placedAt === null;
+}
+
+/** Cancelled or written off: it wants no more money, and no units that it does not have already. */
+export function isGivenUp(order: Pick<Order, 'status' | 'writtenOffAt'>): boolean {
+  return order.status === 'cancelled' || order.writtenOffAt !== null;
+}
+
+/** An order holds its stock from when it is placed or has a live payment. Voiding the payment does not free it. */
 export function isHolding(order: Order): boolean {
-  return order.status !== 'cancelled' && order.payments.some(isLive);
+  return !isGivenUp(order) && (order.placedAt !== null || order.payments.some(isLive));
+}
+
+export function hasDelivered(order: Pick<Order, 'lines'>): boolean {
+  return order.lines.some((line) => line.deliveredQty > 0);
+}
+
+/** Agreed with the customer and not paid in full: its goods can be handed over and taken back. */
+export function isOnAccount(order: Order): boolean {
+  return order.status === 'awaitingPayment' && (order.placedAt !== null || order.invoiceSent || hasDelivered(order));
+}
+
+/** The coupons that an order has taken a use of. */
+export function couponsInUse(order: Order | null): string[] {
+  return order?.frozen && order.status !== 'cancelled' && !isRequest(order) ? order.couponIds : [];
 }
 
 /** The lines of a party's order that she still has to hand over. */
@@ -29,9 +54,13 @@ function priorityOf(order: Order): number {
 }
 
 function customerStatus(order: Order, isPaid: boolean): OrderStatus {
-  if (!isPaid) return order.status === 'draft' && order.payments.length === 0 ? 'draft' : 'awaitingPayment';
+  if (order.writtenOffAt !== null) return 'completed';
+  if (!isPaid) {
+    const isCart = order.status === 'draft' && order.payments.length === 0 && order.placedAt === null;
+    return isCart ? 'draft' : 'awaitingPayment';
+  }
   if (order.lines.every((line) => dueQty(line) === 0)) return 'completed';
-  return order.status === 'fulfilling' || order.lines.some((line) => line.deliveredQty > 0) ? 'fulfilling' : 'paid';
+  return order.status === 'fulfilling' || hasDelivered(order) ? 'fulfilling' : 'paid';
 }
 
 /** Arrivals decide `fulfilling` and `completed`, and a payment never takes those back. */
@@ -40,30 +69,50 @@ function wholesaleStatus({ status }: Order, isPaid: boolean): OrderStatus {
   return isPaid ? 'paid' : 'awaitingPayment';
 }
 
+/** A declined card fixes nothing, since its order is still only a cart. */
+function isFrozen(order: Order): boolean {
+  return (
+    isGivenUp(order) ||
+    order.placedAt !== null ||
+    order.invoiceSent ||
+    order.splitWith !== null ||
+    order.payments.some(isLive) ||
+    (order.status !== 'draft' && (order.kind === 'wholesale' || order.request !== null))
+  );
+}
+
+function isAllReturned(order: Order): boolean {
+  const { lines, totalCents } = order;
+  return lines.length > 0 && lines.every((line) => line.returnedQty === line.qty) && returnedOf(order) === totalCents;
+}
+
 /** Works out every field that follows from an order's lines, payments and refunds. */
 export function withProgress(order: Order, now: string): Order {
   const withStatus = (status: Payment['status']) => order.payments.filter((payment) => payment.status === status);
   const succeeded = withStatus('succeeded');
-  const paidCents = sumOf(succeeded, (payment) => payment.amountCents);
-  const isPaid = succeeded.length > 0 && paidCents === order.totalCents;
   const cancelled = order.status === 'cancelled';
-  const statusOf = order.kind === 'customer' ? customerStatus : wholesaleStatus;
+  const unpaidCents = cancelled ? 0 : unpaidOf(order);
+  const isSettled = succeeded.length > 0 && unpaidCents <= 0;
+  // An order that all came back before it was paid was never a sale. It ends as a write-off of nothing.
+  const lapses = !cancelled && unpaidCents <= 0 && !(isSettled && order.paidAt !== null) && isAllReturned(order);
+  const writtenOffAt = order.writtenOffAt ?? (lapses ? now : null);
+  const isPaid = isSettled && writtenOffAt === null;
 
   const next: Order = {
     ...order,
-    status: cancelled ? 'cancelled' : statusOf(order, isPaid),
     lines: order.lines.map((line) => ({ ...line, delivered: line.deliveredQty > 0 && dueQty(line) === 0 })),
-    paidCents,
+    paidCents: sumOf(succeeded, (payment) => payment.amountCents),
     pendingCents: sumOf(withStatus('pending'), (payment) => payment.amountCents),
-    balanceCents: cancelled ? 0 : order.totalCents - paidCents,
     refundedCents: sumOf(order.refunds, (refund) => refund.amountCents),
+    returnedCents: returnedOf(order),
+    writtenOffCents: writtenOffAt === null ? 0 : unpaidCents,
+    balanceCents: writtenOffAt === null ? unpaidCents : 0,
+    placedAt: order.placedAt ?? (!cancelled && (succeeded.length > 0 || hasDelivered(order)) ? now : null),
     paidAt: cancelled ? order.paidAt : isPaid ? (order.paidAt ?? now) : null,
-    frozen:
-      cancelled ||
-      order.invoiceSent ||
-      order.payments.some(isLive) ||
-      order.lines.some((line) => line.deliveredQty > 0) ||
-      (order.kind === 'wholesale' && order.status !== 'draft'),
+    writtenOffAt,
   };
-  return { ...next, priority: priorityOf(next) };
+  if (!cancelled) next.status = (order.kind === 'customer' ? customerStatus : wholesaleStatus)(next, isPaid);
+  next.frozen = isFrozen(next);
+  next.priority = priorityOf(next);
+  return next;
 }

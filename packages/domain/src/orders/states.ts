@@ -1,7 +1,10 @@
 import { Conflict } from '../errors';
+import { keptCents } from './balance';
 import type { Order, OrderKind, OrderStatus } from './model';
+import { hasDelivered, isOnAccount, isRequest } from './progress';
 
-export type OrderAction = 'edit' | 'pay' | 'void' | 'deliver' | 'return' | 'receive' | 'cancel';
+export type OrderAction =
+  'edit' | 'place' | 'pay' | 'void' | 'deliver' | 'return' | 'receive' | 'undo' | 'cancel' | 'writeOff' | 'reopen';
 
 interface State {
   actions: readonly OrderAction[];
@@ -12,20 +15,23 @@ interface State {
 /** The one table of order states: the server enforces it, and the app reads it to offer its buttons. */
 export const ORDER_STATES: Record<OrderKind, Record<OrderStatus, State>> = {
   customer: {
-    draft: { actions: ['edit', 'pay', 'cancel'], byHand: ['awaitingPayment', 'cancelled'] },
-    awaitingPayment: { actions: ['edit', 'pay', 'void', 'cancel'], byHand: ['cancelled'] },
+    draft: { actions: ['edit', 'place', 'pay', 'cancel'], byHand: ['awaitingPayment', 'cancelled'] },
+    awaitingPayment: {
+      actions: ['edit', 'place', 'pay', 'void', 'deliver', 'return', 'undo', 'cancel', 'writeOff'],
+      byHand: ['cancelled'],
+    },
     paid: { actions: ['void', 'deliver', 'return', 'cancel'], byHand: ['fulfilling', 'completed', 'cancelled'] },
-    fulfilling: { actions: ['void', 'deliver', 'return', 'cancel'], byHand: ['completed', 'cancelled'] },
-    completed: { actions: ['void', 'return'], byHand: [] },
-    cancelled: { actions: [], byHand: [] },
+    fulfilling: { actions: ['void', 'deliver', 'return', 'undo', 'cancel'], byHand: ['completed', 'cancelled'] },
+    completed: { actions: ['void', 'return', 'undo', 'reopen'], byHand: [] },
+    cancelled: { actions: ['void'], byHand: [] },
   },
   wholesale: {
     draft: { actions: ['edit'], byHand: [] },
     awaitingPayment: { actions: ['pay', 'void', 'receive', 'cancel'], byHand: ['completed', 'cancelled'] },
     paid: { actions: ['void', 'receive', 'cancel'], byHand: ['completed', 'cancelled'] },
-    fulfilling: { actions: ['pay', 'void', 'receive'], byHand: ['completed'] },
-    completed: { actions: ['pay', 'void'], byHand: [] },
-    cancelled: { actions: [], byHand: [] },
+    fulfilling: { actions: ['pay', 'void', 'receive', 'undo'], byHand: ['completed'] },
+    completed: { actions: ['pay', 'void', 'undo'], byHand: [] },
+    cancelled: { actions: ['void'], byHand: [] },
   },
 };
 
@@ -40,26 +46,42 @@ export const ORDER_STATUS_LABELS: Record<OrderStatus, string> = {
 
 const REFUSED: Record<OrderAction, string> = {
   edit: 'it cannot be changed',
+  place: 'it cannot be put on account',
   pay: 'it takes no payment',
   void: 'its payments cannot be voided',
   deliver: 'nothing on it can be delivered',
   return: 'nothing on it can be returned',
   receive: 'nothing on it can be received',
+  undo: 'it has no delivery to undo',
   cancel: 'it cannot be cancelled',
+  writeOff: 'it has no debt to write off',
+  reopen: 'it has no write-off to take back',
 };
 
+const isUnagreed = (order: Order): boolean => order.status === 'awaitingPayment' && !isOnAccount(order);
+
 const GUARDS: Partial<Record<OrderAction, (order: Order) => string | false>> = {
-  edit: (order) =>
-    order.frozen &&
-    `This order’s prices are frozen, since ${order.invoiceSent ? 'its invoice was sent' : 'it has a payment'}.`,
+  place: (order) =>
+    (order.lines.length === 0 && 'Add an item before placing the order.') ||
+    (order.placedAt !== null && 'This order is already on account.'),
   pay: (order) =>
     (order.lines.length === 0 && 'Add an item before taking payment.') ||
     (order.paidAt !== null && 'This order is already paid.'),
-  void: (order) =>
-    order.lines.some((line) => line.returnedQty > 0) && 'This order has a return, so its payments cannot be voided.',
+  deliver: (order) => isUnagreed(order) && 'Take a payment, or put the order on account, before you hand it over.',
+  return: (order) => isUnagreed(order) && 'Nothing on this order is sold yet. Change it or cancel it instead.',
+  undo: (order) =>
+    (order.writtenOffAt !== null && 'This order is closed, so its delivery cannot be undone.') ||
+    (order.kind === 'customer' && order.deliveries.length === 0 && 'Nothing on this order has been delivered.'),
   cancel: (order) =>
-    order.lines.some((line) => line.deliveredQty > 0) &&
-    'Some of this order was delivered, so it cannot be cancelled. Take the rest off as a return.',
+    (hasDelivered(order) &&
+      'Some of this order was delivered, so it cannot be cancelled. Take the rest off as a return.') ||
+    (order.kind === 'customer' &&
+      keptCents(order) < 0 &&
+      'You refunded money on a payment that was voided. Collect it, or write it off.'),
+  writeOff: (order) =>
+    (isRequest(order) && 'A request is not a debt. Decline it instead.') ||
+    (order.pendingCents > 0 && 'A payment is still pending. Wait for its answer first.'),
+  reopen: (order) => order.writtenOffCents === 0 && 'Nothing on this order was written off.',
 };
 
 export function describeState({ kind, status }: Pick<Order, 'kind' | 'status'>): string {

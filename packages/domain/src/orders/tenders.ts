@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { Conflict, InvalidInput } from '../errors';
 import { MAX_ORDER_PAYMENTS } from '../limits';
 import { formatMoney } from '../money';
-import type { Order, Payment, PaymentMethod } from './model';
+import { pendingOf, returnedOf, unpaidOf } from './balance';
+import { outsideMethodSchema, type Order, type OutsideMethod, type Payment, type PaymentMethod } from './model';
 import { isLive } from './progress';
 import { assertAction } from './states';
 
@@ -27,6 +28,10 @@ const METHOD_LABELS: Record<PaymentMethod, string> = {
 export function describeTender({ method, label }: { method: PaymentMethod; label?: string | null }): string {
   if (!label) return METHOD_LABELS[method];
   return method === 'other' ? label : `${METHOD_LABELS[method]} (${label})`;
+}
+
+export function isOutside(method: PaymentMethod): method is OutsideMethod {
+  return outsideMethodSchema.options.some((each) => each === method);
 }
 
 const MERCHANT_OBSTACLES: Record<MerchantStatus, string | null> = {
@@ -62,7 +67,7 @@ export function tenderObstacle(order: Tenderable, method: PaymentMethod, merchan
   if (order.kind === 'wholesale' || method === 'company') return null;
   if (method === 'card' || method === 'payLater') return merchantObstacle(merchant);
   return order.lines.some((line) => line.fulfillment === 'dropship')
-    ? 'Outside payments cannot cover dropship items. Move those items to an order of their own.'
+    ? 'Outside payments cannot cover dropship items, since the company ships those.'
     : null;
 }
 
@@ -85,16 +90,19 @@ export function addPayment(order: Order, payment: Payment, merchant: Merchant): 
   if (order.payments.length >= MAX_ORDER_PAYMENTS) {
     throw new Conflict('tooManyPayments', `An order takes at most ${MAX_ORDER_PAYMENTS} payment attempts.`);
   }
-  if (order.totalCents > 0) {
+  // The order may have just been priced again, so its stored balance is not used.
+  const balanceCents = unpaidOf(order);
+  const leftCents = payableCents({ balanceCents, pendingCents: pendingOf(order) });
+  if (balanceCents > 0) {
     const obstacle = tenderObstacle(order, payment.method, merchant);
     if (obstacle) throw new Conflict('tenderRefused', obstacle);
     if (payment.amountCents === 0) throw new InvalidInput('amountCents', 'Enter an amount above $0.00.');
   }
-  if (payment.amountCents > payableCents(order)) {
+  if (payment.amountCents > leftCents) {
     const pending = order.pendingCents > 0 ? `, with ${formatMoney(order.pendingCents)} still pending` : '';
-    throw new Conflict('overpayment', `Only ${formatMoney(payableCents(order))} is left to pay${pending}.`);
+    throw new Conflict('overpayment', `Only ${formatMoney(leftCents)} is left to pay${pending}.`);
   }
-  if (payment.method === 'company' && payment.amountCents !== order.totalCents) {
+  if (payment.method === 'company' && payment.amountCents !== order.totalCents - returnedOf(order)) {
     throw new InvalidInput('amountCents', 'The company charges for the whole order.');
   }
   return { ...order, payments: [...order.payments, payment] };
@@ -104,9 +112,20 @@ export function withPayment(order: Order, changed: Payment): Order {
   return { ...order, payments: order.payments.map((payment) => (payment.id === changed.id ? changed : payment)) };
 }
 
-export function voidPayment(order: Order, payment: Payment): Order {
-  assertAction(order, 'void');
-  if (payment.viaGateway) throw new Conflict('notVoidable', 'A payment through the gateway is refunded, not voided.');
-  if (payment.status !== 'succeeded') throw new Conflict('notVoidable', 'This payment is already voided.');
-  return withPayment(order, { ...payment, status: 'voided' });
+/** Refuses a changed order that its payments could not have been taken for. */
+export function assertPaymentsFit(order: Order): void {
+  const pendingCents = pendingOf(order);
+  if (pendingCents > 0 && pendingCents > unpaidOf(order)) {
+    const pending = `A payment of ${formatMoney(pendingCents)} is still pending`;
+    throw new Conflict(
+      'paymentPending',
+      `${pending}, and this would leave less than that to pay. Wait for its answer.`,
+    );
+  }
+  const merchant: Merchant = { gatewayConnected: true, merchantStatus: 'active' };
+  for (const payment of order.payments.filter((each) => isLive(each) && each.amountCents > 0)) {
+    const obstacle = payment.method !== 'company' && tenderObstacle(order, payment.method, merchant);
+    if (obstacle)
+      throw new Conflict('tenderRefused', `This order has a payment by ${describeTender(payment)}. ${obstacle}`);
+  }
 }

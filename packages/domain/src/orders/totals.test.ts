@@ -5,13 +5,14 @@ import {
   computeTotals,
   creditInUse,
   newLine,
+  refundExcess,
   sumOf,
   takeBack,
   takeCash,
   toOpenOrder,
   totalSteps,
 } from '..';
-import type { CouponTerms, Order, PriceableLine, Product, TotalsInput } from '..';
+import type { CouponTerms, Order, Payment, PriceableLine, Product, TotalsInput } from '..';
 
 const line = (unitCents: number, qty = 1, more: Partial<PriceableLine> = {}): PriceableLine => ({
   productId: `p${unitCents}`,
@@ -154,7 +155,9 @@ function paidOrder(cart: TotalsInput<PriceableLine>): Order {
     newLine({ id: each.productId, components: [] } as unknown as Product, { ...each, id: String(index) }),
   );
   const start = blankOrder({ id: 'o', number: 1, kind: 'customer', createdAt: '' });
-  return { ...start, ...computeTotals({ ...cart, lines }), status: 'paid', frozen: true };
+  const totals = computeTotals({ ...cart, lines });
+  const payments = [{ id: 'p', amountCents: totals.totalCents, status: 'succeeded' } as Payment];
+  return { ...start, ...totals, payments, status: 'paid', frozen: true };
 }
 
 describe('for any cart', () => {
@@ -187,7 +190,7 @@ describe('for any cart', () => {
     );
   });
 
-  test('P7: returning everything, in any order, refunds exactly the goods and tax, and gives the credit back', () => {
+  test('P7: returning everything, in any order, refunds exactly the goods, tax and unused shipping, and gives the credit back', () => {
     fc.assert(
       fc.property(anyCart, fc.infiniteStream(fc.nat()), (cart, picks) => {
         let order = paidOrder(cart);
@@ -202,9 +205,10 @@ describe('for any cart', () => {
             { lineId: id, qty: 1 + (picks.next().value % (qty - returnedQty)), restock: true },
           ]);
           expect(back.refundCents).toBeGreaterThanOrEqual(0);
-          [order, refunded] = [back.order, refunded + back.refundCents];
+          [order, refunded] = [refundExcess(back.order, { at: '', newId: () => '' }), refunded + back.refundCents];
         }
-        expect(refunded).toBe(order.totalCents - order.shippingCents);
+        expect(refunded).toBe(order.totalCents);
+        expect(sumOf(order.refunds, ({ amountCents }) => amountCents)).toBe(refunded);
         expect(creditInUse(order).amountCents).toBe(0);
       }),
       SEEDED,

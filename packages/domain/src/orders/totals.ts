@@ -1,9 +1,13 @@
+import type { ProductSource } from '../catalog';
+import type { CouponTerms } from '../coupons';
 import { allocate, percentOf, sumOf } from '../money';
-import { applyCoupons, reductionOf, type CouponOutcome, type CouponTerms } from './coupon-savings';
+import { applyCoupons, reductionOf, type CouponOutcome } from './coupon-savings';
 import type { Discount, Fulfillment, LineAmounts } from './model';
 
 export interface PriceableLine {
   productId: string;
+  /** A corporate coupon applies to `corporate` lines alone. */
+  source?: ProductSource;
   qty: number;
   unitCents: number;
   fulfillment: Fulfillment;
@@ -15,6 +19,8 @@ export interface PriceableLine {
 export interface TotalsInput<Line extends PriceableLine> {
   lines: readonly Line[];
   coupons?: readonly CouponTerms[];
+  /** Typed for the whole order. It acts as the cart coupon. */
+  discount?: Discount | null;
   creditCents?: number;
   taxPercent?: number;
   /** Tax as an amount, in place of a rate: what the company charges on a wholesale order. */
@@ -29,12 +35,17 @@ export interface Totals<Line = PriceableLine> {
   coupons: CouponOutcome[];
   subtotalCents: number;
   discountCents: number;
+  /** With `orderDiscountCents`. */
   couponCents: number;
+  orderDiscountCents: number;
   creditCents: number;
   taxCents: number;
   shippingCents: number;
   totalCents: number;
 }
+
+/** No coupon can have this code. */
+const TYPED = '';
 
 function discounted<Line extends PriceableLine>(line: Line): Line & LineAmounts {
   const grossCents = line.qty * line.unitCents;
@@ -58,7 +69,10 @@ function spread(lines: LineAmounts[], part: 'creditCents' | 'taxCents', cents: n
 export function computeTotals<Line extends PriceableLine>(input: TotalsInput<Line>): Totals<Line> {
   const lines = input.lines.map(discounted);
 
-  const coupons = applyCoupons(lines, input.coupons ?? []);
+  const typed: CouponTerms[] = input.discount
+    ? [{ code: TYPED, scope: 'cart', productIds: [], ...input.discount }]
+    : [];
+  const outcomes = applyCoupons(lines, [...typed, ...(input.coupons ?? [])]);
   for (const line of lines) line.netCents -= line.couponCents;
 
   const beforeCreditCents = sumOf(lines, (line) => line.netCents);
@@ -75,10 +89,11 @@ export function computeTotals<Line extends PriceableLine>(input: TotalsInput<Lin
 
   return {
     lines,
-    coupons,
+    coupons: outcomes.filter(({ code }) => code !== TYPED),
     subtotalCents: sumOf(lines, (line) => line.qty * line.unitCents),
     discountCents: sumOf(lines, (line) => line.discountCents),
     couponCents: sumOf(lines, (line) => line.couponCents),
+    orderDiscountCents: outcomes.find(({ code }) => code === TYPED)?.savedCents ?? 0,
     creditCents,
     taxCents,
     shippingCents,
@@ -98,6 +113,7 @@ export function totalSteps(
   const steps = [
     { label: 'Line discounts', cents: -totals.discountCents },
     ...totals.coupons.map(({ code, savedCents }) => ({ label: `Coupon ${code}`, cents: -savedCents })),
+    { label: 'Order discount', cents: -totals.orderDiscountCents },
     { label: 'Host credit', cents: -totals.creditCents },
     { label: 'Tax', cents: totals.taxCents },
     { label: 'Shipping', cents: totals.shippingCents },

@@ -6,7 +6,7 @@ type StoredLine = Pick<OrderLine, 'productId' | 'name' | 'qty' | 'unitCents' | '
   Partial<Pick<OrderLine, 'source' | 'components' | 'discount' | 'halfPriceQty'>>;
 
 /** What an order takes of a cart. Whose it is, the caller adds. */
-export type CartInput = Required<Omit<OrderInput, 'contactId' | 'newContact' | 'partyId'>>;
+export type CartInput = Required<Omit<OrderInput, 'contactId' | 'newContact' | 'partyId' | 'discount'>>;
 
 export function cartFromLines(lines: readonly StoredLine[]): Cart {
   return {
@@ -26,7 +26,7 @@ export function cartFromOrder(order: Order): Cart {
   const { creditCents, handOver, address, note, overrides } = order;
   return {
     ...cartFromLines(order.lines),
-    couponCodes: order.coupons.map(({ code }) => code),
+    couponCodes: order.couponEntries.map(({ code }) => code),
     taxPercent: overrides.taxPercent ?? null,
     shippingRateCents: overrides.shippingRateCents ?? null,
     creditCents,

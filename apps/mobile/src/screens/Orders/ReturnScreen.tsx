@@ -24,10 +24,10 @@ function Return({ order }: { order: Order }): ReactElement {
   const navigation = useAppNavigation();
   const showChange = useShowChange();
   const returnOrder = useWrite('returnOrder');
-  const { parts, units, refundCents, creditCents, outdated, choose, chooseAll } = useReturn(order);
+  const { parts, units, after, refundCents, creditCents, outdated, choose, chooseAll } = useReturn(order);
   const count = sumOf(units, ({ qty }) => qty);
   const outcome = [
-    ...previewRefund(order, refundCents),
+    ...previewRefund(after),
     ...(creditCents > 0 ? [`${formatMoney(creditCents)} goes back as host credit.`] : []),
   ];
 

@@ -22,6 +22,7 @@ type Choice = Partial<Pick<ReturnPart, 'qty' | 'restock'>>;
 interface ReturnForm {
   parts: ReturnPart[];
   units: ReturnedUnits[];
+  after: Order;
   refundCents: number;
   creditCents: number;
   outdated: boolean;
@@ -52,6 +53,7 @@ export function useReturn(order: Order): ReturnForm {
   return {
     parts,
     units,
+    after: after.order,
     refundCents: after.refundCents,
     creditCents: creditInUse(order).amountCents - creditInUse(after.order).amountCents,
     outdated,

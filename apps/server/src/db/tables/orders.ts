@@ -11,7 +11,7 @@ import type {
 } from '@direct-sales/domain';
 import type { ContactRow } from './contacts';
 
-export interface CouponRow extends Pick<Coupon, 'id' | 'code' | 'owner'> {
+export interface CouponRow extends Pick<Coupon, 'id' | 'code' | 'owner' | 'uses'> {
   accountId: string;
   terms: string;
 }

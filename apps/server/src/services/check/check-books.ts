@@ -3,6 +3,7 @@ import { ZodError } from 'zod';
 import type { App } from '../../app';
 import { OPERATOR_ID } from '../../db/account';
 import { openBooks, type Books } from '../../db/books';
+import { auditCoupons } from '../coupons/applying';
 import { auditCredit } from '../credits/audit';
 import { pagesOf } from '../exports/pages';
 import { auditLines } from '../orders/line-rows';
@@ -11,7 +12,7 @@ import { auditMoney } from '../payments/audit';
 import { auditStock } from '../stock/audit';
 import type { Audit } from './audit';
 
-const AUDITS: Audit[] = [auditStock, auditMoney, auditCredit, auditLines];
+const AUDITS: Audit[] = [auditStock, auditMoney, auditCoupons, auditCredit, auditLines];
 
 /** A stored order if it fits its schema, and otherwise what is wrong with it. */
 function readOrder(row: Parameters<typeof toOrder>[0]): Order | string {

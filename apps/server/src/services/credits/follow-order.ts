@@ -9,11 +9,20 @@ import {
   type Order,
 } from '@direct-sales/domain';
 import { loadContact } from '../contacts/contacts';
-import type { OrderFollower } from '../orders/follower';
+import type { LateSale, OrderFollower } from '../orders/follower';
 import { postEntry } from './ledger';
 
-function assertCovered({ name, creditBalanceCents, halfPriceItems }: Contact, wanted: CreditUse): void {
+function assertCovered(
+  { name, creditBalanceCents, halfPriceItems }: Contact,
+  wanted: CreditUse,
+  late?: LateSale,
+): void {
   const [cents, items] = [Math.max(0, creditBalanceCents), Math.max(0, halfPriceItems)];
+  if (late) {
+    const overdrawn = wanted.amountCents > cents || wanted.halfPriceItems > items;
+    if (overdrawn) late.notices.push(`${name} had less host credit left than this sale used, and is now overdrawn.`);
+    return;
+  }
   const refuse = (left: string, used: string): Conflict =>
     new Conflict('notEnoughCredit', `${name} has ${left} left, and this order uses ${used}. Change the cart first.`);
   if (wanted.amountCents > cents) throw refuse(`${formatMoney(cents)} of credit`, formatMoney(wanted.amountCents));
@@ -21,14 +30,14 @@ function assertCovered({ name, creditBalanceCents, halfPriceItems }: Contact, wa
 }
 
 /** Spends a host's credit when an order comes to hold it, and gives back what the order no longer uses. */
-export const followCredit: OrderFollower = async (tx, before, after) => {
+export const followCredit: OrderFollower = async (tx, before, after, { late }) => {
   for (const contactId of new Set([before?.contactId, after.contactId])) {
     if (!contactId) continue;
     const usedBy = (order: Order | null): CreditUse => creditInUse(order?.contactId === contactId ? order : null);
     const spent = creditChange(usedBy(after), usedBy(before));
     if (!spent) continue;
     const spending = spent.amountCents > 0 || spent.halfPriceItems > 0;
-    if (spending) assertCovered(await loadContact(tx, contactId), spent);
+    if (spending) assertCovered(await loadContact(tx, contactId, { evenIfGone: true }), spent, late);
     await postEntry(tx, {
       ...{ kind: 'spend', contactId, orderId: after.id },
       ...{ amountCents: 0 - spent.amountCents, halfPriceItems: 0 - spent.halfPriceItems },

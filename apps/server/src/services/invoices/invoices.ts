@@ -6,7 +6,7 @@ import { loadContact } from '../contacts/contacts';
 import { addOrderPage } from '../links/order-page';
 import { cancelOrder } from '../orders/after-sale';
 import { createOrder, currentOrder, updateOrder } from '../orders/building';
-import { toLineInput } from '../orders/pricing';
+import { toLineInput } from '../orders/entered-lines';
 import { loadOrder } from '../orders/order-rows';
 import { saveOrder } from '../orders/save-order';
 import { loadInvoice } from './invoice-rows';

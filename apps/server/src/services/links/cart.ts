@@ -1,11 +1,13 @@
 import type { LineInput } from '@direct-sales/contract';
-import { blankOrder, type Order } from '@direct-sales/domain';
+import { blankOrder, PLAIN_AMOUNT, type Order } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import { digest } from '../../ids';
 import { iso } from '../../time';
 import { findForSale } from '../catalog/bundles';
+import { carriedCoupons } from '../coupons/applying';
 import { createOrder } from '../orders/building';
-import { priceOrder, toLineInput } from '../orders/pricing';
+import { toLineInput } from '../orders/entered-lines';
+import { priceOrder } from '../orders/pricing';
 import { enterDetails, type CheckoutDetails } from './checkout';
 import { addOrderPage, findOrderPage, type OrderPage } from './order-page';
 
@@ -24,6 +26,7 @@ export async function sellableLines(books: Books, lines: LineInput[]): Promise<L
     lines.map(({ productId }) => productId),
   );
   return lines.flatMap((line) => {
+    if (line.productId === PLAIN_AMOUNT) return [line];
     const product = products.get(line.productId);
     if (!product) return [];
     const ways = product.discontinued ? (['inventory'] as const) : [line.fulfillment, defaultOrderMode];
@@ -41,7 +44,7 @@ export async function priceOpenCart(books: Books, { lines, couponCodes, partyId 
     ...blankOrder({ id: '', number: 0, kind: 'customer', createdAt: iso(books.now) }),
     partyId: party?.id ?? null,
     handOver: party?.type === 'inPerson',
-    coupons: couponCodes.map((code) => ({ code, savedCents: 0 })),
+    couponEntries: carriedCoupons(couponCodes),
   };
 
   const { order } = await priceOrder(books, start, { lines: await sellableLines(books, lines) });

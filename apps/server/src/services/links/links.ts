@@ -7,7 +7,8 @@ import type { LinkRow } from '../../db/tables/invoices';
 import { found } from '../../errors';
 import { newId, newSecret } from '../../ids';
 import { iso } from '../../time';
-import { priceOrder } from '../orders/pricing';
+import { carriedCoupons } from '../coupons/applying';
+import { couponProblems, priceOrder } from '../orders/pricing';
 import { partyTerms } from '../parties/order-terms';
 import { priceOpenCart, sellableLines, type OpenCart } from './cart';
 
@@ -22,7 +23,7 @@ export function cartOf({ cart }: StoredLink): OpenCart {
 
 async function toLink(books: Books, row: StoredLink): Promise<Link> {
   const { id, slug, title, clicks, uniqueClicks, salesCount, revenueCents } = row;
-  const { lines, coupons, partyId, totalCents } = await priceOpenCart(books, cartOf(row));
+  const { lines, couponEntries, partyId, totalCents } = await priceOpenCart(books, cartOf(row));
   return {
     id,
     slug,
@@ -32,7 +33,8 @@ async function toLink(books: Books, row: StoredLink): Promise<Link> {
     active: Boolean(row.active),
     partyId,
     cartLines: lines.map((line, index) => ({ ...line, id: `${id}-${index}` })),
-    couponCodes: coupons.map(({ code }) => code),
+    couponCodes: couponEntries.map(({ code }) => code),
+    couponProblems: couponProblems(couponEntries),
     totalCents,
     clicks,
     uniqueClicks,
@@ -53,7 +55,8 @@ async function changedCart(books: Books, before: OpenCart, change: Partial<LinkI
   if (change.cartLines ?? change.couponCodes) {
     const blank = blankOrder({ id: '', number: 0, kind: 'customer', createdAt: iso(books.now) });
     const checked = change.cartLines ?? (await sellableLines(books, lines));
-    await priceOrder(books, blank, { lines: checked, couponCodes: change.couponCodes });
+    const had = { ...blank, couponEntries: carriedCoupons(before.couponCodes) };
+    await priceOrder(books, had, { lines: checked, couponCodes: change.couponCodes });
   }
   return { lines, couponCodes, partyId };
 }

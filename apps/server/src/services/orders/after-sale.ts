@@ -1,48 +1,62 @@
-import { cancel, Conflict, deliver, describeState, dueUnits, formatMoney, lineById } from '@direct-sales/domain';
-import { ORDER_STATES, ORDER_STATUS_LABELS, partsOf, refund, takeBack } from '@direct-sales/domain';
-import type { LineUnits, Order, OrderStatus, ReturnedUnits, Stamp } from '@direct-sales/domain';
-import type { Books, Transaction } from '../../db/books';
-import { newId } from '../../ids';
+import type { ReturnInput } from '@direct-sales/contract';
+import {
+  cancel,
+  Conflict,
+  deliver,
+  describeState,
+  dueUnits,
+  formatMoney,
+  InvalidInput,
+  lineById,
+} from '@direct-sales/domain';
+import { ORDER_STATES, ORDER_STATUS_LABELS, refundExcess, takeBack, undoDelivery } from '@direct-sales/domain';
+import type { LineUnits, Order, OrderStatus } from '@direct-sales/domain';
+import type { Transaction } from '../../db/books';
 import { iso } from '../../time';
-import { findProducts } from '../catalog/product-rows';
 import { closeShort, unplace } from '../wholesale/receiving';
+import { assertStillStocked } from './deleted-goods';
+import { placeOrder } from './on-account';
 import { loadOrder } from './order-rows';
-import { saveOrder } from './save-order';
+import { saveOrder, stampOf } from './save-order';
 
-export function stampOf({ now }: Books): Stamp {
-  return { at: iso(now), newId };
+function describeUnits(order: Order, units: readonly LineUnits[]): string[] {
+  return units.map(({ lineId, qty }) => `${qty} × ${lineById(order, lineId, 'lines').name}`);
 }
 
-function describeUnits(order: Order, units: readonly LineUnits[]): string {
-  return units.map(({ lineId, qty }) => `${qty} × ${lineById(order, lineId, 'lines').name}`).join(', ');
+function linesOf(order: Order, units: readonly LineUnits[]): Order['lines'] {
+  return units.map(({ lineId }) => lineById(order, lineId, 'lines'));
 }
 
 export async function deliverOrder(tx: Transaction, id: string, units: readonly LineUnits[]): Promise<Order> {
   const before = await loadOrder(tx, id);
-  return saveOrder(tx, before, deliver(before, units), `Delivered ${describeUnits(before, units)}`);
+  const order = deliver(before, units, iso(tx.now));
+  return saveOrder(tx, before, order, `Delivered ${describeUnits(before, units).join(', ')}`);
 }
 
-async function assertRestockable(books: Books, order: Order, units: readonly ReturnedUnits[]): Promise<void> {
-  const lines = units.filter(({ restock }) => restock).map(({ lineId }) => lineById(order, lineId, 'lines'));
-  const parts = lines.flatMap((line) => partsOf(line).map(({ productId }) => ({ productId, name: line.name })));
-  const products = await findProducts(
-    books,
-    parts.map(({ productId }) => productId),
-  );
-  const gone = parts.find(({ productId }) => !products.has(productId));
-  if (gone) throw new Conflict('productDeleted', `${gone.name} was deleted, so it cannot go back into stock.`);
+/** Takes back an order's latest delivery or, on a wholesale order, its latest arrival. */
+export async function undoLatest(tx: Transaction, id: string): Promise<Order> {
+  const before = await loadOrder(tx, id);
+  const order = undoDelivery(before);
+  const units = before.deliveries.at(-1)?.lines ?? [];
+  await assertStillStocked(tx, linesOf(before, units), 'so its delivery cannot be undone');
+  return saveOrder(tx, before, order, `Delivery undone: ${describeUnits(before, units).join(', ')}`);
 }
 
 export async function returnOrder(
   tx: Transaction,
   id: string,
-  units: readonly ReturnedUnits[],
+  { lines: units, refundShipping, refundMethod, refundLabel = null }: ReturnInput,
 ): Promise<{ refundCents: number; order: Order }> {
   const before = await loadOrder(tx, id);
-  const { order, refundCents } = takeBack(before, units);
-  await assertRestockable(tx, before, units);
-  const event = `Returned ${describeUnits(before, units)}, for ${formatMoney(refundCents)}`;
-  return { refundCents, order: await saveOrder(tx, before, refund(order, refundCents, stampOf(tx)), event) };
+  const { order, valueCents, refundCents } = takeBack(before, units, refundShipping);
+  if (units.length === 0 && valueCents === 0) throw new InvalidInput('lines', 'Choose what comes back.');
+  const restocked = units.filter(({ restock }) => restock);
+  await assertStillStocked(tx, linesOf(before, restocked), 'so it cannot go back into stock');
+
+  const shipping = order.shippingReturned && !before.shippingReturned && order.shippingCents > 0 ? ['shipping'] : [];
+  const event = `Returned ${[...describeUnits(before, units), ...shipping].join(', ')}, for ${formatMoney(valueCents)}`;
+  const refunded = refundExcess(order, stampOf(tx), refundMethod && { method: refundMethod, label: refundLabel });
+  return { refundCents, order: await saveOrder(tx, before, refunded, event) };
 }
 
 export async function cancelOrder(tx: Transaction, id: string, event = 'Cancelled'): Promise<Order> {
@@ -60,6 +74,7 @@ export async function setOrderStatus(tx: Transaction, id: string, status: OrderS
     throw new Conflict('orderState', `${describeState(before)}, and cannot be marked as ${label} by hand.`);
   }
   if (status === 'cancelled') return cancelOrder(tx, id);
+  if (status === 'awaitingPayment') return placeOrder(tx, id);
   if (status !== 'completed') return saveOrder(tx, before, { ...before, status }, `Marked as ${label}`);
   return before.kind === 'wholesale' ? closeShort(tx, before) : deliverOrder(tx, id, dueUnits(before));
 }

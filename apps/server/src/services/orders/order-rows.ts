@@ -1,4 +1,4 @@
-import { searchText, type Order, type OrderStatus } from '@direct-sales/domain';
+import { isRequest, searchText, type Order, type OrderStatus } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import { changedColumns, type Books, type Transaction } from '../../db/books';
 import type { OrderRow } from '../../db/tables/orders';
@@ -18,7 +18,7 @@ export function toOrder({ document, contactName }: Pick<OrderRow, 'document'> & 
 }
 
 function queryColumns(order: Order): Omit<OrderRow, 'accountId' | 'document'> {
-  const { id, number, kind, status, contactId, partyId, balanceCents } = order;
+  const { id, number, kind, status, contactId, partyId } = order;
   const queued = kind === 'customer' && (status === 'paid' || status === 'fulfilling');
   const names = order.lines.slice(0, 30).map((line) => line.name);
   return {
@@ -29,7 +29,8 @@ function queryColumns(order: Order): Omit<OrderRow, 'accountId' | 'document'> {
     queuePriority: queued ? order.priority : null,
     contactId,
     partyId,
-    balanceCents,
+    // A request is no debt.
+    balanceCents: isRequest(order) ? 0 : order.balanceCents,
     createdAt: Date.parse(order.createdAt),
     search: searchText(`#${number}`, order.confirmationNumber, ...names),
   };

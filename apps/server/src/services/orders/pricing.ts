@@ -1,53 +1,19 @@
-import type { LineInput } from '@direct-sales/contract';
-import {
-  computeTotals,
-  formatMoney,
-  InvalidInput,
-  MAX_ORDER_CENTS,
-  newLine,
-  saleObstacle,
-  sumOf,
-} from '@direct-sales/domain';
-import type { Coupon, Order, OrderLine, Product, Totals, UnpricedLine } from '@direct-sales/domain';
+import { isDeepStrictEqual } from 'node:util';
+import type { SaleInput } from '@direct-sales/contract';
+import { assertKeepsHistory, cleanCouponCode, formatMoney, InvalidInput, MAX_ORDER_CENTS } from '@direct-sales/domain';
+import { retotal, sumOf } from '@direct-sales/domain';
+import type { CouponEntry, Order, Product, UnpricedLine } from '@direct-sales/domain';
 import type { Books } from '../../db/books';
-import { found } from '../../errors';
-import { newId } from '../../ids';
-import { findForSale } from '../catalog/bundles';
-import { resolveCoupons } from '../coupons/coupons';
+import { honorCoupons, resolveCoupons } from '../coupons/applying';
+import { currentLines, enteredLines } from './entered-lines';
+import type { LateSale } from './follower';
 
-/** What is new on the order. These are checked; what it already had is carried over, less any coupon that has lapsed. */
-interface Entered {
-  lines?: LineInput[];
-  couponCodes?: string[];
-  creditCents?: number;
-}
+/** What is new on the order. These are checked; what it already had is carried over. */
+type Entered = Partial<Pick<SaleInput, 'lines' | 'couponCodes' | 'couponTerms' | 'minShippingCents'>>;
 
-/** All that she entered for a line. */
-export function toLineInput({
-  productId,
-  qty,
-  fulfillment,
-  discount,
-  halfPriceQty,
-}: OrderLine): Pick<OrderLine, keyof LineInput> {
-  return { productId, qty, fulfillment, discount, halfPriceQty };
-}
-
-function enteredLine({ account }: Books, input: LineInput, product: Product, index: number): UnpricedLine {
-  const { qty, halfPriceQty = 0, fulfillment = account.settings.defaultOrderMode } = input;
-  const invalid = (field: string, message: string) => new InvalidInput(`lines.${index}.${field}`, message);
-  const obstacle = saleObstacle(product, fulfillment, account.settings.fulfillmentOptions);
-  if (obstacle) throw invalid('fulfillment', obstacle.message);
-  if (halfPriceQty > qty) throw invalid('halfPriceQty', `This line has only ${qty} to put at half price.`);
-  const discount = halfPriceQty > 0 ? null : (input.discount ?? null);
-  return newLine(product, {
-    ...input,
-    id: newId(),
-    unitCents: product.priceCents,
-    fulfillment,
-    discount,
-    halfPriceQty,
-  });
+export interface Priced {
+  order: Order;
+  products?: Map<string, Product>;
 }
 
 export function assertWithinLimit(cents: number): void {
@@ -55,62 +21,77 @@ export function assertWithinLimit(cents: number): void {
     throw new InvalidInput('lines', `An order can come to at most ${formatMoney(MAX_ORDER_CENTS)}.`);
 }
 
-/** An order with the calculator's figures on it, and the coupons that applied in the order they were entered. */
-export function withTotals(order: Order, totals: Totals<UnpricedLine>, coupons: Coupon[]): Order {
-  const applied = coupons.flatMap(({ id, code }) => {
-    const outcome = totals.coupons.find((each) => each.code === code);
-    return outcome && !outcome.problem ? [{ id, code, savedCents: outcome.savedCents }] : [];
-  });
-  return {
-    ...order,
-    ...totals,
-    couponIds: applied.map(({ id }) => id),
-    coupons: applied.map(({ code, savedCents }) => ({ code, savedCents })),
-  };
-}
-
-export function couponProblems(totals: Pick<Totals, 'coupons'>, unusable: string[]): string[] {
-  return [...unusable, ...totals.coupons.flatMap(({ problem }) => problem ?? [])];
-}
-
 export function assertCouponsApply([problem]: string[]): void {
   if (problem) throw new InvalidInput('couponCodes', problem, 'couponRefused');
 }
 
-/** A customer order at today's prices, coupons and settings. A frozen order comes back as it is. */
-export async function priceOrder(
+export function couponProblems(entries: readonly CouponEntry[]): string[] {
+  return entries.flatMap(({ problem }) => problem ?? []);
+}
+
+/** A frozen order keeps the terms of the coupons that it has, and looks up only those that are new to it. */
+async function entriesFor(books: Books, order: Order, entered: Entered, late?: LateSale): Promise<CouponEntry[]> {
+  const typed = entered.couponCodes ?? order.couponEntries.map(({ code }) => code);
+  const codes = [...new Set(typed.map(cleanCouponCode))];
+  if (late) return honorCoupons(books, codes, entered.couponTerms ?? [], late);
+  const known = new Map(order.frozen ? order.couponEntries.map((entry) => [entry.code, entry]) : []);
+  const unknown = codes.filter((code) => !known.has(code));
+  for (const entry of await resolveCoupons(books, unknown, 'customer')) known.set(entry.code, entry);
+  return codes.flatMap((code) => known.get(code) ?? []);
+}
+
+function withTodaysRates({ account: { settings } }: Books, order: Order, { minShippingCents }: Entered): Order {
+  const { taxPercent = settings.taxPercent, shippingRateCents = settings.shippingRateCents } = order.overrides;
+  return { ...order, taxPercent, shippingRateCents, minShippingCents: minShippingCents ?? settings.minShippingCents };
+}
+
+/** All that an order's amounts follow from. */
+function inputsOf(order: Order, lines: readonly UnpricedLine[]): unknown {
+  const { discount, creditCents, taxPercent, shippingRateCents, handOver } = order;
+  return [
+    [discount, creditCents, taxPercent, shippingRateCents, handOver],
+    order.couponEntries.map(({ code }) => code),
+    lines.map((line) => [line.id, line.qty, line.unitCents, line.discount, line.halfPriceQty]),
+  ];
+}
+
+/**
+ * Prices `changed`, which is `stored` with what she entered on it: at today's prices, coupons and settings, or on its
+ * own terms if it is frozen. A coupon that she adds must apply. One that it had stays, with the reason if it does not.
+ */
+export async function priceChange(
   books: Books,
-  order: Order,
-  entered: Entered = {},
-): Promise<{ order: Order; products?: Map<string, Product> }> {
-  if (order.frozen) return { order };
-  const products = await findForSale(
-    books,
-    (entered.lines ?? order.lines).map((line) => line.productId),
-  );
-  const productOf = ({ productId }: { productId: string }): Product => found(products.get(productId), 'product');
-  const lines =
-    entered.lines?.map((line, index) => enteredLine(books, line, productOf(line), index)) ??
-    order.lines.map((line) => {
-      const product = productOf(line);
-      return newLine(product, { ...toLineInput(line), id: line.id, unitCents: product.priceCents });
-    });
+  stored: Order,
+  changed: Order,
+  entered: Entered,
+  late?: LateSale,
+): Promise<Priced> {
+  const { frozen } = stored;
+  const { lines, products } = entered.lines
+    ? await enteredLines(books, stored, entered.lines, late)
+    : frozen
+      ? { lines: stored.lines, products: undefined }
+      : await currentLines(books, stored);
+  assertKeepsHistory(stored, lines);
   assertWithinLimit(sumOf(lines, (line) => line.qty * line.unitCents));
 
-  const { settings } = books.account;
-  const { taxPercent = settings.taxPercent, shippingRateCents = settings.shippingRateCents } = order.overrides;
-  const codes = entered.couponCodes ?? order.coupons.map(({ code }) => code);
-  const { coupons, problems } = await resolveCoupons(books, codes, 'customer');
-  const totals = computeTotals({
-    lines,
-    coupons,
-    creditCents: entered.creditCents ?? order.creditCents,
-    taxPercent,
-    shippingRateCents,
-    minShippingCents: settings.minShippingCents,
-    handOver: order.handOver,
-  });
-  if (entered.couponCodes) assertCouponsApply(couponProblems(totals, problems));
-  assertWithinLimit(totals.totalCents);
-  return { order: withTotals({ ...order, taxPercent, shippingRateCents }, totals, coupons), products };
+  const couponEntries = await entriesFor(books, stored, entered, late);
+  const terms = { ...(frozen ? changed : withTodaysRates(books, changed, entered)), couponEntries };
+  if (frozen && isDeepStrictEqual(inputsOf(terms, lines), inputsOf(stored, stored.lines))) {
+    // Working it out again could move cents that a split, or a shortage, has shared out.
+    return { order: { ...terms, lines: stored.lines.map((line, index) => ({ ...line, ...lines[index] })) } };
+  }
+
+  const order = retotal(terms, lines);
+  const had = new Set(stored.couponEntries.map(({ code }) => code));
+  const problems = couponProblems(order.couponEntries.filter(({ code }) => !had.has(code)));
+  if (late) late.notices.push(...problems.map((problem) => `${problem} The sale is recorded without it.`));
+  else assertCouponsApply(problems);
+  assertWithinLimit(order.totalCents);
+  return { order, products };
+}
+
+/** A customer order at today's prices, coupons and settings. A frozen order comes back as it is. */
+export async function priceOrder(books: Books, order: Order, entered: Entered = {}): Promise<Priced> {
+  return order.frozen ? { order } : priceChange(books, order, order, entered);
 }

@@ -1,36 +1,36 @@
-import {
-  assertAction,
-  Conflict,
-  isHolding,
-  lineById,
-  orderShortages,
-  partsOf,
-  saleObstacle,
-  toOpenOrder,
-} from '@direct-sales/domain';
-import type { Order, Shortage } from '@direct-sales/domain';
+import { assertAction, Conflict, dropshipToOpenOrder, isHolding, lineById, orderShortages } from '@direct-sales/domain';
+import { partsOf, saleObstacle, splitDropship, toOpenOrder, type Order, type Shortage } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import { newId } from '../../ids';
 import { findForSale } from '../catalog/bundles';
-import { resolveCoupons } from '../coupons/coupons';
 import { loadFreeUnits } from '../stock/inventory';
-import { currentOrder, startOrder } from './building';
+import { currentOrder, saveChange, startOrder } from './building';
 import { priceOrder } from './pricing';
 import { saveOrder } from './save-order';
 
 /* What the app offers when a payment is refused: for too little stock, and for cash on dropship lines. */
 
-/** Why the units that are short cannot be sold as open-order, or null if they can. */
-export async function coverObstacle(books: Books, order: Order, shortages: Shortage[]): Promise<Conflict | null> {
+/** Why some lines cannot be sold as open-order, or null if they can. */
+export async function coverObstacle(
+  books: Books,
+  order: Order,
+  lines: readonly Pick<Shortage, 'lineId'>[],
+): Promise<Conflict | null> {
   const products = await findForSale(
     books,
-    shortages.map(({ lineId }) => lineById(order, lineId, 'lines').productId),
+    lines.map(({ lineId }) => lineById(order, lineId, 'lines').productId),
   );
-  const { fulfillmentOptions } = books.account.settings;
-  const [obstacle] = [...products.values()].flatMap(
-    (each) => saleObstacle(each, 'openOrder', fulfillmentOptions) ?? [],
-  );
+  const offered = books.account.settings.fulfillmentOptions;
+  const [obstacle] = [...products.values()].flatMap((product) => saleObstacle(product, 'openOrder', offered) ?? []);
   return obstacle ? new Conflict(obstacle.code, obstacle.message) : null;
+}
+
+export function withShortUnitsOpen(start: Order, shortages: readonly Shortage[]): Order {
+  return shortages.reduce(
+    (order, { lineId, wanted, available }) =>
+      toOpenOrder(order, lineById(order, lineId, 'lines'), wanted - available, newId()),
+    start,
+  );
 }
 
 export async function coverShortages(tx: Transaction, id: string): Promise<Order> {
@@ -41,43 +41,30 @@ export async function coverShortages(tx: Transaction, id: string): Promise<Order
   if (shortages.length === 0) return before;
   const obstacle = await coverObstacle(tx, before, shortages);
   if (obstacle) throw obstacle;
-  const split = shortages.reduce(
-    (order, { lineId, wanted, available }) =>
-      toOpenOrder(order, lineById(order, lineId, 'lines'), wanted - available, newId()),
+  const { order } = await priceOrder(tx, withShortUnitsOpen(before, shortages));
+  return saveOrder(tx, before, order, 'Units not in stock became open-order');
+}
+
+export async function makeDropshipOpenOrder(tx: Transaction, id: string): Promise<Order> {
+  const before = await currentOrder(tx, id);
+  const order = dropshipToOpenOrder(before);
+  const turned = before.lines.filter(({ fulfillment }) => fulfillment === 'dropship');
+  const obstacle = await coverObstacle(
+    tx,
     before,
+    turned.map((line) => ({ lineId: line.id })),
   );
-  return saveOrder(tx, before, (await priceOrder(tx, split)).order, 'Units not in stock became open-order');
+  if (obstacle) throw obstacle;
+  return saveChange(tx, before, order, 'Dropship items became open-order');
 }
 
 export async function splitOffDropship(tx: Transaction, id: string): Promise<{ order: Order; dropshipOrder: Order }> {
   const before = await currentOrder(tx, id);
-  assertAction(before, 'edit');
-  const moved = before.lines.filter((line) => line.fulfillment === 'dropship');
-  const kept = before.lines.filter((line) => line.fulfillment !== 'dropship');
-  if (moved.length === 0 || kept.length === 0 || before.invoiceId) {
-    throw new Conflict('nothingToSplit', 'Only an order with both dropship and other lines can be split.');
-  }
-  const { order } = await priceOrder(tx, { ...before, lines: kept });
-
-  // A percentage or BOGO coupon serves both orders. An amount comes off once, so it stays where it can still apply.
-  const amounts = await amountCodes(tx, order);
-  const { order: split } = await priceOrder(tx, {
-    ...(await startOrder(tx, before)),
-    lines: moved.map((line) => ({ ...line, id: newId() })),
-    coupons: before.coupons.filter(({ code }) => !amounts.has(code)),
-    creditCents: before.creditCents - order.creditCents,
-  });
+  const [kept, moved] = splitDropship(before, await startOrder(tx, before));
+  // The first order gives up its share of credit before the second takes it.
+  const order = await saveOrder(tx, before, kept, `Dropship items moved to order #${moved.number}`);
   return {
-    dropshipOrder: await saveOrder(tx, null, split, `Dropship lines moved here from order #${before.number}`),
-    order: await saveOrder(tx, before, order, `Dropship lines moved to order #${split.number}`),
+    order,
+    dropshipOrder: await saveOrder(tx, null, moved, `Dropship items moved here from order #${before.number}`),
   };
-}
-
-async function amountCodes(tx: Transaction, order: Order): Promise<Set<string>> {
-  const { coupons } = await resolveCoupons(
-    tx,
-    order.coupons.map(({ code }) => code),
-    'customer',
-  );
-  return new Set(coupons.filter(({ type }) => type === 'amount').map(({ code }) => code));
 }

@@ -1,4 +1,4 @@
-import { isSold, saleFigures, sumOf } from '@direct-sales/domain';
+import { isSold, ledgerFigures, sumOf } from '@direct-sales/domain';
 import { Tally, type Audit } from '../check/audit';
 import { total } from '../reports/ledger';
 
@@ -12,21 +12,20 @@ export const auditMoney: Audit = (books, compare) => {
     seeOrder(order) {
       const { id, totalCents, paidCents, pendingCents, refundedCents } = order;
       const name = `Order #${order.number}`;
-      const figures = saleFigures(order);
+      const figures = ledgerFigures(order);
       orders.set(id, { name, paidCents, pendingCents, refundedCents });
       for (const figure of FIGURES) totals.add(figure, figures[figure]);
 
       const partsCents = sumOf(order.lines, (line) => line.netCents) + order.taxCents + order.shippingCents;
       compare(`${name}: the total`, totalCents, partsCents);
-      compare(`${name}: paid beyond the total`, Math.max(0, paidCents + pendingCents - totalCents), 0);
-      if (isSold(order)) compare(`${name}: the sum of its payments`, paidCents, totalCents);
-      if (order.status === 'cancelled') compare(`${name}: refunded on cancelling`, refundedCents, paidCents);
-      if (figures.orders > 0) {
-        compare(
-          `${name}: money kept`,
-          paidCents - refundedCents,
-          figures.goodsCents + figures.taxCents + figures.shippingCents,
-        );
+      const keptCents = paidCents - refundedCents;
+      if (order.status === 'cancelled') return compare(`${name}: refunded on cancelling`, refundedCents, paidCents);
+      const lacksCents = totalCents - order.returnedCents - keptCents;
+      compare(`${name}: the balance`, order.balanceCents + order.writtenOffCents, lacksCents);
+      compare(`${name}: paid beyond the total`, Math.max(0, pendingCents - lacksCents), 0);
+      if (isSold(order)) compare(`${name}: unpaid though it is paid`, lacksCents, 0);
+      if (order.kind === 'customer' && (order.paidAt ?? order.writtenOffAt)) {
+        compare(`${name}: money kept`, keptCents, figures.goodsCents + figures.taxCents + figures.shippingCents);
       }
     },
 

@@ -1,6 +1,6 @@
-import { saleChange, type Order } from '@direct-sales/domain';
+import { figuresChange, ledgerFigures, refundTender, type Order, type SaleFigures } from '@direct-sales/domain';
+import type { Transaction } from '../../db/books';
 import type { PaymentRow } from '../../db/tables/orders';
-import { found } from '../../errors';
 import { newId } from '../../ids';
 import type { OrderFollower } from '../orders/follower';
 
@@ -10,29 +10,62 @@ function ledgerRows(order: Order): Omit<PaymentRow, 'accountId'>[] {
     ...ofOrder,
     ...{ id, kind: 'payment' as const, method, label, amountCents, status, at: Date.parse(at) },
   }));
-  const refunds = order.refunds.map(({ id, paymentId, amountCents, status, at }) => ({
-    ...found(
-      payments.find((payment) => payment.id === paymentId),
-      'payment',
-    ),
-    ...{ id, kind: 'refund' as const, amountCents: -amountCents, status, at: Date.parse(at) },
+  const refunds = order.refunds.map((refund) => ({
+    ...{ ...ofOrder, id: refund.id, kind: 'refund' as const, ...refundTender(order, refund) },
+    ...{ amountCents: -refund.amountCents, status: refund.status, at: Date.parse(refund.at) },
   }));
   return [...payments, ...refunds];
 }
 
 export const followPayments: OrderFollower = async (tx, before, after) => {
-  const stored = new Set((before ? ledgerRows(before) : []).map((row) => JSON.stringify(row)));
+  const stored = new Map((before ? ledgerRows(before) : []).map((row) => [row.id, JSON.stringify(row)]));
+  const rows = ledgerRows(after);
   await tx.upsert(
     'payments',
     ['id'],
-    ledgerRows(after).filter((row) => !stored.has(JSON.stringify(row))),
+    rows.filter((row) => stored.get(row.id) !== JSON.stringify(row)),
   );
+  // A refund that was only due can stop being due.
+  for (const { id } of rows) stored.delete(id);
+  if (stored.size > 0)
+    await tx
+      .delete('payments')
+      .where('id', 'in', [...stored.keys()])
+      .execute();
 };
 
+const isNothing = (figures: SaleFigures): boolean => Object.values(figures).every((figure) => figure === 0);
+const countVoided = (order: Order | null): number =>
+  order?.payments.filter(({ status }) => status === 'voided').length ?? 0;
+
+/** When an order's sale entered the ledger, if it has. */
+function bookedAt(order: Order | null): number | null {
+  const at = order?.paidAt ?? order?.writtenOffAt;
+  return at ? Date.parse(at) : null;
+}
+
+/** Takes each of an order's entries off the day that it is on. */
+async function unbook(tx: Transaction, orderId: string, since: number): Promise<void> {
+  const entries = tx.select('sales').selectAll().where('at', '>=', since).where('orderId', '=', orderId);
+  const reversed = (await entries.execute()).map((entry) => {
+    const { at, partyId } = entry;
+    return { at, id: newId(), orderId, partyId, ...figuresChange(entry, ledgerFigures(null)) };
+  });
+  await tx.insert('sales', reversed);
+}
+
+/** A sale counts on the day that it was paid or written off, and whatever changes it later counts on its own day. */
 export const followSales: OrderFollower = async (tx, before, after) => {
-  const change = saleChange(before, after);
-  if (Object.values(change).every((figure) => figure === 0)) return;
-  // A voided payment never happened, so its sale comes off the day that it was booked on. A return counts today.
-  const at = before?.paidAt && !after.paidAt ? Date.parse(before.paidAt) : tx.now;
-  await tx.insert('sales', [{ at, id: newId(), orderId: after.id, partyId: after.partyId, ...change }]);
+  const figures = ledgerFigures(after);
+  const change = figuresChange(ledgerFigures(before), figures);
+  if (isNothing(change)) return;
+  const book = (at: number | null, entry: SaleFigures): Promise<void> =>
+    tx.insert('sales', [{ at: at ?? tx.now, id: newId(), orderId: after.id, partyId: after.partyId, ...entry }]);
+
+  const since = bookedAt(before);
+  if (since === null) return book(bookedAt(after), change);
+  if (countVoided(after) === countVoided(before)) return book(null, change);
+  // A voided payment never happened, and so neither did the sale that it made.
+  await unbook(tx, after.id, since);
+  if (!isNothing(figures)) await book(bookedAt(after), figures);
 };

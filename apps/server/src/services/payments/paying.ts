@@ -1,15 +1,24 @@
 import type { PaymentInput } from '@direct-sales/contract';
 import { addPayment, assertAction, Conflict, describeTender, formatMoney, InvalidInput } from '@direct-sales/domain';
-import { voidPayment, type Order, type Payment } from '@direct-sales/domain';
+import {
+  isRefundByHand,
+  refundExcess,
+  sumOf,
+  voidPayment,
+  type Order,
+  type OutsideMethod,
+  type Payment,
+  type Refund,
+} from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import { found } from '../../errors';
 import type { ChargeRequest } from '../../gateways/gateway';
 import { newId } from '../../ids';
 import { describeError } from '../../log';
-import { iso } from '../../time';
+import { iso, MINUTE } from '../../time';
 import { loadOrder } from '../orders/order-rows';
 import { priceOrder } from '../orders/pricing';
-import { saveOrder } from '../orders/save-order';
+import { saveOrder, stampOf } from '../orders/save-order';
 import { cardHolderOf, describeCard, loadCardFor } from './cards';
 import { gatewayAccount, merchantOf, requireGateway } from './merchant';
 import { finishRefund, paymentOf, savePayment, sendRefunds, settlePayment, type PaymentResult } from './settle';
@@ -20,6 +29,31 @@ export function assertTotalIs(seenCents: number, { totalCents }: Order): void {
   if (seenCents === totalCents) return;
   const message = `The total has changed from ${formatMoney(seenCents)} to ${formatMoney(totalCents)}. Check it first.`;
   throw new Conflict('totalChanged', message, { totalCents });
+}
+
+/** A phone's clock is never quite the server's. */
+const CLOCK_SLACK = 2 * MINUTE;
+
+/** A time that she gives for something that has already happened. */
+export function pastTime({ now }: Books, time: string, field: string): number {
+  const at = Date.parse(time);
+  if (at > now + CLOCK_SLACK) throw new InvalidInput(field, 'The date cannot be in the future.');
+  return Math.min(at, now);
+}
+
+/** A payment that is only bookkeeping, and so has succeeded as soon as it is recorded. */
+export function newPayment(
+  { id: orderId }: Order,
+  {
+    method,
+    label = null,
+    amountCents,
+    deliver = false,
+  }: Pick<PaymentInput, 'method' | 'label' | 'amountCents' | 'deliver'>,
+  at: string,
+): Payment {
+  const settled = { status: 'succeeded', viaGateway: false, providerRef: null, failure: null } as const;
+  return { id: newId(), orderId, method, label, amountCents, ...settled, deliver, at };
 }
 
 /** Stores a payment: as settled where it is only bookkeeping, and as pending, with its charge, where money must move. */
@@ -42,18 +76,11 @@ async function recordPayment(
   const cardRef = card?.providerRef ?? undefined;
   const movesMoney = (method === 'card' || method === 'payLater') && amountCents > 0;
   const viaGateway = movesMoney && (order.kind === 'customer' || Boolean(cardToken ?? cardRef));
+  if (viaGateway && input.receivedAt) throw new InvalidInput('receivedAt', 'Only an outside payment can be dated.');
   const payment: Payment = {
-    id: newId(),
-    orderId,
-    method,
-    label: card ? describeCard(card) : (input.label ?? null),
-    amountCents,
-    status: viaGateway ? 'pending' : 'succeeded',
-    viaGateway,
-    providerRef: null,
-    failure: null,
-    deliver: input.deliver ?? false,
-    at: iso(tx.now),
+    ...newPayment(order, input, iso(input.receivedAt ? pastTime(tx, input.receivedAt, 'receivedAt') : tx.now)),
+    ...(card && { label: describeCard(card) }),
+    ...(viaGateway && { viaGateway, status: 'pending' }),
   };
   const confirmationNumber = input.confirmationNumber ?? order.confirmationNumber;
   const paying = addPayment({ ...order, confirmationNumber }, payment, merchantOf(tx));
@@ -66,7 +93,7 @@ async function recordPayment(
   const saveCard = Boolean(input.saveCard && cardToken && method === 'card');
   if (saveCard && !cardHolderOf(order)) throw new InvalidInput('saveCard', 'Choose a contact to save the card for.');
 
-  const result = await savePayment(tx, before, paying, payment, products);
+  const result = await savePayment(tx, before, paying, payment, { products });
   const payee = order.kind === 'wholesale' ? 'company' : 'consultant';
   const charge = {
     paymentId: payment.id,
@@ -109,16 +136,42 @@ export async function payOrder(
 export async function voidOrderPayment(tx: Transaction, orderId: string, paymentId: string): Promise<Order> {
   const before = await loadOrder(tx, orderId);
   const payment = paymentOf(before, paymentId);
-  const event = `${describeTender(payment)} ${formatMoney(payment.amountCents)} voided`;
-  return saveOrder(tx, before, voidPayment(before, payment), event);
+  const order = voidPayment(before, payment);
+  const withdrawnCents = before.refundedCents - sumOf(order.refunds, (refund) => refund.amountCents);
+  const withdrawn = withdrawnCents > 0 ? `; a refund of ${formatMoney(withdrawnCents)} is no longer due` : '';
+  return saveOrder(
+    tx,
+    before,
+    order,
+    `${describeTender(payment)} ${formatMoney(payment.amountCents)} voided${withdrawn}`,
+  );
 }
 
-export async function markRefunded(tx: Transaction, orderId: string, refundId: string): Promise<Order> {
-  const before = await loadOrder(tx, orderId);
-  const refund = found(
-    before.refunds.find(({ id }) => id === refundId),
+function refundOf(order: Order, refundId: string): Refund {
+  return found(
+    order.refunds.find(({ id }) => id === refundId),
     'refund',
   );
+}
+
+export async function markRefunded(
+  tx: Transaction,
+  orderId: string,
+  refundId: string,
+  { method, label = null }: { method?: OutsideMethod; label?: string | null } = {},
+): Promise<Order> {
+  const before = await loadOrder(tx, orderId);
+  const refund = refundOf(before, refundId);
   if (refund.status === 'pending') throw new Conflict('refundWithGateway', 'The gateway is sending this refund.');
-  return finishRefund(tx, before, refund);
+  return finishRefund(tx, before, method ? { ...refund, givenAs: { method, label } } : refund);
+}
+
+export async function markRefundDue(tx: Transaction, orderId: string, refundId: string): Promise<Order> {
+  const before = await loadOrder(tx, orderId);
+  const refund = refundOf(before, refundId);
+  if (!isRefundByHand(before, refund)) throw new Conflict('refundWithGateway', 'This refund went back to the card.');
+  if (refund.status === 'due') return before;
+  const refunds = before.refunds.map((each): Refund => (each === refund ? { ...each, status: 'due' } : each));
+  const order = refundExcess({ ...before, refunds }, stampOf(tx));
+  return saveOrder(tx, before, order, `The refund of ${formatMoney(refund.amountCents)} was not handed back after all`);
 }

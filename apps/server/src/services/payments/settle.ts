@@ -1,14 +1,23 @@
-import { deliver, describeTender, dueUnits, formatMoney, isSold, refundAll, withPayment } from '@direct-sales/domain';
-import { withProgress, type Order, type Payment, type Product, type Refund } from '@direct-sales/domain';
+import {
+  deliver,
+  describeTender,
+  dueUnits,
+  formatMoney,
+  isSold,
+  refundExcess,
+  refundTender,
+  withPayment,
+} from '@direct-sales/domain';
+import { withProgress, type Order, type Payment, type Refund } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import { found } from '../../errors';
 import type { ChargeOutcome } from '../../gateways/gateway';
 import { describeError } from '../../log';
 import { iso, MINUTE } from '../../time';
 import { notify } from '../notifications/notifications';
-import { stampOf } from '../orders/after-sale';
+import type { SaveOptions } from '../orders/follower';
 import { loadOrder } from '../orders/order-rows';
-import { saveOrder } from '../orders/save-order';
+import { saveOrder, stampOf } from '../orders/save-order';
 import { cardHolderOf, describeCard, storeCard } from './cards';
 import { gatewayAccount, gatewayOf, requireGateway } from './merchant';
 
@@ -29,8 +38,24 @@ export function paymentOf(order: Order, paymentId: string): Payment {
   );
 }
 
-function describePayment(payment: Payment): string {
+export function describePayment(payment: Payment): string {
   return `${describeTender(payment)} ${formatMoney(payment.amountCents)} ${VERBS[payment.status]}`;
+}
+
+/** Delivers what is due of an order's inventory lines, and says so in the event that goes with it. */
+export function withHandOver(order: Order, event: string, at: string): { order: Order; event: string } {
+  const units = dueUnits(order, (line) => line.fulfillment === 'inventory');
+  return units.length > 0
+    ? { order: deliver(order, units, at), event: `${event}; goods handed over` }
+    : { order, event };
+}
+
+/** An order that an outside payment settles was paid on the day that the last of its money came. */
+function lastMoneyAt({ payments }: Order): string | undefined {
+  return payments
+    .flatMap(({ status, at }) => (status === 'succeeded' ? [at] : []))
+    .sort()
+    .at(-1);
 }
 
 /** Stores an order with a new or changed payment, and hands its goods over if that was asked and it is now paid. */
@@ -39,14 +64,15 @@ export async function savePayment(
   before: Order,
   changed: Order,
   payment: Payment,
-  products?: Map<string, Product>,
+  options?: SaveOptions,
 ): Promise<PaymentResult> {
-  let order = withProgress(changed, iso(tx.now));
-  const handsOver = payment.deliver && order.kind === 'customer' && isSold(order);
-  const units = handsOver ? dueUnits(order, (line) => line.fulfillment === 'inventory') : [];
-  if (units.length > 0) order = deliver(order, units);
-  const event = describePayment(payment) + (units.length > 0 ? '; goods handed over' : '');
-  return { payment, order: await saveOrder(tx, before, order, event, products) };
+  const now = iso(tx.now);
+  const paid = withProgress(changed, now);
+  if (paid.paidAt && !payment.viaGateway) paid.paidAt = lastMoneyAt(paid) ?? now;
+  const handsOver = payment.deliver && paid.kind === 'customer' && isSold(paid);
+  const step = describePayment(payment);
+  const { order, event } = handsOver ? withHandOver(paid, step, now) : { order: paid, event: step };
+  return { payment, order: await saveOrder(tx, before, order, event, options) };
 }
 
 /**
@@ -73,15 +99,15 @@ export async function settlePayment(
 
   if (stored.providerRef)
     await notify(tx, 'paymentSettled', orderId, `Order #${order.number}: ${describePayment(payment)}.`);
-  return savePayment(tx, before, order.status === 'cancelled' ? refundAll(order, stampOf(tx)) : order, payment);
+  return savePayment(tx, before, refundExcess(order, stampOf(tx)), payment);
 }
 
 export function finishRefund(tx: Transaction, before: Order, refund: Refund): Promise<Order> {
   if (refund.status === 'succeeded') return Promise.resolve(before);
   const refunds = before.refunds.map((each): Refund =>
-    each.id === refund.id ? { ...each, status: 'succeeded' } : each,
+    each.id === refund.id ? { ...refund, status: 'succeeded' } : each,
   );
-  const tender = describeTender(paymentOf(before, refund.paymentId));
+  const tender = describeTender(refundTender(before, refund));
   return saveOrder(tx, before, { ...before, refunds }, `${formatMoney(refund.amountCents)} refunded: ${tender}`);
 }
 

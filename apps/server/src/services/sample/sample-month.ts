@@ -77,7 +77,10 @@ async function lastWeeks(shop: SampleShop): Promise<void> {
   const returned = await shop.sell('Hana Novak', { 'BTH-502': 2, 'SKN-401': 2 }, CARD);
   shop.daysAgo(11);
   const units = returned.lines.slice(0, 1).map(({ id }) => ({ lineId: id, qty: 1, restock: true }));
-  await sendRefunds(shop.books, (await shop.books.transact((tx) => returnOrder(tx, returned.id, units))).order);
+  await sendRefunds(
+    shop.books,
+    (await shop.books.transact((tx) => returnOrder(tx, returned.id, { lines: units }))).order,
+  );
   await shop.books.transact((tx) =>
     adjust(tx, { productId: shop.idOf('SKN-401'), kind: 'adjust', delta: -1, cause: 'sample' }),
   );

@@ -7,14 +7,15 @@ import {
   isOversold,
   isSold,
 } from '@direct-sales/domain';
-import { groupBy, orderShortages, partsOf, stockChange, sumOf, unitCostMills } from '@direct-sales/domain';
-import type { Order, OrderLine, Product } from '@direct-sales/domain';
+import { groupBy, partsOf, shortagesOfChange, stockChange, sumOf, unitCostMills } from '@direct-sales/domain';
+import type { Order, OrderLine } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
+import type { SaveOptions } from '../orders/follower';
 import { partyTerms } from '../parties/order-terms';
 import { changeShelves, type Shelves } from './shelves';
 
-function outOfStock(order: Order, shelves: Shelves): Conflict {
-  const shortages = orderShortages(order, (productId) => freeOf(shelves.of(productId).stock));
+function outOfStock(before: Order | null, order: Order, shelves: Shelves): Conflict {
+  const shortages = shortagesOfChange(before, order, (productId) => freeOf(shelves.of(productId).stock));
   const message = `There is not enough stock. ${shortages.slice(0, 3).map(describeShortage).join(' ')}`;
   return new Conflict('outOfStock', message, { shortages });
 }
@@ -34,7 +35,7 @@ export async function followStock(
   tx: Transaction,
   before: Order | null,
   after: Order,
-  products?: Map<string, Product>,
+  { products }: SaveOptions,
 ): Promise<Order> {
   const changes = stockChange(before, after);
   const uncosted = new Set(isSold(after) ? after.lines.filter((line) => line.costCents === null) : []);
@@ -49,7 +50,8 @@ export async function followStock(
   let lines = before?.frozen && !after.frozen ? after.lines.map((line) => ({ ...line, costCents: null })) : after.lines;
   const bought = { ...after.alreadyBought };
   const apply = (shelves: Shelves): void => {
-    if (shelves.all.some((shelf) => isOversold(shelf, changesOf(shelf.productId)))) throw outOfStock(after, shelves);
+    if (shelves.all.some((shelf) => isOversold(shelf, changesOf(shelf.productId))))
+      throw outOfStock(before, after, shelves);
     lines = lines.map((line) => (uncosted.has(line) ? withCost(line, shelves) : line));
     for (const shelf of shelves.all)
       bought[shelf.productId] = applyFootprint(shelf, after, changesOf(shelf.productId), tag);

@@ -1,14 +1,22 @@
 import type { CartRow, WholesaleCart } from '@direct-sales/contract';
 import { blankOrder, cartNeeds, computeTotals, MAX_ORDER_LINES, newLine, refillNeed } from '@direct-sales/domain';
-import { requiredWaiting, type Order, type Product, type Shelf, type UnpricedLine } from '@direct-sales/domain';
+import {
+  requiredWaiting,
+  usableTerms,
+  withTotals,
+  type Order,
+  type Product,
+  type Shelf,
+  type UnpricedLine,
+} from '@direct-sales/domain';
 import type { Books } from '../../db/books';
 import { countRows } from '../../db/count';
 import { found } from '../../errors';
 import { iso } from '../../time';
 import { findProducts } from '../catalog/product-rows';
-import { resolveCoupons } from '../coupons/coupons';
+import { resolveCoupons } from '../coupons/applying';
 import { findOrders } from '../orders/order-rows';
-import { couponProblems, withTotals } from '../orders/pricing';
+import { couponProblems } from '../orders/pricing';
 import { byProduct, toShelves } from '../stock/stock-rows';
 
 function toRow({ stock, discontinued }: Shelf, product: Product): CartRow {
@@ -63,11 +71,11 @@ export async function priceCartLines(
   lines: readonly UnpricedLine[],
 ): Promise<{ order: Order; problems: string[] }> {
   const { id, couponCodes, shippingRateCents = 0, taxPercent = 0, taxCents, note = null } = books.account.cart;
-  const { coupons, problems } = await resolveCoupons(books, couponCodes, 'wholesale');
-  const totals = computeTotals({ lines, coupons, shippingRateCents, taxPercent, taxCents });
+  const entries = await resolveCoupons(books, couponCodes, 'wholesale');
+  const totals = computeTotals({ lines, coupons: usableTerms(entries), shippingRateCents, taxPercent, taxCents });
   const blank = blankOrder({ id, number: 0, kind: 'wholesale', createdAt: iso(books.now) });
-  const order = withTotals({ ...blank, shippingRateCents, taxPercent, note }, totals, coupons);
-  return { order: { ...order, balanceCents: order.totalCents }, problems: couponProblems(totals, problems) };
+  const order = withTotals({ ...blank, shippingRateCents, taxPercent, note }, totals, entries);
+  return { order: { ...order, balanceCents: order.totalCents }, problems: couponProblems(order.couponEntries) };
 }
 
 /** The cart is never stored: it follows from her stock. What customers wait for comes first, should it overflow. */

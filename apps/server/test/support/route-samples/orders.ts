@@ -12,6 +12,16 @@ export const orderSamples: Samples = {
       shippingRateCents: 100,
     },
   }),
+  recordSale: async (shop) => ({
+    body: {
+      contactId: await shop.contact(),
+      partyId: (await party(shop)).id,
+      lines: [{ productId: await stocked(shop), qty: 2, unitCents: 1800 }],
+      discount: { type: 'percent', value: 5 },
+      payments: [{ method: 'other', amountCents: 2000, label: 'Venmo' }],
+      handOver: true,
+    },
+  }),
   getOrder: async (shop) => byId(await paid(shop)),
   getOrderProgress: async (shop) => byId(await paid(shop)),
   updateOrder: async (shop) => ({
@@ -20,6 +30,10 @@ export const orderSamples: Samples = {
   }),
   setOrderStatus: async (shop) => ({ ...byId(await paid(shop)), body: { status: 'completed' } }),
   cancelOrder: async (shop) => byId(await paid(shop)),
+  placeOrder: async (shop) => ({ ...byId(await draft(shop)), body: { deliver: true } }),
+  writeOffOrder: async (shop) => byId(await shop.place(await draft(shop), true)),
+  reopenOrder: async (shop) => byId(await shop.call('writeOffOrder', byId(await shop.place(await draft(shop), true)))),
+  undoOrderStep: async (shop) => byId(await shop.pay(await draft(shop), { deliver: true })),
   async deliverOrder(shop) {
     const order = await paid(shop);
     return { ...byId(order), body: { lines: [{ lineId: order.lines[0]!.id, qty: 1 }] } };
@@ -33,6 +47,8 @@ export const orderSamples: Samples = {
     byId(
       await shop.order([...(await lines(shop)), { productId: await stocked(shop), qty: 1, fulfillment: 'dropship' }]),
     ),
+  makeDropshipOpenOrder: async (shop) =>
+    byId(await shop.order([{ productId: await stocked(shop), qty: 1, fulfillment: 'dropship' }])),
   getReceiptPdf: async (shop) => byId(await paid(shop)),
   getPackingListPdf: async (shop) => byId(await paid(shop)),
 };

@@ -15,7 +15,13 @@ export const paymentSamples: Samples = {
   },
   async markRefunded(shop) {
     const { id, refunds } = await shop.call('cancelOrder', byId(await paid(shop)));
-    return { params: { id, refundId: refunds[0]!.id } };
+    return { params: { id, refundId: refunds[0]!.id }, body: { method: 'other', label: 'Venmo' } };
+  },
+  async markRefundDue(shop) {
+    const { id, refunds } = await shop.call('cancelOrder', byId(await paid(shop)));
+    const params = { id, refundId: refunds[0]!.id };
+    await shop.call('markRefunded', { params, body: {} });
+    return { params };
   },
   saveCard: async (shop) => ({ body: { contactId: await shop.contact(), cardToken: 'test_succeeded' } }),
   async listCards(shop) {

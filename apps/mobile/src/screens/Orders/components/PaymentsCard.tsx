@@ -78,7 +78,7 @@ function RefundRow({ order, payment, refund }: RowProps & { refund: Refund }): R
     due: { label: isHersToRefund(order, payment) ? 'Refund due' : 'Due from the company', tone: 'warning' },
   };
   const tickOff = (): void =>
-    markRefunded.run({ params: { id: order.id, refundId: refund.id } }, showChange('Marked as refunded'));
+    markRefunded.run({ params: { id: order.id, refundId: refund.id }, body: {} }, showChange('Marked as refunded'));
 
   return (
     <ListRow

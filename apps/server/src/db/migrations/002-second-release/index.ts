@@ -1,6 +1,7 @@
 import type { SchemaBuilder } from '../schema-builder';
 import { upgradeDocuments } from './documents';
 import { upgradeMessages } from './messages';
+import { upgradeOrderTerms } from './order-terms';
 import { upgradeOrderTables } from './orders';
 import { createSignInTables } from './sign-in';
 import { upgradePeople } from './people';
@@ -8,6 +9,7 @@ import { upgradePeople } from './people';
 export async function secondRelease(schema: SchemaBuilder): Promise<void> {
   await createSignInTables(schema);
   await upgradeDocuments(schema);
+  await upgradeOrderTerms(schema);
   await upgradeOrderTables(schema);
   await upgradePeople(schema);
   await upgradeMessages(schema);

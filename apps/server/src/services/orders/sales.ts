@@ -1,0 +1,52 @@
+import type { SaleInput } from '@direct-sales/contract';
+import { addPayment, countOf, formatMoney, lineById, orderShortages, partsOf } from '@direct-sales/domain';
+import { place, withProgress, type Order } from '@direct-sales/domain';
+import type { Books, Transaction } from '../../db/books';
+import { iso } from '../../time';
+import { merchantOf } from '../payments/merchant';
+import { assertTotalIs, newPayment, pastTime } from '../payments/paying';
+import { describePayment, withHandOver } from '../payments/settle';
+import { loadFreeUnits } from '../stock/inventory';
+import { startOrder } from './building';
+import { compose } from './composing';
+import type { LateSale } from './follower';
+import { saveOrder } from './save-order';
+import { withShortUnitsOpen } from './ways-out';
+
+/** Units that she promised, and that are not free any more, are ordered for the customer. */
+async function withPromisesKept(books: Books, order: Order, late: LateSale): Promise<Order> {
+  const shortages = orderShortages(order, await loadFreeUnits(books, order.lines.flatMap(partsOf)));
+  for (const { lineId, wanted, available } of shortages) {
+    const { name } = lineById(order, lineId, 'lines');
+    late.notices.push(`${name}: ${countOf(wanted - available, 'unit')} not in stock became open-order.`);
+  }
+  return withShortUnitsOpen(order, shortages);
+}
+
+function checkTotal(seenCents: number | undefined, order: Order, late?: LateSale): void {
+  if (seenCents === undefined || seenCents === order.totalCents) return;
+  if (!late) return assertTotalIs(seenCents, order);
+  late.notices.push(`This sale comes to ${formatMoney(order.totalCents)}, not the ${formatMoney(seenCents)} you saw.`);
+}
+
+/** A whole sale at once. Its order is built in its final state and stored a single time. */
+export async function recordSale(tx: Transaction, input: SaleInput): Promise<{ order: Order; notices: string[] }> {
+  const { soldAt, payments, expectedTotalCents, ...entered } = input;
+  const late: LateSale | undefined = soldAt ? { at: pastTime(tx, soldAt, 'soldAt'), notices: [] } : undefined;
+  const at = iso(late?.at ?? tx.now);
+  const { order: priced, products } = await compose(tx, { ...(await startOrder(tx)), createdAt: at }, entered, late);
+  checkTotal(expectedTotalCents, priced, late);
+
+  let order = place(late && !priced.handOver ? await withPromisesKept(tx, priced, late) : priced, at);
+  // Recording a $0 sale is her confirming it.
+  const tenders =
+    order.totalCents === 0 && payments.length === 0 ? [{ method: 'cash', amountCents: 0 } as const] : payments;
+  for (const tender of tenders) order = addPayment(order, newPayment(order, tender, at), merchantOf(tx));
+  order = withProgress(order, at);
+
+  const steps = order.payments.map(describePayment);
+  if (order.balanceCents > 0) steps.push(`${formatMoney(order.balanceCents)} on account`);
+  const event = `${late ? 'Sale recorded afterwards' : 'Sold'}: ${steps.join(', ')}`;
+  const done = order.handOver ? withHandOver(order, event, at) : { order, event };
+  return { order: await saveOrder(tx, null, done.order, done.event, { products, late }), notices: late?.notices ?? [] };
+}

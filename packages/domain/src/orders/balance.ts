@@ -1,0 +1,34 @@
+import { sumOf } from '../money';
+import { keptOf } from './lines';
+import type { Order, Payment } from './model';
+
+/* An order's money, worked out from its lines, payments and refunds, so that it is right in the middle of a change. */
+
+function paymentsOf(order: Pick<Order, 'payments'>, status: Payment['status']): number {
+  return sumOf(order.payments, (payment) => (payment.status === status ? payment.amountCents : 0));
+}
+
+export function pendingOf(order: Pick<Order, 'payments'>): number {
+  return paymentsOf(order, 'pending');
+}
+
+/** What was paid and not given back. It is negative where she refunded a payment that then bounced. */
+export function keptCents(order: Pick<Order, 'payments' | 'refunds'>): number {
+  return paymentsOf(order, 'succeeded') - sumOf(order.refunds, (refund) => refund.amountCents);
+}
+
+/** What returns have taken off the total. */
+export function returnedOf({ lines, shippingReturned, shippingCents }: Order): number {
+  const goodsCents = sumOf(lines, (line) =>
+    line.returnedQty > 0
+      ? line.netCents + line.taxCents - keptOf(line, line.netCents) - keptOf(line, line.taxCents)
+      : 0,
+  );
+  return goodsCents + (shippingReturned ? shippingCents : 0);
+}
+
+/** What the order still lacks. It is negative while a refund has yet to be made. */
+export function unpaidOf(order: Order): number {
+  const worthCents = order.status === 'cancelled' ? 0 : order.totalCents - returnedOf(order);
+  return worthCents - keptCents(order);
+}
