@@ -170,14 +170,14 @@ describe('the cart link page', () => {
 
   it('R8: neither shows nor changes the contact whose e-mail address is typed', async () => {
     const { shop, url, orders } = await linking({ practice: false });
-    const id = await shop.contact('Stored Name', {
+    const id = await shop.contact('Buyer, Web', {
       email: BUYER.email,
       address: '9 Private Lane',
       phone: '2025550143',
     });
     const before = await shop.call('getContact', { params: { id } });
     const { html } = await shopper.submit(await shopper.open(url), BUYER);
-    expect(html).not.toMatch(/Stored Name|Private Lane|2025550143/);
+    expect(html).not.toMatch(/Buyer, Web|Private Lane|2025550143/);
     expect(await shop.call('getContact', { params: { id } })).toEqual(before);
     expect(await orders()).toMatchObject([
       { contactId: id, address: BUYER.address, note: 'Ordered online by Web Buyer, buyer@example.com' },
