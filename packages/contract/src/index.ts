@@ -4,6 +4,7 @@ export * from './paging';
 export * from './route';
 export * from './routes/accounts';
 export * from './routes/catalog';
+export * from './routes/changes';
 export * from './routes/chat';
 export * from './routes/contacts';
 export * from './routes/coupons';

@@ -1,5 +1,6 @@
 import { accountRoutes } from './routes/accounts';
 import { catalogRoutes } from './routes/catalog';
+import { changeRoutes } from './routes/changes';
 import { chatRoutes } from './routes/chat';
 import { contactRoutes } from './routes/contacts';
 import { couponRoutes } from './routes/coupons';
@@ -21,6 +22,7 @@ import { wholesaleRoutes } from './routes/wholesale';
 export const routes = {
   ...accountRoutes,
   ...catalogRoutes,
+  ...changeRoutes,
   ...chatRoutes,
   ...contactRoutes,
   ...couponRoutes,

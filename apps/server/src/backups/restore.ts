@@ -26,6 +26,7 @@ export function restore({ database, config }: App, file: string): Promise<string
         throw /^SQLITE_(NOTADB|CORRUPT|ERROR)/.test(codeOf(error)) ? unusable : error;
       }
       await migrate(backup);
+      await backup.writer.updateTable('accounts').set({ restoredAt: Date.now() }).execute();
       const replaced = await backUpFor('before-restore', database, config);
       await copyTables(backup, database, keepSignIns);
       return replaced;

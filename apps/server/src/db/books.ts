@@ -1,12 +1,13 @@
 import { dayOf } from '@direct-sales/domain';
 import { sql, type DeleteQueryBuilder, type DeleteResult, type Kysely, type SelectQueryBuilder } from 'kysely';
-import type { Compilable, UpdateQueryBuilder, UpdateResult } from 'kysely';
+import type { Compilable, KyselyPlugin, UpdateQueryBuilder, UpdateResult } from 'kysely';
 import type { App } from '../app';
 import { found, Unauthorized } from '../errors';
 import { describeError } from '../log';
 import { OPERATOR_ID, toAccount, type Account } from './account';
 import { runKept } from './kept-sql';
 import type { Tables } from './tables';
+import { COPIED_TABLES, isCopied, type ChangeRow, type CopiedTable } from './tables/changes';
 
 type AccountTable = { [T in keyof Tables]: Tables[T] extends { accountId: string } ? T : never }[keyof Tables];
 type NewRow<T extends AccountTable> = Omit<Tables[T], 'accountId'>;
@@ -101,7 +102,10 @@ export class Books {
           .returningAll(),
       );
       if (!row) throw new Unauthorized();
-      return work(new Transaction(this, toAccount(row), db, followUps));
+      const tx = new Transaction(this, toAccount(row), db, followUps);
+      const done = await work(tx);
+      await tx.logChanges();
+      return done;
     });
     for (const followUp of followUps) {
       try {
@@ -125,8 +129,13 @@ export class Books {
 
 type FollowUp = () => unknown;
 
-/** One account's books, locked for writing. */
+/** A write to a copied table answers with the keys of its rows, in place of their number. */
+type Written<T, Count> = T extends CopiedTable ? Record<never, never> : Count;
+
+/** One account's books, locked for writing. Whatever it writes to a copied table is entered in `changes`. */
 export class Transaction extends Books {
+  private readonly unlogged: Pick<ChangeRow, 'kind' | 'id'>[] = [];
+
   constructor(
     books: Books,
     account: Account,
@@ -183,16 +192,31 @@ export class Transaction extends Books {
       const shape = `upsert ${table} ${values.length} ${columns.join()} ${key.join()} ${replaced.join()}`;
       await runKept(this.db, shape, ([] as unknown[]).concat(...values), () => build(values));
     }
+    if (isCopied(table)) this.markRows(table, rows);
+    if (this.unlogged.length >= ROWS_PER_STATEMENT) await this.logChanges();
   }
 
-  update<T extends AccountTable>(table: T): UpdateQueryBuilder<Tables, T, T, UpdateResult> {
+  update<T extends AccountTable>(table: T): UpdateQueryBuilder<Tables, T, T, Written<T, UpdateResult>> {
     const query = this.anyTables.updateTable(table as string).where('accountId', '=', this.account.id);
-    return query as unknown as UpdateQueryBuilder<Tables, T, T, UpdateResult>;
+    const marking = isCopied(table) ? query.returning(COPIED_TABLES[table]).withPlugin(this.marker(table)) : query;
+    return marking as unknown as UpdateQueryBuilder<Tables, T, T, Written<T, UpdateResult>>;
   }
 
-  delete<T extends AccountTable>(table: T): DeleteQueryBuilder<Tables, T, DeleteResult> {
+  delete<T extends AccountTable>(table: T): DeleteQueryBuilder<Tables, T, Written<T, DeleteResult>> {
     const query = this.anyTables.deleteFrom(table as string).where('accountId', '=', this.account.id);
-    return query as unknown as DeleteQueryBuilder<Tables, T, DeleteResult>;
+    const marking = isCopied(table) ? query.returning(COPIED_TABLES[table]).withPlugin(this.marker(table)) : query;
+    return marking as unknown as DeleteQueryBuilder<Tables, T, Written<T, DeleteResult>>;
+  }
+
+  /** For a record that looks different to her although its row was not written. */
+  markChanged(kind: CopiedTable, id: string): void {
+    this.unlogged.push({ kind, id });
+  }
+
+  async logChanges(): Promise<void> {
+    const { revision } = this.account;
+    const rows = new Map(this.unlogged.splice(0).map(({ id, kind }) => [`${kind} ${id}`, { id, kind, revision }]));
+    await this.upsert('changes', ['id', 'kind'], [...rows.values()]);
   }
 
   async updateAccount(change: Partial<Omit<Account, 'id' | 'revision'>>): Promise<void> {
@@ -205,6 +229,20 @@ export class Transaction extends Books {
       this.db.updateTable('accounts').set(row).where('id', '=', id),
     );
     this.account = { ...this.account, ...change };
+  }
+
+  private markRows(table: CopiedTable, rows: readonly object[]): void {
+    for (const row of rows) this.markChanged(table, (row as Record<'id' | 'productId', string>)[COPIED_TABLES[table]]);
+  }
+
+  private marker(table: CopiedTable): KyselyPlugin {
+    return {
+      transformQuery: ({ node }) => node,
+      transformResult: async ({ result }) => {
+        this.markRows(table, result.rows);
+        return result;
+      },
+    };
   }
 }
 

@@ -1,6 +1,7 @@
 import type { Routes } from '@direct-sales/contract';
 import { accountHandlers } from './accounts';
 import { catalogHandlers } from './catalog';
+import { changeHandlers } from './changes';
 import { chatHandlers } from './chat';
 import { contactHandlers } from './contacts';
 import { couponHandlers } from './coupons';
@@ -22,6 +23,7 @@ import type { Handlers } from './handler';
 export const handlers: Handlers<Routes> = {
   ...accountHandlers,
   ...catalogHandlers,
+  ...changeHandlers,
   ...chatHandlers,
   ...contactHandlers,
   ...couponHandlers,

@@ -10,7 +10,7 @@ export const MAX_CONTACTS_AT_ONCE = 1000;
 export const contactStatusSchema = z.enum(['lead', 'customer', 'host', 'inactive']);
 export type ContactStatus = z.infer<typeof contactStatusSchema>;
 
-const contactSchema = z
+export const contactSchema = z
   .object({
     id: z.string(),
     name: z.string(),

@@ -4,7 +4,7 @@ import { flagField, idField, optionalText, timeField, unitsField, wholeNumber } 
 import { pageOf, pageQuery, searchQuery } from '../paging';
 import { defineRoutes } from '../route';
 
-const inventoryItemSchema = z
+export const inventoryItemSchema = z
   .object({
     productId: z.string(),
     source: productSourceSchema,

@@ -72,7 +72,7 @@ const bookingSchema = partySummarySchema.pick({
   hostNames: true,
 });
 
-const partySchema = partySummarySchema
+export const partySchema = partySummarySchema
   .extend({
     hosts: z.array(hostSchema),
     owedItems: z.array(owedItemSchema),

@@ -12,6 +12,8 @@ export interface AccountRow {
   merchantStatus: MerchantStatus;
   merchantAccountId: string | null;
   revision: number;
+  /** When a restore last set `revision` back. */
+  restoredAt: number | null;
   lastOrderNumber: number;
   createdAt: number;
   expiresAt: number | null;

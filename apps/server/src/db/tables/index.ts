@@ -4,6 +4,7 @@ import type { OrderTables } from './orders';
 import type { PartyTables } from './parties';
 import type { MessageTables } from './messages';
 import type { InvoiceTables } from './invoices';
+import type { ChangeTables } from './changes';
 import type { ChatTables } from './chat';
 import type { FileTables } from './files';
 import type { OperationTables } from './operations';
@@ -15,6 +16,7 @@ export type Tables = AccountTables &
   PartyTables &
   MessageTables &
   InvoiceTables &
+  ChangeTables &
   ChatTables &
   FileTables &
   OperationTables;

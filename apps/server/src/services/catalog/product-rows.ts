@@ -68,3 +68,11 @@ export async function findProductsByKey(books: Books, matchKeys: Iterable<string
 export async function loadProduct(books: Books, id: string): Promise<Product> {
   return found((await findProducts(books, [id])).get(id), 'product');
 }
+
+/** Those of some products that her catalog lists: a shared one is hidden by one of hers with the same SKU. */
+export async function findListedProducts(books: Books, ids: Iterable<string>): Promise<Product[]> {
+  const products = [...(await findProducts(books, ids)).values()];
+  const sharedKeys = products.filter(({ shared }) => shared).map(matchKeyOf);
+  const taken = new Set((await books.find('products', 'matchKey', sharedKeys)).map(({ matchKey }) => matchKey));
+  return products.filter((product) => !product.shared || !taken.has(matchKeyOf(product)));
+}

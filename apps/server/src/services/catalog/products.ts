@@ -1,6 +1,7 @@
 import type { ProductChange, ProductInput } from '@direct-sales/contract';
 import { Conflict, InvalidInput, moveStock, Refusal, type Product } from '@direct-sales/domain';
 import { sql } from 'kysely';
+import { OPERATOR_ID } from '../../db/account';
 import type { Books, Transaction } from '../../db/books';
 import { found } from '../../errors';
 import { newId } from '../../ids';
@@ -12,6 +13,11 @@ import { findProducts, findProductsByKey, loadProduct, matchKeyOf, toProduct, to
 
 interface Stocking extends Pick<ShelfOptions, 'move'> {
   change(shelves: Shelves): unknown;
+}
+
+/** A shared product is hidden or shown again when one of hers takes or gives up its SKU. */
+async function markSharedTwins(tx: Transaction, matchKeys: string[]): Promise<void> {
+  for (const { id } of await tx.find('products', 'matchKey', matchKeys, [OPERATOR_ID])) tx.markChanged('products', id);
 }
 
 /**
@@ -34,6 +40,13 @@ export async function storeProducts(
     ),
   );
   if (tx.isOperator) return;
+  await markSharedTwins(
+    tx,
+    changes.flatMap(({ before, after }) => {
+      const keys = (before ? [before, after] : [after]).map(matchKeyOf);
+      return keys[0] === keys[1] ? [] : keys;
+    }),
+  );
   const stocked = changes.filter(({ after }) => after.source !== 'bundle');
   const products = new Map(stocked.map(({ after }) => [after.id, after]));
   const newIds = new Set(stocked.filter(({ before }) => !before).map(({ after }) => after.id));
@@ -121,6 +134,7 @@ export async function deleteProduct(tx: Transaction, id: string): Promise<void> 
   const product = await loadOwnProduct(tx, id);
   await assertUnused(tx, product);
   await removeUpload(tx, product.imageUrl);
+  await markSharedTwins(tx, [matchKeyOf(product)]);
 
   if (await tx.selectShared('products').select('id').where('id', '=', id).executeTakeFirst()) {
     // The shared product that hers was hiding shows again, with her stock.

@@ -53,6 +53,10 @@ export async function loadCoupon(books: Books, id: string): Promise<Coupon> {
   return found(coupon, 'coupon');
 }
 
+export async function findCoupons(books: Books, ids: string[]): Promise<Coupon[]> {
+  return (await books.find('coupons', 'id', ids, [books.account.id, OPERATOR_ID])).map(toCoupon);
+}
+
 async function loadOwnCoupon(books: Books, id: string): Promise<Coupon> {
   const coupon = await loadCoupon(books, id);
   if (coupon.shared) throw new Conflict('sharedCoupon', 'This coupon comes from the company, so you cannot change it.');

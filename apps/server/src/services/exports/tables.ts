@@ -3,8 +3,8 @@ import type { Books } from '../../db/books';
 import type { Sort } from '../../db/paging';
 import { pagesOf } from './pages';
 
-/** Sign-ins, the answers kept for retries, files waiting to be imported, and uploads' bytes, which go in as files. */
-const NOT_HER_RECORDS = ['sessions', 'idempotencyKeys', 'imports', 'uploadChunks'];
+/** Sign-ins, what is kept for retries and for phones' copies, files waiting to be imported, and uploads' bytes, which go in as files. */
+const NOT_HER_RECORDS = ['sessions', 'idempotencyKeys', 'changes', 'imports', 'uploadChunks'];
 const SECRET_COLUMN = /hash|secret|token|password/i;
 
 export interface AccountTable {

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Books, Transaction } from '../../db/books';
 import { mapPage, readPage } from '../../db/paging';
 import { matches } from '../../db/search';
-import { NotFound } from '../../errors';
+import { found } from '../../errors';
 import { iso } from '../../time';
 import { loadProduct } from '../catalog/product-rows';
 import { changeShelves } from './shelves';
@@ -59,11 +59,16 @@ export async function listInventory(books: Books, query: InventoryQuery): Promis
 }
 
 /** A shared product that she has never stocked is an item too, with nothing on the shelf. */
+export async function inventoryItemsOf(books: Books, products: Product[]): Promise<InventoryItem[]> {
+  const ids = products.map(({ id }) => id);
+  const stored = byProduct(await books.find('stock', 'productId', ids));
+  const empty = { ...EMPTY_STOCK, updatedAt: books.account.createdAt };
+  return products.map((product) => toItem({ ...product, ...(stored.get(product.id) ?? empty), productId: product.id }));
+}
+
 export async function loadInventoryItem(books: Books, productId: string): Promise<InventoryItem> {
   const product = await loadProduct(books, productId);
-  if (product.source === 'bundle') throw new NotFound('inventory item');
-  const [stock] = await books.find('stock', 'productId', [productId]);
-  return toItem({ ...product, ...(stock ?? { ...EMPTY_STOCK, productId, updatedAt: books.now }) });
+  return found((await inventoryItemsOf(books, product.source === 'bundle' ? [] : [product]))[0], 'inventory item');
 }
 
 /** A look-up of the units that are free to sell, for some products. */

@@ -1,4 +1,5 @@
 import type { SchemaBuilder } from '../schema-builder';
+import { createChangeLog } from './changes';
 import { upgradeDocuments } from './documents';
 import { upgradeMessages } from './messages';
 import { upgradeOrderTerms } from './order-terms';
@@ -12,5 +13,6 @@ export async function secondRelease(schema: SchemaBuilder): Promise<void> {
   await upgradeOrderTerms(schema);
   await upgradeOrderTables(schema);
   await upgradePeople(schema);
+  await createChangeLog(schema);
   await upgradeMessages(schema);
 }
