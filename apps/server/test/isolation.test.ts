@@ -12,6 +12,12 @@ const server = useServer();
 const guarded = (Object.keys(routes) as RouteName[]).filter((name) => !(routes[name] as Route).open);
 const ID = /^[\da-f]{8}-[\da-f]{4}-7/;
 
+/** These need a mail server, or an account with no merchant yet. */
+const REFUSED_HERE: Partial<Record<RouteName, number[]>> = {
+  requestEmailConfirmation: [409],
+  applyForMerchant: [200, 409],
+};
+
 /** Every row of an account, in every table that has any, less what merely using the API changes. */
 async function rowsOf({ user }: Shop): Promise<Record<string, unknown[]>> {
   const { reader } = server.app.database;
@@ -48,8 +54,7 @@ describe.each(guarded)('%s', (name) => {
 
     const answer = await other.send(name, own);
     const text = await answer.text();
-    // These need a mail server, or an account with no merchant yet.
-    if (!['requestEmailConfirmation', 'applyForMerchant'].includes(name)) expect(answer.ok, text).toBe(true);
+    expect(REFUSED_HERE[name] ?? [200, 204], text).toContain(answer.status);
     const kept = text + JSON.stringify(await rowsOf(other));
     expect(theirIds.filter((id) => kept.includes(id))).toEqual([]);
     expect(await rowsOf(owner)).toEqual(before);
@@ -58,13 +63,16 @@ describe.each(guarded)('%s', (name) => {
 
 test('lists, reports and exports show nothing of another account that has used every route', async () => {
   const owner = await openShop(server, { practice: true });
-  for (const name of guarded.filter((each) => !ONCE_PER_ACCOUNT.includes(each)))
-    await owner.send(name, await sampleRequest(name, owner));
+  for (const name of guarded.filter((each) => !ONCE_PER_ACCOUNT.includes(each))) {
+    const { status } = await owner.send(name, await sampleRequest(name, owner));
+    expect(REFUSED_HERE[name] ?? [200, 204], name).toContain(status);
+  }
 
   const other = await openShop(server, { practice: true });
   for (const name of guarded.filter((each) => routes[each].method === 'GET' && !routes[each].path.includes(':'))) {
-    const text = await (await other.send(name)).text();
-    expect(text, name).not.toMatch(/Test Customer|Item |Spring Party|Visitor|Billed/);
+    const answer = await other.send(name);
+    expect(answer.status, name).toBe(200);
+    expect(await answer.text(), name).not.toMatch(/Test Customer|Item |Spring Party|Visitor|Billed/);
   }
 
   expect(Object.keys(await rowsOf(owner))).toEqual(

@@ -1,6 +1,5 @@
 import { expect, test, vi } from 'vitest';
 import { openBooks, type Transaction } from '../src/db/books';
-import { runKept } from '../src/db/kept-sql';
 import { createContact } from '../src/services/contacts/contacts';
 import { useServer } from './support/server';
 import { openShop } from './support/shop';
@@ -53,11 +52,15 @@ test('more commands than share one commit all run, in their order, past those th
   expect((await openBooks(server.app, shop.user.id)).account.lastOrderNumber).toBe(50);
 });
 
-test('a kept query is built once and takes new values, and is refused if they are not its own', async () => {
-  const { reader } = server.app.database;
-  const build = vi.fn((id: string) => reader.selectFrom('accounts').select('id').where('id', '=', id));
-  const find = (id: string) => runKept(reader, 'an account', [id], () => build(id));
-  expect([await find('nobody'), await find('operator')]).toEqual([[], [{ id: 'operator' }]]);
-  expect(build).toHaveBeenCalledOnce();
-  await expect(runKept(reader, 'a slip', ['one'], () => build('another'))).rejects.toThrow('a slip');
+test('a write fails where it is made, and says how many rows it changed', async () => {
+  const shop = await openShop(server);
+  const books = await openBooks(server.app, shop.user.id);
+  const session = { tokenHash: 'again', lastUsedAt: 0 };
+  await books.transact(async (tx) => {
+    await tx.insert('sessions', [session]);
+    expect((await tx.update('sessions').set({ lastUsedAt: 1 }).executeTakeFirst()).numUpdatedRows).toBe(2n);
+  });
+  const next = vi.fn();
+  await expect(books.transact((tx) => tx.insert('sessions', [session]).then(next))).rejects.toThrow(/unique/i);
+  expect(next).not.toHaveBeenCalled();
 });

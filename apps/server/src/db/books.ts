@@ -1,11 +1,10 @@
 import { dayOf } from '@direct-sales/domain';
 import { sql, type DeleteQueryBuilder, type DeleteResult, type Kysely, type SelectQueryBuilder } from 'kysely';
-import type { Compilable, KyselyPlugin, UpdateQueryBuilder, UpdateResult } from 'kysely';
+import type { KyselyPlugin, UpdateQueryBuilder, UpdateResult } from 'kysely';
 import type { App } from '../app';
 import { found, Unauthorized } from '../errors';
 import { describeError } from '../log';
 import { OPERATOR_ID, toAccount, type Account } from './account';
-import { runKept } from './kept-sql';
 import type { Tables } from './tables';
 import { COPIED_TABLES, isCopied, type ChangeRow, type CopiedTable } from './tables/changes';
 
@@ -67,7 +66,7 @@ export class Books {
     return this.selectOwnedBy(table, [this.account.id, OPERATOR_ID]);
   }
 
-  /** The whole rows whose `column` is one of `values`: hers, or those of `owners`. The quickest way to read by key. */
+  /** The whole rows whose `column` is one of `values`: hers, or those of `owners`. */
   async find<T extends AccountTable>(
     table: T,
     column: keyof Tables[T] & string,
@@ -75,14 +74,12 @@ export class Books {
     owners = [this.account.id],
   ): Promise<Tables[T][]> {
     if (values.length === 0) return [];
-    const shape = `find ${table} ${owners.length} ${column} ${values.length}`;
-    const rows = await runKept(this.db, shape, [...owners, ...values], () =>
-      this.anyTables
-        .selectFrom(table as string)
-        .selectAll()
-        .where('accountId', 'in', owners)
-        .where(sql.ref(column), 'in', values),
-    );
+    const rows = await this.anyTables
+      .selectFrom(table as string)
+      .selectAll()
+      .where('accountId', 'in', owners)
+      .where(sql.ref(column), 'in', values)
+      .execute();
     return rows as unknown as Tables[T][];
   }
 
@@ -94,13 +91,11 @@ export class Books {
     const followUps: FollowUp[] = [];
     const { id } = this.account;
     const result = await this.app.database.transact(id, async (db) => {
-      const [row] = await runKept(db, 'lock account', [id], () =>
-        db
-          .updateTable('accounts')
-          .set({ revision: sql`revision + 1` })
-          .where('id', '=', id)
-          .returningAll(),
-      );
+      const lock = db
+        .updateTable('accounts')
+        .set({ revision: sql`revision + 1` })
+        .where('id', '=', id);
+      const row = await lock.returningAll().executeTakeFirst();
       if (!row) throw new Unauthorized();
       const tx = new Transaction(this, toAccount(row), db, followUps);
       const done = await work(tx);
@@ -175,22 +170,15 @@ export class Transaction extends Books {
     changed?: readonly string[],
   ): Promise<void> {
     const keyColumns: string[] = ['accountId', ...key];
-    const columns = Object.keys(rows[0] ?? {}).filter((column) => column !== 'accountId');
-    const replaced = key.length > 0 ? (changed ?? columns).filter((column) => !keyColumns.includes(column)) : [];
-    const build = (values: unknown[][]): Compilable => {
-      const names = ['accountId', ...columns];
-      const records = values.map((row) => Object.fromEntries(names.map((column, index) => [column, row[index]])));
-      const query = this.anyTables.insertInto(table as string).values(records);
-      if (key.length === 0) return query;
-      const updates = Object.fromEntries(replaced.map((column) => [column, sql.raw(`excluded."${column}"`)]));
-      return query.onConflict((conflict) => conflict.columns(keyColumns).doUpdateSet(updates));
-    };
+    const replaced = (changed ?? Object.keys(rows[0] ?? {})).filter((column) => !keyColumns.includes(column));
+    const updates = Object.fromEntries(replaced.map((column) => [column, sql.ref(`excluded.${column}`)]));
     for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-      const values = rows
+      const batch = rows
         .slice(start, start + ROWS_PER_STATEMENT)
-        .map((row) => [this.account.id, ...columns.map((column) => row[column as keyof NewRow<T>] ?? null)]);
-      const shape = `upsert ${table} ${values.length} ${columns.join()} ${key.join()} ${replaced.join()}`;
-      await runKept(this.db, shape, ([] as unknown[]).concat(...values), () => build(values));
+        .map((row) => ({ ...row, accountId: this.account.id }));
+      const query = this.anyTables.insertInto(table as string).values(batch);
+      if (key.length === 0) await query.execute();
+      else await query.onConflict((conflict) => conflict.columns(keyColumns).doUpdateSet(updates)).execute();
     }
     if (isCopied(table)) this.markRows(table, rows);
     if (this.unlogged.length >= ROWS_PER_STATEMENT) await this.logChanges();
@@ -223,11 +211,7 @@ export class Transaction extends Books {
     const { id } = this.account;
     const { settings, cart, ...plain } = change;
     const row = { ...plain, settings: settings && JSON.stringify(settings), cart: cart && JSON.stringify(cart) };
-    const given = Object.entries(row).filter(([, value]) => value !== undefined);
-    const shape = `update account ${given.map(([column]) => column).join()}`;
-    await runKept(this.db, shape, [...given.map(([, value]) => value), id], () =>
-      this.db.updateTable('accounts').set(row).where('id', '=', id),
-    );
+    await this.db.updateTable('accounts').set(row).where('id', '=', id).execute();
     this.account = { ...this.account, ...change };
   }
 

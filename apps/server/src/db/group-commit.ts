@@ -24,7 +24,6 @@ async function runAmongOthers(db: Kysely<Tables>, { work }: Command): Promise<Ou
   await db.executeQuery(SAVEPOINT);
   try {
     const value = await work(db);
-    // A pipelined write's failure shows here at the latest.
     await db.executeQuery(RELEASE);
     return { status: 'fulfilled', value };
   } catch (reason) {

@@ -1,10 +1,9 @@
-import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'winston';
 import { describeError } from '../log';
 import type { Database } from './database';
 import { groupCommits } from './group-commit';
-import { pipelined } from './postgres-client';
 import type { Tables } from './tables';
 
 function createPool(url: string, log: Logger): pg.Pool {
@@ -12,16 +11,13 @@ function createPool(url: string, log: Logger): pg.Pool {
   const types = new pg.TypeOverrides();
   for (const type of [pg.types.builtins.INT8, pg.types.builtins.NUMERIC]) types.setTypeParser(type, Number);
 
-  const pool = new pg.Pool({ connectionString: url, types, pipeline: true, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10_000 });
   // Without these handlers a dropped connection ends the process.
   const report = (error: Error) => log.warn('Lost a database connection', describeError(error));
   return pool.on('error', () => undefined).on('connect', (client) => client.on('error', report));
 }
 
-function over(pool: pg.Pool): Kysely<Tables> {
-  const connect = async (): Promise<PostgresPoolClient> => pipelined(await pool.connect());
-  return new Kysely({ dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }) });
-}
+const over = (pool: pg.Pool): Kysely<Tables> => new Kysely({ dialect: new PostgresDialect({ pool }) });
 
 /** Readers have a pool of their own, so that writers who queue for an account's lock cannot starve them. */
 export function openPostgres(url: string, log: Logger): Database {

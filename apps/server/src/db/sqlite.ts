@@ -10,34 +10,13 @@ const KEPT_STATEMENTS = 400;
 const LONGEST_KEPT_SQL = 8000;
 const WRITER_CACHE_KB = 2000;
 
-/** The driver builds a row's object across the native boundary, name by name; from an array it takes half the time. */
-function withQuickRows(statement: BetterSqlite.Statement): SqliteStatement {
-  if (!statement.reader) return statement;
-  const names = statement.columns().map(({ name }) => name);
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
-  const toRow = (values: unknown): object => {
-    const row: Record<string, unknown> = { ...blank };
-    names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
-    return row;
-  };
-  statement.raw();
-  return {
-    reader: true,
-    run: (parameters) => statement.run(parameters),
-    all: (parameters) => statement.all(parameters).map(toRow),
-    *iterate(parameters) {
-      for (const values of statement.iterate(parameters)) yield toRow(values);
-    },
-  };
-}
-
 function connect(connection: BetterSqlite.Database): Kysely<Tables> {
   for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON']) connection.pragma(pragma);
 
-  // Kysely prepares every query anew, which costs more than running most of them.
+  // Kysely prepares every query anew, which adds about a sixth to the processor time of a request.
   const statements = new Map<string, SqliteStatement>();
   const prepare = (sql: string): SqliteStatement => {
-    const statement = statements.get(sql) ?? withQuickRows(connection.prepare(sql));
+    const statement = statements.get(sql) ?? connection.prepare(sql);
     if (statements.size >= KEPT_STATEMENTS) statements.clear();
     if (sql.length <= LONGEST_KEPT_SQL) statements.set(sql, statement);
     return statement;

@@ -1,7 +1,6 @@
 import type { App } from '../../app';
 import { toAccount } from '../../db/account';
 import { Books, type Transaction } from '../../db/books';
-import { runKept } from '../../db/kept-sql';
 import { Unauthorized } from '../../errors';
 import { digest, newSecret } from '../../ids';
 import { DAY, MINUTE } from '../../time';
@@ -35,15 +34,13 @@ export async function authenticate(
   origin: string,
 ): Promise<{ books: Books; tokenHash: string }> {
   const tokenHash = digest(token);
-  const { reader } = app.database;
-  const [row] = await runKept(reader, 'authenticate', [tokenHash], () =>
-    reader
-      .selectFrom('sessions')
-      .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
-      .selectAll('accounts')
-      .select('sessions.lastUsedAt')
-      .where('tokenHash', '=', tokenHash),
-  );
+  const row = await app.database.reader
+    .selectFrom('sessions')
+    .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
+    .selectAll('accounts')
+    .select('sessions.lastUsedAt')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
   const now = Date.now();
   if (!row || now - row.lastUsedAt > LIFETIME) throw await refusalOf(app, tokenHash);
   if (now > (row.expiresAt ?? now)) throw new Unauthorized(FAREWELLS.accountDeleted, 'accountDeleted');
