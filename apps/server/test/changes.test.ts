@@ -31,7 +31,7 @@ class Copy {
     const changes = await this.shop.call('listChanges', { query: { since: this.since, limit } });
     for (const kind of KINDS) {
       this.held[kind] = { ...(changes.reset ? {} : this.held[kind]), ...byKey(changes[kind]) };
-      for (const id of changes.removed[kind]) delete this.held[kind][id];
+      for (const id of changes.removed[kind]) Reflect.deleteProperty(this.held[kind], id);
     }
     this.settings = changes.settings ?? this.settings;
     this.since = changes.cursor;
@@ -89,13 +89,19 @@ test('a copy that takes a few changes at a time, between any writes, ends equal 
       shop.send('addHostCredit', { body: { contactId: one(contacts, n).id, amountCents: n + 1, reason: 'Thanks' } }),
     async () =>
       coupons.push((await shop.call('createCoupon', { body: { code: `C${coupons.length}`, scope: 'bogo' } })).id),
+    (n) => shop.send('deleteContact', { params: one(contacts, n) }),
+    (n) => shop.send('mergeContacts', { params: one(contacts, n), body: { contactId: one(contacts, n + 1).id } }),
     (n) => shop.send('deleteCoupon', { params: one(coupons, n) }),
-    async (n) => parties.push((await shop.call('createParty', { body: partyBody([one(contacts, n).id]) })).id),
+    async (n) => {
+      contacts.push(await shop.contact(`Host ${n}`));
+      parties.push((await shop.call('createParty', { body: partyBody(contacts.slice(-1)) })).id);
+    },
     (n) => shop.send(n % 2 ? 'completeParty' : 'deleteParty', { params: one(parties, n) }),
     (n) => shop.send('updateSettings', { body: { taxPercent: n % 10 } }),
     async (n) => {
       const lines = [{ productId: await shop.product({ qty: 3 }), qty: 1 }];
-      await shop.sell(lines, { contactId: one(contacts, n).id, partyId: (await copy.page(1)).parties[0]?.id });
+      const [party] = (await shop.call('listParties', { query: { open: true } })).items;
+      await shop.sell(lines, { newContact: { name: `Buyer ${n}` }, partyId: party?.id });
     },
     (n) => copy.page(1 + (n % 3)),
     (n) => copy.expectToCatchUp(2 + (n % 9)),
@@ -138,9 +144,12 @@ test('the shared catalog and coupons are in her copy, except while a product of 
   };
   const early = await shop.product({ sku: 'A', name: 'Her A' });
   await importSharedCatalog(server.app, priceList('A,Shared A,10', 'B,Shared B,10'));
-  await importSharedCoupons(server.app, { filename: 'coupons.csv', bytes: Buffer.from('Code,Discount\nALL,10%') });
+  await importSharedCoupons(server.app, {
+    filename: 'coupons.csv',
+    bytes: Buffer.from('Code,Discount,SKUs\nALL,10%,A'),
+  });
   expect(await names()).toEqual(['Her A', 'Shared B']);
-  expect(Object.values(copy.held.coupons!)).toMatchObject([{ code: 'ALL', shared: true }]);
+  expect(Object.values(copy.held.coupons!)).toMatchObject([{ code: 'ALL', productIds: [expect.any(String), early] }]);
 
   const late = await shop.product({ sku: 'B', name: 'Her B', qty: 2 });
   await shop.call('updateProduct', { params: { id: early }, body: { sku: 'Z' } });

@@ -36,7 +36,9 @@ const changesSchema = z.object({
   stock: z.array(stockLevelSchema).describe('Every product but a bundle has one'),
   contacts: z.array(contactSchema),
   coupons: z.array(couponSchema),
-  parties: z.array(partySchema).describe('Open ones. A party is not sent again merely because its start has come'),
+  parties: z
+    .array(partySchema)
+    .describe('Open ones. One is sent when it or a host changes, and not for the time or for a party booked at it'),
   settings: userSchema.nullable().describe('Null if unchanged'),
   removed: z
     .object({ products: ids, stock: ids, contacts: ids, coupons: ids, parties: ids })

@@ -15,9 +15,12 @@ interface Stocking extends Pick<ShelfOptions, 'move'> {
   change(shelves: Shelves): unknown;
 }
 
-/** A shared product is hidden or shown again when one of hers takes or gives up its SKU. */
+/** When a product of hers takes or gives up a shared one's SKU, that hides or shows it, and moves its coupons. */
 async function markSharedTwins(tx: Transaction, matchKeys: string[]): Promise<void> {
-  for (const { id } of await tx.find('products', 'matchKey', matchKeys, [OPERATOR_ID])) tx.markChanged('products', id);
+  const twins = await tx.find('products', 'matchKey', matchKeys, [OPERATOR_ID]);
+  if (twins.length === 0) return;
+  for (const { id } of twins) tx.markChanged('products', id);
+  for (const { id } of await tx.selectShared('coupons').select('id').execute()) tx.markChanged('coupons', id);
 }
 
 /**

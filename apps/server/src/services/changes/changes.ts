@@ -7,8 +7,8 @@ import type { ChangeRow, CopiedTable } from '../../db/tables/changes';
 import { userOf } from '../accounts/accounts';
 import { findComponents, wholesaleCentsOf } from '../catalog/bundles';
 import { findListedProducts } from '../catalog/product-rows';
-import { toContact } from '../contacts/contacts';
-import { findCoupons } from '../coupons/coupons';
+import { toContact } from '../contacts/contact-rows';
+import { findCouponsById } from '../coupons/coupons';
 import { inBatches } from '../imports/batches';
 import { IS_OPEN, toPartyRecord } from '../parties/party-rows';
 import { describeParty } from '../parties/reading';
@@ -70,8 +70,9 @@ async function recordsOf(books: Books, entries: Entry[]): Promise<Pick<Changes, 
     books,
     listed.filter(({ source }) => source !== 'bundle'),
   );
-  const contacts = (await books.find('contacts', 'id', [...idsOf('contacts')])).map(toContact);
-  const coupons = await findCoupons(books, [...idsOf('coupons')]);
+  const people = await books.find('contacts', 'id', [...idsOf('contacts')]);
+  const contacts = people.filter(({ deletedAt }) => deletedAt === null).map(toContact);
+  const coupons = await findCouponsById(books, [...idsOf('coupons')]);
   const parties = await openPartiesAmong(books, idsOf('parties'), idsOf('contacts'));
   const goneProducts = missing('products', products);
   return {

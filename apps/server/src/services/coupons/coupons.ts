@@ -48,13 +48,12 @@ export async function listCoupons(
   return { ...page, items: await toCoupons(books, page.items) };
 }
 
-export async function loadCoupon(books: Books, id: string): Promise<Coupon> {
-  const [coupon] = await toCoupons(books, await books.find('coupons', 'id', [id], [books.account.id, OPERATOR_ID]));
-  return found(coupon, 'coupon');
+export async function findCouponsById(books: Books, ids: string[]): Promise<Coupon[]> {
+  return toCoupons(books, await books.find('coupons', 'id', ids, [books.account.id, OPERATOR_ID]));
 }
 
-export async function findCoupons(books: Books, ids: string[]): Promise<Coupon[]> {
-  return (await books.find('coupons', 'id', ids, [books.account.id, OPERATOR_ID])).map(toCoupon);
+export async function loadCoupon(books: Books, id: string): Promise<Coupon> {
+  return found((await findCouponsById(books, [id]))[0], 'coupon');
 }
 
 async function loadOwnCoupon(books: Books, id: string): Promise<Coupon> {
