@@ -1,11 +1,22 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
 import { ROOT } from './run.js';
 import { whenChanged } from './when-changed.js';
 
 /** The libraries written as CommonJS call `require`, which a module does not have. */
 const REQUIRE =
   "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);";
+
+/** The documents use 1.5 MB of DejaVu's 12, so the package takes those files along and leaves the rest. */
+function copyFonts(outdir) {
+  for (const file of ['ttf/DejaVuSans.ttf', 'ttf/DejaVuSans-Bold.ttf', 'LICENSE']) {
+    cpSync(join(ROOT, 'node_modules/dejavu-fonts-ttf', file), join(outdir, 'dejavu', basename(file)));
+  }
+  writeFileSync(
+    join(outdir, 'package.json'),
+    JSON.stringify({ type: 'module', imports: { '#dejavu/*': './dejavu/*' } }),
+  );
+}
 
 /**
  * One bundle starts several times sooner than thousands of files. What is imported lazily gets a file of its own.
@@ -28,5 +39,6 @@ export function buildServer() {
       banner: { js: REQUIRE },
       logLevel: 'warning',
     });
+    copyFonts(outdir);
   });
 }

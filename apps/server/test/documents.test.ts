@@ -1,3 +1,4 @@
+import { execFileSync, spawnSync } from 'node:child_process';
 import { orderSheet, orderSheetText } from '@direct-sales/domain';
 import { expect, test, vi } from 'vitest';
 import { drawPdf } from '../src/services/documents/pdf';
@@ -7,6 +8,7 @@ import { openShop, type Shop } from './support/shop';
 vi.mock(import('../src/services/documents/pdf'), { spy: true });
 
 const server = useServer();
+const HAS_POPPLER = !spawnSync('pdftotext', ['-v']).error;
 
 /** Fetches a PDF, and gives its page count and what was drawn on it, a row or a figure to a line. */
 async function print(shop: Shop, route: 'getReceiptPdf' | 'getPackingListPdf' | 'getOrderSheetPdf', id: string) {
@@ -17,7 +19,7 @@ async function print(shop: Shop, route: 'getReceiptPdf' | 'getPackingListPdf' | 
     if (block.kind === 'figures') return block.figures.map(({ label, value }) => `${label} ${value}`);
     return [block.heading ?? [], block.rows.map((row) => row.join('|'))].flat();
   });
-  return { ...paper, lines, pages: bytes.toString('latin1').match(/\/Type \/Page\n/g)?.length };
+  return { ...paper, lines, bytes, pages: bytes.toString('latin1').match(/\/Type \/Page\n/g)?.length };
 }
 
 test('a receipt explains every cent, with its payments and returns', async () => {
@@ -91,6 +93,26 @@ test('a long order flows over pages', async () => {
   const order = await shop.sell(Array.from({ length: 60 }, () => ({ productId, qty: 1 })));
   expect((await print(shop, 'getReceiptPdf', order.id)).pages).toBe(5);
 });
+
+// Poppler reads the PDF as a viewer does, and a character that was printed as an empty box does not come back.
+test.skipIf(!HAS_POPPLER && !process.env.CI)(
+  'Chinese, Korean and Hindi names are printed, in a small file',
+  async () => {
+    const shop = await openShop(server);
+    const names = ['王小明', '陳美玲', '김가은', '똠방각하', 'कमला देवी'];
+    const productId = await shop.product({ name: 'Rose 玫瑰 장미 गुलाब '.repeat(8), qty: 70 });
+    const order = await shop.sell(
+      Array.from({ length: 20 }, () => ({ productId, qty: 1 })),
+      { contactId: await shop.contact(names.join(' ')) },
+    );
+    const { bytes } = await print(shop, 'getReceiptPdf', order.id);
+    const text = execFileSync('pdftotext', ['-raw', '-', '-'], { input: bytes, encoding: 'utf8' });
+    for (const name of names) expect(text).toContain(name);
+    expect(text.match(/玫/g)).toHaveLength(8 * 20);
+    expect(text.match(/Page .*/g)).toEqual(['Page 1, continued on the next', 'Page 2 of 2']);
+    expect(bytes.length).toBeLessThan(80_000);
+  },
+);
 
 test('S5: the order sheet has a row per corporate product and address', async () => {
   const shop = await openShop(server, { practice: true });

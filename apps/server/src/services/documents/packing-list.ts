@@ -14,13 +14,23 @@ const COLUMNS: Column[] = [
   { title: 'To deliver', width: 52, align: 'right' },
 ];
 
+const PARTS_AT_ONCE = 500;
+
+/** A few at a time, since whole products are large and an order can have thousands of parts. */
+async function namesOfParts(books: Books, lines: OrderLine[]): Promise<Map<string, { sku: string; name: string }>> {
+  const ids = [...new Set(lines.flatMap((line) => line.components.map(({ productId }) => productId)))];
+  const names = new Map<string, { sku: string; name: string }>();
+  while (ids.length > 0) {
+    for (const [id, { sku, name }] of await findProducts(books, ids.splice(0, PARTS_AT_ONCE)))
+      names.set(id, { sku, name });
+  }
+  return names;
+}
+
 export async function packingListPdf(books: Books, id: string): Promise<Download> {
   const order = await loadOrderOfKind(books, id, 'customer');
   const lines = order.lines.filter((line) => line.withdrawnQty < line.qty);
-  const parts = await findProducts(
-    books,
-    lines.flatMap((line) => line.components.map(({ productId }) => productId)),
-  );
+  const parts = await namesOfParts(books, lines);
 
   const rowsOf = (line: OrderLine): string[][] => {
     const units = (each: number): string[] =>

@@ -29,7 +29,7 @@ export async function printOrder(books: Books, order: Order, name: string, block
   ];
   return {
     filename: `${name.toLowerCase().replaceAll(' ', '-')}-${order.number}.pdf`,
-    content: await drawPdf({
+    content: drawPdf({
       title: `${name} #${order.number}`,
       issuer: books.account.settings.displayName,
       subtitle: facts.filter(Boolean).join(' · '),
