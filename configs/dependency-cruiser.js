@@ -28,7 +28,7 @@ export default {
       name: 'no-cycles',
       severity: 'error',
       from: {},
-      to: { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
+      to: { circular: true },
     },
     {
       name: 'domain-is-pure',
@@ -37,10 +37,22 @@ export default {
       to: { pathNot: ['^packages/domain/', 'node_modules/(@?date-fns|zod)/'] },
     },
     {
-      name: 'services-know-no-pages',
+      name: 'services-know-no-routes',
       severity: 'error',
       from: { path: '^apps/server/src/(services|db)/' },
-      to: { path: '^apps/server/src/(pages|middleware|cli)/' },
+      to: { path: '^apps/server/src/(routes|pages|middleware|cli)/' },
+    },
+    {
+      name: 'store-knows-no-screens',
+      severity: 'error',
+      from: { path: '^apps/mobile/src/store/', pathNot: TEST },
+      to: { path: '^apps/mobile/src/(components|screens|navigation)/' },
+    },
+    {
+      name: 'shared-parts-know-no-screens',
+      severity: 'error',
+      from: { path: '^apps/mobile/src/(components|navigation/params)/', pathNot: TEST },
+      to: { path: '^apps/mobile/src/screens/' },
     },
   ],
   options: {

@@ -15,17 +15,21 @@ const SHIPPED_AS_SOURCE = [
   'standard-navigation',
 ];
 
+function babel(caller) {
+  const configFile = path.join(__dirname, 'babel.config.js');
+  return ['babel-jest', { configFile, caller: { name: 'metro', bundler: 'metro', ...caller } }];
+}
+
 function project(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/../../packages/ui-kit'],
     testMatch: ['**/*.test.{ts,tsx}'],
+    // As in Metro, React Compiler takes our own code and no library's.
     transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        { configFile: path.join(__dirname, 'babel.config.js'), caller: { name: 'metro', bundler: 'metro', platform } },
-      ],
+      'node_modules.*\\.[jt]sx?$': babel({ platform }),
+      '\\.[jt]sx?$': babel({ platform, supportsReactCompiler: true }),
     },
     transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_AS_SOURCE.join('|')}))`],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/test/native-modules.ts'],

@@ -30,7 +30,7 @@ function scaleText(scale: number): void {
 
   new MutationObserver(() => {
     if (!/^\/app\b/.test(location.pathname)) return void (document.documentElement.style.fontSize = `${scale}00%`);
-    const texts = [...document.querySelectorAll<HTMLElement>('.words, body [dir], input, textarea')];
+    const texts = [...document.querySelectorAll<HTMLElement>('body [dir], input, textarea')];
     for (const enlarge of texts.filter((text) => !seen.has(text)).map(measure)) enlarge();
   }).observe(document, { childList: true, subtree: true });
 }

@@ -2,6 +2,7 @@ import { KitProvider } from '@direct-sales/ui-kit';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { AppNavigation } from './navigation/AppNavigation';
+import { AppBoundary } from './navigation/boundaries';
 import { SessionProvider } from './store/session/SessionProvider';
 
 export function App(): ReactElement {
@@ -9,7 +10,9 @@ export function App(): ReactElement {
     <KitProvider>
       <StatusBar style="auto" />
       <SessionProvider>
-        <AppNavigation />
+        <AppBoundary>
+          <AppNavigation />
+        </AppBoundary>
       </SessionProvider>
     </KitProvider>
   );

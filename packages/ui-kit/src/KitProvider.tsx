@@ -1,14 +1,14 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { Icon, IconFontProvider, type IconName } from './basics/Icon';
+import { Icon, type IconName } from './basics/Icon';
 import { layout } from './basics/layout';
 import { OverlayOutlet } from './overlays/OverlayOutlet';
 import { OverlayProvider } from './overlays/OverlayProvider';
-import { KeyboardProvider } from './page/keyboard';
 import { toPaperTheme } from './theme/paperTheme';
 import { darkTheme, lightTheme } from './theme/themes';
 import { ThemeContext } from './theme/useTheme';
@@ -22,21 +22,19 @@ const PAPER_SETTINGS = {
 /** The root of the app: theme, safe areas, keyboard, gestures, toasts and dialogs. On a wide screen, a centred column. */
 export function KitProvider({ children }: { children: ReactNode }): ReactNode {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
-  const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
+  const paperTheme = toPaperTheme(theme);
   return (
     <ThemeContext value={theme}>
       <GestureHandlerRootView style={[layout.fill, { backgroundColor: theme.colors.border }]}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-              <IconFontProvider>
-                <OverlayProvider>
-                  <View style={[layout.column, { backgroundColor: theme.colors.page }]}>
-                    {children}
-                    <OverlayOutlet />
-                  </View>
-                </OverlayProvider>
-              </IconFontProvider>
+              <OverlayProvider>
+                <View style={[layout.column, { backgroundColor: theme.colors.page }]}>
+                  {children}
+                  <OverlayOutlet />
+                </View>
+              </OverlayProvider>
             </PaperProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -6,27 +6,24 @@ export { makeStyles, useTheme } from './theme/useTheme';
 export { Badge, type BadgeProps } from './basics/Badge';
 export { Button, type Action, type ButtonProps } from './basics/Button';
 export { Chip } from './basics/Chip';
-export { Held } from './basics/Held';
 export { Icon, RoundIcon, type IconName } from './basics/Icon';
 export { IconButton, type IconButtonProps } from './basics/IconButton';
-export { Later } from './basics/Later';
 export { ProgressBar } from './basics/ProgressBar';
 export { Grow, Inline, Stack } from './basics/Stack';
-export { steady } from './basics/steady';
 export { Text } from './basics/Text';
-export { Box, Touchable } from './elements';
+export { Touchable } from './basics/Touchable';
 
 export { Notice } from './page/Notice';
 export { Page, type PageProps } from './page/Page';
 export { EmptyState, ErrorState, LoadingState, type EmptyStateProps } from './page/states';
-export { TabBar, type TabBarItem } from './page/TabBar';
 export { TotalsFooter } from './page/TotalsFooter';
 
-export { CoveredContext, List, type ListProps } from './lists/List';
+export { List, type ListProps } from './lists/List';
 export { ListRow } from './lists/ListRow';
 export { SearchField } from './lists/SearchField';
 export { SectionHeader } from './lists/SectionHeader';
 export { SegmentedFilter } from './lists/SegmentedFilter';
+export { useSelection } from './lists/useSelection';
 
 export { Card } from './cards/Card';
 export { StatusCard } from './cards/StatusCard';

@@ -19,7 +19,7 @@ function underStatus(notice: ReactNode, inherited?: ReactNode): ReactElement {
 }
 
 /** The frame of every screen: the kit's `Page` with Back, the practice mark and the offline banner. */
-export function Screen({ notice, ...page }: PageProps): ReactElement {
+export function Screen({ notice, covered, ...page }: PageProps): ReactElement {
   const navigation = useAppNavigation();
   const { key } = useRoute();
   useBackButton(page.selection?.onClear);
@@ -27,7 +27,16 @@ export function Screen({ notice, ...page }: PageProps): ReactElement {
   const isTab = navigator.type === 'tab';
   const isFirst = isTab || navigator.routes[0]?.key === key;
   const onBack = isFirst ? undefined : () => navigation.goBack();
-  return <Page aboveTabBar={isTab} onBack={onBack} {...page} notice={underStatus(notice, use(ScreenNotice))} />;
+  const focused = useIsFocused();
+  return (
+    <Page
+      covered={covered || !focused}
+      aboveTabBar={isTab}
+      onBack={onBack}
+      {...page}
+      notice={underStatus(notice, use(ScreenNotice))}
+    />
+  );
 }
 
 /** The same frame over the current screen, for a full-screen picker. It steps aside while that screen is covered. */

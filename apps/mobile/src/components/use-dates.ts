@@ -1,11 +1,11 @@
 import { TZDate } from '@date-fns/tz';
 import { dayOf, shiftDay } from '@direct-sales/domain';
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useMemo } from 'react';
-import { serverNow, useAppDispatch, useAppSelector } from '../store';
+import { useAppSelector } from '../store';
 import { selectSession } from '../store/session/selectors';
 
 /** `when` is an ISO time or a `YYYY-MM-DD` date. */
@@ -22,29 +22,31 @@ interface Dates {
   dateTime: (at: string) => string;
 }
 
+const dayOfMinute = lruMemoize(dayOf);
+
 /** Dates and times in her account's time zone, wherever the phone is. */
 export function useDates(): Dates {
-  const dispatch = useAppDispatch();
   const timeZone = useAppSelector((state) => selectSession(state).user.timeZone);
+
+  // Read afresh at each change of the store, so that what was drawn from these does not outlast its day.
+  const today = useAppSelector(({ preferences }) =>
+    dayOfMinute(+startOfMinute(Date.now() + preferences.clockOffsetMs), timeZone),
+  );
 
   return useMemo(() => {
     const dayAt = weakMapMemoize((at: number) => dayOf(at, timeZone));
-    const today = (): string => dayAt(startOfMinute(dispatch(serverNow())).getTime());
     const day = (when: string): string => (when.includes('T') ? dayAt(Date.parse(when)) : when);
     const clock = (at: string, pattern: string): string => format(new TZDate(Date.parse(at), timeZone), pattern);
 
-    // A list asks for every row's heading each time that it is drawn.
-    const headingOf = weakMapMemoize((shown: string, now: string): string => {
-      const nearby = { [shiftDay(now, -1)]: 'Yesterday', [now]: 'Today', [shiftDay(now, 1)]: 'Tomorrow' };
-      return nearby[shown] ?? format(parseISO(shown), 'EEE, MMM d, yyyy');
-    });
+    const [yesterday, tomorrow] = [shiftDay(today, -1), shiftDay(today, 1)];
+    const nearby = { [yesterday]: 'Yesterday', [today]: 'Today', [tomorrow]: 'Tomorrow' };
 
     return {
-      today,
-      dayHeading: (when) => headingOf(day(when), today()),
+      today: () => today,
+      dayHeading: (when) => nearby[day(when)] ?? format(parseISO(day(when)), 'EEE, MMM d, yyyy'),
       date: (when) => format(parseISO(day(when)), 'MMM d, yyyy'),
       time: (at) => clock(at, 'h:mm a'),
       dateTime: (at) => clock(at, 'MMM d, yyyy, h:mm a'),
     };
-  }, [dispatch, timeZone]);
+  }, [today, timeZone]);
 }

@@ -1,6 +1,6 @@
 import { useTheme } from '@direct-sales/ui-kit';
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { SignedInServices } from '../services/SignedInServices';
 import { useAppSelector } from '../store';
 import { useConnectionWatch } from '../store/connection/hooks';
@@ -18,10 +18,8 @@ export function AppNavigation({ initialState }: { initialState?: InitialState })
   const { dark, colors } = useTheme();
   useConnectionWatch();
 
-  const theme = useMemo(() => {
-    const { primary, page: background, card, text, border } = colors;
-    return { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, primary, background, card, text, border } };
-  }, [dark, colors]);
+  const { primary, page: background, card, text, border } = colors;
+  const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, primary, background, card, text, border } };
 
   return (
     <NavigationContainer

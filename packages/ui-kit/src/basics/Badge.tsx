@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Box } from '../elements';
-import { sharedStyle } from '../theme/sharedStyle';
 import { radius, spacing, type Tone } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
@@ -18,14 +16,14 @@ export interface BadgeProps {
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
   const { tones } = useTheme();
   return (
-    <Box style={styles.line}>
-      <Box style={[styles.badge, sharedStyle({ backgroundColor: tones[tone].soft })]}>
+    <View style={styles.line}>
+      <View style={[styles.badge, { backgroundColor: tones[tone].soft }]}>
         {icon && <Icon name={icon} size={14} tone={tone} />}
         <Text variant="label" tone={tone} style={styles.label}>
           {label}
         </Text>
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
-import { Box, Touchable } from '../elements';
 import { hasLargeText } from '../theme/largeText';
-import { sharedStyle } from '../theme/sharedStyle';
 import { makeStyles, useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
-import { steady } from './steady';
 import { Caption, Text } from './Text';
+import { Touchable } from './Touchable';
 
 /** Something she can do, offered by an empty state, a notice or a header. */
 export interface Action {
@@ -31,8 +30,8 @@ export interface ButtonProps extends Action {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A labelled button. It is as wide as its parent, and ignores presses while loading. */
-export const Button = steady(function Button(props: ButtonProps): ReactNode {
+/** A labelled button, as wide as its parent, that ignores presses while loading. Unlike Paper's, its label wraps. */
+export function Button(props: ButtonProps): ReactNode {
   const { label, icon, variant = 'primary', loading = false, disabledReason, onPress } = props;
   const styles = useStyles();
   const { tones, colors } = useTheme();
@@ -41,36 +40,37 @@ export const Button = steady(function Button(props: ButtonProps): ReactNode {
   const tone = tones[disabled ? 'neutral' : variant === 'danger' || props.destructive ? 'danger' : 'primary'];
   const ink = filled && !disabled ? tone.onColor : tone.color;
   return (
-    <Box style={[styles.frame, props.style]}>
+    <View style={[styles.frame, props.style]}>
       <Touchable
         aria-label={props.accessibilityLabel ?? label}
         aria-busy={loading}
         disabled={disabled || loading}
-        filled={variant !== 'text'}
+        meaning={label}
+        ink={ink}
         onPress={onPress}
         style={[
           styles.button,
           !props.compact && variant !== 'text' && styles.roomy,
-          filled && sharedStyle({ backgroundColor: disabled ? tone.soft : tone.color }),
-          variant === 'outlined' && sharedStyle({ borderWidth: 1, borderColor: ink, backgroundColor: colors.card }),
+          filled && { backgroundColor: disabled ? tone.soft : tone.color },
+          variant === 'outlined' && { borderWidth: 1, borderColor: ink, backgroundColor: colors.card },
           disabled && !filled && styles.dimmed,
         ]}
       >
         {loading ? (
-          <ActivityIndicator aria-hidden size="small" color={ink} />
+          <ActivityIndicator aria-hidden size={20} color={ink} />
         ) : (
           icon && !hasLargeText() && <Icon name={icon} size={20} color={ink} />
         )}
-        <Text variant="strong" align="center" style={[layout.shrink, sharedStyle({ color: ink })]}>
+        <Text variant="strong" align="center" style={[layout.shrink, { color: ink }]}>
           {label}
         </Text>
       </Touchable>
       <Caption align="center" maxFontSizeMultiplier={1.3}>
         {disabledReason}
       </Caption>
-    </Box>
+    </View>
   );
-});
+}
 
 const useStyles = makeStyles(({ spacing, radius }) => ({
   frame: { gap: spacing.xs, maxWidth: '100%' },

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Box, Touchable } from '../elements';
 import { makeStyles, useTheme } from '../theme/useTheme';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { layout } from './layout';
-import { steady } from './steady';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface ChipProps extends Action {
   /** Given at all, makes the chip a checkbox. */
@@ -20,22 +19,13 @@ interface ChipProps extends Action {
 }
 
 /** A small pressable pill: a shortcut, a toggle, or something chosen that can be removed. */
-export const Chip = steady(function Chip({
-  label,
-  icon,
-  onPress,
-  selected,
-  disabled,
-  removable,
-  role,
-  style,
-}: ChipProps): ReactNode {
+export function Chip({ label, icon, onPress, selected, disabled, removable, role, style }: ChipProps): ReactNode {
   const styles = useStyles();
   const { primary } = useTheme().tones;
   const ink = selected ? primary.onColor : primary.color;
   return (
     <Touchable
-      filled
+      instant={selected !== undefined}
       role={role ?? (selected === undefined ? 'button' : 'checkbox')}
       aria-checked={selected}
       aria-label={removable ? `Remove ${label}` : label}
@@ -43,19 +33,19 @@ export const Chip = steady(function Chip({
       onPress={onPress}
       style={[styles.target, disabled && styles.dimmed, style]}
     >
-      <Box style={[styles.pill, selected && styles.selected]}>
+      <View style={[styles.pill, selected && styles.selected]}>
         {icon && <Icon name={icon} size={18} color={ink} />}
         <Text variant="label" style={[layout.shrink, styles.label, { color: ink }]}>
           {label}
         </Text>
         {removable && <Icon name="close" size={16} color={ink} />}
-      </Box>
+      </View>
     </Touchable>
   );
-});
+}
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
-  target: { justifyContent: 'center', paddingVertical: 2, maxWidth: '100%' },
+  target: { justifyContent: 'center', paddingVertical: 2, maxWidth: '100%', borderRadius: 22 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,8 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { useFonts } from 'expo-font';
-import { createContext, use, type ComponentProps, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar } from 'react-native-paper';
 
-import { Box, Words } from '../elements';
-import { sharedStyle } from '../theme/sharedStyle';
 import type { Tone } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 
@@ -16,30 +15,14 @@ interface IconProps {
   color?: string;
 }
 
-const FontLoadedContext = createContext(false);
-
-/** Loads the icons' font, once for all of them. */
-export function IconFontProvider({ children }: { children: ReactNode }): ReactNode {
-  const [loaded] = useFonts(MaterialCommunityIcons.font);
-  return <FontLoadedContext value={loaded}>{children}</FontLoadedContext>;
-}
-
 /** A Material Community icon. Screen readers skip it, so its meaning must also be in words. */
 export function Icon({ name, size = 24, tone = 'primary', color }: IconProps): ReactNode {
   const { tones } = useTheme();
-  const loaded = use(FontLoadedContext);
-  const style = sharedStyle({
-    width: size,
-    height: size,
-    fontSize: size,
-    fontFamily: loaded ? MaterialCommunityIcons.getFontFamily() : undefined,
-    color: color ?? tones[tone].color,
-    userSelect: 'none',
-  });
+  // The box keeps the icon's room while its font loads.
   return (
-    <Words aria-hidden allowFontScaling={false} style={style}>
-      {loaded && String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
-    </Words>
+    <View aria-hidden style={{ width: size, height: size }}>
+      <MaterialCommunityIcons name={name} size={size} color={color ?? tones[tone].color} />
+    </View>
   );
 }
 
@@ -47,18 +30,6 @@ export function Icon({ name, size = 24, tone = 'primary', color }: IconProps): R
 export function RoundIcon({ name, size = 36, tone = 'accent' }: Omit<IconProps, 'color'>): ReactNode {
   const { tones, colors } = useTheme();
   const { mark, onColor } = tones[tone];
-  return (
-    <Box
-      style={sharedStyle({
-        width: size,
-        height: size,
-        borderRadius: size / 2,
-        backgroundColor: mark,
-        alignItems: 'center',
-        justifyContent: 'center',
-      })}
-    >
-      <Icon name={name} size={Math.round(size * 0.56)} color={tone === 'accent' ? colors.white : onColor} />
-    </Box>
-  );
+  const color = tone === 'accent' ? colors.white : onColor;
+  return <Avatar.Icon icon={name} size={size} color={color} style={{ backgroundColor: mark }} />;
 }

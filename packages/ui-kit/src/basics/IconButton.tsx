@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator, IconButton as PaperIconButton } from 'react-native-paper';
 
-import { Touchable } from '../elements';
-import { radius, type Tone } from '../theme/themes';
+import { TOUCH_TARGET, type Tone } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
-import { steady } from './steady';
+import { useTapGuard } from './useTapGuard';
 
 export interface IconButtonProps {
   icon: IconName;
@@ -15,32 +15,31 @@ export interface IconButtonProps {
   tone?: Tone;
   disabled?: boolean;
   loading?: boolean;
+  /** Takes a tap however soon after another, as a stepper's buttons do. */
+  instant?: boolean;
 }
 
 /** A round button that shows only an icon. */
-export const IconButton = steady(function IconButton({
-  icon,
-  label,
-  onPress,
-  tone = 'primary',
-  disabled,
-  loading,
-}: IconButtonProps): ReactNode {
+export function IconButton(props: IconButtonProps): ReactNode {
+  const { icon, label, tone = 'primary', disabled, loading } = props;
   const { color } = useTheme().tones[tone];
+  const tap = useTapGuard({ ...props, disabled: disabled || loading, meaning: label });
   return (
-    <Touchable
-      aria-label={label}
+    <PaperIconButton
+      {...tap}
+      // Paper would grey its own icon for as long as the guard holds.
+      icon={() =>
+        loading ? <ActivityIndicator aria-hidden size={20} color={color} /> : <Icon name={icon} color={color} />
+      }
+      accessibilityLabel={label}
       aria-busy={loading}
-      disabled={disabled || loading}
-      onPress={onPress}
+      hitSlop={0}
       style={[styles.button, disabled && styles.dimmed]}
-    >
-      {loading ? <ActivityIndicator aria-hidden color={color} /> : <Icon name={icon} color={color} />}
-    </Touchable>
+    />
   );
-});
+}
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  button: { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0, borderRadius: TOUCH_TARGET / 2 },
   dimmed: { opacity: 0.35 },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 
-import { Box } from '../elements';
 import type { Tone } from '../theme/themes';
 import { makeStyles, useTheme } from '../theme/useTheme';
 
@@ -16,23 +17,21 @@ interface ProgressBarProps {
 export function ProgressBar({ value, label, tone = 'primary' }: ProgressBarProps): ReactNode {
   const styles = useStyles();
   const { tones } = useTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, value || 0)) * 100);
+  const progress = Math.min(1, Math.max(0, value || 0));
+  // In a browser Paper's bar is as tall as its parent.
   return (
-    <Box
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}
-    >
-      <Box style={[styles.done, { width: `${percent}%`, backgroundColor: tones[tone].mark }]} />
-    </Box>
+    <View>
+      <PaperProgressBar
+        aria-label={label}
+        aria-valuenow={Math.round(progress * 100)}
+        progress={progress}
+        color={tones[tone].mark}
+        style={styles.track}
+      />
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
-  track: { borderRadius: radius.round, backgroundColor: colors.border, overflow: 'hidden' },
-  done: { height: 8, borderRadius: radius.round },
+  track: { height: 8, borderRadius: radius.round, backgroundColor: colors.border },
 }));

@@ -1,9 +1,7 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import type { FlexStyle, StyleProp, ViewStyle } from 'react-native';
+import { View, type FlexStyle, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Box } from '../elements';
 import { hasLargeText } from '../theme/largeText';
-import { sharedStyle } from '../theme/sharedStyle';
 import { spacing, type Space } from '../theme/themes';
 
 interface StackProps {
@@ -23,19 +21,19 @@ interface InlineProps extends StackProps {
 /** Children one under another, evenly spaced. */
 export function Stack({ children, gap = 'md', padding, align, style }: StackProps): ReactNode {
   const spaces = { gap: gap === 'none' ? 0 : spacing[gap], padding: padding && spacing[padding] };
-  return <Box style={[sharedStyle({ ...spaces, alignItems: align }), style]}>{children}</Box>;
+  return <View style={[{ ...spaces, alignItems: align }, style]}>{children}</View>;
 }
 
 /** Children side by side, evenly spaced. */
 export function Inline({ gap = 'sm', align = 'center', justify, wrap, style, ...rest }: InlineProps): ReactNode {
   const wraps = wrap ?? (hasLargeText() && Children.toArray(rest.children).some(isGrow));
   const row: ViewStyle = { flexDirection: 'row', justifyContent: justify, flexWrap: wraps ? 'wrap' : 'nowrap' };
-  return <Stack {...rest} gap={gap} align={align} style={[sharedStyle(row), style]} />;
+  return <Stack {...rest} gap={gap} align={align} style={[row, style]} />;
 }
 
 /** Inside an `Inline`, takes an equal share of the room that is left. */
 export function Grow({ children }: { children?: ReactNode }): ReactNode {
-  return <Box style={hasLargeText() ? { flexGrow: 1, flexShrink: 1 } : { flex: 1 }}>{children}</Box>;
+  return <View style={hasLargeText() ? { flexGrow: 1, flexShrink: 1 } : { flex: 1 }}>{children}</View>;
 }
 
 function isGrow(child: ReactNode): boolean {

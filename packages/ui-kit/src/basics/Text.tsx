@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
-import { Words } from '../elements';
-import type { WordsProps } from '../elements/props';
-import { sharedStyle } from '../theme/sharedStyle';
 import type { Tone } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 
@@ -21,7 +18,8 @@ const variants = StyleSheet.create({
 
 export type TextTone = Tone | 'secondary';
 
-interface TextProps extends WordsProps {
+interface TextProps extends NativeTextProps {
+  'aria-level'?: 1 | 2 | 3;
   variant?: keyof typeof variants;
   tone?: TextTone;
   align?: 'left' | 'center' | 'right';
@@ -32,10 +30,10 @@ export function Text({ variant = 'body', tone, align, style, ...rest }: TextProp
   const { colors, tones } = useTheme();
   const color = tone === 'secondary' ? colors.secondaryText : tone ? tones[tone].color : colors.text;
   return (
-    <Words
+    <NativeText
       maxFontSizeMultiplier={variant === 'display' ? 1.4 : 2}
       {...rest}
-      style={[variants[variant], sharedStyle({ color, textAlign: align }), style]}
+      style={[variants[variant], { color, textAlign: align }, style]}
     />
   );
 }

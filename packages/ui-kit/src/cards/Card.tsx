@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Surface } from 'react-native-paper';
 
 import { Button, type Action } from '../basics/Button';
 import { Text } from '../basics/Text';
-import { Box } from '../elements';
 import { hasLargeText } from '../theme/largeText';
 import { makeStyles } from '../theme/useTheme';
 
@@ -22,17 +22,17 @@ export function Card({ children, title, action, flush, style }: CardProps): Reac
   const styles = useStyles();
   const large = hasLargeText();
   return (
-    <Box style={[styles.card, style]}>
+    <Surface elevation={0} style={[styles.card, style]}>
       {title ? (
-        <Box style={[styles.head, large && styles.wrapping]}>
+        <View style={[styles.head, large && styles.wrapping]}>
           <Text variant="strong" role="heading" aria-level={2} style={styles.title}>
             {title}
           </Text>
           {action && <Button {...action} compact variant={large ? 'outlined' : 'text'} style={large && styles.apart} />}
-        </Box>
+        </View>
       ) : null}
-      <Box style={flush ? styles.rows : [styles.padded, title ? styles.underTitle : null]}>{children}</Box>
-    </Box>
+      <View style={flush ? styles.rows : [styles.padded, title ? styles.underTitle : null]}>{children}</View>
+    </Surface>
   );
 }
 

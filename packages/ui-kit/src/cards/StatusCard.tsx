@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Badge } from '../basics/Badge';
 import { IconButton, type IconButtonProps } from '../basics/IconButton';
 import { layout } from '../basics/layout';
 import { Inline } from '../basics/Stack';
 import { Text } from '../basics/Text';
-import { Box } from '../elements';
 import { hasLargeText } from '../theme/largeText';
-import { sharedStyle } from '../theme/sharedStyle';
 import { spacing, type Tone } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 import { Card } from './Card';
@@ -40,10 +38,10 @@ export function StatusCard({
 }: StatusCardProps): ReactNode {
   const { tones } = useTheme();
   return (
-    <Card style={[sharedStyle({ borderLeftWidth: STRIPE, borderLeftColor: tones[tone].mark }), style]}>
+    <Card style={[{ borderLeftWidth: STRIPE, borderLeftColor: tones[tone].mark }, style]}>
       <Inline gap="md" align="flex-start">
         {!hasLargeText() && leading}
-        <Box style={styles.words}>
+        <View style={styles.words}>
           <Inline wrap justify="space-between" gap="xs">
             <Text variant="heading" role="heading" aria-level={2} style={layout.shrink}>
               {title}
@@ -55,11 +53,11 @@ export function StatusCard({
               {line}
             </Text>
           ))}
-        </Box>
+        </View>
         {action && (
-          <Box style={styles.action}>
+          <View style={styles.action}>
             <IconButton {...action} />
-          </Box>
+          </View>
         )}
       </Inline>
       {children}

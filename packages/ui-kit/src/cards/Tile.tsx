@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from '../basics/Icon';
 import { layout } from '../basics/layout';
 import { Inline } from '../basics/Stack';
 import { Text } from '../basics/Text';
-import { Box, Touchable } from '../elements';
+import { Touchable } from '../basics/Touchable';
 import type { Tone } from '../theme/themes';
 import { makeStyles, useTheme } from '../theme/useTheme';
 
@@ -31,18 +32,18 @@ export function Tile({ label, icon, count, tone = 'primary', wide, onPress }: Ti
 
   return (
     <Touchable
-      filled
+      ink={colors.white}
       aria-label={count === undefined ? label : `${label}, ${count}`}
       onPress={onPress}
       style={[styles.tile, wide && styles.wide, { backgroundColor: tones[tone].deep }]}
     >
-      <Box style={styles.top}>
+      <View style={styles.top}>
         <Icon name={icon} size={40} color={colors.white} />
         {wide && name}
         <Text variant="display" maxFontSizeMultiplier={1.3} style={styles.ink}>
           {count ?? '–'}
         </Text>
-      </Box>
+      </View>
       {!wide && name}
     </Touchable>
   );

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../basics/Text';
-import { Box } from '../elements';
 import { hasLargeText } from '../theme/largeText';
 import { spacing, type Tone } from '../theme/themes';
 
@@ -20,7 +19,7 @@ export function ValueRow({ label, value, caption, tone, strong }: ValueRowProps)
   const variant = strong ? 'strong' : 'body';
   const large = hasLargeText();
   return (
-    <Box accessible style={styles.row}>
+    <View accessible style={styles.row}>
       <Text variant={variant} tone={strong ? undefined : 'secondary'} style={large ? styles.whole : styles.label}>
         {label}
       </Text>
@@ -32,7 +31,7 @@ export function ValueRow({ label, value, caption, tone, strong }: ValueRowProps)
           {caption}
         </Text>
       ) : null}
-    </Box>
+    </View>
   );
 }
 

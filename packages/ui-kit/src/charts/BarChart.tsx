@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Text } from '../basics/Text';
-import { Box } from '../elements';
 import { makeStyles } from '../theme/useTheme';
 
 interface BarChartProps {
@@ -24,9 +24,9 @@ export function BarChart({ bars, summary, height = 120 }: BarChartProps): ReactN
   const highest = values.indexOf(high);
   const small = { variant: 'caption', align: 'center', maxFontSizeMultiplier: 1.2 } as const;
   return (
-    <Box accessible role="img" aria-label={summary} style={styles.chart}>
+    <View accessible role="img" aria-label={summary} style={styles.chart}>
       {bars.map(({ label, value, figure }, index) => (
-        <Box key={index} style={styles.column}>
+        <View key={index} style={styles.column}>
           {figure && (bars.length <= ROOM_FOR_FIGURES || index === highest) ? (
             <Text
               {...small}
@@ -35,18 +35,18 @@ export function BarChart({ bars, summary, height = 120 }: BarChartProps): ReactN
               {figure}
             </Text>
           ) : null}
-          <Box
+          <View
             style={[styles.bar, index === bars.length - 1 && styles.latest, { height: Math.max(0, value) * scale }]}
           />
-          <Box style={[styles.baseline, { height: 1 - low * scale }]}>
-            <Box style={[styles.loss, { height: Math.max(0, -value) * scale }]} />
-          </Box>
+          <View style={[styles.baseline, { height: 1 - low * scale }]}>
+            <View style={[styles.loss, { height: Math.max(0, -value) * scale }]} />
+          </View>
           <Text {...small} tone="secondary" numberOfLines={1} style={styles.label}>
             {label}
           </Text>
-        </Box>
+        </View>
       ))}
-    </Box>
+    </View>
   );
 }
 

@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
-import { Box } from '../elements';
 import { Sheet } from '../overlays/Sheet';
 import type { FieldProps } from './FieldFrame';
 import { PickerField } from './PickerField';
@@ -49,7 +49,7 @@ export function DateField({
         onPress={() => setOpen(true)}
       />
       <Sheet flush visible={open} title={field.label} onClose={() => setOpen(false)}>
-        <Box style={SIX_WEEKS}>
+        <View style={SIX_WEEKS}>
           <Calendar
             locale="en"
             mode="single"
@@ -59,7 +59,7 @@ export function DateField({
             validRange={{ startDate: toDate(min), endDate: toDate(max) }}
             onChange={choose}
           />
-        </Box>
+        </View>
       </Sheet>
     </>
   );

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   rest: { flexGrow: 1, minWidth: spacing.sm },
   leftCorner: { borderTopLeftRadius: radius.control },
   rightCorner: { borderTopRightRadius: radius.control },
-  label: { position: 'relative', flexShrink: 1, paddingHorizontal: 3 },
+  label: { flexShrink: 1, paddingHorizontal: 3 },
   body: { paddingBottom: 3 },
   bottomCorners: { borderBottomLeftRadius: radius.control, borderBottomRightRadius: radius.control },
   content: { flexDirection: 'row', alignItems: 'center', marginTop: -5 },

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../basics/Icon';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
-import { Touchable } from '../elements';
+import { Touchable } from '../basics/Touchable';
 import { spacing } from '../theme/themes';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 

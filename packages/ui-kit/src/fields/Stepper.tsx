@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
-import { Box, Touchable } from '../elements';
+import { Touchable } from '../basics/Touchable';
 import { makeStyles } from '../theme/useTheme';
 
 interface StepperProps {
@@ -37,8 +38,8 @@ export function Stepper({
     </Text>
   );
   return (
-    <Box style={styles.stepper}>
-      <Box style={styles.pill} />
+    <View style={styles.stepper}>
+      <View style={styles.pill} />
       {onRemove && value <= min ? (
         <IconButton
           icon="trash-can-outline"
@@ -49,6 +50,7 @@ export function Stepper({
         />
       ) : (
         <IconButton
+          instant
           icon="minus"
           label={`Decrease ${label}`}
           disabled={disabled || value <= min}
@@ -60,20 +62,21 @@ export function Stepper({
           {figure}
         </Touchable>
       ) : (
-        <Box style={[styles.value, styles.narrow]}>{figure}</Box>
+        <View style={[styles.value, styles.narrow]}>{figure}</View>
       )}
       <IconButton
+        instant
         icon="plus"
         label={`Increase ${label}`}
         disabled={disabled || value >= max}
         onPress={() => onChange(value + 1)}
       />
-    </Box>
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
-  stepper: { position: 'relative', flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start' },
+  stepper: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start' },
   pill: {
     position: 'absolute',
     pointerEvents: 'none',

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../basics/Chip';
 import type { IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
-import { Box } from '../elements';
 import { spacing } from '../theme/themes';
 import { FieldMessage, type FieldProps } from './FieldFrame';
 import { MarkRow } from './toggles';
@@ -36,7 +35,7 @@ function ChoiceGroup({
   children,
 }: FieldProps & { hideLabel?: boolean; children: ReactNode }): ReactNode {
   return (
-    <Box role="radiogroup" aria-label={label}>
+    <View role="radiogroup" aria-label={label}>
       {!hideLabel && (
         <Text variant="caption" tone="secondary">
           {label}
@@ -44,7 +43,7 @@ function ChoiceGroup({
       )}
       {children}
       <FieldMessage error={error} hint={hint} />
-    </Box>
+    </View>
   );
 }
 
@@ -59,7 +58,7 @@ export function ChoiceChips<Value extends string | number>({
   const reasons = new Set(options.map((option) => option.disabledReason).filter(Boolean));
   return (
     <ChoiceGroup {...field} hint={[field.hint, ...reasons].filter(Boolean).join('\n')}>
-      <Box style={[styles.chips, columns ? styles.grid : styles.flowing]}>
+      <View style={[styles.chips, columns ? styles.grid : styles.flowing]}>
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -72,7 +71,7 @@ export function ChoiceChips<Value extends string | number>({
             onPress={() => onChange(option.value)}
           />
         ))}
-      </Box>
+      </View>
     </ChoiceGroup>
   );
 }

@@ -5,7 +5,7 @@ import { Switch } from 'react-native-paper';
 import { Icon, type IconName } from '../basics/Icon';
 import { layout } from '../basics/layout';
 import { Caption, Text } from '../basics/Text';
-import { Touchable } from '../elements';
+import { Touchable } from '../basics/Touchable';
 import { radius, spacing, TOUCH_TARGET } from '../theme/themes';
 import { FieldMessage, type FieldProps } from './FieldFrame';
 

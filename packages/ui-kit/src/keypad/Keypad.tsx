@@ -1,9 +1,9 @@
-import { memo, useCallback, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
-import { Touchable } from '../elements';
+import { Touchable } from '../basics/Touchable';
 import { makeStyles } from '../theme/useTheme';
 import { typeKey, type NumberFormat } from './typing';
 import { useHardwareKeys } from './useHardwareKeys';
@@ -19,11 +19,12 @@ const DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9'];
 const NAMES: Record<string, string> = { '.': 'Decimal point', Delete: 'Clear' };
 const FACES: Record<string, string> = { Delete: 'C' };
 
-const PadKey = memo(function PadKey({ code, onKey }: { code: string; onKey: (key: string) => void }) {
+function PadKey({ code, onKey }: { code: string; onKey: (key: string) => void }): ReactNode {
   const styles = useStyles();
   const erases = code === 'Backspace';
   return (
     <Touchable
+      instant
       aria-label={NAMES[code] ?? code}
       onPress={() => onKey(code)}
       onLongPress={erases ? () => onKey('Delete') : undefined}
@@ -38,28 +39,23 @@ const PadKey = memo(function PadKey({ code, onKey }: { code: string; onKey: (key
       )}
     </Touchable>
   );
-});
+}
 
 /** Number keys that edit a text. The first digit replaces a value that the keypad did not type itself. */
-export function Keypad(props: KeypadProps): ReactNode {
+export function Keypad({ value, onChange, onSubmit, decimals }: KeypadProps): ReactNode {
   const styles = useStyles();
   const pad = useRef<View>(null);
   const typed = useRef<string>(undefined);
-  const latest = useRef(props);
-  useLayoutEffect(() => {
-    latest.current = props;
-  });
 
-  const onKey = useCallback((key: string) => {
-    const { value, onChange, onSubmit, ...format } = latest.current;
+  function onKey(key: string): void {
     if (key === 'Enter') return onSubmit?.();
-    const replaces = value !== typed.current && (/\d/.test(key) || (key === '.' && Boolean(format.decimals)));
-    typed.current = typeKey(replaces ? '' : value, key, format);
+    const replaces = value !== typed.current && (/\d/.test(key) || (key === '.' && Boolean(decimals)));
+    typed.current = typeKey(replaces ? '' : value, key, { decimals });
     onChange(typed.current);
-  }, []);
+  }
   useHardwareKeys(pad, onKey);
 
-  const corner = props.decimals ? '.' : 'Delete';
+  const corner = decimals ? '.' : 'Delete';
   return (
     <View ref={pad} role="group" aria-label="Keypad" tabIndex={-1} style={styles.pad}>
       {[...DIGITS, corner, '0', 'Backspace'].map((code) => (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Text } from '../basics/Text';
-import { Box } from '../elements';
 import { FieldMessage, type FieldProps } from '../fields/FieldFrame';
 import { makeStyles } from '../theme/useTheme';
 
@@ -18,7 +18,7 @@ export function KeypadDisplay({ label, value, prefix = '', suffix = '', error, h
   const styles = useStyles();
   const figure = `${prefix}${inThousands(value || '0')}${suffix}`;
   return (
-    <Box style={styles.display}>
+    <View style={styles.display}>
       <Text
         variant="display"
         role="status"
@@ -28,10 +28,10 @@ export function KeypadDisplay({ label, value, prefix = '', suffix = '', error, h
       >
         {figure}
       </Text>
-      <Box style={styles.message}>
+      <View style={styles.message}>
         <FieldMessage error={error} hint={hint} />
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Badge, type BadgeProps } from '../basics/Badge';
 import { Icon, RoundIcon, type IconName } from '../basics/Icon';
-import { steady } from '../basics/steady';
 import { Caption, Text, type TextTone } from '../basics/Text';
-import { Box, Touchable } from '../elements';
+import { Touchable } from '../basics/Touchable';
 import { hasLargeText } from '../theme/largeText';
 import type { Tone } from '../theme/themes';
 import { makeStyles } from '../theme/useTheme';
@@ -42,7 +42,7 @@ interface ListRowProps {
 }
 
 /** A dense row: round icon, bold title, subtitle, and a figure at the right, or beneath when text is large. */
-export const ListRow = steady(function ListRow(props: ListRowProps): ReactNode {
+export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, icon, badges, figure, caption, trailing, below, selected, disabled, onPress, onLongPress } =
     props;
   const styles = useStyles();
@@ -51,7 +51,7 @@ export const ListRow = steady(function ListRow(props: ListRowProps): ReactNode {
   const leading = props.leading ?? (icon && <RoundIcon name={icon} tone={disabled ? 'neutral' : props.iconTone} />);
 
   const figures = (figure !== undefined || Boolean(caption)) && (
-    <Box style={large ? styles.figuresBelow : styles.figures}>
+    <View style={large ? styles.figuresBelow : styles.figures}>
       {figure !== undefined && (
         <Text variant="strong" tone={props.figureTone} align="right">
           {figure}
@@ -60,38 +60,39 @@ export const ListRow = steady(function ListRow(props: ListRowProps): ReactNode {
       <Caption tone={props.captionTone ?? 'secondary'} align="right">
         {caption}
       </Caption>
-    </Box>
+    </View>
   );
 
   const content = (
     <>
       {selected ? <RoundIcon name="check-bold" tone="success" /> : !large && leading}
-      <Box style={styles.words}>
+      <View style={styles.words}>
         <Text variant="strong" tone={disabled ? 'neutral' : undefined} numberOfLines={large ? 6 : 3}>
           {title}
         </Text>
         <Caption numberOfLines={props.subtitleLines}>{subtitle}</Caption>
         {large && figures}
         {badges && badges.length > 0 && (
-          <Box style={styles.badges}>
+          <View style={styles.badges}>
             {badges.map((badge, index) => (
               <Badge key={index} {...badge} />
             ))}
-          </Box>
+          </View>
         )}
         {props.children}
-      </Box>
+      </View>
       {!large && figures}
       {props.chevron && <Icon name="chevron-right" size={20} tone="neutral" />}
     </>
   );
   return (
-    <Box style={[styles.row, selected && styles.selected]}>
-      <Box style={large ? styles.wrappingLine : styles.line}>
+    <View style={[styles.row, selected && styles.selected]}>
+      <View style={large ? styles.wrappingLine : styles.line}>
         {onPress || onLongPress ? (
           <Touchable
             role={selected === undefined ? 'button' : 'checkbox'}
             aria-checked={selected}
+            instant={selected !== undefined}
             aria-label={props.accessibilityLabel}
             disabled={disabled}
             onPress={onPress}
@@ -101,14 +102,14 @@ export const ListRow = steady(function ListRow(props: ListRowProps): ReactNode {
             {content}
           </Touchable>
         ) : (
-          <Box style={main}>{content}</Box>
+          <View style={main}>{content}</View>
         )}
-        {trailing ? <Box style={styles.trailing}>{trailing}</Box> : null}
-      </Box>
-      {below ? <Box style={styles.below}>{below}</Box> : null}
-    </Box>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </View>
+      {below ? <View style={styles.below}>{below}</View> : null}
+    </View>
   );
-});
+}
 
 const useStyles = makeStyles(({ colors, tones, spacing }) => ({
   row: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.border },

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { TextInput } from 'react-native';
+import { Searchbar } from 'react-native-paper';
 
-import { Icon } from '../basics/Icon';
 import { IconButton, type IconButtonProps } from '../basics/IconButton';
-import { Box } from '../elements';
 import { useInputLook } from '../fields/useInputLook';
 import { makeStyles } from '../theme/useTheme';
 
@@ -32,37 +30,36 @@ export function SearchField({
   const styles = useStyles();
   const { focused, inputProps } = useInputLook();
   return (
-    <Box style={[styles.box, focused && styles.focused]}>
-      <Icon name="magnify" size={22} tone="neutral" />
-      <TextInput
-        {...inputProps}
-        role="searchbox"
-        aria-label={label}
-        placeholder={placeholder ?? label}
-        value={value}
-        onChangeText={onChange}
-        onSubmitEditing={onSubmit && (() => onSubmit())}
-        autoFocus={autoFocus}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        maxFontSizeMultiplier={1.4}
-      />
-      {value !== '' && <IconButton icon="close" label="Clear search" tone="neutral" onPress={() => onChange('')} />}
-      {action && <IconButton {...action} />}
-    </Box>
+    <Searchbar
+      {...inputProps}
+      style={[styles.box, focused && styles.focused]}
+      inputStyle={[inputProps.style, styles.input]}
+      icon="magnify"
+      searchAccessibilityLabel="Magnifier"
+
+      role="searchbox"
+      aria-label={label}
+      placeholder={placeholder ?? label}
+      value={value}
+      onChangeText={onChange}
+      onSubmitEditing={onSubmit && (() => onSubmit())}
+      autoFocus={autoFocus}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      maxFontSizeMultiplier={1.4}
+      right={() => (
+        <>
+          {value !== '' && <IconButton icon="close" label="Clear search" tone="neutral" onPress={() => onChange('')} />}
+          {action && <IconButton {...action} />}
+        </>
+      )}
+    />
   );
 }
 
-const useStyles = makeStyles(({ colors, spacing, radius }) => ({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.md,
-    backgroundColor: colors.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.control,
-  },
+const useStyles = makeStyles(({ colors, radius }) => ({
+  box: { height: 48, borderWidth: 1, borderColor: colors.border, borderRadius: radius.control },
+  input: { paddingLeft: 0 },
   focused: { borderColor: colors.primary },
 }));

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Button, type Action } from '../basics/Button';
 import { Text } from '../basics/Text';
-import { Box } from '../elements';
 import { makeStyles } from '../theme/useTheme';
 
 interface SectionHeaderProps {
@@ -19,13 +19,13 @@ export function SectionHeader({ title, figure, action, plain }: SectionHeaderPro
   const styles = useStyles();
   const variant = plain ? 'strong' : 'label';
   return (
-    <Box style={[styles.header, !plain && styles.band]}>
+    <View style={[styles.header, !plain && styles.band]}>
       <Text variant={variant} role="heading" aria-level={2} style={styles.title}>
         {title}
       </Text>
       {figure ? <Text variant={variant}>{figure}</Text> : null}
       {action && <Button {...action} variant="text" style={!plain && styles.action} />}
-    </Box>
+    </View>
   );
 }
 

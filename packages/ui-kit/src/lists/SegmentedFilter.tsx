@@ -1,9 +1,8 @@
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { steady } from '../basics/steady';
 import { Text } from '../basics/Text';
-import { Box, Touchable } from '../elements';
+import { Touchable } from '../basics/Touchable';
 import { makeStyles } from '../theme/useTheme';
 
 interface SegmentedFilterProps<Value extends string> {
@@ -17,7 +16,7 @@ interface SegmentedFilterProps<Value extends string> {
 const ROOM_BEFORE_SELECTED = 120;
 
 /** Joined tabs that choose what a list shows. They scroll sideways when they do not fit. */
-export const SegmentedFilter = steady(function SegmentedFilter<Value extends string>({
+export function SegmentedFilter<Value extends string>({
   options,
   value,
   onChange,
@@ -47,7 +46,7 @@ export const SegmentedFilter = steady(function SegmentedFilter<Value extends str
       style={styles.scroller}
       contentContainerStyle={styles.content}
     >
-      <Box role="tablist" aria-label={label} style={styles.segments}>
+      <View role="tablist" aria-label={label} style={styles.segments}>
         {options.map((option, index) => {
           const selected = option.value === value;
           return (
@@ -55,7 +54,7 @@ export const SegmentedFilter = steady(function SegmentedFilter<Value extends str
               key={option.value}
               role="tab"
               aria-selected={selected}
-              filled={selected}
+              instant
               onPress={() => onChange(option.value)}
               style={[styles.segment, index > 0 && styles.divided, selected && styles.selected]}
             >
@@ -69,10 +68,10 @@ export const SegmentedFilter = steady(function SegmentedFilter<Value extends str
             </Touchable>
           );
         })}
-      </Box>
+      </View>
     </ScrollView>
   );
-});
+}
 
 const useStyles = makeStyles(({ colors, tones, spacing, radius }) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },

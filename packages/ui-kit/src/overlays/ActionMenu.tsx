@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { Icon } from '../basics/Icon';
 import { layout } from '../basics/layout';
 import { Caption, Text } from '../basics/Text';
-import { Box, Touchable } from '../elements';
+import { Touchable } from '../basics/Touchable';
 import { makeStyles } from '../theme/useTheme';
 import { ModalLayer } from './ModalLayer';
 import type { ActionSheetRequest, MenuAction } from './requests';
@@ -21,12 +23,12 @@ function MenuRow({ label, icon, destructive, disabledReason, onPress }: MenuActi
       style={styles.row}
     >
       {icon && <Icon name={icon} size={22} tone={tone} />}
-      <Box style={layout.fill}>
+      <View style={layout.fill}>
         <Text tone={tone} style={styles.label}>
           {label}
         </Text>
         <Caption>{disabledReason}</Caption>
-      </Box>
+      </View>
     </Touchable>
   );
 }
@@ -36,8 +38,7 @@ export function ActionMenu({ title, actions, onClose }: ActionSheetRequest & { o
 
   function run(action: MenuAction): void {
     onClose();
-    // iOS cannot present a modal, a picker or the share sheet until this modal has gone.
-    requestAnimationFrame(() => action.onPress());
+    action.onPress();
   }
 
   return (
@@ -51,15 +52,14 @@ export function ActionMenu({ title, actions, onClose }: ActionSheetRequest & { o
         {actions.map((action) => (
           <MenuRow key={action.label} {...action} onPress={() => run(action)} />
         ))}
-        <Box style={styles.last}>
-          <MenuRow label="Close" icon={actions.some(({ icon }) => icon) ? 'close' : undefined} onPress={onClose} />
-        </Box>
+        <Divider bold style={styles.rule} />
+        <MenuRow label="Close" icon={actions.some(({ icon }) => icon) ? 'close' : undefined} onPress={onClose} />
       </SheetPanel>
     </ModalLayer>
   );
 }
 
-const useStyles = makeStyles(({ colors, spacing }) => ({
+const useStyles = makeStyles(({ spacing }) => ({
   title: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   row: {
     flexDirection: 'row',
@@ -70,5 +70,5 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     paddingVertical: spacing.xs,
   },
   label: { fontSize: 16 },
-  last: { borderTopWidth: 1, borderColor: colors.border, marginTop: spacing.xs, paddingVertical: spacing.xs },
+  rule: { marginVertical: spacing.xs },
 }));

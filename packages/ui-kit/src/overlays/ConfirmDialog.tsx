@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from '../basics/Button';
 import { Inline } from '../basics/Stack';
 import { Text } from '../basics/Text';
-import { Box } from '../elements';
 import { makeStyles } from '../theme/useTheme';
 import { ModalLayer } from './ModalLayer';
 import type { ConfirmRequest } from './requests';
@@ -14,7 +13,7 @@ export function ConfirmDialog(props: ConfirmRequest & { onAnswer: (agreed: boole
   const styles = useStyles();
   return (
     <ModalLayer label={title} onClose={() => onAnswer(false)}>
-      <Box style={styles.centre}>
+      <View style={styles.centre}>
         <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
           <Text variant="title" role="heading">
             {title}
@@ -25,7 +24,7 @@ export function ConfirmDialog(props: ConfirmRequest & { onAnswer: (agreed: boole
             <Button label={confirmLabel} variant={destructive ? 'danger' : 'primary'} onPress={() => onAnswer(true)} />
           </Inline>
         </ScrollView>
-      </Box>
+      </View>
     </ModalLayer>
   );
 }

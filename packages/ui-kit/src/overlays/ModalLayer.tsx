@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { layout } from '../basics/layout';
+import { useSceneChange, useTapGuard } from '../basics/useTapGuard';
 import { useTheme } from '../theme/useTheme';
-import { SingleModal } from './SingleModal';
-
-const SystemModal = Platform.OS === 'ios' ? SingleModal : Modal;
+import { SystemModal } from './SystemModal';
 
 export interface ModalLayerProps {
   label: string;
   onClose: () => void;
-  /** Another modal is over this one, so screen readers on the web and iOS must be told to skip it. */
+  /** Another modal is over this one, which a phone's screen reader knows and a browser's must be told. */
   covered?: boolean;
   children: ReactNode;
 }
@@ -19,6 +18,8 @@ export interface ModalLayerProps {
 /** A dimmed layer over the app, closed by a tap outside, Android's back button or Escape. */
 export function ModalLayer({ label, onClose, covered, children }: ModalLayerProps): ReactNode {
   const { colors } = useTheme();
+  const tapOutside = useTapGuard({ onPress: onClose });
+  useSceneChange();
   return (
     <SystemModal
       transparent
@@ -28,11 +29,11 @@ export function ModalLayer({ label, onClose, covered, children }: ModalLayerProp
       aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={() => onClose()}
     >
-      <GestureHandlerRootView aria-hidden={Platform.OS === 'ios' && covered} style={layout.fill}>
+      <GestureHandlerRootView style={layout.fill}>
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={() => onClose()}
+          {...tapOutside}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim, outlineStyle: 'solid', outlineWidth: 0 }]}
         />
         <View style={layout.column}>{children}</View>

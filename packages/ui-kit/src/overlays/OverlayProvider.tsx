@@ -1,44 +1,50 @@
-import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { layout } from '../basics/layout';
-import { ModalTurns } from './modalTurns';
 import { OverlayCommandsContext, type OverlayCommands } from './requests';
 import { ShownStore, ShownStoreContext, type ShownOverlays } from './shown';
 import { onTouchInside } from './touchStart';
 
+const GLANCE_MS = 3000;
+const DECIDE_MS = 7000;
+
+function commandsOf(store: ShownStore): OverlayCommands {
+  const setShown = store.update;
+  const show = (change: Partial<ShownOverlays>): void => setShown((current) => ({ ...current, ...change }));
+  return {
+    toast(message, options = {}) {
+      const onClose = (): void =>
+        setShown((current) => (current.toast?.onClose === onClose ? { ...current, toast: undefined } : current));
+      show({ toast: { ...options, message, onClose } });
+      AccessibilityInfo.announceForAccessibility(message);
+      setTimeout(onClose, options.action || options.onUndo || options.tone === 'danger' ? DECIDE_MS : GLANCE_MS);
+    },
+    dismissToast: () =>
+      setShown((current) =>
+        !current.toast || current.toast.tone === 'danger' ? current : { ...current, toast: undefined },
+      ),
+    showActions: (request) => show({ menu: { ...request, onClose: () => show({ menu: undefined }) } }),
+    confirm: (request) =>
+      new Promise((resolve) => {
+        // A question that another replaces counts as declined.
+        store.read().question?.onAnswer(false);
+        const onAnswer = (agreed: boolean): void => {
+          show({ question: undefined });
+          resolve(agreed);
+        };
+        show({ question: { ...request, onAnswer } });
+      }),
+    raiseLayer: (id) => {
+      setShown((current) => ({ ...current, layers: [...current.layers, id] }));
+      return () => setShown((current) => ({ ...current, layers: current.layers.filter((layer) => layer !== id) }));
+    },
+  };
+}
+
 export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
   const [store] = useState(() => new ShownStore());
-  const resolveQuestion = useRef<(agreed: boolean) => void>(undefined);
-
-  const commands = useMemo((): OverlayCommands => {
-    const setShown = store.update;
-    const show = (change: Partial<ShownOverlays>): void => setShown((current) => ({ ...current, ...change }));
-    return {
-      modalTurns: new ModalTurns(),
-      toast: (message, options) => show({ toast: { ...options, message, onClose: () => show({ toast: undefined }) } }),
-      dismissToast: () =>
-        setShown((current) =>
-          !current.toast || current.toast.tone === 'danger' ? current : { ...current, toast: undefined },
-        ),
-      showActions: (request) => show({ menu: { ...request, onClose: () => show({ menu: undefined }) } }),
-      confirm: (request) =>
-        new Promise((resolve) => {
-          // A question that another replaces counts as declined.
-          resolveQuestion.current?.(false);
-          resolveQuestion.current = resolve;
-          const onAnswer = (agreed: boolean): void => {
-            show({ question: undefined });
-            resolve(agreed);
-          };
-          show({ question: { ...request, onAnswer } });
-        }),
-      raiseLayer: (id) => {
-        setShown((current) => ({ ...current, layers: [...current.layers, id] }));
-        return () => setShown((current) => ({ ...current, layers: current.layers.filter((layer) => layer !== id) }));
-      },
-    };
-  }, [store]);
+  const [commands] = useState(() => commandsOf(store));
 
   return (
     <OverlayCommandsContext value={commands}>

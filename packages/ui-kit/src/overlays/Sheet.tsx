@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../basics/IconButton';
 import { Caption, Text } from '../basics/Text';
-import { Box } from '../elements';
 import { spacing, TOUCH_TARGET } from '../theme/themes';
 import { HostLayer } from './HostLayer';
 import { SheetPanel } from './SheetPanel';
+import { Toast } from './Toast';
 
 interface SheetProps {
   visible: boolean;
@@ -20,21 +21,25 @@ interface SheetProps {
 
 /** A bottom sheet for a short form: a dialog named by its title. Its children exist only while it is visible. */
 export function Sheet({ visible, title, subtitle, onClose, flush, children }: SheetProps): ReactNode {
+  const { top } = useSafeAreaInsets();
   if (!visible) return null;
   return (
     <HostLayer label={title} onClose={onClose}>
       <SheetPanel onClose={onClose}>
-        <Box style={styles.head}>
-          <Box style={styles.titles}>
+        <View style={styles.head}>
+          <View style={styles.titles}>
             <Text variant="heading" role="heading" maxFontSizeMultiplier={1.8}>
               {title}
             </Text>
             <Caption maxFontSizeMultiplier={1.3}>{subtitle}</Caption>
-          </Box>
+          </View>
           <IconButton icon="close" label="Close" tone="neutral" onPress={onClose} />
-        </Box>
-        <Box style={!flush && styles.padded}>{children}</Box>
+        </View>
+        <View style={!flush && styles.padded}>{children}</View>
       </SheetPanel>
+      <View style={[styles.aloft, { top }]}>
+        <Toast />
+      </View>
     </HostLayer>
   );
 }
@@ -42,5 +47,6 @@ export function Sheet({ visible, title, subtitle, onClose, flush, children }: Sh
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: spacing.lg, paddingRight: spacing.xs },
   titles: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  aloft: { position: 'absolute', left: 0, right: 0, height: 112, pointerEvents: 'box-none' },
   padded: { padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
 });

@@ -1,12 +1,14 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useDeferredValue, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useRef, type ReactNode } from 'react';
+import { TextInput, View, type LayoutChangeEvent } from 'react-native';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles } from '../theme/useTheme';
 
 const SLIDE = { duration: 160 };
+/** Room for a field's error beneath it. */
+const UNDER_FIELD = 40;
 
 function Grip(): ReactNode {
   const styles = useStyles();
@@ -26,14 +28,21 @@ export function SheetPanel({ onClose, children }: { onClose: () => void; childre
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
-  // The dimmed layer answers the tap first; the panel is built in the render after it.
-  const ready = useDeferredValue(true, false);
-  if (!ready) return null;
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const content = useRef<View>(null);
 
   function draggedAway(): void {
     onClose();
     // Its owner may keep it open, as when asking about unsaved text.
     sheet.current?.expand();
+  }
+
+  // `KeyboardAwareScrollView` would scroll by the keyboard's height, though the panel has already risen by as much.
+  function revealField({ nativeEvent: { layout: room } }: LayoutChangeEvent): void {
+    if (!KeyboardController.isVisible() || !content.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, top, _width, height) =>
+      scroller.current?.scrollTo({ y: Math.max(0, top + height + UNDER_FIELD - room.height), animated: false }),
+    );
   }
 
   return (
@@ -53,8 +62,15 @@ export function SheetPanel({ onClose, children }: { onClose: () => void; childre
           backgroundComponent={Ground}
           onClose={draggedAway}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom: bottom }}>
-            {children}
+          <BottomSheetScrollView
+            ref={scroller}
+            onLayout={revealField}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom: bottom }}
+          >
+            <View ref={content} collapsable={false}>
+              {children}
+            </View>
           </BottomSheetScrollView>
         </BottomSheet>
       </View>

@@ -1,34 +1,24 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
-import { Touchable } from '../elements';
+import { Touchable } from '../basics/Touchable';
 import { makeStyles, useTheme } from '../theme/useTheme';
-import type { ShownOverlays } from './shown';
+import { useShownInFront } from './shown';
 import { onTouchInside } from './touchStart';
 
 const ICONS = { success: 'check-circle', danger: 'alert-circle', info: 'information' } as const;
-const GLANCE_MS = 3000;
-const DECIDE_MS = 7000;
-const BELOW_APP_BAR = 62;
 const KEEP_TOAST = onTouchInside((event) => event.stopPropagation());
 
-/** Taps pass through a toast, its action aside, and dismiss it unless it reports a failure. */
-export function Toast({ toast }: { toast: NonNullable<ShownOverlays['toast']> }): ReactNode {
-  const { message, tone = 'success', onUndo, onClose } = toast;
-  const action = onUndo ? { label: 'Undo', onPress: onUndo } : toast.action;
+/** At the foot of its parent. Taps pass through it, its action aside, and dismiss it unless it reports a failure. */
+export function Toast(): ReactNode {
   const styles = useStyles();
   const { colors, tones } = useTheme();
-  const { top } = useSafeAreaInsets();
-  const lasts = action || tone === 'danger' ? DECIDE_MS : GLANCE_MS;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(toast.onClose, lasts);
-    return () => clearTimeout(timer);
-  }, [toast, lasts]);
+  const toast = useShownInFront('toast');
+  if (!toast) return null;
+  const { message, tone = 'success', onUndo, onClose } = toast;
+  const action = onUndo ? { label: 'Undo', onPress: onUndo } : toast.action;
 
   function act(): void {
     onClose();
@@ -39,17 +29,14 @@ export function Toast({ toast }: { toast: NonNullable<ShownOverlays['toast']> })
     <View
       role="alert"
       {...KEEP_TOAST}
-      style={[
-        styles.toast,
-        { top: top + BELOW_APP_BAR, backgroundColor: tones[tone === 'danger' ? 'danger' : 'primary'].deep },
-      ]}
+      style={[styles.toast, { backgroundColor: tones[tone === 'danger' ? 'danger' : 'primary'].deep }]}
     >
       <View style={styles.words}>
         <Icon name={ICONS[tone]} size={20} color={colors.white} />
         <Text style={styles.ink}>{message}</Text>
       </View>
       {action && (
-        <Touchable filled onPress={act} style={styles.action}>
+        <Touchable ink={colors.white} onPress={act} style={styles.action}>
           <Text variant="strong" style={styles.ink}>
             {action.label}
           </Text>
@@ -62,6 +49,7 @@ export function Toast({ toast }: { toast: NonNullable<ShownOverlays['toast']> })
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   toast: {
     position: 'absolute',
+    bottom: spacing.md,
     left: spacing.md,
     right: spacing.md,
     flexDirection: 'row',

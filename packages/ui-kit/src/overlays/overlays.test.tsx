@@ -3,11 +3,18 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../basics/Button';
 import { KitProvider } from '../KitProvider';
+import { Page } from '../page/Page';
 import { useConfirm, useToast } from './requests';
 import { Sheet } from './Sheet';
 
 const QUESTION = { title: 'Delete this?', confirmLabel: 'Delete' };
 const press = (name: string): void => fireEvent.press(screen.getByRole('button', { name }));
+
+const OnPage = ({ children }: { children: ReactNode }): ReactNode => (
+  <KitProvider>
+    <Page>{children}</Page>
+  </KitProvider>
+);
 
 function Asker({ onAnswer }: { onAnswer: (agreed: boolean) => void }): ReactNode {
   const confirm = useConfirm();
@@ -32,7 +39,7 @@ test.each([
 
 test('a toast offers undo once, and leaves by itself', () => {
   const onUndo = jest.fn();
-  const { result } = renderHook(useToast, { wrapper: KitProvider });
+  const { result } = renderHook(useToast, { wrapper: OnPage });
   act(() => result.current('Removed', { onUndo }));
   press('Undo');
   expect(onUndo).toHaveBeenCalledTimes(1);
@@ -52,7 +59,7 @@ test.each([
     const toast = useToast();
     return <Button label="Save" onPress={() => toast('Outcome', { tone })} />;
   }
-  render(<Saver />, { wrapper: KitProvider });
+  render(<Saver />, { wrapper: OnPage });
   press('Save');
   expect(screen.getByText('Outcome')).toBeOnTheScreen();
   fireEvent(screen.getByText('Save'), 'touchStart');

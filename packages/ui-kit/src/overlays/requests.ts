@@ -1,7 +1,6 @@
 import { createContext, use } from 'react';
 
 import type { Action } from '../basics/Button';
-import type { ModalTurns } from './modalTurns';
 
 export interface MenuAction extends Action {
   destructive?: boolean;
@@ -38,7 +37,6 @@ export interface OverlayCommands {
   showActions: (request: ActionSheetRequest) => void;
   /** Puts a modal layer in front, until the returned function is called. */
   raiseLayer: (id: string) => () => void;
-  modalTurns: ModalTurns;
 }
 
 export const OverlayCommandsContext = createContext<OverlayCommands | null>(null);
@@ -49,7 +47,7 @@ export function useOverlayCommands(): OverlayCommands {
   return commands;
 }
 
-/** `toast('Saved', { onUndo })` shows a passing message under the app bar, clear of footers and the keyboard. */
+/** `toast('Saved', { onUndo })` shows a passing message at the foot of the page's body, clear of its notice and footer. */
 export function useToast(): OverlayCommands['toast'] {
   return useOverlayCommands().toast;
 }

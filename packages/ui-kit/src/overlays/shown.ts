@@ -29,7 +29,16 @@ export class ShownStore {
 
 export const ShownStoreContext = createContext(new ShownStore());
 
-export function useShownOverlays(): ShownOverlays {
+/** The modal layer that a component is in, if any. */
+export const LayerContext = createContext<string | undefined>(undefined);
+
+export function useShown<Part>(select: (shown: ShownOverlays) => Part): Part {
   const { subscribe, read } = use(ShownStoreContext);
-  return useSyncExternalStore(subscribe, read);
+  return useSyncExternalStore(subscribe, () => select(read()));
+}
+
+/** What is to be shown, but only to the layer in front, since that covers the others. */
+export function useShownInFront<Name extends 'toast' | 'question' | 'menu'>(name: Name): ShownOverlays[Name] {
+  const layer = use(LayerContext);
+  return useShown((shown) => (shown.layers.at(-1) === layer ? shown[name] : undefined));
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Appbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, type IconButtonProps } from '../basics/IconButton';
 import { Caption, Text } from '../basics/Text';
-import { Box } from '../elements';
 import { useActionSheet, type MenuAction } from '../overlays/requests';
-import { sharedStyle } from '../theme/sharedStyle';
 import { makeStyles } from '../theme/useTheme';
 
 export interface AppBarProps {
@@ -35,20 +35,20 @@ export function AppBar({ selection, ...own }: AppBarProps): ReactNode {
     : own;
   const { title, subtitle, onBack, onClose, actions, onSave, saving, menu } = shown;
   return (
-    <Box style={[styles.bar, selection && styles.selecting, sharedStyle({ paddingTop: top })]}>
+    <Appbar safeAreaInsets={{ top }} style={[styles.bar, selection && styles.selecting]}>
       {onClose ? (
         <IconButton icon="close" label={selection ? 'Clear selection' : 'Close'} onPress={onClose} />
       ) : (
-        onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />
+        onBack && <IconButton instant icon="arrow-left" label="Back" onPress={onBack} />
       )}
-      <Box style={[styles.titles, !onBack && !onClose && styles.indented]}>
+      <View style={[styles.titles, !onBack && !onClose && styles.indented]}>
         <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
         <Caption numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {subtitle}
         </Caption>
-      </Box>
+      </View>
       {actions?.map((action) => (
         <IconButton key={action.label} {...action} />
       ))}
@@ -56,19 +56,12 @@ export function AppBar({ selection, ...own }: AppBarProps): ReactNode {
       {menu && menu.length > 0 && (
         <IconButton icon="dots-vertical" label="More actions" onPress={() => showActions({ actions: menu })} />
       )}
-    </Box>
+    </Appbar>
   );
 }
 
 const useStyles = makeStyles(({ colors, tones, spacing }) => ({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: spacing.xs,
-    backgroundColor: colors.card,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-  },
+  bar: { height: 'auto', borderBottomWidth: 1, borderColor: colors.border },
   selecting: { backgroundColor: tones.primary.soft },
   titles: { flex: 1, minHeight: 56, justifyContent: 'center', paddingHorizontal: spacing.xs },
   indented: { paddingLeft: spacing.sm },

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Button, type Action } from '../basics/Button';
 import { Icon, type IconName } from '../basics/Icon';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
-import { Box } from '../elements';
 import { hasLargeText } from '../theme/largeText';
 import type { Tone } from '../theme/themes';
 import { makeStyles, useTheme } from '../theme/useTheme';
@@ -33,7 +33,7 @@ export function Notice({ message, title, tone = 'info', icon, action, onDismiss,
   const large = hasLargeText();
   const actionBeneath = large || Boolean(title && !banner);
   return (
-    <Box
+    <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
       style={[
@@ -44,7 +44,7 @@ export function Notice({ message, title, tone = 'info', icon, action, onDismiss,
       ]}
     >
       {!large && <Icon name={icon ?? ICONS[tone] ?? 'information-outline'} size={20} tone={tone} />}
-      <Box style={styles.words}>
+      <View style={styles.words}>
         {title ? (
           <Text variant="strong" maxFontSizeMultiplier={banner ? 1.4 : 2}>
             {title}
@@ -54,10 +54,10 @@ export function Notice({ message, title, tone = 'info', icon, action, onDismiss,
           {message}
         </Text>
         {action && actionBeneath && <Button {...action} variant="outlined" compact style={styles.beneath} />}
-      </Box>
+      </View>
       {action && !actionBeneath && <Button {...action} variant="text" style={styles.action} />}
       {onDismiss && <IconButton icon="close" label="Dismiss" onPress={onDismiss} />}
-    </Box>
+    </View>
   );
 }
 

@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '../basics/layout';
-import { Box } from '../elements';
-import { sharedStyle } from '../theme/sharedStyle';
+import { useSceneChange } from '../basics/useTapGuard';
+import { Toast } from '../overlays/Toast';
 import { spacing } from '../theme/themes';
 import { makeStyles } from '../theme/useTheme';
 import { AppBar, type AppBarProps } from './AppBar';
-import { KeyboardAvoidingView, KeyboardAwareScrollView, MeasuredFooter } from './keyboard';
 
 export interface PageProps extends Omit<AppBarProps, 'title'> {
   /** Without a title there is no app bar. */
@@ -26,7 +27,12 @@ export interface PageProps extends Omit<AppBarProps, 'title'> {
   footer?: ReactNode;
   /** Set where a tab bar beneath already keeps the page clear of the home bar. */
   aboveTabBar?: boolean;
+  /** Another page is over this one. That one shows the toast, and screen readers skip this. */
+  covered?: boolean;
 }
+
+/** In a browser the Tab key would otherwise reach what lies behind. A phone ignores this. */
+const OUT_OF_REACH = { visibility: 'hidden' } as ViewStyle;
 
 /** The frame of a screen: app bar, notice, toolbar, body and a footer that stays clear of the keyboard. */
 export function Page({
@@ -37,36 +43,46 @@ export function Page({
   toolbar,
   footer,
   aboveTabBar,
+  covered,
   ...bar
 }: PageProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const homeBar = aboveTabBar ? 0 : insets.bottom;
+  useSceneChange(covered);
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBar} style={styles.page}>
-      {title === undefined ? <Box style={sharedStyle({ height: insets.top })} /> : <AppBar title={title} {...bar} />}
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-homeBar}
+      aria-hidden={covered}
+      style={[styles.page, covered && OUT_OF_REACH]}
+    >
+      {title === undefined ? <View style={{ height: insets.top }} /> : <AppBar title={title} {...bar} />}
       {notice}
-      {toolbar ? <Box style={styles.toolbar}>{toolbar}</Box> : null}
-      {body === 'plain' ? (
-        <Box style={layout.fill}>{children}</Box>
-      ) : (
-        <KeyboardAwareScrollView
-          tabIndex={0}
-          style={layout.fill}
-          contentContainerStyle={body === 'form' ? [styles.form, toolbar ? styles.underToolbar : null] : styles.rows}
-          bottomOffset={footerHeight + spacing.xxl}
-          keyboardShouldPersistTaps="handled"
-        >
-          {children}
-        </KeyboardAwareScrollView>
-      )}
+      {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      <View style={layout.fill}>
+        {body === 'plain' ? (
+          children
+        ) : (
+          <KeyboardAwareScrollView
+            tabIndex={0}
+            style={layout.fill}
+            contentContainerStyle={body === 'form' ? [styles.form, toolbar ? styles.underToolbar : null] : styles.rows}
+            bottomOffset={footerHeight + spacing.xxl}
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        )}
+        {!covered && <Toast />}
+      </View>
       {footer ? (
-        <MeasuredFooter style={styles.footer} onHeight={setFooterHeight}>
+        <View style={styles.footer} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
           {footer}
-        </MeasuredFooter>
+        </View>
       ) : null}
-      {homeBar > 0 && <Box style={[{ height: homeBar }, footer ? styles.underFooter : null]} />}
+      {homeBar > 0 && <View style={[{ height: homeBar }, footer ? styles.underFooter : null]} />}
     </KeyboardAvoidingView>
   );
 }

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
 
 import { Button, type ButtonProps } from '../basics/Button';
 import { Icon } from '../basics/Icon';
 import { layout } from '../basics/layout';
 import { Caption, Text } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
 import { ValueRow, type ValueRowProps } from '../cards/ValueRow';
-import { Box, Touchable } from '../elements';
 import type { Tone } from '../theme/themes';
 import { makeStyles } from '../theme/useTheme';
 
@@ -30,12 +30,12 @@ export function TotalsFooter({ label, value, tone, caption, rows = [], action }:
   const summary = (
     <>
       {unfolds && <Icon name={unfolded ? 'chevron-down' : 'chevron-up'} />}
-      <Box style={layout.fill}>
+      <View style={layout.fill}>
         <Text variant="strong" maxFontSizeMultiplier={1.6}>
           {label}
         </Text>
         <Caption maxFontSizeMultiplier={1.3}>{caption}</Caption>
-      </Box>
+      </View>
       <Text variant="title" tone={tone} maxFontSizeMultiplier={1.6}>
         {value}
       </Text>
@@ -43,7 +43,7 @@ export function TotalsFooter({ label, value, tone, caption, rows = [], action }:
   );
   return (
     <>
-      <Box style={styles.totals}>
+      <View style={styles.totals}>
         {unfolded && unfolds && (
           <ScrollView tabIndex={0} style={{ maxHeight: height * 0.4 }} contentContainerStyle={styles.steps}>
             {rows.map((row, index) => (
@@ -53,7 +53,6 @@ export function TotalsFooter({ label, value, tone, caption, rows = [], action }:
         )}
         {unfolds ? (
           <Touchable
-            filled
             aria-label={`${label} ${value}`}
             aria-expanded={unfolded}
             onPress={() => setUnfolded(!unfolded)}
@@ -62,9 +61,9 @@ export function TotalsFooter({ label, value, tone, caption, rows = [], action }:
             {summary}
           </Touchable>
         ) : (
-          <Box style={styles.summary}>{summary}</Box>
+          <View style={styles.summary}>{summary}</View>
         )}
-      </Box>
+      </View>
       {action && <Button {...action} />}
     </>
   );

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { Button, type Action } from '../basics/Button';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
-import { Box } from '../elements';
 import type { Tone } from '../theme/themes';
 import { makeStyles, useTheme } from '../theme/useTheme';
 
@@ -29,10 +29,10 @@ export function EmptyState({
   const styles = useStyles();
   const { tones } = useTheme();
   return (
-    <Box style={styles.state}>
-      <Box style={[styles.disc, { backgroundColor: tones[tone].soft }]}>
+    <View style={styles.state}>
+      <View style={[styles.disc, { backgroundColor: tones[tone].soft }]}>
         <Icon name={icon} size={36} tone={tone} />
-      </Box>
+      </View>
       <Text variant="heading" align="center">
         {title}
       </Text>
@@ -43,7 +43,7 @@ export function EmptyState({
       ) : null}
       {action && <Button {...action} style={styles.action} />}
       {secondaryAction && <Button {...secondaryAction} variant="text" />}
-    </Box>
+    </View>
   );
 }
 
@@ -62,11 +62,10 @@ export function ErrorState({ message, title = 'This did not load', onRetry }: Er
 /** A spinner in the middle of the room that it is given. */
 export function LoadingState({ label = 'Loading' }: { label?: string }): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   return (
-    <Box style={styles.state}>
-      <ActivityIndicator aria-label={label} size="large" color={colors.primary} />
-    </Box>
+    <View style={styles.state}>
+      <ActivityIndicator aria-label={label} size={36} />
+    </View>
   );
 }
 

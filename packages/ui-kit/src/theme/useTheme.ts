@@ -10,7 +10,7 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
-/** Turns a style sheet written from the theme into a hook. Both sheets are built at the start, so no tap waits for one. */
+/** Turns a style sheet written from the theme into a hook. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {

@@ -45,6 +45,8 @@ export interface AppForm<Input extends FieldValues> extends UseFormReturn<Input,
 
 /** react-hook-form, checked by a zod schema, with the server's refusals shown and unsaved text guarded. */
 export function useAppForm<Input extends FieldValues, Output>(options: FormOptions<Input, Output>): AppForm<Input> {
+  // react-hook-form changes its object in place, so a remembered copy would hide the change from whoever reads it.
+  'use no memo';
   const { schema, defaultValues, onSubmit, guard = true } = options;
   const toast = useToast();
   const confirmDiscard = useConfirmDiscard();

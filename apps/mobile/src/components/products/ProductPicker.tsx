@@ -54,17 +54,18 @@ function OpenProductPicker(props: ProductPickerProps): ReactElement {
   const lookUp = useProductLookup();
   const [scanning, setScanning] = useState(false);
   const [typingFor, setTypingFor] = useState<CatalogItem>();
-  // A look-up takes a moment, and must then add to the quantity as it stands, not as it was.
-  const latestChoose = useRef(choose);
-  useEffect(() => {
-    latestChoose.current = choose;
-  });
 
   function choose(product: CatalogItem): void {
     if (!onPick) return onChangeQty(product, Math.min(qtyOf(product.id) + 1, MAX_QTY));
     onPick(product);
     onClose();
   }
+
+  // A look-up takes a moment, and must then add to the quantity as it stands, not as it was.
+  const latestChoose = useRef(choose);
+  useEffect(() => {
+    latestChoose.current = choose;
+  });
 
   async function scan(code: string): Promise<void> {
     const product = await lookUp(code);

@@ -89,6 +89,7 @@ export function Builder(props: DraftProps): ReactElement {
         title={draft.order ? `Order #${draft.order.number}` : 'New sale'}
         subtitle={kept && !isEmpty ? 'Draft kept on this phone' : undefined}
         body="scroll"
+        covered={picking}
         onSave={() => void save()}
         saving={sending === 'save'}
         menu={menu}
