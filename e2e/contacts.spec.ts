@@ -58,14 +58,17 @@ test('leaving an edit asks first', async ({ page, consultant, taps }) => {
   await expect(page.getByRole('heading', { name: 'Maya Chen' })).toBeVisible();
 });
 
-test('saving again after a lost answer adds the contact once', async ({ page, consultant, network, taps }) => {
+test('a contact whose answer is lost is sent again by itself, and added once', async ({
+  page,
+  consultant,
+  network,
+  taps,
+}) => {
   await consultant.open('contact-editor');
   await field(page, 'Name').fill('Maya Chen');
   await network.loseNextAnswer(/\/contacts$/);
   await taps.on('Save');
-  await expect(page.getByRole('alert')).toContainText('did not answer');
-  await expect(shown(page, 'You are offline')).toBeHidden();
-  await taps.on('Save');
+  await expect(shown(page, 'No answer yet: Add a contact')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Maya Chen' })).toBeVisible();
   expect((await consultant.api.call('listContacts')).items).toHaveLength(1);
 });

@@ -45,6 +45,7 @@ test('a refusal keeps its code, message, fields and details', async () => {
 test('a 500 that is not JSON is still the server’s error, after which a write is in doubt', async () => {
   const { client } = await clientOf((_, response) => response.writeHead(500).end('Internal Server Error'));
   await expect(client.call('getHome')).rejects.toMatchObject({ status: 500, isOffline: false, isRefusal: false });
+  expect(await client.isReachable()).toBe(true);
 });
 
 test.each<[string, RequestListener]>([

@@ -24,6 +24,7 @@ export interface ApiClient {
   ): Promise<ApiAnswer<Name>>;
   /** `call`, for code that handles every route alike. */
   callAny(name: RouteName, request?: AnyRequest, options?: CallOptions): Promise<unknown>;
+  /** A server that fails is still there. A Wi-Fi portal, or a proxy that cannot reach it, is not it. */
   isReachable(): Promise<boolean>;
 }
 
@@ -63,7 +64,8 @@ export function createApiClient({ serverUrl, token, onClockOffset, adapter }: Ap
     callAny,
     isReachable: () =>
       http.get('/health', { baseURL: serverUrl(), timeout: TIMEOUT_MS }).then(
-        ({ status, headers }) => status === 200 && !String(headers['content-type']).includes('html'),
+        ({ status, headers }) =>
+          status === 500 || (status === 200 && !String(headers['content-type']).includes('html')),
         () => false,
       ),
   };

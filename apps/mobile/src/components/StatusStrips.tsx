@@ -1,8 +1,9 @@
 import { Icon, Inline, makeStyles, Notice, Text } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useAppSelector, useIsOffline } from '../store';
+import { OutboxNotice } from './OutboxNotice';
 
-/** The practice-account mark and the offline banner, which every screen carries. */
+/** The practice-account mark, the offline banner and the outbox's word, which every screen carries. */
 export function StatusStrips(): ReactElement {
   const styles = useStyles();
   const offline = useIsOffline();
@@ -23,6 +24,7 @@ export function StatusStrips(): ReactElement {
         </Inline>
       )}
       {offline && <Notice banner tone="warning" icon="cloud-off-outline" message={offlineMessage} />}
+      <OutboxNotice />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useSessionUpkeep } from '../store/session/hooks';
-import { CountQueueSync } from './CountQueueSync';
 import { LiveConnection } from './LiveConnection';
 import { OfflineCopies } from './OfflineCopies';
+import { OutboxSender } from './OutboxSender';
 
 /** What runs for as long as she is signed in, whichever screen is in view. */
 export function SignedInServices(): ReactElement {
@@ -10,7 +10,7 @@ export function SignedInServices(): ReactElement {
   return (
     <>
       <OfflineCopies />
-      <CountQueueSync />
+      <OutboxSender />
       <LiveConnection />
     </>
   );

@@ -1,6 +1,7 @@
 import { ApiError } from '@direct-sales/api-client';
 import { FakeApi, onePage, sampleContact, sampleHome, sampleUser } from '@direct-sales/stand-ins';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import { StackActions } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useAppNavigation } from '../navigation/hooks';
@@ -106,7 +107,7 @@ describe('reading', () => {
 
     const keys = await AsyncStorage.getAllKeys();
     expect(keys.filter((key) => key.includes('/reads/'))).toEqual([]);
-    expect(keys).toContain(`account/${sampleUser().id}/countQueue`);
+    expect(keys).toContain(`account/${sampleUser().id}/outbox`);
   });
 });
 
@@ -117,23 +118,29 @@ describe('writing', () => {
     return api;
   }
 
-  test('a retry after a lost answer carries the same key, and a changed body a new one', async () => {
+  test('a write whose answer is lost goes again by itself under the same key, and its screen goes on', async () => {
     const api = await fillInContact();
-    async function saveAndLoseAnswer() {
-      api.losingAnswers = true;
-      await press('Save');
-      api.losingAnswers = false;
-      await wait(2100);
-    }
-    await saveAndLoseAnswer();
-    await saveAndLoseAnswer();
-    type('Name', 'Maya C.');
+    api.losingAnswers = true;
     await press('Save');
+    expect(screen.getByText('No answer yet: Add a contact')).toBeTruthy();
+    api.losingAnswers = false;
+    await wait(2100);
+    await wait();
 
-    const [first, retry, changed] = api.callsTo('createContact').map((call) => call.idempotencyKey);
-    expect(first).toEqual(expect.any(String));
-    expect(retry).toBe(first);
-    expect(changed).toEqual(expect.not.stringContaining(first!));
+    const [first, ...retries] = api.callsTo('createContact');
+    expect(first?.idempotencyKey).toEqual(expect.any(String));
+    expect(retries).toEqual([first]);
+    expect(screen.getByRole('heading', { name: 'Maya Chen' })).toBeTruthy();
+    expect(screen.queryByText(/Add a contact/)).toBeNull();
+  });
+
+  test('a write after a refusal has a key of its own', async () => {
+    const api = await fillInContact();
+    api.refusing = new ApiError(409, { code: 'no', message: 'No.' });
+    await press('Save');
+    api.refusing = null;
+    await press('Save');
+    expect(new Set(api.callsTo('createContact').map((call) => call.idempotencyKey)).size).toBe(2);
   });
 
   test('a double tap sends once', async () => {
@@ -149,7 +156,8 @@ describe('writing', () => {
   test('while offline nothing is sent, she is told, and her text stays', async () => {
     const api = await fillInContact();
     api.offline = true;
-    await press('Save');
+    act(() => jest.mocked(NetInfo.addEventListener).mock.lastCall![0]({} as never));
+    await wait();
     api.offline = false;
     await press('Save');
     expect(screen.getByText(/nothing was sent/)).toBeTruthy();

@@ -34,7 +34,11 @@ export class Persistence {
   private readonly failedKeys = new Set<string>();
   private readonly lastWrites = new Map<string, Promise<unknown>>();
 
-  constructor(private readonly accountId: string | null) {}
+  /** @param makeRoom Gives up what the server can send again, when the phone's storage is full. */
+  constructor(
+    private readonly accountId: string | null,
+    private readonly makeRoom: () => Promise<unknown>,
+  ) {}
 
   /** The slice outlives a restart, a sign-out and an expired session, and loads for this account alone. */
   perAccount<State extends object>({ name, reducer }: Slice<State>, migrations: Migrations): Reducer<State> {
@@ -91,10 +95,15 @@ export class Persistence {
   private readonly write = (key: string, value: string): Promise<unknown> => {
     if (this.adopted.get(key) === value) return Promise.resolve();
     this.adopted.delete(key);
-    const written = AsyncStorage.setItem(key, value).then(
-      () => this.failedKeys.delete(key),
-      () => this.failedKeys.add(key),
-    );
+    const store = (): Promise<void> => AsyncStorage.setItem(key, value);
+    // After the last write of this key, whose second try could otherwise land on top of this one.
+    const written: Promise<unknown> = (this.lastWrites.get(key) ?? Promise.resolve())
+      .then(store)
+      .catch(() => this.makeRoom().then(store))
+      .then(
+        () => this.failedKeys.delete(key),
+        () => this.failedKeys.add(key),
+      );
     this.lastWrites.set(key, written);
     return written;
   };

@@ -1,10 +1,12 @@
 import { combineReducers, type Reducer, type StateFromReducersMapObject, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from './api/api';
 import { connectionSlice } from './connection/slice';
-import { countQueueMigrations, countQueueSlice } from './count-queue/slice';
+import { countMigrations, countsSlice } from './counts/slice';
 import { draftsSlice } from './drafts/slice';
 import { draftMigrations } from './drafts/stored';
 import { leftOutMigrations, leftOutSlice } from './left-out/slice';
+import { outboxSlice } from './outbox/slice';
+import { outboxMigrations } from './outbox/stored';
 import type { Persistence } from './persistence';
 import { preferencesMigrations, preferencesSlice } from './preferences/slice';
 import { sessionSlice } from './session/slice';
@@ -16,7 +18,8 @@ function reducersOf(persistence: Persistence) {
     api: api.reducer,
     preferences: persistence.perDevice(preferencesSlice, preferencesMigrations),
     drafts: persistence.perAccount(draftsSlice, draftMigrations),
-    countQueue: persistence.perAccount(countQueueSlice, countQueueMigrations),
+    outbox: persistence.perAccount(outboxSlice, outboxMigrations),
+    counts: persistence.perAccount(countsSlice, countMigrations),
     leftOut: persistence.perAccount(leftOutSlice, leftOutMigrations),
   };
 }

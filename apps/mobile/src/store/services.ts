@@ -1,10 +1,14 @@
-import type { ApiClient } from '@direct-sales/api-client';
+import type { ApiClient, ChatClient } from '@direct-sales/api-client';
 import type { SavedReads } from './api/saved-reads';
 import type { Persistence } from './persistence';
 
 /** What a thunk gets as its third argument. */
 export interface Services {
   client: ApiClient;
+  /** Null while nobody is signed in. */
+  chat: ChatClient | null;
+  /** By key, the tries of outbox entries that are under way. */
+  tries: Map<string, Promise<unknown>>;
   savedReads: SavedReads;
   persistence: Persistence;
   onExpired: () => void;

@@ -1,7 +1,9 @@
-import { createApiClient, type ApiClientOptions } from '@direct-sales/api-client';
+import { ChatClient, createApiClient, type ApiClientOptions } from '@direct-sales/api-client';
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 import { api, markStale } from './api/api';
 import { SavedReads } from './api/saved-reads';
+import { storedDraftsDropped } from './drafts/slice';
+import { releasedOutbox } from './outbox/released';
 import { Persistence } from './persistence';
 import { clockOffsetMeasured } from './preferences/slice';
 import { rootReducer, type RootState } from './root-reducer';
@@ -19,7 +21,7 @@ export interface StoreOptions {
   adapter?: ApiClientOptions['adapter'];
 }
 
-function buildStore(services: Services, session: ActiveSession | null): AppStore {
+function buildStore(services: Services, preloadedState: Partial<RootState>): AppStore {
   const listeners = createListenerMiddleware<RootState>();
   listeners.startListening({
     predicate: (_action, now, before) => before.connection.offline && !now.connection.offline,
@@ -27,7 +29,7 @@ function buildStore(services: Services, session: ActiveSession | null): AppStore
   });
   return configureStore({
     reducer: rootReducer(services.persistence),
-    preloadedState: { session: { active: session } },
+    preloadedState,
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: services }, serializableCheck: false, immutableCheck: false })
         .prepend(listeners.middleware)
@@ -48,11 +50,15 @@ export async function openStore({ session, onExpired, adapter }: StoreOptions): 
       onClockOffset: (offsetMs) => store.dispatch(clockOffsetMeasured(offsetMs)),
       adapter,
     }),
+    chat: session && new ChatClient(session.serverUrl, session.token),
+    tries: new Map(),
     savedReads: await SavedReads.open(accountId),
-    persistence: new Persistence(accountId),
+    persistence: new Persistence(accountId, () => services.savedReads.makeRoom()),
     onExpired,
   };
-  const store: AppStore = buildStore(services, session);
+  const outbox = accountId === null ? undefined : await releasedOutbox(accountId);
+  const store: AppStore = buildStore(services, { session: { active: session }, outbox });
   await new Promise<void>((loaded) => services.persistence.attach(store, loaded));
+  store.dispatch(storedDraftsDropped());
   return store;
 }

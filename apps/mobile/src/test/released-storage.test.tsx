@@ -1,6 +1,7 @@
 import { FakeApi, onePage, sampleProduct, sampleUser } from '@direct-sales/stand-ins';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import type { Count } from '../store/counts/slice';
 import { openStore } from '../store/store';
 import storage from './fixtures/storage-0.1.0.json';
 import { renderScreen, wait } from './render-app';
@@ -22,12 +23,25 @@ beforeEach(() => AsyncStorage.multiSet(Object.entries(storage)));
 
 test('every slice of 0.1.0 opens whole, and again after it has been stored anew', async () => {
   const session = { token: 'token', serverUrl: 'http://server.test', user: sampleUser(user) };
+  const { firstTry, ...draft } = stored('drafts').byId[DRAFT];
+  const { waiting, replies, walk } = stored('countQueue');
+  const asEntry = ({ key, productId, counted, countedAt }: Count) => ({
+    key,
+    request: { body: { productId, counted, countedAt } },
+  });
   for (let opening = 0; opening < 2; opening += 1) {
     const store = await openStore({ session, onExpired: jest.fn(), adapter: new FakeApi().adapter });
     expect(store.getState()).toMatchObject({
       preferences: stored('device/preferences'),
-      drafts: stored('drafts'),
-      countQueue: stored('countQueue'),
+      drafts: { byId: { [DRAFT]: draft } },
+      counts: { walk },
+      outbox: {
+        entries: [
+          ...replies.map((count: Count) => ({ ...asEntry(count), state: 'refused' })),
+          ...waiting.map((count: Count) => ({ ...asEntry(count), state: 'waiting' })),
+          { key: firstTry.key, name: 'createOrder', request: { body: firstTry.body }, state: 'waiting' },
+        ],
+      },
       leftOut: stored('leftOut'),
     });
     await jest.advanceTimersByTimeAsync(50);

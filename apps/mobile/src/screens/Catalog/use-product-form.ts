@@ -8,8 +8,7 @@ import { useAppForm, type AppForm } from '../../components';
 import type { PickedFile } from '../../device/types';
 import { useAppNavigation } from '../../navigation/hooks';
 import { messageOf, useAppDispatch, useWrite } from '../../store';
-import { countQueued } from '../../store/count-queue/slice';
-import { makeCount } from '../../store/count-queue/thunks';
+import { makeCount, saveCounts } from '../../store/counts/thunks';
 
 const formSchema = productInputSchema.extend({
   picture: z.custom<PickedFile | 'kept' | 'none'>(),
@@ -67,7 +66,7 @@ export function useProductForm({ product, bundle, guard }: Options): ProductForm
       if (minQty) await setMinimum.send({ params: { productId: id }, body: { minQty } });
       if (openingQty && openingQty !== counted.current) {
         counted.current = openingQty;
-        dispatch(countQueued(dispatch(makeCount({ productId: id, name }, openingQty))));
+        void dispatch(saveCounts([dispatch(makeCount({ productId: id, name }, openingQty))]));
       }
       await savePicture(saved, picture);
       toast(`${name} saved`, { tone: 'success' });

@@ -6,12 +6,11 @@ import { ContactPicker, Loaded, Screen, useLeaveGuard } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useRead, useWrite } from '../../store';
-import { useChat } from '../../store/chat/hooks';
+import { useChatWrite } from '../../store/chat/hooks';
 import { CartPanel, CartPanelFooter } from './components/CartPanel';
 import { ConnectionNotice } from './components/ConnectionNotice';
 import { MessageList } from './components/MessageList';
 import { useLiveCart } from './use-live-cart';
-import { useSendOnce } from './use-send-once';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
   const conversation = useRead('getConversation', { params: { id: route.params.conversationId } });
@@ -25,7 +24,6 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
 function OpenConversation({ conversation }: { conversation: Conversation }): ReactElement {
   const { id: conversationId, contactId, contactName, partyTitle, unread } = conversation;
   const navigation = useAppNavigation();
-  const chat = useChat();
   const cart = useLiveCart(conversation);
   const update = useWrite('updateConversation');
   const [panel, setPanel] = useState<'messages' | 'cart'>('messages');
@@ -33,17 +31,15 @@ function OpenConversation({ conversation }: { conversation: Conversation }): Rea
   const [linking, setLinking] = useState(false);
   useLeaveGuard(typed.trim() !== '' || cart.unsent);
 
-  const message = useSendOnce(async (text, clientId) => {
-    await chat.send('message', { conversationId, clientId, text });
-    // What she has typed since then stays.
-    setTyped((now) => (now.startsWith(text) ? now.slice(text.length) : now));
-  });
-  const link = useSendOnce(async (_orderId, clientId) => {
-    await chat.send('cart:link', { conversationId, clientId });
-    setPanel('messages');
-  });
+  const message = useChatWrite('message', conversationId);
+  const link = useChatWrite('cart:link', conversationId);
 
-  const send = (): void => void (typed.trim() && message.send(typed));
+  function send(): void {
+    const text = typed;
+    // What she has typed since then stays.
+    if (text.trim())
+      message.run({ text }, () => setTyped((now) => (now.startsWith(text) ? now.slice(text.length) : now)));
+  }
   const linkTo = (id: string | null): void => update.run({ params: { id: conversationId }, body: { contactId: id } });
   const { order, editor } = cart;
   const totalCents = order?.frozen ? order.totalCents : editor.totals.totalCents;
@@ -92,7 +88,7 @@ function OpenConversation({ conversation }: { conversation: Conversation }): Rea
       }
       footer={
         panel === 'cart' ? (
-          <CartPanelFooter cart={cart} link={link} />
+          <CartPanelFooter cart={cart} link={{ ...link, send: () => link.run({}, () => setPanel('messages')) }} />
         ) : (
           <TextField
             label="Message"

@@ -5,8 +5,7 @@ import { Loaded, PagedList, Screen, useDates } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch, usePages, useRead } from '../../store';
-import { countQueued } from '../../store/count-queue/slice';
-import { makeCount } from '../../store/count-queue/thunks';
+import { makeCount } from '../../store/counts/thunks';
 import { AddToCartSheet } from '../Wholesale/components/AddToCartSheet';
 import { AdjustSheet } from './components/AdjustSheet';
 import { CountNotices } from './components/CountNotices';
@@ -15,7 +14,7 @@ import { InsightCard } from './components/InsightCard';
 import { ItemSummary } from './components/ItemSummary';
 import { MinimumSheet } from './components/MinimumSheet';
 import { MoveRow } from './components/MoveRow';
-import { useConfirmStored } from './use-counts';
+import { useSaveCounts } from './use-counts';
 
 export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactElement {
   const item = useRead('getInventoryItem', { params: { productId: route.params.productId } });
@@ -30,16 +29,15 @@ function ItemDetail({ item }: { item: InventoryItem }): ReactElement {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const dates = useDates();
-  const confirmStored = useConfirmStored();
+  const saveCounts = useSaveCounts();
   const { productId } = item;
   const moves = usePages('listStockMoves', { query: { productId } });
   const [sheet, setSheet] = useState<'count' | 'adjust' | 'minimum' | 'order'>();
   const close = (): void => setSheet(undefined);
 
   function count(counted: number): void {
-    dispatch(countQueued(dispatch(makeCount(item, counted))));
+    saveCounts([dispatch(makeCount(item, counted))]);
     close();
-    void confirmStored('Count');
   }
 
   return (

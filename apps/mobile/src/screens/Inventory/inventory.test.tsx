@@ -68,6 +68,8 @@ test('a count that fails on the server lets others pass, and is sent again just 
   const api = await renderScreen('Inventory', { answers: { ...answers, ...failingForBalm(500) } });
   await countBoth();
   expect(screen.getAllByText('Count waiting')).toHaveLength(1);
+  expect(screen.getByText('2 counts saved on this phone, and not sent yet')).toBeTruthy();
+  expect(screen.getByText(/^1 count waiting to be sent. The server failed/)).toBeTruthy();
   api.answer({ addStockMove: { ...move, notice: 'Order #4 is now open-order.' } });
   await wait(5000);
 

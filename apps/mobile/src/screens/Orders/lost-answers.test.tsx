@@ -1,3 +1,4 @@
+import { ApiError } from '@direct-sales/api-client';
 import type { FakeApi } from '@direct-sales/stand-ins';
 import { screen } from '@testing-library/react-native';
 import { press, renderScreen, wait } from '../../test/render-app';
@@ -24,9 +25,9 @@ test('a return whose answer was lost is not offered again for the units that are
   api.answer({ returnOrder: { refundCents: 4000, order }, getOrder: order });
   await pressLosingAnswer(api, 'Return 2 units');
 
-  expect(screen.getByText('Up to 1')).toBeTruthy();
-  expect(screen.getByRole('button', { name: 'Return 0 units' })).toBeDisabled();
-  expect(screen.getByText(/Part of this order was just returned/)).toBeTruthy();
+  const [first, ...again] = api.callsTo('returnOrder');
+  expect(again).toEqual([first]);
+  expect(screen.queryByRole('button', { name: /^Return \d/ })).toBeNull();
 });
 
 test('a delivery whose answer was lost is not offered again for the units that are left', async () => {
@@ -39,7 +40,24 @@ test('a delivery whose answer was lost is not offered again for the units that a
   api.answer({ deliverOrder: order, getOrder: order });
   await pressLosingAnswer(api, 'Mark 2 units delivered');
 
-  expect(screen.getByText('1 to deliver')).toBeTruthy();
-  expect(screen.getByRole('button', { name: 'Mark 0 units delivered' })).toBeDisabled();
-  expect(screen.getByText(/Part of this order was just delivered/)).toBeTruthy();
+  const [first, ...again] = api.callsTo('deliverOrder');
+  expect(again).toEqual([first]);
+  expect(screen.queryByRole('button', { name: /^Mark \d/ })).toBeNull();
+});
+
+test('what she entered lapses when another device has returned those units', async () => {
+  const api = await renderScreen('Return', { params, answers: { getOrder: threeUnits({ deliveredQty: 3 }) } });
+  await press('Increase Rose lip balm');
+  await press('Increase Rose lip balm');
+  api.answer({
+    getOrder: threeUnits({ deliveredQty: 3, returnedQty: 2 }),
+    returnOrder() {
+      throw new ApiError(409, { code: 'tooMany', message: 'Only 1 can be returned.' });
+    },
+  });
+  await press('Return 2 units');
+
+  expect(screen.getByText('Up to 1')).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Return 0 units' })).toBeDisabled();
+  expect(screen.getByText(/Part of this order was just returned/)).toBeTruthy();
 });

@@ -2,7 +2,7 @@ import type { WholesaleCart } from '@direct-sales/contract';
 import { blankOrder, computeTotals, newLine, type Order } from '@direct-sales/domain';
 import { onePage, sampleProduct } from '@direct-sales/stand-ins';
 import { screen } from '@testing-library/react-native';
-import { press, renderScreen, type } from '../../test/render-app';
+import { press, renderScreen, type, wait } from '../../test/render-app';
 
 const balm = sampleProduct({ source: 'corporate' });
 const line = newLine(balm, { id: 'line-1', qty: 2, unitCents: 1000, fulfillment: 'inventory', tag: 'minStock' });
@@ -54,4 +54,23 @@ test('a whole delivery is received with one tap, and names who was waiting', asy
   await press('Receive all 2');
   expect(api.callsTo('receiveOrder')[0]?.body).toEqual({ lines: [{ productId: balm.id, qty: 2, damagedQty: 0 }] });
   expect(screen.getByText('Maya Chen · #4')).toBeTruthy();
+});
+
+test('3 of 10 whose answer was lost are received once, and the other 7 are not offered in their place', async () => {
+  const ten = { ...placed, lines: placed.lines.map((each) => ({ ...each, qty: 10 })) };
+  const api = await renderScreen('Receive', { params: { orderId: placed.id }, answers: { getOrder: ten } });
+  for (let missing = 0; missing < 7; missing += 1) await press(/^Decrease/);
+  const after = { ...ten, lines: ten.lines.map((each) => ({ ...each, receivedQty: 3 })) };
+  api.answer({ receiveOrder: { ...after, covered: [] }, getOrder: after });
+  api.losingAnswers = true;
+  await press('Receive 3');
+  expect(screen.getByText(/^No answer yet/)).toBeTruthy();
+  expect(screen.queryByText(/try again/i)).toBeNull();
+
+  api.losingAnswers = false;
+  await wait(2500);
+  const [first, ...again] = api.callsTo('receiveOrder');
+  expect(again).toEqual([first]);
+  expect(screen.queryByRole('button', { name: /^Receive all/ })).toBeNull();
+  expect(screen.getByText(/3 units/)).toBeTruthy();
 });

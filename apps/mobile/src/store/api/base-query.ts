@@ -17,7 +17,8 @@ export const baseQuery: BaseQuery = async ({ name, options, ...request }, { disp
   try {
     const data = await client.callAny(name, request, options);
     dispatch(connectionNoted({ reachable: true }));
-    return { data };
+    // RTK Query takes `undefined` for a missing result.
+    return { data: data ?? null };
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     dispatch(connectionNoted({ reachable: !error.isOffline }));

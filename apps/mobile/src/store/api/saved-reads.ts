@@ -93,6 +93,11 @@ export class SavedReads {
     while (kept.length > 0 && !this.put(key, kept)) kept = kept.slice(0, kept.length >> 1);
   }
 
+  /** Removes every copy from the phone's storage. */
+  async makeRoom(): Promise<void> {
+    if (this.prefix !== null) await removeKeys(await keysUnder(this.prefix));
+  }
+
   /** Removes every copy, and saves no more. */
   async wipe(): Promise<void> {
     const { prefix } = this;

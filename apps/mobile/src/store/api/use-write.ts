@@ -1,35 +1,68 @@
-import type { AnyRequest, ApiAnswer, CallOptions, RequestArgs } from '@direct-sales/api-client';
+import {
+  ApiError,
+  type AnyRequest,
+  type ApiAnswer,
+  type CallOptions,
+  type RequestArgs,
+} from '@direct-sales/api-client';
+import { routes, type Route } from '@direct-sales/contract';
 import { useMemo, useState } from 'react';
-import { useShowError } from '../use-show-error';
 import { useAppDispatch } from '../hooks';
+import { needsOutbox, newEntry, type EntryOptions } from '../outbox/entries';
+import { useSendEntry } from '../outbox/hooks';
+import { useShowError } from '../use-show-error';
+import { callAnyRoute } from './call';
 import type { WriteName } from './route-kinds';
-import { Writer } from './write';
+
+const OFFLINE_MESSAGE = 'You are offline, so nothing was sent. Try again when the connection is back.';
+
+type WriteOptions = Omit<CallOptions, 'idempotencyKey'> & EntryOptions;
 
 export interface Write<Name extends WriteName> {
   /** For a button: shows a failure in a toast, ignores a double tap, and calls `onDone` once after a success. */
   run: (...args: RequestArgs<Name, [onDone?: (answer: ApiAnswer<Name>) => void]>) => void;
   /** For a form, or a failure with a way out: gives the answer, or rejects with an ApiError. */
-  send: (...args: RequestArgs<Name, [options?: CallOptions]>) => Promise<ApiAnswer<Name>>;
+  send: (...args: RequestArgs<Name, [options?: WriteOptions]>) => Promise<ApiAnswer<Name>>;
   busy: boolean;
 }
 
-/** Writes to a route. A success makes every read stale, and a retry after a lost answer takes effect once. */
+function identityOf(request: AnyRequest): unknown {
+  return request.body instanceof ArrayBuffer ? request.body : JSON.stringify(request);
+}
+
+/** A route's mutation. One that could take effect twice goes through the outbox, and is busy until it is answered. */
 export function useWrite<Name extends WriteName>(name: Name): Write<Name> {
   const dispatch = useAppDispatch();
   const showError = useShowError();
-  const [sending, setSending] = useState(0);
-  const writer = useMemo(() => new Writer(name), [name]);
+  const sendEntry = useSendEntry();
+  const [underWay] = useState(() => new Map<unknown, Promise<unknown>>());
+  const [busy, setBusy] = useState(false);
 
   const actions = useMemo(() => {
-    function send(request?: AnyRequest, options?: CallOptions): Promise<unknown> {
-      setSending((count) => count + 1);
-      return dispatch(writer.send(request, options)).finally(() => setSending((count) => count - 1));
+    async function start(request: AnyRequest, { onProgress, ...options }: WriteOptions = {}): Promise<unknown> {
+      const route: Route = routes[name];
+      if (!route.open && dispatch((_, getState) => getState().connection.offline))
+        throw ApiError.offline(OFFLINE_MESSAGE);
+      if (needsOutbox(name)) return sendEntry(newEntry(name, request, options));
+      return dispatch(callAnyRoute(name, request, { ...options, onProgress }));
     }
-    function run(request?: AnyRequest, onDone?: (answer: unknown) => void): void {
-      if (!writer.isSending(request)) send(request).then(onDone, showError);
+    function send(request: AnyRequest = {}, options?: WriteOptions): Promise<unknown> {
+      const identity = identityOf(request);
+      const sent =
+        underWay.get(identity) ??
+        start(request, options).finally(() => {
+          underWay.delete(identity);
+          setBusy(underWay.size > 0);
+        });
+      underWay.set(identity, sent);
+      setBusy(true);
+      return sent;
+    }
+    function run(request: AnyRequest = {}, onDone?: (answer: unknown) => void): void {
+      if (!underWay.has(identityOf(request))) send(request).then(onDone, showError);
     }
     return { run, send } as unknown as Omit<Write<Name>, 'busy'>;
-  }, [dispatch, writer, showError]);
+  }, [dispatch, name, sendEntry, showError, underWay]);
 
-  return useMemo(() => ({ ...actions, busy: sending > 0 }), [actions, sending]);
+  return useMemo(() => ({ ...actions, busy }), [actions, busy]);
 }

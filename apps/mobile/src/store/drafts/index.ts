@@ -1,4 +1,5 @@
 export { selectDrafts, selectPartyDrafts } from './selectors';
-export { draftDropped, draftKept, draftPriced } from './slice';
+export { draftEntryOptions } from './sent';
+export { draftDropped, draftKept, draftPriced, draftSent } from './slice';
 export type { Cart, CartLine, CartProduct, Draft, Guest } from './stored';
 export { changeDraft, dropIfEmpty, keptDraft } from './thunks';

@@ -1,4 +1,3 @@
-import type { OrderInput } from '@direct-sales/contract';
 import type { Migrations } from '../persistence';
 
 /* A draft as the phone stores it. These types borrow from no other, so they change only here, with a migration. */
@@ -53,11 +52,17 @@ export interface Draft {
   partyId: string | null;
   /** The stored order that this changes, at the revision that she started from. */
   order: { id: string; number: number; revision: number } | null;
-  /** A request to store it whose outcome is not known. It goes again as it was, so that it makes one order. */
-  firstTry?: { key: string; body: OrderInput };
+  /** Whether it was the same as that order when the server last answered for it. Her next change ends this. */
+  asStored?: boolean;
   /** As last shown in the builder. */
   totalCents: number;
   updatedAt: string;
 }
 
-export const draftMigrations: Migrations = { 1: (stored: { byId: Record<string, Draft> }) => stored };
+type Drafts<Before = unknown> = { byId: Record<string, Draft & Before> };
+
+export const draftMigrations: Migrations = {
+  2: ({ byId }: Drafts<{ firstTry?: unknown }>): Drafts => ({
+    byId: Object.fromEntries(Object.entries(byId).map(([id, { firstTry, ...draft }]) => [id, draft])),
+  }),
+};

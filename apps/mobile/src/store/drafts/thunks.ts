@@ -6,7 +6,7 @@ import type { Draft } from './stored';
 export function changeDraft(start: Draft, update: (draft: Draft) => Draft): AppThunk {
   return (dispatch, getState) => {
     const changed = update(getState().drafts.byId[start.id] ?? start);
-    dispatch(draftKept({ ...changed, updatedAt: new Date().toISOString() }));
+    dispatch(draftKept({ ...changed, asStored: undefined, updatedAt: new Date().toISOString() }));
   };
 }
 

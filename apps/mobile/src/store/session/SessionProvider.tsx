@@ -6,7 +6,7 @@ import { closeSession } from './close-session';
 import { loadKeptSession } from './kept-session';
 import type { ActiveSession } from './slice';
 
-const EXPIRED_NOTICE = 'Your session has ended. Sign in again: your drafts and counts are still here.';
+const EXPIRED_NOTICE = 'Your session has ended. Sign in again: your drafts and whatever was not sent are still here.';
 
 interface Ending {
   /** Shown on Sign in. */

@@ -80,7 +80,7 @@ function SettledCart({ order, onStartNew }: { order: Order; onStartNew: () => vo
 
 interface FooterProps {
   cart: LiveCart;
-  link: { send: (orderId: string) => void; busy: boolean; blocked: boolean };
+  link: { send: () => void; busy: boolean; blocked: boolean };
 }
 
 export function CartPanelFooter({ cart: { editor, order, unsent }, link }: FooterProps): ReactElement {
@@ -93,7 +93,7 @@ export function CartPanelFooter({ cart: { editor, order, unsent }, link }: Foote
         icon: 'send',
         loading: link.busy || (unsent && !link.blocked),
         disabled: link.blocked || (!payable && !unsent),
-        onPress: () => order && link.send(order.id),
+        onPress: () => order && link.send(),
       }}
     />
   );

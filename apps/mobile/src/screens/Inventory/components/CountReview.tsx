@@ -2,9 +2,9 @@ import { countOf, sumOf } from '@direct-sales/domain';
 import { List, TotalsFooter } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { ModalScreen } from '../../../components';
-import { useAppDispatch, useAppSelector } from '../../../store';
-import { walkSaved, type WalkEntry } from '../../../store/count-queue/slice';
-import { useConfirmStored } from '../use-counts';
+import { useAppSelector } from '../../../store';
+import type { WalkEntry } from '../../../store/counts/slice';
+import { useSaveCounts } from '../use-counts';
 import { signed } from '../wording';
 import { EntryRow } from './WalkRow';
 
@@ -12,14 +12,12 @@ const differenceOf = ({ counted, expected }: WalkEntry): number => counted - exp
 
 /** The entries of count mode, largest difference first, before they change her stock. */
 export function CountReview({ onSaved, onClose }: { onSaved: () => void; onClose: () => void }): ReactElement {
-  const dispatch = useAppDispatch();
-  const confirmStored = useConfirmStored();
-  const walk = useAppSelector(({ countQueue }) => countQueue.walk);
+  const saveCounts = useSaveCounts();
+  const walk = useAppSelector(({ counts }) => counts.walk);
   const entries = Object.values(walk).sort((a, b) => Math.abs(differenceOf(b)) - Math.abs(differenceOf(a)));
 
   function save(): void {
-    dispatch(walkSaved());
-    void confirmStored(countOf(entries.length, 'count'));
+    saveCounts(entries);
     onClose();
     onSaved();
   }

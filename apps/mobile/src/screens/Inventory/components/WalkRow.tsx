@@ -4,7 +4,7 @@ import { IconButton, ListRow } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { ProductPicture } from '../../../components';
 import { useAppDispatch } from '../../../store';
-import { walkEntryRemoved, type WalkEntry } from '../../../store/count-queue/slice';
+import { walkEntriesRemoved, type WalkEntry } from '../../../store/counts/slice';
 import { useCountedItem } from '../use-counts';
 import { signed } from '../wording';
 
@@ -57,7 +57,7 @@ export function EntryRow({ entry, onPress }: { entry: WalkEntry; onPress?: () =>
           icon="undo"
           tone="neutral"
           label={`Clear ${name}`}
-          onPress={() => dispatch(walkEntryRemoved(productId))}
+          onPress={() => dispatch(walkEntriesRemoved([productId]))}
         />
       }
     />

@@ -1,6 +1,9 @@
 import { onePage, sampleProduct } from '@direct-sales/stand-ins';
-import { screen } from '@testing-library/react-native';
-import { press, renderScreen, wait } from '../../../test/render-app';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { OutboxSender } from '../../../services/OutboxSender';
+import { useAppSelector } from '../../../store';
+import { selectDrafts } from '../../../store/drafts';
+import { press, renderPart, renderScreen, wait } from '../../../test/render-app';
 import { sampleLine, sampleOrder } from '../../../test/sample-orders';
 
 const params = { draftId: 'draft-1' };
@@ -16,17 +19,23 @@ const answers = {
   updateOrder: two,
 };
 
+/** The picker has a button of its own, in front of the cart's. */
+async function takePayment() {
+  fireEvent.press(screen.getAllByRole('button', { name: 'Take payment' }).at(-1)!);
+  await wait();
+}
+
 test('a unit that is added while the order is on its way is not lost', async () => {
   const api = await renderScreen('OrderBuilder', { params, answers });
   await press(/Rose lip balm/);
   api.delayMs = 1000;
-  await press('Take payment');
+  await takePayment();
   await press('Increase Rose lip balm');
   api.delayMs = 0;
   await wait(1500);
   expect(screen.queryByText('Left to pay')).toBeNull();
 
-  await press('Take payment');
+  await takePayment();
   expect(api.callsTo('createOrder')).toHaveLength(1);
   expect(api.callsTo('updateOrder')).toMatchObject([{ body: { revision: 1, lines: [{ qty: 2 }] } }]);
 });
@@ -35,16 +44,36 @@ test('a draft whose answer was lost becomes one order, even after a restart and 
   const api = await renderScreen('OrderBuilder', { params, answers });
   await press(/Rose lip balm/);
   api.losingAnswers = true;
-  await press('Take payment');
-  await press('Add products');
+  await takePayment();
   await press('Increase Rose lip balm');
   screen.unmount();
 
   api.losingAnswers = false;
   await renderScreen('OrderBuilder', { params, api });
-  await press('Take payment');
+  await takePayment();
   const [first, second] = api.callsTo('createOrder');
   expect(second).toEqual(first);
   expect(api.callsTo('updateOrder')).toMatchObject([{ params: { id: one.id }, body: { lines: [{ qty: 2 }] } }]);
   expect(await screen.findByText('Left to pay')).toBeTruthy();
+});
+
+test('a sale whose answer was lost is no longer a draft once it is an order', async () => {
+  const api = await renderScreen('OrderBuilder', { params, answers });
+  await press(/Rose lip balm/);
+  api.losingAnswers = true;
+  await takePayment();
+  screen.unmount();
+
+  let drafts: unknown[] = [];
+  function Part() {
+    drafts = useAppSelector(selectDrafts);
+    return <OutboxSender />;
+  }
+  await renderPart(Part, { api });
+  expect(drafts).toHaveLength(1);
+  screen.unmount();
+  api.losingAnswers = false;
+  await renderPart(Part, { api });
+  expect(drafts).toEqual([]);
+  expect(new Set(api.callsTo('createOrder').map((call) => call.idempotencyKey)).size).toBe(1);
 });

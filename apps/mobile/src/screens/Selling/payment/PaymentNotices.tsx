@@ -1,9 +1,9 @@
-import { describeTender, formatMoney, type Order } from '@direct-sales/domain';
+import { formatMoney, type Order } from '@direct-sales/domain';
 import { Button, Notice, Stack } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { putRead, useAppDispatch, useIsOffline, useUser, useWrite } from '../../../store';
 import { GatewayPage } from '../cards/GatewayPage';
-import type { Payments, Tendered } from './use-payments';
+import type { Payments } from './use-payments';
 
 interface Props {
   order: Order;
@@ -13,8 +13,6 @@ interface Props {
   testPaymentsUrl: string | null | undefined;
   onEdit: (() => void) | undefined;
 }
-
-const describe = ({ input }: Tendered): string => `${describeTender(input)}, ${formatMoney(input.amountCents)}`;
 
 /** What has just happened to the payment, and what she can do about it. */
 export function PaymentNotices(props: Props): ReactElement {
@@ -26,14 +24,14 @@ export function PaymentNotices(props: Props): ReactElement {
 
   return (
     <>
-      {offline && !failure?.inDoubt && (
+      {offline && !sending && (
         <Notice
           tone="warning"
           icon="wifi-off"
           message="Payment needs a connection. The order is saved, and can be paid when you are back online."
         />
       )}
-      {sending && <Notice icon="timer-sand" title="Taking the payment" message={describe(sending)} />}
+      {sending && !sending.inDoubt && <Notice icon="timer-sand" title="Taking the payment" message={sending.title} />}
       {failure && <FailureNotice {...props} />}
       {latest?.status === 'failed' && !sending && !failure && (
         <Notice
@@ -80,16 +78,6 @@ function FailureNotice({ order, payments: { failure, retry }, onEdit }: Props): 
     });
   }
 
-  if (failure.inDoubt) {
-    return (
-      <Notice
-        tone="warning"
-        title={`No answer yet: ${describe(failure.attempt)}`}
-        message="It may have gone through, so do not take it again. Checking never charges twice."
-        action={{ label: 'Check now', onPress: retry }}
-      />
-    );
-  }
   return (
     <Stack gap="sm">
       <Notice tone="danger" title="Nothing was taken" message={failure.message} />

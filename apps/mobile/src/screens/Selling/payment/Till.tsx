@@ -29,7 +29,7 @@ export function Till({ order }: { order: Order }): ReactElement {
 
   const obstacle = actionObstacle(order, 'pay');
   const offersHandOver = order.handOver && handOverLines(order).length > 0;
-  const blocked = offline || Boolean(payments.sending ?? payments.failure?.inDoubt);
+  const blocked = offline || payments.sending !== undefined;
   const take = ({ input, ...rest }: Tendered): void =>
     payments.take({ ...rest, input: { ...input, deliver: offersHandOver && handsOver } });
   const confirmFree = {

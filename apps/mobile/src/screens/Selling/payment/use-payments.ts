@@ -1,9 +1,8 @@
 import { ApiError } from '@direct-sales/api-client';
 import type { PaymentInput } from '@direct-sales/contract';
-import type { Order } from '@direct-sales/domain';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { randomId } from '../../../device/random-id';
-import { markStale, messageOf, putRead, useAppDispatch, useIsOffline, useWrite } from '../../../store';
+import { describeTender, formatMoney, type Order } from '@direct-sales/domain';
+import { useState } from 'react';
+import { messageOf, putRead, useAppDispatch, useOutbox, useWrite } from '../../../store';
 
 /** One tender, and what follows from it if it is taken. */
 export interface Tendered {
@@ -13,24 +12,19 @@ export interface Tendered {
   sharesLeft?: number;
 }
 
-interface Attempt extends Tendered {
-  idempotencyKey: string;
-}
-
-export interface Failure {
-  attempt: Attempt;
+interface Failure {
+  tendered: Tendered;
   code: string;
   message: string;
-  /** No refusal came back, so the payment may have been taken. */
-  inDoubt: boolean;
 }
 
 export interface Payments {
   take: (tendered: Tendered) => void;
-  /** Sends the failed tender again. One in doubt keeps its key, so it counts once whether or not it had arrived. */
+  /** Takes the refused tender after all. */
   retry: () => void;
-  /** The tender that is on its way. */
-  sending: Tendered | undefined;
+  /** The tender that is in the outbox, also from an earlier visit. One in doubt may have been taken. */
+  sending: { title: string; inDoubt: boolean } | undefined;
+  /** Nothing was taken. */
   failure: Failure | undefined;
   /** The latest tender that was taken on this screen. */
   taken: Tendered | undefined;
@@ -39,53 +33,37 @@ export interface Payments {
 /** Takes an order's tenders, one at a time, each against the total that she saw. */
 export function usePayments(order: Order): Payments {
   const dispatch = useAppDispatch();
-  const offline = useIsOffline();
   const payOrder = useWrite('payOrder');
-  const [sending, setSending] = useState<Tendered>();
+  const entry = useOutbox('payOrder').find(
+    ({ request, state }) => request.params.id === order.id && state === 'waiting',
+  );
   const [failure, setFailure] = useState<Failure>();
   const [taken, setTaken] = useState<Tendered>();
-  const isSending = useRef(false);
   const params = { id: order.id };
 
-  async function send(attempt: Attempt, wasInDoubt: boolean): Promise<void> {
-    if (isSending.current) return;
-    isSending.current = true;
-    setSending(attempt);
+  function take(tendered: Tendered): void {
+    if (entry) return;
     setFailure(undefined);
     setTaken((previous) => previous && { ...previous, changeCents: 0 });
-    try {
-      const { idempotencyKey, input } = attempt;
-      const answer = await payOrder.send({ params, body: input }, { idempotencyKey });
-      // A repeated request gets its first answer again, which the order may have moved on from.
-      if (!wasInDoubt || answer.order.revision > order.revision) {
+    const body = { ...tendered.input, expectedTotalCents: order.totalCents };
+    const title = `${describeTender(body)}, ${formatMoney(body.amountCents)}`;
+    payOrder.send({ params, body }, { title }).then(
+      (answer) => {
         dispatch(putRead('getOrder', { params }, answer.order));
-      }
-      if (answer.payment.status !== 'failed') setTaken(attempt);
-    } catch (error) {
-      const refusal = error instanceof ApiError && error.isRefusal ? error : null;
-      const inDoubt = !refusal && (wasInDoubt || !offline);
-      setFailure({ attempt, code: refusal?.code ?? 'noAnswer', message: messageOf(error), inDoubt });
-      dispatch(markStale());
-    } finally {
-      isSending.current = false;
-      setSending(undefined);
-    }
+        if (answer.payment.status !== 'failed') setTaken(tendered);
+      },
+      (error: unknown) => {
+        const code = error instanceof ApiError ? error.code : 'unknown';
+        if (code !== 'givenUp') setFailure({ tendered, code, message: messageOf(error) });
+      },
+    );
   }
 
-  function take({ input, ...rest }: Tendered): void {
-    const attempt = { ...rest, input: { ...input, expectedTotalCents: order.totalCents }, idempotencyKey: randomId() };
-    void send(attempt, false);
-  }
-
-  function retry(): void {
-    if (failure?.inDoubt) void send(failure.attempt, true);
-    else if (failure) take(failure.attempt);
-  }
-
-  const settleDoubt = useEffectEvent(() => failure?.inDoubt && retry());
-  useEffect(() => {
-    if (!offline) settleDoubt();
-  }, [offline]);
-
-  return { take, retry, sending, failure, taken };
+  return {
+    take,
+    retry: () => failure && take(failure.tendered),
+    sending: entry && { title: entry.title, inDoubt: entry.problem !== undefined },
+    failure,
+    taken,
+  };
 }

@@ -1,0 +1,69 @@
+import { ApiError } from '@direct-sales/api-client';
+import type { RouteName } from '@direct-sales/contract';
+import { callAnyRoute } from '../api/call';
+import { storeNow, type AppThunk } from '../thunk';
+import { isChat, noticeOf } from './entries';
+import { entriesDropped, entryAnswered, entryFailed } from './slice';
+import type { Entry } from './stored';
+
+/** These say nothing of the entry itself: the session has ended, or the server wants a pause. */
+const TRY_LATER = [401, 408, 429];
+
+/** `failed` holds back the later entries of its subject, and `stopped` all of them. */
+type Outcome = 'answered' | 'failed' | 'stopped';
+
+function transmit({ name, key, request, timeoutMs }: Entry): AppThunk<Promise<unknown>> {
+  return async (dispatch, _getState, { chat }) => {
+    if (!isChat(name)) return dispatch(callAnyRoute(name as RouteName, request, { idempotencyKey: key, timeoutMs }));
+    return chat?.send(name, { ...(request.body as object), clientId: key } as never);
+  };
+}
+
+function tryOnce(entry: Entry): AppThunk<Promise<Outcome>> {
+  const { key } = entry;
+  return async (dispatch) => {
+    // Where the phone's storage refuses, the server is the safest place for it.
+    await dispatch(storeNow());
+    try {
+      const answer = await dispatch(transmit(entry));
+      dispatch(entryAnswered({ entry, answer }));
+      const isRoutine =
+        isChat(entry.name) || (entry.group === 'counts' && !noticeOf({ ...entry, state: 'sent', answer }));
+      if (isRoutine) dispatch(entriesDropped([key]));
+      return 'answered';
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      const { status, code, message, fields, details } = error;
+      const tryLater = status === null || TRY_LATER.includes(status);
+      const refused = error.isRefusal && !tryLater;
+      dispatch(entryFailed({ key, problem: { status, code, message, fields, details }, refused }));
+      if (refused) return 'answered';
+      return tryLater && !isChat(entry.name) ? 'stopped' : 'failed';
+    }
+  };
+}
+
+/** Sends one entry, or joins the try of it that is under way. */
+export function sendEntry(entry: Entry): AppThunk<Promise<Outcome>> {
+  return (dispatch, _getState, { tries }) => {
+    const attempt = tries.get(entry.key) ?? dispatch(tryOnce(entry)).finally(() => tries.delete(entry.key));
+    tries.set(entry.key, attempt);
+    return attempt as Promise<Outcome>;
+  };
+}
+
+/** Gives every waiting entry a try, in order. */
+export function sendWaiting(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const heldBack = new Set<string>();
+    while (!getState().connection.offline) {
+      const entry = getState().outbox.entries.find(
+        ({ state, subject }) => state === 'waiting' && !heldBack.has(subject),
+      );
+      if (!entry) return;
+      const outcome = await dispatch(sendEntry(entry));
+      if (outcome === 'stopped') return;
+      if (outcome === 'failed') heldBack.add(entry.subject);
+    }
+  };
+}
