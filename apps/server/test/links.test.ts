@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { LinkInput } from '@direct-sales/contract';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { openBooks } from '../src/db/books';
@@ -80,7 +81,8 @@ describe('a checkout that is left unfinished', () => {
   it('is cancelled after a week in which nothing happened to it', async () => {
     const { shop, url, orders } = await linking();
     const statuses = async () => (await orders()).map(({ status }) => status).reverse();
-    const leave = async () => shopper.chooseCard(await shopper.open(url));
+    const leave = async () =>
+      shopper.chooseCard(await shopper.open(url), 'test_succeeded', { ...BUYER, name: randomUUID() });
     const confirmation = await leave();
     await shopper.buy(url, 'test_failed');
     await leave();
@@ -97,12 +99,13 @@ describe('a checkout that is left unfinished', () => {
     expect((await shop.reload(left!)).payments).toEqual([]);
   });
 
-  it('is not her own draft, an invoice, or an order that was placed unpaid', async () => {
+  it('is not her own draft, an invoice, or a request that she accepted', async () => {
     const { shop, productId, url, orders } = await linking({ practice: false });
     const lines = [{ productId, qty: 1 }];
     await shop.order(lines);
     await shop.call('createInvoice', { body: { contactId: await shop.contact(), lines, dueDate: '2099-01-01' } });
     await shopper.submit(await shopper.open(url), BUYER);
+    await shop.call('placeOrder', { params: { id: (await orders())[0]!.id }, body: {} });
     await runJobsAfter(8);
     expect((await orders()).map(({ status }) => status)).toEqual(['awaitingPayment', 'draft', 'draft']);
   });
@@ -178,6 +181,7 @@ describe('the cart link page', () => {
     const before = await shop.call('getContact', { params: { id } });
     const { html } = await shopper.submit(await shopper.open(url), BUYER);
     expect(html).not.toMatch(/Buyer, Web|Private Lane|2025550143/);
+    await shop.call('answerRequests', { body: { orderIds: [(await orders())[0]!.id], answer: 'accept' } });
     expect(await shop.call('getContact', { params: { id } })).toEqual(before);
     expect(await orders()).toMatchObject([
       { contactId: id, address: BUYER.address, note: 'Ordered online by Web Buyer, buyer@example.com' },

@@ -213,6 +213,17 @@ describe('R11: a waiting message', () => {
     expect((await shop.call('markMessage', { params, body: { status: 'sentByHand' } })).text).toContain('for $40.00');
   });
 
+  it('leaves its invoice unsent when she dismisses it', async () => {
+    const { shop, invoice, queue } = await sender({ confirmed: false });
+    const params = { id: (await queue()).id };
+    const states = [];
+    for (const status of ['dismissed', 'ready', 'sentByHand'] as const) {
+      await shop.call('markMessage', { params, body: { status } });
+      states.push((await shop.call('getInvoice', { params: { id: invoice.id } })).messageState);
+    }
+    expect(states).toEqual(['none', 'ready', 'sent']);
+  });
+
   it('is sent again as a new one for what is left, and not at all once that is paid', async () => {
     const { shop, queue, pay } = await sender();
     const params = { id: (await queue()).id };

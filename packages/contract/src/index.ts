@@ -19,6 +19,7 @@ export * from './routes/parties';
 export * from './routes/payments';
 export * from './routes/recovery';
 export * from './routes/reports';
+export * from './routes/requests';
 export * from './routes/stock-reports';
 export * from './routes/wholesale';
 export * from './socket-events';

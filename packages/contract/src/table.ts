@@ -15,6 +15,7 @@ import { partyRoutes } from './routes/parties';
 import { paymentRoutes } from './routes/payments';
 import { recoveryRoutes } from './routes/recovery';
 import { reportRoutes } from './routes/reports';
+import { requestRoutes } from './routes/requests';
 import { stockReportRoutes } from './routes/stock-reports';
 import { wholesaleRoutes } from './routes/wholesale';
 
@@ -37,6 +38,7 @@ export const routes = {
   ...paymentRoutes,
   ...recoveryRoutes,
   ...reportRoutes,
+  ...requestRoutes,
   ...stockReportRoutes,
   ...wholesaleRoutes,
 };

@@ -36,6 +36,8 @@ export function sampleHome(changes: Partial<ApiAnswer<'getHome'>> = {}): ApiAnsw
     wholesaleOrdersDue: 0,
     firstWholesaleOrderDueId: null,
     messagesToSend: 0,
+    requests: 0,
+    reportedPayments: 0,
     unreadNotifications: 0,
     ...changes,
   };

@@ -15,16 +15,18 @@ interface Props {
   label: string;
   type?: 'text' | 'email' | 'tel' | 'password' | 'multiline';
   autocomplete?: string;
+  inputmode?: 'decimal';
   required?: boolean;
 }
 
-export function Field({ form, name, label, type = 'text', autocomplete, required }: Props): JSX.Element {
+export function Field({ form, name, label, type = 'text', autocomplete, inputmode, required }: Props): JSX.Element {
   const error = form.errors[name];
   const control = {
     id: name,
     name,
     required,
     autocomplete,
+    inputmode,
     value: type === 'password' ? undefined : form.values[name],
     'aria-invalid': error ? true : undefined,
     'aria-describedby': error && `${name}-error`,

@@ -30,6 +30,8 @@ button,.button{display:block;width:100%;min-height:48px;margin:.75rem 0;padding:
 .chat .mine{align-self:flex-end;background:var(--primary);border-color:var(--primary);color:var(--on-primary)}.chat small{display:block}
 progress{display:block;width:100%;height:1rem;margin-bottom:.25rem;accent-color:var(--primary)}
 summary{min-height:44px;padding:.6rem 0;font-weight:700;cursor:pointer}[hidden]{display:none}
+.row{display:flex;flex-wrap:wrap;gap:.5rem;align-items:center;margin:.4rem 0}.row>*{margin:0}.row>:first-child{flex:1 1 7rem}.row input{width:4.75rem}.row button{width:auto}
+.quantities{display:flex;flex-direction:column}.quantities label{font-weight:400;font-size:1rem}.last{order:1;margin-bottom:0}.copyable{-webkit-user-select:all;user-select:all}
 .product{display:flex;gap:.75rem;align-items:center}.product>*{margin:0}.product p{flex:1}.product img{object-fit:cover;border-radius:4px}.product .button{width:auto;margin:0;white-space:nowrap}
 @container(max-width:15rem){h1{font-size:1.1rem}h2{font-size:1rem}tr,.product{display:flex;flex-wrap:wrap}th,.product p{flex:auto}.figure{margin-left:auto;padding-left:8px}.total{font-size:1rem}}
 `;

@@ -16,6 +16,7 @@ import { partyHandlers } from './parties';
 import { paymentHandlers } from './payments';
 import { recoveryHandlers } from './recovery';
 import { reportHandlers } from './reports';
+import { requestHandlers } from './requests';
 import { stockReportHandlers } from './stock-reports';
 import { wholesaleHandlers } from './wholesale';
 import type { Handlers } from './handler';
@@ -38,6 +39,7 @@ export const handlers: Handlers<Routes> = {
   ...paymentHandlers,
   ...recoveryHandlers,
   ...reportHandlers,
+  ...requestHandlers,
   ...stockReportHandlers,
   ...wholesaleHandlers,
 };

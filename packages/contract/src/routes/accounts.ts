@@ -165,6 +165,8 @@ export const accountRoutes = defineRoutes({
       wholesaleOrdersDue: z.int(),
       firstWholesaleOrderDueId: z.string().nullable(),
       messagesToSend: z.int(),
+      requests: z.int(),
+      reportedPayments: z.int(),
       unreadNotifications: z.int(),
     }),
   },

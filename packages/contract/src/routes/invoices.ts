@@ -26,6 +26,7 @@ export const invoiceOrderSchema = orderSchema.pick({
   totalCents: true,
   paidCents: true,
   balanceCents: true,
+  refunds: true,
   handOver: true,
   frozen: true,
   createdAt: true,
@@ -40,6 +41,9 @@ const invoiceSchema = invoiceOrderSchema
     fulfillment: fulfillmentSchema,
     dueDate: z.iso.date(),
     sentAt: z.iso.datetime().nullable(),
+    messageState: z
+      .enum(['ready', 'mailing', 'sent', 'none'])
+      .describe('A message about it waits for her, is with the server, or has gone out. Otherwise `none`'),
     lastReminderAt: z.iso.datetime().nullable(),
     nextReminderOn: z.iso.date().nullable(),
     url: z.string().describe('The customer’s page, which takes payment once the invoice is sent'),

@@ -18,6 +18,7 @@ const linkSchema = z
     urlIsPublic: urlIsPublicField,
     title: z.string().nullable(),
     active: z.boolean(),
+    fixed: z.boolean().describe('A customer cannot change its quantities or drop a line'),
     partyId: z.string().nullable(),
     cartLines: orderSchema.shape.lines.describe('At today’s prices, less any product that can no longer be sold'),
     couponCodes: z.array(z.string()).describe('Also those that do not apply today'),
@@ -38,6 +39,7 @@ export const linkInputSchema = z.object({
   couponCodes: couponCodesField.optional(),
   partyId: idField.nullish(),
   active: z.boolean().optional(),
+  fixed: z.boolean().optional(),
 });
 export type LinkInput = z.output<typeof linkInputSchema>;
 

@@ -10,6 +10,7 @@ const notificationSchema = z
       'invoicePaid',
       'chatMessage',
       'orderPlaced',
+      'paymentReported',
       'paymentSettled',
       'stockShort',
       'rsvp',

@@ -16,6 +16,7 @@ export const NOTIFICATION_KINDS: Record<Notification['kind'], Kind> = {
   invoiceOverdue: { about: 'invoice', icon: 'file-clock', tone: 'danger' },
   invoicePaid: { about: 'invoice', icon: 'file-check', tone: 'success' },
   orderPlaced: { about: 'order', icon: 'cart', tone: 'info' },
+  paymentReported: { about: 'order', icon: 'cash-check', tone: 'success' },
   paymentSettled: { about: 'order', icon: 'credit-card', tone: 'info' },
   stockShort: { about: 'order', icon: 'alert', tone: 'warning' },
   rsvp: { about: 'party', icon: 'party-popper', tone: 'info' },

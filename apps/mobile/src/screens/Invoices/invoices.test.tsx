@@ -11,7 +11,7 @@ const DRAFT: Invoice = {
   ...{ orderId: 'order', contactId: 'contact', contactName: 'Maya Chen', totalCents: 4000, balanceCents: 4000 },
   ...{ status: 'draft', fulfillment: 'inventory', dueDate: '2027-03-10' },
   ...{ sentAt: null, lastReminderAt: null, nextReminderOn: null },
-  ...{ url: 'https://shop.example.com/pay/secret', urlIsPublic: true },
+  ...{ url: 'https://shop.example.com/pay/secret', urlIsPublic: true, messageState: 'none' },
 };
 const SENT: Invoice = { ...DRAFT, status: 'sent', frozen: true, sentAt: AT, nextReminderOn: '2027-03-07' };
 

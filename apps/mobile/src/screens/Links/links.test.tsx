@@ -5,7 +5,15 @@ import { press, renderScreen } from '../../test/render-app';
 
 const LINK: Link = {
   ...{ id: 'link', slug: 'abc', url: 'http://192.168.1.20:3000/l/abc', urlIsPublic: false, title: 'Spring soap' },
-  ...{ active: true, partyId: null, cartLines: [], couponCodes: [], couponProblems: [], totalCents: 4000 },
+  ...{
+    active: true,
+    fixed: false,
+    partyId: null,
+    cartLines: [],
+    couponCodes: [],
+    couponProblems: [],
+    totalCents: 4000,
+  },
   ...{ clicks: 3, uniqueClicks: 2, salesCount: 1, revenueCents: 4000, createdAt: '2027-03-01T18:00:00.000Z' },
 };
 

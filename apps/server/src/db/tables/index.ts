@@ -5,6 +5,7 @@ import type { PartyTables } from './parties';
 import type { MessageTables } from './messages';
 import type { InvoiceTables } from './invoices';
 import type { ChangeTables } from './changes';
+import type { RequestTables } from './requests';
 import type { ChatTables } from './chat';
 import type { FileTables } from './files';
 import type { OperationTables } from './operations';
@@ -17,6 +18,7 @@ export type Tables = AccountTables &
   MessageTables &
   InvoiceTables &
   ChangeTables &
+  RequestTables &
   ChatTables &
   FileTables &
   OperationTables;

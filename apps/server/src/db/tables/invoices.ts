@@ -22,6 +22,7 @@ export interface LinkRow {
   slug: string;
   title: string | null;
   active: number;
+  fixed: number;
   /** The lines, coupons and party as she entered them. They are priced at each visit. */
   cart: string;
   clicks: number;
@@ -39,6 +40,10 @@ export interface OrderPageRow {
   address: string | null;
   /** When the customer finished ordering, and the consultant was told. */
   placedAt: number | null;
+  /** Stands for the browser that made the order, at the link or product where it did. */
+  shopper: string | null;
+  /** The latest payment that the customer made on this page. */
+  paymentId: string | null;
 }
 
 export interface InvoiceTables {

@@ -1,62 +1,91 @@
-import { idField } from '@direct-sales/contract';
+import { idField, type LineInput } from '@direct-sales/contract';
 import type { JSX } from 'preact';
 import type { Books } from '../../db/books';
-import { newSecret } from '../../ids';
-import { buyCart, priceOpenCart, type OpenCart } from '../../services/links/cart';
+import { digest, newSecret } from '../../ids';
+import { priceOpenCart, sellableLines, type OpenCart } from '../../services/links/cart';
 import { checkoutTerms } from '../../services/links/checkout-terms';
+import type { Closing } from '../../services/links/closing';
+import { urlOfOrderPage } from '../../services/links/order-page';
+import { buyCart, findUnpaidPurchase } from '../../services/links/purchase';
+import { atQuantities } from '../../services/links/quantities';
 import { BLANK_FORM } from '../Field';
 import { Layout } from '../Layout';
 import { tryForm, type PageAnswer, type Visit } from '../page';
-import { CheckoutForm, nextStep, readDetails } from './checkout-form';
-import { OrderSummary, Problem, Shortages } from './parts';
+import { CheckoutFields, nextStep, readDetails } from './checkout-form';
+import { OrderSummary, Problem, Shortages, showClosing } from './parts';
+import { Quantities, shownQuantities, typedQuantities } from './Quantities';
 
-/** A cart on offer to any visitor. With no lines, the offer is over. */
+/** A cart on offer to any visitor. */
 export interface Offer {
   books: Books;
   title: string;
-  cart: OpenCart & { linkId?: string };
-  /** Goes above the cart. */
-  lead?: JSX.Element;
+  cart: OpenCart;
+  linkId?: string;
+  /** The visitor cannot change its quantities. */
+  fixed: boolean;
+  closing: Closing | null;
+  visitor: string;
+}
+
+const shopperOf = ({ ctx }: Visit, { visitor }: Offer): string => digest(`${visitor} ${ctx.path}`);
+
+function cartAt({ cart, fixed }: Offer, offered: LineInput[], quantities: number[]): OpenCart {
+  return { ...cart, lines: fixed ? offered : atQuantities(offered, quantities) };
 }
 
 export async function showOffer(visit: Visit, offer: Offer, form = BLANK_FORM, message?: string): Promise<JSX.Element> {
-  const { books, title, cart, lead } = offer;
+  const { books, title, cart, fixed, closing } = offer;
   const { account } = books;
-  const order = await priceOpenCart(books, cart);
-  if (order.lines.length === 0) {
-    visit.ctx.status = 410;
-    return (
-      <Layout title="This link is no longer in use" account={account}>
-        <Problem message={`Nothing can be bought here now. Ask ${account.settings.displayName} for a new link.`} />
-      </Layout>
-    );
-  }
+  const offered = await sellableLines(books, cart.lines);
+  if (closing || offered.length === 0) return showClosing(visit, account, closing ?? 'linkOff');
+
+  const quantities = shownQuantities(offered, form.values);
+  const whole = await priceOpenCart(books, cart);
+  const order = form.values.shownQty ? await priceOpenCart(books, cartAt(offer, offered, quantities)) : whole;
   const terms = await checkoutTerms(books, order);
+  const earlier = await findUnpaidPurchase(books, shopperOf(visit, offer));
   return (
     <Layout title={title} account={account}>
       <Problem message={message} />
-      {lead}
-      {order.lines.length < cart.lines.length && <p class="card">Some items are no longer sold, and were left out.</p>}
-      <OrderSummary order={order} />
-      <Shortages account={account} terms={terms} />
-      <CheckoutForm order={order} terms={terms} form={form}>
+      {earlier?.page.placedAt && (
+        <p class="card success">
+          You have already ordered from this page.{' '}
+          <a href={urlOfOrderPage(books, earlier.page)}>See order #{earlier.order.number}</a>
+        </p>
+      )}
+      {offered.length < cart.lines.length && <p class="card">Some items are no longer sold, and were left out.</p>}
+      <form method="post">
+        {!fixed && <Quantities offered={offered} lines={whole.lines} quantities={quantities} />}
+        <OrderSummary order={order} />
+        <Shortages account={account} terms={terms} />
         <input type="hidden" name="purchaseKey" value={form.values.purchaseKey ?? newSecret()} />
-      </CheckoutForm>
+        <CheckoutFields account={account} order={order} terms={terms} form={form} />
+      </form>
     </Layout>
   );
 }
 
 export async function takeOffer(visit: Visit, offer: Offer): Promise<PageAnswer> {
-  const { books, cart } = offer;
+  const { books, linkId } = offer;
+  const offered = await sellableLines(books, offer.cart.lines);
+  if (offer.closing || offered.length === 0) return showOffer(visit, offer);
+
+  let values = visit.form;
   return tryForm(
     visit,
     async () => {
-      const terms = await checkoutTerms(books, await priceOpenCart(books, cart));
+      const quantities = typedQuantities(offered, visit.form);
+      values = { ...values, shownQty: quantities.join() };
+      if (values.update ?? values.remove) return showOffer(visit, offer, { values, errors: {} });
+
+      const shown = cartAt(offer, offered, shownQuantities(offered, visit.form));
+      const wanted = cartAt(offer, offered, quantities);
+      const terms = await checkoutTerms(books, await priceOpenCart(books, wanted));
       const details = readDetails(visit.form, terms);
-      const purchaseKey = idField.parse(visit.form.purchaseKey);
-      const page = await books.transact((tx) => buyCart(tx, cart, purchaseKey, details));
-      return nextStep(books, page, terms, visit.form.way);
+      const purchase = { linkId, shown, wanted, details, key: idField.parse(values.purchaseKey) };
+      const page = await books.transact((tx) => buyCart(tx, { ...purchase, shopper: shopperOf(visit, offer) }));
+      return nextStep(books, page, terms, details.way);
     },
-    (form, message) => showOffer(visit, offer, form, message),
+    ({ errors }, message) => showOffer(visit, offer, { values, errors }, message),
   );
 }

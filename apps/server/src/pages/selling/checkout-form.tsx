@@ -1,7 +1,8 @@
 import { amountField, buyerInputSchema, deliveryAddressField } from '@direct-sales/contract';
 import { InvalidInput, type Order } from '@direct-sales/domain';
-import type { ComponentChildren, JSX } from 'preact';
+import type { JSX } from 'preact';
 import { z } from 'zod';
+import type { Account } from '../../db/account';
 import type { Books } from '../../db/books';
 import type { CheckoutDetails } from '../../services/links/checkout';
 import type { CheckoutTerms } from '../../services/links/checkout-terms';
@@ -11,24 +12,63 @@ import { Field, type FormState } from '../Field';
 import type { PageAnswer } from '../page';
 
 const METHOD_BUTTONS = { card: 'Pay by card', payLater: 'Pay later' };
+const RELOAD = 'Reload the page and try again.';
 
 /** A number that a form carries in a hidden field. */
-export const hiddenNumber = z.coerce.number('Reload the page and try again.').pipe(amountField);
+export const hiddenNumber = z.coerce.number(RELOAD).pipe(amountField);
+
+export const seenSchema = z.object({ totalCents: hiddenNumber, seen: z.string(RELOAD) });
 
 interface Props {
   order: Order;
   terms: CheckoutTerms;
   form: FormState;
-  /** The button of an order that is not paid online. */
-  submit?: string;
-  children?: ComponentChildren;
 }
 
-export function CheckoutForm({ order, terms, form, submit = 'Place order', children }: Props): JSX.Element {
-  const required = terms.address === 'required';
+export function SeenFields({ order, terms }: Omit<Props, 'form'>): JSX.Element {
   return (
-    <form method="post">
+    <>
+      <input type="hidden" name="totalCents" value={order.totalCents} />
+      <input type="hidden" name="seen" value={terms.seen} />
+    </>
+  );
+}
+
+export function AddressField({ terms, form }: Omit<Props, 'order'>): JSX.Element {
+  const required = terms.address === 'required';
+  const label = required ? 'Delivery address' : 'Delivery address (unless already given)';
+  return (
+    <Field
+      form={form}
+      name="address"
+      label={label}
+      type="multiline"
+      autocomplete="street-address"
+      required={required}
+    />
+  );
+}
+
+export function OnlineButtons({ terms }: Pick<Props, 'terms'>): JSX.Element {
+  return (
+    <>
+      {terms.methods.map((method, index) => (
+        <button name="way" value={method} class={index > 0 ? 'outlined' : undefined}>
+          {METHOD_BUTTONS[method]}
+        </button>
+      ))}
+    </>
+  );
+}
+
+/** What a customer fills in to order, and the buttons that go on from there. */
+export function CheckoutFields({ account, order, terms, form }: Props & { account: Account }): JSX.Element {
+  const { waysToPay, paymentInstructions } = account.settings;
+  const hasOtherWays = terms.paysOutside && (waysToPay.length > 0 || paymentInstructions !== null);
+  return (
+    <>
       {(terms.asksWho || terms.address !== 'none') && <h2>Delivery details</h2>}
+      {terms.address === 'none' && order.partyId && <p>You pick this order up at the party.</p>}
       {terms.asksWho && (
         <>
           <Field form={form} name="name" label="Your name" autocomplete="name" required />
@@ -36,45 +76,39 @@ export function CheckoutForm({ order, terms, form, submit = 'Place order', child
           <Field form={form} name="phone" label="Phone (if you give no e-mail)" type="tel" autocomplete="tel" />
         </>
       )}
-      {terms.address !== 'none' && (
-        <Field
-          form={form}
-          name="address"
-          label={required ? 'Delivery address' : 'Delivery address (unless already given)'}
-          type="multiline"
-          autocomplete="street-address"
-          required={required}
-        />
-      )}
-      <input type="hidden" name="totalCents" value={order.totalCents} />
-      {children}
-      {terms.methods.map((method, index) => (
-        <button name="way" value={method} class={index > 0 ? 'outlined' : undefined}>
-          {METHOD_BUTTONS[method]}
-        </button>
-      ))}
-      {terms.methods.length === 0 && <button>{submit}</button>}
-    </form>
+      {terms.address !== 'none' && <AddressField terms={terms} form={form} />}
+      <SeenFields order={order} terms={terms} />
+      <OnlineButtons terms={terms} />
+      {terms.methods.length === 0 && <button>Place order</button>}
+      {terms.methods.length > 0 && hasOtherWays && <button class="outlined">Order and pay another way</button>}
+    </>
   );
 }
 
 export function readDetails(values: FormState['values'], terms: CheckoutTerms): CheckoutDetails {
   const shape = {
-    totalCents: hiddenNumber,
+    ...seenSchema.shape,
+    way: z.string().optional(),
     address: terms.address === 'required' ? deliveryAddressField : deliveryAddressField.optional(),
   };
   if (!terms.asksWho) return z.object(shape).parse(values);
-  const { totalCents, address, ...buyer } = buyerInputSchema.extend(shape).parse(values);
-  if (!buyer.email && !buyer.phone) throw new InvalidInput('email', 'Enter an e-mail address or a phone number.');
-  return { totalCents, address, buyer };
+  const { name, email, phone, ...details } = buyerInputSchema.extend(shape).parse(values);
+  if (!email && !phone) throw new InvalidInput('email', 'Enter an e-mail address or a phone number.');
+  return { ...details, buyer: { name, email, phone } };
 }
 
 /** Where the details lead: to the gateway's card page, to confirming pay later, or to the order as placed. */
-export function nextStep(books: Books, page: OrderPage, terms: CheckoutTerms, way?: string): PageAnswer {
+export function nextStep(
+  books: Books,
+  page: OrderPage,
+  terms: CheckoutTerms,
+  way?: string,
+  partCents?: number,
+): PageAnswer {
   const url = urlOfOrderPage(books, page);
   const method = terms.methods.find((each) => each === way);
   if (!method) return { redirect: url };
-  const confirmUrl = `${url}/${method}`;
+  const confirmUrl = `${url}/${method}${partCents ? `/${partCents}` : ''}`;
   if (method === 'payLater') return { redirect: confirmUrl };
   return { redirect: requireGateway(books).cardPageUrl(gatewayAccount(books), confirmUrl) };
 }

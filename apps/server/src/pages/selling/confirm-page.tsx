@@ -1,27 +1,31 @@
 import { paymentInputSchema } from '@direct-sales/contract';
-import { formatMoney, payableCents } from '@direct-sales/domain';
-import { z } from 'zod';
+import { formatMoney, parseWholeNumber, payableCents } from '@direct-sales/domain';
 import { AlreadyTried, payOnline } from '../../services/links/checkout';
 import type { OnlineMethod } from '../../services/links/checkout-terms';
 import { urlOfOrderPage } from '../../services/links/order-page';
 import { Layout } from '../Layout';
 import { tryForm, type PageAnswer, type PublicPage, type Visit } from '../page';
-import { hiddenNumber } from './checkout-form';
-import { visitOrder, type OrderVisit } from './order-visit';
+import { hiddenNumber, SeenFields, seenSchema } from './checkout-form';
+import { isOpen, takesPart, visitOrder, type OrderVisit } from './order-visit';
 import { OrderSummary, Problem, Shortages } from './parts';
 
-const confirmationSchema = z.object({
+const confirmationSchema = seenSchema.extend({
   cardToken: paymentInputSchema.shape.cardToken,
-  totalCents: hiddenNumber,
   dueCents: hiddenNumber,
   earlierPayments: hiddenNumber,
-  acceptsWait: z.stringbool(),
 });
 
 /** The method, if the order has its details and can be paid that way. */
-function methodOf(visit: Visit, { stage, terms }: OrderVisit): OnlineMethod | undefined {
-  const ready = stage === 'open' && !terms.asksWho && terms.address !== 'required';
+function methodOf(visit: Visit, seen: OrderVisit): OnlineMethod | undefined {
+  const { terms } = seen;
+  const ready = isOpen(seen) && !terms.asksWho && terms.address !== 'required';
   return ready ? terms.methods.find((method) => method === visit.param('method')) : undefined;
+}
+
+/** All that is left to pay, or the part of it that the address names. */
+function amountOf(visit: Visit, seen: OrderVisit): number {
+  const dueCents = payableCents(seen.order);
+  return Math.min(dueCents, (takesPart(seen) && parseWholeNumber(visit.param('cents'))) || dueCents);
 }
 
 async function showConfirmation(visit: Visit, message?: string): Promise<PageAnswer> {
@@ -35,10 +39,8 @@ async function showConfirmation(visit: Visit, message?: string): Promise<PageAns
   const dueCents = payableCents(order);
   const hidden = {
     cardToken: cardToken ?? '',
-    totalCents: order.totalCents,
     dueCents,
     earlierPayments: order.payments.length,
-    acceptsWait: terms.shortages.length > 0,
   };
   return (
     <Layout title="Confirm your payment" account={books.account}>
@@ -49,8 +51,9 @@ async function showConfirmation(visit: Visit, message?: string): Promise<PageAns
         {Object.entries(hidden).map(([name, value]) => (
           <input type="hidden" name={name} value={String(value)} />
         ))}
+        <SeenFields order={order} terms={terms} />
         <button>
-          Pay {formatMoney(dueCents)} {method === 'card' ? 'by card' : 'with pay later'}
+          Pay {formatMoney(amountOf(visit, seen))} {method === 'card' ? 'by card' : 'with pay later'}
         </button>
       </form>
       <a class="button outlined" href={url}>
@@ -62,7 +65,7 @@ async function showConfirmation(visit: Visit, message?: string): Promise<PageAns
 
 /** The gateway's card page comes back here. Opening it charges nothing; only its button does. */
 export const confirmPage: PublicPage = {
-  path: '/pay/:secret/:method',
+  path: '/pay/:secret/:method{/:cents}',
   get: (visit) => showConfirmation(visit),
   async post(visit) {
     const seen = await visitOrder(visit);
@@ -72,7 +75,7 @@ export const confirmPage: PublicPage = {
     return tryForm(
       visit,
       async () => {
-        const payment = { ...confirmationSchema.parse(visit.form), method };
+        const payment = { ...confirmationSchema.parse(visit.form), method, amountCents: amountOf(visit, seen) };
         await payOnline(seen.books, seen.order.id, payment).catch((error: unknown) => {
           if (!(error instanceof AlreadyTried)) throw error;
         });

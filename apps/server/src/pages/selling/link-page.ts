@@ -1,32 +1,27 @@
-import { idField } from '@direct-sales/contract';
-import { newSecret } from '../../ids';
 import { countClick, isRobot } from '../../services/links/clicks';
+import { closingOfParty } from '../../services/links/closing';
 import { cartOf, openLink } from '../../services/links/links';
-import { DAY } from '../../time';
 import type { PublicPage, Visit } from '../page';
 import { showOffer, takeOffer, type Offer } from './cart-page';
+import { visitorOf } from './shopper';
 
-const VISITOR_COOKIE = 'linkVisitor';
-
-async function offerOf({ app, param, origin }: Visit): Promise<Offer> {
-  const { books, link } = await openLink(app, param('slug'), origin);
-  const cart = link.active ? { ...cartOf(link), linkId: link.id } : { ...cartOf(link), lines: [] };
-  return { books, title: link.title ?? 'Your cart', cart };
-}
-
-function visitorOf({ ctx }: Visit): string {
-  const visitor = idField.safeParse(ctx.cookies.get(VISITOR_COOKIE)).data ?? newSecret();
-  ctx.cookies.set(VISITOR_COOKIE, visitor, { maxAge: DAY, sameSite: 'lax' });
-  return visitor;
+async function offerOf(visit: Visit): Promise<Offer> {
+  const { books, link } = await openLink(visit.app, visit.param('slug'), visit.origin);
+  const cart = cartOf(link);
+  return {
+    ...{ books, cart, title: link.title ?? 'Your cart', linkId: link.id, fixed: Boolean(link.fixed) },
+    closing: link.active ? await closingOfParty(books, cart.partyId) : 'linkOff',
+    visitor: visitorOf(visit),
+  };
 }
 
 export const linkPage: PublicPage = {
   path: '/l/:slug',
   async get(visit) {
     const offer = await offerOf(visit);
-    const { linkId } = offer.cart;
-    if (linkId && visit.ctx.method === 'GET' && !isRobot(visit.ctx.get('User-Agent'))) {
-      await offer.books.transact((tx) => countClick(tx, linkId, visitorOf(visit)));
+    const { linkId, closing, visitor } = offer;
+    if (linkId && !closing && visit.ctx.method === 'GET' && !isRobot(visit.ctx.get('User-Agent'))) {
+      await offer.books.transact((tx) => countClick(tx, linkId, visitor));
     }
     return showOffer(visit, offer);
   },

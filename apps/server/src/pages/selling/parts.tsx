@@ -2,8 +2,15 @@ import { formatMoney, totalSteps, type Order, type OrderLine } from '@direct-sal
 import type { JSX } from 'preact';
 import type { Account } from '../../db/account';
 import type { CheckoutTerms } from '../../services/links/checkout-terms';
+import type { Closing } from '../../services/links/closing';
+import { Layout } from '../Layout';
+import type { Visit } from '../page';
 
-const WAITS = { inventory: null, dropship: 'ships from the company', openOrder: 'ordered in for you' };
+const WAITS = {
+  inventory: null,
+  dropship: 'ships from the company',
+  openOrder: 'ordered in for you, so it comes later',
+};
 
 function describeLine({ qty, unitCents, fulfillment }: OrderLine): string {
   return [`${qty} × ${formatMoney(unitCents)}`, WAITS[fulfillment]].filter(Boolean).join(', ');
@@ -75,13 +82,17 @@ export function Shortages({ account, terms }: { account: Account; terms: Checkou
   );
 }
 
-export function PaymentInstructions({ account: { settings } }: { account: Account }): JSX.Element {
+const CLOSINGS: Record<Closing, string> = {
+  linkOff: 'This link is no longer in use',
+  partyOff: 'This party was called off',
+};
+
+/** The page of an offer that is over. */
+export function showClosing({ ctx }: Visit, account: Account, closing: Closing): JSX.Element {
+  ctx.status = 410;
   return (
-    <>
-      <h2>How to pay</h2>
-      <p class="card lines">
-        {settings.paymentInstructions ?? `${settings.displayName} will be in touch about payment.`}
-      </p>
-    </>
+    <Layout title={CLOSINGS[closing]} account={account}>
+      <Problem message={`Nothing can be bought here now. Ask ${account.settings.displayName} for a new link.`} />
+    </Layout>
   );
 }

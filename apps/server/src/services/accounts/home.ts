@@ -6,6 +6,7 @@ import { countUnreadChats } from '../chat/counts';
 import { countUnpaidInvoices } from '../invoices/counts';
 import { countMessagesToSend } from '../messages/counts';
 import { countTodaysParties } from '../parties/counts';
+import { countReportedPayments, countRequests } from '../requests/counts';
 import { STOCK_FILTERS } from '../stock/inventory';
 
 export async function homeCounts(books: Books): Promise<ResponseOf<Routes['getHome']>> {
@@ -26,6 +27,8 @@ export async function homeCounts(books: Books): Promise<ResponseOf<Routes['getHo
     wholesaleOrdersDue: due.length,
     firstWholesaleOrderDueId: due[0]?.id ?? null,
     messagesToSend: await countMessagesToSend(books),
+    requests: await countRequests(books),
+    reportedPayments: await countReportedPayments(books),
     unreadNotifications: await countRows(books.select('notifications').where('read', '=', sql.lit(0))),
   };
 }

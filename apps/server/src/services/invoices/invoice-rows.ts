@@ -8,6 +8,7 @@ import { urlOfOrderPage } from '../links/order-page';
 import { currentOrder } from '../orders/building';
 import { findOrders } from '../orders/order-rows';
 import { UNPAID_STATUSES } from './counts';
+import { loadMessageStates } from './message-states';
 import type { StoredInvoice } from './standing';
 
 function selectInvoices(books: Books) {
@@ -22,7 +23,12 @@ function selectInvoices(books: Books) {
     .select('orderPages.secret');
 }
 
-function toInvoice(books: Books, row: StoredInvoice & { secret: string }, order: Order): Invoice {
+function toInvoice(
+  books: Books,
+  row: StoredInvoice & { secret: string },
+  order: Order,
+  messageState: Invoice['messageState'],
+): Invoice {
   const { id, orderId, status, fulfillment, dueDate, sentAt, lastReminderAt, nextReminderOn } = row;
   return {
     id,
@@ -32,6 +38,7 @@ function toInvoice(books: Books, row: StoredInvoice & { secret: string }, order:
     dueDate,
     sentAt: sentAt === null ? null : iso(sentAt),
     lastReminderAt: lastReminderAt === null ? null : iso(lastReminderAt),
+    messageState,
     nextReminderOn,
     url: urlOfOrderPage(books, row),
     urlIsPublic: books.originIsPublic,
@@ -41,7 +48,7 @@ function toInvoice(books: Books, row: StoredInvoice & { secret: string }, order:
 
 export async function loadInvoice(books: Books, id: string): Promise<Invoice> {
   const row = found(await selectInvoices(books).where('id', '=', id).executeTakeFirst(), 'invoice');
-  return toInvoice(books, row, await currentOrder(books, row.orderId));
+  return toInvoice(books, row, await currentOrder(books, row.orderId), (await loadMessageStates(books, [id]))(id));
 }
 
 export async function listInvoices(books: Books, query: InvoiceQuery): Promise<Page<Invoice>> {
@@ -52,5 +59,9 @@ export async function listInvoices(books: Books, query: InvoiceQuery): Promise<P
     books,
     page.items.map(({ orderId }) => orderId),
   );
-  return mapPage(page, (row) => toInvoice(books, row, found(orders.get(row.orderId), 'order')));
+  const stateOf = await loadMessageStates(
+    books,
+    page.items.map(({ id }) => id),
+  );
+  return mapPage(page, (row) => toInvoice(books, row, found(orders.get(row.orderId), 'order'), stateOf(row.id)));
 }

@@ -1,7 +1,6 @@
 import {
   formatMoney,
   invoiceStatusOf,
-  isLive,
   isUnpaidInvoice,
   nextReminderDay,
   payableCents,
@@ -30,11 +29,6 @@ export async function saveInvoice(tx: Transaction, invoice: StoredInvoice, order
     await withdrawMessages(tx, id);
 
   const name = `Invoice #${order.number} for ${order.contactName}`;
-  if (status === 'paid' && invoice.status !== 'paid') {
-    // Only she can record a payment that does not go through the gateway.
-    const knows = !order.payments.findLast(isLive)?.viaGateway;
-    await notify(tx, 'invoicePaid', id, `${name} is paid: ${formatMoney(order.totalCents)}.`, { knows });
-  }
   if (status === 'overdue' && invoice.status !== 'overdue') {
     await notify(tx, 'invoiceOverdue', id, `${name} is overdue: ${formatMoney(order.balanceCents)} is unpaid.`);
   }

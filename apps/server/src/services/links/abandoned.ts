@@ -1,4 +1,4 @@
-import type { Order } from '@direct-sales/domain';
+import { isHolding, type Order } from '@direct-sales/domain';
 import type { App } from '../../app';
 import type { Transaction } from '../../db/books';
 import { DAY } from '../../time';
@@ -10,7 +10,7 @@ const PATIENCE = 7 * DAY;
 /** Of an order whose customer never placed it on its page. Invoices and chat carts are hers, and stay. */
 function isUnfinished(order: Order): boolean {
   const declined = order.payments.length > 0 && order.payments.every(({ status }) => status === 'failed');
-  return (order.status === 'draft' || declined) && !order.invoiceId && !order.conversationId && !order.frozen;
+  return (order.status === 'draft' || declined) && !order.invoiceId && !order.conversationId && !isHolding(order);
 }
 
 /** The orders that a visitor began on a public page over a week ago, and neither paid for nor placed. */

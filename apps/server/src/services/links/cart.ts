@@ -1,15 +1,11 @@
 import type { LineInput } from '@direct-sales/contract';
 import { blankOrder, PLAIN_AMOUNT, type Order } from '@direct-sales/domain';
-import type { Books, Transaction } from '../../db/books';
-import { digest } from '../../ids';
+import type { Books } from '../../db/books';
 import { iso } from '../../time';
 import { findForSale } from '../catalog/bundles';
 import { carriedCoupons } from '../coupons/applying';
-import { createOrder } from '../orders/building';
-import { toLineInput } from '../orders/entered-lines';
 import { priceOrder } from '../orders/pricing';
-import { enterDetails, type CheckoutDetails } from './checkout';
-import { addOrderPage, findOrderPage, type OrderPage } from './order-page';
+import { partyTerms } from '../parties/order-terms';
 
 /** Something that any visitor can buy: a link's cart, or a featured product. */
 export interface OpenCart {
@@ -37,35 +33,13 @@ export async function sellableLines(books: Books, lines: LineInput[]): Promise<L
 
 /** The order that buying a cart would make today, without storing it. What has gone since is left out. */
 export async function priceOpenCart(books: Books, { lines, couponCodes, partyId }: OpenCart): Promise<Order> {
-  const party = partyId
-    ? await books.select('parties').select(['id', 'type']).where('id', '=', partyId).executeTakeFirst()
-    : undefined;
   const start: Order = {
     ...blankOrder({ id: '', number: 0, kind: 'customer', createdAt: iso(books.now) }),
-    partyId: party?.id ?? null,
-    handOver: party?.type === 'inPerson',
+    partyId,
+    handOver: partyId !== null && (await partyTerms(books, partyId)).handsOver,
     couponEntries: carriedCoupons(couponCodes),
   };
 
   const { order } = await priceOrder(books, start, { lines: await sellableLines(books, lines) });
   return { ...order, balanceCents: order.totalCents };
-}
-
-/** Makes a visit's purchase an order of its own. The same `purchaseKey` again finds that order's page. */
-export async function buyCart(
-  tx: Transaction,
-  cart: OpenCart & { linkId?: string },
-  purchaseKey: string,
-  details: CheckoutDetails,
-): Promise<OrderPage> {
-  const secret = digest(`${tx.account.id} ${purchaseKey}`).slice(0, 24);
-  const earlier = await findOrderPage(tx, 'secret', secret);
-  if (earlier) return earlier;
-
-  const { lines, coupons, partyId } = await priceOpenCart(tx, cart);
-  const input = { lines: lines.map(toLineInput), couponCodes: coupons.map(({ code }) => code), partyId };
-  const order = await createOrder(tx, input, { linkId: cart.linkId ?? null });
-  const page = await addOrderPage(tx, order.id, secret);
-  await enterDetails(tx, order.id, details);
-  return page;
 }

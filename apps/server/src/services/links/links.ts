@@ -31,6 +31,7 @@ async function toLink(books: Books, row: StoredLink): Promise<Link> {
     urlIsPublic: books.originIsPublic,
     title,
     active: Boolean(row.active),
+    fixed: Boolean(row.fixed),
     partyId,
     cartLines: lines.map((line, index) => ({ ...line, id: `${id}-${index}` })),
     couponCodes: couponEntries.map(({ code }) => code),
@@ -62,15 +63,22 @@ async function changedCart(books: Books, before: OpenCart, change: Partial<LinkI
 }
 
 async function saveLink(tx: Transaction, before: StoredLink, change: Partial<LinkInput>): Promise<Link> {
-  const { title = before.title, active = before.active } = change;
+  const { title = before.title, active = before.active, fixed = before.fixed } = change;
   const cart = JSON.stringify(await changedCart(tx, cartOf(before), change));
-  const row = { ...before, title, active: Number(active), cart };
+  const row = { ...before, title, active: Number(active), fixed: Number(fixed), cart };
   await tx.upsert('links', ['id'], [row]);
   return toLink(tx, row);
 }
 
 export function createLink(tx: Transaction, input: LinkInput): Promise<Link> {
-  const blank = { id: newId(), slug: newSecret(12), title: null, active: 1, cart: JSON.stringify(EMPTY_CART) };
+  const blank = {
+    id: newId(),
+    slug: newSecret(12),
+    title: null,
+    active: 1,
+    fixed: 0,
+    cart: JSON.stringify(EMPTY_CART),
+  };
   return saveLink(tx, { ...blank, ...NO_FIGURES, createdAt: tx.now }, input);
 }
 

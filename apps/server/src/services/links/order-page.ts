@@ -14,8 +14,20 @@ export function findOrderPage(books: Books, by: 'orderId' | 'secret', value: str
   return books.select('orderPages').selectAll().where(by, '=', value).executeTakeFirst();
 }
 
-export async function addOrderPage(tx: Transaction, orderId: string, secret = newSecret()): Promise<OrderPage> {
-  const page = { orderId, secret, address: null, placedAt: null };
+export async function addOrderPage(
+  tx: Transaction,
+  orderId: string,
+  given: Partial<OrderPage> = {},
+): Promise<OrderPage> {
+  const page = {
+    orderId,
+    secret: newSecret(),
+    address: null,
+    placedAt: null,
+    shopper: null,
+    paymentId: null,
+    ...given,
+  };
   await tx.insert('orderPages', [page]);
   return page;
 }

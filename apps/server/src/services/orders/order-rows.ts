@@ -14,7 +14,8 @@ export const ORDER = [
 ] as const;
 
 export function toOrder({ document, contactName }: Pick<OrderRow, 'document'> & Pick<Order, 'contactName'>): Order {
-  return Object.assign(JSON.parse(document) as Order, { contactName });
+  const order = JSON.parse(document) as Order;
+  return Object.assign(order, { contactName: contactName ?? order.request?.name ?? null });
 }
 
 function queryColumns(order: Order): Omit<OrderRow, 'accountId' | 'document'> {

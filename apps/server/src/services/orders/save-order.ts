@@ -8,8 +8,11 @@ import { followCoupons } from '../coupons/applying';
 import { followCredit } from '../credits/follow-order';
 import { followInvoice } from '../invoices/follow-order';
 import { followLink } from '../links/follow-order';
+import { followNotices } from '../notifications/follow-order';
 import { followParty } from '../parties/follow-order';
 import { followPayments, followSales } from '../payments/ledgers';
+import { followRequest, withVisitor } from '../requests/follow-order';
+import { followReports } from '../requests/reports';
 import { followStock } from '../stock/follow-order';
 import type { OrderFollower, SaveOptions } from './follower';
 import { followLines } from './line-rows';
@@ -26,6 +29,9 @@ const FOLLOWERS: OrderFollower[] = [
   followInvoice,
   followLink,
   followChat,
+  followRequest,
+  followReports,
+  followNotices,
 ];
 
 /**
@@ -40,6 +46,7 @@ export async function saveOrder(
   options: SaveOptions = {},
 ): Promise<Order> {
   let order = withProgress({ ...changed, revision: (before?.revision ?? 0) + 1 }, iso(tx.now));
+  order = await withVisitor(tx, order);
   if (order.kind === 'customer') order = await followStock(tx, before, order, options);
 
   await storeOrder(tx, before, order);

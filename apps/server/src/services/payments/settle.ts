@@ -14,7 +14,6 @@ import { found } from '../../errors';
 import type { ChargeOutcome } from '../../gateways/gateway';
 import { describeError } from '../../log';
 import { iso, MINUTE } from '../../time';
-import { notify } from '../notifications/notifications';
 import type { SaveOptions } from '../orders/follower';
 import { loadOrder } from '../orders/order-rows';
 import { saveOrder, stampOf } from '../orders/save-order';
@@ -97,8 +96,6 @@ export async function settlePayment(
   const order = withPayment(before, payment);
   if (status === 'pending') return { payment, order: await saveOrder(tx, before, order, null) };
 
-  if (stored.providerRef)
-    await notify(tx, 'paymentSettled', orderId, `Order #${order.number}: ${describePayment(payment)}.`);
   return savePayment(tx, before, refundExcess(order, stampOf(tx)), payment);
 }
 

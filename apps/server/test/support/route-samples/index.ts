@@ -14,6 +14,7 @@ import { orderSamples } from './orders';
 import { partySamples } from './parties';
 import { paymentSamples } from './payments';
 import type { Samples } from './records';
+import { requestSamples } from './requests';
 import { wholesaleSamples } from './wholesale';
 
 /*
@@ -34,6 +35,7 @@ const SAMPLES: Samples = {
   ...partySamples,
   ...invoiceSamples,
   ...linkSamples,
+  ...requestSamples,
   ...chatSamples,
   ...fileSamples,
 };

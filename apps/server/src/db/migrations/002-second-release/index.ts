@@ -6,6 +6,7 @@ import { upgradeOrderTerms } from './order-terms';
 import { upgradeOrderTables } from './orders';
 import { createSignInTables } from './sign-in';
 import { upgradePeople } from './people';
+import { createRequestTables } from './requests';
 
 export async function secondRelease(schema: SchemaBuilder): Promise<void> {
   await createSignInTables(schema);
@@ -15,4 +16,5 @@ export async function secondRelease(schema: SchemaBuilder): Promise<void> {
   await upgradePeople(schema);
   await createChangeLog(schema);
   await upgradeMessages(schema);
+  await createRequestTables(schema);
 }

@@ -1,0 +1,40 @@
+import type { Page, ReportedPayment, ReportedPaymentQuery } from '@direct-sales/contract';
+import type { Books, Transaction } from '../../db/books';
+import { mapPage, readPage } from '../../db/paging';
+import type { ReportedPaymentRow } from '../../db/tables/requests';
+import { found } from '../../errors';
+import { iso } from '../../time';
+import { findOrders } from '../orders/order-rows';
+import { coverShortages } from '../orders/ways-out';
+import { payOrder } from '../payments/paying';
+import type { PaymentResult } from '../payments/settle';
+import { dropReports } from './reports';
+
+export async function listReportedPayments(books: Books, query: ReportedPaymentQuery): Promise<Page<ReportedPayment>> {
+  let rows = books.select('reportedPayments').selectAll();
+  if (query.orderId) rows = rows.where('orderId', '=', query.orderId);
+  const page = await readPage(rows, { by: { id: 'text' } }, query);
+  const orders = await findOrders(
+    books,
+    page.items.map(({ orderId }) => orderId),
+  );
+  return mapPage(page, ({ id, orderId, way, amountCents, at }) => {
+    const { number, contactName, invoiceId } = found(orders.get(orderId), 'order');
+    return { id, orderId, number, contactName, invoiceId, way, amountCents, at: iso(at) };
+  });
+}
+
+async function loadReport(books: Books, id: string): Promise<ReportedPaymentRow> {
+  return found((await books.find('reportedPayments', 'id', [id]))[0], 'payment');
+}
+
+/** The money has come, so units that were sold meanwhile become open-order. */
+export async function recordReportedPayment(tx: Transaction, id: string): Promise<PaymentResult> {
+  const { orderId, way, amountCents } = await loadReport(tx, id);
+  const { totalCents } = await coverShortages(tx, orderId);
+  return payOrder(tx, orderId, { method: 'other', label: way, amountCents, expectedTotalCents: totalCents });
+}
+
+export async function dismissReportedPayment(tx: Transaction, id: string): Promise<void> {
+  await dropReports(tx, (await loadReport(tx, id)).orderId, id);
+}
