@@ -4,12 +4,21 @@ export default {
     '.': {
       entry: ['configs/*.js', 'bench/api/floor-server.js', 'e2e/{pictures,screens}/*.{config,pictures}.ts'],
       // The server's bundle loads these at run time, and scripts/check.js runs the last.
-      ignoreDependencies: ['@node-rs/argon2', 'dejavu-fonts-ttf', 'pdfkit', 'socket.io', 'dependency-cruiser'],
+      ignoreDependencies: [
+        '@fontsource-variable/.*',
+        '@node-rs/argon2',
+        'pdfkit',
+        'socket.io',
+        'subset-font',
+        'dependency-cruiser',
+      ],
     },
     'apps/server': {
       entry: ['src/main.ts', 'public/*.js', 'test/support/unsteady-gateway.js'],
-      // knip does not see these types being used.
+      // knip does not see these fonts and types being used.
       ignoreDependencies: [
+        '@fontsource-variable/.*',
+        'dejavu-fonts-ttf',
         '@types/koa-compress',
         '@types/mailparser',
         '@types/smtp-server',

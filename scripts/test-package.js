@@ -36,11 +36,11 @@ async function trySelling(url) {
   const { tsImport } = await import('tsx/esm/api');
   const { openShop } = await tsImport('../apps/server/test/support/shop.ts', import.meta.url);
   const shop = await openShop({ url });
-  const productId = await shop.product({ qty: 5, minQty: 3 });
+  const productId = await shop.product({ name: 'Rose 玫瑰 장미 गुलाब', qty: 5, minQty: 3 });
   const order = await shop.sell([{ productId, qty: 4 }]);
   assert.equal(order.status, 'paid');
   assert.deepEqual(await shop.cart(productId), { minStock: 2 });
-  assert.match(String(await shop.call('getReceiptPdf', { params: order })), /^%PDF/);
+  assert.match(String(await shop.call('getReceiptPdf', { params: order })), /^%PDF.*%%EOF/s);
 
   const { default: sharp } = await import('sharp');
   const picture = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
