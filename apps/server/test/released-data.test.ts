@@ -1,9 +1,7 @@
-import { readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import { routes, type RouteName } from '@direct-sales/contract';
 import { expect, test } from 'vitest';
 import { restore } from '../src/backups/restore';
+import { unpackFixture } from './support/fixtures';
 import { useServer } from './support/server';
 import { PASSWORD, Shop } from './support/shop';
 
@@ -15,9 +13,7 @@ import { PASSWORD, Shop } from './support/shop';
 const server = useServer();
 
 test('the database of 0.1.0 opens with its figures, and business goes on', async () => {
-  const file = join(server.app.config.dataDir, 'released.sqlite');
-  writeFileSync(file, gunzipSync(readFileSync(join(import.meta.dirname, 'fixtures/database-0.1.0.sqlite.gz'))));
-  await restore(server.app, file);
+  await restore(server.app, unpackFixture('database-0.1.0.sqlite', server.app.config.dataDir));
 
   const shop = new Shop(server);
   Object.assign(shop, await shop.call('signIn', { body: { email: 'released@example.com', password: PASSWORD } }));

@@ -16,14 +16,16 @@ import { Trade } from '../support/trade';
 
 const NOT_COPIED = ['migrations', 'rateLimits', 'socket_io_attachments'];
 
-/** Every row of every table. The books check bumps an account's revision, so that is left out. */
+/** Every row of every table. The books check bumps an account's revision and a restore dates it, so those are left out. */
 async function everything({ database }: App) {
   const db = database.reader as unknown as Kysely<Record<string, Record<string, unknown>>>;
   const tables: Record<string, string[]> = {};
   for (const { name } of await db.introspection.getTables()) {
     if (NOT_COPIED.includes(name)) continue;
     const rows = await db.selectFrom(name).selectAll().execute();
-    tables[name] = rows.map((row) => JSON.stringify(name === 'accounts' ? { ...row, revision: 0 } : row)).sort();
+    tables[name] = rows
+      .map((row) => JSON.stringify(name === 'accounts' ? { ...row, revision: 0, restoredAt: 0 } : row))
+      .sort();
   }
   return tables;
 }

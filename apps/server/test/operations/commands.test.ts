@@ -53,6 +53,19 @@ test('check names the account and the figure that is off, and fails', async ({ s
   expect(await site.run(['check'])).toEqual({ status: 1, output: expect.stringContaining(problem) });
 });
 
+test('check names a stored order that does not fit its schema', async ({ site }) => {
+  await site.serve();
+  const shop = await openShop(site);
+  const { note, ...order } = await shop.order([{ productId: await shop.product(), qty: 1 }]);
+  for (const [document, problem] of [
+    [JSON.stringify(order), 'Order #1 is damaged: note ('],
+    ['{', 'Order #1 is damaged: it is not a JSON object.'],
+  ] as const) {
+    await site.inspect(({ database }) => database.writer.updateTable('orders').set({ document }).execute());
+    expect(await site.run(['check'])).toEqual({ status: 1, output: expect.stringContaining(problem) });
+  }
+});
+
 test('import-catalog fills the catalog and coupons of every account, and reports the rows it leaves out', async ({
   site,
 }) => {
