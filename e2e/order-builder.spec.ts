@@ -20,7 +20,7 @@ test('acceptance 2: selling 4 of 5 leaves 1, and the wholesale cart gains 2', as
   expect(await consultant.api.call('getInventoryItem', { params: { productId } })).toMatchObject({ qty: 1 });
   expect((await consultant.api.call('getWholesaleCart')).lines).toMatchObject([{ productId, qty: 2, tag: 'minStock' }]);
   await taps.on(row(page, /wholesale cart/i));
-  await expect(shown(page, 'min 3 − have 1 − coming 0')).toBeVisible();
+  await expect(shown(page, 'You keep 3 and have 1, so you need 2.')).toBeVisible();
 });
 
 test('acceptance 3: a line discount, a coupon and minimum shipping make $38.50', async ({ page, consultant, taps }) => {

@@ -61,7 +61,7 @@ test('S5: a refill is skipped, restored and lowered, units are added by hand, an
   await consultant.open('wholesale-cart');
   await expect(shown(page, 'Custom products · not on the order sheet')).toBeVisible();
 
-  await taps.on(/^Rose balm min 5 − have 1 − coming 0 = 4/);
+  await taps.on(/^Rose balm You keep 5 and have 1, so you need 4/);
   await taps.on('Skip the refill');
   await expect(button(page, 'Total $20.00')).toBeVisible();
   await taps.on('Restore, Rose balm');

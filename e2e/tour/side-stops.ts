@@ -51,7 +51,7 @@ export const SIDE_STOPS = {
   'sign-up-refused': from(STOPS['sign-up'], 'Sign up'),
 
   'inventory-menu': from(STOPS.inventory, 'More actions'),
-  'inventory-selection': from(STOPS.inventory, 'More actions', 'Set many minimums', 'Select all shown'),
+  'inventory-selection': from(STOPS.inventory, 'More actions', 'Set many minimums', 'Select all'),
   scan: from(STOPS.inventory, 'Scan a barcode'),
   adjust: from(STOPS.item, 'Adjust'),
   minimum: from(STOPS.item, /^Minimum, /),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sumOf } from './money';
 
 export const productSourceSchema = z.enum(['corporate', 'custom', 'bundle']);
 export type ProductSource = z.infer<typeof productSourceSchema>;
@@ -15,7 +16,7 @@ export const productSchema = z
     description: z.string().nullable(),
     barcode: z.string().nullable(),
     priceCents: z.int(),
-    wholesaleCents: z.int(),
+    wholesaleCents: z.int().nullable().describe('Null where no cost was given'),
     imageUrl: z.string().nullable(),
     components: z.array(componentSchema),
     discontinued: z.boolean(),
@@ -39,4 +40,10 @@ export function partsOf({ productId, components, stockless }: Stockable): readon
 /** How many whole units can be made from the free stock of their parts. */
 export function unitsAvailable(item: Stockable, freeOf: (productId: string) => number): number {
   return Math.max(0, Math.min(...partsOf(item).map((part) => Math.floor(freeOf(part.productId) / part.qty))));
+}
+
+/** What a bundle costs, which is unknown as long as any component's cost is. */
+export function costOfParts(parts: readonly { qty: number; wholesaleCents: number | null }[]): number | null {
+  if (parts.some(({ wholesaleCents }) => wholesaleCents === null)) return null;
+  return sumOf(parts, ({ qty, wholesaleCents }) => qty * (wholesaleCents ?? 0));
 }

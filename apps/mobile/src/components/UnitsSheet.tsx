@@ -16,6 +16,7 @@ export function UnitsSheet({ initial, rule = unitsField, onSubmit, ...sheet }: P
     <KeypadSheet
       {...sheet}
       visible
+      required="Type a number first."
       initialValue={initial?.toString()}
       validate={(text) => rule.safeParse(Number(text)).error?.issues[0]?.message}
       onSubmit={(text) => onSubmit(Number(text))}

@@ -7,6 +7,7 @@ export { useLeaveGuard } from './form/use-leave-guard';
 export { Loaded } from './Loaded';
 export { OrderRow } from './OrderRow';
 export { PagedList } from './PagedList';
+export { PriceSheet } from './PriceSheet';
 export { ProductPicker } from './products/ProductPicker';
 export { ProductPicture } from './products/ProductPicture';
 export { matchingProducts, useProductLookup } from './products/product-search';

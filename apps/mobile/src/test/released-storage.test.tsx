@@ -53,7 +53,18 @@ test('the count queue of 0.1.0 is sent as it was stored, and its refused count i
   const blanks = { cause: null, note: null, refId: null, orderNumber: null, notice: null };
   const api = await renderScreen('Inventory', {
     user,
-    answers: { addStockMove: { ...move, ...blanks, at: '2027-01-05T09:00:00.000Z' } },
+    answers: {
+      addStockMove: {
+        ...move,
+        ...blanks,
+        entry: 'count',
+        valueCents: 0,
+        costCents: 0,
+        contactId: null,
+        partyId: null,
+        at: '2027-01-05T09:00:00.000Z',
+      },
+    },
   });
   await wait(1000);
   expect(api.callsTo('addStockMove')).toMatchObject([

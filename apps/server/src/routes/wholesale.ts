@@ -9,5 +9,5 @@ export const wholesaleHandlers: Handlers<typeof wholesaleRoutes> = {
   addToWholesaleCart: ({ body, commit }) => commit((tx) => addToCart(tx, body.productId, body.qty)),
   changeWholesaleCartRow: ({ params, body, commit }) => commit((tx) => changeCartRow(tx, params.productId, body)),
   checkOutWholesaleCart: ({ body, commit }) => commit((tx) => checkOut(tx, body)),
-  receiveOrder: ({ params, body, commit }) => commit((tx) => receiveOrder(tx, params.id, body.lines)),
+  receiveOrder: ({ params, body, commit }) => commit((tx) => receiveOrder(tx, params.id, body)),
 };

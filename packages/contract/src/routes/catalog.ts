@@ -13,7 +13,7 @@ export const productInputSchema = z.object({
   description: optionalText(2000),
   barcode: optionalText(64),
   priceCents: priceField,
-  wholesaleCents: priceField.optional(),
+  wholesaleCents: priceField.nullish().describe('Unknown unless given'),
   components: z
     .array(z.object({ productId: idField, qty: qtyField }))
     .max(50, 'A bundle holds at most 50 items.')

@@ -1,8 +1,17 @@
-import { adjustmentCauseSchema, MAX_QTY, productSourceSchema } from '@direct-sales/domain';
+import {
+  adjustmentCauseSchema,
+  stockEntrySchema,
+  MAX_QTY,
+  moveKindSchema,
+  productSourceSchema,
+} from '@direct-sales/domain';
 import { z } from 'zod';
-import { flagField, idField, optionalText, timeField, unitsField, wholeNumber } from '../fields';
+import { flagField, idField, optionalText, priceField, timeField, unitsField, wholeNumber } from '../fields';
 import { pageOf, pageQuery, searchQuery } from '../paging';
 import { defineRoutes } from '../route';
+
+/** The items that one request can set a minimum for. */
+export const MAX_MINIMUMS = 1000;
 
 export const inventoryItemSchema = z
   .object({
@@ -14,7 +23,8 @@ export const inventoryItemSchema = z
     imageUrl: z.string().nullable(),
     discontinued: z.boolean(),
     priceCents: z.int(),
-    costCents: z.int().describe('The moving average cost of a unit'),
+    costCents: z.int().nullable().describe('The moving average cost of a unit; null while it is unknown'),
+    needsCost: z.boolean().describe('Units have moved or sold at an unknown cost'),
     qty: z.int().describe('Unsold units, held ones included'),
     minQty: z.int(),
     held: z.int(),
@@ -22,7 +32,7 @@ export const inventoryItemSchema = z
     owed: z.int(),
     inCart: z.int().describe('Units for her shelf in the wholesale cart'),
     setAside: z.int().describe('Here for paid orders: a count leaves them out'),
-    handedOver: z.int().describe('In hand-over carts not yet paid: a count takes them in'),
+    handedOver: z.int().describe('In draft hand-over carts: a count takes them in'),
     updatedAt: z.iso.datetime(),
   })
   .meta({ id: 'InventoryItem' });
@@ -34,16 +44,28 @@ export const stockMoveSchema = z
     productId: z.string(),
     delta: z.int(),
     reason: z.enum(['retail', 'wholesale', 'adjust', 'party']),
-    kind: z.enum(['sale', 'putBack', 'arrival', 'count', 'adjust']),
+    kind: moveKindSchema,
+    entry: stockEntrySchema.describe('The line of the year’s sum that its value belongs to'),
+    valueCents: z.int().nullable().describe('The exact change in the item’s value at cost; null while that is unknown'),
+    costCents: z.int().nullable().describe('The average cost of a unit after the move'),
     cause: adjustmentCauseSchema.nullable(),
     counted: z.int().nullable(),
     note: z.string().nullable(),
     refId: z.string().nullable().describe('The order behind the move'),
     orderNumber: z.int().nullable(),
+    contactId: z.string().nullable(),
+    partyId: z.string().nullable(),
     at: z.iso.datetime(),
   })
   .meta({ id: 'StockMove' });
 export type StockMove = z.infer<typeof stockMoveSchema>;
+
+const listedMoveSchema = stockMoveSchema.extend({
+  balance: z.int().nullable(),
+  contactName: z.string().nullable(),
+  partyTitle: z.string().nullable(),
+});
+export type ListedMove = z.infer<typeof listedMoveSchema>;
 
 export const countInputSchema = z.object({
   productId: idField,
@@ -59,15 +81,24 @@ export const adjustmentInputSchema = z.object({
   kind: z.literal('adjust'),
   delta: wholeNumber(-MAX_QTY).refine((delta) => delta !== 0, 'Enter how many units.'),
   cause: adjustmentCauseSchema,
+  contactId: idField.nullish(),
+  partyId: idField.nullish(),
   note: optionalText(200),
 });
 export type AdjustmentInput = z.output<typeof adjustmentInputSchema>;
+
+const itemChangeSchema = z.object({
+  minQty: unitsField.optional(),
+  costCents: priceField.optional().describe('Counts from now on. An item’s first cost also fills in for its past'),
+});
+export type ItemChange = z.output<typeof itemChangeSchema>;
 
 const inventoryQuery = searchQuery.extend({
   low: flagField.optional().describe('Below the minimum'),
   owed: flagField.optional(),
   kept: flagField.optional().describe('With units on hand or owed, or with a minimum'),
   out: flagField.optional().describe('None on hand'),
+  needsCost: flagField.optional().describe('With units or sales whose cost is unknown'),
 });
 export type InventoryQuery = z.output<typeof inventoryQuery>;
 
@@ -91,8 +122,8 @@ export const inventoryRoutes = defineRoutes({
   setMinimum: {
     method: 'PATCH',
     path: '/inventory/:productId',
-    summary: 'Set the minimum of one item',
-    body: z.object({ minQty: unitsField }),
+    summary: 'Set an item’s minimum, or correct its cost',
+    body: itemChangeSchema,
     response: inventoryItemSchema,
   },
   setMinimums: {
@@ -100,7 +131,10 @@ export const inventoryRoutes = defineRoutes({
     path: '/inventory',
     summary: 'Set one minimum for many items',
     body: z.object({
-      productIds: z.array(idField).min(1, 'Choose some items.').max(1000, 'Choose at most 1,000 items at a time.'),
+      productIds: z
+        .array(idField)
+        .min(1, 'Choose some items.')
+        .max(MAX_MINIMUMS, 'Choose at most 1,000 items at a time.'),
       minQty: unitsField,
     }),
   },
@@ -109,7 +143,7 @@ export const inventoryRoutes = defineRoutes({
     path: '/stock-moves',
     summary: 'The stock ledger, newest first. For one product, each move has the balance after it',
     query: moveQuery,
-    response: pageOf(stockMoveSchema.extend({ balance: z.int().nullable() })),
+    response: pageOf(listedMoveSchema),
   },
   addStockMove: {
     method: 'POST',

@@ -32,6 +32,7 @@ const takingsSchema = z.object({
     .array(tenderSchema.extend({ payments: z.int(), paidCents: z.int(), refundedCents: z.int() }))
     .describe('A refund counts on the day of its return or cancellation'),
   sales: salesSchema,
+  uncostedItems: z.int().describe('Items among those sales whose cost is unknown, so that the profit is too high'),
   companyChargedCents: z.int().describe('Sales that the company charged for, so that the money never reached her'),
   companyTaxCents: z.int().describe('The part of the tax that is on those sales'),
   partPaidCents: z.int().describe('Taken on orders that were not paid in full within the period'),

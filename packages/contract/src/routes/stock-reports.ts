@@ -18,8 +18,9 @@ const worthSchema = z.object({ qty: z.int(), costCents: z.number(), retailCents:
 const shelfValueSchema = worthSchema.extend({
   date: z.iso.date(),
   itemCount: z.int(),
+  uncostedItems: z.int().describe('Those of them whose cost is unknown, which add nothing to costCents'),
   largest: z
-    .array(worthSchema.extend({ productId: z.string(), name: z.string() }))
+    .array(worthSchema.extend({ productId: z.string(), name: z.string(), needsCost: z.boolean() }))
     .describe('The hundred items with the most value at cost'),
 });
 export type ShelfValue = z.infer<typeof shelfValueSchema>;

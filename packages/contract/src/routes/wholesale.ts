@@ -1,6 +1,6 @@
 import { MAX_ORDER_LINES, orderSchema } from '@direct-sales/domain';
 import { z } from 'zod';
-import { idField, qtyField, unitsField } from '../fields';
+import { idField, priceField, qtyField, unitsField } from '../fields';
 import { defineRoutes } from '../route';
 import { linesOf } from './orders';
 
@@ -19,6 +19,7 @@ const cartRowSchema = z
     refillNeed: z.int().describe('minQty − qty − incoming − waiting'),
     refillQty: z.int().describe('The same, less what she has skipped'),
     manualQty: z.int(),
+    needsCost: z.boolean().describe('Its cost is unknown, so it adds nothing to the total'),
   })
   .meta({ id: 'WholesaleCartRow' });
 export type CartRow = z.infer<typeof cartRowSchema>;
@@ -29,7 +30,9 @@ const cartSchema = orderSchema.extend({
     .describe('One per product, with the sum behind its refill. A skipped refill has no line'),
   couponCodes: z.array(z.string()).describe('As entered, including any that do not apply just now'),
   couponProblems: z.array(z.string()),
-  moreProducts: z.int().describe(`Products that wait for the next checkout, since one holds ${MAX_ORDER_LINES} lines`),
+  moreProducts: z
+    .int()
+    .describe(`Products that wait, whole or in part, for the next checkout, since one holds ${MAX_ORDER_LINES} lines`),
 });
 export type WholesaleCart = z.infer<typeof cartSchema>;
 
@@ -47,8 +50,20 @@ const checkoutSchema = z.object({
 export type CheckoutInput = z.output<typeof checkoutSchema>;
 
 const arrivalSchema = z
-  .object({ productId: idField, qty: unitsField, damagedQty: unitsField.optional() })
+  .object({
+    productId: idField,
+    qty: unitsField.describe('In good condition'),
+    damagedQty: unitsField.optional(),
+    damageRefunded: z.boolean().optional().describe('The company refunds the damaged units'),
+    unitCents: priceField.optional().describe('As billed, after any coupon'),
+  })
   .refine((line) => line.qty + (line.damagedQty ?? 0) > 0, { path: ['qty'], error: 'Enter how many arrived.' });
+
+const arrivalInputSchema = z.object({
+  lines: linesOf(arrivalSchema).min(1, 'Enter what arrived.'),
+  closeShort: z.boolean().optional().describe('The rest will never come, and comes off the total'),
+});
+export type ArrivalInput = z.output<typeof arrivalInputSchema>;
 
 const coveredSchema = z.object({
   orderId: z.string(),
@@ -91,7 +106,7 @@ export const wholesaleRoutes = defineRoutes({
     method: 'POST',
     path: '/orders/:id/arrivals',
     summary: 'Receive some or all of a wholesale order',
-    body: z.object({ lines: linesOf(arrivalSchema).min(1, 'Enter what arrived.') }),
+    body: arrivalInputSchema,
     response: orderSchema.extend({ covered: z.array(coveredSchema).describe('Who was waiting for what arrived') }),
   },
 });

@@ -21,7 +21,7 @@ const UNIT_KINDS = ['held', 'taken', 'fromShelf', 'undelivered', 'open', 'delive
  * - `fromShelf`: held or taken by an inventory line, so they must have been free.
  * - `undelivered`: taken and not yet handed over; `open` is the same for open-order lines alone.
  * - `wanted`: to be bought from the company.
- * - `handedOver`: in a hand-over cart that is not paid yet.
+ * - `handedOver`: in a hand-over cart of her own making that is still a draft.
  */
 export type Units = Record<(typeof UNIT_KINDS)[number], number>;
 
@@ -45,7 +45,13 @@ function unitsOf(order: Order, line: OrderLine): Units {
 
   const unpaid = sold || isGivenUp(order) ? 0 : dueQty(line);
   const held = isHolding(order) ? unpaid : 0;
-  return { ...units, held, fromShelf: held + taken, handedOver: order.handOver ? unpaid : 0 };
+  const isHerDraft = order.status === 'draft' && order.linkId === null && order.request === null;
+  return {
+    ...units,
+    held,
+    fromShelf: held + taken,
+    handedOver: isHerDraft && order.handOver ? unpaid : 0,
+  };
 }
 
 /** How stock must change when an order goes from one state to another. From null, it is the order's whole footprint. */
@@ -99,8 +105,8 @@ function lessGivenUp(order: Order, line: OrderLine): OrderLine {
 
 /** A returned unit stops being a cost only if it went back into stock or was never bought. */
 function costOf(line: OrderLine): number {
-  const recovered = line.fulfillment === 'dropship' ? line.withdrawnQty : line.restockedQty;
-  return keptOf({ ...line, returnedQty: recovered }, line.costCents ?? 0);
+  if (line.fulfillment !== 'dropship') return sumOf(line.partCosts ?? [], (cents) => cents ?? 0);
+  return keptOf({ ...line, returnedQty: line.withdrawnQty }, line.costCents ?? 0);
 }
 
 function figuresOf(order: Order): SaleFigures {

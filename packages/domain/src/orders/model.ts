@@ -63,6 +63,10 @@ const orderLineSchema = z
     tag: cartTagSchema.nullable(),
     ...lineAmountsSchema.shape,
     costCents: z.int().nullable().describe('What the whole line cost her, frozen when the order is paid'),
+    partCosts: z
+      .array(z.int().nullable())
+      .optional()
+      .describe('What the units now gone from stock cost: one figure, or one per component. Null where it is unknown'),
     delivered: z.boolean(),
     deliveredQty: z.int().describe('Handed to the customer or, on a wholesale order, arrived in good condition'),
     returnedQty: z.int(),
@@ -117,6 +121,22 @@ const deliverySchema = z.object({
   at: z.iso.datetime(),
   lines: z.array(z.object({ lineId: z.string(), qty: z.int() })),
 });
+
+const arrivedLineSchema = z.object({
+  lineId: z.string(),
+  qty: z.int().describe('In good condition'),
+  damagedQty: z.int(),
+  shortQty: z.int(),
+  costCents: z.int().nullable().describe('What the good units cost. Null where it is unknown'),
+  lostCents: z.int().describe('Paid for damaged units, and not refunded'),
+  discountCents: z.int().describe('Off the goods: what never came or is refunded, and any difference in the bill'),
+  taxOffCents: z.int(),
+});
+export type ArrivedLine = z.infer<typeof arrivedLineSchema>;
+
+/** One delivery against a wholesale order, or its closing, with all that it takes to undo it. */
+const arrivalSchema = z.object({ at: z.iso.datetime(), lines: z.array(arrivedLineSchema) });
+export type Arrival = z.infer<typeof arrivalSchema>;
 
 export const orderSchema = z
   .object({
@@ -174,6 +194,7 @@ export const orderSchema = z
     payments: z.array(paymentSchema),
     refunds: z.array(refundSchema),
     deliveries: z.array(deliverySchema).describe('To the customer, oldest first'),
+    arrivals: z.array(arrivalSchema).optional().describe('Wholesale only, oldest first'),
     alreadyBought: z
       .record(z.string(), z.int())
       .optional()

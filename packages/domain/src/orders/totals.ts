@@ -2,7 +2,7 @@ import type { ProductSource } from '../catalog';
 import type { CouponTerms } from '../coupons';
 import { allocate, percentOf, sumOf } from '../money';
 import { applyCoupons, reductionOf, type CouponOutcome } from './coupon-savings';
-import type { Discount, Fulfillment, LineAmounts } from './model';
+import type { Discount, Fulfillment, LineAmounts, OrderKind } from './model';
 
 export interface PriceableLine {
   productId: string;
@@ -108,10 +108,13 @@ export interface TotalStep {
 
 /** The steps from subtotal to total, as a footer, a receipt or a page lists them. Steps worth nothing are left out. */
 export function totalSteps(
-  totals: Omit<Totals, 'lines' | 'coupons'> & { coupons: readonly { code: string; savedCents: number }[] },
+  totals: Omit<Totals, 'lines' | 'coupons'> & {
+    coupons: readonly { code: string; savedCents: number }[];
+    kind?: OrderKind;
+  },
 ): TotalStep[] {
   const steps = [
-    { label: 'Line discounts', cents: -totals.discountCents },
+    { label: totals.kind === 'wholesale' ? 'Changed on delivery' : 'Line discounts', cents: -totals.discountCents },
     ...totals.coupons.map(({ code, savedCents }) => ({ label: `Coupon ${code}`, cents: -savedCents })),
     { label: 'Order discount', cents: -totals.orderDiscountCents },
     { label: 'Host credit', cents: -totals.creditCents },

@@ -1,22 +1,10 @@
 import { Conflict, InvalidInput } from '../errors';
 import { groupBy } from '../group-by';
-import { scale, sumOf } from '../money';
+import { sumOf } from '../money';
 import { dueQty } from '../orders/lines';
-import type { CartTag, Order, OrderLine } from '../orders/model';
-import { assertAction } from '../orders/states';
+import type { CartTag, OrderLine } from '../orders/model';
 import { countOf } from '../text';
-import {
-  handOut,
-  MILLS_PER_CENT,
-  moveStock,
-  owedOf,
-  queuedClaims,
-  refillNeed,
-  unitCostMills,
-  type Claim,
-  type Shelf,
-  type Stock,
-} from './shelf';
+import { handOut, owedOf, queuedClaims, refillNeed, type Claim, type Shelf, type Stock } from './shelf';
 
 export interface CartNeed {
   tag: CartTag;
@@ -72,10 +60,12 @@ export function limitWaiting(shelf: Shelf, qty: number): void {
   shelf.stock.waiting = sumOf(claims, (claim) => claim.waiting);
 }
 
-/** Moves the buyers of a wholesale line from the cart to the placed order, back again, or off the books. */
-function moveBuyers(shelf: Shelf, line: OrderLine, from: 'waiting' | 'placed', to: 'waiting' | 'placed' | null): void {
+type Stage = 'waiting' | 'placed';
+
+/** Moves the buyers of some wholesale lines from the cart to the placed order, back again, or off the books. */
+export function moveBuyers(shelf: Shelf, lines: readonly OrderLine[], from: Stage, to: Stage | null): void {
   const claims = new Map(shelf.claims.map((claim) => [claim.lineId, claim]));
-  for (const buyer of line.buyers ?? []) {
+  for (const buyer of lines.flatMap((line) => line.buyers ?? [])) {
     const claim = claims.get(buyer.lineId);
     if (!claim) continue;
     const units = Math.min(buyer.qty, claim[from]);
@@ -89,66 +79,19 @@ export function incomingOf(line: OrderLine): number {
   return line.fulfillment === 'dropship' ? 0 : dueQty(line);
 }
 
-export function placeLine(shelf: Shelf, line: OrderLine): void {
-  moveBuyers(shelf, line, 'waiting', 'placed');
-  shelf.stock.incoming += incomingOf(line);
-  if (line.tag === 'manual') shelf.stock.manualQty -= line.qty;
+function manualOf(line: OrderLine): number {
+  return line.tag === 'manual' ? line.qty : 0;
 }
 
-export function unplaceLine(shelf: Shelf, line: OrderLine): void {
-  moveBuyers(shelf, line, 'placed', 'waiting');
-  shelf.stock.incoming -= incomingOf(line);
-  if (line.tag === 'manual') shelf.stock.manualQty += line.qty;
+/** Takes a product's lines of a wholesale order out of the cart. */
+export function placeLines(shelf: Shelf, lines: readonly OrderLine[]): void {
+  moveBuyers(shelf, lines, 'waiting', 'placed');
+  shelf.stock.incoming += sumOf(lines, incomingOf);
+  shelf.stock.manualQty -= sumOf(lines, manualOf);
 }
 
-/** Puts on the shelf what changed on a wholesale line: good units at their cost, and less to wait for. */
-export function receiveLine(shelf: Shelf, before: OrderLine, after: OrderLine): void {
-  const { stock } = shelf;
-  const good = after.deliveredQty - before.deliveredQty;
-  stock.incoming += incomingOf(after) - incomingOf(before);
-  if (dueQty(before) > 0 && dueQty(after) === 0) moveBuyers(shelf, after, 'placed', null);
-  if (good === 0 || after.fulfillment === 'dropship') return;
-
-  const onHand = Math.max(0, stock.qty);
-  const paidMills = scale(after.netCents, MILLS_PER_CENT, after.qty);
-  const averageMills = unitCostMills(shelf);
-  const shift = scale(Math.abs(paidMills - averageMills), good, onHand + good);
-  stock.costMills = averageMills + Math.sign(paidMills - averageMills) * shift;
-  moveStock(shelf, good);
-}
-
-export interface Arrival {
-  productId: string;
-  qty: number;
-  damagedQty?: number;
-}
-
-/** Ends a wholesale order: what has not arrived never will, and the dropship lines are taken as shipped. */
-export function closeWholesale(order: Order): Order {
-  const close = (line: OrderLine): OrderLine =>
-    line.fulfillment === 'dropship'
-      ? { ...line, deliveredQty: line.qty }
-      : { ...line, withdrawnQty: line.withdrawnQty + dueQty(line) };
-  return { ...order, status: 'completed', lines: order.lines.map(close) };
-}
-
-/** Books arrivals against a wholesale order's lines. Good units go to the lines that customers wait for first. */
-export function receive(order: Order, arrivals: readonly Arrival[]): Order {
-  assertAction(order, 'receive');
-  const lines = order.lines.map((line) => ({ ...line }));
-  arrivals.forEach(({ productId, qty, damagedQty = 0 }, index) => {
-    const own = lines.filter((line) => line.productId === productId && line.fulfillment !== 'dropship');
-    if (!own[0]) throw new InvalidInput(`lines.${index}.productId`, 'This order brings none of that to your shelf.');
-    const due = sumOf(own, dueQty);
-    if (qty + damagedQty > due) {
-      throw new Conflict('tooMany', `${own[0].name}: ${due} still due. Enter any extra units as a count.`);
-    }
-    handOut(qty, own, dueQty, (line, units) => (line.deliveredQty += units));
-    handOut(damagedQty, own.reverse(), dueQty, (line, units) => {
-      line.withdrawnQty += units;
-      line.damagedQty = (line.damagedQty ?? 0) + units;
-    });
-  });
-  const next: Order = { ...order, status: 'fulfilling', lines };
-  return lines.some((line) => incomingOf(line) > 0) ? next : closeWholesale(next);
+export function unplaceLines(shelf: Shelf, lines: readonly OrderLine[]): void {
+  moveBuyers(shelf, lines, 'placed', 'waiting');
+  shelf.stock.incoming -= sumOf(lines, incomingOf);
+  shelf.stock.manualQty += sumOf(lines, manualOf);
 }

@@ -1,25 +1,61 @@
-import { z } from 'zod';
 import { Conflict } from '../errors';
-import { freeOf, moveStock, owedOf, type Shelf, type Stock } from './shelf';
+import { moveStock } from './ledger';
+import type { AdjustmentCause, Move } from './moves';
+import { freeOf, owedOf, type Shelf, type Stock } from './shelf';
 
-export const adjustmentCauseSchema = z.enum(['damaged', 'sample', 'personalUse', 'gift', 'correction']);
-export type AdjustmentCause = z.infer<typeof adjustmentCauseSchema>;
+type Level = Pick<Stock, 'qty' | 'held'>;
 
 /** What a count should find if the books are right. */
-export function expectedCount({ qty, held }: Pick<Stock, 'qty' | 'held'>): number {
+export function expectedCount({ qty, held }: Level): number {
   return Math.max(qty, held);
 }
 
 /** The quantity that a count gives, from the item's level when it was made. What is owed stays owed. */
-export function qtyAfterCount(level: Pick<Stock, 'qty' | 'held'>, counted: number): number {
+export function qtyAfterCount(level: Level, counted: number): number {
   return counted - owedOf(level);
 }
 
-export function adjustStock(shelf: Shelf, delta: number): void {
+/**
+ * An item as some counts will leave it, taken in the order that they were made. Each starts from the one before: units
+ * that it found for buyers are set aside, and held units that it missed are held no longer.
+ */
+export function afterCounts<Item extends Level & { owed: number; setAside: number }>(
+  item: Item,
+  counts: readonly number[],
+): Item {
+  return counts.reduce((before, counted) => {
+    const level = { qty: qtyAfterCount(before, counted), held: Math.min(before.held, counted) };
+    const owed = owedOf(level);
+    return { ...before, ...level, owed, setAside: before.setAside + before.owed - owed };
+  }, item);
+}
+
+/** Books the difference that a count found. What an item's first count finds is opening stock, and no gain. */
+export function recordCount(
+  shelf: Shelf,
+  at: number,
+  move: Pick<Move, 'delta' | 'counted' | 'note' | 'dated'> & Partial<Pick<Move, 'valueCents'>>,
+): void {
+  const isOpening = shelf.stock.countedAt === null && move.delta >= 0;
+  moveStock(shelf, { kind: 'count', entry: isOpening ? 'opening' : 'count', ...move });
+  shelf.stock.countedAt = at;
+}
+
+export function adjustStock(
+  shelf: Shelf,
+  move: Pick<Move, 'delta' | 'note' | 'contactId' | 'partyId'> & { cause: AdjustmentCause },
+): void {
   const free = freeOf(shelf.stock);
-  if (-delta > free) {
-    const held = shelf.stock.held > 0 ? ` (${shelf.stock.held} held for a part-paid order)` : '';
+  if (-move.delta > free) {
+    const held = shelf.stock.held > 0 ? ` (${shelf.stock.held} held for an unpaid order)` : '';
     throw new Conflict('notEnoughStock', `${shelf.name} has only ${free} to take off${held}.`);
   }
-  moveStock(shelf, delta);
+  moveStock(shelf, { kind: 'adjust', entry: move.cause === 'correction' ? 'correction' : 'used', ...move });
+}
+
+/** A deleted product keeps nothing on the shelf. */
+export function writeOffDeleted(shelf: Shelf): void {
+  const delta = 0 - shelf.stock.qty;
+  if (delta === 0) return;
+  moveStock(shelf, { kind: 'adjust', entry: 'correction', cause: 'correction', delta, note: 'Product deleted' });
 }

@@ -1,11 +1,13 @@
 import { partsOf } from '../catalog';
 import { Conflict } from '../errors';
-import { sumOf } from '../money';
+import { scale, sumOf } from '../money';
 import type { StockFootprint } from '../orders/footprint';
 import { dueQty } from '../orders/lines';
 import type { Order, OrderLine } from '../orders/model';
 import { countOf } from '../text';
-import { freeOf, handOut, moveStock, owedOf, type Claim, type Shelf } from './shelf';
+import { moveInThePast, moveStock, type PastHolding } from './ledger';
+import type { StockEntry } from './moves';
+import { freeOf, handOut, owedOf, type Claim, type Shelf, type Stock } from './shelf';
 
 export interface Shortage {
   lineId: string;
@@ -44,10 +46,9 @@ export function isOversold({ stock }: Shelf, changes: readonly StockFootprint[])
   return sumOf(changes, (change) => change.fromShelf) > freeOf(stock);
 }
 
-function claimFor(shelf: Shelf, order: Order, { lineId, dropship }: StockFootprint, tag: Claim['tag']): Claim {
-  const found = shelf.claims.find((claim) => claim.lineId === lineId && claim.dropship === dropship);
-  if (found) return found;
-  const claim: Claim = {
+/** A claim with nothing on it yet. */
+export function newClaim(order: Order, lineId: string, dropship: boolean, tag: Claim['tag']): Claim {
+  return {
     orderId: order.id,
     lineId,
     dropship,
@@ -60,27 +61,34 @@ function claimFor(shelf: Shelf, order: Order, { lineId, dropship }: StockFootpri
     waiting: 0,
     placed: 0,
   };
-  shelf.claims.push(claim);
-  return claim;
+}
+
+/** The units that a sale can take with no inventory line losing its own: the free ones, and those of open-order lines. */
+export function takeableOf({ qty, held, open }: Pick<Stock, 'qty' | 'held' | 'open'>): number {
+  return qty - held + open;
 }
 
 /**
- * Puts the change in one order's footprint on a product's shelf. It gives the open-order units that were bought for the
- * order and that it does not want just now, which must not enter the cart again if it comes to want them.
+ * Puts the change in one order's footprint on a product's claims and counters, and has `move` write its ledger entries.
+ * It gives the open-order units that were bought for the order and that it does not want just now, which must not enter
+ * the cart again if it comes to want them.
  */
 export function applyFootprint(
   shelf: Shelf,
   order: Order,
   changes: readonly StockFootprint[],
   tag: Claim['tag'],
+  move: () => void,
 ): number {
   const { stock } = shelf;
   const owedBefore = owedOf(stock);
+  const claims = new Map(shelf.claims.map((claim) => [`${claim.lineId} ${claim.dropship}`, claim]));
   const opened: Claim[] = [];
   let bought = order.alreadyBought?.[shelf.productId] ?? 0;
 
   for (const change of changes) {
-    const claim = claimFor(shelf, order, change, tag);
+    let claim = claims.get(`${change.lineId} ${change.dropship}`);
+    if (!claim) shelf.claims.push((claim = newClaim(order, change.lineId, change.dropship, tag)));
     if (change.delivered > 0 && claim.short > claim.open + change.open) {
       throw new Conflict('notHereYet', `${shelf.name}: ${countOf(claim.short, 'unit')} must arrive before delivery.`);
     }
@@ -97,10 +105,11 @@ export function applyFootprint(
     claim.placed = Math.max(0, claim.placed + Math.min(0, waiting));
 
     stock.held += change.held;
+    stock.open += change.open;
     stock.undelivered += change.undelivered;
     stock.handedOver += change.handedOver;
   }
-  moveStock(shelf, -sumOf(changes, (change) => change.taken));
+  move();
 
   // The sale that makes a shortage bears it, wherever its order stands in the queue.
   handOut(
@@ -110,4 +119,37 @@ export function applyFootprint(
     (claim, units) => (claim.short += units),
   );
   return bought;
+}
+
+/** A sale that is recorded after the event, as one product sees it. */
+export interface PastSale {
+  then: PastHolding;
+  /** The item's first count since, which saw that the units handed over were gone. */
+  count: { at: number; entry: StockEntry; costMills: number | null } | undefined;
+}
+
+/**
+ * P11, P13: takes units off the shelf as of a past time. Those that were handed over are a fact: a later count has
+ * already taken them off, or else the books are corrected for any that they lack. It gives that correction.
+ */
+export function sellLate(
+  shelf: Shelf,
+  { then, count }: PastSale,
+  units: number,
+  cents: number,
+  handed: number,
+): number {
+  const lacking = count ? handed : Math.min(handed, Math.max(0, units - takeableOf(shelf.stock)));
+  const found = { delta: lacking, valueCents: units > 0 ? scale(cents, lacking, units) : 0 };
+  moveInThePast(shelf, then, () => {
+    if (lacking > 0) {
+      const note = count
+        ? 'The count saw these gone, and their sale was recorded later'
+        : 'Sold more than the books had';
+      const entry = count?.entry ?? 'correction';
+      moveStock(shelf, { kind: 'adjust', entry, cause: 'correction', ...found, note, dated: count ?? then });
+    }
+    moveStock(shelf, { kind: 'sale', entry: 'sale', delta: -units, valueCents: 0 - cents, dated: then });
+  });
+  return count ? 0 : lacking;
 }

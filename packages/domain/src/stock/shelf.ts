@@ -1,5 +1,6 @@
+import { sumOf } from '../money';
 import type { CartTag } from '../orders/model';
-import { scale, sumOf } from '../money';
+import type { Move } from './moves';
 
 /** One product's counters. */
 export interface Stock {
@@ -9,18 +10,27 @@ export interface Stock {
   held: number;
   /** Paid units that are not delivered yet, owed ones included. */
   undelivered: number;
-  /** Units in hand-over carts that are not paid yet. */
+  /** Those of them that are on open-order lines. */
+  open: number;
+  /** Units in draft hand-over carts. */
   handedOver: number;
   incoming: number;
   /** Open-order units waiting in the wholesale cart. */
   waiting: number;
+  dropshipWaiting: number;
   /** The `minStock` units in the wholesale cart. */
   refillQty: number;
   /** How many of the `minStock` units she has chosen to do without, until the quantity or minimum changes. */
   refillSkip: number;
   manualQty: number;
-  /** The moving average cost in thousandths of a cent; null until the first arrival. */
+  /** What `qty` stands at, at cost. It equals the sum of the item's moves, and is below zero for owed units. */
+  valueCents: number;
+  /** The latest average cost, in thousandths of a cent. Null while the cost is unknown. */
   costMills: number | null;
+  /** 1 once an arrival or a correction has set the cost, which then no longer follows the product's. */
+  ownCost: number;
+  /** 1 where units have moved or sold at an unknown cost, which the first cost will fill in. */
+  needsCost: number;
   /** When the latest count was made. */
   countedAt: number | null;
 }
@@ -43,14 +53,23 @@ export interface Claim {
   placed: number;
 }
 
+/** What some claims add up to. */
+export type ClaimTotals = Record<'count' | 'held' | 'open' | 'short' | 'waiting' | 'dropshipWaiting', number>;
+
 /** A product's stock with the claims on it. The functions of this folder change a shelf in place. */
 export interface Shelf {
   productId: string;
   name: string;
-  wholesaleCents: number;
+  wholesaleCents: number | null;
   discontinued: boolean;
   stock: Stock;
   claims: Claim[];
+  /** The claims that were left unread, because the change concerns one order. */
+  unread: ClaimTotals;
+  /** The ledger entries that the change has made so far. */
+  moves: Move[];
+  /** The item's first cost, where the change gave one that past moves and orders still lack. */
+  firstCostCents?: number;
 }
 
 export const EMPTY_STOCK: Readonly<Stock> = {
@@ -58,17 +77,20 @@ export const EMPTY_STOCK: Readonly<Stock> = {
   minQty: 0,
   held: 0,
   undelivered: 0,
+  open: 0,
   handedOver: 0,
   incoming: 0,
   waiting: 0,
+  dropshipWaiting: 0,
   refillQty: 0,
   refillSkip: 0,
   manualQty: 0,
+  valueCents: 0,
   costMills: null,
+  ownCost: 0,
+  needsCost: 0,
   countedAt: null,
 };
-
-export const MILLS_PER_CENT = 1000;
 
 type Level = Pick<Stock, 'qty' | 'held'>;
 
@@ -84,19 +106,6 @@ export function owedOf({ qty, held }: Level): number {
 /** The units that bring an item back to its minimum, before any that she skips. */
 export function refillNeed(stock: Pick<Stock, 'minQty' | 'qty' | 'incoming' | 'waiting'>): number {
   return Math.max(0, stock.minQty - stock.qty - stock.incoming - stock.waiting);
-}
-
-export function unitCostMills(shelf: Pick<Shelf, 'wholesaleCents'> & { stock: Pick<Stock, 'costMills'> }): number {
-  return shelf.stock.costMills ?? shelf.wholesaleCents * MILLS_PER_CENT;
-}
-
-export function costOfUnits(costMills: number, qty: number): number {
-  return scale(costMills, qty, MILLS_PER_CENT);
-}
-
-export function moveStock({ stock }: Shelf, delta: number): void {
-  stock.qty += delta;
-  if (delta !== 0) stock.refillSkip = 0;
 }
 
 export function setMinimum({ stock }: Shelf, minQty: number): void {
@@ -128,18 +137,36 @@ export function queuedClaims({ claims }: Shelf): Claim[] {
     .sort((a, b) => a.priority - b.priority || a.orderNumber - b.orderNumber);
 }
 
+export function claimTotals(claims: readonly Claim[]): ClaimTotals {
+  return {
+    count: claims.length,
+    held: sumOf(claims, (claim) => claim.held),
+    open: sumOf(claims, (claim) => claim.open),
+    short: sumOf(claims, (claim) => Math.min(claim.short, claim.open)),
+    waiting: sumOf(claims, (claim) => (claim.dropship ? 0 : claim.waiting)),
+    dropshipWaiting: sumOf(claims, (claim) => (claim.dropship ? claim.waiting : 0)),
+  };
+}
+
+/** Whether a change reaches other orders' claims: a shortage to share out or to end, or owed units to put in the cart. */
+export function needsWholeQueue({ stock, claims, unread }: Shelf): boolean {
+  if (unread.count === 0) return false;
+  const own = claimTotals(claims);
+  const owed = owedOf(stock);
+  return owed !== unread.short + own.short || owed > stock.incoming + unread.waiting + own.waiting;
+}
+
 /**
  * Recomputes all that follows from a shelf's quantity and claims: who is short, what must be in the wholesale cart for
  * them, and the refill. Every change to a shelf ends here.
  */
 export function rebalance(shelf: Shelf): void {
-  const { stock } = shelf;
+  const { stock, unread } = shelf;
   const queue = queuedClaims(shelf);
   const lastFirst = [...queue].reverse();
-  stock.held = sumOf(queue, (claim) => claim.held);
 
   for (const claim of queue) claim.short = Math.min(claim.short, claim.open);
-  const unassigned = owedOf(stock) - sumOf(queue, (claim) => claim.short);
+  const unassigned = owedOf(stock) - unread.short - sumOf(queue, (claim) => claim.short);
   handOut(
     -unassigned,
     queue,
@@ -154,7 +181,7 @@ export function rebalance(shelf: Shelf): void {
   );
 
   handOut(
-    owedOf(stock) - stock.incoming - sumOf(queue, (claim) => claim.waiting),
+    owedOf(stock) - stock.incoming - unread.waiting - sumOf(queue, (claim) => claim.waiting),
     lastFirst,
     (claim) => claim.short - claim.waiting,
     (claim, units) => {
@@ -163,7 +190,9 @@ export function rebalance(shelf: Shelf): void {
     },
   );
 
-  stock.waiting = sumOf(queue, (claim) => claim.waiting);
+  const own = claimTotals(shelf.claims);
+  stock.waiting = unread.waiting + own.waiting;
+  stock.dropshipWaiting = unread.dropshipWaiting + own.dropshipWaiting;
   stock.refillQty = shelf.discontinued ? 0 : Math.max(0, refillNeed(stock) - stock.refillSkip);
   shelf.claims = shelf.claims.filter((claim) => claim.held + claim.open + claim.waiting + claim.placed > 0);
 }

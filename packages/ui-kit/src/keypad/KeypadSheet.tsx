@@ -17,8 +17,10 @@ interface KeypadSheetProps extends NumberFormat {
   hint?: string | ((text: string) => string | undefined);
   /** Returns what is wrong with the text, which is then shown and not submitted. */
   validate?: (text: string) => string | null | undefined;
-  /** A refusal from elsewhere, such as the server. */
+  /** A refusal from elsewhere, such as the server. It shows for as long as the text is what was submitted. */
   error?: string | null;
+  /** Said in place of submitting, where there was no `initialValue` and nothing is typed. */
+  required?: string;
   submitLabel?: string;
   submitting?: boolean;
   /** Gets the text as shown, so "0" when nothing is typed. Closing the sheet is up to the caller. */
@@ -32,6 +34,7 @@ function KeypadEntry(props: KeypadSheetProps): ReactNode {
   const { title, hint, children, submitting } = props;
   const [text, setText] = useState(props.initialValue ?? '');
   const [problem, setProblem] = useState<string | null>();
+  const [submitted, setSubmitted] = useState(text);
 
   function change(next: string): void {
     setText(next);
@@ -41,7 +44,9 @@ function KeypadEntry(props: KeypadSheetProps): ReactNode {
   function submit(): void {
     if (submitting) return;
     const entered = text.replace(/\.$/, '') || '0';
-    const found = props.validate?.(entered);
+    const isBlank = text === '' && props.initialValue === undefined;
+    const found = (isBlank && props.required) || props.validate?.(entered);
+    setSubmitted(text);
     setProblem(found);
     if (!found) props.onSubmit(entered);
   }
@@ -53,7 +58,7 @@ function KeypadEntry(props: KeypadSheetProps): ReactNode {
         value={text}
         prefix={props.prefix}
         suffix={props.suffix}
-        error={problem || props.error}
+        error={problem || (text === submitted ? props.error : null)}
         hint={typeof hint === 'function' ? hint(text) : hint}
       />
       {typeof children === 'function' ? children(text, change) : children}

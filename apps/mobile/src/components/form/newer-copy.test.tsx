@@ -56,7 +56,7 @@ test('a checkout that opened on the saved copy of an earlier cart places the pre
   const stock = { minQty: 0, qty: 0, incoming: 0, waiting: 0, requiredWaiting: 0, refillNeed: 0, refillQty: 0 };
   const cartOf = (id: string, qty: number): WholesaleCart => ({
     ...sampleOrder([sampleLine({ qty, tag: 'manual' })], { id, kind: 'wholesale' }),
-    rows: [{ ...balm, ...stock, manualQty: qty, productId: balm.id, custom: false }],
+    rows: [{ ...balm, ...stock, manualQty: qty, productId: balm.id, custom: false, needsCost: false }],
     ...{ couponCodes: [], couponProblems: [], moreProducts: 0 },
   });
   const api = await renderScreen('WholesaleCart', {

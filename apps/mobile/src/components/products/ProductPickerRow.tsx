@@ -7,7 +7,7 @@ import { ProductPicture } from './ProductPicture';
 
 interface Props {
   product: CatalogItem;
-  priceCents: number;
+  priceCents: number | null;
   /** Above zero, the row shows a stepper. */
   qty: number;
   onPress: () => void;
@@ -18,7 +18,7 @@ interface Props {
 export function ProductPickerRow(props: Props): ReactElement {
   const { product, priceCents, qty, onPress, onChangeQty, onTypeQty } = props;
   const { name, sku, available, discontinued } = product;
-  const price = formatMoney(priceCents);
+  const price = priceCents === null ? 'No cost yet' : formatMoney(priceCents);
   const stock = availability(product);
   const stockTone = available > 0 && available >= qty ? 'secondary' : 'warning';
   const row = { title: name, leading: <ProductPicture product={product} />, onPress };

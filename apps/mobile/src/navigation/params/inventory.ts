@@ -1,4 +1,4 @@
-export type InventoryFilter = 'kept' | 'low' | 'owed' | 'out';
+export type InventoryFilter = 'kept' | 'low' | 'owed' | 'out' | 'needsCost';
 export type InventoryTabParams = { filter?: InventoryFilter } | undefined;
 
 export type InventoryParams = {

@@ -67,8 +67,11 @@ function Product({ product }: { product: ProductDetail }): ReactElement {
       </StatusCard>
       <Card>
         <ValueRow strong label="Price" value={formatMoney(priceCents)} />
-        <ValueRow label="Wholesale cost" value={formatMoney(wholesaleCents)} />
-        <ValueRow label="You make" value={formatMoney(priceCents - wholesaleCents)} />
+        <ValueRow
+          label="Wholesale cost"
+          value={wholesaleCents === null ? 'Not entered' : formatMoney(wholesaleCents)}
+        />
+        {wholesaleCents !== null && <ValueRow label="You make" value={formatMoney(priceCents - wholesaleCents)} />}
       </Card>
       <Card flush title={isBundle ? `In this bundle · ${availability(product).toLowerCase()}` : undefined}>
         {isBundle ? (

@@ -56,8 +56,7 @@ export function useProductForm({ product, bundle, guard }: Options): ProductForm
     schema: product?.sku === '' ? noSkuSchema : formSchema,
     guard,
     defaultValues: product ? { ...product, picture: 'kept' } : { ...BLANK, source: bundle ? 'bundle' : 'custom' },
-    async onSubmit({ picture, openingQty, minQty, ...fields }) {
-      const body = { ...fields, wholesaleCents: fields.wholesaleCents ?? 0 };
+    async onSubmit({ picture, openingQty, minQty, ...body }) {
       const before = stored.current;
       const saved = await (before ? update.send({ params: { id: before.id }, body }) : create.send({ body }));
       stored.current = saved;

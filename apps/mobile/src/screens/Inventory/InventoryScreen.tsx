@@ -1,11 +1,13 @@
 import type { InventoryItem } from '@direct-sales/contract';
-import { Button, SearchField, SegmentedFilter } from '@direct-sales/ui-kit';
+import { Button, SearchField, SegmentedFilter, useSelection } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
-import { PagedList, ScanSheet, Screen, useSearch } from '../../components';
+import { PagedList, ScanSheet, Screen, useSearch, useShowError } from '../../components';
 import type { TabProps } from '../../navigation/types';
+import { CostSheet } from './components/CostSheet';
 import { CountNotices } from './components/CountNotices';
 import { InventoryRow } from './components/InventoryRow';
 import { MinimumSheet } from './components/MinimumSheet';
+import { useEveryItem } from './use-every-item';
 import { useInventory, useItemLookup, useOpenItem } from './use-inventory';
 
 const FILTERS = [
@@ -15,12 +17,15 @@ const FILTERS = [
   { value: 'owed', label: 'Owed' },
   { value: 'out', label: 'Out' },
 ] as const;
+/** Offered only while it is chosen, since most days there is nothing under it. */
+const NEEDS_COST = { value: 'needsCost', label: 'Needs cost' } as const;
 
 const NONE = {
   kept: 'Nothing has stock or a minimum yet',
   low: 'Nothing is below its minimum',
   owed: 'Nothing is owed',
   out: 'Nothing is out of stock',
+  needsCost: 'All that you stock or have sold has a cost',
 };
 
 export function InventoryScreen({ navigation, route }: TabProps<'Inventory'>): ReactElement {
@@ -30,18 +35,15 @@ export function InventoryScreen({ navigation, route }: TabProps<'Inventory'>): R
   const openItem = useOpenItem();
   const lookUp = useItemLookup();
   const [sheet, setSheet] = useState<'scan' | 'minimum'>();
-  const [selected, setSelected] = useState<InventoryItem[] | null>(null);
-  const isSelected = (item: InventoryItem): boolean | undefined =>
-    selected?.some(({ productId }) => productId === item.productId);
-
-  function toggle(item: InventoryItem): void {
-    const others = (selected ?? []).filter(({ productId }) => productId !== item.productId);
-    setSelected(isSelected(item) ? others : [...others, item]);
-  }
-
-  function selectAll(): void {
-    setSelected([...(selected ?? []), ...(items.data ?? []).filter((item) => !isSelected(item))]);
-  }
+  const [costing, setCosting] = useState<InventoryItem>();
+  const everything = useEveryItem(search.q, filter);
+  const selection = useSelection({
+    keyOf: (item: InventoryItem) => item.productId,
+    everything,
+    onError: useShowError(),
+  });
+  const selected = selection.items;
+  const open = filter === 'needsCost' ? setCosting : openItem;
 
   async function scan(code: string): Promise<void> {
     const item = await lookUp(code);
@@ -65,20 +67,17 @@ export function InventoryScreen({ navigation, route }: TabProps<'Inventory'>): R
       ]}
       menu={[
         { icon: 'cart-outline', label: 'Wholesale cart', onPress: () => navigation.navigate('WholesaleCart') },
-        { icon: 'checkbox-multiple-marked-outline', label: 'Set many minimums', onPress: () => setSelected([]) },
+        { icon: 'checkbox-multiple-marked-outline', label: 'Set many minimums', onPress: selection.start },
+        {
+          icon: 'currency-usd-off',
+          label: 'Items with no cost',
+          onPress: () => navigation.setParams({ filter: 'needsCost' }),
+        },
         { icon: 'cash-multiple', label: 'Shelf value', onPress: () => navigation.navigate('ShelfValue') },
         { icon: 'book-open-outline', label: 'Catalog', onPress: () => navigation.navigate('Catalog') },
         { icon: 'file-import-outline', ...importList },
       ]}
-      selection={
-        selected
-          ? {
-              count: selected.length,
-              onClear: () => setSelected(null),
-              actions: [{ icon: 'select-all', label: 'Select all shown', onPress: selectAll }],
-            }
-          : undefined
-      }
+      selection={selection.bar}
       notice={<CountNotices />}
       toolbar={
         <>
@@ -90,7 +89,7 @@ export function InventoryScreen({ navigation, route }: TabProps<'Inventory'>): R
           />
           <SegmentedFilter
             label="Stock"
-            options={FILTERS}
+            options={filter === 'needsCost' ? [FILTERS[0], NEEDS_COST] : FILTERS}
             value={filter ?? 'all'}
             onChange={(value) => navigation.setParams({ filter: value === 'all' ? undefined : value })}
           />
@@ -103,14 +102,7 @@ export function InventoryScreen({ navigation, route }: TabProps<'Inventory'>): R
       <PagedList
         pages={items}
         keyOf={(item) => item.productId}
-        renderItem={(item) => (
-          <InventoryRow
-            item={item}
-            selected={isSelected(item)}
-            onPress={() => (selected ? toggle(item) : openItem(item))}
-            onLongPress={() => toggle(item)}
-          />
-        )}
+        renderItem={(item) => <InventoryRow item={item} {...selection.row(item, () => open(item))} />}
         filtered={search.q !== undefined}
         empty={
           filter
@@ -126,8 +118,9 @@ export function InventoryScreen({ navigation, route }: TabProps<'Inventory'>): R
       />
       <ScanSheet visible={sheet === 'scan'} onScan={(code) => void scan(code)} onClose={() => setSheet(undefined)} />
       {sheet === 'minimum' && selected && (
-        <MinimumSheet items={selected} onSaved={() => setSelected(null)} onClose={() => setSheet(undefined)} />
+        <MinimumSheet items={selected} onSaved={selection.clear} onClose={() => setSheet(undefined)} />
       )}
+      {costing && <CostSheet item={costing} onClose={() => setCosting(undefined)} />}
     </Screen>
   );
 }

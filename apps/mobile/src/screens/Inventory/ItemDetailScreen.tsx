@@ -1,5 +1,5 @@
 import type { InventoryItem } from '@direct-sales/contract';
-import { Button, Grow, Inline, Stack } from '@direct-sales/ui-kit';
+import { Button, Grow, Inline, Notice, Stack } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { Loaded, PagedList, Screen, useDates } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -8,6 +8,7 @@ import { useAppDispatch, usePages, useRead } from '../../store';
 import { makeCount } from '../../store/counts/thunks';
 import { AddToCartSheet } from '../Wholesale/components/AddToCartSheet';
 import { AdjustSheet } from './components/AdjustSheet';
+import { CostSheet } from './components/CostSheet';
 import { CountNotices } from './components/CountNotices';
 import { CountSheet } from './components/CountSheet';
 import { InsightCard } from './components/InsightCard';
@@ -32,7 +33,7 @@ function ItemDetail({ item }: { item: InventoryItem }): ReactElement {
   const saveCounts = useSaveCounts();
   const { productId } = item;
   const moves = usePages('listStockMoves', { query: { productId } });
-  const [sheet, setSheet] = useState<'count' | 'adjust' | 'minimum' | 'order'>();
+  const [sheet, setSheet] = useState<'count' | 'adjust' | 'minimum' | 'cost' | 'order'>();
   const close = (): void => setSheet(undefined);
 
   function count(counted: number): void {
@@ -68,7 +69,14 @@ function ItemDetail({ item }: { item: InventoryItem }): ReactElement {
         pages={moves}
         header={
           <Stack padding="md">
-            <ItemSummary item={item} onSetMinimum={() => setSheet('minimum')} />
+            <ItemSummary item={item} onSetMinimum={() => setSheet('minimum')} onSetCost={() => setSheet('cost')} />
+            {item.needsCost && (
+              <Notice
+                tone="warning"
+                message="This item has no cost, so your profit and shelf value are off."
+                action={{ label: 'Enter cost', onPress: () => setSheet('cost') }}
+              />
+            )}
             {moves.data?.length !== 0 && <InsightCard item={item} />}
           </Stack>
         }
@@ -84,6 +92,7 @@ function ItemDetail({ item }: { item: InventoryItem }): ReactElement {
       {sheet === 'count' && <CountSheet item={item} submitLabel="Save" onCount={count} onClose={close} />}
       {sheet === 'adjust' && <AdjustSheet item={item} onClose={close} />}
       {sheet === 'minimum' && <MinimumSheet items={[item]} onClose={close} />}
+      {sheet === 'cost' && <CostSheet item={item} onClose={close} />}
       {sheet === 'order' && <AddToCartSheet productId={productId} name={item.name} offerCart onClose={close} />}
     </Screen>
   );

@@ -3,6 +3,7 @@ import { countOf, formatMoney, shiftDay } from '@direct-sales/domain';
 import { Card, Chip, DateField, Inline, List, ListRow, Stack, ValueRow } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { Loaded, Screen, useDates } from '../../components';
+import { MissingCosts } from '../../components/products/MissingCosts';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useRead } from '../../store';
 import { Figure } from './components/Figure';
@@ -54,6 +55,7 @@ function Worth({ value, isToday }: { value: ShelfValue; isToday: boolean }): Rea
             <ValueRow label="Profit if it all sells" value={formatMoney(retailCents - costCents)} />
             <ValueRow label="Unsold stock" value={`${countOf(value.qty, 'unit')} of ${countOf(itemCount, 'item')}`} />
           </Card>
+          <MissingCosts count={value.uncostedItems} effect="the value at cost is too low" />
         </Stack>
       }
       keyOf={(item) => item.productId}
@@ -62,7 +64,7 @@ function Worth({ value, isToday }: { value: ShelfValue; isToday: boolean }): Rea
         <ListRow
           title={item.name}
           subtitle={countOf(item.qty, 'unit')}
-          figure={formatMoney(item.costCents)}
+          figure={item.needsCost ? 'No cost' : formatMoney(item.costCents)}
           caption={`${formatMoney(item.retailCents)} retail`}
           onPress={() => navigation.navigate('ItemDetail', { productId })}
         />

@@ -7,17 +7,18 @@ import { press, renderScreen, type, wait } from '../../test/render-app';
 const balm: InventoryItem = {
   ...sampleProduct(),
   ...{ productId: 'balm', costCents: 1000, qty: 2, minQty: 3, held: 0, incoming: 1, owed: 0, inCart: 0 },
-  ...{ setAside: 0, handedOver: 0, updatedAt: '2026-03-02T15:00:00.000Z' },
+  ...{ setAside: 0, handedOver: 0, needsCost: false, updatedAt: '2026-03-02T15:00:00.000Z' },
 };
 const toner = { ...balm, productId: 'toner', name: 'Toner', qty: 9, incoming: 0 };
 const move: StockMove & { notice: null } = {
   ...{ id: 'move-1', productId: 'balm', delta: 2, reason: 'adjust', kind: 'count', cause: null, counted: 2 },
   ...{ note: null, refId: null, orderNumber: null, at: balm.updatedAt, notice: null },
+  ...{ entry: 'count', valueCents: 2000, costCents: 1000, contactId: null, partyId: null },
 };
 const answers: FakeAnswers = {
   listInventory: onePage(balm, toner),
   getInventoryItem: balm,
-  listStockMoves: onePage({ ...move, balance: 2 }),
+  listStockMoves: onePage({ ...move, balance: 2, contactName: null, partyTitle: null }),
   getItemInsight: {
     ...{ soldUnits: 8, days: 28, deliveryDays: 7, deliveriesMeasured: 1, weeksOfCover: 1 },
     suggestion: { minQty: 6, coverDays: 14, expectedUnits: 4, spareUnits: 2 },

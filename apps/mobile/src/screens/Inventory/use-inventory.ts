@@ -10,6 +10,7 @@ const FILTERS: Record<InventoryFilter, (item: InventoryItem) => boolean> = {
   kept: (item) => item.qty !== 0 || item.minQty > 0,
   low: (item) => item.qty < item.minQty,
   owed: (item) => item.owed > 0,
+  needsCost: (item) => item.needsCost,
   out: (item) => item.qty <= 0,
 };
 

@@ -5,6 +5,7 @@ import type { Tone } from '@direct-sales/ui-kit';
 export const CAUSE_LABELS: Record<AdjustmentCause, string> = {
   damaged: 'Damaged',
   sample: 'Sample',
+  demo: 'Demo',
   personalUse: 'Personal use',
   gift: 'Gift',
   correction: 'Correction',

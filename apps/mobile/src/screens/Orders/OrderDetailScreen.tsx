@@ -1,4 +1,4 @@
-import { formatMoney, isSold, saleFigures, type Order } from '@direct-sales/domain';
+import { formatMoney, isSold, saleFigures, uncostedItemsOf, type Order } from '@direct-sales/domain';
 import { List, Stack, type ValueRowProps } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components';
@@ -49,7 +49,9 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
           <Stack padding="md">
             <PaymentsCard order={order} />
             {order.kind === 'wholesale' && order.status !== 'cancelled' && <OrderSheetActions order={order} />}
-            {order.kind === 'customer' && isSold(order) && <ProfitCard figures={saleFigures(order)} />}
+            {order.kind === 'customer' && isSold(order) && (
+              <ProfitCard figures={saleFigures(order)} uncostedItems={uncostedItemsOf(order)} />
+            )}
             <TimelineCard events={progress.data?.timeline} />
           </Stack>
         }

@@ -33,7 +33,7 @@ export function TakingsScreen({ route, navigation }: ScreenProps<'Takings'>): Re
             <>
               <MoneyTakenCard takings={data} />
               <SalesCard takings={data} />
-              <ProfitCard figures={data.sales} />
+              <ProfitCard figures={data.sales} uncostedItems={data.uncostedItems} />
             </>
           )}
         </Loaded>

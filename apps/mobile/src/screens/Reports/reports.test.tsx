@@ -7,6 +7,7 @@ test('a month’s takings say what is not counted, and step to the month before'
     answers: {
       getTakings: {
         takenCents: 2500,
+        uncostedItems: 0,
         tenders: [{ method: 'cash', label: null, payments: 1, paidCents: 4500, refundedCents: 2000 }],
         sales: {
           ...{ orders: 1, goodsCents: 4000, taxCents: 0, shippingCents: 0 },

@@ -1,13 +1,13 @@
-import { actionObstacle, countOf, type Order } from '@direct-sales/domain';
-import { Button, CheckboxRow, EmptyState, List, Notice, SwitchRow } from '@direct-sales/ui-kit';
+import { actionObstacle, countOf, formatMoney, type Order } from '@direct-sales/domain';
+import { Button, CheckboxRow, EmptyState, List, Notice, SwitchRow, ValueRow } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
-import { Loaded, Screen, useLeaveGuard } from '../../components';
+import { Loaded, PriceSheet, Screen, useLeaveGuard } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useRead } from '../../store';
 import { DeliveryRow } from './components/DeliveryRow';
 import { Received } from './components/Received';
-import { useDelivery } from './use-delivery';
+import { useDelivery, type DeliveryLine } from './use-delivery';
 
 export function ReceiveScreen({ route }: ScreenProps<'Receive'>): ReactElement {
   const order = useRead('getOrder', { params: { id: route.params.orderId } });
@@ -30,13 +30,13 @@ function actionLabel(
 function Receive({ order }: { order: Order }): ReactElement {
   const navigation = useAppNavigation();
   const delivery = useDelivery(order);
-  const [closeShort, setCloseShort] = useState(false);
+  const [pricing, setPricing] = useState<DeliveryLine>();
   const [anyDamaged, setAnyDamaged] = useState(false);
-  const { lines, good, damaged, missing, receipt } = delivery;
+  const { lines, good, damaged, missing, closeShort, closing, totalCents, receipt } = delivery;
   const obstacle = actionObstacle(order, 'receive');
   useLeaveGuard(delivery.changed);
 
-  if (receipt) return <Received order={order} receipt={receipt} />;
+  if (receipt) return <Received order={order} receipt={receipt} onUndone={delivery.startOver} />;
   const title = `Receive order #${order.number}`;
   const viewOrder = {
     label: 'View the order',
@@ -50,16 +50,13 @@ function Receive({ order }: { order: Order }): ReactElement {
     );
   }
 
-  const closing = lines.length === 0 || (closeShort && missing > 0);
-  const setAllToNone = (): void =>
-    delivery.enter(Object.fromEntries(lines.map(({ productId }) => [productId, { qty: 0, damagedQty: 0 }])));
   return (
     <Screen
       title={title}
       subtitle="Change only what differs"
       body="plain"
       menu={[
-        { icon: 'numeric-0-box-outline', label: 'Start from none', onPress: setAllToNone },
+        { icon: 'numeric-0-box-outline', label: 'Start from none', onPress: delivery.startFromNone },
         { icon: 'clipboard-text-outline', ...viewOrder },
       ]}
       notice={
@@ -67,7 +64,7 @@ function Receive({ order }: { order: Order }): ReactElement {
           <Notice
             banner
             tone="warning"
-            message="Part of this order was just received. These are the units that are still due."
+            message="Part of this order was just received. Enter only what has come since."
           />
         )
       }
@@ -83,22 +80,34 @@ function Receive({ order }: { order: Order }): ReactElement {
       }
       footer={
         <>
+          {damaged > 0 && (
+            <CheckboxRow
+              label={`The company refunds the ${damaged} damaged`}
+              value={delivery.damageRefunded}
+              onChange={delivery.setDamageRefunded}
+            />
+          )}
           {missing > 0 && (
             <CheckboxRow
               label={`Close short: ${countOf(missing, 'unit')} will not come`}
               hint={
-                closeShort ? 'What you still need goes back into the wholesale cart.' : 'Otherwise the rest stays due.'
+                closeShort
+                  ? 'Any that you still need, or added by hand, go back in the cart.'
+                  : 'Otherwise the rest stays due.'
               }
               value={closeShort}
-              onChange={setCloseShort}
+              onChange={delivery.setCloseShort}
             />
+          )}
+          {totalCents !== order.totalCents && (
+            <ValueRow label={`New total, from ${formatMoney(order.totalCents)}`} value={formatMoney(totalCents)} />
           )}
           <Button
             icon="package-down"
             label={actionLabel(delivery, closing)}
             disabled={good + damaged === 0 && !closing}
             loading={delivery.saving}
-            onPress={() => delivery.save(closing)}
+            onPress={delivery.save}
           />
         </>
       }
@@ -108,10 +117,10 @@ function Receive({ order }: { order: Order }): ReactElement {
         keyOf={(line) => line.productId}
         renderItem={(line) => (
           <DeliveryRow
-            key={line.productId}
             line={line}
             showDamaged={anyDamaged || damaged > 0}
-            onChange={(arrived) => delivery.enter({ [line.productId]: arrived })}
+            onChange={(arrived) => delivery.enter(line, arrived)}
+            onPrice={() => setPricing(line)}
           />
         )}
         empty={{
@@ -120,6 +129,20 @@ function Receive({ order }: { order: Order }): ReactElement {
           message: 'The company ships this order straight to your customers.',
         }}
       />
+      {pricing && (
+        <PriceSheet
+          title="Price as billed"
+          subtitle={pricing.name}
+          initial={pricing.unitCents ?? pricing.orderedCents}
+          hint="For one unit, after any coupon and before tax."
+          submitLabel="Done"
+          onSubmit={(cents) => {
+            delivery.enter(pricing, { unitCents: cents === pricing.orderedCents ? undefined : cents });
+            setPricing(undefined);
+          }}
+          onClose={() => setPricing(undefined)}
+        />
+      )}
     </Screen>
   );
 }

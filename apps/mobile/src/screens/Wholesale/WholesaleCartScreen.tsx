@@ -50,7 +50,7 @@ function Cart({ cart, unconfirmed }: { cart: WholesaleCart; unconfirmed: boolean
         cart.moreProducts > 0 && (
           <Notice
             banner
-            message={`This order is full. The next one starts with ${countOf(cart.moreProducts, 'more product')}.`}
+            message={`This order is full. More is waiting for the next one, from ${countOf(cart.moreProducts, 'product')}.`}
           />
         )
       }

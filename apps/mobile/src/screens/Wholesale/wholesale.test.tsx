@@ -21,7 +21,7 @@ const stock = {
 };
 const cart: WholesaleCart = {
   ...priced,
-  rows: [{ ...balm, ...stock, productId: balm.id, custom: false }],
+  rows: [{ ...balm, ...stock, productId: balm.id, custom: false, needsCost: false }],
   couponCodes: [],
   couponProblems: [],
   moreProducts: 0,
@@ -37,7 +37,7 @@ test('the cart shows the sum behind a refill, and is placed at the total that sh
       getOrder: placed,
     },
   });
-  expect(screen.getByText('min 3 − have 1 − coming 0 = 2')).toBeTruthy();
+  expect(screen.getByText('You keep 3 and have 1, so you need 2.')).toBeTruthy();
   await press('Checkout');
   type('Shipping', '7');
   await press('Place order');

@@ -1,8 +1,9 @@
 import type { CartRow } from '@direct-sales/contract';
 
-/** The sum behind a refill: `min 3 − have 1 − coming 0 = 2`. */
-export function refillSum({ minQty, qty, incoming, waiting, refillNeed }: CartRow): string {
-  const have = qty < 0 ? `+ owed ${-qty}` : `− have ${qty}`;
-  const forCustomers = waiting > 0 ? ` − for customers ${waiting}` : '';
-  return `min ${minQty} ${have} − coming ${incoming}${forCustomers} = ${refillNeed}`;
+/** Why a product refills: `You keep 3 and have 1, so you need 2.` */
+export function refillReason({ minQty, qty, incoming, waiting, refillNeed }: CartRow): string {
+  const has = qty < 0 ? `owe ${-qty}` : `have ${qty === 0 ? 'none' : qty}`;
+  const coming = incoming > 0 ? `, with ${incoming} coming` : '';
+  const split = waiting > 0 ? `: ${waiting} for customers and ${refillNeed} for your shelf` : '';
+  return `You keep ${minQty} and ${has}${coming}, so you need ${waiting + refillNeed}${split}.`;
 }

@@ -1,5 +1,5 @@
 import type { StockMove } from '@direct-sales/contract';
-import type { Claim, Product, Stock } from '@direct-sales/domain';
+import type { Claim, Move, Product, Stock } from '@direct-sales/domain';
 
 export interface ProductRow extends Omit<Product, 'components' | 'discontinued' | 'shared'> {
   accountId: string;
@@ -29,11 +29,13 @@ export interface ClaimRow extends Omit<Claim, 'dropship'> {
   dropship: number;
 }
 
-export interface StockMoveRow extends Omit<StockMove, 'at'> {
+export interface StockMoveRow extends Omit<StockMove, 'at' | 'kind' | 'valueCents' | 'costCents'> {
   accountId: string;
   at: number;
-  /** The item's average cost after the move. */
-  costMills: number;
+  kind: Move['kind'];
+  valueCents: number;
+  /** The item's average cost after the move. While it is null the value is 0, and the first cost fills in both. */
+  costMills: number | null;
 }
 
 export interface StockTables {
@@ -42,4 +44,8 @@ export interface StockTables {
   stock: StockRow;
   claims: ClaimRow;
   stockMoves: StockMoveRow;
+  /** Each change in what orders hold of an item, so that an offline count can be applied as of its time. */
+  holdMoves: { accountId: string; productId: string; at: number; id: string; delta: number };
+  /** The orders that wait for an item's first cost. */
+  uncostedOrders: { accountId: string; productId: string; orderId: string; at: number };
 }

@@ -1,4 +1,4 @@
-import { sumOf, type Product } from '@direct-sales/domain';
+import { costOfParts, type Product } from '@direct-sales/domain';
 import type { Books } from '../../db/books';
 import { findProducts } from './product-rows';
 
@@ -11,9 +11,11 @@ export function findComponents(books: Books, products: Iterable<Product>): Promi
   );
 }
 
-export function wholesaleCentsOf({ components, wholesaleCents }: Product, known: Map<string, Product>): number {
+export function wholesaleCentsOf({ components, wholesaleCents }: Product, known: Map<string, Product>): number | null {
   if (components.length === 0) return wholesaleCents;
-  return sumOf(components, ({ productId, qty }) => (known.get(productId)?.wholesaleCents ?? 0) * qty);
+  return costOfParts(
+    components.map(({ productId, qty }) => ({ qty, wholesaleCents: known.get(productId)?.wholesaleCents ?? null })),
+  );
 }
 
 /** Products by id, for selling: a bundle counts as discontinued as soon as one of its components is. */

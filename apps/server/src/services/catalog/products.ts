@@ -1,19 +1,15 @@
 import type { ProductChange, ProductInput } from '@direct-sales/contract';
-import { Conflict, InvalidInput, moveStock, Refusal, type Product } from '@direct-sales/domain';
+import { Conflict, correctCost, InvalidInput, Refusal, writeOffDeleted, type Product } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import { OPERATOR_ID } from '../../db/account';
 import type { Books, Transaction } from '../../db/books';
 import { found } from '../../errors';
 import { newId } from '../../ids';
 import { openOrderWith } from '../orders/line-rows';
-import { changeShelves, type ShelfOptions, type Shelves } from '../stock/shelves';
+import { changeShelves, type Shelves } from '../stock/shelves';
 import { removeUpload } from '../uploads/uploads';
 import { wholesaleCentsOf } from './bundles';
 import { findProducts, findProductsByKey, loadProduct, matchKeyOf, toProduct, toProductRow } from './product-rows';
-
-interface Stocking extends Pick<ShelfOptions, 'move'> {
-  change(shelves: Shelves): unknown;
-}
 
 /** When a product of hers takes or gives up a shared one's SKU, that hides or shows it, and moves its coupons. */
 async function markSharedTwins(tx: Transaction, matchKeys: string[]): Promise<void> {
@@ -30,7 +26,7 @@ async function markSharedTwins(tx: Transaction, matchKeys: string[]): Promise<vo
 export async function storeProducts(
   tx: Transaction,
   changes: readonly { before?: Product; after: Product }[],
-  { change, move }: Stocking = { change: () => undefined },
+  stocking: (shelves: Shelves) => unknown = () => undefined,
 ): Promise<void> {
   const rows = changes.filter(({ before, after }) => before !== after).map(({ after }) => toProductRow(after));
   await tx.upsert('products', ['id'], rows);
@@ -53,7 +49,7 @@ export async function storeProducts(
   const stocked = changes.filter(({ after }) => after.source !== 'bundle');
   const products = new Map(stocked.map(({ after }) => [after.id, after]));
   const newIds = new Set(stocked.filter(({ before }) => !before).map(({ after }) => after.id));
-  await changeShelves(tx, products.keys(), change, { move, products, newIds });
+  await changeShelves(tx, products.keys(), stocking, { products, newIds });
 }
 
 /** Merges repeated components, and gives the bundle their cost. */
@@ -86,7 +82,7 @@ function duplicateSku(other: Product): Refusal {
 }
 
 export async function createProduct(tx: Transaction, input: ProductInput): Promise<Product> {
-  const blank = { description: null, barcode: null, wholesaleCents: 0, components: [], discontinued: false };
+  const blank = { description: null, barcode: null, wholesaleCents: null, components: [], discontinued: false };
   const product = await withCheckedComponents(tx, { id: newId(), ...blank, ...input, imageUrl: null, shared: false });
   const other = await productWithSameKey(tx, product);
   if (other && (!other.shared || product.source === 'bundle')) throw duplicateSku(other);
@@ -116,7 +112,11 @@ export async function updateProduct(
   const after = await withCheckedComponents(tx, { ...before, ...change });
   const other = await productWithSameKey(tx, after);
   if (other && other.id !== id) throw duplicateSku(other);
-  await storeProducts(tx, [{ before, after }]);
+  await storeProducts(tx, [{ before, after }], ({ all: [shelf] }) => {
+    // Until an arrival or a correction says what she paid, the product's cost is all that there is to go by.
+    const isCorrected = after.wholesaleCents !== before.wholesaleCents && shelf && !shelf.stock.ownCost;
+    if (isCorrected && after.wholesaleCents !== null) correctCost(shelf, after.wholesaleCents);
+  });
   if (after.imageUrl !== before.imageUrl) await removeUpload(tx, before.imageUrl);
   return after;
 }
@@ -146,9 +146,8 @@ export async function deleteProduct(tx: Transaction, id: string): Promise<void> 
     return;
   }
   if (product.source !== 'bundle') {
-    await changeShelves(tx, [id], (shelves) => moveStock(shelves.of(id), -shelves.of(id).stock.qty), {
-      move: () => ({ reason: 'adjust', kind: 'adjust', cause: 'correction', note: 'Product deleted' }),
-    });
+    await changeShelves(tx, [id], (shelves) => writeOffDeleted(shelves.of(id)));
+    await tx.delete('uncostedOrders').where('productId', '=', id).execute();
     await tx.delete('claims').where('productId', '=', id).execute();
     await tx.delete('stock').where('productId', '=', id).execute();
   }

@@ -41,6 +41,7 @@ const REFERENCES: Record<Holder, Reference> = {
     },
   },
   savedCards: { onDelete: 'remove' },
+  stockMoves: { onDelete: 'keep' },
 };
 
 /** Kysely cannot type one query for several tables, so each stands in as one whose `contactId` allows null. */

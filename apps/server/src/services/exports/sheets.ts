@@ -1,6 +1,14 @@
 import type { ExportName } from '@direct-sales/contract';
-import { describeDay } from '@direct-sales/domain';
-import { costOfUnits, expectedCount, owedOf, unitCostMills, wallClock, type Order } from '@direct-sales/domain';
+import {
+  costOfUnits,
+  describeDay,
+  expectedCount,
+  owedOf,
+  unitCostCents,
+  wallClock,
+  worthOf,
+  type Order,
+} from '@direct-sales/domain';
 import { OPERATOR_ID } from '../../db/account';
 import type { Books } from '../../db/books';
 import { ORDER, toOrder } from '../orders/order-rows';
@@ -39,8 +47,8 @@ function inventory(books: Books): AsyncGenerator<string> {
     Minimum: (row) => row.minQty,
     Owed: (row) => owedOf(row),
     Incoming: (row) => row.incoming,
-    'Average cost': (row) => money(costOfUnits(unitCostMills({ ...row, stock: row }), 1)),
-    'Value at cost': (row) => money(costOfUnits(unitCostMills({ ...row, stock: row }), Math.max(0, row.qty))),
+    'Average cost': (row) => money(unitCostCents(row.wholesaleCents, row)),
+    'Value at cost': (row) => money(row.needsCost ? null : worthOf(row)),
     'Value at retail': (row) => money(row.priceCents * Math.max(0, row.qty)),
     Barcode: (row) => row.barcode,
     Description: (row) => row.description,
@@ -73,8 +81,10 @@ function stockMoves(books: Books): AsyncGenerator<string> {
     Cause: (row) => row.cause,
     Counted: (row) => row.counted,
     Order: (row) => row.orderNumber,
-    'Average cost': (row) => money(costOfUnits(row.costMills, 1)),
+    'Average cost': (row) => money(row.costMills === null ? null : costOfUnits(row.costMills, 1)),
     Note: (row) => row.note,
+    Entry: (row) => row.entry,
+    'Change in value': (row) => money(row.costMills === null ? null : row.valueCents),
   });
 }
 

@@ -13,7 +13,7 @@ import { ORDER_STATES, ORDER_STATUS_LABELS, refundExcess, takeBack, undoDelivery
 import type { LineUnits, Order, OrderStatus } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
 import { iso } from '../../time';
-import { closeShort, unplace } from '../wholesale/receiving';
+import { closeShort, undoArrival, unplace } from '../wholesale/receiving';
 import { assertStillStocked } from './deleted-goods';
 import { placeOrder } from './on-account';
 import { loadOrder } from './order-rows';
@@ -36,6 +36,7 @@ export async function deliverOrder(tx: Transaction, id: string, units: readonly 
 /** Takes back an order's latest delivery or, on a wholesale order, its latest arrival. */
 export async function undoLatest(tx: Transaction, id: string): Promise<Order> {
   const before = await loadOrder(tx, id);
+  if (before.kind === 'wholesale') return undoArrival(tx, before);
   const order = undoDelivery(before);
   const units = before.deliveries.at(-1)?.lines ?? [];
   await assertStillStocked(tx, linesOf(before, units), 'so its delivery cannot be undone');

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Order } from '@direct-sales/domain';
-import { sql, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Books } from '../../db/books';
 import type { OrderLineRow } from '../../db/tables/orders';
 import type { Audit } from '../check/audit';
@@ -31,15 +31,16 @@ export const followLines: OrderFollower = async (tx, before, after) => {
   }
 };
 
-/** An open order that has the product on it, by itself or in a bundle. */
-export function openOrderWith(books: Books, productId: string): Promise<{ number: number } | undefined> {
-  const isIn = (table: 'orderLines' | 'orderParts') => sql<SqlBool>`exists (select 1 from ${sql.table(table)}
+/** The condition that an order has the product on it, by itself or in a bundle. */
+export function hasProduct(productId: string): RawBuilder<SqlBool> {
+  const isIn = (table: 'orderLines' | 'orderParts') => sql`exists (select 1 from ${sql.table(table)}
     where "accountId" = orders."accountId" and "orderId" = orders.id and "productId" = ${productId})`;
+  return sql`(${isIn('orderLines')} or ${isIn('orderParts')})`;
+}
+
+export function openOrderWith(books: Books, productId: string): Promise<{ number: number } | undefined> {
   const open = books.select('orders').select('number').where('status', 'in', OPEN_STATUSES);
-  return open
-    .where(({ or }) => or([isIn('orderLines'), isIn('orderParts')]))
-    .limit(1)
-    .executeTakeFirst();
+  return open.where(hasProduct(productId)).limit(1).executeTakeFirst();
 }
 
 export const auditLines: Audit = (books, compare) => {

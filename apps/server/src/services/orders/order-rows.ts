@@ -37,7 +37,7 @@ function queryColumns(order: Order): Omit<OrderRow, 'accountId' | 'document'> {
   };
 }
 
-/** For `saveOrder`, and for tidying contacts, which moves nothing in the books. */
+/** For `saveOrder`, for tidying contacts and for filling in an unknown cost, which move no stock or money. */
 export function storeOrder(tx: Transaction, before: Order | null, after: Order): Promise<void> {
   const columns = queryColumns(after);
   const changed = [...changedColumns(columns, before && queryColumns(before)), 'document'];

@@ -7,6 +7,7 @@ import { merchantOf } from '../payments/merchant';
 import { assertTotalIs, newPayment, pastTime } from '../payments/paying';
 import { describePayment, withHandOver } from '../payments/settle';
 import { loadFreeUnits } from '../stock/inventory';
+import { makeRoomForLateSale } from '../stock/late-sale';
 import { startOrder } from './building';
 import { compose } from './composing';
 import type { LateSale } from './follower';
@@ -48,5 +49,6 @@ export async function recordSale(tx: Transaction, input: SaleInput): Promise<{ o
   if (order.balanceCents > 0) steps.push(`${formatMoney(order.balanceCents)} on account`);
   const event = `${late ? 'Sale recorded afterwards' : 'Sold'}: ${steps.join(', ')}`;
   const done = order.handOver ? withHandOver(order, event, at) : { order, event };
+  if (late) await makeRoomForLateSale(tx, done.order, late);
   return { order: await saveOrder(tx, null, done.order, done.event, { products, late }), notices: late?.notices ?? [] };
 }

@@ -2,6 +2,7 @@ import type { Takings, TakingsQuery } from '@direct-sales/contract';
 import { fold, sumOf } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import type { Books } from '../../db/books';
+import { countUncostedItems } from '../stock-reports/uncosted';
 import { total, within } from './ledger';
 import { salesIn } from './sales';
 
@@ -79,6 +80,7 @@ export async function takings(books: Books, query: TakingsQuery): Promise<Taking
     takenCents: centsOf(hers),
     tenders: byTender(hers),
     sales: await salesIn(books, query),
+    uncostedItems: await countUncostedItems(books, query),
     companyChargedCents: centsOf(customers.filter((group) => group.method === 'company')),
     ...(await timingDifferences(books, query)),
     refundsOpenCents: Math.abs(centsOf(hers.filter(({ status }) => status !== 'succeeded'))),

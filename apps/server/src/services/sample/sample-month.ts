@@ -68,7 +68,7 @@ async function firstWeeks(shop: SampleShop): Promise<void> {
   await shop.books.transact((tx) => changeCart(tx, { couponCodes: ['RESTOCK5'], shippingRateCents: 895 }));
   const refill = await shop.pay(await shop.books.transact((tx) => checkOut(tx, { leaveOut: [] })), CARD);
   shop.daysAgo(15);
-  await shop.books.transact((tx) => receiveOrder(tx, refill.id, refill.lines));
+  await shop.books.transact((tx) => receiveOrder(tx, refill.id, { lines: refill.lines }));
 }
 
 async function lastWeeks(shop: SampleShop): Promise<void> {

@@ -1,5 +1,5 @@
 import type { ShelfValue } from '@direct-sales/contract';
-import { costOfUnits, dayStart, InvalidInput, MILLS_PER_CENT, shiftDay, sumOf } from '@direct-sales/domain';
+import { dayStart, InvalidInput, shiftDay, sumOf, worthOf } from '@direct-sales/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Books } from '../../db/books';
 import { byProduct, selectStockWithProducts } from '../stock/stock-rows';
@@ -10,7 +10,8 @@ interface Holding {
   productId: string;
   name: string;
   qty: number;
-  costMills: number;
+  valueCents: number;
+  needsCost: number;
   priceCents: number;
 }
 
@@ -20,31 +21,27 @@ function selectStocked(books: Books) {
 }
 
 function holdingsNow(books: Books): Promise<Holding[]> {
-  const costMills = sql<number>`coalesce("costMills", "wholesaleCents" * ${sql.lit(MILLS_PER_CENT)})`;
-  return selectStocked(books)
-    .select(['qty', 'priceCents', costMills.as('costMills')])
-    .where('qty', '>', 0)
-    .execute();
+  return selectStocked(books).select(['qty', 'valueCents', 'needsCost', 'priceCents']).where('qty', '>', 0).execute();
 }
 
 /**
- * Today's quantities less what has moved since `end`, so that the years before it are never read. Each is at the cost
- * that its last move left and the price that the next change replaced.
+ * Today's quantities and values less what has moved since `end`, so that the years before it are never read. Each is at
+ * the price that the next change replaced.
  */
 async function holdingsBefore(books: Books, end: number): Promise<Holding[]> {
   const moves = sql`"stockMoves" where "accountId" = ${books.account.id} and "productId" = products.id`;
-  const figures = (qtyNow: RawBuilder<unknown>) => [
+  const figures = (qtyNow: RawBuilder<unknown>, valueNow: RawBuilder<unknown>) => [
     sql<number>`${qtyNow} - coalesce((select sum(delta) from ${moves} and at >= ${end}), 0)`.as('qty'),
-    sql<number>`(select "costMills" from ${moves} and at < ${end} order by at desc, id desc limit 1)`.as('costMills'),
+    sql<number>`${valueNow} - coalesce((select sum("valueCents") from ${moves} and at >= ${end}), 0)`.as('valueCents'),
     sql<number>`coalesce((
       select "previousPriceCents" from "priceChanges"
       where "accountId" = products."accountId" and "productId" = products.id and at >= ${end} order by at, id limit 1
     ), "priceCents")`.as('priceCents'),
   ];
-  const stocked = selectStocked(books).select(figures(sql`qty`));
+  const stocked = selectStocked(books).select(['needsCost', ...figures(sql`qty`, sql`"valueCents"`)]);
   const deleted = books
     .select('products')
-    .select(['id as productId', 'name', ...figures(sql`0`)])
+    .select(['id as productId', 'name', sql<number>`0`.as('needsCost'), ...figures(sql`0`, sql`0`)])
     .where('matchKey', 'is', null);
   // A product that is deleted between the two queries is in both.
   const held = byProduct([...(await stocked.execute()), ...(await deleted.execute())]);
@@ -56,16 +53,18 @@ export async function shelfValue(books: Books, date: string): Promise<ShelfValue
   if (date > books.today) throw new InvalidInput('date', 'Choose today or an earlier day.');
   const end = dayStart(shiftDay(date, 1), books.account.settings.timeZone);
   const held = await (date === books.today ? holdingsNow(books) : holdingsBefore(books, end));
-  const items = held.map(({ productId, name, qty, costMills, priceCents }) => ({
+  const items = held.map(({ productId, name, qty, valueCents, needsCost, priceCents }) => ({
     productId,
     name,
     qty,
-    costCents: costOfUnits(costMills, qty),
+    needsCost: Boolean(needsCost),
+    costCents: worthOf({ qty, valueCents }),
     retailCents: priceCents * qty,
   }));
   return {
     date,
     itemCount: items.length,
+    uncostedItems: items.filter((item) => item.needsCost).length,
     qty: sumOf(items, (item) => item.qty),
     costCents: sumOf(items, (item) => item.costCents),
     retailCents: sumOf(items, (item) => item.retailCents),

@@ -1,9 +1,20 @@
-import { incomingOf, owedOf, refillNeed, stockChange } from '@direct-sales/domain';
-import { sql } from 'kysely';
+import {
+  arrivalByProduct,
+  costByProduct,
+  incomingOf,
+  owedOf,
+  refillNeed,
+  stockChange,
+  worthOf,
+} from '@direct-sales/domain';
 import { Tally, type Audit } from '../check/audit';
+import { total } from '../reports/ledger';
 import { selectStockWithProducts } from './stock-rows';
 
-/** Stock equals its ledger, the ledger and every counter equal the orders, and the cart equals the refill rule. */
+/**
+ * Stock and its value equal the ledger, the ledger and every counter equal the orders, and the cart equals the refill
+ * rule. So the shelf is worth what she paid, less the cost of all that has left it.
+ */
 export const auditStock: Audit = (books, compare) => {
   const tally = new Tally();
   const add = (productId: string, amounts: Record<string, number>): void => {
@@ -15,21 +26,37 @@ export const auditStock: Audit = (books, compare) => {
         for (const { productId, held, undelivered, handedOver, open, taken } of stockChange(null, order)) {
           add(productId, { held, undelivered, handedOver, open, traded: -taken });
         }
+        for (const [productId, cents] of costByProduct(order.lines)) add(productId, { sold: -cents });
       } else if (order.status !== 'cancelled') {
         for (const line of order.lines.filter(({ fulfillment }) => fulfillment !== 'dropship')) {
           add(line.productId, { incoming: incomingOf(line), traded: line.deliveredQty });
+        }
+        const parts = (order.arrivals ?? []).flatMap((arrival) =>
+          [...arrivalByProduct(order, arrival).values()].flat(),
+        );
+        for (const { line, arrived } of parts.filter((part) => part.line.fulfillment !== 'dropship')) {
+          add(line.productId, { paid: (arrived.costCents ?? 0) + arrived.lostCents });
         }
       }
     },
 
     async finish() {
-      const moves = books.select('stockMoves').select(['productId', 'reason', sql<number>`sum(delta)`.as('delta')]);
-      for (const { productId, reason, delta } of await moves.groupBy(['productId', 'reason']).execute()) {
-        add(productId, { ledger: delta, tradedInLedger: reason === 'adjust' ? 0 : delta });
+      const moves = books
+        .select('stockMoves')
+        .select(['productId', 'entry', total('delta').as('delta'), total('valueCents').as('value')]);
+      for (const { productId, entry, delta, value } of await moves.groupBy(['productId', 'entry']).execute()) {
+        const tradedInLedger = entry === 'sale' || entry === 'purchase' ? delta : 0;
+        add(productId, { ledger: delta, value, tradedInLedger, [entry]: value });
       }
       for (const claim of await books.select('claims').selectAll().execute()) {
         const { productId, held, open, short, waiting, dropship } = claim;
-        add(productId, { claims: 1, claimsHeld: held, claimsOpen: open, short, waiting: dropship ? 0 : waiting });
+        add(productId, {
+          claims: 1,
+          claimsHeld: held,
+          claimsOpen: open,
+          short,
+          [dropship ? 'dropshipWaiting' : 'waiting']: waiting,
+        });
       }
       const items = selectStockWithProducts(books);
       for (const item of await items.selectAll('stock').select(['name', 'discontinued']).execute()) {
@@ -38,7 +65,19 @@ export const auditStock: Audit = (books, compare) => {
           compare(`${item.name}: ${what}`, stored, expected);
         check('the quantity', item.qty, sum('ledger'));
         check('the ledger’s sum of sales and arrivals', sum('tradedInLedger'), sum('traded'));
-        for (const counter of ['held', 'undelivered', 'handedOver', 'incoming', 'waiting'] as const) {
+        check('the value', item.valueCents, sum('value'));
+        check('the value with no units behind it', item.qty < 0 ? 0 : item.valueCents - worthOf(item), 0);
+        check('the ledger’s cost of what arrived', sum('purchase'), sum('paid'));
+        check('the ledger’s cost of what was sold', sum('sale'), sum('sold'));
+        for (const counter of [
+          'held',
+          'undelivered',
+          'open',
+          'handedOver',
+          'incoming',
+          'waiting',
+          'dropshipWaiting',
+        ] as const) {
           check(counter, item[counter], sum(counter));
         }
         check('the number of claims', item.claimCount, sum('claims'));

@@ -1,5 +1,5 @@
-import type { InventoryItem, InventoryQuery, Page } from '@direct-sales/contract';
-import { costOfUnits, EMPTY_STOCK, freeOf, owedOf, setMinimum, unitCostMills } from '@direct-sales/domain';
+import type { InventoryItem, InventoryQuery, ItemChange, Page } from '@direct-sales/contract';
+import { correctCost, EMPTY_STOCK, freeOf, owedOf, setMinimum, unitCostCents } from '@direct-sales/domain';
 import type { Product, Stock } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import type { Books, Transaction } from '../../db/books';
@@ -16,12 +16,12 @@ export const STOCK_FILTERS = {
   low: sql<boolean>`qty < "minQty"`,
   owed: sql<boolean>`qty < held`,
   out: sql<boolean>`qty <= 0`,
+  needsCost: sql<boolean>`"needsCost" = 1`,
   kept: sql<boolean>`(qty <> 0 or "minQty" > 0)`,
 };
 
 type Described = Pick<Product, 'source' | 'sku' | 'name' | 'barcode' | 'imageUrl' | 'priceCents' | 'wholesaleCents'>;
-type ItemRow = Described &
-  Omit<Stock, 'refillSkip' | 'countedAt'> & { productId: string; discontinued: number | boolean; updatedAt: number };
+type ItemRow = Described & Stock & { productId: string; discontinued: number | boolean; updatedAt: number };
 
 function toItem(row: ItemRow): InventoryItem {
   const owed = owedOf(row);
@@ -34,7 +34,8 @@ function toItem(row: ItemRow): InventoryItem {
     imageUrl: row.imageUrl,
     discontinued: Boolean(row.discontinued),
     priceCents: row.priceCents,
-    costCents: costOfUnits(unitCostMills({ wholesaleCents: row.wholesaleCents, stock: row }), 1),
+    costCents: unitCostCents(row.wholesaleCents, row),
+    needsCost: Boolean(row.needsCost),
     qty: row.qty,
     minQty: row.minQty,
     held: row.held,
@@ -49,11 +50,10 @@ function toItem(row: ItemRow): InventoryItem {
 
 export async function listInventory(books: Books, query: InventoryQuery): Promise<Page<InventoryItem>> {
   let rows = selectStockWithProducts(books)
-    .select(['productId', 'stock.search', 'qty', 'minQty', 'held', 'undelivered', 'handedOver', 'incoming', 'waiting'])
-    .select(['refillQty', 'manualQty', 'costMills', 'updatedAt', 'source', 'sku', 'name', 'barcode', 'imageUrl'])
-    .select(['priceCents', 'wholesaleCents', 'discontinued'])
+    .selectAll('stock')
+    .select(['source', 'sku', 'name', 'barcode', 'imageUrl', 'priceCents', 'wholesaleCents', 'discontinued'])
     .where(matches('stock.search', query.q));
-  for (const filter of ['low', 'owed', 'out', 'kept'] as const)
+  for (const filter of ['low', 'owed', 'out', 'kept', 'needsCost'] as const)
     if (query[filter]) rows = rows.where(STOCK_FILTERS[filter]);
   return mapPage(await readPage(rows, { by: { 'stock.search': 'text', productId: 'text' } }, query), toItem);
 }
@@ -84,4 +84,15 @@ export async function loadFreeUnits(
 
 export async function setMinimums(tx: Transaction, productIds: string[], minQty: number): Promise<void> {
   await changeShelves(tx, productIds, ({ all }) => all.forEach((shelf) => setMinimum(shelf, minQty)));
+}
+
+export async function changeItem(tx: Transaction, productId: string, change: ItemChange): Promise<InventoryItem> {
+  await changeShelves(tx, [productId], (shelves) => {
+    const shelf = shelves.of(productId);
+    if (change.minQty !== undefined) setMinimum(shelf, change.minQty);
+    if (change.costCents === undefined) return;
+    correctCost(shelf, change.costCents);
+    shelf.stock.ownCost = 1;
+  });
+  return loadInventoryItem(tx, productId);
 }

@@ -1,8 +1,10 @@
-import { EMPTY_STOCK, type Claim, type Product, type Shelf, type Stock } from '@direct-sales/domain';
+import { claimTotals, EMPTY_STOCK, groupBy, owedOf, unitCostMills } from '@direct-sales/domain';
+import type { Claim, ClaimTotals, Product, Shelf, Stock } from '@direct-sales/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Books } from '../../db/books';
 import type { Tables } from '../../db/tables';
 import type { ClaimRow, StockRow } from '../../db/tables/stock';
+import { found } from '../../errors';
 
 const COUNTERS = Object.keys(EMPTY_STOCK) as (keyof Stock)[];
 
@@ -10,25 +12,44 @@ function toClaim({ accountId, productId, dropship, ...claim }: ClaimRow): Claim 
   return { ...claim, dropship: Boolean(dropship) };
 }
 
-/** The shelves of some products, given such stock rows as they have. Claims are read only where there are any. */
-export async function toShelves(books: Books, products: Product[], rows: Map<string, StockRow>): Promise<Shelf[]> {
-  const shelves = new Map<string, Shelf>();
-  for (const { id, name, wholesaleCents, discontinued } of products) {
-    const row = rows.get(id) ?? EMPTY_STOCK;
-    const stock = Object.fromEntries(COUNTERS.map((counter) => [counter, row[counter]])) as unknown as Stock;
-    shelves.set(id, { productId: id, name, wholesaleCents, discontinued, stock, claims: [] });
+function totalsOf(row: StockRow): ClaimTotals {
+  const { claimCount: count, held, open, waiting, dropshipWaiting } = row;
+  return { count, held, open, short: owedOf(row), waiting, dropshipWaiting };
+}
+
+/** A product's shelf, with all its claims still unread. */
+export function toShelf({ id, name, wholesaleCents, discontinued }: Product, row: StockRow | undefined): Shelf {
+  const counters = row ?? EMPTY_STOCK;
+  const stock = Object.fromEntries(COUNTERS.map((counter) => [counter, counters[counter]])) as unknown as Stock;
+  stock.costMills = unitCostMills(wholesaleCents, stock);
+  const unread = row ? totalsOf(row) : claimTotals([]);
+  return { productId: id, name, wholesaleCents, discontinued, stock, claims: [], unread, moves: [] };
+}
+
+/** Reads claims onto the shelves that have any unread: those of one order, those of all the others, or every one. */
+export async function readClaims(
+  books: Books,
+  shelves: readonly Shelf[],
+  ofOrder?: [is: '=' | '!=', orderId: string],
+): Promise<ClaimRow[]> {
+  const claimed = byProduct(shelves.filter(({ unread }) => unread.count > 0));
+  if (claimed.size === 0) return [];
+  const all = books.select('claims').selectAll();
+  const onShelves = all
+    .where('productId', 'in', [...claimed.keys()])
+    .orderBy('productId')
+    .orderBy('lineId');
+  // With the products named too, SQLite would go through all their claims to find one order's.
+  const query = ofOrder ? (ofOrder[0] === '=' ? all : onShelves).where('orderId', ...ofOrder) : onShelves;
+  const rows = (await query.execute()).filter(({ productId }) => claimed.has(productId));
+  for (const [productId, own] of groupBy(rows, (row) => row.productId)) {
+    const shelf = found(claimed.get(productId), 'product');
+    const claims = own.map(toClaim);
+    const read = claimTotals(claims);
+    for (const total of Object.keys(read) as (keyof ClaimTotals)[]) shelf.unread[total] -= read[total];
+    shelf.claims = shelf.claims.concat(claims);
   }
-  const claimed = [...rows.values()].filter((row) => row.claimCount > 0).map((row) => row.productId);
-  if (claimed.length > 0) {
-    const claims = books
-      .select('claims')
-      .selectAll()
-      .where('productId', 'in', claimed)
-      .orderBy('productId')
-      .orderBy('lineId');
-    for (const row of await claims.execute()) shelves.get(row.productId)?.claims.push(toClaim(row));
-  }
-  return [...shelves.values()];
+  return rows;
 }
 
 export function byProduct<Row extends { productId: string }>(rows: readonly Row[]): Map<string, Row> {

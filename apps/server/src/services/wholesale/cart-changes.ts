@@ -1,6 +1,6 @@
 import type { CartRowChange, CheckoutInput, OrderChange, WholesaleCart } from '@direct-sales/contract';
 import { cleanCouponCode, Conflict, InvalidInput, limitRefill, limitWaiting, MAX_QTY } from '@direct-sales/domain';
-import { partsOf, placeLine, type Order, type Shelf } from '@direct-sales/domain';
+import { groupBy, partsOf, placeLines, type Order, type Shelf } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
 import { newId } from '../../ids';
 import { loadProduct } from '../catalog/product-rows';
@@ -80,10 +80,9 @@ export async function checkOut(tx: Transaction, { leaveOut, expectedTotalCents }
   assertWithinLimit(order.totalCents);
   assertTotalIs(expectedTotalCents ?? order.totalCents, order);
 
-  await changeShelves(
-    tx,
-    lines.map((line) => line.productId),
-    (shelves) => order.lines.forEach((line) => placeLine(shelves.of(line.productId), line)),
+  const byProduct = groupBy(order.lines, (line) => line.productId);
+  await changeShelves(tx, byProduct.keys(), (shelves) =>
+    byProduct.forEach((own, productId) => placeLines(shelves.of(productId), own)),
   );
   await tx.updateAccount({ cart: { id: newId(), couponCodes: [] } });
   const placed: Order = { ...order, number: await nextOrderNumber(tx), status: 'awaitingPayment' };

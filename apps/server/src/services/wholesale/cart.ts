@@ -1,9 +1,18 @@
 import type { CartRow, WholesaleCart } from '@direct-sales/contract';
-import { blankOrder, cartNeeds, computeTotals, MAX_ORDER_LINES, newLine, refillNeed } from '@direct-sales/domain';
+import {
+  blankOrder,
+  cartNeeds,
+  computeTotals,
+  costOfUnits,
+  MAX_ORDER_LINES,
+  newLine,
+  refillNeed,
+} from '@direct-sales/domain';
 import {
   requiredWaiting,
   usableTerms,
   withTotals,
+  type CartNeed,
   type Order,
   type Product,
   type Shelf,
@@ -17,7 +26,7 @@ import { findProducts } from '../catalog/product-rows';
 import { resolveCoupons } from '../coupons/applying';
 import { findOrders } from '../orders/order-rows';
 import { couponProblems } from '../orders/pricing';
-import { byProduct, toShelves } from '../stock/stock-rows';
+import { byProduct, readClaims, toShelf } from '../stock/stock-rows';
 
 function toRow({ stock, discontinued }: Shelf, product: Product): CartRow {
   const { minQty, qty, incoming, waiting, refillQty, manualQty } = stock;
@@ -35,15 +44,16 @@ function toRow({ stock, discontinued }: Shelf, product: Product): CartRow {
     refillNeed: discontinued ? 0 : refillNeed(stock),
     refillQty,
     manualQty,
+    needsCost: product.wholesaleCents === null && stock.costMills === null,
   };
 }
 
-function toLines(shelf: Shelf, product: Product): UnpricedLine[] {
-  return cartNeeds(shelf).map(({ tag, qty, dropship, buyers }) =>
+function toLines(shelf: Shelf, needs: CartNeed[], product: Product): UnpricedLine[] {
+  return needs.map(({ tag, qty, dropship, buyers }) =>
     newLine(product, {
       id: `${product.id}-${dropship ? buyers[0]?.lineId.slice(-12) : tag}`,
       qty,
-      unitCents: product.wholesaleCents,
+      unitCents: product.wholesaleCents ?? costOfUnits(shelf.stock.costMills ?? 0, 1),
       fulfillment: dropship ? 'dropship' : 'inventory',
       tag,
       damagedQty: 0,
@@ -87,15 +97,21 @@ export async function loadCart(books: Books): Promise<WholesaleCart> {
   const products = await findProducts(books, stock.keys());
   const productOf = (id: string): Product => found(products.get(id), 'product');
 
+  const shelves = [...stock.values()].map((row) => toShelf(productOf(row.productId), row));
+  await readClaims(books, shelves);
+
   const rows: CartRow[] = [];
   const lines: UnpricedLine[] = [];
-  for (const shelf of await toShelves(books, [...stock.keys()].map(productOf), stock)) {
-    const own = toLines(shelf, productOf(shelf.productId)).slice(0, MAX_ORDER_LINES);
-    if (lines.length + own.length > MAX_ORDER_LINES) break;
+  let whole = 0;
+  for (const shelf of shelves) {
+    const needs = cartNeeds(shelf);
+    const room = MAX_ORDER_LINES - lines.length;
+    if (room === 0) break;
     rows.push(toRow(shelf, productOf(shelf.productId)));
-    lines.push(...own);
+    lines.push(...toLines(shelf, needs.slice(0, room), productOf(shelf.productId)));
+    if (needs.length <= room) whole += 1;
   }
   const { order, problems } = await priceCartLines(books, await withDeliveryDetails(books, lines));
-  const moreProducts = (stock.size < MAX_ORDER_LINES ? stock.size : await countRows(inCart)) - rows.length;
+  const moreProducts = (stock.size < MAX_ORDER_LINES ? stock.size : await countRows(inCart)) - whole;
   return { ...order, rows, couponCodes: books.account.cart.couponCodes, couponProblems: problems, moreProducts };
 }

@@ -1,5 +1,5 @@
 import type { CatalogItem, ProductDetail } from '@direct-sales/contract';
-import { countOf, formatMoney, MAX_QTY, sumOf } from '@direct-sales/domain';
+import { countOf, costOfParts, formatMoney, MAX_QTY, sumOf } from '@direct-sales/domain';
 import { Button, Card, FieldMessage, ListRow, Stack, Stepper, Text, ValueRow } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { ProductPicker, useFormField } from '../../../components';
@@ -15,8 +15,10 @@ export function ComponentsField({ form, parts }: { form: ProductForm; parts: Pro
   const saved = useRead('listProducts', ids ? { query: { ids } } : null).data?.items;
   const productOf = (id: string): CatalogItem | undefined => picked[id] ?? saved?.find((product) => product.id === id);
   const qtyOf = (id: string): number => components.find(({ productId }) => productId === id)?.qty ?? 0;
-  const total = (price: 'priceCents' | 'wholesaleCents'): string =>
-    formatMoney(sumOf(components, ({ productId, qty }) => qty * (productOf(productId)?.[price] ?? 0)));
+  const priceCents = sumOf(components, ({ productId, qty }) => qty * (productOf(productId)?.priceCents ?? 0));
+  const costCents = costOfParts(
+    components.map(({ productId, qty }) => ({ qty, wholesaleCents: productOf(productId)?.wholesaleCents ?? null })),
+  );
 
   function setQty(productId: string, qty: number): void {
     const listed = qtyOf(productId) > 0 ? components : [...components, { productId, qty }];
@@ -45,8 +47,11 @@ export function ComponentsField({ form, parts }: { form: ProductForm; parts: Pro
         )}
         {components.length > 0 && components.every(({ productId }) => productOf(productId)) && (
           <>
-            <ValueRow label="Sold apart" value={total('priceCents')} />
-            <ValueRow label="Wholesale cost" value={total('wholesaleCents')} />
+            <ValueRow label="Sold apart" value={formatMoney(priceCents)} />
+            <ValueRow
+              label="Wholesale cost"
+              value={costCents === null ? 'Not entered for every item' : formatMoney(costCents)}
+            />
           </>
         )}
         <FieldMessage error={error} />

@@ -1,10 +1,11 @@
 import { qtyField, type InventoryItem } from '@direct-sales/contract';
 import { adjustmentCauseSchema, type AdjustmentCause } from '@direct-sales/domain';
-import { ChoiceChips, SegmentedFilter, useToast } from '@direct-sales/ui-kit';
+import { ChoiceChips, Grow, Inline, SegmentedFilter, useToast } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { messageOf, useWrite } from '../../../store';
 import { CAUSE_LABELS, signed, unitsText } from '../wording';
-import { UnitsSheet } from '../../../components';
+import { ContactField, UnitsSheet } from '../../../components';
+import { PartyField } from '../../../components/parties/PartyField';
 
 const DIRECTIONS = [
   { value: 'off', label: 'Take off' },
@@ -18,18 +19,21 @@ export function AdjustSheet({ item, onClose }: { item: InventoryItem; onClose: (
   const [direction, setDirection] = useState<'off' | 'on'>('off');
   const [cause, setCause] = useState<AdjustmentCause>();
   const [askCause, setAskCause] = useState(false);
-  const [refusal, setRefusal] = useState<string>();
+  const [tiedTo, setTiedTo] = useState<{ contactId?: string; partyId?: string }>({});
+  // A refusal is about the direction that it was given for.
+  const [refusal, setRefusal] = useState<{ direction: string; message: string }>();
+  const isGiven = cause === 'sample' || cause === 'demo' || cause === 'gift';
   const sign = direction === 'off' ? -1 : 1;
 
   async function save(units: number): Promise<void> {
     if (!cause) return setAskCause(true);
     const delta = sign * units;
     try {
-      await move.send({ body: { kind: 'adjust', productId: item.productId, delta, cause } });
+      await move.send({ body: { kind: 'adjust', productId: item.productId, delta, cause, ...(isGiven && tiedTo) } });
       toast(`${CAUSE_LABELS[cause]}: ${signed(delta)}`, { tone: 'success' });
       onClose();
     } catch (error) {
-      setRefusal(messageOf(error));
+      setRefusal({ direction, message: messageOf(error) });
     }
   }
 
@@ -40,7 +44,7 @@ export function AdjustSheet({ item, onClose }: { item: InventoryItem; onClose: (
       initial={1}
       rule={qtyField}
       hint={(text) => `From ${unitsText(item.qty)} to ${unitsText(item.qty + sign * Number(text))}`}
-      error={refusal}
+      error={refusal?.direction === direction ? refusal.message : null}
       submitting={move.busy}
       onSubmit={(units) => void save(units)}
       onClose={onClose}
@@ -54,6 +58,21 @@ export function AdjustSheet({ item, onClose }: { item: InventoryItem; onClose: (
         error={askCause && !cause ? 'Choose a cause.' : null}
         onChange={setCause}
       />
+      {isGiven && (
+        <Inline>
+          <Grow>
+            <ContactField
+              label="For"
+              noneLabel="No one"
+              value={tiedTo.contactId}
+              onChange={(contact) => setTiedTo({ ...tiedTo, contactId: contact?.id })}
+            />
+          </Grow>
+          <Grow>
+            <PartyField value={tiedTo.partyId} onChange={(party) => setTiedTo({ ...tiedTo, partyId: party?.id })} />
+          </Grow>
+        </Inline>
+      )}
     </UnitsSheet>
   );
 }

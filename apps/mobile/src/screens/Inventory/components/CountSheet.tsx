@@ -18,7 +18,7 @@ interface Props {
 function adviceFor({ setAside, handedOver, owed }: InventoryItem): string {
   return [
     setAside > 0 && `Leave out ${setAside} set aside for paid orders.`,
-    handedOver > 0 && `Count in ${handedOver} handed over and not yet paid.`,
+    handedOver > 0 && `Count in ${handedOver} that you handed over from a cart still in draft.`,
     owed > 0 && `The ${owed} you owe will come out of what you count.`,
   ]
     .filter(Boolean)

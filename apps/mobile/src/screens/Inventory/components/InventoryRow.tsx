@@ -7,7 +7,7 @@ import { stockStatus, unitsText } from '../wording';
 
 interface Props {
   item: InventoryItem;
-  selected: boolean | undefined;
+  selected?: boolean;
   onPress: () => void;
   onLongPress: () => void;
 }

@@ -7,13 +7,20 @@ import { useCountedItem } from '../use-counts';
 import { stockStatus, unitsText } from '../wording';
 import { Figure } from './Figure';
 
-export function ItemSummary(props: { item: InventoryItem; onSetMinimum: () => void }): ReactElement {
+interface Props {
+  item: InventoryItem;
+  onSetMinimum: () => void;
+  onSetCost: () => void;
+}
+
+export function ItemSummary(props: Props): ReactElement {
   const { item } = useCountedItem(props.item);
   const { label, tone } = stockStatus(item);
   const details = [
     { label: 'Owed to customers', value: item.owed },
-    { label: 'Held for part-paid orders', value: item.held },
+    { label: 'Held for unpaid orders', value: item.held },
     { label: 'Set aside for paid orders', value: item.setAside },
+    { label: 'Coming', value: item.incoming },
     { label: 'In the wholesale cart', value: item.inCart },
   ];
 
@@ -25,13 +32,17 @@ export function ItemSummary(props: { item: InventoryItem; onSetMinimum: () => vo
       leading={<ProductPicture product={item} size={48} />}
       lines={[
         [item.sku, item.discontinued && 'Discontinued'].filter(Boolean).join(' · '),
-        `Sells at ${formatMoney(item.priceCents)} · costs ${formatMoney(item.costCents)}`,
+        `Sells at ${formatMoney(item.priceCents)}`,
       ]}
     >
       <Inline style={{ marginTop: spacing.xs }}>
         <Figure label="In stock" value={unitsText(item.qty)} />
         <Figure label="Minimum" value={item.minQty} onPress={props.onSetMinimum} />
-        <Figure label="Coming" value={item.incoming} />
+        <Figure
+          label="Cost"
+          value={item.costCents === null ? 'None' : formatMoney(item.costCents)}
+          onPress={props.onSetCost}
+        />
       </Inline>
       {details.map((row) => row.value > 0 && <ValueRow key={row.label} {...row} />)}
     </StatusCard>

@@ -1,8 +1,8 @@
-import type { InventoryItem } from '@direct-sales/contract';
+import { MAX_MINIMUMS, type InventoryItem } from '@direct-sales/contract';
 import { countOf } from '@direct-sales/domain';
 import { useToast } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
-import { useWrite } from '../../../store';
+import { useShowError, useWrite } from '../../../store';
 import { UnitsSheet } from '../../../components';
 
 interface Props {
@@ -14,15 +14,18 @@ interface Props {
 /** Sets the minimum of one item, or one minimum for many. */
 export function MinimumSheet({ items, onSaved, onClose }: Props): ReactElement {
   const toast = useToast();
+  const showError = useShowError();
   const setMinimums = useWrite('setMinimums');
   const only = items.length === 1 ? items[0] : undefined;
 
-  function save(minQty: number): void {
-    setMinimums.run({ body: { productIds: items.map((item) => item.productId), minQty } }, () => {
-      toast(`Minimum set to ${minQty}${only ? '' : ` for ${items.length} items`}`, { tone: 'success' });
-      onClose();
-      onSaved?.();
-    });
+  async function save(minQty: number): Promise<void> {
+    const ids = items.map((item) => item.productId);
+    for (let start = 0; start < ids.length; start += MAX_MINIMUMS) {
+      await setMinimums.send({ body: { productIds: ids.slice(start, start + MAX_MINIMUMS), minQty } });
+    }
+    toast(`Minimum set to ${minQty}${only ? '' : ` for ${items.length} items`}`, { tone: 'success' });
+    onClose();
+    onSaved?.();
   }
 
   return (
@@ -32,7 +35,7 @@ export function MinimumSheet({ items, onSaved, onClose }: Props): ReactElement {
       initial={only?.minQty}
       hint="Below this, the difference goes into your wholesale cart."
       submitting={setMinimums.busy}
-      onSubmit={save}
+      onSubmit={(minQty) => void save(minQty).catch(showError)}
       onClose={onClose}
     />
   );

@@ -1,4 +1,5 @@
-import type { StockMove } from '@direct-sales/contract';
+import type { ListedMove, StockMove } from '@direct-sales/contract';
+import { formatMoney } from '@direct-sales/domain';
 import { ListRow, type IconName, type Tone } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useDates } from '../../../components';
@@ -11,26 +12,30 @@ const LOOKS: Record<StockMove['kind'], { label: string; icon: IconName; tone: To
   arrival: { label: 'Received', icon: 'package-down', tone: 'success' },
   count: { label: 'Counted', icon: 'clipboard-check-outline', tone: 'primary' },
   adjust: { label: 'Adjusted', icon: 'plus-minus-variant', tone: 'warning' },
+  cost: { label: 'Cost corrected', icon: 'currency-usd', tone: 'neutral' },
 };
 
-function titleOf({ kind, reason, cause, counted }: StockMove): string {
+function titleOf({ kind, reason, cause, counted, delta, costCents }: StockMove): string {
+  if (kind === 'cost') return `${LOOKS.cost.label} to ${formatMoney(costCents ?? 0)}`;
+  if (kind === 'arrival' && delta < 0) return 'Delivery undone';
   if (cause) return CAUSE_LABELS[cause];
   if (kind === 'sale' && reason === 'party') return 'Sold at a party';
   return counted === null ? LOOKS[kind].label : `${LOOKS[kind].label} ${counted}`;
 }
 
 /** One move of an item's history, with the balance it left. It opens its order. */
-export function MoveRow({ move }: { move: StockMove & { balance: number | null } }): ReactElement {
+export function MoveRow({ move }: { move: ListedMove }): ReactElement {
   const navigation = useAppNavigation();
   const dates = useDates();
   const { refId, orderNumber, balance } = move;
+  const about = [orderNumber && `Order #${orderNumber}`, move.contactName, !refId && move.partyTitle, move.note];
   return (
     <ListRow
       icon={LOOKS[move.kind].icon}
       iconTone={LOOKS[move.kind].tone}
       title={titleOf(move)}
-      subtitle={[dates.time(move.at), orderNumber && `Order #${orderNumber}`, move.note].filter(Boolean).join(' · ')}
-      figure={signed(move.delta)}
+      subtitle={[dates.time(move.at), ...about].filter(Boolean).join(' · ')}
+      figure={move.kind === 'cost' ? undefined : signed(move.delta)}
       caption={balance === null ? null : `balance ${unitsText(balance)}`}
       onPress={refId ? () => navigation.push('OrderDetail', { orderId: refId }) : undefined}
     />

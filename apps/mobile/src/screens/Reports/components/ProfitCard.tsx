@@ -1,8 +1,15 @@
 import { formatMoney, profitOf } from '@direct-sales/domain';
 import { Card, ValueRow } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
+import { MissingCosts } from '../../../components/products/MissingCosts';
 
-export function ProfitCard({ figures }: { figures: Parameters<typeof profitOf>[0] }): ReactElement {
+interface Props {
+  figures: Parameters<typeof profitOf>[0];
+  /** The items among these sales that have no cost. */
+  uncostedItems: number;
+}
+
+export function ProfitCard({ figures, uncostedItems }: Props): ReactElement {
   const profitCents = profitOf(figures);
   return (
     <Card title="Profit">
@@ -14,6 +21,7 @@ export function ProfitCard({ figures }: { figures: Parameters<typeof profitOf>[0
         value={formatMoney(profitCents)}
         tone={profitCents < 0 ? 'danger' : 'success'}
       />
+      <MissingCosts count={uncostedItems} effect="this profit is too high" />
     </Card>
   );
 }

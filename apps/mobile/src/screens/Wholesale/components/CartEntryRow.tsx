@@ -5,7 +5,7 @@ import { ProductPicture } from '../../../components';
 import { CART_TAG_LABELS } from '../../../components/order-words';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useRowChanges, type CartEntry } from '../use-cart';
-import { refillSum } from '../wording';
+import { refillReason } from '../wording';
 
 const REASONS: Record<CartTag | 'dropship', { label: string; tone: Tone }> = {
   partyOwed: { label: CART_TAG_LABELS.partyOwed, tone: 'danger' },
@@ -67,15 +67,16 @@ export function CartEntryRow({ entry, leftOut, onPutBack, onPress }: Props): Rea
     );
   }
 
+  const amount = entry.needsCost ? 'No cost yet' : formatMoney(sumOf(lines, (line) => line.totalCents));
   const isOrdered = units > 0 && !leftOut;
   return (
     <ListRow
       leading={<ProductPicture product={entry} />}
       title={name}
-      subtitle={refillNeed > 0 ? refillSum(entry) : entry.sku}
+      subtitle={refillNeed > 0 ? refillReason(entry) : entry.sku}
       badges={reasonsOf(lines)}
       figure={isOrdered ? `× ${units}` : '—'}
-      caption={isOrdered ? formatMoney(sumOf(lines, (line) => line.totalCents)) : null}
+      caption={isOrdered ? amount : null}
       onPress={onPress}
       below={notes.length > 0 && notes}
     />

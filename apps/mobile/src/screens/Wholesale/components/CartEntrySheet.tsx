@@ -2,7 +2,7 @@ import type { CartRowChange } from '@direct-sales/contract';
 import { Button, CheckboxRow, Grow, Inline, Sheet } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { useRowChanges, type CartEntry } from '../use-cart';
-import { refillSum } from '../wording';
+import { refillReason } from '../wording';
 import { UnitsLine } from './UnitsLine';
 
 interface Props {
@@ -38,7 +38,9 @@ export function CartEntrySheet({ entry, leftOut, onLeftOut, onClose }: Props): R
           {...bind('waiting')}
         />
       )}
-      {refillNeed > 0 && <UnitsLine label="Refill" hint={refillSum(entry)} max={refillNeed} {...bind('refillQty')} />}
+      {refillNeed > 0 && (
+        <UnitsLine label="Refill" hint={refillReason(entry)} max={refillNeed} {...bind('refillQty')} />
+      )}
       <UnitsLine label="By hand" hint="On top of the rest" {...bind('manualQty')} />
       <CheckboxRow
         label="Leave out of this checkout"

@@ -1,24 +1,48 @@
-import { countOf, incomingOf, sumOf, type Order } from '@direct-sales/domain';
-import { Button, Card, ListRow, StatusCard, Text } from '@direct-sales/ui-kit';
+import { countOf, formatMoney, incomingOf, sumOf, type Order } from '@direct-sales/domain';
+import { Button, Card, ListRow, StatusCard, Text, useToast } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { Screen } from '../../../components';
 import { WALK_UP } from '../../../components/order-words';
 import { useAppNavigation } from '../../../navigation/hooks';
+import { putRead, useAppDispatch, useWrite } from '../../../store';
 import type { Receipt } from '../use-delivery';
 
-/** What a delivery did, and who was waiting for it. */
-export function Received({
-  order,
-  receipt: { good, damaged, covered },
-}: {
+interface Props {
   order: Order;
   receipt: Receipt;
-}): ReactElement {
+  onUndone: () => void;
+}
+
+function moneyAfter({ totalCents, balanceCents, refunds }: Order, totalBefore: number): string[] {
+  if (totalCents === totalBefore) return [];
+  const dueBack = sumOf(refunds, ({ status, amountCents }) => (status === 'succeeded' ? 0 : amountCents));
+  return [
+    `The total is now ${formatMoney(totalCents)}.`,
+    ...(dueBack > 0 ? [`${formatMoney(dueBack)} is due back to you from the company.`] : []),
+    ...(balanceCents > 0 ? [`${formatMoney(balanceCents)} is left to pay.`] : []),
+  ];
+}
+
+/** What a delivery did, and who was waiting for it. */
+export function Received({ order, receipt, onUndone }: Props): ReactElement {
+  const { good, damaged, covered, totalBefore } = receipt;
   const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const undo = useWrite('undoOrderStep');
+  const params = { id: order.id };
   const due = sumOf(order.lines, incomingOf);
   const waiting = [...new Map(covered.map((wait) => [wait.orderId, wait])).values()];
   const goodsFor = (orderId: string): string =>
     covered.flatMap((wait) => (wait.orderId === orderId ? `${wait.qty} × ${wait.name}` : [])).join(', ');
+
+  function takeBack(): void {
+    undo.run({ params }, (undone) => {
+      dispatch(putRead('getOrder', { params }, undone));
+      toast('Delivery undone');
+      onUndone();
+    });
+  }
 
   return (
     <Screen title={`Order #${order.number}`} footer={<Button label="Done" onPress={navigation.goBack} />}>
@@ -27,8 +51,8 @@ export function Received({
         tone={due > 0 ? 'info' : 'success'}
         status={due > 0 ? `${due} still due` : 'Completed'}
         lines={[
-          damaged > 0 &&
-            `${damaged} damaged. If you still need ${damaged === 1 ? 'it, it is' : 'them, they are'} back in the wholesale cart.`,
+          damaged > 0 && `${damaged} damaged. What you still need, or added by hand, is back in the wholesale cart.`,
+          ...moneyAfter(order, totalBefore),
         ]}
       />
       {waiting.length > 0 ? (
@@ -47,6 +71,7 @@ export function Received({
       ) : (
         good > 0 && <Text tone="secondary">No customer was waiting for these.</Text>
       )}
+      <Button variant="text" icon="undo" label="Undo" loading={undo.busy} onPress={takeBack} />
     </Screen>
   );
 }

@@ -7,9 +7,11 @@ import { upgradeOrderTables } from './orders';
 import { createSignInTables } from './sign-in';
 import { upgradePeople } from './people';
 import { createRequestTables } from './requests';
+import { upgradeStock } from './stock';
 
 export async function secondRelease(schema: SchemaBuilder): Promise<void> {
   await createSignInTables(schema);
+  await upgradeStock(schema);
   await upgradeDocuments(schema);
   await upgradeOrderTerms(schema);
   await upgradeOrderTables(schema);

@@ -1,4 +1,4 @@
-import { moveStock, qtyAfterCount, setMinimum, type Product } from '@direct-sales/domain';
+import { qtyAfterCount, recordCount, setMinimum, type Product } from '@direct-sales/domain';
 import type { Transaction } from '../../../db/books';
 import { storeProducts } from '../../catalog/products';
 import { count } from '../../stock/counts';
@@ -17,18 +17,13 @@ const NOTE = 'Imported from a file';
 
 export async function storeChanges(tx: Transaction, changes: Change[]): Promise<void> {
   const stocked = changes.filter(({ counted, minQty }) => counted !== undefined || minQty !== undefined);
-  const byId = new Map(stocked.map((change) => [change.after.id, change]));
-  await storeProducts(tx, changes, {
-    change(shelves) {
-      for (const { after, counted, minQty, isHeld } of stocked) {
-        const shelf = shelves.of(after.id);
-        if (minQty !== undefined) setMinimum(shelf, minQty);
-        if (counted === undefined || isHeld) continue;
-        moveStock(shelf, qtyAfterCount(shelf.stock, counted) - shelf.stock.qty);
-        shelf.stock.countedAt = tx.now;
-      }
-    },
-    move: (_, id) => ({ reason: 'adjust', kind: 'count', counted: byId.get(id)?.counted ?? null, note: NOTE }),
+  await storeProducts(tx, changes, (shelves) => {
+    for (const { after, counted, minQty, isHeld } of stocked) {
+      const shelf = shelves.of(after.id);
+      if (minQty !== undefined) setMinimum(shelf, minQty);
+      if (counted === undefined || isHeld) continue;
+      recordCount(shelf, tx.now, { delta: qtyAfterCount(shelf.stock, counted) - shelf.stock.qty, counted, note: NOTE });
+    }
   });
   for (const { after, counted, isHeld } of stocked) {
     if (isHeld && counted !== undefined) await count(tx, { kind: 'count', productId: after.id, counted, note: NOTE });

@@ -39,7 +39,15 @@ function stockChange({ qty, minQty }: Entry, level: Level): Omit<Change, 'after'
 }
 
 function newProduct(entry: Entry, source: Product['source']): Product {
-  const { sku, name, priceCents, wholesaleCents = 0, barcode = null, description = null, discontinued = false } = entry;
+  const {
+    sku,
+    name,
+    priceCents,
+    wholesaleCents = null,
+    barcode = null,
+    description = null,
+    discontinued = false,
+  } = entry;
   if (name === undefined) throw new RowProblem(`No product has the SKU ${quoted(sku)}, and a new one needs a name.`);
   if (priceCents === undefined) throw new RowProblem('It has no price, and a new product needs one.');
   const stated = { sku, name, priceCents, wholesaleCents, barcode, description, discontinued };
@@ -47,7 +55,7 @@ function newProduct(entry: Entry, source: Product['source']): Product {
 }
 
 function describeNew({ sku, priceCents, wholesaleCents }: Product, { qty, minQty }: Entry): string {
-  const cost = wholesaleCents > 0 && `cost ${formatMoney(wholesaleCents)}`;
+  const cost = wholesaleCents !== null && `cost ${formatMoney(wholesaleCents)}`;
   const stock = [qty !== undefined && `${qty} on hand`, minQty && `minimum ${minQty}`];
   return [sku, formatMoney(priceCents), cost, ...stock].filter(Boolean).join(' · ');
 }
@@ -63,7 +71,8 @@ function revise(before: Product, entry: Entry): { after: Product; differences: s
     Object.assign(after, { [field]: value });
     differences.push(words);
   }
-  const money = (from: number, to = 0): string => `${formatMoney(from)} → ${formatMoney(to)}`;
+  const money = (from: number | null, to?: number | null): string =>
+    `${from === null ? 'unknown' : formatMoney(from)} → ${formatMoney(to ?? 0)}`;
   set('sku', before.sku ? undefined : entry.sku, `SKU ${entry.sku}`);
   set('name', entry.name, `Was named ${quoted(before.name)}`);
   set('priceCents', entry.priceCents, `Price ${money(before.priceCents, entry.priceCents)}`);

@@ -1,0 +1,67 @@
+import {
+  fillInCost,
+  groupBy,
+  ledgerFigures,
+  MILLS_PER_CENT,
+  sumOf,
+  type Order,
+  type Shelf,
+} from '@direct-sales/domain';
+import { sql } from 'kysely';
+import type { Transaction } from '../../db/books';
+import { newId } from '../../ids';
+import { inBatches } from '../imports/batches';
+import { followLines } from '../orders/line-rows';
+import { findOrders, storeOrder } from '../orders/order-rows';
+import { selectMoves } from './history';
+
+/** Notes that an order has had to do with any of these items whose cost is still unknown. */
+export function awaitFirstCost(tx: Transaction, orderId: string, shelves: readonly Shelf[]): Promise<void> {
+  const rows = shelves
+    .filter(({ stock }) => stock.needsCost)
+    .map(({ productId }) => ({ productId, orderId, at: tx.now }));
+  return tx.upsert('uncostedOrders', ['productId', 'orderId'], rows);
+}
+
+/** The cost of a sale goes on the sale's day, and that of units which came back later comes off on theirs. */
+async function costSale(tx: Transaction, before: Order, after: Order, putBacks: { at: number; cents: number }[]) {
+  const soldAt = after.paidAt ?? after.writtenOffAt;
+  if (after.kind !== 'customer' || soldAt === null) return;
+  const at = Date.parse(soldAt);
+  const later = putBacks.filter((putBack) => putBack.at > at);
+  const keptCents = ledgerFigures(after).costCents - ledgerFigures(before).costCents;
+  const entries = [
+    { at, costCents: keptCents + sumOf(later, ({ cents }) => cents) },
+    ...later.map((putBack) => ({ at: putBack.at, costCents: -putBack.cents })),
+  ];
+  const blank = { orderId: after.id, partyId: after.partyId, orders: 0, goodsCents: 0, taxCents: 0, shippingCents: 0 };
+  await tx.insert(
+    'sales',
+    entries.filter(({ costCents }) => costCents !== 0).map((entry) => ({ id: newId(), ...blank, ...entry })),
+  );
+}
+
+/** S12: puts an item's first cost into its past moves, its orders and the sales ledger, where it was unknown. */
+export async function fillInPast(tx: Transaction, productId: string, costCents: number): Promise<void> {
+  const unknown = selectMoves(tx, productId).where('costMills', 'is', null);
+  const moves = await unknown.select(['refId', 'at', 'delta']).where('kind', '=', 'putBack').execute();
+  const putBacks = groupBy(moves, ({ refId }) => refId ?? '');
+  await tx
+    .update('stockMoves')
+    .set({ valueCents: sql`delta * ${costCents}`, costMills: costCents * MILLS_PER_CENT })
+    .where('productId', '=', productId)
+    .where('costMills', 'is', null)
+    .execute();
+
+  const waiting = await tx.find('uncostedOrders', 'productId', [productId]);
+  for await (const ids of inBatches(waiting.map(({ orderId }) => orderId))) {
+    for (const before of (await findOrders(tx, ids)).values()) {
+      const after = fillInCost(before, productId, costCents);
+      const own = (putBacks.get(after.id) ?? []).map(({ at, delta }) => ({ at, cents: delta * costCents }));
+      await storeOrder(tx, before, after);
+      await followLines(tx, before, after, {});
+      await costSale(tx, before, after, own);
+    }
+  }
+  await tx.delete('uncostedOrders').where('productId', '=', productId).execute();
+}

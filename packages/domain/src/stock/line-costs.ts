@@ -1,0 +1,158 @@
+import { partsOf } from '../catalog';
+import { scale, shareOfUnits, sumOf } from '../money';
+import { stockChange } from '../orders/footprint';
+import type { Order, OrderLine } from '../orders/model';
+import { isSold } from '../orders/progress';
+
+/*
+ * A line keeps the cost of the units that it has off the shelf, part by part. Units bring that cost back with them, so
+ * what the ledger has booked to an order always equals what its lines say.
+ */
+
+type PartCost = number | null;
+
+/** Where costs come from. Each gives null for an item whose cost is unknown. */
+export interface CostSource {
+  /** Takes units off an item's shelf, and gives their cost. */
+  take(productId: string, units: number): PartCost;
+  /** What the company asks for units that it ships itself. */
+  quote(productId: string, units: number): PartCost;
+}
+
+interface Lot {
+  units: number;
+  cents: PartCost;
+}
+
+const NO_LOT: Lot = { units: 0, cents: 0 };
+
+function join(a: Lot, b: Lot): Lot {
+  return { units: a.units + b.units, cents: a.cents === null || b.cents === null ? null : a.cents + b.cents };
+}
+
+/** Up to `wanted` units of a lot, and the rest of it. */
+function split(lot: Lot, wanted: number): [Lot, Lot] {
+  if (wanted <= 0) return [NO_LOT, lot];
+  if (wanted >= lot.units) return [lot, NO_LOT];
+  const cents = lot.cents && shareOfUnits(lot.cents, lot.units, wanted);
+  return [
+    { units: wanted, cents },
+    { units: lot.units - wanted, cents: lot.cents && lot.cents - (cents ?? 0) },
+  ];
+}
+
+/** A look-up of the units that an order's lines have off the shelf. */
+function takenOn(order: Order | null): (line: OrderLine, productId: string) => number {
+  const changes = order ? stockChange(null, order) : [];
+  const taken = new Map(changes.map((change) => [`${change.lineId} ${change.productId}`, change.taken]));
+  return (line, productId) => taken.get(`${line.id} ${productId}`) ?? 0;
+}
+
+/** A line with its parts' costs, which cover `units` of its own units. */
+function costed(line: OrderLine, partCosts: PartCost[], units: number): OrderLine {
+  const isUnknown = partCosts.every((cents) => cents === null);
+  return {
+    ...line,
+    partCosts,
+    costCents: isUnknown
+      ? null
+      : scale(
+          sumOf(partCosts, (cents) => cents ?? 0),
+          line.qty,
+          units,
+        ),
+  };
+}
+
+/** The dropship lines whose cost is to be frozen now. */
+export function dropshipToCost(before: Order | null, after: Order): OrderLine[] {
+  if (!isSold(after) || (before && isSold(before))) return [];
+  return after.lines.filter((line) => line.fulfillment === 'dropship');
+}
+
+/** The order's lines with their costs: carried over from `before`, less what went back, and with what is newly taken. */
+export function carryCosts(before: Order | null, after: Order, source: CostSource): OrderLine[] {
+  const [takenBefore, takenAfter] = [takenOn(before), takenOn(after)];
+  const linesBefore = new Map(before?.lines.map((line) => [line.id, line]));
+  const toQuote = new Set(dropshipToCost(before, after));
+
+  // Units that only move from one line to another, as when a line is split, take their cost along.
+  const freed = new Map<string, Lot>();
+  const kept = new Map<string, Lot>();
+  for (const line of linesBefore.values()) {
+    if (line.fulfillment === 'dropship') continue;
+    partsOf(line).forEach(({ productId }, index) => {
+      const lot = { units: takenBefore(line, productId), cents: line.partCosts ? (line.partCosts[index] ?? null) : 0 };
+      const [back, rest] = split(lot, lot.units - takenAfter(line, productId));
+      freed.set(productId, join(freed.get(productId) ?? NO_LOT, back));
+      kept.set(`${line.id} ${productId}`, rest);
+    });
+  }
+
+  function lotOf(line: OrderLine, productId: string): Lot {
+    const own = kept.get(`${line.id} ${productId}`) ?? NO_LOT;
+    const more = takenAfter(line, productId) - own.units;
+    const [moved, rest] = split(freed.get(productId) ?? NO_LOT, more);
+    freed.set(productId, rest);
+    const units = more - moved.units;
+    return join(join(own, moved), units > 0 ? { units, cents: source.take(productId, units) } : NO_LOT);
+  }
+
+  return after.lines.map((line) => {
+    const was = linesBefore.get(line.id);
+    const parts = partsOf(line);
+    const isPast = isSold(after) || after.status === 'cancelled';
+    const bare = { ...line, partCosts: undefined, costCents: isPast ? (was?.costCents ?? null) : null };
+    if (toQuote.has(line)) {
+      const quotes = parts.map(({ productId, qty }) => source.quote(productId, qty * line.qty));
+      return costed(line, quotes, line.qty);
+    }
+    if (line.fulfillment === 'dropship') return isPast ? { ...bare, partCosts: was?.partCosts } : bare;
+
+    const [first] = parts;
+    const units = first ? takenAfter(line, first.productId) : 0;
+    if (!first || units === 0) return bare;
+    const partCosts = parts.map(({ productId }) => lotOf(line, productId).cents);
+    const stands = was?.qty === line.qty && units <= takenBefore(line, first.productId);
+    return stands ? { ...line, partCosts, costCents: was.costCents } : costed(line, partCosts, units / first.qty);
+  });
+}
+
+/** What an order's lines have off each product's shelf, at cost. */
+export function costByProduct(lines: readonly OrderLine[]): Map<string, number> {
+  const costs = new Map<string, number>();
+  for (const line of lines.filter(({ fulfillment }) => fulfillment !== 'dropship')) {
+    partsOf(line).forEach(({ productId }, index) =>
+      costs.set(productId, (costs.get(productId) ?? 0) + (line.partCosts?.[index] ?? 0)),
+    );
+  }
+  return costs;
+}
+
+/** How many of the items that an order has sold have no cost yet. */
+export function uncostedItemsOf({ lines }: Order): number {
+  const parts = lines.flatMap((line) => partsOf(line).filter((_, index) => line.partCosts?.[index] === null));
+  return new Set(parts.map(({ productId }) => productId)).size;
+}
+
+/** S12: an order with a product's first cost put in wherever it was unknown. */
+export function fillInCost(order: Order, productId: string, unitCents: number): Order {
+  const taken = takenOn(order.kind === 'customer' ? order : null);
+  const lines = order.lines.map((line) => {
+    const parts = partsOf(line);
+    const index = parts.findIndex((part) => part.productId === productId);
+    const part = parts[index];
+    if (!part || line.partCosts?.[index] !== null) return line;
+    const units = line.fulfillment === 'dropship' ? line.qty * part.qty : taken(line, productId);
+    const partCosts = line.partCosts.map((cents, each) => (each === index ? units * unitCents : cents));
+    return costed(line, partCosts, units / part.qty);
+  });
+  const lineIds = new Set(lines.filter((line) => line.productId === productId).map(({ id }) => id));
+  const arrivals = order.arrivals?.map((arrival) => ({
+    ...arrival,
+    lines: arrival.lines.map((each) =>
+      each.costCents === null && lineIds.has(each.lineId) ? { ...each, costCents: each.qty * unitCents } : each,
+    ),
+  }));
+  return { ...order, lines, arrivals };
+}
