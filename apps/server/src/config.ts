@@ -7,6 +7,7 @@ import { OperatorError } from './operator-error';
 const count = (message: string) => z.coerce.number(message).int(message).min(0, message);
 const address = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `an address like ${example}` }).optional();
+const MEGABYTES = 'a whole number of megabytes, from 1 up';
 const PORTS = 'a number from 0 to 65535';
 
 /** Each message ends the sentence "NAME must be …". */
@@ -22,6 +23,8 @@ const environmentSchema = z.object({
   TRUST_PROXY: count('the number of proxies in front of the server').default(0),
   BACKUP_DIR: z.string().optional(),
   BACKUPS_KEPT: count('a whole number').default(7),
+  SIGN_UP: z.enum(['open', 'closed'], 'open or closed').default('open'),
+  ACCOUNT_STORAGE_MB: count(MEGABYTES).min(1, MEGABYTES).default(2000),
   RATE_LIMITS: z.enum(['on', 'off'], 'on or off').default('on'),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'silent'], 'error, warn, info or silent').default('info'),
 });
@@ -31,7 +34,7 @@ export interface Config {
   host: string;
   dataDir: string;
   backupDir: string;
-  /** How many daily backups of the embedded database to keep. With 0, none is made. */
+  /** How many daily backups to keep. With 0, none is made. */
   backupsKept: number;
   databaseUrl?: string;
   publicUrl?: string;
@@ -41,6 +44,9 @@ export interface Config {
   gatewayModule?: string;
   /** How many proxies stand in front of the server. With none, their headers are ignored. */
   trustedProxies: number;
+  signUpOpen: boolean;
+  /** How much one account may store. */
+  accountBytes: number;
   rateLimits: boolean;
   logLevel: string;
   webDir: string;
@@ -63,6 +69,8 @@ export function readConfig(environment: Record<string, string | undefined>): Con
     mailFrom: env.MAIL_FROM,
     gatewayModule: env.PAYMENT_GATEWAY,
     trustedProxies: env.TRUST_PROXY,
+    signUpOpen: env.SIGN_UP === 'open',
+    accountBytes: env.ACCOUNT_STORAGE_MB * 2 ** 20,
     rateLimits: env.RATE_LIMITS === 'on',
     logLevel: env.LOG_LEVEL,
     // The bundle in dist/ stands as deep as this file in src/.

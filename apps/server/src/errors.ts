@@ -14,8 +14,8 @@ export class NotFound extends Refusal {
 }
 
 export class TooLarge extends Refusal {
-  constructor(message: string) {
-    super('tooLarge', message);
+  constructor(message: string, code = 'tooLarge') {
+    super(code, message);
   }
 }
 

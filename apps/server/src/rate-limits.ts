@@ -15,6 +15,7 @@ const RATES = {
   publicForm: { points: 60, duration: 600 },
   publicPage: { points: 600, duration: 60 },
   chatMessage: { points: 30, duration: 60 },
+  write: { points: 3000, duration: 600 },
   upload: { points: 120, duration: 3600 },
 };
 

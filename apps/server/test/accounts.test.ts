@@ -2,7 +2,7 @@ import { DEFAULT_SETTINGS, routes } from '@direct-sales/contract';
 import request from 'supertest';
 import { afterEach, expect, test, vi } from 'vitest';
 import { Books, openBooks } from '../src/db/books';
-import { removeExpiredAccounts } from '../src/services/accounts/accounts';
+import { removeExpiredAccounts } from '../src/services/accounts/deletion';
 import { Client } from './support/client';
 import { useServer } from './support/server';
 import { openShop, PASSWORD } from './support/shop';

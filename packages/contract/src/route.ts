@@ -7,6 +7,8 @@ export interface Route {
   summary: string;
   /** Needs no token. */
   open?: true;
+  /** A write that only replaces one small record and is how she deletes something, so that no limit refuses it. */
+  freesRoom?: true;
   query?: z.ZodObject;
   body?: z.ZodType;
   /** The body is a file's bytes, up to this many. */

@@ -1,4 +1,4 @@
-import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Config } from '../config';
 import type { Database } from '../db/database';
@@ -18,7 +18,9 @@ async function copyEmbedded(database: Database, file: string): Promise<void> {
 }
 
 function copyPostgres(database: Database, file: string): Promise<void> {
-  return withSqliteFile(file, async (copy) => {
+  return withSqliteFile(file, async (copy, connection) => {
+    // Waiting for the disk here would stop the server. `backUp` does it for the whole file.
+    connection.pragma('synchronous = OFF');
     await migrate(copy, await versionOf(database, database.reader));
     await copyTables(database, copy);
   });
@@ -31,6 +33,8 @@ export async function backUp(database: Database, file: string): Promise<void> {
   try {
     await writeFile(partial, '', { mode: 0o600 });
     await (database.kind === 'sqlite' ? copyEmbedded : copyPostgres)(database, partial);
+    const written = await open(partial, 'r+');
+    await written.sync().finally(() => written.close());
     await rename(partial, file);
   } finally {
     await rm(partial, { force: true });

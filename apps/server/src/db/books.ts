@@ -1,19 +1,18 @@
-import { dayOf } from '@direct-sales/domain';
+import { dayOf, sumOf } from '@direct-sales/domain';
 import { sql, type DeleteQueryBuilder, type DeleteResult, type Kysely, type SelectQueryBuilder } from 'kysely';
 import type { KyselyPlugin, UpdateQueryBuilder, UpdateResult } from 'kysely';
 import type { App } from '../app';
 import { found, Unauthorized } from '../errors';
 import { describeError } from '../log';
 import { OPERATOR_ID, toAccount, type Account } from './account';
+import { untyped } from './account-tables';
+import { bytesOf } from './storage';
 import type { Tables } from './tables';
 import { COPIED_TABLES, isCopied, type ChangeRow, type CopiedTable } from './tables/changes';
 
 type AccountTable = { [T in keyof Tables]: Tables[T] extends { accountId: string } ? T : never }[keyof Tables];
 type NewRow<T extends AccountTable> = Omit<Tables[T], 'accountId'>;
 type Selection<T extends keyof Tables> = SelectQueryBuilder<Tables, T, Record<never, never>>;
-
-/** Kysely cannot type a query on a table that is only known as a type parameter. */
-type AnyTables = Kysely<Record<string, Record<string, unknown>>>;
 
 /** Few enough for SQLite to keep the statement prepared. */
 const ROWS_PER_STATEMENT = 50;
@@ -74,7 +73,7 @@ export class Books {
     owners = [this.account.id],
   ): Promise<Tables[T][]> {
     if (values.length === 0) return [];
-    const rows = await this.anyTables
+    const rows = await untyped(this.db)
       .selectFrom(table as string)
       .selectAll()
       .where('accountId', 'in', owners)
@@ -99,7 +98,7 @@ export class Books {
       if (!row) throw new Unauthorized();
       const tx = new Transaction(this, toAccount(row), db, followUps);
       const done = await work(tx);
-      await tx.logChanges();
+      await tx.finish();
       return done;
     });
     for (const followUp of followUps) {
@@ -112,13 +111,9 @@ export class Books {
     return result;
   }
 
-  protected get anyTables(): AnyTables {
-    return this.db as unknown as AnyTables;
-  }
-
   private selectOwnedBy<T extends AccountTable>(table: T, owners: string[]): Selection<T> {
     const name: string = table;
-    return this.anyTables.selectFrom(name).where(`${name}.accountId`, 'in', owners) as unknown as Selection<T>;
+    return untyped(this.db).selectFrom(name).where(`${name}.accountId`, 'in', owners) as unknown as Selection<T>;
   }
 }
 
@@ -130,6 +125,7 @@ type Written<T, Count> = T extends CopiedTable ? Record<never, never> : Count;
 /** One account's books, locked for writing. Whatever it writes to a copied table is entered in `changes`. */
 export class Transaction extends Books {
   private readonly unlogged: Pick<ChangeRow, 'kind' | 'id'>[] = [];
+  private writtenBytes = 0;
 
   constructor(
     books: Books,
@@ -176,22 +172,29 @@ export class Transaction extends Books {
       const batch = rows
         .slice(start, start + ROWS_PER_STATEMENT)
         .map((row) => ({ ...row, accountId: this.account.id }));
-      const query = this.anyTables.insertInto(table as string).values(batch);
+      const query = untyped(this.db)
+        .insertInto(table as string)
+        .values(batch);
       if (key.length === 0) await query.execute();
       else await query.onConflict((conflict) => conflict.columns(keyColumns).doUpdateSet(updates)).execute();
     }
+    this.writtenBytes += sumOf(rows, bytesOf);
     if (isCopied(table)) this.markRows(table, rows);
     if (this.unlogged.length >= ROWS_PER_STATEMENT) await this.logChanges();
   }
 
   update<T extends AccountTable>(table: T): UpdateQueryBuilder<Tables, T, T, Written<T, UpdateResult>> {
-    const query = this.anyTables.updateTable(table as string).where('accountId', '=', this.account.id);
+    const query = untyped(this.db)
+      .updateTable(table as string)
+      .where('accountId', '=', this.account.id);
     const marking = isCopied(table) ? query.returning(COPIED_TABLES[table]).withPlugin(this.marker(table)) : query;
     return marking as unknown as UpdateQueryBuilder<Tables, T, T, Written<T, UpdateResult>>;
   }
 
   delete<T extends AccountTable>(table: T): DeleteQueryBuilder<Tables, T, Written<T, DeleteResult>> {
-    const query = this.anyTables.deleteFrom(table as string).where('accountId', '=', this.account.id);
+    const query = untyped(this.db)
+      .deleteFrom(table as string)
+      .where('accountId', '=', this.account.id);
     const marking = isCopied(table) ? query.returning(COPIED_TABLES[table]).withPlugin(this.marker(table)) : query;
     return marking as unknown as DeleteQueryBuilder<Tables, T, Written<T, DeleteResult>>;
   }
@@ -201,10 +204,10 @@ export class Transaction extends Books {
     this.unlogged.push({ kind, id });
   }
 
-  async logChanges(): Promise<void> {
-    const { revision } = this.account;
-    const rows = new Map(this.unlogged.splice(0).map(({ id, kind }) => [`${kind} ${id}`, { id, kind, revision }]));
-    await this.upsert('changes', ['id', 'kind'], [...rows.values()]);
+  /** Stores what the command's writes have added up to. `transact` calls it. */
+  async finish(): Promise<void> {
+    await this.logChanges();
+    if (this.writtenBytes > 0) await this.updateAccount({ storedBytes: this.account.storedBytes + this.writtenBytes });
   }
 
   async updateAccount(change: Partial<Omit<Account, 'id' | 'revision'>>): Promise<void> {
@@ -213,6 +216,12 @@ export class Transaction extends Books {
     const row = { ...plain, settings: settings && JSON.stringify(settings), cart: cart && JSON.stringify(cart) };
     await this.db.updateTable('accounts').set(row).where('id', '=', id).execute();
     this.account = { ...this.account, ...change };
+  }
+
+  private async logChanges(): Promise<void> {
+    const { revision } = this.account;
+    const rows = new Map(this.unlogged.splice(0).map(({ id, kind }) => [`${kind} ${id}`, { id, kind, revision }]));
+    await this.upsert('changes', ['id', 'kind'], [...rows.values()]);
   }
 
   private markRows(table: CopiedTable, rows: readonly object[]): void {
@@ -236,6 +245,7 @@ export async function openBooks(app: App, accountId: string, requestOrigin?: str
     .selectFrom('accounts')
     .selectAll()
     .where('id', '=', accountId)
+    .where('deletedAt', 'is', null)
     .executeTakeFirst();
   return new Books(app, toAccount(found(row, 'account')), originOf(app, requestOrigin));
 }

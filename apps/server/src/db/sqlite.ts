@@ -1,17 +1,21 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import BetterSqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
+import { Kysely, type SqliteStatement } from 'kysely';
 import type { Database } from './database';
 import { groupCommits } from './group-commit';
+import { PatientSqliteDialect } from './sqlite-dialect';
 import type { Tables } from './tables';
 
 const KEPT_STATEMENTS = 400;
 const LONGEST_KEPT_SQL = 8000;
 const WRITER_CACHE_KB = 2000;
 
-function connect(connection: BetterSqlite.Database): Kysely<Tables> {
-  for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON']) connection.pragma(pragma);
+/** On macOS an ordinary fsync leaves the data in the drive's own cache, which `fullfsync` empties too. */
+const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'fullfsync = ON', 'foreign_keys = ON', 'busy_timeout = 0'];
+
+function connect(connection: BetterSqlite.Database, role: 'reader' | 'writer'): Kysely<Tables> {
+  for (const pragma of PRAGMAS) connection.pragma(pragma);
 
   // Kysely prepares every query anew, which adds about a sixth to the processor time of a request.
   const statements = new Map<string, SqliteStatement>();
@@ -21,7 +25,8 @@ function connect(connection: BetterSqlite.Database): Kysely<Tables> {
     if (sql.length <= LONGEST_KEPT_SQL) statements.set(sql, statement);
     return statement;
   };
-  return new Kysely({ dialect: new SqliteDialect({ database: { prepare, close: () => connection.close() } }) });
+  const database = { prepare, close: () => connection.close() };
+  return new Kysely({ dialect: new PatientSqliteDialect({ database }, role) });
 }
 
 export function openSqlite(dataDir: string): Database {
@@ -30,7 +35,7 @@ export function openSqlite(dataDir: string): Database {
   const connections = [new BetterSqlite(file), new BetterSqlite(file)] as const;
   // Some commits walk the whole page cache, so with a large one a sale costs more as the data grows.
   connections[1].pragma(`cache_size = -${WRITER_CACHE_KB}`);
-  const [reader, writer] = [connect(connections[0]), connect(connections[1])];
+  const [reader, writer] = [connect(connections[0], 'reader'), connect(connections[1], 'writer')];
   return {
     kind: 'sqlite',
     reader,

@@ -9,7 +9,7 @@ import type { Job } from './job';
 import { messageJobs } from './messages';
 import { partyJobs } from './parties';
 import { paymentJobs } from './payments';
-import { upkeepJobs } from './upkeep';
+import { storageJobs, upkeepJobs } from './upkeep';
 
 const JOBS: Job[] = [...paymentJobs, ...invoiceJobs, ...partyJobs, ...messageJobs, ...fileJobs, ...upkeepJobs];
 
@@ -31,9 +31,9 @@ async function claim({ database }: App, job: Job): Promise<boolean> {
   return true;
 }
 
-/** Runs the jobs whose period has come or, at start-up, all but the backup, which would hold up the start. */
+/** Runs the jobs whose period has come or, at start-up, all but those that would hold up the start. */
 export async function runJobs(app: App, which: 'due' | 'all'): Promise<void> {
-  for (const job of which === 'all' ? JOBS : [...JOBS, ...backupJobs]) {
+  for (const job of which === 'all' ? JOBS : [...JOBS, ...storageJobs, ...backupJobs]) {
     try {
       if ((await claim(app, job)) || which === 'all') await job.run(app);
     } catch (error) {

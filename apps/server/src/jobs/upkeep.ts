@@ -1,5 +1,6 @@
 import { forgetOldKeys } from '../routes/idempotency';
-import { removeExpiredAccounts } from '../services/accounts/accounts';
+import { removeExpiredAccounts } from '../services/accounts/deletion';
+import { measureAccounts } from '../services/accounts/measuring';
 import { removeExpiredSessions } from '../services/accounts/sessions';
 import type { Job } from './job';
 
@@ -8,3 +9,5 @@ export const upkeepJobs: Job[] = [
   { name: 'expired sessions', everyMinutes: 24 * 60, run: removeExpiredSessions },
   { name: 'old idempotency keys', everyMinutes: 24 * 60, run: forgetOldKeys },
 ];
+
+export const storageJobs: Job[] = [{ name: 'storage', everyMinutes: 1, run: measureAccounts }];

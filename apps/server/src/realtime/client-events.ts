@@ -5,6 +5,7 @@ import type { App } from '../app';
 import type { Books } from '../db/books';
 import { NotFound, Unauthorized } from '../errors';
 import { failureOf } from '../middleware/errors';
+import { admitWrite } from '../services/accounts/room';
 import { loadChatCart, sendCartLink, updateCart } from '../services/chat/cart';
 import { loadConversationRow } from '../services/chat/conversations';
 import { messagesAfter, postMessage, readMessages } from '../services/chat/messages';
@@ -46,6 +47,7 @@ async function handle<Name extends ClientEventName>(
   const books = await booksOf(app, caller);
   const payload = event.payload.parse(sent) as EventPayload<Name>;
   if (caller.side === 'visitor' && payload.conversationId !== caller.conversationId) throw new NotFound('conversation');
+  if (name !== 'join' && name !== 'read' && caller.side !== 'visitor') await admitWrite(books);
   return handlers[name](books, payload, caller);
 }
 

@@ -1,6 +1,7 @@
 import type { accountRoutes } from '@direct-sales/contract';
-import { createAccount, deleteAccount, openSession, updateSettings, userOf } from '../services/accounts/accounts';
+import { assertSignUpOpen, createAccount, openSession, updateSettings, userOf } from '../services/accounts/accounts';
 import { moveToRealAccount } from '../services/accounts/address';
+import { deleteAccount } from '../services/accounts/deletion';
 import { homeCounts } from '../services/accounts/home';
 import { changePassword, confirmPassword, hashPassword } from '../services/accounts/passwords';
 import { endSessions } from '../services/accounts/sessions';
@@ -10,12 +11,14 @@ import type { Handlers } from './handler';
 
 export const accountHandlers: Handlers<typeof accountRoutes> = {
   async signUp({ app, body, ip, origin }) {
+    assertSignUpOpen(app);
     await app.limits.take('signUp', ip);
     const books = await createAccount(app, { ...body, passwordHash: await hashPassword(body.password) }, origin);
     return admit(books, { ip, deviceKey: body.deviceKey });
   },
   signIn: ({ app, body, ip, origin }) => signIn(app, { ...body, ip }, origin),
   async openSampleAccount({ app, body, ip, origin }) {
+    assertSignUpOpen(app);
     await app.limits.take('sampleAccount', ip);
     return openSession(await createSampleAccount(app, body.timeZone, origin));
   },

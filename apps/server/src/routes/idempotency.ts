@@ -1,3 +1,4 @@
+import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import { Conflict, InvalidInput } from '@direct-sales/domain';
 import type { App } from '../app';
 import type { Books, Transaction } from '../db/books';
@@ -22,6 +23,18 @@ class AlreadyAnswered extends Error {
   }
 }
 
+/** Compressed, and only once however many keys get it. Gives its hash. */
+async function keepAnswer(tx: Transaction, answer: string): Promise<string> {
+  const hash = digest(answer);
+  await tx.upsert('keptAnswers', ['hash'], [{ hash, at: tx.now, deflated: deflateRawSync(answer) }], ['at']);
+  return hash;
+}
+
+async function keptAnswer(books: Books, hash: string | null): Promise<string | null> {
+  const [kept] = await books.find('keptAnswers', 'hash', hash ? [hash] : []);
+  return kept ? inflateRawSync(kept.deflated).toString() : null;
+}
+
 /**
  * Runs a handler at most once per key, and gives its answer as JSON. The key is stored in the command's own
  * transaction, so a crash cannot keep one without the other.
@@ -34,13 +47,15 @@ export async function answerOnce(
 ): Promise<string | null> {
   if (key.length > 200) throw new InvalidInput('Idempotency-Key', 'An idempotency key has at most 200 characters.');
   const requestHash = digest(content);
-  const record = (tx: Transaction, answer: string | null): Promise<void> =>
-    tx.upsert('idempotencyKeys', ['path', 'key'], [{ path, key, requestHash, at: tx.now, answer }]);
+  const record = async (tx: Transaction, answer: string | null): Promise<void> => {
+    const answerHash = answer === null ? null : await keepAnswer(tx, answer);
+    await tx.upsert('idempotencyKeys', ['path', 'key'], [{ path, key, requestHash, at: tx.now, answerHash }]);
+  };
 
   const assertNew = async (source: Books): Promise<void> => {
-    const query = source.select('idempotencyKeys').select(['requestHash', 'answer']);
+    const query = source.select('idempotencyKeys').select(['requestHash', 'answerHash']);
     const earlier = await query.where('path', '=', path).where('key', '=', key).executeTakeFirst();
-    if (earlier?.requestHash === requestHash) throw new AlreadyAnswered(earlier.answer);
+    if (earlier?.requestHash === requestHash) throw new AlreadyAnswered(await keptAnswer(source, earlier.answerHash));
     if (earlier) throw new Conflict('keyReused', 'This idempotency key was already used for a different request.');
   };
 
@@ -67,9 +82,10 @@ export async function answerOnce(
   }
 }
 
+/** An answer is dated by the latest key that has it, so it goes with that one. */
 export async function forgetOldKeys({ database }: App): Promise<void> {
-  await database.writer
-    .deleteFrom('idempotencyKeys')
-    .where('at', '<', Date.now() - KEPT_DAYS * DAY)
-    .execute();
+  const oldest = Date.now() - KEPT_DAYS * DAY;
+  for (const table of ['idempotencyKeys', 'keptAnswers'] as const) {
+    await database.writer.deleteFrom(table).where('at', '<', oldest).execute();
+  }
 }

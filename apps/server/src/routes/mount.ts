@@ -8,6 +8,7 @@ import { originOf, type Transaction } from '../db/books';
 import type { Download } from '../download';
 import { NotFound, TooLarge } from '../errors';
 import { digest } from '../ids';
+import { admitWrite } from '../services/accounts/room';
 import { authenticate } from '../services/accounts/sessions';
 import { answerOnce } from './idempotency';
 import { handlers } from './table';
@@ -41,6 +42,11 @@ function respond(ctx: RouterContext, json: string | null): void {
   ctx.body = json;
 }
 
+/** Reading, exporting, deleting and signing in or out are never held to an account's limits. */
+function addsData({ method, path, download }: Route): boolean {
+  return method !== 'GET' && method !== 'DELETE' && !download && !path.startsWith('/auth/');
+}
+
 async function serve(app: App, ctx: RouterContext, name: RouteName): Promise<void> {
   const route: Route = routes[name];
   const handler = handlers[name] as (request: object) => Promise<unknown>;
@@ -52,10 +58,13 @@ async function serve(app: App, ctx: RouterContext, name: RouteName): Promise<voi
   const session = await authenticate(app, ctx.get('Authorization').replace(/^Bearer /i, ''), caller.origin);
   if (route.uploadBytes) await app.limits.take('upload', session.books.account.id);
   const input = await readInput(ctx, route);
-  const handle = (commit: unknown): Promise<unknown> => handler({ ...caller, ...session, ...input, commit });
+  const handle = async (commit: unknown): Promise<unknown> => {
+    if (addsData(route) && !route.freesRoom) await admitWrite(session.books);
+    return handler({ ...caller, ...session, ...input, commit });
+  };
 
   const key = ctx.get('Idempotency-Key');
-  if (key && route.method === 'POST' && !route.download && !route.path.startsWith('/auth/')) {
+  if (key && route.method === 'POST' && addsData(route)) {
     const content = JSON.stringify([input.query, input.body instanceof Buffer ? digest(input.body) : input.body]);
     return respond(ctx, await answerOnce(session.books, { key, path: ctx.path, content }, handle, toJson));
   }

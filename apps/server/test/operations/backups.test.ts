@@ -162,7 +162,7 @@ test('a database from a newer version is refused by every command, untouched', a
   });
 });
 
-test.skipIf(ON_POSTGRES)('the embedded database is backed up once a day, and the newest are kept', async ({ site }) => {
+test('the database is backed up once a day, and the newest are kept', async ({ site }) => {
   site.env.BACKUPS_KEPT = '3';
   const folder = fileIn(site, 'backups');
   mkdirSync(folder);

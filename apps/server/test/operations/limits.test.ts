@@ -51,6 +51,32 @@ describe('rates', () => {
   });
 });
 
+test('an account gets 3,000 writes in 10 minutes, and then still reads, deletes and signs out', async ({ site }) => {
+  const { url } = await site.serve(LIMITED);
+  const [shop, other] = [await openShop(site), await openShop(site)];
+  const id = await shop.contact();
+  const headers = { Authorization: `Bearer ${shop.token}` };
+  const write = () => fetch(`${url}/orders/unknown/cancel`, { method: 'POST', headers });
+  const counts = await Promise.all([1, 2, 3, 4].map(() => allowed(752, write)));
+  expect(counts.reduce((sum, count) => sum + count)).toBe(2999);
+
+  expect(await shop.refused('createContact', { body: { name: 'Late' } })).toMatchObject({ code: 'tooManyRequests' });
+  await other.contact();
+  await shop.call('exportEverything');
+  await shop.call('deleteContact', { params: { id } });
+  await shop.call('signOut');
+});
+
+test('with sign-up closed nobody opens an account, and those who have one sign in', async ({ site }) => {
+  const first = await site.serve();
+  const shop = await openShop(site);
+  await first.stop();
+  const { url } = await site.serve({ SIGN_UP: 'closed' });
+  expect(await (await signUpAs(url, 1)).json()).toMatchObject({ code: 'signUpClosed' });
+  expect(await shop.refused('openSampleAccount', { body: {} })).toMatchObject({ status: 409, code: 'signUpClosed' });
+  await shop.signIn();
+});
+
 describe('a proxy’s headers', () => {
   test.for([
     ['are ignored unless a proxy is configured', '0', (index: number) => `192.0.2.${index}`, 10],

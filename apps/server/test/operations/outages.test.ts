@@ -2,11 +2,14 @@ import { execFileSync, spawnSync } from 'node:child_process';
 import { chownSync, mkdirSync, mkdtempSync, rmdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import BetterSqlite from 'better-sqlite3';
+import { sql } from 'kysely';
 import pg from 'pg';
 import { expect, onTestFinished, vi } from 'vitest';
 import { MINUTE } from '../../src/time';
 import { later, ON_POSTGRES, test, type Installation } from '../support/installation';
 import { startPostgres } from '../support/postgres';
+import { openShop } from '../support/shop';
 import { Trade } from '../support/trade';
 
 /** Moves the installation to a PostgreSQL server that the test may stop. */
@@ -93,3 +96,33 @@ test.runIf(ON_POSTGRES)(
     expect((await server.stop()).status).toBe(0);
   },
 );
+
+test.skipIf(ON_POSTGRES)('while another process holds SQLite’s lock, reads go on and writes wait', async ({ site }) => {
+  const { url } = await site.serve();
+  const shop = await openShop(site);
+  const holder = new BetterSqlite(join(site.env.DATA_DIR!, 'direct-sales.sqlite'));
+  onTestFinished(() => void holder.close());
+  const add = (name: string) => shop.send('createContact', { body: { name } });
+  holder.exec('begin immediate');
+
+  let refusal: Response | undefined;
+  void add('Gave Up').then((answer) => (refusal = answer));
+  for (let round = 0; round < 10; round++) {
+    expect((await fetch(`${url}/health`)).status).toBe(200);
+    expect((await shop.call('listContacts')).items).toEqual([]);
+  }
+  expect(refusal).toBeUndefined();
+  await vi.waitFor(() => expect(refusal?.status).toBe(503), { timeout: 30_000 });
+
+  const waiting = add('Waited');
+  await shop.call('listContacts');
+  holder.exec('commit');
+  expect((await waiting).status).toBe(200);
+  expect((await shop.call('listContacts')).items).toMatchObject([{ name: 'Waited' }]);
+});
+
+test.skipIf(ON_POSTGRES)('SQLite asks the drive itself to store each commit', async ({ site }) => {
+  const settings = sql`select * from pragma_synchronous, pragma_fullfsync`;
+  const { rows } = await site.inspect(({ database }) => settings.execute(database.writer));
+  expect(rows).toEqual([{ synchronous: 2, fullfsync: 1 }]);
+});

@@ -120,6 +120,7 @@ export const chatRoutes = defineRoutes({
   },
   getSalesPage: { method: 'GET', path: '/sales-page', summary: 'Her sales page', response: salesPageSchema },
   updateSalesPage: {
+    freesRoom: true,
     method: 'PATCH',
     path: '/sales-page',
     summary: 'Change her sales page',

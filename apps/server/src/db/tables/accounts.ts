@@ -14,6 +14,12 @@ export interface AccountRow {
   revision: number;
   /** When a restore last set `revision` back. */
   restoredAt: number | null;
+  /** Set while the rows of a deleted account are being erased. */
+  deletedAt: number | null;
+  /** `measuredBytes`, which is what it held at `measuredRevision`, and all that was written since. */
+  storedBytes: number;
+  measuredBytes: number | null;
+  measuredRevision: number | null;
   lastOrderNumber: number;
   createdAt: number;
   expiresAt: number | null;
@@ -34,8 +40,9 @@ export interface AccountTables {
     key: string;
     requestHash: string;
     at: number;
-    answer: string | null;
+    answerHash: string | null;
   };
+  keptAnswers: { accountId: string; hash: string; at: number; deflated: Buffer };
   notifications: Omit<Notification, 'read' | 'at'> & { accountId: string; read: number; at: number };
   uploads: { accountId: string; id: string; mediaType: string; size: number };
   uploadChunks: { accountId: string; uploadId: string; start: number; bytes: Buffer };

@@ -1,14 +1,13 @@
 import { DEFAULT_SETTINGS, type Session, type Settings, type User } from '@direct-sales/contract';
-import { fold, InvalidInput, Refusal } from '@direct-sales/domain';
+import { Conflict, fold, InvalidInput, Refusal } from '@direct-sales/domain';
 import type { Kysely } from 'kysely';
 import type { App } from '../../app';
 import { openBooks, type Books, type Transaction } from '../../db/books';
 import type { Tables } from '../../db/tables';
 import { newId } from '../../ids';
-import { forEachAccount } from '../../jobs/job';
 import { iso } from '../../time';
 import { merchantOf } from '../payments/merchant';
-import { orphanSessions, startSession } from './sessions';
+import { startSession } from './sessions';
 
 export function userOf(books: Books): User {
   const { id, email, emailConfirmed, slug, practice, merchantAccountId, expiresAt, settings } = books.account;
@@ -33,6 +32,11 @@ interface NewAccount {
   expiresAt?: number;
 }
 
+export function assertSignUpOpen({ config }: App): void {
+  if (config.signUpOpen) return;
+  throw new Conflict('signUpClosed', 'This server is not taking new accounts. Ask whoever runs it.');
+}
+
 export function emailTaken(): Refusal {
   const message = 'An account with this e-mail address already exists. If the address is yours, reset its password.';
   return new Refusal('emailTaken', message, { email: message });
@@ -55,6 +59,7 @@ export async function insertAccount(db: Kysely<Tables>, account: NewAccount & { 
       merchantStatus: 'none',
       merchantAccountId: null,
       revision: 0,
+      storedBytes: 0,
       lastOrderNumber: 0,
       createdAt: Date.now(),
       expiresAt: account.expiresAt ?? null,
@@ -90,19 +95,4 @@ export async function updateSettings(tx: Transaction, change: Partial<Settings>)
   }
   await tx.updateAccount({ settings });
   return settings;
-}
-
-/** Every table's rows go with the account's. */
-export async function deleteAccount(tx: Transaction): Promise<void> {
-  await orphanSessions(tx, 'accountDeleted');
-  await tx.db.deleteFrom('accounts').where('id', '=', tx.account.id).execute();
-  tx.afterCommit(() => tx.app.events.emit('accountDeleted', tx.account.id));
-}
-
-export async function removeExpiredAccounts(app: App): Promise<void> {
-  const expired = app.database.reader
-    .selectFrom('accounts')
-    .select('id as accountId')
-    .where('expiresAt', '<', Date.now());
-  await forEachAccount(app, await expired.execute(), (books) => books.transact(deleteAccount));
 }

@@ -3,7 +3,7 @@ import { Conflict } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import { openBooks } from '../../db/books';
 import { emailTaken, insertAccount } from './accounts';
-import { orphanSessions } from './sessions';
+import { deleteAccount } from './deletion';
 import { admit, type Caller } from './sign-in';
 
 /* Which account an e-mail address signs in to. */
@@ -19,12 +19,6 @@ export async function changeAddress(tx: Transaction, email: string, how: { confi
   await tx.updateAccount({ email, emailConfirmed: Number(how.confirmed) });
 }
 
-/** Frees a practice account's address and shuts it. The job for expired accounts removes its data. */
-async function retire(tx: Transaction, cause: 'accountDeleted' | 'accountMoved'): Promise<void> {
-  await orphanSessions(tx, cause);
-  await tx.updateAccount({ email: `${tx.account.id}@retired.invalid`, passwordHash: null, expiresAt: tx.now - 1 });
-}
-
 /** For someone who has proved the mailbox. A real account's books are never given up this way. */
 export async function takeFromPracticeAccount(books: Books, email: string): Promise<void> {
   const holder = await holderOf(books, email);
@@ -32,7 +26,7 @@ export async function takeFromPracticeAccount(books: Books, email: string): Prom
   await (
     await openBooks(books.app, holder.id)
   ).transact(async (tx) => {
-    if (tx.account.email === email) await retire(tx, 'accountDeleted');
+    if (tx.account.email === email) await deleteAccount(tx);
   });
 }
 
@@ -40,7 +34,7 @@ export async function takeFromPracticeAccount(books: Books, email: string): Prom
 async function replaceByRealAccount(tx: Transaction): Promise<string> {
   const { email, emailConfirmed, passwordHash, settings, practice } = tx.account;
   if (!practice) throw new Conflict('alreadyReal', 'This is already a real account.');
-  await retire(tx, 'accountMoved');
+  await deleteAccount(tx, 'accountMoved');
   return insertAccount(tx.db, { email, emailConfirmed, passwordHash, settings, practice: false });
 }
 

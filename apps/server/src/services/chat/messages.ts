@@ -5,6 +5,7 @@ import { countRows } from '../../db/count';
 import { mapPage, readPage } from '../../db/paging';
 import type { ChatMessageRow } from '../../db/tables/chat';
 import { iso } from '../../time';
+import { assertRoomForVisitors } from '../accounts/room';
 import { notify, readNotifications } from '../notifications/notifications';
 import { announce } from './announce';
 import { loadConversationRow } from './conversations';
@@ -34,6 +35,7 @@ export async function postMessage(tx: Transaction, message: NewMessage): Promise
     const why = sender === 'visitor' ? 'This chat has ended.' : 'You blocked this visitor. Unblock the chat to write.';
     throw new Conflict('chatBlocked', why);
   }
+  if (sender === 'visitor') assertRoomForVisitors(tx);
 
   const row = { conversationId, seq: conversation.lastSeq + 1, clientId, sender, text, cartUrl, at: tx.now };
   const lastText = [...text.replace(/\s+/g, ' ')].slice(0, PREVIEW_LENGTH).join('');

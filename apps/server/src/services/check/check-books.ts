@@ -49,7 +49,7 @@ export function checkAccount(books: Books): Promise<string[]> {
 export async function checkBooks(app: App): Promise<{ email: string; problem: string }[]> {
   const accounts = app.database.reader.selectFrom('accounts').select(['id', 'email']).where('id', '!=', OPERATOR_ID);
   const found = [];
-  for (const { id, email } of await accounts.execute()) {
+  for (const { id, email } of await accounts.where('deletedAt', 'is', null).execute()) {
     found.push(...(await checkAccount(await openBooks(app, id))).map((problem) => ({ email, problem })));
   }
   return found;

@@ -4,13 +4,13 @@ import { letOthersRun } from '../imports/batches';
 import { readUpload } from '../uploads/uploads';
 import { pagesOf } from './pages';
 import { SHEETS } from './sheets';
-import { accountTables, tableAsJson } from './tables';
+import { exportedTables, tableAsJson } from './tables';
 
 type Entry = [file: ZipDeflate | ZipPassThrough, content: AsyncIterable<string | Buffer>];
 
 async function* entriesOf(books: Books): AsyncGenerator<Entry> {
   for (const [name, sheet] of Object.entries(SHEETS)) yield [new ZipDeflate(`${name}.csv`), sheet(books)];
-  for (const table of await accountTables(books))
+  for (const table of await exportedTables(books))
     yield [new ZipDeflate(`data/${table.name}.json`), tableAsJson(books, table)];
   for await (const uploads of pagesOf(books.select('uploads').selectAll(), { by: { id: 'text' } })) {
     for (const upload of uploads) {

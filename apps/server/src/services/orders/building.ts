@@ -5,6 +5,7 @@ import { formatMoney, refundExcess, type Order } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import { newId } from '../../ids';
 import { iso } from '../../time';
+import { assertRoomForVisitors } from '../accounts/room';
 import { compose, customerOf, withCustomer, withFields } from './composing';
 import { loadOrder } from './order-rows';
 import { priceOrder } from './pricing';
@@ -15,6 +16,7 @@ export type OrderSource = Partial<Pick<Order, 'linkId' | 'conversationId' | 'inv
 
 /** A numbered customer order that is not stored yet. */
 export async function startOrder(tx: Transaction, splitFrom?: Order): Promise<Order> {
+  assertRoomForVisitors(tx);
   const number = await nextOrderNumber(tx);
   return blankOrder({ id: newId(), number, kind: 'customer', createdAt: iso(tx.now) }, splitFrom);
 }

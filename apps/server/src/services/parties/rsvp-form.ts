@@ -5,6 +5,7 @@ import { openBooks, type Books, type Transaction } from '../../db/books';
 import type { RsvpRow } from '../../db/tables/parties';
 import { found } from '../../errors';
 import { digest, newSecret } from '../../ids';
+import { assertRoomForVisitors } from '../accounts/room';
 import { findOrCreateContact } from '../contacts/contacts';
 import { withdrawMessages } from '../messages/queue';
 import { notify } from '../notifications/notifications';
@@ -63,6 +64,7 @@ export async function answerInvitation(tx: Transaction, partyId: string, form: R
     await changeAnswer(tx, earlier, response);
     return token;
   }
+  assertRoomForVisitors(tx);
   const contact = await findOrCreateContact(tx, { name, email, phone });
   const onCard = detailKeysOf(contact);
   const typed = {

@@ -5,6 +5,7 @@ import { upgradeMessages } from './messages';
 import { upgradeOrderTerms } from './order-terms';
 import { upgradeOrderTables } from './orders';
 import { createSignInTables } from './sign-in';
+import { upgradeStorage } from './storage';
 import { upgradePeople } from './people';
 import { createRequestTables } from './requests';
 import { upgradeStock } from './stock';
@@ -12,6 +13,7 @@ import { upgradeStock } from './stock';
 export async function secondRelease(schema: SchemaBuilder): Promise<void> {
   await createSignInTables(schema);
   await upgradeStock(schema);
+  await upgradeStorage(schema);
   await upgradeDocuments(schema);
   await upgradeOrderTerms(schema);
   await upgradeOrderTables(schema);
