@@ -9,6 +9,7 @@ export * from './limits';
 export * from './money';
 export * from './orders/after-sale';
 export * from './orders/balance';
+export * from './orders/card-refunds';
 export * from './orders/changing';
 export * from './orders/coupon-savings';
 export * from './orders/deliveries';

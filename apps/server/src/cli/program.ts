@@ -1,5 +1,6 @@
 import { Command, Option } from 'commander';
 import { version } from '../../../../package.json';
+import type { CheckGatewayOptions } from './check-gateway';
 import type { ImportOptions } from './import-catalog';
 import { serve } from './serve';
 
@@ -56,6 +57,16 @@ program
   .command('check')
   .description('Work out all stock, payments and credit again, and fail if any differ')
   .action(async () => (await dataCommands()).checkCommand());
+
+program
+  .command('check-gateway')
+  .description('Try a card gateway module against its processor’s test account')
+  .argument('<module>', 'the file that PAYMENT_GATEWAY would name')
+  .option('--port <port>', 'where the processor’s notices are forwarded to, on 127.0.0.1', '4242')
+  .option('--wait <seconds>', 'how long to wait for a notice or a change', '60')
+  .action(async (file: string, options: CheckGatewayOptions) =>
+    (await import('./check-gateway')).checkGatewayCommand(file, options),
+  );
 
 program
   .command('move')

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { App } from '../app';
-import { catchUpWithGateway } from '../services/payments/settle';
+import { catchUpWithGateway } from '../services/payments/waiting';
 import { forEachAccount, type Job } from './job';
 
 export const paymentJobs: Job[] = [

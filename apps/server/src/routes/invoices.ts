@@ -2,7 +2,7 @@ import type { invoiceRoutes } from '@direct-sales/contract';
 import { listInvoices, loadInvoice } from '../services/invoices/invoice-rows';
 import { createInvoice, sendInvoice, updateInvoice, voidInvoice } from '../services/invoices/invoices';
 import { loadOrder } from '../services/orders/order-rows';
-import { sendRefunds } from '../services/payments/settle';
+import { sendRefunds } from '../services/payments/refunds';
 import type { Handlers } from './handler';
 
 export const invoiceHandlers: Handlers<typeof invoiceRoutes> = {

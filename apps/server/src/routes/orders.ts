@@ -5,7 +5,7 @@ import { listFulfillmentQueue, listOrders, orderProgress } from '../services/ord
 import { placeOrder, reopenOrder, writeOffOrder } from '../services/orders/on-account';
 import { recordSale } from '../services/orders/sales';
 import { coverShortages, makeDropshipOpenOrder, splitOffDropship } from '../services/orders/ways-out';
-import { sendRefunds } from '../services/payments/settle';
+import { sendRefunds } from '../services/payments/refunds';
 import { loadCart } from '../services/wholesale/cart';
 import { changeCart } from '../services/wholesale/cart-changes';
 import type { Handlers } from './handler';

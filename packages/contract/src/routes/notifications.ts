@@ -12,6 +12,7 @@ const notificationSchema = z
       'orderPlaced',
       'paymentReported',
       'paymentSettled',
+      'paymentProblem',
       'stockShort',
       'rsvp',
       'creditExpiring',

@@ -70,6 +70,12 @@ export const paymentRoutes = defineRoutes({
     summary: 'Void an outside payment that was recorded by mistake, or bounced',
     response: orderSchema,
   },
+  cancelPayment: {
+    method: 'POST',
+    path: '/orders/:id/payments/:paymentId/cancel',
+    summary: 'Stop waiting for a pending payment. Money that comes for it after all is refunded',
+    response: orderSchema,
+  },
   markRefunded: {
     method: 'POST',
     path: '/orders/:id/refunds/:refundId/done',
@@ -102,7 +108,7 @@ export const paymentRoutes = defineRoutes({
     method: 'POST',
     path: '/merchant/apply',
     summary: 'Start or resume the gateway’s hosted onboarding',
-    response: z.object({ url: z.string() }),
+    response: z.object({ url: z.string(), inBrowser: z.boolean().describe('It will not open in a web view') }),
   },
   getMerchant: { method: 'GET', path: '/merchant/status', summary: 'Her merchant account', response: merchantSchema },
 });

@@ -1,6 +1,6 @@
 import { sumOf } from '../money';
 import { keptOf } from './lines';
-import type { Order, Payment } from './model';
+import type { Order, Payment, Refund } from './model';
 
 /* An order's money, worked out from its lines, payments and refunds, so that it is right in the middle of a change. */
 
@@ -12,9 +12,14 @@ export function pendingOf(order: Pick<Order, 'payments'>): number {
   return paymentsOf(order, 'pending');
 }
 
+/** An order's refunds, less those of late money, which never paid for it. */
+export function ownRefunds({ payments, refunds }: Pick<Order, 'payments' | 'refunds'>): Refund[] {
+  return refunds.filter(({ paymentId }) => !payments.some(({ id, status }) => id === paymentId && status === 'late'));
+}
+
 /** What was paid and not given back. It is negative where she refunded a payment that then bounced. */
 export function keptCents(order: Pick<Order, 'payments' | 'refunds'>): number {
-  return paymentsOf(order, 'succeeded') - sumOf(order.refunds, (refund) => refund.amountCents);
+  return paymentsOf(order, 'succeeded') - sumOf(ownRefunds(order), (refund) => refund.amountCents);
 }
 
 /** What returns have taken off the total. */

@@ -79,6 +79,9 @@ const orderLineSchema = z
   .meta({ id: 'OrderLine' });
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
+const disputeSchema = z.object({ status: z.enum(['open', 'won', 'lost']), amountCents: z.int() });
+export type Dispute = z.infer<typeof disputeSchema>;
+
 export const paymentSchema = z
   .object({
     id: z.string(),
@@ -86,7 +89,12 @@ export const paymentSchema = z
     method: paymentMethodSchema,
     label: z.string().nullable().describe('Venmo, Visa 4242, a check number'),
     amountCents: z.int(),
-    status: z.enum(['pending', 'succeeded', 'failed', 'voided']),
+    status: z
+      .enum(['pending', 'succeeded', 'failed', 'voided', 'late'])
+      .describe('`late` money came after the payment had failed. It pays for nothing, and is refunded'),
+    nextStepUrl: z.string().optional().describe('While pending: where the customer must confirm it'),
+    stopped: z.boolean().optional().describe('It failed because it was cancelled or ran out of time'),
+    dispute: disputeSchema.optional(),
     viaGateway: z.boolean(),
     providerRef: z.string().nullable(),
     failure: z.string().nullable(),
@@ -95,6 +103,13 @@ export const paymentSchema = z
   })
   .meta({ id: 'Payment' });
 export type Payment = z.infer<typeof paymentSchema>;
+
+const refundOutcomeSchema = z.object({
+  status: z.enum(['pending', 'succeeded', 'failed']),
+  providerRef: z.string().nullable(),
+  failure: z.string().optional().describe('Why it failed, in words fit to show'),
+});
+export type RefundOutcome = z.infer<typeof refundOutcomeSchema>;
 
 const refundSchema = z.object({
   id: z.string(),
@@ -105,6 +120,14 @@ const refundSchema = z.object({
     .object({ method: outsideMethodSchema, label: z.string().nullable() })
     .optional()
     .describe('How she handed it back, where that is not simply the tender of its payment'),
+  gateway: refundOutcomeSchema
+    .extend({ status: z.enum([...refundOutcomeSchema.shape.status.options, 'unanswered']) })
+    .optional()
+    .describe('The card processor’s latest word on it'),
+  unasked: z
+    .enum(['dispute', 'twice'])
+    .optional()
+    .describe('Money that the bank took back, or a card refund that went through after she had paid it herself'),
   at: z.iso.datetime(),
 });
 export type Refund = z.infer<typeof refundSchema>;

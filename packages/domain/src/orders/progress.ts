@@ -1,5 +1,5 @@
 import { sumOf } from '../money';
-import { returnedOf, unpaidOf } from './balance';
+import { ownRefunds, returnedOf, unpaidOf } from './balance';
 import { dueQty } from './lines';
 import type { Order, OrderLine, OrderStatus, Payment } from './model';
 
@@ -103,7 +103,7 @@ export function withProgress(order: Order, now: string): Order {
     lines: order.lines.map((line) => ({ ...line, delivered: line.deliveredQty > 0 && dueQty(line) === 0 })),
     paidCents: sumOf(succeeded, (payment) => payment.amountCents),
     pendingCents: sumOf(withStatus('pending'), (payment) => payment.amountCents),
-    refundedCents: sumOf(order.refunds, (refund) => refund.amountCents),
+    refundedCents: sumOf(ownRefunds(order), (refund) => refund.amountCents),
     returnedCents: returnedOf(order),
     writtenOffCents: writtenOffAt === null ? 0 : unpaidCents,
     balanceCents: writtenOffAt === null ? unpaidCents : 0,

@@ -1,6 +1,6 @@
 import { Conflict } from '../errors';
 import { formatMoney, sumOf } from '../money';
-import { unpaidOf } from './balance';
+import { ownRefunds, unpaidOf } from './balance';
 import type { Order, Payment, Refund } from './model';
 import { actionObstacle } from './states';
 import { withPayment } from './tenders';
@@ -22,7 +22,9 @@ function lessRefundsDue(order: Order): Order {
   const turnOf = ({ paymentId }: Refund): number => Number(!voided.has(paymentId));
   const cuts = new Map<Refund, number>();
   let left = unpaidOf(order);
-  for (const refund of order.refunds.filter(({ status }) => status === 'due').sort((a, b) => turnOf(a) - turnOf(b))) {
+  for (const refund of ownRefunds(order)
+    .filter(({ status }) => status === 'due')
+    .sort((a, b) => turnOf(a) - turnOf(b))) {
     const cut = Math.min(left, refund.amountCents);
     cuts.set(refund, cut);
     left -= cut;
@@ -45,7 +47,7 @@ export function refundExcess(order: Order, { at, newId }: Stamp, givenAs?: Refun
   const refunds = [...order.refunds];
   for (const payment of [...order.payments].sort((a, b) => turnOf(a) - turnOf(b))) {
     const amountCents = Math.min(left, refundableOf(order, payment));
-    if (amountCents === 0) continue;
+    if (amountCents <= 0) continue;
     const status = givenAs ? 'succeeded' : payment.viaGateway ? 'pending' : 'due';
     refunds.push({ id: newId(), paymentId: payment.id, amountCents, status, at, ...(givenAs && { givenAs }) });
     left -= amountCents;
@@ -62,6 +64,7 @@ export function refundTender(order: Pick<Order, 'payments'>, refund: Refund): Pi
 
 /** Whether it is hers to hand back, and so hers to tick off and to untick. */
 export function isRefundByHand(order: Pick<Order, 'payments'>, refund: Refund): boolean {
+  if (refund.gateway?.status === 'failed' || refund.gateway?.status === 'unanswered') return true;
   return Boolean(refund.givenAs) || order.payments.some(({ id, viaGateway }) => id === refund.paymentId && !viaGateway);
 }
 

@@ -30,6 +30,19 @@ export function describeTender({ method, label }: { method: PaymentMethod; label
   return method === 'other' ? label : `${METHOD_LABELS[method]} (${label})`;
 }
 
+const PAYMENT_FATES: Record<Payment['status'], string> = {
+  pending: 'pending',
+  succeeded: 'paid',
+  failed: 'declined',
+  voided: 'voided',
+  late: 'came too late',
+};
+
+/** What became of a payment, as it follows its tender and amount: `paid`, `declined`. */
+export function fateOf({ status, stopped }: Payment): string {
+  return status === 'failed' && stopped ? 'cancelled' : PAYMENT_FATES[status];
+}
+
 export function isOutside(method: PaymentMethod): method is OutsideMethod {
   return outsideMethodSchema.options.some((each) => each === method);
 }

@@ -18,6 +18,7 @@ export const NOTIFICATION_KINDS: Record<Notification['kind'], Kind> = {
   orderPlaced: { about: 'order', icon: 'cart', tone: 'info' },
   paymentReported: { about: 'order', icon: 'cash-check', tone: 'success' },
   paymentSettled: { about: 'order', icon: 'credit-card', tone: 'info' },
+  paymentProblem: { about: 'order', icon: 'credit-card-remove', tone: 'danger' },
   stockShort: { about: 'order', icon: 'alert', tone: 'warning' },
   rsvp: { about: 'party', icon: 'party-popper', tone: 'info' },
   creditExpiring: { about: 'credit', icon: 'timer-sand', tone: 'warning' },

@@ -7,6 +7,7 @@ import type { InvoiceTables } from './invoices';
 import type { ChangeTables } from './changes';
 import type { RequestTables } from './requests';
 import type { ChatTables } from './chat';
+import type { SandboxTables } from './sandbox';
 import type { FileTables } from './files';
 import type { OperationTables } from './operations';
 
@@ -20,5 +21,6 @@ export type Tables = AccountTables &
   ChangeTables &
   RequestTables &
   ChatTables &
+  SandboxTables &
   FileTables &
   OperationTables;

@@ -45,16 +45,6 @@ export interface PaymentRow extends Pick<Payment, 'id' | 'orderId' | 'method' | 
   at: number;
 }
 
-export interface SandboxTransferRow {
-  accountId: string;
-  id: string;
-  kind: 'charge' | 'refund';
-  payee: 'consultant' | 'company';
-  amountCents: number;
-  status: 'pending' | 'succeeded' | 'failed';
-  cardToken: string | null;
-}
-
 export interface OrderTables {
   contacts: ContactRow;
   coupons: CouponRow;
@@ -67,5 +57,4 @@ export interface OrderTables {
   /** The sales ledger: what each payment in full, return and cancellation added or took away. */
   sales: SaleFigures & { accountId: string; at: number; id: string; orderId: string; partyId: string | null };
   savedCards: SavedCard & { accountId: string };
-  sandboxTransfers: SandboxTransferRow;
 }

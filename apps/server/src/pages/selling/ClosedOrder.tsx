@@ -11,9 +11,11 @@ export function Refunds({ books, order }: OrderVisit): JSX.Element {
   };
   return (
     <>
-      {order.refunds.map(({ amountCents, status }) => (
+      {order.refunds.map(({ amountCents, status, unasked }) => (
         <p class="card">
-          A refund of {formatMoney(amountCents)} {fates[status]}.
+          {unasked === 'dispute'
+            ? `Your bank took back ${formatMoney(amountCents)} in a dispute.`
+            : `A refund of ${formatMoney(amountCents)} ${fates[status]}.`}
         </p>
       ))}
     </>
@@ -35,7 +37,7 @@ export function ClosedOrder({ books, order, stage }: OrderVisit): JSX.Element {
     <>
       {stage === 'paid' && <p class="card success">This {noun} is paid. Thank you!</p>}
       {stage === 'unsent' && <p class="card">This invoice is a draft. You can pay it once {seller} sends it.</p>}
-      {stage === 'pending' && (
+      {stage === 'pending' && !order.payments.some(({ nextStepUrl }) => nextStepUrl) && (
         <p class="card">Your payment is being processed, so do not pay again. Reload this page to see the outcome.</p>
       )}
       <OrderSummary order={order} />

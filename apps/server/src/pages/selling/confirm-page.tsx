@@ -76,10 +76,11 @@ export const confirmPage: PublicPage = {
       visit,
       async () => {
         const payment = { ...confirmationSchema.parse(visit.form), method, amountCents: amountOf(visit, seen) };
-        await payOnline(seen.books, seen.order.id, payment).catch((error: unknown) => {
+        const returnUrl = outcome.redirect;
+        const result = await payOnline(seen.books, seen.order.id, { ...payment, returnUrl }).catch((error: unknown) => {
           if (!(error instanceof AlreadyTried)) throw error;
         });
-        return outcome;
+        return { redirect: result?.payment.nextStepUrl ?? returnUrl };
       },
       (_form, message) => showConfirmation(visit, message),
     );

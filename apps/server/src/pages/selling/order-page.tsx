@@ -7,6 +7,7 @@ import { loadInvoiceRow } from '../../services/invoices/standing';
 import { enterDetails } from '../../services/links/checkout';
 import { urlOfOrderPage } from '../../services/links/order-page';
 import { loadOrder } from '../../services/orders/order-rows';
+import { cancelPayment } from '../../services/payments/waiting';
 import { dropReports, reportPayment } from '../../services/requests/reports';
 import type { FormState } from '../Field';
 import { Layout } from '../Layout';
@@ -16,6 +17,7 @@ import { ClosedOrder, Refunds } from './ClosedOrder';
 import { amountOf, DueOrder } from './DueOrder';
 import { isOpen, visitOrder, type OrderVisit } from './order-visit';
 import { OrderSummary, Problem, Shortages, showClosing } from './parts';
+import { PaymentToConfirm, paymentToConfirm } from './PaymentToConfirm';
 import { OTHER_WAY } from './WaysToPay';
 
 const script = readPublicFile('copy.js');
@@ -55,6 +57,7 @@ async function showOrder(visit: Visit, typed?: FormState, message?: string): Pro
       <Problem
         message={open && last?.status === 'failed' && `${last.failure ?? 'The payment failed.'} You were not charged.`}
       />
+      <PaymentToConfirm {...seen} />
       {stage === 'ordering' && <Ordering {...seen} form={form} />}
       {stage === 'due' && <DueOrder {...seen} form={form} amount={amountOf(visit, seen)} />}
       {!open && <ClosedOrder {...seen} />}
@@ -97,7 +100,9 @@ export const orderPage: PublicPage = {
   get: (visit) => showOrder(visit),
   async post(visit) {
     const seen = await visitOrder(visit);
-    if (!isOpen(seen)) return { redirect: urlOfOrderPage(seen.books, seen.page) };
+    const waiting = paymentToConfirm(seen);
+    if (waiting && visit.form.cancel === waiting.id) await cancelPayment(seen.books, seen.order.id, waiting.id);
+    if (visit.form.cancel || !isOpen(seen)) return { redirect: urlOfOrderPage(seen.books, seen.page) };
     return tryForm(
       visit,
       () => takeForm(visit, seen),

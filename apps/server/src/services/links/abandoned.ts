@@ -9,7 +9,8 @@ const PATIENCE = 7 * DAY;
 
 /** Of an order whose customer never placed it on its page. Invoices and chat carts are hers, and stay. */
 function isUnfinished(order: Order): boolean {
-  const declined = order.payments.length > 0 && order.payments.every(({ status }) => status === 'failed');
+  const declined =
+    order.payments.length > 0 && order.payments.every(({ status }) => status === 'failed' || status === 'late');
   return (order.status === 'draft' || declined) && !order.invoiceId && !order.conversationId && !isHolding(order);
 }
 

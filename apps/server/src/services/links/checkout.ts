@@ -7,6 +7,7 @@ import { loadOrder } from '../orders/order-rows';
 import { saveOrder } from '../orders/save-order';
 import { withShortUnitsOpen } from '../orders/ways-out';
 import { assertTotalIs, payOrder } from '../payments/paying';
+import type { PaymentResult } from '../payments/settle';
 import { announceRequest, enlistRequest } from '../requests/enlist';
 import { checkoutTerms, type CheckoutTerms, type OnlineMethod } from './checkout-terms';
 import { closingOfCheckout, isAgreed } from './closing';
@@ -33,6 +34,7 @@ interface OnlinePayment extends Seen {
   amountCents: number;
   /** How many payments the order had when she saw it, so that a form that is sent twice pays once. */
   earlierPayments: number;
+  returnUrl: string;
 }
 
 export class AlreadyTried extends Conflict {
@@ -89,9 +91,9 @@ export async function enterDetails(tx: Transaction, orderId: string, details: Ch
   await announceRequest(tx, order);
 }
 
-export async function payOnline(books: Books, orderId: string, payment: OnlinePayment): Promise<void> {
-  const { method, cardToken, amountCents, totalCents } = payment;
-  await payOrder(books, orderId, { method, cardToken, amountCents, expectedTotalCents: totalCents }, (record) =>
+export function payOnline(books: Books, orderId: string, payment: OnlinePayment): Promise<PaymentResult> {
+  const { method, cardToken, amountCents, totalCents: expectedTotalCents, returnUrl } = payment;
+  return payOrder(books, orderId, { method, cardToken, amountCents, expectedTotalCents, returnUrl }, (record) =>
     books.transact(async (tx) => {
       if ((await loadOrder(tx, orderId)).payments.length !== payment.earlierPayments) throw new AlreadyTried();
       const [order, , terms] = await openCheckout(tx, orderId);

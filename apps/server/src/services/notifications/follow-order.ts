@@ -1,5 +1,6 @@
 import {
   describeTender,
+  fateOf,
   formatMoney,
   isLive,
   isRequest,
@@ -25,8 +26,8 @@ function newsOf(before: Order, after: Order): Payment | undefined {
 function describeNews(order: Order, payment: Payment): string {
   const tender = `${describeTender(payment)} ${formatMoney(payment.amountCents)}`;
   const about = `${paymentNoteOf(order)}${order.contactName ? ` for ${order.contactName}` : ''}`;
-  if (payment.status === 'failed') return `${about}: ${tender} declined.`;
-  if (payment.status === 'pending') return `${about}: ${tender} pending.`;
+  if (payment.status === 'late') return `${about}: ${tender} came after it was given up, so it goes back as a refund.`;
+  if (payment.status !== 'succeeded') return `${about}: ${tender} ${fateOf(payment)}.`;
   if (order.status === 'cancelled') return `${about} was cancelled, so ${tender} goes back as a refund.`;
   return `${about}: ${tender} paid${order.balanceCents > 0 ? `, ${formatMoney(order.balanceCents)} to go` : ''}.`;
 }
@@ -34,7 +35,9 @@ function describeNews(order: Order, payment: Payment): string {
 async function tellOfPayment(tx: Transaction, before: Order, after: Order, payment: Payment): Promise<void> {
   const page = payment.viaGateway ? await findOrderPage(tx, 'orderId', after.id) : undefined;
   const byCustomer = page?.paymentId === payment.id;
-  const late = before.payments.some(({ id, providerRef }) => id === payment.id && providerRef !== null);
+  const late =
+    payment.status === 'late' ||
+    before.payments.some(({ id, providerRef }) => id === payment.id && providerRef !== null);
   const knows = !byCustomer && !late;
 
   if (after.invoiceId && after.paidAt !== null && before.paidAt === null) {

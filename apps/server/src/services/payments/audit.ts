@@ -13,13 +13,22 @@ export const auditMoney: Audit = (books, compare) => {
       const { id, totalCents, paidCents, pendingCents, refundedCents } = order;
       const name = `Order #${order.number}`;
       const figures = ledgerFigures(order);
-      orders.set(id, { name, paidCents, pendingCents, refundedCents });
+      const lateCents = sumOf(order.payments, ({ status, amountCents }) => (status === 'late' ? amountCents : 0));
+      const outCents = sumOf(order.refunds, (refund) => refund.amountCents);
+      orders.set(id, { name, paidCents: paidCents + lateCents, pendingCents, refundedCents: outCents });
       for (const figure of FIGURES) totals.add(figure, figures[figure]);
 
       const partsCents = sumOf(order.lines, (line) => line.netCents) + order.taxCents + order.shippingCents;
       compare(`${name}: the total`, totalCents, partsCents);
       const keptCents = paidCents - refundedCents;
-      if (order.status === 'cancelled') return compare(`${name}: refunded on cancelling`, refundedCents, paidCents);
+      if (order.status === 'cancelled') {
+        const unaskedCents = sumOf(order.refunds, ({ unasked, amountCents }) => (unasked ? amountCents : 0));
+        return compare(
+          `${name}: refunded on cancelling`,
+          refundedCents,
+          paidCents + Math.min(unaskedCents, Math.max(0, -keptCents)),
+        );
+      }
       const lacksCents = totalCents - order.returnedCents - keptCents;
       compare(`${name}: the balance`, order.balanceCents + order.writtenOffCents, lacksCents);
       compare(`${name}: paid beyond the total`, Math.max(0, pendingCents - lacksCents), 0);

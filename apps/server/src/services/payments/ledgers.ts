@@ -8,7 +8,9 @@ function ledgerRows(order: Order): Omit<PaymentRow, 'accountId'>[] {
   const ofOrder = { orderId: order.id, orderKind: order.kind, partyId: order.partyId };
   const payments = order.payments.map(({ id, method, label, amountCents, status, at }) => ({
     ...ofOrder,
-    ...{ id, kind: 'payment' as const, method, label, amountCents, status, at: Date.parse(at) },
+    ...{ id, kind: 'payment' as const, method, label, amountCents, at: Date.parse(at) },
+    // Late money pays for nothing, but it did come in, as its refund goes out.
+    status: status === 'late' ? 'succeeded' : status,
   }));
   const refunds = order.refunds.map((refund) => ({
     ...{ ...ofOrder, id: refund.id, kind: 'refund' as const, ...refundTender(order, refund) },

@@ -1,27 +1,20 @@
 import type { PaymentInput } from '@direct-sales/contract';
 import { addPayment, assertAction, Conflict, describeTender, formatMoney, InvalidInput } from '@direct-sales/domain';
-import {
-  isRefundByHand,
-  refundExcess,
-  sumOf,
-  voidPayment,
-  type Order,
-  type OutsideMethod,
-  type Payment,
-  type Refund,
-} from '@direct-sales/domain';
+import { voidPayment, withProgress, type Order, type Payment } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
-import { found } from '../../errors';
 import type { ChargeRequest } from '../../gateways/gateway';
 import { newId } from '../../ids';
-import { describeError } from '../../log';
 import { iso, MINUTE } from '../../time';
 import { loadOrder } from '../orders/order-rows';
 import { priceOrder } from '../orders/pricing';
-import { saveOrder, stampOf } from '../orders/save-order';
+import { saveOrder } from '../orders/save-order';
 import { cardHolderOf, describeCard, loadCardFor } from './cards';
-import { gatewayAccount, merchantOf, requireGateway } from './merchant';
-import { finishRefund, paymentOf, savePayment, sendRefunds, settlePayment, type PaymentResult } from './settle';
+import { askGateway, merchantOf, PAYMENT_DONE_PATH, requireGateway } from './merchant';
+import { sendRefunds } from './refunds';
+import { paymentOf, savePayment, settlePayment, type PaymentResult } from './settle';
+
+/** `returnUrl` is where the customer goes after confirming it, if she pays on a page of her own. */
+type Tender = PaymentInput & { returnUrl?: string };
 
 type Commit = (work: (tx: Transaction) => Promise<PaymentResult>) => Promise<PaymentResult>;
 
@@ -60,7 +53,7 @@ export function newPayment(
 async function recordPayment(
   tx: Transaction,
   orderId: string,
-  input: PaymentInput,
+  input: Tender,
 ): Promise<{ result: PaymentResult; charge: ChargeRequest | null }> {
   const { method, amountCents, cardToken } = input;
   const before = await loadOrder(tx, orderId);
@@ -103,6 +96,7 @@ async function recordPayment(
     cardToken,
     cardRef,
     saveCard,
+    returnUrl: input.returnUrl ?? tx.origin + PAYMENT_DONE_PATH,
   } as const;
   return { result, charge: viaGateway ? charge : null };
 }
@@ -114,7 +108,7 @@ async function recordPayment(
 export async function payOrder(
   books: Books,
   orderId: string,
-  input: PaymentInput,
+  input: Tender,
   commit: Commit = (work) => books.transact(work),
 ): Promise<PaymentResult> {
   let charge = null as ChargeRequest | null;
@@ -123,11 +117,10 @@ export async function payOrder(
     charge = outcome.charge;
     return outcome.result;
   });
-  if (!charge) return recorded;
+  const request = charge;
+  if (!request) return recorded;
 
-  const outcome = await requireGateway(books)
-    .charge(gatewayAccount(books), charge)
-    .catch((error: unknown) => void books.app.log.warn('The gateway did not answer a charge', describeError(error)));
+  const outcome = await askGateway(books, 'a charge', (gateway, account) => gateway.charge(account, request));
   if (!outcome) return recorded;
   const { payment, order } = await books.transact((tx) => settlePayment(tx, orderId, recorded.payment.id, outcome));
   return { payment, order: await sendRefunds(books, order) };
@@ -137,7 +130,7 @@ export async function voidOrderPayment(tx: Transaction, orderId: string, payment
   const before = await loadOrder(tx, orderId);
   const payment = paymentOf(before, paymentId);
   const order = voidPayment(before, payment);
-  const withdrawnCents = before.refundedCents - sumOf(order.refunds, (refund) => refund.amountCents);
+  const withdrawnCents = before.refundedCents - withProgress(order, iso(tx.now)).refundedCents;
   const withdrawn = withdrawnCents > 0 ? `; a refund of ${formatMoney(withdrawnCents)} is no longer due` : '';
   return saveOrder(
     tx,
@@ -145,33 +138,4 @@ export async function voidOrderPayment(tx: Transaction, orderId: string, payment
     order,
     `${describeTender(payment)} ${formatMoney(payment.amountCents)} voided${withdrawn}`,
   );
-}
-
-function refundOf(order: Order, refundId: string): Refund {
-  return found(
-    order.refunds.find(({ id }) => id === refundId),
-    'refund',
-  );
-}
-
-export async function markRefunded(
-  tx: Transaction,
-  orderId: string,
-  refundId: string,
-  { method, label = null }: { method?: OutsideMethod; label?: string | null } = {},
-): Promise<Order> {
-  const before = await loadOrder(tx, orderId);
-  const refund = refundOf(before, refundId);
-  if (refund.status === 'pending') throw new Conflict('refundWithGateway', 'The gateway is sending this refund.');
-  return finishRefund(tx, before, method ? { ...refund, givenAs: { method, label } } : refund);
-}
-
-export async function markRefundDue(tx: Transaction, orderId: string, refundId: string): Promise<Order> {
-  const before = await loadOrder(tx, orderId);
-  const refund = refundOf(before, refundId);
-  if (!isRefundByHand(before, refund)) throw new Conflict('refundWithGateway', 'This refund went back to the card.');
-  if (refund.status === 'due') return before;
-  const refunds = before.refunds.map((each): Refund => (each === refund ? { ...each, status: 'due' } : each));
-  const order = refundExcess({ ...before, refunds }, stampOf(tx));
-  return saveOrder(tx, before, order, `The refund of ${formatMoney(refund.amountCents)} was not handed back after all`);
 }

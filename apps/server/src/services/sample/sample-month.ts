@@ -10,7 +10,7 @@ import { returnOrder } from '../orders/after-sale';
 import { addGuest } from '../parties/guests';
 import { createParty } from '../parties/parties';
 import { completeParty } from '../parties/stages';
-import { sendRefunds } from '../payments/settle';
+import { sendRefunds } from '../payments/refunds';
 import { adjust } from '../stock/moves';
 import { changeCart, checkOut } from '../wholesale/cart-changes';
 import { receiveOrder } from '../wholesale/receiving';

@@ -13,6 +13,10 @@ export const paymentSamples: Samples = {
     const { id, payments } = await paid(shop);
     return { params: { id, paymentId: payments[0]!.id } };
   },
+  async cancelPayment(shop) {
+    const { id, payments } = await shop.pay(await draft(shop), { cardToken: 'test_confirm' });
+    return { params: { id, paymentId: payments[0]!.id } };
+  },
   async markRefunded(shop) {
     const { id, refunds } = await shop.call('cancelOrder', byId(await paid(shop)));
     return { params: { id, refundId: refunds[0]!.id }, body: { method: 'other', label: 'Venmo' } };

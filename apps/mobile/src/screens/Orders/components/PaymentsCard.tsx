@@ -17,6 +17,7 @@ const PAYMENT_BADGES: Record<Payment['status'], BadgeProps[]> = {
   succeeded: [],
   pending: [{ label: 'Pending', tone: 'warning' }],
   failed: [{ label: 'Declined', tone: 'danger' }],
+  late: [{ label: 'Came too late', tone: 'warning' }],
   voided: [{ label: 'Voided' }],
 };
 

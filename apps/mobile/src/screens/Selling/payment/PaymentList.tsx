@@ -6,6 +6,7 @@ const OUTCOMES: Record<Payment['status'], { word: string; tone: Tone; icon: Icon
   succeeded: { word: 'Paid', tone: 'success', icon: 'check-circle' },
   pending: { word: 'Pending', tone: 'warning', icon: 'clock-outline' },
   failed: { word: 'Declined', tone: 'danger', icon: 'close-circle' },
+  late: { word: 'Came too late', tone: 'warning', icon: 'cash-refund' },
   voided: { word: 'Voided', tone: 'neutral', icon: 'cancel' },
 };
 

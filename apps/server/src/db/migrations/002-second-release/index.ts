@@ -4,6 +4,7 @@ import { upgradeDocuments } from './documents';
 import { upgradeMessages } from './messages';
 import { upgradeOrderTerms } from './order-terms';
 import { upgradeOrderTables } from './orders';
+import { extendSandbox } from './sandbox';
 import { createSignInTables } from './sign-in';
 import { upgradeStorage } from './storage';
 import { upgradePeople } from './people';
@@ -17,6 +18,7 @@ export async function secondRelease(schema: SchemaBuilder): Promise<void> {
   await upgradeDocuments(schema);
   await upgradeOrderTerms(schema);
   await upgradeOrderTables(schema);
+  await extendSandbox(schema);
   await upgradePeople(schema);
   await createChangeLog(schema);
   await upgradeMessages(schema);
