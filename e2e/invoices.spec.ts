@@ -1,6 +1,7 @@
 import { dayOf } from '@direct-sales/domain';
 import { expect, expectAccessible, shown } from './support';
 import { Consultant } from './support/consultant';
+import { handedOn } from './support/other-apps';
 import { startServer, startServerAt } from './support/server';
 import { approveMerchant } from './support/selling';
 import { expectGoodPage, test } from './support/shopping';
@@ -93,7 +94,7 @@ test('check 7: an invoice due yesterday turns overdue when the job runs, and she
   await expectGoodPage(customer, 'This invoice is void');
 });
 
-test('she finds a sent invoice in Ready to send, and takes cash for it', async ({ page, consultant, taps }) => {
+test('she texts an invoice to a corrected number, and takes cash for it', async ({ page, consultant, taps }) => {
   const { api, session } = consultant;
   const { id: contactId } = await api.call('createContact', { body: { name: 'Maya Chen', phone: '202 555 0143' } });
   const lines = [{ productId: await stockProduct(api, 'Rose soap', { qty: 5 }), qty: 2 }];
@@ -101,9 +102,12 @@ test('she finds a sent invoice in Ready to send, and takes cash for it', async (
   const { id } = await api.call('createInvoice', { body: { contactId, lines, dueDate } });
   await consultant.open(`invoices/${id}`);
   await taps.on('Send invoice');
-  await taps.on('Send it now');
-  await expect(shown(page, 'Invoice #1 from Dana Reyes')).toBeVisible();
-  await taps.on('Back');
+  await expect(shown(page, 'Waiting in Ready to send')).toBeVisible();
+  await api.call('updateContact', { params: { id: contactId }, body: { phone: '202 555 0199' } });
+  expect(await handedOn(page, taps, 'Text: Maya Chen')).toMatch(/^sms:2025550199.*invoice #1 for \$40\.00/s);
+  await page.reload();
+  await taps.on('I sent it');
+  await expect(shown(page, /^You sent it to Maya Chen/)).toBeVisible();
   await taps.on('Take payment');
   await taps.on(/^Cash/);
   await taps.on('Record payment');

@@ -26,7 +26,7 @@ test('check 9: a link opened twice in one browser and once in another has 3 clic
   await field(page, 'Title').fill('Spring soap');
   await expectAccessible(page);
   await taps.on('Create link');
-  await expect(shown(page, 'opens only on the computer that runs your server')).toBeVisible();
+  await expect(shown(page, 'opens only on the computer that keeps your books')).toBeVisible();
   await taps.on('Copy link');
   await expect(shown(page, 'Copied')).toBeVisible();
   await expectAccessible(page);
@@ -89,8 +89,8 @@ test('with no gateway, a featured product is ordered and her instructions show',
   await api.call('updateSalesPage', { body: { featuredProductIds: [productId] } });
   const customer = await newCustomer();
   await customer.goto(`/buy/${session.user.slug}/${productId}`);
-  await customer.getByLabel('Quantity').fill('6');
-  await customer.getByRole('button', { name: 'Update quantity' }).click();
+  await customer.getByLabel('Rose soap').fill('6');
+  await customer.getByRole('button', { name: 'Update total' }).click();
   await expect(customer.getByText('only 5 of 6 in stock')).toBeVisible();
   await giveDetails(customer);
   await customer.getByLabel('E-mail', { exact: true }).clear();
@@ -100,6 +100,6 @@ test('with no gateway, a featured product is ordered and her instructions show',
   await customer.getByRole('button', { name: 'Place order' }).click();
   await expectGoodPage(customer, 'Cash or check on delivery.');
   expect((await api.call('listNotifications')).items).toMatchObject([
-    { kind: 'orderPlaced', text: 'Maya Chen placed order #1 for $120.00, not paid yet.' },
+    { kind: 'orderPlaced', text: 'Maya Chen requested order #1 for $120.00.' },
   ]);
 });

@@ -69,6 +69,8 @@ export const STOPS = {
   links: { screen: 'Links', at: 'links' },
   link: { screen: 'LinkDetail', at: ({ link }) => `links/${link}` },
   'link-editor': { screen: 'LinkEditor', at: 'link-editor' },
+  requests: { screen: 'Requests', at: 'requests' },
+  'ways-to-be-paid': { screen: 'WaysToPay', at: 'ways-to-be-paid' },
   'ready-to-send': { screen: 'ReadyToSend', at: 'ready-to-send' },
 
   takings: { screen: 'Takings', at: 'takings' },

@@ -1,5 +1,7 @@
 export type LinksParams = {
   Links: undefined;
+  Requests: undefined;
+  WaysToPay: undefined;
   LinkDetail: { linkId: string };
   LinkEditor: { linkId?: string; partyId?: string } | undefined;
 };

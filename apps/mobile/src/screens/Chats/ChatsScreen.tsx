@@ -12,6 +12,8 @@ const FILTERS = [
   { value: 'unread', label: 'Unread' },
 ] as const;
 
+const BLOCKED = { label: 'Blocked', tone: 'danger' } as const;
+
 export function ChatsScreen({ navigation, route }: ScreenProps<'Chats'>): ReactElement {
   const offline = useIsOffline();
   const dispatch = useAppDispatch();
@@ -60,7 +62,7 @@ export function ChatsScreen({ navigation, route }: ScreenProps<'Chats'>): ReactE
             iconTone={conversation.unread > 0 ? 'accent' : 'neutral'}
             title={conversation.visitorName}
             subtitle={conversation.lastText ?? 'No messages yet'}
-            badges={[{ label: conversation.partyTitle ?? 'Sales page' }]}
+            badges={[{ label: conversation.partyTitle ?? 'Sales page' }, ...(conversation.blocked ? [BLOCKED] : [])]}
             figure={conversation.unread > 0 ? `${conversation.unread} unread` : undefined}
             figureTone="accent"
             caption={dates.time(conversation.lastMessageAt)}

@@ -1,6 +1,6 @@
 import { MAX_MESSAGE_LENGTH, type Conversation } from '@direct-sales/contract';
 import { formatMoney } from '@direct-sales/domain';
-import { SegmentedFilter, TextField } from '@direct-sales/ui-kit';
+import { Notice, SegmentedFilter, TextField } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { ContactPicker, Loaded, Screen, useLeaveGuard } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -11,6 +11,7 @@ import { CartPanel, CartPanelFooter } from './components/CartPanel';
 import { ConnectionNotice } from './components/ConnectionNotice';
 import { MessageList } from './components/MessageList';
 import { useLiveCart } from './use-live-cart';
+import { useModeration } from './use-moderation';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
   const conversation = useRead('getConversation', { params: { id: route.params.conversationId } });
@@ -26,6 +27,7 @@ function OpenConversation({ conversation }: { conversation: Conversation }): Rea
   const navigation = useAppNavigation();
   const cart = useLiveCart(conversation);
   const update = useWrite('updateConversation');
+  const { toggle, remove } = useModeration(conversation);
   const [panel, setPanel] = useState<'messages' | 'cart'>('messages');
   const [typed, setTyped] = useState('');
   const [linking, setLinking] = useState(false);
@@ -73,6 +75,8 @@ function OpenConversation({ conversation }: { conversation: Conversation }): Rea
               },
             ]
           : []),
+        toggle,
+        remove,
       ]}
       notice={<ConnectionNotice />}
       toolbar={
@@ -87,7 +91,9 @@ function OpenConversation({ conversation }: { conversation: Conversation }): Rea
         />
       }
       footer={
-        panel === 'cart' ? (
+        conversation.blocked ? (
+          <Notice message="You blocked this visitor, so the chat has ended." action={toggle} />
+        ) : panel === 'cart' ? (
           <CartPanelFooter cart={cart} link={{ ...link, send: () => link.run({}, () => setPanel('messages')) }} />
         ) : (
           <TextField

@@ -8,14 +8,17 @@ import { LinesCard } from '../../components/links/LinesCard';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useRead } from '../../store';
+import { ReportedPaymentsCard } from '../Requests/components/ReportedPaymentsCard';
 import { DueDateField } from './components/DueDateField';
-import { InvoiceLink } from './components/InvoiceLink';
-import { MessageNotice } from './components/MessageNotice';
-import { useStatusBadge } from './invoice-status';
+import { InvoiceMessage } from './components/InvoiceMessage';
+import { RefundNotice } from './components/RefundNotice';
+import { badgeOf } from './invoice-status';
 import { useInvoiceActions } from './use-invoice-actions';
 
+const WHILE_MAILING = { pollMs: 3000, pollWhile: ({ messageState }: Invoice): boolean => messageState === 'mailing' };
+
 export function InvoiceDetailScreen({ route }: ScreenProps<'InvoiceDetail'>): ReactElement {
-  const invoice = useRead('getInvoice', { params: { id: route.params.invoiceId } });
+  const invoice = useRead('getInvoice', { params: { id: route.params.invoiceId } }, WHILE_MAILING);
   return (
     <Loaded read={invoice} screenTitle="Invoice">
       {(data) => <InvoiceDetail invoice={data} />}
@@ -28,7 +31,7 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
   const navigation = useAppNavigation();
   const dates = useDates();
   const { main, menu } = useInvoiceActions(invoice);
-  const { label, tone } = useStatusBadge()(invoice);
+  const { label, tone } = badgeOf(invoice);
   const unpaid = isUnpaidInvoice(status);
   const edit = () => navigation.navigate('InvoiceEditor', { invoiceId: id });
 
@@ -50,9 +53,10 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
           nextReminderOn && `Next reminder ${dates.date(nextReminderOn)}`,
         ]}
       />
-      {unpaid && <MessageNotice invoiceId={id} />}
+      <RefundNotice invoice={invoice} />
+      {unpaid && <ReportedPaymentsCard orderId={invoice.orderId} />}
+      {unpaid && <InvoiceMessage invoice={invoice} />}
       <LinesCard lines={invoice.lines} />
-      {unpaid && <InvoiceLink invoice={invoice} />}
       {(unpaid || status === 'draft') && <DueDateField invoice={invoice} />}
     </Screen>
   );

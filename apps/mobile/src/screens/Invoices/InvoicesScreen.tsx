@@ -6,7 +6,7 @@ import { PagedList, Screen, useDates } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { usePages } from '../../store';
 import { InvoiceRow } from './components/InvoiceRow';
-import { INVOICE_STATUSES, useStatusBadge } from './invoice-status';
+import { INVOICE_STATUSES } from './invoice-status';
 
 const FILTERS = [
   { value: 'all' as const, label: 'All' },
@@ -23,7 +23,6 @@ function fits({ status }: Invoice, filter: InvoiceQuery['status']): boolean {
 
 export function InvoicesScreen({ navigation, route }: ScreenProps<'Invoices'>): ReactElement {
   const dates = useDates();
-  const badgeOf = useStatusBadge();
   const status = route.params?.filter;
   const invoices = usePages(
     'listInvoices',
@@ -53,7 +52,7 @@ export function InvoicesScreen({ navigation, route }: ScreenProps<'Invoices'>): 
         pages={invoices}
         keyOf={(invoice) => invoice.id}
         sectionOf={(invoice) => dates.dayHeading(invoice.createdAt)}
-        renderItem={(invoice) => <InvoiceRow invoice={invoice} badge={badgeOf(invoice)} />}
+        renderItem={(invoice) => <InvoiceRow invoice={invoice} />}
         empty={{ ...empty, icon: 'file-document-outline', action: { ...add, label: 'Create an invoice' } }}
       />
     </Screen>

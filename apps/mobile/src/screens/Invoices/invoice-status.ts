@@ -1,14 +1,17 @@
 import type { Invoice } from '@direct-sales/contract';
 import type { InvoiceStatus } from '@direct-sales/domain';
 import type { Tone } from '@direct-sales/ui-kit';
-import { useRead } from '../../store';
 
-export interface StatusBadge {
+interface StatusBadge {
   label: string;
   tone: Tone;
 }
 
-const READY_TO_SEND: StatusBadge = { label: 'Ready to send', tone: 'warning' };
+const UNSENT: Record<Exclude<Invoice['messageState'], 'sent'>, StatusBadge> = {
+  ready: { label: 'Ready to send', tone: 'warning' },
+  mailing: { label: 'Sending', tone: 'info' },
+  none: { label: 'Not sent', tone: 'warning' },
+};
 
 export const INVOICE_STATUSES: Record<InvoiceStatus, StatusBadge> = {
   draft: { label: 'Draft', tone: 'neutral' },
@@ -18,9 +21,7 @@ export const INVOICE_STATUSES: Record<InvoiceStatus, StatusBadge> = {
   void: { label: 'Void', tone: 'neutral' },
 };
 
-/** Words an invoice's status. One whose message still waits for her does not read "Sent" (R4). */
-export function useStatusBadge(): (invoice: Invoice) => StatusBadge {
-  const waiting = useRead('listOutbox', { query: { ready: true, limit: 200 } }).data?.items;
-  return ({ id, status }) =>
-    status === 'sent' && waiting?.some(({ refId }) => refId === id) ? READY_TO_SEND : INVOICE_STATUSES[status];
+/** Words an invoice's status. It reads "Sent" only once a message about it has gone (R4). */
+export function badgeOf({ status, messageState }: Invoice): StatusBadge {
+  return status === 'sent' && messageState !== 'sent' ? UNSENT[messageState] : INVOICE_STATUSES[status];
 }

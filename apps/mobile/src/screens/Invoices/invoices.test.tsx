@@ -1,6 +1,6 @@
 import type { Invoice, OutgoingMessage } from '@direct-sales/contract';
 import { blankOrder } from '@direct-sales/domain';
-import { onePage, sampleContact } from '@direct-sales/stand-ins';
+import { onePage } from '@direct-sales/stand-ins';
 import { screen, within } from '@testing-library/react-native';
 import { press, renderScreen, wait } from '../../test/render-app';
 
@@ -13,7 +13,14 @@ const DRAFT: Invoice = {
   ...{ sentAt: null, lastReminderAt: null, nextReminderOn: null },
   ...{ url: 'https://shop.example.com/pay/secret', urlIsPublic: true, messageState: 'none' },
 };
-const SENT: Invoice = { ...DRAFT, status: 'sent', frozen: true, sentAt: AT, nextReminderOn: '2027-03-07' };
+const SENT: Invoice = {
+  ...DRAFT,
+  status: 'sent',
+  messageState: 'sent',
+  frozen: true,
+  sentAt: AT,
+  nextReminderOn: '2027-03-07',
+};
 
 const QUEUED: OutgoingMessage = {
   ...{ id: 'message', refId: 'invoice', name: 'Maya Chen', email: 'maya@example.com', phone: null },
@@ -35,7 +42,7 @@ test('a sent invoice shows as mailed only once the server has mailed it', async 
     params: { invoiceId: 'invoice' },
     answers: { getInvoice: DRAFT, listOutbox: onePage() },
   });
-  api.answer({ sendInvoice: SENT, getInvoice: SENT, getContact: sampleContact(), listOutbox: onePage(QUEUED) });
+  api.answer({ sendInvoice: SENT, getInvoice: SENT, listReportedPayments: onePage(), listOutbox: onePage(QUEUED) });
   await press('Send invoice');
   expect(await screen.findByText('Being mailed to maya@example.com.')).toBeTruthy();
   expect(screen.getByText('Next reminder Mar 7, 2027')).toBeTruthy();
@@ -47,13 +54,24 @@ test('a sent invoice shows as mailed only once the server has mailed it', async 
 
 test('R4: an invoice reads "Sent" only once its message has left, in the list and on its screen', async () => {
   const listOutbox = onePage<OutgoingMessage>({ ...QUEUED, status: 'ready' });
-  const listInvoices = onePage(SENT, { ...SENT, id: 'other', number: 8, contactName: 'Zoë Park' });
+  const waiting: Invoice = { ...SENT, messageState: 'ready' };
+  const listInvoices = onePage(waiting, { ...SENT, id: 'other', number: 8, contactName: 'Zoë Park' });
   await renderScreen('Invoices', {
-    answers: { listInvoices, listOutbox, getInvoice: SENT, getContact: sampleContact() },
+    answers: { listInvoices, listOutbox, getInvoice: waiting, listReportedPayments: onePage() },
   });
   expect(within(await screen.findByRole('button', { name: /Zoë Park/ })).getByText('Sent')).toBeTruthy();
   await press('Ready to send');
   expect(await screen.findByText('Waiting in Ready to send')).toBeTruthy();
   expect(screen.getByText('Ready to send')).toBeTruthy();
   expect(screen.queryByText('Sent')).toBeNull();
+});
+
+test('a dismissed invoice reads "Not sent", and a void one shows the refund that is due', async () => {
+  const refunds = [{ id: 'refund', paymentId: 'payment', amountCents: 1500, status: 'due' as const, at: AT }];
+  const voided: Invoice = { ...SENT, id: 'void', status: 'void', refunds };
+  const listInvoices = onePage<Invoice>({ ...SENT, messageState: 'none' }, voided);
+  await renderScreen('Invoices', { answers: { listInvoices, getInvoice: voided } });
+  expect(await screen.findByText('Not sent')).toBeTruthy();
+  await press(/Maya Chen.*Void/s);
+  expect(await screen.findByText('$15.00 is still to be refunded to Maya Chen.')).toBeTruthy();
 });

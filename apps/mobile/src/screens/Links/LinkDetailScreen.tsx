@@ -58,6 +58,7 @@ function LinkDetail({ link }: { link: Link }): ReactElement {
         tone={active ? 'success' : 'neutral'}
         lines={[
           `Cart total ${formatMoney(link.totalCents)}`,
+          link.fixed ? 'Fixed cart' : 'Customers can change quantities',
           couponCodes.length > 0 && `With ${couponCodes.join(', ')}`,
         ]}
       />

@@ -1,7 +1,7 @@
 import { linkInputSchema, type Link } from '@direct-sales/contract';
 import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { FormText, Loaded, Screen, useAppForm } from '../../components';
+import { FormSwitch, FormText, Loaded, Screen, useAppForm } from '../../components';
 import { CartFooter, cartFromLines, type CartEditor } from '../../components/cart';
 import { CartCard } from '../../components/links/CartCard';
 import { cartField, useFormCart } from '../../components/links/use-form-cart';
@@ -11,7 +11,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useRead, useWrite } from '../../store';
 import { useShowLink } from './use-show-link';
 
-const schema = linkInputSchema.pick({ title: true, partyId: true }).extend({ cart: cartField });
+const schema = linkInputSchema.pick({ title: true, partyId: true, fixed: true }).extend({ cart: cartField });
 
 export function LinkEditorScreen({ route }: ScreenProps<'LinkEditor'>): ReactElement {
   const { linkId: id, partyId } = route.params ?? {};
@@ -34,10 +34,11 @@ function LinkForm({ link, partyId = null }: { link?: Link; partyId?: string | nu
     defaultValues: {
       title: link?.title ?? '',
       partyId,
+      fixed: link?.fixed ?? false,
       cart: { ...cartFromLines(link?.cartLines ?? []), couponCodes: link?.couponCodes ?? [] },
     },
-    async onSubmit({ title, partyId }) {
-      const body = { title, partyId, cartLines: editor.input.lines, couponCodes: editor.input.couponCodes };
+    async onSubmit({ title, partyId, fixed }) {
+      const body = { title, partyId, fixed, cartLines: editor.input.lines, couponCodes: editor.input.couponCodes };
       const saved = await (link ? update.send({ params: { id: link.id }, body }) : create.send({ body }));
       show(saved);
       if (link) navigation.goBack();
@@ -56,6 +57,12 @@ function LinkForm({ link, partyId = null }: { link?: Link; partyId?: string | nu
     <Screen title={link ? 'Edit link' : 'New link'} footer={<CartFooter totals={editor.totals} action={save} />}>
       <CartCard editor={editor} hideStock />
       <FormText form={form} name="title" label="Title" hint="Optional. It heads the page that customers see." />
+      <FormSwitch
+        form={form}
+        name="fixed"
+        label="Fixed cart"
+        hint="Customers cannot change quantities or drop a line. Use it for a deal or a free gift."
+      />
       <FormParty form={form} name="partyId" />
     </Screen>
   );

@@ -17,7 +17,7 @@ export function ReadyToSendScreen({ navigation }: ScreenProps<'ReadyToSend'>): R
   const empty: EmptyStateProps = {
     icon: 'send-check-outline',
     title: view === 'ready' ? 'Nothing to send' : 'Nothing sent yet',
-    message: 'Invoices and reminders that the server cannot e-mail wait here for your own mail or text app.',
+    message: 'Invoices and reminders that are not e-mailed for you wait here for your own mail or text app.',
     action: { icon: 'plus', label: 'New invoice', onPress: () => navigation.navigate('InvoiceEditor') },
   };
 
@@ -31,7 +31,7 @@ export function ReadyToSendScreen({ navigation }: ScreenProps<'ReadyToSend'>): R
         pages={messages}
         keyOf={(message) => message.id}
         sectionOf={(message) => dates.dayHeading(message.createdAt)}
-        renderItem={(message) => <MessageRow key={message.id} message={message} />}
+        renderItem={(message) => <MessageRow key={message.id} message={message} onOpened={() => setView('ready')} />}
         empty={empty}
       />
     </Screen>

@@ -1,48 +1,67 @@
 import type { MessageOutcome, OutgoingMessage } from '@direct-sales/contract';
-import { useToast, type Action } from '@direct-sales/ui-kit';
-import { useState } from 'react';
+import { useActionSheet, useToast, type Action } from '@direct-sales/ui-kit';
 import { useShare } from '../../components';
 import { openMail, openText } from '../../device/reach-out';
 import { useIsOffline, useWrite } from '../../store';
 
-interface Sending {
+export interface Sending {
   /** The ways that it can go: by text, by e-mail, or through any other app. */
   ways: Action[];
   /** She has been to another app with it. Only she knows whether it went. */
   opened: boolean;
   notYet: () => void;
+  /** Offers the ways for one that has left the list. What went before stays on record. */
+  again: () => void;
   mark: (outcome: MessageOutcome) => void;
   marking: boolean;
 }
 
 const DONE = { sentByHand: 'Marked as sent', dismissed: 'It will not be sent', ready: 'Back among those to send' };
 
-export function useSending({ id, email, phone, subject, text, status }: OutgoingMessage): Sending {
+export function useSending(
+  { id, name, email, phone, status, openedAt }: OutgoingMessage,
+  onOpened?: () => void,
+): Sending {
   const toast = useToast();
+  const showActions = useActionSheet();
   const offline = useIsOffline();
   const { share } = useShare();
+  const openMessage = useWrite('openMessage');
   const markMessage = useWrite('markMessage');
-  const [opened, setOpened] = useState(false);
+  const params = { id };
+  const makeReady = (): void => markMessage.run({ params, body: { status: 'ready' } });
 
-  const through = (open: () => Promise<void> | void) => (): void => {
-    // A saved copy may be out of date: the invoice paid, or the party moved.
+  // The server writes it afresh, since the amount or the address may have changed since it was listed.
+  const through = (open: (message: OutgoingMessage) => Promise<void> | void) => (): void => {
     if (offline) return toast('You are offline. Sending needs a connection.', { tone: 'danger' });
-    Promise.resolve(open()).then(
-      () => setOpened(true),
-      () => toast('This device has no app for that. Use Share.', { tone: 'danger' }),
-    );
+    openMessage.run({ params }, (message) => {
+      onOpened?.();
+      Promise.resolve(open(message)).catch(() => {
+        toast('This device has no app for that. Use Share.', { tone: 'danger' });
+        markMessage.run({ params: { id: message.id }, body: { status: 'ready' } });
+      });
+    });
   };
 
   function mark(outcome: MessageOutcome): void {
-    const onUndo = status === 'ready' ? () => markMessage.run({ params: { id }, body: { status } }) : undefined;
-    markMessage.run({ params: { id }, body: { status: outcome } }, () => toast(DONE[outcome], { onUndo }));
+    const onUndo = status === 'ready' ? makeReady : undefined;
+    markMessage.run({ params, body: { status: outcome } }, () => toast(DONE[outcome], { onUndo }));
   }
 
+  const text = through((message) => openText(message.phone ?? '', message.text));
+  const mail = through((message) => openMail(message.email ?? '', message.subject, message.text));
   const ways: Action[] = [];
-  if (phone) ways.push({ label: 'Text', icon: 'message-text-outline', onPress: through(() => openText(phone, text)) });
-  if (email)
-    ways.push({ label: 'E-mail', icon: 'email-outline', onPress: through(() => openMail(email, subject, text)) });
-  ways.push({ label: 'Share', icon: 'share-variant', onPress: through(() => share(text)) });
+  if (phone) ways.push({ label: 'Text', icon: 'message-text-outline', onPress: text });
+  if (email) ways.push({ label: 'E-mail', icon: 'email-outline', onPress: mail });
+  ways.push({ label: 'Share', icon: 'share-variant', onPress: through((message) => share(message.text)) });
 
-  return { ways, opened, notYet: () => setOpened(false), mark, marking: markMessage.busy };
+  const again = (): void => showActions({ title: `Send to ${name} again`, actions: ways });
+  return {
+    ways,
+    again,
+    opened: status === 'ready' && openedAt !== null,
+    notYet: makeReady,
+    mark,
+    marking: markMessage.busy,
+  };
 }

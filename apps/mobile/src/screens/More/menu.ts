@@ -18,6 +18,7 @@ export const MENU: Record<string, MenuItem[]> = {
     { screen: 'Chats', title: 'Chats', subtitle: 'From your sales page and parties', icon: 'chat' },
     { screen: 'Invoices', title: 'Invoices', subtitle: 'Send a bill and follow it up', icon: 'file-document' },
     { screen: 'Links', title: 'Links', subtitle: 'Ready-made carts to share', icon: 'link-variant' },
+    { screen: 'Requests', title: 'Requests', subtitle: 'Online orders to accept', icon: 'cart-arrow-down' },
     { screen: 'ReadyToSend', title: 'Ready to send', subtitle: 'Reminders for your mail or text app', icon: 'send' },
   ],
   Products: [
@@ -30,6 +31,7 @@ export const MENU: Record<string, MenuItem[]> = {
     { screen: 'Takings', title: 'Takings', subtitle: 'Sales, tax and profit', icon: 'chart-bar' },
     { screen: 'Balances', title: 'Balances', subtitle: 'Who still owes you', icon: 'cash-clock' },
     { screen: 'Credits', title: 'Host credit', subtitle: 'What your hosts can spend', icon: 'gift' },
+    { screen: 'WaysToPay', title: 'Ways to be paid', subtitle: 'Venmo, PayPal, Cash App, Zelle', icon: 'qrcode' },
     { screen: 'Merchant', title: 'Merchant account', subtitle: 'Take card payments', icon: 'credit-card' },
   ],
   Account: [

@@ -12,6 +12,8 @@ export function HomeShortcuts({ counts }: { counts?: ApiAnswer<'getHome'> }): Re
   const {
     wholesaleCartProducts: toOrder,
     wholesaleOrdersDue: due = 0,
+    requests = 0,
+    reportedPayments = 0,
     messagesToSend = 0,
     unreadNotifications = 0,
   } = counts ?? {};
@@ -24,6 +26,20 @@ export function HomeShortcuts({ counts }: { counts?: ApiAnswer<'getHome'> }): Re
 
   return (
     <Card flush>
+      {requests + reportedPayments > 0 && (
+        <ListRow
+          chevron
+          icon="cart-arrow-down"
+          title="Requests"
+          subtitle={[
+            requests && `${countOf(requests, 'order')} to answer`,
+            reportedPayments && `${countOf(reportedPayments, 'payment')} to record`,
+          ]
+            .filter(Boolean)
+            .join(', ')}
+          onPress={() => navigation.navigate('Requests')}
+        />
+      )}
       <ListRow
         chevron
         icon="cart-outline"

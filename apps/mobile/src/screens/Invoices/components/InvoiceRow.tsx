@@ -4,10 +4,10 @@ import { ListRow } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useDates } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
-import type { StatusBadge } from '../invoice-status';
+import { badgeOf } from '../invoice-status';
 import { useShowInvoice } from '../use-show-invoice';
 
-export function InvoiceRow({ invoice, badge }: { invoice: Invoice; badge: StatusBadge }): ReactElement {
+export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactElement {
   const navigation = useAppNavigation();
   const dates = useDates();
   const show = useShowInvoice();
@@ -24,7 +24,7 @@ export function InvoiceRow({ invoice, badge }: { invoice: Invoice; badge: Status
       icon="file-document"
       title={invoice.contactName ?? ''}
       subtitle={status === 'void' ? `#${number}` : `#${number} · ${when}`}
-      badges={[badge]}
+      badges={[badgeOf(invoice)]}
       figure={formatMoney(invoice.totalCents)}
       caption={isUnpaidInvoice(status) && paidCents > 0 ? `${formatMoney(balanceCents)} due` : null}
       captionTone="warning"

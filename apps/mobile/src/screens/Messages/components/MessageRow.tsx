@@ -1,7 +1,8 @@
 import type { OutgoingMessage } from '@direct-sales/contract';
-import { Button, Grow, IconButton, Inline, ListRow, Text, type BadgeProps } from '@direct-sales/ui-kit';
+import { IconButton, ListRow, Text, type BadgeProps } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { useSending } from '../use-sending';
+import { SendButtons } from './SendButtons';
 
 const STATUSES: Record<Exclude<OutgoingMessage['status'], 'ready'>, BadgeProps> = {
   queued: { label: 'Waiting to be e-mailed', tone: 'warning' },
@@ -12,33 +13,18 @@ const STATUSES: Record<Exclude<OutgoingMessage['status'], 'ready'>, BadgeProps> 
 };
 
 /** A message, with the ways to send it while it waits. A tap unfolds its text. */
-export function MessageRow({ message }: { message: OutgoingMessage }): ReactElement {
+export function MessageRow({ message, onOpened }: { message: OutgoingMessage; onOpened: () => void }): ReactElement {
   const { name, status, problem, email, phone } = message;
-  const { ways, opened, notYet, mark, marking } = useSending(message);
+  const sending = useSending(message, onOpened);
+  const { mark, again } = sending;
   const [unfolded, setUnfolded] = useState(false);
   const ready = status === 'ready';
 
-  const send = (
-    <Inline wrap>
-      {ways.map((way) => (
-        <Button key={way.label} compact variant="outlined" {...way} accessibilityLabel={`${way.label}: ${name}`} />
-      ))}
-    </Inline>
-  );
-  const ask = (
-    <Inline>
-      <Grow>
-        <Text variant="strong">Did it go?</Text>
-      </Grow>
-      <Button compact variant="text" label="Not yet" onPress={notYet} />
-      <Button compact icon="check" label="I sent it" loading={marking} onPress={() => mark('sentByHand')} />
-    </Inline>
-  );
   const dismiss = (
     <IconButton icon="close" tone="neutral" label={`Do not send to ${name}`} onPress={() => mark('dismissed')} />
   );
-  const restore = (status === 'sentByHand' || status === 'dismissed') && (
-    <IconButton icon="undo" label={`Send to ${name} again`} onPress={() => mark('ready')} />
+  const restore = status !== 'queued' && status !== 'mailing' && (
+    <IconButton icon="send-outline" label={`Send to ${name} again`} onPress={again} />
   );
 
   return (
@@ -48,7 +34,7 @@ export function MessageRow({ message }: { message: OutgoingMessage }): ReactElem
       subtitle={message.subject}
       badges={ready ? undefined : [STATUSES[status]]}
       trailing={ready ? dismiss : restore}
-      below={ready && (opened ? ask : send)}
+      below={ready && <SendButtons name={name} sending={sending} />}
       onPress={() => setUnfolded(!unfolded)}
     >
       {ready && problem && (

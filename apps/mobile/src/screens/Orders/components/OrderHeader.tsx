@@ -5,6 +5,7 @@ import { useDates } from '../../../components';
 import { counterpartOf } from '../../../components/order-words';
 import { ORDER_STATUS_TONES } from '../../../components/OrderRow';
 import { useAppNavigation } from '../../../navigation/hooks';
+import { VisitorCards } from '../../Requests/components/VisitorCards';
 import { OrderDetailsSheet } from './OrderDetailsSheet';
 
 function lacksAddress({ kind, status, address, lines }: Order): boolean {
@@ -46,6 +47,7 @@ export function OrderHeader({ order }: { order: Order }): ReactElement {
       >
         {(order.contactId ?? order.partyId ?? order.invoiceId) && <RelatedRecords order={order} />}
       </StatusCard>
+      <VisitorCards order={order} />
       {lacksAddress(order) && (
         <Notice
           tone="warning"

@@ -1,0 +1,24 @@
+import { isRequest, type Order } from '@direct-sales/domain';
+import { Card, Text } from '@direct-sales/ui-kit';
+import type { ReactElement } from 'react';
+import { useAnswers } from '../use-answers';
+import { AnswerButtons } from './AnswerButtons';
+import { ReportedPaymentsCard } from './ReportedPaymentsCard';
+
+/** What a customer has asked or said about an order on its page, and waits for her to answer. */
+export function VisitorCards({ order }: { order: Order }): ReactElement | null {
+  const answers = useAnswers();
+  const { request } = order;
+  if (order.kind !== 'customer' || order.status !== 'awaitingPayment') return null;
+  return (
+    <>
+      <ReportedPaymentsCard orderId={order.id} />
+      {request && isRequest(order) && (
+        <Card title="Requested online">
+          <Text selectable>{[request.name, request.email, request.phone].filter(Boolean).join('\n')}</Text>
+          <AnswerButtons order={order} answers={answers} />
+        </Card>
+      )}
+    </>
+  );
+}
