@@ -47,14 +47,13 @@ export async function sendAnInvoice(day: Day): Promise<void> {
   await taps.on('Done');
   await expect(total(page)).toContainText(dollars(sales.invoice.total));
   await taps.on('Send invoice');
-  await taps.on('Send it now');
-  await textCleo(day);
+  await textCleo(day, /^You sent it to Cleo Diaz/);
 }
 
-async function textCleo({ page, taps }: Day): Promise<void> {
+async function textCleo({ page, taps }: Day, outcome: string | RegExp = 'Nothing to send'): Promise<void> {
   expect(await handedOn(page, taps, 'Text: Cleo Diaz')).toContain(dollars(sales.invoice.total));
   await taps.on('I sent it');
-  await expect(shown(page, 'Nothing to send')).toBeVisible();
+  await expect(shown(page, outcome)).toBeVisible();
 }
 
 export async function chaseTheInvoice(day: Day): Promise<void> {

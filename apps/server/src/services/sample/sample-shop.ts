@@ -81,6 +81,7 @@ export class SampleShop {
         taxPercent: 7.25,
         minShippingCents: 700,
         paymentInstructions: 'Cash, check or Venmo.',
+        waysToPay: [{ name: 'Zelle', address: 'payments@example.com' }],
       });
 
       for (const [sku, [name, priceCents, wholesaleCents, counted, minQty]] of Object.entries(SAMPLE_PRODUCTS)) {

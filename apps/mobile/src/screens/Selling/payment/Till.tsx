@@ -5,6 +5,7 @@ import { Screen } from '../../../components';
 import { CartFooter } from '../../../components/cart';
 import { counterpartOf } from '../../../components/order-words';
 import { useIsOffline, useRead } from '../../../store';
+import { PayCodes } from '../../WaysToPay/components/PayCodes';
 import { Balance } from './Balance';
 import { handOverLines } from './hand-over';
 import { Paid } from './Paid';
@@ -73,6 +74,7 @@ export function Till({ order }: { order: Order }): ReactElement {
           onSplitOff={setDropshipOrder}
         />
       )}
+      {!obstacle && <PayCodes order={order} disabled={blocked} onRecord={(input) => take({ input })} />}
       <Button label="Finish later" variant="text" onPress={exits.done} />
     </Screen>
   );
