@@ -62,9 +62,9 @@ test('a real account goes from a shared link, through “I’ve paid”, to a de
   await expectAccessible(page);
   await taps.on('Record $60.00');
   await taps.on('Open order');
-  await taps.on(/^Deliver/);
-  await taps.on(/^Deliver 3/);
-  await expect(shown(page, 'Completed')).toBeVisible();
+  await taps.on('Deliver');
+  await taps.on(/^Mark .* delivered/);
+  await expect(shown(page, 'Order #1 is completed')).toBeVisible();
   await customer.reload();
   await expectGoodPage(customer, 'This order is paid');
   expect((await api.call('getInventoryItem', { params: { productId: soap } })).qty).toBe(2);

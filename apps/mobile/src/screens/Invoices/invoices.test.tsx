@@ -68,10 +68,10 @@ test('R4: an invoice reads "Sent" only once its message has left, in the list an
 
 test('a dismissed invoice reads "Not sent", and a void one shows the refund that is due', async () => {
   const refunds = [{ id: 'refund', paymentId: 'payment', amountCents: 1500, status: 'due' as const, at: AT }];
-  const voided: Invoice = { ...SENT, id: 'void', status: 'void', refunds };
+  const voided: Invoice = { ...SENT, id: 'void', contactName: 'Zoë Park', status: 'void', refunds };
   const listInvoices = onePage<Invoice>({ ...SENT, messageState: 'none' }, voided);
   await renderScreen('Invoices', { answers: { listInvoices, getInvoice: voided } });
   expect(await screen.findByText('Not sent')).toBeTruthy();
-  await press(/Maya Chen.*Void/s);
-  expect(await screen.findByText('$15.00 is still to be refunded to Maya Chen.')).toBeTruthy();
+  await press(/Zoë Park/);
+  expect(await screen.findByText('$15.00 is still to be refunded to Zoë Park.')).toBeTruthy();
 });
