@@ -44,7 +44,7 @@ export function PayCodes({ order, disabled, onRecord }: Props): ReactElement | n
         icon="qrcode"
         iconTone="primary"
         title="Show a QR code"
-        subtitle={waysToPay.map(({ name }) => name).join(', ') || 'Add your Venmo, PayPal or Cash App first'}
+        subtitle={waysToPay.map(({ name }) => name).join(', ') || 'Add a way to be paid first'}
         onPress={() => (waysToPay.length > 0 ? setShown(0) : navigation.navigate('WaysToPay'))}
       />
       {target && (
