@@ -68,7 +68,7 @@ test('C1: rows match her contacts and each other, and replace nothing', async ()
     'Name,Email,Phone,Notes',
     '"Chen, Maya",m@example.com; MAYA@example.com,312-555-0102,Met in May',
     'Jo Reed,,+1 312 555 0101,',
-    'Ana Diaz,,312.555.0103,',
+    '"Diaz, Ana",,312.555.0103,',
     'ana diaz,ana@example.com,3125550103,',
     'Lee,not yet,,',
     'Bob Smith,smiths@example.com,312-555-0112,',
@@ -117,12 +117,14 @@ test('keeps birthdays and unknown columns, and reads no yes or no into an addres
     "Ann,2 Elm St,Salem,Massachusetts,'01970,True,3/14,Dry",
     'Bea,3 Elm St,Salem,MA,1970,False,7/2/65,',
     'Cy,,,,,,spring,',
+    'Di,,,,,,29404,',
   ].join('\n');
   await importFile(shop, 'contacts', file);
   expect((await contactsOf(shop)).map(({ address, birthday, note }) => [address, birthday, note])).toEqual([
     ['2 Elm St, Salem, Massachusetts, 01970', '03-14', 'Shipping address: True\nSkin type: Dry'],
     ['3 Elm St, Salem, MA, 01970', '1965-07-02', 'Shipping address: False'],
     [null, null, 'Birthday: spring'],
+    [null, '1980-07-02', null],
   ]);
   expect((await preview(shop, 'contacts', 'Name,Birthday\nDee,3/4')).questions).toEqual(['dateOrder']);
 });

@@ -14,7 +14,7 @@ export type Likeness = 'same' | 'unclear' | 'different';
 
 const NATIONAL_DIGITS = 10;
 const NAME_KEY_LENGTH = 300;
-const SUFFIX = /^(jr|sr|ii|iii|iv|md|phd|esq)$/;
+const SUFFIX = /^(jr|sr|ii|iii|iv|md|phd|esq|inc|llc|ltd|co)$/;
 
 const wordsIn = (text: string): string[] =>
   fold(text)
@@ -27,6 +27,12 @@ function nameWords(name: string): string[] {
   const [before = '', ...rest] = name.split(',');
   const after = wordsIn(rest.join(' '));
   return after.every((word) => SUFFIX.test(word)) ? [...wordsIn(before), ...after] : [...after, ...wordsIn(before)];
+}
+
+/** "Cole, Jennifer" as she would be greeted. Any name that is less plainly turned around stays as it is. */
+export function givenNameFirst(name: string): string {
+  const [, last, first = ''] = /^([^\s,]+), ?([^\s,]+(?: \S\.?)?)$/.exec(name) ?? [];
+  return last && !wordsIn(first).every((word) => SUFFIX.test(word)) ? `${first} ${last}` : name;
 }
 
 /** Equal for names that agree, whatever their case, accents, punctuation or order. */

@@ -1,9 +1,10 @@
 import { saleChange } from '@direct-sales/domain';
 import type { OrderFollower } from '../orders/follower';
 
-/** A lead who buys becomes a customer. */
-export const followContact: OrderFollower = async (tx, before, after) => {
-  if (!after.contactId || saleChange(before, after).orders <= 0) return;
-  const contact = tx.update('contacts').set({ status: 'customer' }).where('id', '=', after.contactId);
-  await contact.where('status', '=', 'lead').execute();
+/** A lead who buys becomes a customer. One who was deleted comes back if a late sale leaves her owing. */
+export const followContact: OrderFollower = async (tx, before, after, { late }) => {
+  if (!after.contactId) return;
+  const contact = tx.update('contacts').where('id', '=', after.contactId);
+  if (late && after.balanceCents > 0) await contact.set({ deletedAt: null }).execute();
+  if (saleChange(before, after).orders > 0) await contact.set({ status: 'customer' }).where('status', '=', 'lead').execute();
 };

@@ -1,5 +1,5 @@
 import type { GuestInput, GuestList, PartyCart, Rsvp, RsvpResponse } from '@direct-sales/contract';
-import { Conflict, sumOf, type Order } from '@direct-sales/domain';
+import { Conflict, isRequest, sumOf, type Order } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import { countRows } from '../../db/count';
 import type { RsvpRow } from '../../db/tables/parties';
@@ -23,13 +23,14 @@ function toRsvp({ answerIds, latestId, isStranger, remindedAt, ...guest }: Guest
 }
 
 function toCart(order: Order, isReward: boolean): PartyCart {
-  const { id, number, status, contactId, contactName, frozen, invoiceId, totalCents, balanceCents, refundedCents } =
+  const { id, number, status, contactId, frozen, invoiceId, totalCents, balanceCents, refundedCents } =
     order;
   return {
-    ...{ id, number, status, contactId, contactName, frozen, invoiceId, totalCents, balanceCents, refundedCents },
+    ...{ id, number, status, contactId, frozen, invoiceId, totalCents, balanceCents, refundedCents },
+    contactName: order.contactName ?? order.request?.name ?? null,
     units: sumOf(order.lines, (line) => line.qty - line.returnedQty),
     refundDueCents: sumOf(order.refunds, (refund) => (refund.status === 'due' ? refund.amountCents : 0)),
-    isRequest: order.linkId !== null && !order.frozen,
+    isRequest: isRequest(order),
     isReward,
   };
 }

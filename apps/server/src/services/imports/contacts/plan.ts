@@ -1,5 +1,5 @@
 import type { Contact, ContactInput } from '@direct-sales/contract';
-import { groupBy, nameKeyOf } from '@direct-sales/domain';
+import { describeDay, givenNameFirst, groupBy, nameKeyOf } from '@direct-sales/domain';
 import { validate as isUuid } from 'uuid';
 import type { Books, Transaction } from '../../../db/books';
 import { newContact, storeContacts } from '../../contacts/contact-rows';
@@ -18,8 +18,8 @@ interface Entry {
   warnings: string[];
 }
 
-const describeDetails = ({ email, phone }: ContactInput): string =>
-  [email, phone].filter(Boolean).join(' · ') || 'No e-mail or phone';
+const describeDetails = ({ email, phone, birthday }: ContactInput): string =>
+  [email, phone, birthday && `Birthday ${describeDay(birthday)}`].filter(Boolean).join(' · ') || 'No e-mail or phone';
 
 /** Works out what each row of one file does. */
 class Planner {
@@ -53,7 +53,7 @@ class Planner {
 
   /** A contact of our export keeps her id in another account, so that the same file finds her there again. */
   private create({ row, input, id, warnings }: Entry, match?: Match): void {
-    const contact = newContact(this.books, input);
+    const contact = newContact(this.books, id ? input : { ...input, name: givenNameFirst(input.name) });
     if (isUuid(id) && !this.roster.isTaken(id)) contact.id = id;
     this.keep(contact, row, id);
     this.changed.add(contact);

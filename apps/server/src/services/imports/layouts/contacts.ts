@@ -23,7 +23,7 @@ const google: Layout = {
       'address \\d+ (?!formatted).*',
       '.*(yomi|phonetic).*',
       'name|file as',
-      'photo',
+      'photo|labels|group membership',
     ],
   },
   several: ['email', 'phone', 'phoneLabel', 'unused'],

@@ -1,4 +1,5 @@
 import type { ImportChoices } from '@direct-sales/contract';
+import { addDays } from 'date-fns/addDays';
 import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parse } from 'date-fns/parse';
@@ -58,9 +59,12 @@ const YEARLESS: Record<Order, string[]> = {
 /** A leap year, for February 29. Two-digit years are read as the ones nearest to it. */
 const BIRTH_YEARS = new Date(1980, 0, 1);
 
+/** A date that has lost its format shows as the days since this one. */
+const SERIAL_ZERO = new Date(1899, 11, 30);
+
 /** `YYYY-MM-DD`, or `MM-DD` with no year. A spreadsheet gives a date typed without one this year, which is dropped. */
 function birthdayIn(text: string, order: Order, today: string): string | undefined {
-  const words = wordsOf(text).trim();
+  const words = /^\d{5}$/.test(text) ? lightFormat(addDays(SERIAL_ZERO, Number(text)), 'yyyy M d') : wordsOf(text).trim();
   for (const format of [...(text.startsWith('--') ? ['M d'] : YEARLESS[order]), ...FORMATS[order]]) {
     const date = parse(words, format, BIRTH_YEARS);
     if (!isValid(date) || date.getFullYear() < 1900) continue;
