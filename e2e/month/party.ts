@@ -16,8 +16,9 @@ export async function planTheParty(day: Day): Promise<void> {
   await field(page, 'Once sales reach').fill('200');
   await taps.on('Save');
   for (const guest of ['Ann Lee', 'Bea Ortiz']) {
-    await taps.on('Add guest');
+    await taps.on('Add guests');
     await addContact(day, guest);
+    await taps.on('Add 1 guest');
     await expect(page.getByRole('dialog')).toHaveCount(0);
     await expect(row(page, guest)).toBeVisible();
   }

@@ -46,7 +46,13 @@ async function openSample(serverUrl: string): Promise<Sample> {
     invoice: invoice.id,
     link: link.id,
     conversation: pick((await api.call('listConversations')).items).id,
-    urls: { invoice: invoice.url, link: link.url, rsvp: party.rsvpUrl, sales: (await api.call('getSalesPage')).url },
+    urls: {
+      invoice: invoice.url,
+      link: link.url,
+      rsvp: party.rsvpUrl,
+      host: pick((await api.call('getParty', { params: party })).hosts).pageUrl,
+      sales: (await api.call('getSalesPage')).url,
+    },
   };
 }
 
@@ -56,7 +62,7 @@ type RecordName = 'product' | 'bundle' | 'host' | 'party' | 'completedParty' | '
 /** The sample account: the ids of its records, and the addresses of its public pages. */
 export interface Sample extends Record<OrderName | RecordName, string> {
   session: Session;
-  urls: Record<'invoice' | 'link' | 'rsvp' | 'sales', string>;
+  urls: Record<'invoice' | 'link' | 'rsvp' | 'host' | 'sales', string>;
 }
 
 /** The tests of a worker share one `sample`, which `shopkeeper` opens. */

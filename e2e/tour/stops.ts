@@ -59,6 +59,7 @@ export const STOPS = {
 
   contacts: { screen: 'Contacts', at: 'contacts' },
   contact: { screen: 'ContactDetail', at: ({ host }) => `contacts/${host}` },
+  duplicates: { screen: 'Duplicates', at: 'duplicates' },
   'contact-editor': { screen: 'ContactEditor', at: 'contact-editor' },
   chats: { screen: 'Chats', at: 'chats' },
   conversation: { screen: 'Conversation', at: ({ conversation }) => `chats/${conversation}` },
@@ -87,5 +88,6 @@ export const STOPS = {
   'public-cart': { at: ({ urls }) => urls.link },
   'public-invoice': { at: ({ urls }) => urls.invoice },
   'public-rsvp': { at: ({ urls }) => urls.rsvp },
+  'public-host': { at: ({ urls }) => urls.host },
   'public-sales-page': { at: ({ urls }) => urls.sales },
 } satisfies Record<string, Stop>;

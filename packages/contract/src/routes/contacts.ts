@@ -29,11 +29,11 @@ export const contactSchema = z
   .meta({ id: 'Contact' });
 export type Contact = z.infer<typeof contactSchema>;
 
-const birthdayField = z
-  .string('Enter a birthday, like March 14.')
+export const birthdayField = z
+  .string('Enter a birthday, like 3/14.')
   .refine(
     (day) => z.iso.date().safeParse(day.length > 5 ? day : `2000-${day}`).success,
-    'Enter a birthday, like March 14.',
+    'Enter a birthday, like 3/14.',
   );
 
 const tooMany = `Keep this to ${MAX_OTHER_DETAILS}.`;

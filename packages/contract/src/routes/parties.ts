@@ -1,3 +1,4 @@
+import { adjustmentCauseSchema } from '@direct-sales/domain';
 import { z } from 'zod';
 import { flagField, httpsUrlField, idField, optionalText, requiredText, timeField } from '../fields';
 import { pageOf, searchQuery } from '../paging';
@@ -10,6 +11,9 @@ export * from './credits';
 export * from './guests';
 
 const MAX_HOSTS = 20;
+
+/** Guests get a message when one of these changes. */
+export const ANNOUNCED_FIELDS = ['type', 'startsAt', 'location', 'onlineUrl'] as const;
 
 const partyTypeField = z.enum(['inPerson', 'virtual'], 'Choose in person or virtual.');
 const partyStatusField = z.enum(['upcoming', 'active', 'completed', 'cancelled']);
@@ -63,6 +67,16 @@ const owedItemSchema = z
   .meta({ id: 'OwedItem' });
 export type OwedItem = z.infer<typeof owedItemSchema>;
 
+const giveawaySchema = z.object({
+  productId: z.string(),
+  name: z.string(),
+  cause: adjustmentCauseSchema,
+  contactId: z.string().nullable(),
+  contactName: z.string().nullable(),
+  qty: z.int(),
+});
+export type Giveaway = z.infer<typeof giveawaySchema>;
+
 const bookingSchema = partySummarySchema.pick({
   id: true,
   title: true,
@@ -76,6 +90,7 @@ export const partySchema = partySummarySchema
   .extend({
     hosts: z.array(hostSchema),
     owedItems: z.array(owedItemSchema),
+    giveaways: z.array(giveawaySchema).describe('The stock adjustments that name this party, less what was put back'),
     bookedFromTitle: z.string().nullable(),
     bookings: z.array(bookingSchema).describe('The parties that were booked from this one, soonest first'),
   })

@@ -1,3 +1,4 @@
+import { describeDay } from '../calendar';
 import { formatMoney, percentOf } from '../money';
 import type { CreditUse } from '../orders/footprint';
 import { countOf } from '../text';
@@ -80,4 +81,14 @@ export function describeCredit({ amountCents, halfPriceItems }: CreditUse): stri
   if (halfPriceItems === 0) return formatMoney(amountCents);
   const items = `${halfPriceItems < 0 ? '−' : ''}${countOf(Math.abs(halfPriceItems), 'half-price item')}`;
   return amountCents === 0 ? items : `${formatMoney(amountCents)} and ${items}`;
+}
+
+/** A balance of half-price items: `2 half-price items`, `3 half-price items overdrawn`, or null for none. */
+export function describeItemsLeft(items: number): string | null {
+  return items === 0 ? null : `${countOf(Math.abs(items), 'half-price item')}${items < 0 ? ' overdrawn' : ''}`;
+}
+
+/** `Use $11.40 by March 31, 2031.` */
+export function describeExpiring(credit: CreditUse & { lastDay: string }): string {
+  return `Use ${describeCredit(credit)} by ${describeDay(credit.lastDay)}.`;
 }

@@ -1,11 +1,9 @@
-import type { contactInputSchema } from '@direct-sales/contract';
 import type { ReactElement } from 'react';
-import type { z } from 'zod';
 import { FormText } from '../form/fields';
-import type { AppForm } from '../form/use-app-form';
+import type { ContactForm } from './use-twins';
 
 interface Props {
-  form: AppForm<z.input<typeof contactInputSchema>>;
+  form: ContactForm;
   autoFocus?: boolean;
 }
 

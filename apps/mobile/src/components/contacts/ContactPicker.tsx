@@ -1,12 +1,12 @@
 import type { Contact } from '@direct-sales/contract';
 import { ListRow, SearchField } from '@direct-sales/ui-kit';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { putRead, useAppDispatch } from '../../store';
 import { PagedList } from '../PagedList';
 import { ModalScreen } from '../Screen';
 import { useSearch } from '../use-search';
 import { ContactRow } from './ContactRow';
-import { NewContactSheet } from './NewContactSheet';
+import { NewContactRow } from './NewContactRow';
 import { useContacts } from './use-contacts';
 
 interface ContactPickerProps {
@@ -28,8 +28,6 @@ function OpenContactPicker({ title = 'Choose a contact', onPick, none, onClose }
   const dispatch = useAppDispatch();
   const search = useSearch();
   const contacts = useContacts(search.q);
-  const [adding, setAdding] = useState(false);
-  const typedName = search.field.value.trim();
 
   function pick(contact: Contact): void {
     dispatch(putRead('getContact', { params: { id: contact.id } }, contact));
@@ -57,18 +55,11 @@ function OpenContactPicker({ title = 'Choose a contact', onPick, none, onClose }
         empty={{ icon: 'account-multiple-outline', title: 'No contacts yet', message: 'Add the first one above.' }}
         header={
           <>
-            <ListRow
-              icon="account-plus"
-              iconTone="primary"
-              title="New contact"
-              subtitle={typedName}
-              onPress={() => setAdding(true)}
-            />
+            <NewContactRow searched={search.field.value.trim()} onChosen={pick} />
             {none && <ListRow icon="account-off" iconTone="neutral" title={none.label} onPress={pickNone} />}
           </>
         }
       />
-      {adding && <NewContactSheet name={typedName} onCreated={pick} onClose={() => setAdding(false)} />}
     </ModalScreen>
   );
 }

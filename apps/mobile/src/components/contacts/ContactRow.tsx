@@ -1,10 +1,21 @@
 import type { Contact } from '@direct-sales/contract';
-import { formatMoney } from '@direct-sales/domain';
+import { formatMoney, type Person } from '@direct-sales/domain';
 import { ListRow } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { CONTACT_STATUSES } from './contact-status';
 
-export function ContactRow({ contact, onPress }: { contact: Contact; onPress: () => void }): ReactElement {
+export function describeDetails({ phone, email }: Pick<Person, 'phone' | 'email'>): string {
+  return [phone, email].filter(Boolean).join(' · ') || 'No phone or e-mail';
+}
+
+interface ContactRowProps {
+  contact: Contact;
+  selected?: boolean;
+  onPress: () => void;
+  onLongPress?: () => void;
+}
+
+export function ContactRow({ contact, ...row }: ContactRowProps): ReactElement {
   const { name, phone, email, status, creditBalanceCents: credit } = contact;
   return (
     <ListRow
@@ -15,7 +26,7 @@ export function ContactRow({ contact, onPress }: { contact: Contact; onPress: ()
       figure={credit === 0 ? undefined : formatMoney(credit)}
       figureTone={credit < 0 ? 'danger' : undefined}
       caption={credit === 0 ? null : 'credit'}
-      onPress={onPress}
+      {...row}
     />
   );
 }

@@ -53,7 +53,7 @@ interface PartyPickerProps {
   onClose: () => void;
 }
 
-function PartyPicker({ required, onPick, onClose }: PartyPickerProps): ReactElement {
+export function PartyPicker({ required, onPick, onClose }: PartyPickerProps): ReactElement {
   const dates = useDates();
   const search = useSearch();
   const parties = usePages('listParties', { query: { q: search.q } });

@@ -1,5 +1,6 @@
 export type ContactsParams = {
   Contacts: undefined;
+  Duplicates: undefined;
   ContactDetail: { contactId: string };
   ContactEditor: { contactId?: string } | undefined;
 };

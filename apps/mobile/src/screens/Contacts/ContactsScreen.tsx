@@ -1,12 +1,15 @@
 import type { Contact, ContactStatus } from '@direct-sales/contract';
-import { SearchField, SegmentedFilter } from '@direct-sales/ui-kit';
+import { contactSearchQuery, contactSearchText, hasWords, searchWords } from '@direct-sales/domain';
+import { SearchField, SegmentedFilter, useSelection } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { PagedList, Screen, useSearch } from '../../components';
 import { CONTACT_STATUS_OPTIONS } from '../../components/contacts/contact-status';
 import { ContactRow } from '../../components/contacts/ContactRow';
 import { useContacts } from '../../components/contacts/use-contacts';
+import { useAllContacts } from '../../components/contacts/use-all-contacts';
 import type { ScreenProps } from '../../navigation/types';
 import { putRead, useAppDispatch } from '../../store';
+import { useDeleteContacts } from './use-delete-contacts';
 
 const FILTERS = [{ value: 'all' as const, label: 'All' }, ...CONTACT_STATUS_OPTIONS];
 
@@ -16,6 +19,22 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>): ReactEl
   const [filter, setFilter] = useState<ContactStatus | 'all'>('all');
   const contacts = useContacts(search.q, filter === 'all' ? undefined : filter);
   const add = { icon: 'plus', label: 'New contact', onPress: () => navigation.navigate('ContactEditor') } as const;
+  const all = useAllContacts();
+  const deleteContacts = useDeleteContacts();
+  const selection = useSelection<Contact>({
+    keyOf: ({ id }) => id,
+    everything() {
+      const words = searchWords(contactSearchQuery(search.q));
+      return all.filter(
+        (one) => (filter === 'all' || one.status === filter) && hasWords(contactSearchText(one), words),
+      );
+    },
+    actions: [{ icon: 'trash-can-outline', label: 'Delete', onPress: deleteSelected }],
+  });
+
+  function deleteSelected(): void {
+    if (selection.items?.length) deleteContacts(selection.items, selection.clear);
+  }
 
   function open(contact: Contact): void {
     dispatch(putRead('getContact', { params: { id: contact.id } }, contact));
@@ -27,6 +46,15 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>): ReactEl
       title="Contacts"
       body="plain"
       actions={[add]}
+      menu={[
+        { label: 'Select contacts', icon: 'checkbox-multiple-outline', onPress: selection.start },
+        {
+          label: 'Find duplicates',
+          icon: 'account-multiple-outline',
+          onPress: () => navigation.navigate('Duplicates'),
+        },
+      ]}
+      selection={selection.bar}
       toolbar={
         <>
           <SearchField label="Search contacts" {...search.field} />
@@ -37,7 +65,7 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>): ReactEl
       <PagedList
         pages={contacts}
         keyOf={(contact) => contact.id}
-        renderItem={(contact) => <ContactRow contact={contact} onPress={() => open(contact)} />}
+        renderItem={(contact) => <ContactRow contact={contact} {...selection.row(contact, () => open(contact))} />}
         filtered={search.q !== undefined || filter !== 'all'}
         empty={{
           icon: 'account-multiple-outline',

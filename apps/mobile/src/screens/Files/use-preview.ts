@@ -39,7 +39,7 @@ function useProgress(id: string, isApplying: boolean): number | null {
 /** Another sheet or header row has other columns, and a column belongs to one field. */
 function withChange(choices: ImportChoices, change: ImportChoices): ImportChoices {
   if (change.sheet !== undefined) return change;
-  if ('headerRow' in change) return { ...choices, ...change, mapping: {} };
+  if ('headerRow' in change) return { ...choices, ...change, mapping: {}, people: {} };
   const taken = Object.values(change.mapping ?? {});
   const kept = Object.entries(choices.mapping ?? {}).map(
     ([field, at]) => [field, taken.includes(at) ? null : at] as const,

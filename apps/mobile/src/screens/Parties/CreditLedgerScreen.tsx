@@ -1,5 +1,5 @@
 import type { CreditStatement } from '@direct-sales/contract';
-import { countOf, formatMoney } from '@direct-sales/domain';
+import { describeExpiring, describeItemsLeft, formatMoney } from '@direct-sales/domain';
 import { Button, Grow, Inline, List, Stack, StatusCard, Text } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { Loaded, Screen, useDates, useShare } from '../../components';
@@ -20,7 +20,7 @@ export function CreditLedgerScreen({ route }: ScreenProps<'CreditLedger'>): Reac
 }
 
 function BalanceCard({
-  statement: { name, balanceCents, halfPriceItems },
+  statement: { name, balanceCents, halfPriceItems, expiring },
 }: {
   statement: CreditStatement;
 }): ReactElement {
@@ -30,8 +30,15 @@ function BalanceCard({
       <Text variant="display" tone={balanceCents < 0 ? 'danger' : undefined}>
         {formatMoney(balanceCents)}
       </Text>
-      {halfPriceItems !== 0 && <Text>and {countOf(halfPriceItems, 'half-price item')}</Text>}
-      {overdrawn && <Text tone="secondary">More was taken back than was left. The next credit covers it first.</Text>}
+      {halfPriceItems !== 0 && <Text>and {describeItemsLeft(halfPriceItems)}</Text>}
+      {expiring.map((credit) => (
+        <Text key={credit.lastDay} tone="warning">
+          {describeExpiring(credit)}
+        </Text>
+      ))}
+      {overdrawn && (
+        <Text tone="secondary">More was spent or taken back than was left. The next credit covers it first.</Text>
+      )}
     </StatusCard>
   );
 }
@@ -84,7 +91,7 @@ function CreditLedger({ statement }: { statement: CreditStatement }): ReactEleme
           message: 'Hosting a party earns it, or you can give it by hand.',
         }}
       />
-      {crediting && <CreditSheet host={statement} onClose={() => setCrediting(false)} />}
+      {crediting && <CreditSheet host={statement} hosted={statement.parties} onClose={() => setCrediting(false)} />}
     </Screen>
   );
 }

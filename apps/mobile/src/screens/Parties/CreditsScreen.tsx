@@ -1,4 +1,4 @@
-import { countOf, formatMoney } from '@direct-sales/domain';
+import { countOf, describeItemsLeft, formatMoney } from '@direct-sales/domain';
 import { ListRow, TotalsFooter } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { ContactPicker, PagedList, Screen } from '../../components';
@@ -38,7 +38,7 @@ export function CreditsScreen({ navigation }: ScreenProps<'Credits'>): ReactElem
           <ListRow
             icon="gift"
             title={host.name}
-            subtitle={host.halfPriceItems === 0 ? null : countOf(host.halfPriceItems, 'half-price item')}
+            subtitle={describeItemsLeft(host.halfPriceItems)}
             figure={formatMoney(host.balanceCents)}
             figureTone={host.balanceCents < 0 ? 'danger' : undefined}
             caption={host.balanceCents < 0 ? 'overdrawn' : null}

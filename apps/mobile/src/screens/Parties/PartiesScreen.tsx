@@ -9,6 +9,7 @@ const FILTERS = [
   { value: 'open', label: 'Open', query: { open: true }, none: 'No parties planned' },
   { value: 'today', label: 'Today', query: { today: true }, none: 'No parties today' },
   { value: 'completed', label: 'Completed', query: { status: 'completed' }, none: 'No completed parties' },
+  { value: 'cancelled', label: 'Called off', query: { status: 'cancelled' }, none: 'No parties called off' },
 ] as const;
 
 export function PartiesScreen({ navigation, route }: TabProps<'Parties'>): ReactElement {

@@ -3,13 +3,14 @@ import type { CreditRule } from '@direct-sales/domain';
 import { Grow, Inline, Notice } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { FormChoice, FormDate, FormRefusal, FormText, FormTime, Loaded, Screen } from '../../components';
+import { FormChoice, FormDate, FormRefusal, FormText, FormTime, Loaded, Screen, useFormField } from '../../components';
 import { PARTY_TYPES } from '../../components/parties/labels';
+import { PartyField } from '../../components/parties/PartyField';
 import type { ScreenProps } from '../../navigation/types';
 import { useRead } from '../../store';
 import { CreditRuleFields } from './editor/CreditRuleFields';
 import { HostsField } from './editor/HostsField';
-import { usePartyForm } from './editor/use-party-form';
+import { usePartyForm, type Booking } from './editor/use-party-form';
 
 const TYPE_OPTIONS = Object.entries(PARTY_TYPES).map(([value, type]) => ({ value, ...type }));
 
@@ -23,13 +24,15 @@ export function PartyEditorScreen({ route }: ScreenProps<'PartyEditor'>): ReactE
     </Loaded>
   ) : (
     <Loaded read={defaultRule} screenTitle="New party">
-      {(rule) => <PartyForm rule={rule} />}
+      {(rule) => <PartyForm rule={rule} booking={route.params} />}
     </Loaded>
   );
 }
 
-function PartyForm({ party, rule }: { party?: Party; rule: CreditRule }): ReactElement {
-  const form = usePartyForm(party, rule);
+function PartyForm({ party, rule, booking }: { party?: Party; rule: CreditRule; booking?: Booking }): ReactElement {
+  const form = usePartyForm(party, rule, booking);
+  const bookedFrom = useFormField(form, 'bookedFromId');
+  const { hostId, hostName = '' } = booking ?? {};
   const type = useWatch({ control: form.control, name: 'type' });
   return (
     <Screen title={party ? 'Edit party' : 'New party'} onSave={form.submit} saving={form.saving}>
@@ -37,7 +40,7 @@ function PartyForm({ party, rule }: { party?: Party; rule: CreditRule }): ReactE
         <Notice message="This party is completed. Other hosts or another rule will correct its credit by new entries." />
       )}
       <FormRefusal form={form} />
-      <FormText form={form} name="title" label="Party name" autoFocus={!party} />
+      <FormText form={form} name="title" label="Party name" autoFocus={!party && !hostId} />
       <FormChoice form={form} name="type" label="Kind" hideLabel options={TYPE_OPTIONS} />
       <Inline align="flex-start">
         <Grow>
@@ -52,7 +55,13 @@ function PartyForm({ party, rule }: { party?: Party; rule: CreditRule }): ReactE
       ) : (
         <FormText key="onlineUrl" form={form} name="onlineUrl" label="Link to join" kind="url" />
       )}
-      <HostsField form={form} hosts={party?.hosts ?? []} />
+      <HostsField form={form} hosts={party?.hosts ?? (hostId ? [{ contactId: hostId, name: hostName }] : [])} />
+      <PartyField
+        label="Booked from"
+        value={bookedFrom.value}
+        error={bookedFrom.error}
+        onChange={(earlier) => bookedFrom.onChange(earlier?.id ?? null)}
+      />
       <CreditRuleFields form={form} />
     </Screen>
   );

@@ -1,10 +1,11 @@
-import type { Contact, Party, RsvpResponse } from '@direct-sales/contract';
+import type { Party, RsvpResponse } from '@direct-sales/contract';
 import { countOf } from '@direct-sales/domain';
 import { useActionSheet, useConfirm, useToast, type MenuAction } from '@direct-sales/ui-kit';
 import { useAppNavigation } from '../../navigation/hooks';
-import { useIsOffline, useWrite } from '../../store';
+import { useWrite } from '../../store';
 import type { Attendee } from './attendees';
 import { useOpenCart } from './use-open-cart';
+import { isOpen } from './use-party-stage';
 
 const ANSWERS = [
   { response: 'yes', label: 'Mark as coming', icon: 'check' },
@@ -13,16 +14,15 @@ const ANSWERS = [
 ] as const;
 
 interface GuestActions {
-  add: (contact: Contact) => void;
   /** Reminds one guest, or all who said yes or maybe. */
   remind: (contactId?: string) => void;
   showMenu: (attendee: Attendee, contactId: string) => void;
 }
 
-export function useGuestActions({ id, status }: Party): GuestActions {
+export function useGuestActions(party: Party): GuestActions {
+  const { id } = party;
   const navigation = useAppNavigation();
   const [toast, confirm, showActions] = [useToast(), useConfirm(), useActionSheet()];
-  const offline = useIsOffline();
   const { startCart } = useOpenCart(id);
   const [addGuest, removeGuest, remindGuests] = [
     useWrite('addGuest'),
@@ -50,11 +50,16 @@ export function useGuestActions({ id, status }: Party): GuestActions {
     }
   }
 
-  function showMenu({ name, rsvps }: Attendee, contactId: string): void {
-    const expected = status !== 'completed' && rsvps.some(({ response }) => response !== 'no');
-    const others = ANSWERS.filter(({ response }) => !rsvps[0] || rsvps.some((rsvp) => rsvp.response !== response));
+  function showMenu({ name, rsvp }: Attendee, contactId: string): void {
+    const expected = isOpen(party) && rsvp !== undefined && rsvp.response !== 'no';
+    const others = ANSWERS.filter(({ response }) => response !== rsvp?.response);
     const actions: (MenuAction | false)[] = [
       { label: 'Start another cart', icon: 'cart-plus', onPress: () => startCart(contactId, name) },
+      {
+        label: 'Book a party',
+        icon: 'calendar-heart',
+        onPress: () => navigation.push('PartyEditor', { bookedFromId: id, hostId: contactId, hostName: name }),
+      },
       ...others.map(({ response, ...action }) => ({ ...action, onPress: () => answer(contactId, response) })),
       expected && { label: 'Send a reminder', icon: 'bell-outline', onPress: () => remind(contactId) },
       {
@@ -62,7 +67,7 @@ export function useGuestActions({ id, status }: Party): GuestActions {
         icon: 'account-outline',
         onPress: () => navigation.push('ContactDetail', { contactId }),
       },
-      rsvps.length > 0 && {
+      rsvp !== undefined && {
         label: 'Take off the list',
         icon: 'account-remove-outline',
         destructive: true,
@@ -72,10 +77,5 @@ export function useGuestActions({ id, status }: Party): GuestActions {
     showActions({ title: name, actions: actions.filter((action) => action !== false) });
   }
 
-  // With no connection the list cannot change, but a cart can be built, and it puts her on the board.
-  return {
-    add: (contact) => (offline ? startCart(contact.id, contact.name) : answer(contact.id, 'yes')),
-    remind,
-    showMenu,
-  };
+  return { remind, showMenu };
 }

@@ -1,4 +1,5 @@
 import type { PartyCart } from '@direct-sales/contract';
+import { randomId } from '../../device/random-id';
 import { useAppNavigation } from '../../navigation/hooks';
 import { isUnpaid, type Attendee } from './attendees';
 
@@ -7,13 +8,14 @@ interface OpenCart {
   openCart: (cart: PartyCart) => void;
   /** Goes to the cart that she has open, or starts one. */
   openCartOf: (attendee: Attendee) => void;
+  /** A new cart, whatever she has open. */
   startCart: (contactId?: string, contactName?: string) => void;
 }
 
 export function useOpenCart(partyId: string): OpenCart {
   const navigation = useAppNavigation();
   const startCart: OpenCart['startCart'] = (contactId, contactName) =>
-    navigation.push('OrderBuilder', { partyId, contactId, contactName });
+    navigation.push('OrderBuilder', { partyId, contactId, contactName, draftId: randomId() });
 
   function openCart(cart: PartyCart): void {
     const params = { orderId: cart.id };

@@ -1,34 +1,38 @@
 import type { Party } from '@direct-sales/contract';
-import { useConfirm, type MenuAction } from '@direct-sales/ui-kit';
+import type { MenuAction } from '@direct-sales/ui-kit';
 import { useAppNavigation } from '../../navigation/hooks';
-import { putRead, useAppDispatch, useWrite } from '../../store';
+import { isOpen, type PartyStage } from './use-party-stage';
 
-export function usePartyMenu({ id, title, status }: Party): MenuAction[] {
+export type PartySheet = 'invite' | 'complete' | 'hostPage' | 'giveaway';
+
+export function usePartyMenu(party: Party, stage: PartyStage, show: (sheet: PartySheet) => void): MenuAction[] {
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
-  const confirm = useConfirm();
-  const startParty = useWrite('startParty');
-  const deleteParty = useWrite('deleteParty');
-  const request = { params: { id } };
+  const { id, status, paidOrders, bookings } = party;
   const ofParty = { partyId: id };
-
-  async function remove(): Promise<void> {
-    const message = 'Its invitation link stops working. Its guests stay among your contacts.';
-    if (await confirm({ title: `Delete ${title}?`, message, confirmLabel: 'Delete', destructive: true })) {
-      deleteParty.run(request, () => navigation.goBack());
-    }
-  }
-
-  const start: MenuAction = {
-    label: 'Start now',
-    icon: 'play-outline',
-    onPress: () => startParty.run(request, (party) => dispatch(putRead('getParty', request, party))),
-  };
-  return [
-    ...(status === 'upcoming' ? [start] : []),
-    { label: 'Make a shopping link', icon: 'link-variant', onPress: () => navigation.push('LinkEditor', ofParty) },
-    { label: 'New invoice', icon: 'file-document-outline', onPress: () => navigation.push('InvoiceEditor', ofParty) },
+  const isOn = status !== 'cancelled';
+  const actions: (MenuAction | false)[] = [
+    status === 'upcoming' && { label: 'Start now', icon: 'play-outline', onPress: stage.start },
+    { label: 'Share the host’s page', icon: 'account-star-outline', onPress: () => show('hostPage') },
+    isOn && { label: 'Prize or sample', icon: 'gift-open-outline', onPress: () => show('giveaway') },
+    isOn && {
+      label: 'Make a shopping link',
+      icon: 'link-variant',
+      onPress: () => navigation.push('LinkEditor', ofParty),
+    },
+    isOn && {
+      label: 'New invoice',
+      icon: 'file-document-outline',
+      onPress: () => navigation.push('InvoiceEditor', ofParty),
+    },
     { label: 'Takings', icon: 'cash-multiple', onPress: () => navigation.push('Takings', ofParty) },
-    { label: 'Delete party', icon: 'trash-can-outline', destructive: true, onPress: () => void remove() },
+    isOn && !isOpen(party) && { label: 'Reopen party', icon: 'undo', onPress: stage.reopen },
+    isOn && { label: 'Call off party', icon: 'calendar-remove-outline', destructive: true, onPress: stage.callOff },
+    paidOrders + bookings.length === 0 && {
+      label: 'Delete party',
+      icon: 'trash-can-outline',
+      destructive: true,
+      onPress: stage.remove,
+    },
   ];
+  return actions.filter((action) => action !== false);
 }

@@ -1,4 +1,4 @@
-import { bookingShares, countOf, creditStanding, describeCredit, describeDay } from '@direct-sales/domain';
+import { bookingShares, countOf, creditStanding, describeCredit, describeExpiring } from '@direct-sales/domain';
 import { describeNextTier, describeTier, formatMoney } from '@direct-sales/domain';
 import type { JSX } from 'preact';
 import { openHostPage, type HostView } from '../../services/parties/host-page';
@@ -65,9 +65,7 @@ function ToSpend({ host, expiring }: HostView): JSX.Element {
     <div class="card success">
       <h2>{describeCredit(left)} to spend now</h2>
       {expiring.map((credit) => (
-        <p>
-          Use {describeCredit(credit)} by {describeDay(credit.lastDay)}.
-        </p>
+        <p>{describeExpiring(credit)}</p>
       ))}
     </div>
   );

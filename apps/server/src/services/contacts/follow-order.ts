@@ -6,5 +6,6 @@ export const followContact: OrderFollower = async (tx, before, after, { late }) 
   if (!after.contactId) return;
   const contact = tx.update('contacts').where('id', '=', after.contactId);
   if (late && after.balanceCents > 0) await contact.set({ deletedAt: null }).execute();
-  if (saleChange(before, after).orders > 0) await contact.set({ status: 'customer' }).where('status', '=', 'lead').execute();
+  if (saleChange(before, after).orders > 0)
+    await contact.set({ status: 'customer' }).where('status', '=', 'lead').execute();
 };

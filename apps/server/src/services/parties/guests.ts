@@ -23,8 +23,7 @@ function toRsvp({ answerIds, latestId, isStranger, remindedAt, ...guest }: Guest
 }
 
 function toCart(order: Order, isReward: boolean): PartyCart {
-  const { id, number, status, contactId, frozen, invoiceId, totalCents, balanceCents, refundedCents } =
-    order;
+  const { id, number, status, contactId, frozen, invoiceId, totalCents, balanceCents, refundedCents } = order;
   return {
     ...{ id, number, status, contactId, frozen, invoiceId, totalCents, balanceCents, refundedCents },
     contactName: order.contactName ?? order.request?.name ?? null,

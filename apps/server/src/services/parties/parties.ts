@@ -1,4 +1,4 @@
-import type { Party, PartyInput } from '@direct-sales/contract';
+import { ANNOUNCED_FIELDS, type Party, type PartyInput } from '@direct-sales/contract';
 import { InvalidInput } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
 import { newId, newSecret } from '../../ids';
@@ -9,9 +9,6 @@ import { tellOfChange } from './notices';
 import { loadParty, storeParty, type PartyRecord } from './party-rows';
 import { describeParty } from './reading';
 import { settleBookedFrom } from './stages';
-
-/** What the guests are told. */
-const ANNOUNCED = ['type', 'startsAt', 'location', 'onlineUrl'] as const;
 
 async function appointHosts(tx: Transaction, hostIds: string[]): Promise<void> {
   if (hostIds.length === 0) return;
@@ -42,7 +39,7 @@ export async function updateParty(tx: Transaction, id: string, change: Partial<P
   const before = await loadParty(tx, id);
   const { saveAsDefault, startsAt, ...entered } = change;
   const party: PartyRecord = { ...before, ...entered, startsAt: startsAt ? Date.parse(startsAt) : before.startsAt };
-  const moved = ANNOUNCED.some((field) => party[field] !== before[field]);
+  const moved = ANNOUNCED_FIELDS.some((field) => party[field] !== before[field]);
   const rebooked = party.bookedFromId !== before.bookedFromId;
   if (party.startsAt !== before.startsAt) party.startedEarly = 0;
   if (moved && party.cancelledAt !== null) party.changeUntold = 1;

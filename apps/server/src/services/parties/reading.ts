@@ -8,6 +8,7 @@ import type { ContactRow } from '../../db/tables/contacts';
 import { iso } from '../../time';
 import { salesShares } from '../credits/automatic';
 import { loadPartyEntries } from '../credits/ledger';
+import { listGiveaways } from './giveaways';
 import { listOwedItems } from './owed-items';
 import { hostKeyOf, hostPagePath, IS_OPEN, loadBookings, loadParty, rsvpPath, startsToday } from './party-rows';
 import { statusOf, toPartyRecord, type PartyRecord } from './party-rows';
@@ -59,6 +60,7 @@ export async function describeParty(books: Books, party: PartyRecord): Promise<P
     ...toSummary(books, party, hosts),
     hosts: party.hostIds.map(toHost),
     owedItems: await listOwedItems(books, party.id),
+    giveaways: await listGiveaways(books, party.id),
     bookedFromTitle: party.bookedFromId && (await loadParty(books, party.bookedFromId, { evenIfDeleted: true })).title,
     bookings: booked.map((one) => {
       const { id, title, startsAt, status, hostIds, hostNames } = toSummary(books, one, hosts);

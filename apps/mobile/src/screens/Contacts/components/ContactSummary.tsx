@@ -1,5 +1,5 @@
 import type { Contact } from '@direct-sales/contract';
-import { countOf, formatMoney } from '@direct-sales/domain';
+import { describeDay, describeItemsLeft, emailsOf, formatMoney, phonesOf } from '@direct-sales/domain';
 import { Button, Card, Grow, Inline, ListRow, Stack, StatusCard, useToast } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { CONTACT_STATUSES } from '../../../components/contacts/contact-status';
@@ -10,8 +10,15 @@ import { useAppNavigation } from '../../../navigation/hooks';
 export function ContactSummary({ contact }: { contact: Contact }): ReactElement {
   const navigation = useAppNavigation();
   const toast = useToast();
-  const { name, phone, email, address, note, creditBalanceCents: credit, halfPriceItems } = contact;
+  const { name, phone, email, address, birthday, note, creditBalanceCents: credit, halfPriceItems } = contact;
   const status = CONTACT_STATUSES[contact.status];
+  const lines = [
+    ...phonesOf(contact),
+    ...emailsOf(contact),
+    address,
+    birthday && `Birthday ${describeDay(birthday)}`,
+    note,
+  ];
   const ways = [
     { label: 'Call', icon: 'phone-outline', to: phone, open: openCall },
     { label: 'Text', icon: 'message-text-outline', to: phone, open: openText },
@@ -21,7 +28,7 @@ export function ContactSummary({ contact }: { contact: Contact }): ReactElement 
 
   return (
     <Stack padding="md">
-      <StatusCard title={name} status={status.label} tone={status.tone} lines={[phone, email, address, note]} />
+      <StatusCard title={name} status={status.label} tone={status.tone} lines={lines} />
       <Inline>
         {ways.map(({ to, open, ...button }) => (
           <Grow key={button.label}>
@@ -40,7 +47,7 @@ export function ContactSummary({ contact }: { contact: Contact }): ReactElement 
           chevron
           icon="gift"
           title="Host credit"
-          subtitle={halfPriceItems > 0 ? `and ${countOf(halfPriceItems, 'half-price item')}` : null}
+          subtitle={describeItemsLeft(halfPriceItems)}
           figure={formatMoney(credit)}
           figureTone={credit < 0 ? 'danger' : undefined}
           caption={credit < 0 ? 'overdrawn' : null}

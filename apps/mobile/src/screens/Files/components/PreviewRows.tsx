@@ -3,6 +3,7 @@ import { Button, List, ListRow, Stack, Text, type IconName, type Tone } from '@d
 import { useMemo, type ReactElement } from 'react';
 import { useDownload } from '../../../store';
 import { withCommas } from '../kinds';
+import { describeMatch, usePersonChoices } from '../use-person-choices';
 import type { PreviewState } from '../use-preview';
 import { PreviewSummary } from './PreviewSummary';
 
@@ -34,6 +35,7 @@ export function PreviewRows({ state, onColumns }: { state: PreviewState; onColum
   const { preview } = state;
   const report = useDownload('getImportReport');
   const rows = useMemo(() => inGroups(preview), [preview]);
+  const choicesFor = usePersonChoices(state);
   const place = preview.layout === 'vCard' ? 'Card' : 'Row';
 
   return (
@@ -41,23 +43,30 @@ export function PreviewRows({ state, onColumns }: { state: PreviewState; onColum
       items={rows}
       keyOf={({ row }) => String(row)}
       sectionOf={({ section }) => section}
-      renderItem={({ row, action, name, detail, warning }) => (
-        <ListRow
-          title={name || 'No name'}
-          icon={GROUPS[action].icon}
-          iconTone={GROUPS[action].tone}
-          caption={`${place} ${row}`}
-        >
-          <Text variant="caption" tone={action === 'problem' ? 'danger' : 'secondary'}>
-            {detail}
-          </Text>
-          {warning && (
-            <Text variant="caption" tone="warning">
-              {warning}
+      renderItem={({ section, ...item }) => {
+        const { row, action, name, detail, warning } = item;
+        const onPress = choicesFor(item);
+        return (
+          <ListRow
+            title={name || 'No name'}
+            icon={GROUPS[action].icon}
+            iconTone={GROUPS[action].tone}
+            subtitle={describeMatch(item)}
+            caption={`${place} ${row}`}
+            chevron={onPress !== undefined}
+            onPress={onPress}
+          >
+            <Text variant="caption" tone={action === 'problem' ? 'danger' : 'secondary'}>
+              {detail}
             </Text>
-          )}
-        </ListRow>
-      )}
+            {warning && (
+              <Text variant="caption" tone="warning">
+                {warning}
+              </Text>
+            )}
+          </ListRow>
+        );
+      }}
       header={
         <>
           <PreviewSummary state={state} onColumns={onColumns} />

@@ -1,7 +1,9 @@
 import { countOf, creditStanding, describeCredit, describeCreditSum, formatMoney, sumOf } from '@direct-sales/domain';
+import { describeDay, shiftDay } from '@direct-sales/domain';
 import { Button, Notice, Sheet, Text, useToast, ValueRow } from '@direct-sales/ui-kit';
 import { useEffect, type ReactElement } from 'react';
-import { markStale, putRead, useAppDispatch, useIsOffline, useWrite } from '../../../store';
+import { useDates } from '../../../components';
+import { markStale, putRead, useAppDispatch, useIsOffline, useRead, useWrite } from '../../../store';
 import { groupOwed } from '../owed-groups';
 import type { PartyBoard } from '../use-party-board';
 
@@ -22,6 +24,8 @@ export function CompleteSheet({ board, onClose }: { board: PartyBoard; onClose: 
   const { creditRule, salesCents, hosts } = party;
   const { shares } = creditStanding(creditRule, salesCents, hosts.length);
   const request = { params: { id: party.id } };
+  const { today } = useDates();
+  const { data: earlier } = useRead('getParty', party.bookedFromId ? { params: { id: party.bookedFromId } } : null);
   const late = creditRule.auto ? 'A later payment tops the credit up.' : 'They can still be paid later.';
 
   // A guest may have paid on her own phone since the board last asked.
@@ -43,6 +47,15 @@ export function CompleteSheet({ board, onClose }: { board: PartyBoard; onClose: 
         shares.map((share, index) => (
           <ValueRow key={index} label={hosts[index]?.name ?? ''} value={describeCredit(share)} />
         ))}
+      {creditRule.auto && creditRule.lifeDays !== null && (
+        <Text tone="secondary">To be spent by {describeDay(shiftDay(today(), creditRule.lifeDays))}.</Text>
+      )}
+      {earlier && earlier.creditRule.bookingCents > 0 && (
+        <ValueRow
+          label={`Booking reward for ${earlier.hostNames.join(', ')}`}
+          value={formatMoney(earlier.creditRule.bookingCents)}
+        />
+      )}
       {unpaid.length > 0 && (
         <Notice
           tone="warning"

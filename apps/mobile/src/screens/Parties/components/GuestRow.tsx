@@ -5,6 +5,8 @@ import { isUnpaid, type Attendee } from '../attendees';
 
 interface GuestRowProps {
   attendee: Attendee;
+  /** She hosts a party that was booked from this one. */
+  booked: boolean;
   onPress: (attendee: Attendee) => void;
   onMenu: (attendee: Attendee, contactId: string) => void;
 }
@@ -19,18 +21,16 @@ function cartFigure({ drafts: [draft], carts }: Attendee): { cents: number; capt
     : null;
 }
 
-export function GuestRow({ attendee, onPress, onMenu }: GuestRowProps): ReactElement {
-  const { name, contactId, rsvps } = attendee;
-  const [first, latest] = [rsvps[0], rsvps.at(-1)];
+export function GuestRow({ attendee, booked, onPress, onMenu }: GuestRowProps): ReactElement {
+  const { name, contactId, rsvp } = attendee;
   const figure = cartFigure(attendee);
-  const changed = latest && latest.response !== first?.response;
   return (
     <ListRow
       icon={figure ? 'cart' : 'cart-plus'}
       iconTone={figure ? undefined : 'neutral'}
       title={name}
-      subtitle={first?.phone ?? first?.email}
-      badges={changed ? [{ label: `Answered again: ${latest.response}`, tone: 'warning' }] : undefined}
+      subtitle={rsvp?.phone ?? rsvp?.email}
+      badges={booked ? [{ label: 'Booked a party', tone: 'success' }] : undefined}
       figure={figure ? formatMoney(figure.cents) : undefined}
       caption={figure?.caption}
       captionTone={figure?.tone}

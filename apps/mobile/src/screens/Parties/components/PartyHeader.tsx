@@ -1,15 +1,31 @@
 import type { Party, PartyHost } from '@direct-sales/contract';
-import { countOf, creditStanding, describeCreditSum, describeNextTier, formatMoney } from '@direct-sales/domain';
+import {
+  countOf,
+  creditStanding,
+  describeCredit,
+  describeCreditSum,
+  describeNextTier,
+  formatMoney,
+} from '@direct-sales/domain';
 import { Card, IconButton, ListRow, ProgressBar, Stack, StatusCard, Text } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { useDates } from '../../../components';
 import { PARTY_STATUSES, PARTY_TYPES } from '../../../components/parties/labels';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { CreditSheet } from '../credit/CreditSheet';
+import { isOpen } from '../use-party-stage';
+import { Bookings } from './Bookings';
 
 function CreditProgress({ party: { creditRule, salesCents, hosts, status } }: { party: Party }): ReactElement {
   const { reached, next } = creditStanding(creditRule, salesCents, hosts.length);
   const goal = status === 'completed' ? null : next;
+  const { bookingCents, lifeDays } = creditRule;
+  const terms = [
+    bookingCents > 0 && `${formatMoney(bookingCents)} for each booking`,
+    lifeDays !== null && `Credit lasts ${countOf(lifeDays, 'day')}`,
+  ].filter(Boolean);
+  if (status === 'cancelled')
+    return <Text tone="secondary">It gives no automatic credit. Its orders stay as ordinary sales.</Text>;
   return (
     <Stack gap="xs">
       {goal && (
@@ -23,14 +39,20 @@ function CreditProgress({ party: { creditRule, salesCents, hosts, status } }: { 
           {describeCreditSum(creditRule, salesCents, hosts.length)}
         </Text>
       )}
+      {terms.length > 0 && (
+        <Text variant="caption" tone="secondary">
+          {terms.join(' · ')}
+        </Text>
+      )}
     </Stack>
   );
 }
 
-function extrasOf({ manualCents, halfPriceItems }: PartyHost): string {
+function extrasOf({ bookingCents, manualCents, halfPriceItems }: PartyHost): string {
   const extras = [
+    bookingCents !== 0 && `${formatMoney(bookingCents)} for bookings`,
     manualCents !== 0 && `${formatMoney(manualCents)} by hand`,
-    halfPriceItems !== 0 && countOf(halfPriceItems, 'half-price item'),
+    halfPriceItems !== 0 && describeCredit({ amountCents: 0, halfPriceItems }),
   ];
   return ['Host', ...extras].filter(Boolean).join(' · ');
 }
@@ -62,8 +84,8 @@ export function PartyHeader({ party }: { party: Party }): ReactElement {
             icon="gift"
             title={host.name}
             subtitle={extrasOf(host)}
-            figure={formatMoney(host.autoCents + host.manualCents)}
-            caption={party.status === 'completed' ? 'credited' : 'credit so far'}
+            figure={formatMoney(host.autoCents + host.bookingCents + host.manualCents)}
+            caption={isOpen(party) ? 'credit so far' : 'credited'}
             trailing={
               <IconButton
                 icon="plus-minus-variant"
@@ -75,9 +97,10 @@ export function PartyHeader({ party }: { party: Party }): ReactElement {
           />
         ))}
       </Card>
+      <Bookings party={party} />
       {crediting && (
         <CreditSheet
-          host={{ ...crediting, id: crediting.contactId }}
+          host={{ ...crediting, id: crediting.contactId, halfPriceItems: crediting.balanceItems }}
           party={party}
           onClose={() => setCrediting(null)}
         />

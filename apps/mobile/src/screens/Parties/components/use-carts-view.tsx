@@ -1,6 +1,6 @@
 import type { PartyCart } from '@direct-sales/contract';
 import { countOf, formatMoney, ORDER_STATUS_LABELS } from '@direct-sales/domain';
-import { ListRow } from '@direct-sales/ui-kit';
+import { ListRow, type BadgeProps } from '@direct-sales/ui-kit';
 import { DraftRow } from '../../../components/cart/DraftRow';
 import { WALK_UP } from '../../../components/order-words';
 import { ORDER_STATUS_TONES } from '../../../components/OrderRow';
@@ -9,24 +9,36 @@ import { useOpenCart } from '../use-open-cart';
 import type { PartyBoard } from '../use-party-board';
 import type { BoardView } from './view';
 
-const [UNPAID, PAID] = ['Not paid yet', 'Paid'];
+const SECTIONS = ['Not paid yet', 'Requests', 'Paid', 'Cancelled'] as const;
 
-function captionOf({ status, balanceCents, refundedCents }: PartyCart): string | null {
-  if (status === 'awaitingPayment') return `${formatMoney(balanceCents)} due`;
+function sectionOf(cart: PartyCart): (typeof SECTIONS)[number] {
+  if (cart.status === 'cancelled') return 'Cancelled';
+  return cart.isRequest ? 'Requests' : isUnpaid(cart) ? 'Not paid yet' : 'Paid';
+}
+
+function captionOf({ status, isRequest, balanceCents, refundedCents, refundDueCents }: PartyCart): string | null {
+  if (refundDueCents > 0) return `${formatMoney(refundDueCents)} refund due`;
+  if (status === 'awaitingPayment') return isRequest ? null : `${formatMoney(balanceCents)} due`;
   return refundedCents > 0 ? `${formatMoney(refundedCents)} refunded` : null;
+}
+
+function badgesOf({ status, isRequest, isReward }: PartyCart): BadgeProps[] {
+  if (isRequest) return [{ label: 'Request', tone: 'info' }];
+  const badge = { label: ORDER_STATUS_LABELS[status], tone: ORDER_STATUS_TONES[status] };
+  return isReward ? [badge, { label: 'Host rewards: not in party sales' }] : [badge];
 }
 
 export function useCartsView({ party, carts, drafts }: PartyBoard): BoardView {
   const { openCart, startCart } = useOpenCart(party.id);
   const toRow = (cart: PartyCart): BoardView['rows'][number] => ({
     key: cart.id,
-    section: isUnpaid(cart) ? UNPAID : PAID,
+    section: sectionOf(cart),
     render: () => (
       <ListRow
         icon="clipboard-text"
         title={cart.contactName ?? WALK_UP}
         subtitle={`Order #${cart.number} · ${countOf(cart.units, 'item')}`}
-        badges={[{ label: ORDER_STATUS_LABELS[cart.status], tone: ORDER_STATUS_TONES[cart.status] }]}
+        badges={badgesOf(cart)}
         figure={formatMoney(cart.totalCents)}
         caption={captionOf(cart)}
         captionTone="warning"
@@ -38,9 +50,8 @@ export function useCartsView({ party, carts, drafts }: PartyBoard): BoardView {
 
   return {
     rows: [
-      ...drafts.map((draft) => ({ key: draft.id, section: UNPAID, render: () => <DraftRow draft={draft} /> })),
-      ...stored.filter(isUnpaid).map(toRow),
-      ...stored.filter((cart) => !isUnpaid(cart)).map(toRow),
+      ...drafts.map((draft) => ({ key: draft.id, section: SECTIONS[0], render: () => <DraftRow draft={draft} /> })),
+      ...SECTIONS.flatMap((section) => stored.filter((cart) => sectionOf(cart) === section).map(toRow)),
     ],
     empty: {
       title: 'No carts yet',

@@ -1,18 +1,21 @@
 import { Button, Grow, Inline } from '@direct-sales/ui-kit';
 import { useState } from 'react';
-import { ContactPicker } from '../../../components';
 import { guestGroupOf } from '../attendees';
 import { useGuestActions } from '../use-guest-actions';
 import { useOpenCart } from '../use-open-cart';
 import type { PartyBoard } from '../use-party-board';
+import { isOpen } from '../use-party-stage';
+import { GuestPicker } from './GuestPicker';
 import { GuestRow } from './GuestRow';
 import type { BoardView } from './view';
 
 export function useGuestsView({ party, attendees }: PartyBoard, onInvite: () => void): BoardView {
-  const { add, remind, showMenu } = useGuestActions(party);
+  const { remind, showMenu } = useGuestActions(party);
   const { openCartOf } = useOpenCart(party.id);
   const [picking, setPicking] = useState(false);
-  const answered = attendees.some(({ rsvps }) => rsvps.length > 0);
+  const answered = attendees.some(({ rsvp }) => rsvp);
+  const listedIds = attendees.flatMap(({ key, rsvp, isHost }) => (rsvp || isHost ? key : []));
+  const bookers = party.bookings.flatMap(({ status, hostIds }) => (status === 'cancelled' ? [] : hostIds));
   const reachOut = answered
     ? ({ icon: 'bell-outline', label: 'Remind guests', onPress: () => remind() } as const)
     : ({ icon: 'share-variant', label: 'Invite guests', onPress: onInvite } as const);
@@ -21,19 +24,21 @@ export function useGuestsView({ party, attendees }: PartyBoard, onInvite: () => 
     rows: attendees.map((attendee) => ({
       key: attendee.key,
       section: guestGroupOf(attendee),
-      render: () => <GuestRow attendee={attendee} onPress={openCartOf} onMenu={showMenu} />,
+      render: () => (
+        <GuestRow attendee={attendee} booked={bookers.includes(attendee.key)} onPress={openCartOf} onMenu={showMenu} />
+      ),
     })),
     tools: (
       <Inline>
         <Grow>
-          <Button compact variant="outlined" icon="account-plus" label="Add guest" onPress={() => setPicking(true)} />
+          <Button compact variant="outlined" icon="account-plus" label="Add guests" onPress={() => setPicking(true)} />
         </Grow>
-        {party.status !== 'completed' && (
+        {isOpen(party) && (
           <Grow>
             <Button compact variant="outlined" {...reachOut} />
           </Grow>
         )}
-        <ContactPicker visible={picking} title="Add a guest" onPick={add} onClose={() => setPicking(false)} />
+        {picking && <GuestPicker party={party} listedIds={listedIds} onClose={() => setPicking(false)} />}
       </Inline>
     ),
   };

@@ -1,5 +1,12 @@
-import { amountField, hostCreditInputSchema, unitsField, type CreditBalance, type Party } from '@direct-sales/contract';
-import { describeCredit, formatMoney } from '@direct-sales/domain';
+import {
+  amountField,
+  hostCreditInputSchema,
+  unitsField,
+  type CreditBalance,
+  type CreditStatement,
+  type Party,
+} from '@direct-sales/contract';
+import { describeCredit, isNothing } from '@direct-sales/domain';
 import { Button, Chip, Grow, Inline, Notice, Sheet, useToast } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -14,50 +21,68 @@ const DIRECTIONS = [
 
 const REASONS = { add: ['Booked a party', 'Thank-you', 'Referral'], take: ['Correction', 'Used elsewhere'] };
 
+const NO_PARTY = 'none';
+
 const formSchema = z
   .object({
     contactId: z.string(),
-    partyId: z.string().optional(),
+    partyId: z.string(),
     sign: z.number(),
     amountCents: amountField.default(0),
     halfPriceItems: unitsField.default(0),
     reason: z.string(),
   })
-  .transform(({ sign, amountCents, halfPriceItems, ...rest }): z.input<typeof hostCreditInputSchema> => ({
+  .transform(({ sign, amountCents, halfPriceItems, partyId, ...rest }): z.input<typeof hostCreditInputSchema> => ({
     ...rest,
+    partyId: partyId === NO_PARTY ? null : partyId,
     amountCents: sign * amountCents,
     halfPriceItems: sign * halfPriceItems,
   }))
   .pipe(hostCreditInputSchema);
 
 interface CreditSheetProps {
-  host: Pick<CreditBalance, 'id' | 'name' | 'balanceCents'>;
+  host: CreditBalance;
+  /** Given, the entry is for this party. */
   party?: Party;
+  /** Otherwise she can choose one of these. */
+  hosted?: CreditStatement['parties'];
   onClose: () => void;
 }
 
 /** Adds credit or takes it away by hand, for a party or for none. */
-export function CreditSheet({ host, party, onClose }: CreditSheetProps): ReactElement {
+export function CreditSheet({ host, party, hosted = [], onClose }: CreditSheetProps): ReactElement {
   const toast = useToast();
   const addHostCredit = useWrite('addHostCredit');
   const form = useAppForm({
     schema: formSchema,
-    defaultValues: { contactId: host.id, partyId: party?.id, sign: 1, reason: '' },
+    defaultValues: { contactId: host.id, partyId: party?.id ?? NO_PARTY, sign: 1, reason: '' },
     async onSubmit(body) {
       toast(`${host.name}: ${describeCredit(await addHostCredit.send({ body }))} entered.`);
       onClose();
     },
   });
-  const [sign, amountCents] = useWatch({ control: form.control, name: ['sign', 'amountCents'] });
+  const [sign, amountCents = 0, items = 0] = useWatch({
+    control: form.control,
+    name: ['sign', 'amountCents', 'halfPriceItems'],
+  });
   const adding = sign > 0;
-  const leftCents = host.balanceCents - (amountCents ?? 0);
+  const beyond = (taken: number, balance: number): number => (taken > 0 ? Math.max(0, taken - balance) : 0);
+  const overdrawn = {
+    amountCents: beyond(amountCents, host.balanceCents),
+    halfPriceItems: beyond(items, host.halfPriceItems),
+  };
+  const balance = describeCredit({ amountCents: host.balanceCents, halfPriceItems: host.halfPriceItems });
+  const parties = [
+    { value: NO_PARTY, label: 'No party' },
+    ...hosted.map(({ id, title }) => ({ value: id, label: title })),
+  ];
   const choose = (reason: string): void => form.setValue('reason', reason, { shouldDirty: true, shouldValidate: true });
 
   return (
     <Sheet
       visible
       title={`Credit for ${host.name}`}
-      subtitle={`Balance ${formatMoney(host.balanceCents)}${party ? ` · for ${party.title}` : ''}`}
+      subtitle={`Balance ${balance}${party ? ` · for ${party.title}` : ''}`}
       onClose={form.guarded(onClose)}
     >
       <FormChoice form={form} name="sign" label="Add or take away" hideLabel options={DIRECTIONS} />
@@ -69,14 +94,17 @@ export function CreditSheet({ host, party, onClose }: CreditSheetProps): ReactEl
           <FormWholeNumber form={form} name="halfPriceItems" label="Half-price items" />
         </Grow>
       </Inline>
+      {hosted.length > 0 && (
+        <FormChoice form={form} name="partyId" as="select" label="For which party" options={parties} />
+      )}
       <FormText form={form} name="reason" label="Reason" />
       <Inline wrap>
         {REASONS[adding ? 'add' : 'take'].map((reason) => (
           <Chip key={reason} label={reason} onPress={() => choose(reason)} />
         ))}
       </Inline>
-      {!adding && leftCents < 0 && (
-        <Notice tone="warning" message={`This leaves ${host.name} ${formatMoney(-leftCents)} overdrawn.`} />
+      {!adding && !isNothing(overdrawn) && (
+        <Notice tone="warning" message={`This leaves ${host.name} ${describeCredit(overdrawn)} overdrawn.`} />
       )}
       <FormRefusal form={form} />
       <Button label={adding ? 'Add credit' : 'Take credit away'} loading={form.saving} onPress={form.submit} />

@@ -1,5 +1,5 @@
 import type { CreditStatement } from '@direct-sales/contract';
-import { describeCredit, formatMoney } from '@direct-sales/domain';
+import { describeCredit, describeExpiring, formatMoney } from '@direct-sales/domain';
 
 /** A host's ledger as a message, oldest entry first, so that she can follow it down to her balance. */
 export function statementText(statement: CreditStatement, from: string, dateOf: (at: string) => string): string {
@@ -11,5 +11,10 @@ export function statementText(statement: CreditStatement, from: string, dateOf: 
   });
   const balance = describeCredit({ amountCents: balanceCents, halfPriceItems });
   const closing = balanceCents < 0 ? `Overdrawn: ${balance}` : `Yours to spend: ${balance}`;
-  return [`Host credit for ${name}, from ${from}`, ...entries, closing].join('\n\n');
+  return [
+    `Host credit for ${name}, from ${from}`,
+    ...entries,
+    closing,
+    ...statement.expiring.map(describeExpiring),
+  ].join('\n\n');
 }

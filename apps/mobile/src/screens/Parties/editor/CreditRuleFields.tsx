@@ -68,6 +68,18 @@ export function CreditRuleFields({ form }: { form: PartyFormState }): ReactEleme
           )}
         </>
       )}
+      <FormMoney
+        form={form}
+        name="creditRule.bookingCents"
+        label="Booking reward"
+        hint="For each party booked from this one, once it is completed."
+      />
+      <FormWholeNumber
+        form={form}
+        name="creditRule.lifeDays"
+        label="Credit lasts (days)"
+        hint="Leave it empty for credit that never expires."
+      />
       <FormSwitch form={form} name="saveAsDefault" as="checkbox" label="Save as my default" />
     </>
   );

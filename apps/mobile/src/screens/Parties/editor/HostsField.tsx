@@ -5,7 +5,13 @@ import { ContactPicker, useFormField } from '../../../components';
 import type { PartyFormState } from './use-party-form';
 
 /** The hosts, in an order that she can change. */
-export function HostsField({ form, hosts }: { form: PartyFormState; hosts: PartyHost[] }): ReactElement {
+export function HostsField({
+  form,
+  hosts,
+}: {
+  form: PartyFormState;
+  hosts: Pick<PartyHost, 'contactId' | 'name'>[];
+}): ReactElement {
   const toast = useToast();
   const { value: ids, onChange, error } = useFormField(form, 'hostIds');
   const [added, setAdded] = useState<Record<string, string>>({});

@@ -83,6 +83,7 @@ export async function upgradeStock(schema: SchemaBuilder): Promise<void> {
   await db.schema.dropIndex('movesByProduct').execute();
   const sums = ['delta', 'valueCents', 'entry'];
   await schema.index('movesByProduct', 'stockMoves', ['accountId', 'productId', 'at', 'id', ...sums]);
+  await schema.index('giveawaysByParty', 'stockMoves', ['accountId', 'partyId'], { where: 'cause is not null' });
   await schema.index('movesByContact', 'stockMoves', ['accountId', 'contactId'], { where: '"contactId" is not null' });
   await schema.index('stockNeedingCost', 'stock', ['accountId', 'search', 'productId'], { where: '"needsCost" = 1' });
 }

@@ -64,7 +64,9 @@ const SERIAL_ZERO = new Date(1899, 11, 30);
 
 /** `YYYY-MM-DD`, or `MM-DD` with no year. A spreadsheet gives a date typed without one this year, which is dropped. */
 function birthdayIn(text: string, order: Order, today: string): string | undefined {
-  const words = /^\d{5}$/.test(text) ? lightFormat(addDays(SERIAL_ZERO, Number(text)), 'yyyy M d') : wordsOf(text).trim();
+  const words = /^\d{5}$/.test(text)
+    ? lightFormat(addDays(SERIAL_ZERO, Number(text)), 'yyyy M d')
+    : wordsOf(text).trim();
   for (const format of [...(text.startsWith('--') ? ['M d'] : YEARLESS[order]), ...FORMATS[order]]) {
     const date = parse(words, format, BIRTH_YEARS);
     if (!isValid(date) || date.getFullYear() < 1900) continue;

@@ -1,0 +1,38 @@
+import type { Contact, contactInputSchema } from '@direct-sales/contract';
+import { Directory } from '@direct-sales/domain';
+import { useConfirm } from '@direct-sales/ui-kit';
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { z } from 'zod';
+import type { AppForm } from '../form/use-app-form';
+import { useAllContacts } from './use-all-contacts';
+
+export type ContactForm = AppForm<z.input<typeof contactInputSchema>>;
+
+const MOST_SHOWN = 3;
+
+interface Twins {
+  /** The contacts whom the person being typed is or may be. */
+  twins: Contact[];
+  /** Submits the form. Where that may add someone twice, it asks first. */
+  save: () => void;
+}
+
+export function useTwins(form: ContactForm, editedId?: string): Twins {
+  const confirm = useConfirm();
+  const contacts = useAllContacts();
+  const directory = useMemo(() => new Directory(contacts), [contacts]);
+  const [name, email, phone] = useWatch({ control: form.control, name: ['name', 'email', 'phone'] });
+  const found = name.trim() ? directory.twinsOf({ name, email, phone }) : [];
+  const twins = found.filter(({ id }) => id !== editedId).slice(0, MOST_SHOWN);
+
+  async function save(): Promise<void> {
+    const [twin] = editedId ? [] : twins;
+    const message = 'If this is the same person, a second contact would split her orders and credit.';
+    if (!twin || (await confirm({ title: `You already have ${twin.name}`, message, confirmLabel: 'Add anyway' }))) {
+      form.submit();
+    }
+  }
+
+  return { twins, save: () => void save() };
+}
