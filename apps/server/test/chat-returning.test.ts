@@ -59,7 +59,7 @@ test('offline chat gives her hours, which can cross midnight', async () => {
   vi.useFakeTimers({ toFake: ['Date'], now: Date.parse('2027-01-12T00:30:00-06:00') });
   expect((await browser.open(url)).html).toContain('Chat is online');
   vi.setSystemTime(Date.parse('2027-01-12T01:00:00-06:00'));
-  const hours = 'Test Shop is online (CST):\nMon: 8:00 PM to 1:00 AM';
+  const hours = 'Chat hours (CST):\nMon: 8:00 PM to 1:00 AM';
   expect((await browser.open(url)).html).toContain(hours);
   expect((await write('Hello')).html).toContain(hours);
 });

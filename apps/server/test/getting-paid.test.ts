@@ -38,6 +38,8 @@ describe('“I’ve paid”', () => {
     expect(told.html).toContain('you sent $20.00 by Venmo');
     expect(told.html).not.toContain('venmo.com');
     expect(await shop.reload(order)).toMatchObject({ status: 'awaitingPayment', payments: [], contactId: null });
+    const declined = await shop.call('answerRequests', { body: { orderIds: [order.id], answer: 'decline' } });
+    expect(declined.refused).toMatchObject([{ code: 'paymentReported' }]);
     expect((await notices()).map(({ kind }) => kind)).toEqual(['paymentReported', 'orderPlaced']);
     expect(await reports()).toMatchObject([{ way: 'Venmo', amountCents: 2000, contactName: 'Web Buyer' }]);
 
@@ -67,6 +69,9 @@ describe('“I’ve paid”', () => {
     await shop.pay(await shop.reload({ id: orderId }), { amountCents: 1500 });
     expect(await reports()).toMatchObject([{ amountCents: 1500 }]);
     expect((await shopper.open(url)).html).toContain('Pay $10.00 with Venmo');
+    expect((await shop.call('listOutbox')).items[0]!.text).toContain('for $10.00');
+    await report('10');
+    expect((await shop.call('getHome')).messagesToSend).toBe(0);
   });
 });
 

@@ -94,7 +94,7 @@ export const invoiceRoutes = defineRoutes({
   updateInvoice: {
     method: 'PATCH',
     path: '/invoices/:id',
-    summary: 'Change a draft. Once sent, an invoice takes only a new due date',
+    summary: 'Change an unpaid invoice. Once it is sent, the lines that stay keep their prices',
     body: invoiceInputSchema.partial(),
     response: invoiceSchema,
   },

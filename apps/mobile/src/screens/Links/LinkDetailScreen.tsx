@@ -62,6 +62,7 @@ function LinkDetail({ link }: { link: Link }): ReactElement {
           couponCodes.length > 0 && `With ${couponCodes.join(', ')}`,
         ]}
       />
+      {link.couponProblems.length > 0 && <Notice tone="warning" message={link.couponProblems.join(' ')} />}
       {active ? (
         <ShareCard link={link} subject={`${link.title ?? 'Your cart'}, from ${displayName}`} />
       ) : (

@@ -69,7 +69,7 @@ export function RequestsScreen({ navigation }: ScreenProps<'Requests'>): ReactEl
       <PagedList
         pages={requests}
         keyOf={keyOf}
-        sectionOf={({ at }) => `Requested ${dates.dayHeading(at)}`}
+        sectionOf={({ at }) => `To accept or decline · ${dates.dayHeading(at)}`}
         renderItem={renderRequest}
         header={
           reports.length > 0 && !selection.items ? (

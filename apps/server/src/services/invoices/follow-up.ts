@@ -1,8 +1,9 @@
-import { dayOf, nextReminderDay, payableCents } from '@direct-sales/domain';
+import { dayOf, nextReminderDay } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import type { App } from '../../app';
 import type { Transaction } from '../../db/books';
 import { loadOrder } from '../orders/order-rows';
+import { loadReports, unreportedCents } from '../requests/reports';
 import { loadInvoiceRow, saveInvoice } from './standing';
 import { writeToCustomer } from './write-to-customer';
 
@@ -23,8 +24,9 @@ export function invoicesToFollowUp({ database: { reader } }: App): Promise<{ acc
 export async function followUp(tx: Transaction, id: string): Promise<void> {
   const stored = await loadInvoiceRow(tx, id);
   const order = await loadOrder(tx, stored.orderId);
-  // While a pending payment covers the balance the reminder waits, and goes out if that payment fails.
-  const reminds = stored.nextReminderOn !== null && stored.nextReminderOn <= tx.today && payableCents(order) > 0;
+  // While a pending or reported payment covers the balance the reminder waits, and goes out if that comes to nothing.
+  const dueCents = unreportedCents(order, await loadReports(tx, order.id));
+  const reminds = stored.nextReminderOn !== null && stored.nextReminderOn <= tx.today && dueCents > 0;
   const reminded = { lastReminderAt: tx.now, nextReminderOn: nextReminderDay(stored.dueDate, tx.today) };
   await saveInvoice(tx, reminds ? { ...stored, ...reminded } : stored, order);
   if (reminds) await writeToCustomer(tx, id, 'invoiceReminder');

@@ -1,25 +1,27 @@
-import { describeDue, formatMoney, isUnpaidInvoice, payableCents } from '@direct-sales/domain';
+import { describeDue, formatMoney, isUnpaidInvoice } from '@direct-sales/domain';
 import { originOf, type Books } from '../../db/books';
 import { found } from '../../errors';
 import { findOrderPage, urlOfOrderPage } from '../links/order-page';
 import type { Letter, LetterWriter } from '../messages/letter';
 import { loadOrder } from '../orders/order-rows';
+import { loadReports, unreportedCents } from '../requests/reports';
 
 type Wording = (facts: { number: string; amount: string; due: string; seller: string }) => [string, string];
 
-/** Short enough to go as a text too. There is nothing to ask for once payments, pending ones too, cover the invoice. */
+/** Short enough to go as a text too. It never asks for money that is pending, or that the customer says she sent. */
 async function writeAboutInvoice(books: Books, id: string, wording: Wording): Promise<Letter | null> {
   const [invoice] = await books.find('invoices', 'id', [id]);
   if (!invoice || !isUnpaidInvoice(invoice.status)) return null;
   const order = await loadOrder(books, invoice.orderId);
   const [contact] = await books.find('contacts', 'id', order.contactId ? [order.contactId] : []);
-  if (!contact || (order.pendingCents > 0 && payableCents(order) === 0)) return null;
+  const dueCents = unreportedCents(order, await loadReports(books, order.id));
+  if (!contact || (dueCents === 0 && order.balanceCents > 0)) return null;
 
   const { name, email, phone } = contact;
   const seller = books.account.settings.displayName;
   const [subject, news] = wording({
     number: `#${order.number}`,
-    amount: formatMoney(payableCents(order)),
+    amount: formatMoney(dueCents),
     due: describeDue(invoice.dueDate, books.today),
     seller,
   });

@@ -2,6 +2,7 @@ import { Conflict, formatMoney, payableCents, paymentNoteOf, sumOf, type Order }
 import type { Books, Transaction } from '../../db/books';
 import type { ReportedPaymentRow } from '../../db/tables/requests';
 import { newId } from '../../ids';
+import { withdrawMessages } from '../messages/queue';
 import { notify } from '../notifications/notifications';
 import type { OrderFollower } from '../orders/follower';
 
@@ -36,9 +37,10 @@ export async function reportPayment(tx: Transaction, order: Order, report: Repor
     throw new Conflict('tooManyReports', 'Wait until your earlier payments are confirmed.');
   }
   await tx.insert('reportedPayments', [{ id: newId(), orderId: order.id, ...report, at: tx.now }]);
+  if (order.invoiceId && report.amountCents === leftCents) await withdrawMessages(tx, order.invoiceId);
   const paid = `${formatMoney(report.amountCents)}${report.way ? ` by ${report.way}` : ''}`;
   await forgetNotice(tx, order.id);
-  const text = `${paymentNoteOf(order)}: ${order.contactName} says ${paid} is on its way. Record it once you see it.`;
+  const text = `${paymentNoteOf(order)}: ${order.contactName} reports paying ${paid}. Record it once you see it.`;
   await notify(tx, 'paymentReported', order.id, text);
 }
 
