@@ -8,18 +8,19 @@ interface Props {
   link: { url: string; urlIsPublic: boolean };
   /** What goes before the address in a message, and heads an e-mail. */
   subject: string;
+  to?: { email: string | null; phone: string | null };
   /** In place of the buttons that share, e-mail and text it, where a message about it is written already. */
   ways?: ReactNode;
 }
 
 /** A public page's address, with the ways to pass it on. */
-export function ShareCard({ link: { url, urlIsPublic }, subject, ways }: Props): ReactElement {
+export function ShareCard({ link: { url, urlIsPublic }, subject, to, ways }: Props): ReactElement {
   const { copy, share } = useShare();
   const toast = useToast();
   const message = `${subject}: ${url}`;
   const noApp = (): void => toast('This device has no app for that. Copy the link instead.', { tone: 'danger' });
-  const mail = (): void => void openMail('', subject, message).catch(noApp);
-  const text = (): void => void openText('', message).catch(noApp);
+  const mail = (): void => void openMail(to?.email ?? '', subject, message).catch(noApp);
+  const text = (): void => void openText(to?.phone ?? '', message).catch(noApp);
   const copyLink = { icon: 'content-copy', label: 'Copy link', onPress: () => copy(url) } as const;
   const rows = [
     [copyLink, { icon: 'share-variant-outline', label: 'Share', onPress: () => share(message) }],
