@@ -98,8 +98,12 @@ test('an item is counted and adjusted, and its history opens the order', async (
   await expect(shown(page, 'Rose balm has only 5 to take off.')).toBeVisible();
   await taps.on('Clear');
   await keyIn(page, 2);
+  await expect(shown(page, /has only 5/)).toHaveCount(0);
+  await taps.on(/^For/);
+  await taps.on(/^Maya Chen/);
   await taps.on('Save');
   await expect(page.getByRole('group', { name: 'In stock, 3' })).toBeVisible();
+  await expect(shown(page, /· Maya Chen$/)).toBeVisible();
 
   await expect(shown(page, /^You sold 4 in the last 14 days/)).toBeVisible();
   await taps.on('Use 6');
@@ -169,6 +173,49 @@ test('the shelf is valued today and on a past day', async ({ page, consultant, t
   await expectAccessible(page);
   await taps.on('End of last year');
   await expect(shown(page, 'Nothing on the shelf that day')).toBeVisible();
+});
+
+test('S12: a missing cost is pointed out, entered, and later corrected', async ({ page, consultant, taps }) => {
+  const { api } = consultant;
+  const productId = await stockProduct(api, 'Rose balm', { qty: 3, wholesaleCents: null });
+  await sellForCash(api, [{ productId, qty: 1 }]);
+  await consultant.open('inventory');
+  await taps.on('More actions');
+  await taps.on('Shelf value');
+  await expect(shown(page, '1 item has no cost, so the value at cost is too low.')).toBeVisible();
+  await taps.on('Enter costs');
+  await taps.on(/^Rose balm/);
+  await taps.on('Save');
+  await expect(shown(page, 'Type an amount first.')).toBeVisible();
+  await keyIn(page, 10);
+  await taps.on('Save');
+  await expect(shown(page, 'All that you stock or have sold has a cost')).toBeVisible();
+  expect((await api.call('getTakings')).sales.profitCents).toBe(1000);
+
+  await consultant.open(`inventory/${productId}`);
+  await taps.on('Cost, $10.00');
+  await keyIn(page, 8);
+  await taps.on('Save');
+  await expect(shown(page, 'Cost corrected to $8.00')).toBeVisible();
+  await expectAccessible(page);
+  expect((await api.call('getShelfValue')).costCents).toBe(1600);
+});
+
+test('Select all takes every item, and a minimum must be typed', async ({ page, consultant, taps }) => {
+  const { api } = consultant;
+  await Promise.all(Array.from({ length: 130 }, (_, index) => stockProduct(api, `Shade ${index}`)));
+  await consultant.open('inventory');
+  await taps.on('More actions');
+  await taps.on('Set many minimums');
+  await taps.on('Select all');
+  await expect(shown(page, '130 selected')).toBeVisible();
+  await taps.on('Set minimum');
+  await taps.on('Save');
+  await expect(shown(page, 'Type a number first.')).toBeVisible();
+  await keyIn(page, 2);
+  await taps.on('Save');
+  await expect(shown(page, 'Minimum set to 2 for 130 items')).toBeVisible();
+  expect((await api.call('listInventory', { query: { low: true, limit: 200 } })).items).toHaveLength(130);
 });
 
 test('count mode takes scanned items one after another, with one entry each', async ({ page, consultant, taps }) => {

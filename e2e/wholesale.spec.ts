@@ -16,7 +16,7 @@ test('a refill goes from cart to shelf: placed within four taps of Home, and rec
 
   await taps.on(/^Wholesale cart/);
   await expect(button(page, /^Rose balm.*Customer order · 3 Minimum stock · 2/)).toBeVisible();
-  await expect(shown(page, 'min 3 + owed 2 − coming 0 − for customers 3 = 2')).toBeVisible();
+  await expect(shown(page, 'You keep 3 and owe 2, so you need 5: 3 for customers and 2 for your shelf.')).toBeVisible();
   await expectAccessible(page);
   await taps.on('Checkout');
   await taps.on('Place order');
@@ -141,6 +141,43 @@ test('S10: a delivery is received in part with a damaged unit, and then closed s
   await taps.on('Close short');
   await expect(shown(page, 'Completed')).toBeVisible();
   expect(await item()).toMatchObject({ qty: 6, incoming: 0, inCart: 4 });
+});
+
+test('S10, P14: a paid order that comes short at another price leaves a refund, and is undone', async ({
+  page,
+  consultant,
+  taps,
+}) => {
+  const { api } = consultant;
+  const productId = await stockProduct(api, 'Rose balm');
+  await api.call('addToWholesaleCart', { body: { productId, qty: 6 } });
+  const params = { id: (await api.call('checkOutWholesaleCart', { body: {} })).id };
+  await api.call('payOrder', { params, body: { method: 'cash', amountCents: 6000 } });
+  await consultant.open();
+
+  await taps.on(/^Receive a delivery/);
+  await taps.on('Decrease Arrived, Rose balm');
+  await taps.on('Decrease Arrived, Rose balm');
+  await taps.on('Price $10.00 each, Rose balm');
+  await keyIn(page, 8);
+  await taps.on('Done');
+  await taps.on(page.getByRole('switch', { name: 'Some units are damaged' }));
+  await taps.on('Increase Damaged, Rose balm');
+  await taps.on(page.getByRole('checkbox', { name: 'The company refunds the 1 damaged' }));
+  await taps.on(page.getByRole('checkbox', { name: /^Close short: 1 unit/ }));
+  await expect(shown(page, '$32.00')).toBeVisible();
+  await taps.on('Receive 4, 1 damaged, and close');
+  await expect(shown(page, '$28.00 is due back to you from the company.')).toBeVisible();
+  await expectAccessible(page);
+  expect(await api.call('getInventoryItem', { params: { productId } })).toMatchObject({
+    qty: 4,
+    costCents: 800,
+    inCart: 2,
+  });
+
+  await taps.on('Undo');
+  await expect(button(page, 'Receive 4, 1 damaged, and close')).toBeVisible();
+  expect(await api.call('getOrder', { params })).toMatchObject({ status: 'paid', totalCents: 6000, refunds: [] });
 });
 
 test('a coupon from the company’s flyer is entered from the cart, and then applies', async ({
