@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { importFile } from './support/importing';
 import { useServer } from './support/server';
 import { openShop, type Shop } from './support/shop';
 import { buy, ledgerOf, place } from './support/stock';
@@ -160,6 +161,16 @@ describe('S12: a cost that she never gave', () => {
     expect(await shelf()).toMatchObject({ uncostedItems: 1 });
     await shop.call('receiveOrder', { params: placed, body: { lines: [{ productId, qty: 2, unitCents: 700 }] } });
     expect(await shelf()).toMatchObject({ uncostedItems: 0, costCents: 3500 });
+  });
+
+  test('a 0 in a sheet is no first cost, and a later price list leaves her units as they are', async () => {
+    const sheet = (cost: string) => importFile(shop, 'products', `SKU,Name,Price,Cost,On hand\nA1,Balm,20,${cost},2\n`);
+    await sheet('');
+    await sheet('0.00');
+    expect(await shelf()).toMatchObject({ uncostedItems: 1 });
+    await sheet('10');
+    await sheet('11');
+    expect(await shelf()).toMatchObject({ uncostedItems: 0, costCents: 2000 });
   });
 
   test('a cost of $0 that she gives is a cost', async () => {

@@ -76,7 +76,9 @@ function revise(before: Product, entry: Entry): { after: Product; differences: s
   set('sku', before.sku ? undefined : entry.sku, `SKU ${entry.sku}`);
   set('name', entry.name, `Was named ${quoted(before.name)}`);
   set('priceCents', entry.priceCents, `Price ${money(before.priceCents, entry.priceCents)}`);
-  set('wholesaleCents', entry.wholesaleCents, `Cost ${money(before.wholesaleCents, entry.wholesaleCents)}`);
+  // Sheets write a missing cost as 0, as 0.1.0's export did, and that must not become the first cost of past sales.
+  const cost = entry.wholesaleCents === 0 && before.wholesaleCents === null ? undefined : entry.wholesaleCents;
+  set('wholesaleCents', cost, `Cost ${money(before.wholesaleCents, cost)}`);
   set('barcode', entry.barcode, `Barcode ${entry.barcode}`);
   set('description', entry.description, 'New description');
   set('discontinued', entry.discontinued, entry.discontinued ? 'Discontinued' : 'No longer discontinued');
