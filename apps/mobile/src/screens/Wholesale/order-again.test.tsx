@@ -59,10 +59,10 @@ test('a second tap while the first is at work orders nothing twice', async () =>
   expect(added).toEqual(NAMES);
 });
 
-test('a failure on the way says how far it got, and the next tap adds the rest', async () => {
+test('a refusal on the way says how far it got, and the next tap adds the rest', async () => {
   let failing = true;
   const { added } = await openPastOrder((productId) => {
-    if (failing && productId === 'Cream') throw new ApiError(500, { code: 'serverError', message: 'It broke.' });
+    if (failing && productId === 'Cream') throw new ApiError(422, { code: 'invalid', message: 'Too many.' });
   });
   await orderAgain();
   expect(screen.getByText(/Only 2 units got into the cart/)).toBeTruthy();
