@@ -65,3 +65,24 @@ test.each([0, 60, -60])('a server clock %i minutes ahead is measured', async (mi
   await client.call('getHome');
   expect(onClockOffset.mock.lastCall![0] / 60_000).toBeCloseTo(minutes, 0);
 });
+
+test('a file on disk goes by its own sender, and its answers read like any other', async () => {
+  const { client, requests } = await clientOf(empty);
+  const sendTo = vi.fn().mockResolvedValueOnce({ status: 200, headers: {}, body: '{"id":"preview"}' });
+  const send = () =>
+    client.call('previewProducts', { query: { filename: 'a&b.csv' }, body: { sendTo } }, { timeoutMs: 20 });
+  expect(await send()).toEqual({ id: 'preview' });
+  expect(sendTo.mock.lastCall![0]).toMatch(/^http:.*\/imports\/products\?filename=a%26b\.csv$/);
+  expect(sendTo.mock.lastCall![1].method).toBe('POST');
+  expect(sendTo.mock.lastCall![1].headers).toMatchObject({
+    Authorization: 'Bearer secret',
+    'Content-Type': 'application/octet-stream',
+  });
+  expect(Object.values(sendTo.mock.lastCall![1].headers).map((value) => typeof value)).not.toContain('undefined');
+
+  sendTo.mockResolvedValueOnce({ status: 413, headers: {}, body: '<h1>Too large</h1>' });
+  await expect(send()).rejects.toMatchObject({ status: 413, code: 'tooLarge' });
+  sendTo.mockImplementationOnce((_url, { signal }) => once(signal, 'abort').then(() => Promise.reject(signal.reason)));
+  await expect(send()).rejects.toMatchObject({ isOffline: true });
+  expect(requests).toEqual([]);
+});

@@ -2,6 +2,7 @@ import { pathOf, routes, type Route, type RouteName } from '@direct-sales/contra
 import axios, { type AxiosAdapter } from 'axios';
 import { clockOffsetOf, readAnswer } from './answer';
 import { ApiError } from './api-error';
+import { adapterOf, isFileOnDisk } from './file-upload';
 import type { AnyRequest, ApiAnswer, CallOptions, RequestArgs } from './types';
 
 const TIMEOUT_MS = 10_000;
@@ -34,14 +35,14 @@ export function createApiClient({ serverUrl, token, onClockOffset, adapter }: Ap
   async function callAny(name: RouteName, request: AnyRequest = {}, options: CallOptions = {}): Promise<unknown> {
     const route: Route = routes[name];
     const { idempotencyKey, timeoutMs, onProgress } = options;
+    const { body } = request;
+    const address = { baseURL: serverUrl(), url: pathOf(route, request.params), params: request.query };
     const sentAt = Date.now();
     const response = await http
       .request({
-        baseURL: serverUrl(),
+        ...address,
         method: route.method,
-        url: pathOf(route, request.params),
-        params: request.query,
-        data: request.body,
+        ...(isFileOnDisk(body) ? { adapter: adapterOf(body, http.getUri(address), onProgress) } : { data: body }),
         headers: {
           Authorization: token && !route.open ? `Bearer ${token}` : undefined,
           'Idempotency-Key': route.method === 'POST' ? idempotencyKey : undefined,

@@ -6,8 +6,21 @@ export interface DownloadedFile {
   bytes: ArrayBuffer;
 }
 
-/** The `params`, `query` and `body` that a route takes. An upload's body is the file's bytes. */
-export type ApiRequest<Name extends RouteName> = RequestOf<Routes[Name], ArrayBuffer>;
+/** A file that something other than axios sends, straight from the disk. */
+export interface FileOnDisk {
+  sendTo(
+    url: string,
+    request: { method: 'POST' | 'PUT'; headers: Record<string, string>; signal: AbortSignal } & Pick<
+      CallOptions,
+      'onProgress'
+    >,
+  ): Promise<{ status: number; headers: Record<string, string>; body: string }>;
+}
+
+export type UploadBody = ArrayBuffer | Blob | FileOnDisk;
+
+/** The `params`, `query` and `body` that a route takes. */
+export type ApiRequest<Name extends RouteName> = RequestOf<Routes[Name], UploadBody>;
 
 export type ApiAnswer<Name extends RouteName> = ResponseOf<Routes[Name], DownloadedFile>;
 

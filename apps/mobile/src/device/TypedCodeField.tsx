@@ -6,7 +6,10 @@ import type { ScannerProps } from './types';
 const KEEP_FOCUS = { blurOnSubmit: false, submitBehavior: 'submit' };
 
 /** Takes a code that she types, or that a scanner acting as a keyboard types and ends with Enter. */
-export function TypedCodeField({ onScan, autoFocus }: ScannerProps & { autoFocus?: boolean }): ReactElement {
+export function TypedCodeField({
+  onScan,
+  autoFocus,
+}: Pick<ScannerProps, 'onScan'> & { autoFocus?: boolean }): ReactElement {
   const [code, setCode] = useState('');
 
   function submit(): void {

@@ -1,4 +1,4 @@
-import type { DownloadedFile } from '@direct-sales/api-client';
+import type { DownloadedFile, FileOnDisk } from '@direct-sales/api-client';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
@@ -8,7 +8,18 @@ import type { Files, PickedFile } from './types';
 
 function picked(uri: string, name?: string | null): PickedFile {
   const file = new File(uri);
-  return { name: name ?? file.name, uri, size: file.size, read: () => file.arrayBuffer() };
+  // React Native's own requests would carry the whole file through JavaScript, as base64.
+  const body: FileOnDisk = {
+    sendTo: (url, { method, onProgress, ...options }) =>
+      file.upload(url, {
+        ...options,
+        httpMethod: method,
+        // A background session waits for a connection without end, and she is watching this one.
+        sessionType: 'foreground',
+        onProgress: ({ bytesSent }) => onProgress?.(bytesSent / file.size),
+      }),
+  };
+  return { name: name ?? file.name, uri, size: file.size, body };
 }
 
 function writeToCache({ name, bytes }: DownloadedFile): string {

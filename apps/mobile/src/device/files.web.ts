@@ -9,11 +9,7 @@ function pick(accept: string): Promise<PickedFile | null> {
     input.onchange = input.oncancel = () => {
       const file = input.files?.[0];
       input.remove();
-      resolve(
-        file
-          ? { name: file.name, uri: URL.createObjectURL(file), size: file.size, read: () => file.arrayBuffer() }
-          : null,
-      );
+      resolve(file ? { name: file.name, uri: URL.createObjectURL(file), size: file.size, body: file } : null);
     };
     document.body.append(input);
     input.click();

@@ -1,4 +1,5 @@
-import type { DownloadedFile } from '@direct-sales/api-client';
+import type { DownloadedFile, UploadBody } from '@direct-sales/api-client';
+import type { CodesInView } from './codes-in-view';
 
 /* What the app asks of the device. Each has a module for the phone and, where a browser differs, a `.web` twin. */
 
@@ -20,9 +21,10 @@ export interface PickedFile {
   name: string;
   /** For a preview. */
   uri: string;
-  /** Known before reading, so that a file over a limit is refused at once. */
+  /** Known before sending, so that a file over a limit is refused at once. */
   size: number;
-  read(): Promise<ArrayBuffer>;
+  /** For an upload, which streams it from the disk. */
+  body: UploadBody;
 }
 
 /** A pick gives null when she cancels. */
@@ -39,6 +41,7 @@ export type ShareText = (text: string) => Promise<'shared' | 'copied' | 'dismiss
 
 export interface ScannerProps {
   /** A code that stays in view is reported once. */
+  codes: CodesInView;
   onScan: (code: string) => void;
 }
 

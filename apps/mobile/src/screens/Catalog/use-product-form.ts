@@ -44,7 +44,7 @@ export function useProductForm({ product, bundle, guard }: Options): ProductForm
 
   async function savePicture({ id, imageUrl }: Product, picture: PickedFile | 'kept' | 'none'): Promise<void> {
     try {
-      if (typeof picture === 'object') await setPicture.send({ params: { id }, body: await picture.read() });
+      if (typeof picture === 'object') await setPicture.send({ params: { id }, body: picture.body });
       else if (picture === 'none' && imageUrl) await removePicture.send({ params: { id } });
     } catch (error) {
       const message = `All but the picture is saved. ${messageOf(error)}`;

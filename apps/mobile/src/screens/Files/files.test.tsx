@@ -26,7 +26,7 @@ const preview: ImportPreview = {
 };
 
 function pick(size: number) {
-  const file = { name: 'stock.csv', uri: 'file:///stock.csv', size, read: async () => new ArrayBuffer(8) };
+  const file = { name: 'stock.csv', uri: 'file:///stock.csv', size, body: new ArrayBuffer(8) };
   jest.spyOn(files, 'pickDocument').mockResolvedValue(file);
 }
 

@@ -30,7 +30,7 @@ export function useUpload(kind: ImportKind, onPreview: (preview: ImportPreview) 
       }
       setFailure(null);
       setSent(0);
-      onPreview(await send({ query: { filename, source }, body: await file.read() }, { onProgress: setSent }));
+      onPreview(await send({ query: { filename, source }, body: file.body }, { onProgress: setSent }));
     } catch (error) {
       setFailure({
         filename,

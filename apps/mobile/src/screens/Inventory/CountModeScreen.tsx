@@ -105,7 +105,8 @@ export function CountModeScreen(): ReactElement {
         }}
       />
       <ScanSheet
-        visible={scanning && !counting}
+        visible={scanning}
+        paused={counting !== undefined}
         onScan={(code) => void scan(code)}
         onClose={() => setScanning(false)}
       />

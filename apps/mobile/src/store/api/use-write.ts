@@ -26,8 +26,8 @@ export interface Write<Name extends WriteName> {
   busy: boolean;
 }
 
-function identityOf(request: AnyRequest): unknown {
-  return request.body instanceof ArrayBuffer ? request.body : JSON.stringify(request);
+function identityOf(name: WriteName, request: AnyRequest): unknown {
+  return 'uploadBytes' in routes[name] ? request.body : JSON.stringify(request);
 }
 
 /** A route's mutation. One that could take effect twice goes through the outbox, and is busy until it is answered. */
@@ -47,7 +47,7 @@ export function useWrite<Name extends WriteName>(name: Name): Write<Name> {
       return dispatch(callAnyRoute(name, request, { ...options, onProgress }));
     }
     function send(request: AnyRequest = {}, options?: WriteOptions): Promise<unknown> {
-      const identity = identityOf(request);
+      const identity = identityOf(name, request);
       const sent =
         underWay.get(identity) ??
         start(request, options).finally(() => {
@@ -59,7 +59,7 @@ export function useWrite<Name extends WriteName>(name: Name): Write<Name> {
       return sent;
     }
     function run(request: AnyRequest = {}, onDone?: (answer: unknown) => void): void {
-      if (!underWay.has(identityOf(request))) send(request).then(onDone, showError);
+      if (!underWay.has(identityOf(name, request))) send(request).then(onDone, showError);
     }
     return { run, send } as unknown as Omit<Write<Name>, 'busy'>;
   }, [dispatch, name, sendEntry, showError, underWay]);

@@ -26,7 +26,7 @@ export function WelcomeVideo({ videoUrl, onReplaced }: Props): ReactElement {
     if (!file) return;
     if (file.size > MAX_VIDEO_BYTES) throw new Error(`A video can be at most ${MAX_VIDEO_BYTES / 2 ** 20} MB.`);
     setProgress(0);
-    await upload.send({ body: await file.read() }, { onProgress: setProgress });
+    await upload.send({ body: file.body }, { onProgress: setProgress });
     onReplaced();
   }
 
