@@ -66,6 +66,15 @@ test('sample data opens a marked practice account with work waiting in it', asyn
   await expectAccessible(page);
   await taps.on(/^Orders to fulfill/);
   await expect(page.getByRole('button', { name: /#\d+ ·/ }).first()).toBeVisible();
+
+  await page.evaluate(() => sessionStorage.clear());
+  await page.goto('/app/');
+  await taps.on('Back to sample data');
+  await taps.on(page.getByRole('tab', { name: 'More' }));
+  await taps.on(/^Settings/);
+  await taps.on('Leave sample data');
+  await taps.on('Back to sample data');
+  await expect(page.getByRole('button', { name: /^Orders to fulfill, [1-9]/ })).toBeVisible();
 });
 
 test('with several deliveries due, she chooses among those alone', async ({ page, consultant, taps }) => {

@@ -83,6 +83,8 @@ export const STOPS = {
   'chat-hours': { screen: 'ChatHours', at: 'settings/chat-hours' },
   profile: { screen: 'Profile', at: 'settings/profile' },
   password: { screen: 'ChangePassword', at: 'settings/password' },
+  email: { screen: 'ChangeEmail', at: 'settings/email' },
+  'real-account': { screen: 'RealAccount', at: 'settings/real-account' },
   'delete-account': { screen: 'DeleteAccount', at: 'settings/delete-account' },
 
   'public-cart': { at: ({ urls }) => urls.link },

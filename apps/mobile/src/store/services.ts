@@ -1,4 +1,4 @@
-import type { ApiClient, ChatClient } from '@direct-sales/api-client';
+import type { ApiClient, ChatClient, ApiError } from '@direct-sales/api-client';
 import type { SavedReads } from './api/saved-reads';
 import type { Persistence } from './persistence';
 
@@ -11,5 +11,5 @@ export interface Services {
   tries: Map<string, Promise<unknown>>;
   savedReads: SavedReads;
   persistence: Persistence;
-  onExpired: () => void;
+  onExpired: (refusal: ApiError) => void;
 }

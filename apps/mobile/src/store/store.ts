@@ -17,7 +17,7 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export interface StoreOptions {
   session: ActiveSession | null;
   /** The server no longer takes the session's token. */
-  onExpired: () => void;
+  onExpired: Services['onExpired'];
   adapter?: ApiClientOptions['adapter'];
 }
 

@@ -29,10 +29,11 @@ test('every slice of 0.1.0 opens whole, and again after it has been stored anew'
     key,
     request: { body: { productId, counted, countedAt } },
   });
+  const { faceUnlockOffered: _, ...preferences } = stored('device/preferences');
   for (let opening = 0; opening < 2; opening += 1) {
     const store = await openStore({ session, onExpired: jest.fn(), adapter: new FakeApi().adapter });
     expect(store.getState()).toMatchObject({
-      preferences: stored('device/preferences'),
+      preferences: { ...preferences, faceUnlockOfferedTo: [] },
       drafts: { byId: { [DRAFT]: draft } },
       counts: { walk },
       outbox: {

@@ -4,5 +4,7 @@ export type SettingsParams = {
   ChatHours: undefined;
   Profile: undefined;
   ChangePassword: undefined;
+  ChangeEmail: undefined;
+  RealAccount: undefined;
   DeleteAccount: undefined;
 };

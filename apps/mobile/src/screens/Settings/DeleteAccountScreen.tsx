@@ -2,10 +2,10 @@ import { routes } from '@direct-sales/contract';
 import { Button, Notice, useConfirm } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { FormRefusal, FormText, Screen, useAppForm } from '../../components';
-import type { ScreenProps } from '../../navigation/types';
 import { useSessionControl, useUser, useWrite } from '../../store';
+import { ExportFirstButton } from './components/ExportFirstButton';
 
-export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
+export function DeleteAccountScreen(): ReactElement {
   const hasPassword = useUser().expiresAt === null;
   const { end } = useSessionControl();
   const confirm = useConfirm();
@@ -33,12 +33,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         title="This deletes all your data for good"
         message="Your stock, orders, contacts, parties and chats go, and your links, invoices and sales page stop working."
       />
-      <Button
-        variant="outlined"
-        icon="tray-arrow-up"
-        label="Export my books first"
-        onPress={() => navigation.navigate('Export')}
-      />
+      <ExportFirstButton />
       {hasPassword && (
         <FormText form={form} name="password" label="Password" kind="password" autoComplete="current-password" />
       )}

@@ -24,7 +24,7 @@ export function ResetPasswordScreen(): ReactElement {
         <EmptyState
           icon="email-check-outline"
           title="Check your e-mail"
-          message={`If ${sentTo} has an account, a link is on its way. It works once, within an hour. Practice accounts get no mail.`}
+          message={`If ${sentTo} has an account, a link is on its way. It works once, within an hour.`}
           action={back}
         />
       ) : (

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../components';
 import { FULFILLMENT_LABELS } from '../../components/cart';
 import type { ScreenProps } from '../../navigation/types';
-import { useSignOut, useUser } from '../../store';
+import { useSessionControl, useSignOut, useUser } from '../../store';
 import { describeChatDays } from './chat-blocks';
 import { EmailRow } from './components/EmailRow';
 import { FaceUnlockSwitch } from './components/FaceUnlockSwitch';
@@ -19,6 +19,7 @@ function describeOrderSettings(user: User): string {
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const user = useUser();
   const signOut = useSignOut();
+  const { end } = useSessionControl();
   const hasPassword = user.expiresAt === null;
 
   return (
@@ -50,11 +51,25 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <>
           <EmailRow />
           <ListRow icon="lock" title="Change password" chevron onPress={() => navigation.navigate('ChangePassword')} />
+          {user.practice && (
+            <ListRow
+              icon="rocket-launch"
+              title="Start my real account"
+              subtitle="When you have practiced enough"
+              chevron
+              onPress={() => navigation.navigate('RealAccount')}
+            />
+          )}
         </>
       )}
       <FaceUnlockSwitch />
       <Stack padding="lg">
-        <Button variant="outlined" icon="logout" label="Sign out" onPress={() => void signOut()} />
+        <Button
+          variant="outlined"
+          icon="logout"
+          label={hasPassword ? 'Sign out' : 'Leave sample data'}
+          onPress={() => void (hasPassword ? signOut() : end({ sampleKept: true }))}
+        />
         <Button
           variant="text"
           destructive

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { authenticateAsync, hasHardwareAsync } from 'expo-local-authentication';
 import { press, renderScreen, type, wait } from '../../test/render-app';
 import { joinBlocks } from './chat-blocks';
-import { describeTimeZone } from './time-zones';
+import { describeTimeZone, findTimeZones } from './time-zones';
 
 const getMailStatus = { canSend: true };
 
@@ -58,4 +58,16 @@ test.each([
   ['Etc/GMT-10', 'UTC+10'],
 ])('the zone %s reads as %s', (zone, words) => {
   expect(describeTimeZone(zone)).toBe(words);
+});
+
+test.each([
+  ['Dallas', 'America/Chicago'],
+  ['el paso, texas', 'America/Denver'],
+  ['Seattle', 'America/Los_Angeles'],
+  ['atlanta', 'America/New_York'],
+  ['Utah', 'America/Denver'],
+  ['Montréal', 'America/Toronto'],
+  ['Mumbai', 'Asia/Kolkata'],
+])('a search for %s finds %s first', (text, zone) => {
+  expect(findTimeZones(text, [])[0]?.zone).toBe(zone);
 });

@@ -3,26 +3,24 @@ import { Button, Grow, Inline, Notice, RoundIcon, Stack, Text } from '@direct-sa
 import type { ReactElement } from 'react';
 import { FormRefusal, FormText, Screen, useAppForm } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { useSessionControl, useWrite } from '../../store';
+import { useAppDispatch, useSessionControl, useWrite } from '../../store';
+import { deviceKey } from '../../store/preferences/device-key';
 import { FaceUnlockButton } from './components/FaceUnlockButton';
+import { SampleButton } from './components/SampleButton';
 import { ServerAddress } from './components/ServerAddress';
-import { phoneTimeZone, useEnter } from './use-enter';
+import { useEnter } from './use-enter';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { notice } = useSessionControl();
+  const dispatch = useAppDispatch();
   const enter = useEnter();
   const signIn = useWrite('signIn');
-  const openSample = useWrite('openSampleAccount');
   const form = useAppForm({
     schema: routes.signIn.body,
     defaultValues: { email: '', password: '' },
-    onSubmit: async (body) => enter(await signIn.send({ body })),
+    onSubmit: async (body) => enter(await signIn.send({ body: { ...body, deviceKey: dispatch(deviceKey()) } })),
     guard: false,
   });
-
-  function trySample(): void {
-    openSample.run({ body: { timeZone: phoneTimeZone() } }, (session) => void enter(session));
-  }
 
   return (
     <Screen>
@@ -62,13 +60,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         <Button variant="text" label="Create an account" onPress={() => navigation.navigate('SignUp')} />
       </Inline>
       <Grow />
-      <Button
-        variant="outlined"
-        icon="flask-outline"
-        label="Try with sample data"
-        loading={openSample.busy}
-        onPress={trySample}
-      />
+      <SampleButton />
       <ServerAddress />
     </Screen>
   );

@@ -2,16 +2,18 @@ import { routes } from '@direct-sales/contract';
 import { Button } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { FormRefusal, FormSwitch, FormText, Screen, useAppForm } from '../../components';
-import { useWrite } from '../../store';
+import { useAppDispatch, useWrite } from '../../store';
+import { deviceKey } from '../../store/preferences/device-key';
 import { phoneTimeZone, useEnter } from './use-enter';
 
 export function SignUpScreen(): ReactElement {
+  const dispatch = useAppDispatch();
   const enter = useEnter();
   const signUp = useWrite('signUp');
   const form = useAppForm({
     schema: routes.signUp.body,
     defaultValues: { displayName: '', email: '', password: '', practice: false, timeZone: phoneTimeZone() },
-    onSubmit: async (body) => enter(await signUp.send({ body })),
+    onSubmit: async (body) => enter(await signUp.send({ body: { ...body, deviceKey: dispatch(deviceKey()) } })),
   });
 
   return (
@@ -38,7 +40,7 @@ export function SignUpScreen(): ReactElement {
         form={form}
         name="practice"
         label="Practice account"
-        hint="For learning the app: it takes test cards and sends no mail. This cannot be changed later."
+        hint="For learning the app: it takes test cards and sends no mail. You can replace it with a real account later."
       />
       <FormRefusal form={form} />
     </Screen>

@@ -38,7 +38,7 @@ test('face unlock, once turned on, opens the saved app with no connection, and o
       updateSettings: () => (user = sampleUser({ biometricEnabled: true })),
     },
   });
-  await press('Turn on');
+  await press('Turn on face unlock');
   screen.unmount();
 
   api.offline = true;
@@ -47,4 +47,56 @@ test('face unlock, once turned on, opens the saved app with no connection, and o
   expect(screen.queryByRole('button', { name: 'New sale' })).toBeNull();
   await press('Unlock as Dana Reyes');
   expect(await screen.findByRole('button', { name: 'Low stock, 3' })).toBeTruthy();
+});
+
+test('face unlock is offered with its reason at each account’s first sign-in, and the phone keeps its key', async () => {
+  jest.mocked(hasHardwareAsync).mockResolvedValue(true);
+  let user = sampleUser();
+  const answers = { signIn: () => ({ token: 'secret', user }), getAccount: () => user };
+  const api = await renderScreen('SignIn', { answers });
+  const reason = () => screen.queryByText(/Your password can only be checked online/);
+  async function signInAgain() {
+    screen.unmount();
+    await renderScreen('SignIn', { api });
+    await signIn();
+  }
+
+  await signIn();
+  expect(reason()).toBeTruthy();
+  await press('Not now');
+  await signInAgain();
+  expect(screen.getByRole('button', { name: 'New sale' })).toBeTruthy();
+  expect(reason()).toBeNull();
+  user = sampleUser({ id: 'another' });
+  await signInAgain();
+  expect(reason()).toBeTruthy();
+
+  const keys = api.callsTo('signIn').map(({ body }) => (body as { deviceKey: string }).deviceKey);
+  expect(keys).toEqual([expect.stringMatching(/.{32}/), keys[0], keys[0]]);
+});
+
+test('sample data reopens after the app was closed, until its day or until the server has dropped it', async () => {
+  const user = sampleUser({ expiresAt: new Date(Date.now() + 60_000).toISOString() });
+  const api = await renderScreen('SignIn', {
+    answers: { openSampleAccount: { token: 'sample', user }, getAccount: user },
+  });
+  async function restart() {
+    screen.unmount();
+    await renderScreen('SignIn', { api });
+  }
+  await press('Try with sample data');
+  await restart();
+  await press('Back to sample data');
+  expect(await screen.findByText(/^Sample data, kept until/)).toBeTruthy();
+  expect(api.callsTo('openSampleAccount')).toHaveLength(1);
+
+  await restart();
+  api.refusing = new ApiError(401, { code: 'unauthorized', message: 'Please sign in again.' });
+  await press('Back to sample data');
+  await wait();
+  api.refusing = null;
+  await press('Try with sample data');
+  await wait(61_000);
+  await restart();
+  expect(screen.getByRole('button', { name: 'Try with sample data' })).toBeTruthy();
 });

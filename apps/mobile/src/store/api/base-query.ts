@@ -22,7 +22,7 @@ export const baseQuery: BaseQuery = async ({ name, options, ...request }, { disp
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     dispatch(connectionNoted({ reachable: !error.isOffline }));
-    if (endsSession(routes[name], error)) onExpired();
+    if (endsSession(routes[name], error)) onExpired(error);
     return { error };
   }
 };

@@ -7,12 +7,20 @@ interface Preferences {
   chosenServerUrl: string | null;
   /** How far the server's clock is ahead of the phone's. */
   clockOffsetMs: number;
-  faceUnlockOffered: boolean;
+  /** The accounts that have answered the offer on this phone. */
+  faceUnlockOfferedTo: string[];
+  deviceKey: string | null;
 }
 
-const initialState: Preferences = { chosenServerUrl: null, clockOffsetMs: 0, faceUnlockOffered: false };
+const initialState: Preferences = { chosenServerUrl: null, clockOffsetMs: 0, faceUnlockOfferedTo: [], deviceKey: null };
 
-export const preferencesMigrations: Migrations = { 1: (stored: Preferences) => stored };
+export const preferencesMigrations: Migrations = {
+  // 0.1.0 made its offer once for the phone, without the reason, so it is made again.
+  1: ({ faceUnlockOffered: _, ...stored }: Preferences & { faceUnlockOffered: boolean }) => ({
+    ...initialState,
+    ...stored,
+  }),
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
@@ -24,10 +32,13 @@ export const preferencesSlice = createSlice({
     clockOffsetMeasured(state, { payload }: PayloadAction<number>) {
       state.clockOffsetMs = payload;
     },
-    faceUnlockOfferAnswered(state) {
-      state.faceUnlockOffered = true;
+    faceUnlockOfferAnswered(state, { payload }: PayloadAction<string>) {
+      state.faceUnlockOfferedTo.push(payload);
+    },
+    deviceKeyMade(state, { payload }: PayloadAction<string>) {
+      state.deviceKey = payload;
     },
   },
 });
 
-export const { serverChosen, clockOffsetMeasured, faceUnlockOfferAnswered } = preferencesSlice.actions;
+export const { serverChosen, clockOffsetMeasured, faceUnlockOfferAnswered, deviceKeyMade } = preferencesSlice.actions;

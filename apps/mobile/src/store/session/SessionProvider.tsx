@@ -1,21 +1,22 @@
+import type { ApiError } from '@direct-sales/api-client';
 import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { tokenStorage } from '../../device/token-storage';
 import { openStore, type AppStore, type StoreOptions } from '../store';
-import { closeSession } from './close-session';
+import { closeSession, type Ending } from './close-session';
 import { loadKeptSession } from './kept-session';
 import type { ActiveSession } from './slice';
 
 const EXPIRED_NOTICE = 'Your session has ended. Sign in again: your drafts and whatever was not sent are still here.';
 
-interface Ending {
-  /** Shown on Sign in. */
-  notice?: string;
-  accountDeleted?: boolean;
+function endingOf({ code, message }: ApiError): Ending {
+  const accountDeleted = code === 'accountDeleted' || code === 'accountMoved';
+  return { accountDeleted, notice: accountDeleted ? message : EXPIRED_NOTICE };
 }
 
 interface SessionControl {
-  begin: (session: ActiveSession) => Promise<void>;
+  /** `ending` is that of the session that it replaces. */
+  begin: (session: ActiveSession, ending?: Ending) => Promise<void>;
   end: (ending?: Ending) => Promise<void>;
   /** Why the last session ended. */
   notice?: string;
@@ -43,15 +44,15 @@ export function SessionProvider({ children, adapter, initialSession }: Props): R
   useEffect(() => {
     async function open(id: number, session: ActiveSession | null, notice?: string): Promise<void> {
       let leaving: Promise<void> | undefined;
-      const leave = (next: ActiveSession | null, { notice, accountDeleted = false }: Ending = {}): Promise<void> =>
-        (leaving ??= store.dispatch(closeSession(accountDeleted)).finally(() => open(id + 1, next, notice)));
+      const leave = (next: ActiveSession | null, ending: Ending = {}): Promise<void> =>
+        (leaving ??= store.dispatch(closeSession(ending)).finally(() => open(id + 1, next, ending.notice)));
 
       const store = await openStore({
         session,
         adapter,
-        onExpired: () => void leave(null, { notice: EXPIRED_NOTICE }),
+        onExpired: (refusal) => void leave(null, endingOf(refusal)),
       });
-      setVisit({ id, store, control: { begin: (next) => leave(next), end: (ending) => leave(null, ending), notice } });
+      setVisit({ id, store, control: { begin: leave, end: (ending) => leave(null, ending), notice } });
     }
 
     const kept = tokenStorage.needsUnlock ? Promise.resolve(null) : loadKeptSession();

@@ -1,14 +1,24 @@
 import { accountKey, keysUnder, removeKeys } from '../account-keys';
 import type { AppThunk } from '../thunk';
+import { dropKeptSample } from './kept-sample';
 import { dropKeptSession } from './kept-session';
 
+export interface Ending {
+  /** Shown on Sign in. */
+  notice?: string;
+  accountDeleted?: boolean;
+  /** She leaves sample data, and can come back to it. */
+  sampleKept?: boolean;
+}
+
 /** Wipes the token and the cached reads. Drafts and queued counts wait for her return, unless the account is gone. */
-export function closeSession(accountDeleted: boolean): AppThunk<Promise<void>> {
+export function closeSession({ accountDeleted, sampleKept }: Ending): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { persistence, savedReads }) => {
     await persistence.close();
     const userId = getState().session.active?.user.id;
     if (userId === undefined) return;
     await Promise.all([dropKeptSession(userId), savedReads.wipe()]);
+    if (getState().session.active?.user.expiresAt && !sampleKept) await dropKeptSample();
     if (accountDeleted) await removeKeys(await keysUnder(accountKey(userId, '')));
   };
 }

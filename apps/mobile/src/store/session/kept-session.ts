@@ -2,6 +2,7 @@ import { DEFAULT_SETTINGS } from '@direct-sales/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { tokenStorage } from '../../device/token-storage';
 import { accountKey } from '../account-keys';
+import { keepSample } from './kept-sample';
 import type { ActiveSession } from './slice';
 
 /* The copy of a session that face unlock or a reload opens. Secure storage holds about 2 KB, so the user goes apart. */
@@ -15,6 +16,7 @@ interface KeptToken {
 const userKey = (userId: string): string => accountKey(userId, 'user');
 
 export async function keepSession({ token, serverUrl, user }: ActiveSession): Promise<void> {
+  if (user.expiresAt) await keepSample({ token, serverUrl, user });
   if (tokenStorage.needsUnlock && !user.biometricEnabled) return dropKeptSession(user.id);
   await AsyncStorage.setItem(userKey(user.id), JSON.stringify(user));
   await tokenStorage.save(JSON.stringify({ token, serverUrl, userId: user.id } satisfies KeptToken));

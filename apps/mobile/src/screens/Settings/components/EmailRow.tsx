@@ -1,12 +1,14 @@
 import { Button, ListRow, useToast } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
+import { useAppNavigation } from '../../../navigation/hooks';
 import { useRead, useUser, useWrite } from '../../../store';
 
 const CHECK_EVERY_MS = 4000;
 
-/** Her address, and the way to confirm it where the server can send mail. */
+/** Her address, the way to change it, and the way to confirm it where the server can send mail. */
 export function EmailRow(): ReactElement {
   const { email, emailConfirmed, practice } = useUser();
+  const navigation = useAppNavigation();
   const toast = useToast();
   const canSend = useRead('getMailStatus').data?.canSend;
   const request = useWrite('requestEmailConfirmation');
@@ -22,7 +24,12 @@ export function EmailRow(): ReactElement {
     });
   }
 
-  const row = { icon: 'email', title: email } as const;
+  const row = {
+    icon: 'email',
+    title: email,
+    chevron: true,
+    onPress: () => navigation.navigate('ChangeEmail'),
+  } as const;
   if (practice) return <ListRow {...row} subtitle="A practice account sends no mail." />;
   if (canSend === undefined) return <ListRow {...row} />;
   if (!canSend) {

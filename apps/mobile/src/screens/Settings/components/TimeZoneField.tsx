@@ -38,16 +38,16 @@ export function TimeZoneField({ value, error, onChange }: Props): ReactElement {
         >
           <List
             items={findTimeZones(search, [phone, value])}
-            keyOf={(zone) => zone}
-            renderItem={(zone) => (
+            keyOf={({ zone }) => zone}
+            renderItem={({ zone, city }) => (
               <ListRow
                 title={describeTimeZone(zone)}
-                subtitle={zone === phone ? 'This phone’s time zone' : placeOf(zone)}
+                subtitle={city ?? (zone === phone ? 'This phone’s time zone' : placeOf(zone))}
                 badges={zone === value ? [{ label: 'Chosen', tone: 'success' }] : undefined}
                 onPress={() => pick(zone)}
               />
             )}
-            empty={{ icon: 'earth', title: 'No such time zone', message: 'Try the nearest large city.' }}
+            empty={{ icon: 'earth', title: 'No such time zone', message: 'Try your state, or the nearest large city.' }}
           />
         </ModalScreen>
       )}
