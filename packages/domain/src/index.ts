@@ -22,6 +22,7 @@ export * from './orders/refunds';
 export * from './orders/sellable';
 export * from './orders/shortages';
 export * from './orders/splitting';
+export * from './orders/size';
 export * from './orders/states';
 export * from './orders/tenders';
 export * from './orders/totals';

@@ -2,4 +2,6 @@ export const MAX_QTY = 1_000_000;
 export const MAX_PRICE_CENTS = 100_000_000;
 export const MAX_ORDER_CENTS = 1_000_000_000;
 export const MAX_ORDER_LINES = 500;
+/** The items that an order's bundles list, over all its lines. */
+export const MAX_ORDER_PARTS = 10_000;
 export const MAX_ORDER_PAYMENTS = 200;

@@ -1,5 +1,6 @@
 import type { ProductChange, ProductInput } from '@direct-sales/contract';
 import { Conflict, correctCost, InvalidInput, Refusal, writeOffDeleted, type Product } from '@direct-sales/domain';
+import { formatMoney, MAX_PRICE_CENTS } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import { OPERATOR_ID } from '../../db/account';
 import type { Books, Transaction } from '../../db/books';
@@ -68,7 +69,11 @@ async function withCheckedComponents(books: Books, product: Product): Promise<Pr
     throw new InvalidInput('components', 'A bundle cannot contain a bundle.');
   }
   const bundle = { ...product, components: [...quantities].map(([productId, qty]) => ({ productId, qty })) };
-  return { ...bundle, wholesaleCents: wholesaleCentsOf(bundle, products) };
+  const wholesaleCents = wholesaleCentsOf(bundle, products);
+  if ((wholesaleCents ?? 0) > MAX_PRICE_CENTS) {
+    throw new InvalidInput('components', `A bundle’s items can cost you at most ${formatMoney(MAX_PRICE_CENTS)}.`);
+  }
+  return { ...bundle, wholesaleCents };
 }
 
 async function productWithSameKey(books: Books, product: Product): Promise<Product | undefined> {

@@ -50,7 +50,11 @@ export async function checkBooks(app: App): Promise<{ email: string; problem: st
   const accounts = app.database.reader.selectFrom('accounts').select(['id', 'email']).where('id', '!=', OPERATOR_ID);
   const found = [];
   for (const { id, email } of await accounts.where('deletedAt', 'is', null).execute()) {
-    found.push(...(await checkAccount(await openBooks(app, id))).map((problem) => ({ email, problem })));
+    // One account's trouble must not hide the others'.
+    const problems = await checkAccount(await openBooks(app, id)).catch((error: Error) => [
+      `The books could not be checked: ${error.message}.`,
+    ]);
+    found.push(...problems.map((problem) => ({ email, problem })));
   }
   return found;
 }

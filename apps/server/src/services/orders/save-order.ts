@@ -1,4 +1,4 @@
-import { withProgress, type Order, type Stamp } from '@direct-sales/domain';
+import { assertOrderSize, withProgress, type Order, type Stamp } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import { newId } from '../../ids';
 import { iso } from '../../time';
@@ -45,6 +45,7 @@ export async function saveOrder(
   event: string | null,
   options: SaveOptions = {},
 ): Promise<Order> {
+  assertOrderSize(changed.lines, before?.lines);
   let order = withProgress({ ...changed, revision: (before?.revision ?? 0) + 1 }, iso(tx.now));
   order = await withVisitor(tx, order);
   if (order.kind === 'customer') order = await followStock(tx, before, order, options);

@@ -1,6 +1,7 @@
 import { applyFootprint, carryCosts, Conflict, costByProduct, costOfUnits, countOf } from '@direct-sales/domain';
 import { describeShortage, dropshipToCost, freeOf, groupBy, isOversold, moveStock } from '@direct-sales/domain';
 import { partsOf, sellLate, shortagesOfChange, stockChange, sumOf, valueOfUnits } from '@direct-sales/domain';
+import { assertOrderCost, linesToBound } from '@direct-sales/domain';
 import type { Claim, CostSource, Holding, PastSale, Order, OrderLine } from '@direct-sales/domain';
 import type { Shelf, StockFootprint } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
@@ -83,7 +84,8 @@ export async function followStock(
   { products, late }: SaveOptions,
 ): Promise<Order> {
   const changes = stockChange(before, after);
-  const parts = [...changes, ...dropshipToCost(before, after).flatMap(partsOf)];
+  const committed = linesToBound(before, after);
+  const parts = [...changes, ...[...dropshipToCost(before, after), ...committed].flatMap(partsOf)];
   const byProduct = groupBy(changes, (change) => change.productId);
   const changesOf = ({ productId }: Shelf): StockFootprint[] => byProduct.get(productId) ?? [];
   const tag = await claimTag(tx, after, changes);
@@ -91,6 +93,7 @@ export async function followStock(
   let lines: OrderLine[] = [];
   const bought = { ...after.alreadyBought };
   const apply = async (shelves: Shelves): Promise<void> => {
+    assertOrderCost(committed, (productId) => shelves.of(productId));
     const isShort = !late && shelves.all.some((shelf) => isOversold(shelf, changesOf(shelf)));
     if (isShort) throw outOfStock(before, after, shelves);
     const lateSales = await lateSalesOf(tx, shelves, late);
