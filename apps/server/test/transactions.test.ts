@@ -64,3 +64,15 @@ test('a write fails where it is made, and says how many rows it changed', async 
   await expect(books.transact((tx) => tx.insert('sessions', [session]).then(next))).rejects.toThrow(/unique/i);
   expect(next).not.toHaveBeenCalled();
 });
+
+test('a command of many statements lets another account read before it ends', async () => {
+  const [shop, other] = [await openShop(server), await openShop(server)];
+  let hasRead = false;
+  await (
+    await openBooks(server.app, shop.user.id)
+  ).transact(async (tx) => {
+    void other.call('listContacts').then(() => (hasRead = true));
+    for (let round = 0; round < 100_000 && !hasRead; round++) await tx.select('contacts').select('id').execute();
+    expect(hasRead).toBe(true);
+  });
+});

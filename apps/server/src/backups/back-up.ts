@@ -1,5 +1,6 @@
-import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, type FileHandle } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import type { Config } from '../config';
 import type { Database } from '../db/database';
 import { migrate, versionOf } from '../db/migrate';
@@ -7,11 +8,18 @@ import { iso } from '../time';
 import { copyTables } from './copy-tables';
 import { fileOf, withSqliteFile } from './sqlite-file';
 
+const FLUSH_MS = 10;
+
 /** Page by page, so that requests get their turn. The open read keeps every page as of one moment. */
-async function copyEmbedded(database: Database, file: string): Promise<void> {
+async function copyEmbedded(database: Database, file: string, written: FileHandle): Promise<void> {
   await withSqliteFile(await fileOf(database), async (_store, connection) => {
     connection.exec('begin; select count(*) from accounts');
-    await connection.backup(file);
+    let copying = true;
+    // SQLite ends by waiting for the disk on this thread. Flushing all along leaves it little to wait for.
+    const flush = async (): Promise<void> => {
+      while (copying) await Promise.all([written.sync(), setTimeout(FLUSH_MS)]);
+    };
+    await Promise.all([connection.backup(file).finally(() => (copying = false)), flush()]);
   });
   // Without a write-ahead log the copy is one file, which opens on read-only media too.
   await withSqliteFile(file, async (_store, connection) => connection.pragma('journal_mode = DELETE'));
@@ -30,11 +38,14 @@ function copyPostgres(database: Database, file: string): Promise<void> {
 export async function backUp(database: Database, file: string): Promise<void> {
   const partial = `${file}.partial`;
   await mkdir(dirname(file), { recursive: true, mode: 0o700 });
+  const written = await open(partial, 'w', 0o600);
   try {
-    await writeFile(partial, '', { mode: 0o600 });
-    await (database.kind === 'sqlite' ? copyEmbedded : copyPostgres)(database, partial);
-    const written = await open(partial, 'r+');
-    await written.sync().finally(() => written.close());
+    try {
+      await (database.kind === 'sqlite' ? copyEmbedded(database, partial, written) : copyPostgres(database, partial));
+      await written.sync();
+    } finally {
+      await written.close();
+    }
     await rename(partial, file);
   } finally {
     await rm(partial, { force: true });

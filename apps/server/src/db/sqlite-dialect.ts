@@ -1,10 +1,21 @@
-import { setTimeout } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout } from 'node:timers/promises';
 import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
 import type { DatabaseConnection, Driver, QueryResult, SqliteDialectConfig } from 'kysely';
 import { codeOf } from './faults';
 
 const PATIENCE_MS = 5000;
 const RETRY_MS = 20;
+const LONGEST_TURN_MS = 10;
+
+let turnStart: number | undefined;
+
+/** SQLite answers without yielding, so a request of many statements would otherwise keep every other one waiting. */
+async function shareThread(): Promise<void> {
+  if (turnStart !== undefined && performance.now() - turnStart > LONGEST_TURN_MS) await nextTurn();
+  if (turnStart !== undefined) return;
+  turnStart = performance.now();
+  void nextTurn().then(() => (turnStart = undefined));
+}
 
 class PatientDriver extends SqliteDriver {
   constructor(
@@ -21,6 +32,7 @@ class PatientDriver extends SqliteDriver {
     return {
       streamQuery: (query, chunkSize) => connection.streamQuery(query, chunkSize),
       async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
+        await shareThread();
         for (;;) {
           try {
             return await connection.executeQuery<Row>(query);

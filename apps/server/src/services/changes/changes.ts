@@ -1,4 +1,4 @@
-import { stockLevelSchema, type Changes, type ChangesQuery, type Party } from '@direct-sales/contract';
+import { stockLevelSchema, type Changes, type ChangesQuery, type Party, type StockLevel } from '@direct-sales/contract';
 import type { Product } from '@direct-sales/domain';
 import { sql, type SqlBool } from 'kysely';
 import { OPERATOR_ID } from '../../db/account';
@@ -36,9 +36,22 @@ function placeAfter(entries: Entry[], before: Place): Place {
   return last ? [last.revision, last.id, last.kind] : before;
 }
 
-async function withBundleCosts(books: Books, products: Product[]): Promise<Product[]> {
-  const components = await findComponents(books, products);
-  return products.map((product) => ({ ...product, wholesaleCents: wholesaleCentsOf(product, components) }));
+/** An item's cost can follow its product's, so a product brings its stock along. */
+async function catalogAmong(
+  books: Books,
+  ids: Set<string>,
+  productIds: Set<string>,
+): Promise<Pick<Changes, 'products' | 'stock'>> {
+  const [products, stock]: [Product[], StockLevel[]] = [[], []];
+  for await (const batch of inBatches([...ids])) {
+    const listed = await findListedProducts(books, batch);
+    const changed = listed.filter(({ id }) => productIds.has(id));
+    const components = await findComponents(books, changed);
+    products.push(...changed.map((product) => ({ ...product, wholesaleCents: wholesaleCentsOf(product, components) })));
+    const stocked = listed.filter(({ source }) => source !== 'bundle');
+    stock.push(...(await inventoryItemsOf(books, stocked)).map((item) => stockLevelSchema.parse(item)));
+  }
+  return { products, stock };
 }
 
 /** A party shows its hosts' names and credit, so it changes with them too. */
@@ -47,8 +60,7 @@ async function openPartiesAmong(books: Books, ids: Set<string>, contactIds: Set<
   const open = (await books.select('parties').selectAll().where(IS_OPEN).execute()).map(toPartyRecord);
   const changed = open.filter(({ id, hostIds }) => ids.has(id) || hostIds.some((hostId) => contactIds.has(hostId)));
   const parties = [];
-  for await (const batch of inBatches(changed))
-    for (const party of batch) parties.push(await describeParty(books, party));
+  for (const party of changed) parties.push(await describeParty(books, party));
   return parties;
 }
 
@@ -62,22 +74,15 @@ async function recordsOf(books: Books, entries: Entry[]): Promise<Pick<Changes, 
     return [...ids];
   };
 
-  // An item's cost can follow its product's, so a product brings its stock along.
-  const listed = await findListedProducts(books, idsOf('products', 'stock'));
-  const productIds = idsOf('products');
-  const products = listed.filter(({ id }) => productIds.has(id));
-  const stock = await inventoryItemsOf(
-    books,
-    listed.filter(({ source }) => source !== 'bundle'),
-  );
+  const { products, stock } = await catalogAmong(books, idsOf('products', 'stock'), idsOf('products'));
   const people = await books.find('contacts', 'id', [...idsOf('contacts')]);
   const contacts = people.filter(({ deletedAt }) => deletedAt === null).map(toContact);
   const coupons = await findCouponsById(books, [...idsOf('coupons')]);
   const parties = await openPartiesAmong(books, idsOf('parties'), idsOf('contacts'));
   const goneProducts = missing('products', products);
   return {
-    products: await withBundleCosts(books, products),
-    stock: stock.map((item) => stockLevelSchema.parse(item)),
+    products,
+    stock,
     contacts,
     coupons,
     parties,

@@ -63,7 +63,9 @@ export async function inventoryItemsOf(books: Books, products: Product[]): Promi
   const ids = products.map(({ id }) => id);
   const stored = byProduct(await books.find('stock', 'productId', ids));
   const empty = { ...EMPTY_STOCK, updatedAt: books.account.createdAt };
-  return products.map((product) => toItem({ ...product, ...(stored.get(product.id) ?? empty), productId: product.id }));
+  return products.map((product) =>
+    toItem(Object.assign({ productId: product.id }, product, stored.get(product.id) ?? empty)),
+  );
 }
 
 export async function loadInventoryItem(books: Books, productId: string): Promise<InventoryItem> {
