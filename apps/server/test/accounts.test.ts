@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { DEFAULT_SETTINGS, routes } from '@direct-sales/contract';
 import request from 'supertest';
 import { afterEach, expect, test, vi } from 'vitest';
@@ -44,6 +45,17 @@ test('only hashes of the password and the token are stored, and signing out revo
 
   await shop.call('signOut');
   expect((await shop.refused('getAccount')).status).toBe(401);
+});
+
+test('a session is revoked by its token’s hash, again without harm, and her other one stays', async () => {
+  const shop = await openShop(server);
+  const signedOut = new Client(server, shop.token);
+  const body = { tokenSha256: createHash('sha256').update(shop.token!).digest('hex') };
+  await shop.signIn();
+  await new Client(server).call('revokeSession', { body });
+  await new Client(server).call('revokeSession', { body });
+  expect((await signedOut.refused('getAccount')).status).toBe(401);
+  expect((await shop.call('getAccount')).id).toBe(shop.user.id);
 });
 
 test('a password change whose answer was lost can be sent again, and a wrong password is still wrong', async () => {

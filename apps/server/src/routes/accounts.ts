@@ -4,7 +4,7 @@ import { moveToRealAccount } from '../services/accounts/address';
 import { deleteAccount } from '../services/accounts/deletion';
 import { homeCounts } from '../services/accounts/home';
 import { changePassword, confirmPassword, hashPassword } from '../services/accounts/passwords';
-import { endSessions } from '../services/accounts/sessions';
+import { endSessions, revokeSession } from '../services/accounts/sessions';
 import { admit, signIn } from '../services/accounts/sign-in';
 import { createSampleAccount } from '../services/sample/sample-account';
 import type { Handlers } from './handler';
@@ -23,6 +23,7 @@ export const accountHandlers: Handlers<typeof accountRoutes> = {
     return openSession(await createSampleAccount(app, body.timeZone, origin));
   },
   signOut: ({ commit, tokenHash }) => commit((tx) => endSessions(tx, { only: tokenHash })),
+  revokeSession: ({ app, body, origin }) => revokeSession(app, body.tokenSha256, origin),
   changePassword: ({ books, body, tokenHash }) => changePassword(books, body, tokenHash),
   async moveToRealAccount({ books, body, ip }) {
     await confirmPassword(books, body.password);

@@ -123,6 +123,13 @@ export const accountRoutes = defineRoutes({
     response: sessionSchema,
   },
   signOut: { method: 'POST', path: '/auth/signout', summary: 'End this session' },
+  revokeSession: {
+    method: 'POST',
+    path: '/auth/revoke',
+    summary: 'End a session by its token’s hash, so that a phone which signed out offline need not keep the token',
+    open: true,
+    body: z.object({ tokenSha256: z.string().regex(/^[0-9a-f]{64}$/, 'Give the token’s SHA-256 in hexadecimal.') }),
+  },
   changePassword: {
     method: 'POST',
     path: '/auth/password',

@@ -62,6 +62,18 @@ export async function endSessions(tx: Transaction, which: { only?: string; excep
   tx.afterCommit(() => tx.app.events.emit('sessionsEnded', tokenHashes));
 }
 
+/** A session that has already ended, or never was, is no error. */
+export async function revokeSession(app: App, tokenSha256: string, origin: string): Promise<void> {
+  const tokenHash = Buffer.from(tokenSha256, 'hex').toString('base64url');
+  const row = await app.database.reader
+    .selectFrom('sessions')
+    .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
+    .selectAll('accounts')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  if (row) await new Books(app, toAccount(row), origin).transact((tx) => endSessions(tx, { only: tokenHash }));
+}
+
 /** Ends the sessions of an account that is going, and keeps the cause for each phone's next call. */
 export async function orphanSessions(tx: Transaction, cause: keyof typeof FAREWELLS): Promise<void> {
   const orphans = tx.select('sessions').select((eb) => ['tokenHash', eb.val(cause).as('cause'), 'lastUsedAt']);

@@ -7,6 +7,7 @@ export const accountSamples: Samples = {
   }),
   signIn: async ({ user }) => ({ body: { email: user.email, password: PASSWORD } }),
   openSampleAccount: async () => ({ body: { timeZone: 'UTC' } }),
+  revokeSession: async () => ({ body: { tokenSha256: '0'.repeat(64) } }),
   changePassword: async () => ({ body: { password: PASSWORD, newPassword: PASSWORD } }),
   changeEmail: async () => ({ body: { email: `${unique()}@example.com`, password: PASSWORD } }),
   moveToRealAccount: async () => ({ body: { password: PASSWORD } }),
