@@ -124,7 +124,7 @@ test('S8: counts made offline survive a restart and are applied once, as of thei
   const balm = await stockProduct(api, 'Rose balm', { qty: 7 });
   const toner = await stockProduct(api, 'Toner', { qty: 3 });
   await consultant.open();
-  await expect.poll(() => page.evaluate(() => Object.keys(localStorage).join())).toMatch(/listInventory\/whole/);
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage).join())).toMatch(/copy\/head/);
 
   await network.disconnect();
   await taps.on(page.getByRole('tab', { name: 'Inventory' }));

@@ -9,6 +9,7 @@ const SHIPPED_AS_SOURCE = [
   'react-redux',
   '@reduxjs',
   'immer',
+  '@noble',
   '@shopify/flash-list',
   '@gorhom',
   'color',

@@ -1,5 +1,13 @@
 import type { ApiAnswer } from '@direct-sales/api-client';
-import { DEFAULT_SETTINGS, type CatalogItem, type Contact, type Page, type User } from '@direct-sales/contract';
+import {
+  DEFAULT_SETTINGS,
+  type CatalogItem,
+  type Changes,
+  type Contact,
+  type Page,
+  type StockLevel,
+  type User,
+} from '@direct-sales/contract';
 
 /* Valid records for the fake API to answer with. A test names only the fields that it cares about. */
 
@@ -78,5 +86,28 @@ export function sampleProduct(changes: Partial<CatalogItem> = {}): CatalogItem {
     shared: false,
     available: 5,
     ...changes,
+  };
+}
+
+let syncs = 0;
+
+type Copied = Partial<Pick<Changes, 'stock' | 'contacts' | 'coupons' | 'parties'>> & { products?: CatalogItem[] };
+
+/** A whole first sync. A product that `stock` does not name has what it says is available. */
+export function sampleChanges({ products = [], stock = [], ...rest }: Copied = {}): Changes {
+  const named = new Set(stock.map(({ productId }) => productId));
+  const unnamed = products.filter(({ id, source }) => source !== 'bundle' && !named.has(id));
+  return {
+    ...{ cursor: `sample-${(syncs += 1)}`, more: false, reset: true, settings: null },
+    ...{ contacts: [], coupons: [], parties: [], ...rest, products },
+    stock: [...stock, ...unnamed.map(({ id, available }) => sampleLevel({ productId: id, qty: available }))],
+    removed: { products: [], stock: [], contacts: [], coupons: [], parties: [] },
+  };
+}
+
+export function sampleLevel(changes: Partial<StockLevel> = {}): StockLevel {
+  return {
+    ...{ productId: 'product-1', costCents: 1000, needsCost: false, updatedAt: '2026-03-02T15:00:00.000Z' },
+    ...{ qty: 5, minQty: 0, held: 0, incoming: 0, owed: 0, inCart: 0, setAside: 0, handedOver: 0, ...changes },
   };
 }

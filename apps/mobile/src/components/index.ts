@@ -10,7 +10,7 @@ export { PagedList } from './PagedList';
 export { PriceSheet } from './PriceSheet';
 export { ProductPicker } from './products/ProductPicker';
 export { ProductPicture } from './products/ProductPicture';
-export { matchingProducts, useProductLookup } from './products/product-search';
+export { useProductLookup } from './products/product-search';
 export { ScanSheet } from './ScanSheet';
 export { ModalScreen, Screen } from './Screen';
 export { useDates } from './use-dates';

@@ -1,8 +1,8 @@
-import { onePage, sampleContact, sampleProduct, type FakeAnswers } from '@direct-sales/stand-ins';
+import { onePage, sampleChanges, sampleContact, sampleProduct, type FakeAnswers } from '@direct-sales/stand-ins';
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { ContactField, ProductPicker } from '.';
-import { press, renderPart, type, wait } from '../test/render-app';
+import { press, renderPart, renderScreen, type, wait } from '../test/render-app';
 
 jest.mock('../device/Scanner', () => jest.requireActual('../device/Scanner.web'));
 
@@ -40,9 +40,13 @@ test('recent products come first, and each tap adds a unit', async () => {
   expect(screen.getByRole('button', { name: 'Rose lip balm, 2' })).toBeTruthy();
 });
 
-test('offline, search and scanning use the saved products', async () => {
-  const api = await renderPart(Cart, { answers });
+test('offline, search and scanning use the phone’s copy', async () => {
+  const api = await renderScreen('Home', {
+    answers: { ...answers, listChanges: sampleChanges({ products: [balm, creme] }) },
+  });
+  screen.unmount();
   api.offline = true;
+  await renderPart(Cart, { api });
   type('Search products', 'creme');
   await wait(200);
   await wait();

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { SignedInServices } from '../services/SignedInServices';
 import { useAppSelector } from '../store';
 import { useConnectionWatch } from '../store/connection/hooks';
+import { useRevocations } from '../store/session/use-revocations';
 import { signedOutScreens } from './features/sign-in';
 import { signedInLinking, signedOutLinking } from './linking';
 import { RootStack } from './RootStack';
@@ -17,6 +18,7 @@ export function AppNavigation({ initialState }: { initialState?: InitialState })
   const signedIn = useAppSelector((state) => state.session.active !== null);
   const { dark, colors } = useTheme();
   useConnectionWatch();
+  useRevocations();
 
   const { primary, page: background, card, text, border } = colors;
   const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, primary, background, card, text, border } };

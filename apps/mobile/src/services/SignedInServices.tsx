@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSessionUpkeep } from '../store/session/hooks';
+import { CopyUpkeep } from './CopyUpkeep';
 import { LiveConnection } from './LiveConnection';
-import { OfflineCopies } from './OfflineCopies';
 import { OutboxSender } from './OutboxSender';
 
 /** What runs for as long as she is signed in, whichever screen is in view. */
@@ -9,7 +9,7 @@ export function SignedInServices(): ReactElement {
   useSessionUpkeep();
   return (
     <>
-      <OfflineCopies />
+      <CopyUpkeep />
       <OutboxSender />
       <LiveConnection />
     </>

@@ -1,5 +1,5 @@
 import { ApiError } from '@direct-sales/api-client';
-import { FakeApi, onePage, sampleContact, sampleHome, sampleUser } from '@direct-sales/stand-ins';
+import { FakeApi, onePage, sampleChanges, sampleContact, sampleHome, sampleUser } from '@direct-sales/stand-ins';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { StackActions } from '@react-navigation/native';
@@ -42,8 +42,9 @@ describe('reading', () => {
     expect(screen.getByText(OFFLINE)).toBeTruthy();
   });
 
-  test('an offline search looks through the saved rows', async () => {
-    const api = await renderScreen('Contacts', { answers });
+  test('an offline search looks through the phone’s copy', async () => {
+    const listChanges = sampleChanges({ contacts: answers.listContacts.items });
+    const api = await renderScreen('Contacts', { answers: { listChanges } });
     api.offline = true;
     type('Search contacts', 'zoe');
     await wait(200);

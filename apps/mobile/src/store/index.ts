@@ -1,11 +1,13 @@
 export { markStale } from './api/api';
-export { callRoute, putRead, savedRows } from './api/call';
+export { callRoute, putRead } from './api/call';
 export type { RowOf } from './api/route-kinds';
 export { useDownload } from './api/use-download';
 export { usePages, type Pages } from './api/use-pages';
 export { useRead, type Read } from './api/use-read';
 export { useWrite } from './api/use-write';
 export { useIsOffline } from './connection/hooks';
+export { useCopiedRows } from './copy/hooks';
+export { findByCode, findInventoryItem } from './copy/look-up';
 export { useAppDispatch, useAppSelector } from './hooks';
 export type { EntryOf } from './outbox/entries';
 export { useOutbox } from './outbox/hooks';

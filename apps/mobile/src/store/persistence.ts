@@ -34,10 +34,10 @@ export class Persistence {
   private readonly failedKeys = new Set<string>();
   private readonly lastWrites = new Map<string, Promise<unknown>>();
 
-  /** @param makeRoom Gives up what the server can send again, when the phone's storage is full. */
+  /** @param waysToMakeRoom Each gives up something that the server can send again. They are taken in turn. */
   constructor(
     private readonly accountId: string | null,
-    private readonly makeRoom: () => Promise<unknown>,
+    private readonly waysToMakeRoom: (() => Promise<unknown>)[],
   ) {}
 
   /** The slice outlives a restart, a sign-out and an expired session, and loads for this account alone. */
@@ -97,9 +97,9 @@ export class Persistence {
     this.adopted.delete(key);
     const store = (): Promise<void> => AsyncStorage.setItem(key, value);
     // After the last write of this key, whose second try could otherwise land on top of this one.
-    const written: Promise<unknown> = (this.lastWrites.get(key) ?? Promise.resolve())
-      .then(store)
-      .catch(() => this.makeRoom().then(store))
+    const first = (this.lastWrites.get(key) ?? Promise.resolve()).then(store);
+    const written: Promise<unknown> = this.waysToMakeRoom
+      .reduce((tried, makeRoom) => tried.catch(() => makeRoom().then(store)), first)
       .then(
         () => this.failedKeys.delete(key),
         () => this.failedKeys.add(key),

@@ -1,6 +1,7 @@
 import { combineReducers, type Reducer, type StateFromReducersMapObject, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from './api/api';
 import { connectionSlice } from './connection/slice';
+import { copySlice } from './copy/slice';
 import { countMigrations, countsSlice } from './counts/slice';
 import { draftsSlice } from './drafts/slice';
 import { draftMigrations } from './drafts/stored';
@@ -9,6 +10,7 @@ import { outboxSlice } from './outbox/slice';
 import { outboxMigrations } from './outbox/stored';
 import type { Persistence } from './persistence';
 import { preferencesMigrations, preferencesSlice } from './preferences/slice';
+import { revocationMigrations, revocationsSlice } from './session/revocations';
 import { sessionSlice } from './session/slice';
 
 function reducersOf(persistence: Persistence) {
@@ -16,7 +18,9 @@ function reducersOf(persistence: Persistence) {
     session: sessionSlice.reducer,
     connection: connectionSlice.reducer,
     api: api.reducer,
+    copy: copySlice.reducer,
     preferences: persistence.perDevice(preferencesSlice, preferencesMigrations),
+    revocations: persistence.perDevice(revocationsSlice, revocationMigrations),
     drafts: persistence.perAccount(draftsSlice, draftMigrations),
     outbox: persistence.perAccount(outboxSlice, outboxMigrations),
     counts: persistence.perAccount(countsSlice, countMigrations),

@@ -1,7 +1,11 @@
 import { ChatClient, createApiClient, type ApiClientOptions } from '@direct-sales/api-client';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { accountKey, removeOthersCopies } from './account-keys';
 import { api, markStale } from './api/api';
 import { SavedReads } from './api/saved-reads';
+import { CopyStorage } from './copy/copy-storage';
+import { copyAdvanced, copyUnsaved } from './copy/slice';
 import { storedDraftsDropped } from './drafts/slice';
 import { releasedOutbox } from './outbox/released';
 import { Persistence } from './persistence';
@@ -43,6 +47,10 @@ function buildStore(services: Services, preloadedState: Partial<RootState>): App
  */
 export async function openStore({ session, onExpired, adapter }: StoreOptions): Promise<AppStore> {
   const accountId = session?.user.id ?? null;
+  if (accountId) await removeOthersCopies(accountId);
+  const savedReads = await SavedReads.open(accountId);
+  const onFull = (): void => void store.dispatch(copyUnsaved());
+  const copyStorage = accountId ? new CopyStorage(AsyncStorage, accountKey(accountId, 'copy/'), onFull) : null;
   const services: Services = {
     client: createApiClient({
       serverUrl: () => selectServerUrl(store.getState()),
@@ -50,15 +58,18 @@ export async function openStore({ session, onExpired, adapter }: StoreOptions): 
       onClockOffset: (offsetMs) => store.dispatch(clockOffsetMeasured(offsetMs)),
       adapter,
     }),
+    clientOf: (serverUrl) => createApiClient({ serverUrl: () => serverUrl, adapter }),
     chat: session && new ChatClient(session.serverUrl, session.token),
     tries: new Map(),
-    savedReads: await SavedReads.open(accountId),
-    persistence: new Persistence(accountId, () => services.savedReads.makeRoom()),
+    copyStorage,
+    savedReads,
+    persistence: new Persistence(accountId, [() => savedReads.makeRoom(), async () => copyStorage?.giveUp()]),
     onExpired,
   };
   const outbox = accountId === null ? undefined : await releasedOutbox(accountId);
   const store: AppStore = buildStore(services, { session: { active: session }, outbox });
   await new Promise<void>((loaded) => services.persistence.attach(store, loaded));
   store.dispatch(storedDraftsDropped());
+  if (copyStorage) store.dispatch(copyAdvanced({ copy: await copyStorage.load(), seen: 0 }));
   return store;
 }

@@ -2,7 +2,7 @@ import type { Contact } from '@direct-sales/contract';
 import { PickerField } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { savedRows, useAppDispatch, useRead } from '../../store';
+import { useRead } from '../../store';
 import { useFormField, type BoundProps } from '../form/use-app-form';
 import { ContactPicker } from './ContactPicker';
 
@@ -19,10 +19,9 @@ interface ContactFieldProps {
 
 /** Shows the chosen contact's name, and opens the picker. */
 export function ContactField({ value, onChange, noneLabel, ...field }: ContactFieldProps): ReactElement {
-  const dispatch = useAppDispatch();
   const [picking, setPicking] = useState(false);
   const { data } = useRead('getContact', value ? { params: { id: value } } : null);
-  const name = value && ((data ?? dispatch(savedRows('listContacts')).find(({ id }) => id === value))?.name ?? '…');
+  const name = value && (data?.name ?? '…');
   const none = noneLabel ? { label: noneLabel, onPick: () => onChange(null) } : undefined;
 
   return (

@@ -1,9 +1,9 @@
 import type { Contact } from '@direct-sales/contract';
-import { useState } from 'react';
-import { savedRows, useAppDispatch } from '../../store';
+import { useCopiedRows } from '../../store';
 
-/** Every contact that the phone holds. */
-export function useAllContacts(): readonly Contact[] {
-  const dispatch = useAppDispatch();
-  return useState(() => dispatch(savedRows('listContacts')))[0];
+const NONE: Contact[] = [];
+
+/** Every contact in the phone's copy, and none until its first sync has ended. */
+export function useAllContacts(): Contact[] {
+  return useCopiedRows('listContacts') ?? NONE;
 }

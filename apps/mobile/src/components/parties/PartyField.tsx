@@ -1,7 +1,7 @@
 import type { PartySummary } from '@direct-sales/contract';
 import { ListRow, PickerField, SearchField } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
-import { savedRows, useAppDispatch, usePages, useRead } from '../../store';
+import { useIsOffline, usePages, useRead } from '../../store';
 import { PagedList } from '../PagedList';
 import { ModalScreen } from '../Screen';
 import { useDates } from '../use-dates';
@@ -23,10 +23,9 @@ interface PartyFieldProps {
 
 /** Shows the chosen party's name, and opens a list to choose another, or none. */
 export function PartyField({ label = 'Party', value, onChange, required, ...field }: PartyFieldProps): ReactElement {
-  const dispatch = useAppDispatch();
   const [picking, setPicking] = useState(false);
   const { data } = useRead('getParty', value ? { params: { id: value } } : null);
-  const title = value && ((data ?? dispatch(savedRows('listParties')).find(({ id }) => id === value))?.title ?? '…');
+  const title = value && (data?.title ?? '…');
 
   function pick(party: PartySummary | null): void {
     onChange(party);
@@ -56,7 +55,9 @@ interface PartyPickerProps {
 export function PartyPicker({ required, onPick, onClose }: PartyPickerProps): ReactElement {
   const dates = useDates();
   const search = useSearch();
-  const parties = usePages('listParties', { query: { q: search.q } });
+  // The phone holds only the open ones.
+  const open = useIsOffline() || undefined;
+  const parties = usePages('listParties', { query: { q: search.q, open } });
   return (
     <ModalScreen
       visible

@@ -1,7 +1,6 @@
 import type { CatalogItem } from '@direct-sales/contract';
 import { useState } from 'react';
-import { usePages, useRead, type Pages } from '../../store';
-import { matchingProducts } from './product-search';
+import { useCopiedRows, usePages, useRead, type Pages } from '../../store';
 
 export interface PickerRow {
   section: string;
@@ -10,25 +9,20 @@ export interface PickerRow {
 
 /** What she sold lately, and then the whole catalog; or what matches her search. */
 export function usePickerRows(q: string | undefined, stocked: boolean): Pages<PickerRow> {
-  const isOffered = (product: CatalogItem): boolean => !stocked || product.source !== 'bundle';
-  const products = usePages(
-    'listProducts',
-    { query: { q, stocked: stocked || undefined } },
-    { offline: (saved) => matchingProducts(saved.filter(isOffered), q) },
-  );
+  const products = usePages('listProducts', { query: { q, stocked: stocked || undefined } });
   const recent = useRead('listRecentProducts');
 
-  // The first recent list to arrive keeps its order while the picker is open, so no row moves from under her thumb.
+  // The recent list is settled before any row shows, so that none moves from under her thumb. The copy waits for nothing.
   const [recentIds, setRecentIds] = useState<string[]>();
-  if (!recentIds && recent.data) setRecentIds(recent.data.items.map(({ id }) => id));
+  const copied = useCopiedRows('listProducts', { ids: recentIds?.join() ?? '' });
+  if (!recentIds && (recent.data || copied)) setRecentIds(recent.data?.items.map(({ id }) => id) ?? []);
 
   // Until a search is answered the rows stay as they are, the recent ones too.
   const [searched, setSearched] = useState(Boolean(q));
   if (!products.lagging && searched !== Boolean(q)) setSearched(Boolean(q));
 
-  const top = searched
-    ? []
-    : (recentIds ?? []).flatMap((id) => recent.data?.items.find((item) => item.id === id) ?? []).filter(isOffered);
+  const current = (copied ?? recent.data?.items ?? []).filter(({ source }) => !stocked || source !== 'bundle');
+  const top = searched ? [] : (recentIds ?? []).flatMap((id) => current.find((item) => item.id === id) ?? []);
   const rest = products.data?.filter((product) => !top.some(({ id }) => id === product.id));
   const waiting = !recentIds && recent.fetching && !q;
   const rows = rest && [

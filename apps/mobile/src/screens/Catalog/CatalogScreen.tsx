@@ -2,10 +2,10 @@ import type { CatalogItem } from '@direct-sales/contract';
 import { formatMoney, type ProductSource } from '@direct-sales/domain';
 import { ListRow, SearchField, SegmentedFilter, useActionSheet } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
-import { matchingProducts, PagedList, ProductPicture, ScanSheet, Screen } from '../../components';
+import { PagedList, ProductPicture, ScanSheet, Screen } from '../../components';
 import { useProductLookup, useSearch } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { putRead, useAppDispatch, usePages } from '../../store';
+import { usePages } from '../../store';
 import { availability } from '../../components/products/availability';
 
 const FILTERS = [
@@ -23,30 +23,17 @@ const EMPTY = {
 };
 
 export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactElement {
-  const dispatch = useAppDispatch();
   const showActions = useActionSheet();
   const lookUp = useProductLookup();
   const { q, field } = useSearch();
   const [filter, setFilter] = useState<ProductSource | 'all'>('all');
   const [scanning, setScanning] = useState(false);
   const source = filter === 'all' ? undefined : filter;
-  const products = usePages(
-    'listProducts',
-    { query: { q, source } },
-    {
-      offline: (saved) =>
-        matchingProducts(
-          saved.filter((product) => !source || product.source === source),
-          q,
-        ),
-    },
-  );
+  const products = usePages('listProducts', { query: { q, source } });
 
   function open(product: CatalogItem | undefined): void {
     if (!product) return;
     setScanning(false);
-    if (product.source !== 'bundle')
-      dispatch(putRead('getProduct', { params: { id: product.id } }, { ...product, parts: [] }));
     navigation.navigate('ProductDetail', { productId: product.id });
   }
 

@@ -1,11 +1,10 @@
 import type { InventoryItem } from '@direct-sales/contract';
 import { countOf } from '@direct-sales/domain';
 import { Button, SearchField, SegmentedFilter, useConfirm } from '@direct-sales/ui-kit';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { PagedList, ScanSheet, Screen, useSearch } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useAppDispatch, useAppSelector } from '../../store';
-import { saveForOffline } from '../../store/api/call';
 import { walkDiscarded, walkEntered } from '../../store/counts/slice';
 import { makeCount } from '../../store/counts/thunks';
 import { CountReview } from './components/CountReview';
@@ -36,9 +35,6 @@ export function CountModeScreen(): ReactElement {
   const [scanning, setScanning] = useState(false);
   const [reviewing, setReviewing] = useState(false);
   const entered = Object.keys(walk).length;
-
-  // The shelf may be where the signal ends.
-  useEffect(() => void dispatch(saveForOffline('listInventory', { kept: true })).catch(() => undefined), [dispatch]);
 
   const rows = items.data ?? [];
   const place = rows.findIndex(({ productId }) => productId === counting?.productId);

@@ -1,17 +1,16 @@
-import type { InventoryItem } from '@direct-sales/contract';
-import { countOf, qtyAfterCount } from '@direct-sales/domain';
+import { countOf } from '@direct-sales/domain';
 import { useToast } from '@direct-sales/ui-kit';
 import { useAppDispatch, useAppSelector } from '../../store';
-import { countIn } from '../../store/counts/entry';
+import { countSubject } from '../../store/counts/entry';
 import type { Count } from '../../store/counts/slice';
 import { saveCounts } from '../../store/counts/thunks';
 
-/** An item as it will stand once its waiting count, if it has one, has reached the server. */
-export function useCountedItem(item: InventoryItem): { item: InventoryItem; waiting: boolean } {
-  const waiting = useAppSelector(({ outbox }) =>
-    outbox.entries.findLast((entry) => entry.subject === `count/${item.productId}` && entry.state === 'waiting'),
+/** The item's figures already take such a count in. */
+export function useIsCountWaiting(productId: string): boolean {
+  const subject = countSubject(productId);
+  return useAppSelector(({ outbox }) =>
+    outbox.entries.some((each) => each.subject === subject && each.state === 'waiting'),
   );
-  return { item: waiting ? { ...item, qty: qtyAfterCount(item, countIn(waiting).counted) } : item, waiting: !!waiting };
 }
 
 /** Saves counts, and says where they have got to. */

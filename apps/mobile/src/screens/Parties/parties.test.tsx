@@ -1,6 +1,6 @@
 import { ApiError } from '@direct-sales/api-client';
 import type { GuestList, OutgoingMessage, Party } from '@direct-sales/contract';
-import { onePage } from '@direct-sales/stand-ins';
+import { onePage, sampleChanges } from '@direct-sales/stand-ins';
 import { screen } from '@testing-library/react-native';
 import { press, renderScreen, type } from '../../test/render-app';
 
@@ -118,4 +118,14 @@ test('a message that the server could not mail says why, and offers only the way
   expect(screen.getByText('The mail server refused this message.')).toBeTruthy();
   expect(screen.getByRole('button', { name: 'E-mail: Ann Lee' })).toBeTruthy();
   expect(screen.queryByRole('button', { name: 'Text: Ann Lee' })).toBeNull();
+});
+
+test('today’s party is there with no signal, though she never opened it', async () => {
+  const listChanges = sampleChanges({ parties: [{ ...party, startsAt: new Date().toISOString() }] });
+  const api = await renderScreen('Home', { answers: { listChanges } });
+  screen.unmount();
+  api.offline = true;
+  await renderScreen('Parties', { api, params: { filter: 'today' } });
+  await press(/Spring Night/);
+  expect(screen.getByRole('heading', { name: 'Spring Night' })).toBeTruthy();
 });

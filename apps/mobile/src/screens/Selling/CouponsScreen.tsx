@@ -29,11 +29,7 @@ export function CouponsScreen({ navigation }: ScreenProps<'Coupons'>): ReactElem
   const dispatch = useAppDispatch();
   const words = useCouponWords();
   const [owner, setOwner] = useState<Coupon['owner']>('consultant');
-  const coupons = usePages(
-    'listCoupons',
-    { query: { owner } },
-    { offline: (saved) => saved.filter((coupon) => coupon.owner === owner) },
-  );
+  const coupons = usePages('listCoupons', { query: { owner } });
   const { label, ...empty } = EMPTY[owner];
   const add = (): void => navigation.navigate('CouponEditor', { owner });
 

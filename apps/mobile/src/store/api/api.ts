@@ -12,7 +12,8 @@ import { filledIn, readKey } from './read-key';
 import type { DownloadName, ListName, ReadName, WriteName } from './route-kinds';
 
 type Builder = EndpointBuilder<BaseQuery, 'read', 'api'>;
-type Sent<Request> = Request & { options?: CallOptions };
+/** The outbox marks the reads stale itself, once it has noted the answer. */
+type Sent<Request> = Request & { options?: CallOptions; fromOutbox?: true };
 
 export type ReadDefinition<Request, Answer> = QueryDefinition<Request, BaseQuery, 'read', Answer, 'api'>;
 export type PagesDefinition<Request, Answer> = InfiniteQueryDefinition<
@@ -57,8 +58,9 @@ function pages(build: Builder, name: RouteName): PagesDefinition<AnyRequest, Pag
  */
 function write(build: Builder, name: RouteName): WriteDefinition<AnyRequest, unknown> {
   return build.mutation({
-    query: (sent) => ({ ...sent, name }),
-    invalidatesTags: (_answer, error) => (routes[name].method !== 'GET' && (!error || error.isRefusal) ? ['read'] : []),
+    query: ({ fromOutbox, ...sent }) => ({ ...sent, name }),
+    invalidatesTags: (_answer, error, { fromOutbox }) =>
+      routes[name].method !== 'GET' && !fromOutbox && (!error || error.isRefusal) ? ['read'] : [],
   });
 }
 

@@ -1,12 +1,9 @@
 import type { AnyRequest, ApiAnswer, ApiRequest, CallOptions } from '@direct-sales/api-client';
-import { routes, type Page, type Route, type RouteName } from '@direct-sales/contract';
+import { routes, type Route, type RouteName } from '@direct-sales/contract';
 import type { AppThunk } from '../thunk';
 import { api } from './api';
 import { readEndpoint, writeEndpoint } from './endpoints';
-import { readKey } from './read-key';
-import type { ListName, ReadName, RowOf, WriteName } from './route-kinds';
-
-const WHOLE_LIST = { pages: 5, limit: 200 };
+import type { ReadName, WriteName } from './route-kinds';
 
 /** `callRoute`, for code that handles every route alike. */
 export function callAnyRoute(
@@ -38,25 +35,4 @@ export function putRead<Name extends ReadName>(
 ): AppThunk {
   return (dispatch) =>
     void dispatch(api.util.upsertQueryEntries([{ endpointName: name, arg: request, value } as never]));
-}
-
-/** Saves a list's first thousand rows ahead of need, for `savedRows` and the `offline` option of `usePages`. */
-export function saveForOffline(name: ListName, query?: AnyRequest['query']): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { savedReads }) => {
-    const pages: Page<unknown>[] = [];
-    let cursor: string | null | undefined;
-    while (cursor !== null && pages.length < WHOLE_LIST.pages) {
-      const page = (await dispatch(
-        callAnyRoute(name, { query: { ...query, limit: WHOLE_LIST.limit, cursor } }),
-      )) as Page<unknown>;
-      pages.push(page);
-      cursor = page.nextCursor;
-    }
-    savedReads.putPages(readKey(name, 'whole', { query }), pages);
-  };
-}
-
-/** Every row of a list that the phone has saved, in no particular order. */
-export function savedRows<Name extends ListName>(name: Name): AppThunk<RowOf<Name>[]> {
-  return (_dispatch, _getState, { savedReads }) => savedReads.rowsOf(name) as RowOf<Name>[];
 }

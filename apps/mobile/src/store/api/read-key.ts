@@ -9,6 +9,6 @@ export function filledIn(values: Record<string, unknown> = {}): [string, unknown
 }
 
 /** Names one answer, or the loaded pages of a list, in the cache and on the phone's storage. */
-export function readKey(name: RouteName, kind: 'one' | 'pages' | 'whole', { params, query }: AnyRequest): string {
+export function readKey(name: RouteName, kind: 'one' | 'pages', { params, query }: AnyRequest): string {
   return `${name}/${kind}/${JSON.stringify([filledIn(params), filledIn(query)])}`;
 }

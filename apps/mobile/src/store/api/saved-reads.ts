@@ -4,9 +4,9 @@ import { shallowEqual } from 'react-redux';
 import { accountKey, keysUnder, removeKeys } from '../account-keys';
 import type { z } from 'zod';
 
-// Android allows about 2 MB a key and 6 MB in all. The rest is left for drafts and queued counts.
-const MAX_ENTRY_BYTES = 750_000;
-const MAX_TOTAL_BYTES = 2_500_000;
+// A browser allows 5 MB in all, and Expo Go on Android 6. The rest is for the copy, the drafts and the outbox.
+const MAX_ENTRY_BYTES = 375_000;
+const MAX_TOTAL_BYTES = 1_250_000;
 const MAX_ENTRIES = 400;
 const MAX_ROWS = 1000;
 
@@ -31,14 +31,13 @@ export class SavedReads {
     private readonly entries = new Map<string, Entry>(),
   ) {}
 
-  /** Loads one account's copies, and removes any that another account left by closing the app without signing out. */
+  /** Loads one account's copies. */
   static async open(accountId: string | null): Promise<SavedReads> {
     if (accountId === null) return new SavedReads(null);
     const prefix = accountKey(accountId, 'reads/');
-    const keys = (await keysUnder('account/')).filter((key) => key.split('/')[2] === 'reads');
+    const keys = await keysUnder(prefix);
     try {
-      await removeKeys(keys.filter((key) => !key.startsWith(prefix)));
-      const stored = await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(prefix)));
+      const stored = await AsyncStorage.multiGet(keys);
       const entries = stored.flatMap(([key, text]): [string, Entry][] =>
         text ? [[key.slice(prefix.length), { ...JSON.parse(text), bytes: bytesOf(key + text), unchecked: true }]] : [],
       );

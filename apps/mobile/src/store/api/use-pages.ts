@@ -2,8 +2,9 @@ import type { AnyRequest, ApiError, RequestArgs } from '@direct-sales/api-client
 import { routes, type Page } from '@direct-sales/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useIsOffline } from '../connection/hooks';
+import { useCopySync, useLocalRows } from '../copy/hooks';
 import { useAppDispatch, useServices } from '../hooks';
 import { api } from './api';
 import { pagesEndpoint } from './endpoints';
@@ -24,17 +25,15 @@ interface PagesOptions<Row> {
   offline?: (savedRows: Row[]) => Row[];
 }
 
-/** A list's infinite query, as `useRead` is a route's query. A request of `null` reads nothing. */
-export function usePages<Name extends ListName>(
-  name: Name,
-  ...[request = {} as never, options]: RequestArgs<Name, [options?: PagesOptions<RowOf<Name>>], null>
-): Pages<RowOf<Name>> {
+/** A list's infinite query, subscribed while its screen is in view. */
+function useServerPages<Row>(name: ListName, request: AnyRequest | null, options?: PagesOptions<Row>): Pages<Row> {
+  'use no memo';
   const dispatch = useAppDispatch();
   const { savedReads } = useServices();
   const isOffline = useIsOffline();
   const focused = useIsFocused();
-  const endpoint = pagesEndpoint<RowOf<Name>>(name);
-  const arg = (request as AnyRequest | null) ?? skipToken;
+  const endpoint = pagesEndpoint<Row>(name);
+  const arg = request ?? skipToken;
   const key = arg === skipToken ? null : readKey(name, 'pages', arg);
 
   const state = endpoint.useInfiniteQueryState(arg);
@@ -55,7 +54,7 @@ export function usePages<Name extends ListName>(
   endpoint.useInfiniteQuerySubscription(arg, { skip: !focused });
 
   const savedPages = (): unknown => key !== null && savedReads.get(key, routes[name].response.array());
-  const own = loaded?.pages ?? ((savedPages() || undefined) as Page<RowOf<Name>>[] | undefined);
+  const own = loaded?.pages ?? ((savedPages() || undefined) as Page<Row>[] | undefined);
   const awaited = key !== null && !loaded && (state.isFetching || state.isUninitialized);
   const lastShown = useLastAnswer(key && name, own);
   const pages = awaited ? lastShown : own;
@@ -74,7 +73,7 @@ export function usePages<Name extends ListName>(
 
   const isWhole = own?.at(-1)?.nextCursor === null;
   const pickOffline = isOffline && key !== null && !isWhole ? options?.offline : undefined;
-  const saved = pickOffline ? (savedReads.rowsOf(name) as RowOf<Name>[]) : [];
+  const saved = pickOffline ? (savedReads.rowsOf(name) as Row[]) : [];
   const picked = saved.length > 0 ? pickOffline?.(saved) : undefined;
   return {
     data: picked ?? rows,
@@ -85,4 +84,27 @@ export function usePages<Name extends ListName>(
     loadMore: () => void loadMore(),
     refresh,
   };
+}
+
+const LOCAL_PAGE = 200;
+
+/** Reads a list page by page, from the phone's copy where that holds it. A request of `null` reads nothing. */
+export function usePages<Name extends ListName>(
+  name: Name,
+  ...[given = {} as never, options]: RequestArgs<Name, [options?: PagesOptions<RowOf<Name>>], null>
+): Pages<RowOf<Name>> {
+  const request = given as AnyRequest | null;
+  const key = request && readKey(name, 'pages', request);
+  const [asked, setAsked] = useState({ key, limit: LOCAL_PAGE });
+  const limit = asked.key === key ? asked.limit : LOCAL_PAGE;
+  // One more than is shown tells whether there are more.
+  const found = useLocalRows(name, request && (request.query ?? {}), limit + 1) as RowOf<Name>[] | undefined;
+  const data = useMemo(() => found?.slice(0, limit), [found, limit]);
+  const sync = useCopySync(useIsFocused() && found !== undefined);
+  const remote = useServerPages(name, found ? null : request, options);
+  if (!found) return remote;
+
+  const hasMore = found.length > limit;
+  const loadMore = (): void => void (hasMore && setAsked({ key, limit: limit + LOCAL_PAGE }));
+  return { ...sync, data, fetching: false, lagging: false, hasMore, loadMore };
 }

@@ -1,6 +1,7 @@
 import { ApiError } from '@direct-sales/api-client';
-import type { RouteName } from '@direct-sales/contract';
-import { callAnyRoute } from '../api/call';
+import { markStale } from '../api/api';
+import { writeEndpoint } from '../api/endpoints';
+import type { WriteName } from '../api/route-kinds';
 import { storeNow, type AppThunk } from '../thunk';
 import { isChat, noticeOf } from './entries';
 import { entriesDropped, entryAnswered, entryFailed } from './slice';
@@ -14,32 +15,36 @@ type Outcome = 'answered' | 'failed' | 'stopped';
 
 function transmit({ name, key, request, timeoutMs }: Entry): AppThunk<Promise<unknown>> {
   return async (dispatch, _getState, { chat }) => {
-    if (!isChat(name)) return dispatch(callAnyRoute(name as RouteName, request, { idempotencyKey: key, timeoutMs }));
-    return chat?.send(name, { ...(request.body as object), clientId: key } as never);
+    if (isChat(name)) return chat?.send(name, { ...(request.body as object), clientId: key } as never);
+    const sent = { ...request, options: { idempotencyKey: key, timeoutMs }, fromOutbox: true } as const;
+    return dispatch(writeEndpoint(name as WriteName).initiate(sent, { track: false })).unwrap();
   };
 }
 
+/** An answer that tells her nothing need not wait to be dismissed. */
+function isRoutine(entry: Entry, answer: unknown): boolean {
+  return isChat(entry.name) || (entry.group === 'counts' && !noticeOf({ ...entry, state: 'sent', answer }));
+}
+
 function tryOnce(entry: Entry): AppThunk<Promise<Outcome>> {
-  const { key } = entry;
+  const { key, name } = entry;
   return async (dispatch) => {
     // Where the phone's storage refuses, the server is the safest place for it.
     await dispatch(storeNow());
     try {
       const answer = await dispatch(transmit(entry));
       dispatch(entryAnswered({ entry, answer }));
-      const isRoutine =
-        isChat(entry.name) || (entry.group === 'counts' && !noticeOf({ ...entry, state: 'sent', answer }));
-      if (isRoutine) dispatch(entriesDropped([key]));
-      return 'answered';
+      if (isRoutine(entry, answer)) dispatch(entriesDropped([key]));
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       const { status, code, message, fields, details } = error;
       const tryLater = status === null || TRY_LATER.includes(status);
       const refused = error.isRefusal && !tryLater;
       dispatch(entryFailed({ key, problem: { status, code, message, fields, details }, refused }));
-      if (refused) return 'answered';
-      return tryLater && !isChat(entry.name) ? 'stopped' : 'failed';
+      if (!refused) return tryLater && !isChat(name) ? 'stopped' : 'failed';
     }
+    if (!isChat(name)) dispatch(markStale());
+    return 'answered';
   };
 }
 

@@ -11,13 +11,13 @@ export interface Ending {
   sampleKept?: boolean;
 }
 
-/** Wipes the token and the cached reads. Drafts and queued counts wait for her return, unless the account is gone. */
+/** Wipes the token, the copy and the saved reads. Drafts and the outbox wait for her return, unless the account is gone. */
 export function closeSession({ accountDeleted, sampleKept }: Ending): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, { persistence, savedReads }) => {
+  return async (_dispatch, getState, { persistence, savedReads, copyStorage }) => {
     await persistence.close();
     const userId = getState().session.active?.user.id;
     if (userId === undefined) return;
-    await Promise.all([dropKeptSession(userId), savedReads.wipe()]);
+    await Promise.all([dropKeptSession(userId), savedReads.wipe(), copyStorage?.wipe()]);
     if (getState().session.active?.user.expiresAt && !sampleKept) await dropKeptSample();
     if (accountDeleted) await removeKeys(await keysUnder(accountKey(userId, '')));
   };

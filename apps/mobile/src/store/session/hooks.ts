@@ -1,10 +1,10 @@
 import type { User } from '@direct-sales/contract';
 import { useCallback, useEffect } from 'react';
 import { useShowError } from '../use-show-error';
-import { callRoute } from '../api/call';
 import { useRead } from '../api/use-read';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import { keepSession } from './kept-session';
+import { signedOut } from './revocations';
 import { selectServerUrl, selectSession } from './selectors';
 import { useSessionControl } from './SessionProvider';
 
@@ -17,15 +17,15 @@ export function useServerUrl(): string {
   return useAppSelector(selectServerUrl);
 }
 
-/** Signs out at once, with or without a connection, and asks the server to revoke the token. */
+/** Signs out at once, with or without a connection. `useRevocations` tells the server. */
 export function useSignOut(): () => Promise<void> {
   const dispatch = useAppDispatch();
+  const session = useAppSelector(selectSession);
   const { end } = useSessionControl();
   return useCallback(() => {
-    const ended = end();
-    dispatch(callRoute('signOut', {})).catch(() => undefined);
-    return ended;
-  }, [dispatch, end]);
+    dispatch(signedOut(session));
+    return end();
+  }, [dispatch, session, end]);
 }
 
 /** Keeps the user fresh, and with her the copy of the session that face unlock or a reload opens. */

@@ -2,7 +2,6 @@ import type { InventoryItem } from '@direct-sales/contract';
 import { expectedCount } from '@direct-sales/domain';
 import { Notice } from '@direct-sales/ui-kit';
 import type { ReactElement, ReactNode } from 'react';
-import { useCountedItem } from '../use-counts';
 import { UnitsSheet } from '../../../components';
 
 interface Props {
@@ -30,8 +29,7 @@ function compare(counted: number, expected: number): string {
   return `${Math.abs(counted - expected)} ${counted > expected ? 'more' : 'fewer'} than the ${expected} expected`;
 }
 
-export function CountSheet({ item: saved, initial, onCount, children, ...sheet }: Props): ReactElement {
-  const { item } = useCountedItem(saved);
+export function CountSheet({ item, initial, onCount, children, ...sheet }: Props): ReactElement {
   const expected = expectedCount(item);
   const advice = adviceFor(item);
   return (

@@ -2,7 +2,7 @@ import type { InventoryItem } from '@direct-sales/contract';
 import { ListRow, type BadgeProps } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { ProductPicture } from '../../../components';
-import { useCountedItem } from '../use-counts';
+import { useIsCountWaiting } from '../use-counts';
 import { stockStatus, unitsText } from '../wording';
 
 interface Props {
@@ -12,8 +12,8 @@ interface Props {
   onLongPress: () => void;
 }
 
-export function InventoryRow({ item: saved, ...row }: Props): ReactElement {
-  const { item, waiting } = useCountedItem(saved);
+export function InventoryRow({ item, ...row }: Props): ReactElement {
+  const waiting = useIsCountWaiting(item.productId);
   const status = stockStatus(item);
   const needsHer = status.tone === 'danger' || status.tone === 'warning';
   const badges: BadgeProps[] = needsHer ? [status] : [];

@@ -3,7 +3,6 @@ import { formatMoney } from '@direct-sales/domain';
 import { Inline, spacing, StatusCard, ValueRow } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { ProductPicture } from '../../../components';
-import { useCountedItem } from '../use-counts';
 import { stockStatus, unitsText } from '../wording';
 import { Figure } from './Figure';
 
@@ -14,7 +13,7 @@ interface Props {
 }
 
 export function ItemSummary(props: Props): ReactElement {
-  const { item } = useCountedItem(props.item);
+  const { item } = props;
   const { label, tone } = stockStatus(item);
   const details = [
     { label: 'Owed to customers', value: item.owed },
@@ -40,7 +39,7 @@ export function ItemSummary(props: Props): ReactElement {
         <Figure label="Minimum" value={item.minQty} onPress={props.onSetMinimum} />
         <Figure
           label="Cost"
-          value={item.costCents === null ? 'None' : formatMoney(item.costCents)}
+          value={item.costCents === null ? 'Not set' : formatMoney(item.costCents)}
           onPress={props.onSetCost}
         />
       </Inline>

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { ProductPicture } from '../../../components';
 import { useAppDispatch } from '../../../store';
 import { walkEntriesRemoved, type WalkEntry } from '../../../store/counts/slice';
-import { useCountedItem } from '../use-counts';
 import { signed } from '../wording';
 
 interface Props {
@@ -17,7 +16,7 @@ interface Props {
 }
 
 export function WalkRow({ item, entry, onPress, onMatch }: Props): ReactElement {
-  const expected = expectedCount(useCountedItem(item).item);
+  const expected = expectedCount(item);
   if (entry) return <EntryRow entry={entry} onPress={onPress} />;
   const { name, sku, setAside, handedOver } = item;
   const notes = [

@@ -1,27 +1,21 @@
 import { useMemo } from 'react';
 import type { BuilderParams } from '../../../navigation/params/selling';
-import { savedRows, useAppDispatch, useIsOffline, useRead, type Read } from '../../../store';
+import { useIsOffline, useRead, type Read } from '../../../store';
 import type { Draft } from '../../../store/drafts';
 import type { Sources } from './starting';
 
 const byId = (id: string | null | undefined) => (id ? { params: { id } } : null);
 
-/** A record that was never opened on this phone may still be among the rows saved of its list. */
-function orSaved<Row extends { id: string }>(read: Read<Row>, id: string | undefined, rows: () => Row[]): Read<Row> {
-  return !id || read.data ? read : { ...read, data: rows().find((row) => row.id === id) };
-}
-
 /** Reads what the builder needs, as one read. A kept draft waits for nothing but a product that is to be added. */
 export function useSources(params: BuilderParams, kept: Draft | undefined): Read<Sources> {
-  const dispatch = useAppDispatch();
   const offline = useIsOffline();
   const { orderId, copyOf, productId, partyId } = params;
   const order = useRead('getOrder', byId(kept?.order?.id ?? orderId));
   const copied = useRead('getOrder', byId(copyOf));
   const party = useRead('getParty', byId(kept ? kept.partyId : (order.data?.partyId ?? partyId)));
   const contactId = kept ? kept.customer?.contactId : ((order.data ?? copied.data)?.contactId ?? params.contactId);
-  const contact = orSaved(useRead('getContact', byId(contactId)), contactId, () => dispatch(savedRows('listContacts')));
-  const product = orSaved(useRead('getProduct', byId(productId)), productId, () => dispatch(savedRows('listProducts')));
+  const contact = useRead('getContact', byId(contactId));
+  const product = useRead('getProduct', byId(productId));
 
   const needed: (Read<unknown> | false | '' | undefined)[] = [productId && product];
   const needsContact = params.contactId && !(offline && params.contactName);

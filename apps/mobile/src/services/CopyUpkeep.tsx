@@ -1,0 +1,20 @@
+import { useToast } from '@direct-sales/ui-kit';
+import { useEffect } from 'react';
+import { useAppSelector, useRead } from '../store';
+import { syncCopy } from '../store/copy/sync';
+
+/** For what changes elsewhere with no event to say so. */
+const POLL_MS = 30_000;
+
+/** Keeps the phone's copy current, and with it the recent products, which a picker cannot wait for. */
+export function CopyUpkeep(): null {
+  const toast = useToast();
+  const unsaved = useAppSelector(({ copy }) => copy.unsaved);
+  syncCopy.useQuerySubscription(undefined, { pollingInterval: POLL_MS });
+  useRead('listRecentProducts');
+
+  useEffect(() => {
+    if (unsaved) toast('This phone’s storage is full. Keep the app open to sell with no signal.', { tone: 'danger' });
+  }, [toast, unsaved]);
+  return null;
+}
