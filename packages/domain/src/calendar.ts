@@ -1,6 +1,5 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
-import { format } from 'date-fns/format';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -21,11 +20,6 @@ export function dayOf(at: number, timeZone: string): string {
 export function dayStart(day: string, timeZone: string): number {
   const date = parseISO(day);
   return new TZDate(date.getFullYear(), date.getMonth(), date.getDate(), timeZone).getTime();
-}
-
-/** `2027-03-10` as `March 10, 2027`, for a sentence. */
-export function spellDay(day: string): string {
-  return format(parseISO(day), 'MMMM d, yyyy');
 }
 
 export function shiftDay(day: string, days: number): string {

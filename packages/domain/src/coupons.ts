@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { spellDay } from './calendar';
+import { describeDay } from './calendar';
 import { countOf } from './text';
 
 export const reductionTypeSchema = z.enum(['amount', 'percent']);
@@ -42,8 +42,8 @@ export function couponObstacle(coupon: Coupon, kind: 'customer' | 'wholesale', t
   if (owner === 'corporate' && kind === 'customer') return `${code} is a corporate coupon, for wholesale orders.`;
   if (owner === 'consultant' && kind === 'wholesale') return `${code} is your own coupon, for customer orders.`;
   if (!coupon.active) return `${code} is switched off.`;
-  if (startsAt && today < startsAt) return `${code} starts on ${spellDay(startsAt)}.`;
-  if (endsAt && today > endsAt) return `${code} ended on ${spellDay(endsAt)}.`;
+  if (startsAt && today < startsAt) return `${code} starts on ${describeDay(startsAt)}.`;
+  if (endsAt && today > endsAt) return `${code} ended on ${describeDay(endsAt)}.`;
   if (maxUses !== null && coupon.uses >= maxUses)
     return `${code} is used up: it was good for ${countOf(maxUses, 'order')}.`;
   return null;

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
-import { shiftDay, spellDay } from './calendar';
+import { describeDay, shiftDay } from './calendar';
 import { InvalidInput } from './errors';
 import type { Order } from './orders/model';
 import { isGivenUp } from './orders/progress';
@@ -42,5 +42,5 @@ export function assertDueDate(dueDate: string, today: string): void {
 /** `is due today`, `is due on March 10, 2027`, `was due on March 10, 2027`. */
 export function describeDue(dueDate: string, today: string): string {
   if (dueDate === today) return 'is due today';
-  return `${dueDate < today ? 'was' : 'is'} due on ${spellDay(dueDate)}`;
+  return `${dueDate < today ? 'was' : 'is'} due on ${describeDay(dueDate)}`;
 }
