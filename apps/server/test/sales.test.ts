@@ -60,7 +60,7 @@ describe('POST /sales', () => {
     const { order } = await sale({ lines, partyId: party.id, newContact: { name: 'New Guest' }, payments: cash(4000) });
     expect(order).toMatchObject({ contactName: 'New Guest', status: 'completed' });
     expect((await party.read()).salesCents).toBe(4000);
-    expect(JSON.stringify(await shop.call('listGuests', { params: party.params }))).toContain('New Guest');
+    expect(JSON.stringify(await shop.call('getGuestList', { params: party.params }))).toContain('New Guest');
   });
 });
 

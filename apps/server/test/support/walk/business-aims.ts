@@ -1,0 +1,44 @@
+import { dueQty } from '@direct-sales/domain';
+import type { Aims, World } from './world';
+
+const aParty = (world: World) => ({ params: { id: world.pick(world.parties) } });
+
+export const businessAims: Aims = {
+  updateSettings: (world) => ({ body: { taxPercent: world.pick([0, 8.25]), minShippingCents: world.pick([0, 700]) } }),
+  updateProduct: (world) => ({
+    params: { id: world.pick(world.items) },
+    body: world.pick([{ priceCents: 300 + world.roll(2000) }, { wholesaleCents: 100 + world.roll(900) }]),
+  }),
+  updateCoupon: (world) => ({ params: { id: world.pick(world.coupons).id }, body: { active: !world.oneIn(3) } }),
+
+  addStockMove(world) {
+    const productId = world.pick(world.items);
+    return {
+      body: world.oneIn(3)
+        ? { productId, kind: 'adjust', delta: world.pick([-2, -1, 3]), cause: 'correction' }
+        : { productId, kind: 'count', counted: world.roll(14), countedAt: world.rarely(3, world.earlier()) },
+    };
+  },
+  setMinimum: (world) => ({ params: { productId: world.pick(world.items) }, body: { minQty: world.roll(9) } }),
+  addToWholesaleCart: (world) => ({ body: { productId: world.pick(world.products), qty: 1 + world.roll(6) } }),
+  changeWholesaleCartRow: (world) => ({
+    params: { productId: world.pick(world.items) },
+    body: world.pick([{ manualQty: world.roll(3) }, { refillQty: 0 }, { waiting: 0 }]),
+  }),
+  checkOutWholesaleCart: () => ({ body: {} }),
+  receiveOrder(world) {
+    const order = world.orderFor('receive', 'wholesale');
+    const line = world.pick(order?.lines.filter((each) => each.fulfillment !== 'dropship' && dueQty(each) > 0) ?? []);
+    if (!order || !line) return undefined;
+    const qty = 1 + world.roll(dueQty(line));
+    const damagedQty = qty < dueQty(line) ? world.roll(2) : 0;
+    return { params: { id: order.id }, body: { lines: [{ productId: line.productId, qty, damagedQty }] } };
+  },
+
+  completeParty: aParty,
+  reopenParty: aParty,
+  cancelParty: aParty,
+  addHostCredit: (world) => ({
+    body: { contactId: world.contacts[0]!, amountCents: world.pick([-500, 900, 2500]), reason: 'By hand' },
+  }),
+};
