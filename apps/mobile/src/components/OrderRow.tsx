@@ -1,9 +1,9 @@
-import { formatMoney, ORDER_STATUS_LABELS, type Order, type OrderStatus } from '@direct-sales/domain';
+import { formatMoney, isRequest, type Order, type OrderStatus } from '@direct-sales/domain';
 import { ListRow, type BadgeProps, type Tone } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/hooks';
 import { putRead, useAppDispatch } from '../store';
-import { counterpartOf } from './order-words';
+import { counterpartOf, standingOf } from './order-words';
 import { unitsByProduct } from './units-by-product';
 
 export const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
@@ -15,8 +15,13 @@ export const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
   cancelled: 'danger',
 };
 
-function badgesOf({ kind, status, lines, refunds, pendingCents }: Order): BadgeProps[] {
-  const badges: BadgeProps[] = [{ label: ORDER_STATUS_LABELS[status], tone: ORDER_STATUS_TONES[status] }];
+export function toneOf({ status, writtenOffAt }: Order): Tone {
+  return writtenOffAt ? 'neutral' : ORDER_STATUS_TONES[status];
+}
+
+function badgesOf(order: Order): BadgeProps[] {
+  const { kind, lines, refunds, pendingCents } = order;
+  const badges: BadgeProps[] = [{ label: standingOf(order), tone: toneOf(order) }];
   if (pendingCents > 0) badges.push({ label: 'Payment pending' });
   if (refunds.some((refund) => refund.status === 'due')) {
     badges.push({ label: kind === 'customer' ? 'Refund due' : 'Refund expected', tone: 'warning' });
@@ -48,7 +53,7 @@ export function OrderRow({ order, title, badges, caption }: Props): ReactElement
     navigation.push('OrderDetail', { orderId: id });
   }
 
-  const due = status !== 'draft' && order.balanceCents > 0 ? `${formatMoney(order.balanceCents)} due` : null;
+  const due = status !== 'draft' && !isRequest(order) && order.balanceCents > 0 ? `${formatMoney(order.balanceCents)} due` : null;
   return (
     <ListRow
       icon={order.kind === 'wholesale' ? 'truck-delivery' : 'clipboard-text'}

@@ -2,6 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { dayOf, shiftDay } from '@direct-sales/domain';
 import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useMemo } from 'react';
@@ -20,6 +21,8 @@ interface Dates {
   time: (at: string) => string;
   /** `Mar 10, 2026, 2:30 PM` */
   dateTime: (at: string) => string;
+  /** The ISO time at which her clock shows `HH:mm` on a day. */
+  at: (day: string, time: string) => string;
 }
 
 const dayOfMinute = lruMemoize(dayOf);
@@ -47,6 +50,7 @@ export function useDates(): Dates {
       date: (when) => format(parseISO(day(when)), 'MMM d, yyyy'),
       time: (at) => clock(at, 'h:mm a'),
       dateTime: (at) => clock(at, 'MMM d, yyyy, h:mm a'),
+      at: (date, time) => new Date(+parse(`${date} ${time}`, 'yyyy-MM-dd HH:mm', TZDate.tz(timeZone))).toISOString(),
     };
   }, [today, timeZone]);
 }

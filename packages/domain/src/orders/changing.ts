@@ -3,7 +3,7 @@ import { groupBy } from '../group-by';
 import { countOf } from '../text';
 import type { UnpricedLine } from './lines';
 import type { CouponEntry, Order, OrderLine } from './model';
-import { computeTotals, type Totals } from './totals';
+import { computeTotals, type PriceableLine, type Totals } from './totals';
 
 type LineKey = Pick<OrderLine, 'productId' | 'fulfillment'> & { id?: string };
 
@@ -43,6 +43,27 @@ export function assertKeepsHistory(order: Order, lines: readonly UnpricedLine[])
       ? `${units} must stay on the order, as the record of what was delivered or returned.`
       : `You delivered ${units}. Delivered units come off by a return.`,
   );
+}
+
+type Terms = Pick<Order, 'discount' | 'creditCents' | 'taxPercent' | 'shippingRateCents' | 'handOver'> & {
+  couponEntries: readonly { code: string }[];
+  lines: readonly (PriceableLine & { id?: string })[];
+};
+
+function inputsOf({ discount, creditCents, taxPercent, shippingRateCents, handOver, couponEntries, lines }: Terms): string {
+  return JSON.stringify([
+    [discount?.type, discount?.value, creditCents, taxPercent, shippingRateCents, handOver],
+    couponEntries.map(({ code }) => code),
+    lines.map(({ id, qty, unitCents, discount, halfPriceQty }) => [id, qty, unitCents, discount?.type, discount?.value, halfPriceQty]),
+  ]);
+}
+
+/**
+ * Whether a change leaves a frozen order's amounts as they are. Working them out again could move cents that a split,
+ * or a shortage, has shared out.
+ */
+export function keepsAmounts(order: Order, changed: Terms): boolean {
+  return order.frozen && inputsOf(changed) === inputsOf(order);
 }
 
 /** An order with the calculator's figures on it, and what came of each coupon. */

@@ -7,6 +7,7 @@ export type UnpricedLine = Omit<OrderLine, keyof LineAmounts>;
 
 /** The `productId` of a line for a plain amount, which has only the name and price that she gives it. */
 export const PLAIN_AMOUNT = 'amount';
+export const PLAIN_AMOUNT_NAME = 'Other item';
 
 /** A new line with the product's name and parts frozen on it, for `computeTotals` to price. */
 export function newLine(

@@ -4,6 +4,15 @@ import { dueQty } from './lines';
 import type { Order } from './model';
 import { isSold } from './progress';
 
+/** By product, the units that an order holds. */
+export function heldUnits(order: Order | null | undefined): Map<string, number> {
+  const held = new Map<string, number>();
+  for (const change of order ? stockChange(null, order) : []) {
+    held.set(change.productId, (held.get(change.productId) ?? 0) + change.held);
+  }
+  return held;
+}
+
 /**
  * The lines that free stock cannot cover when an order changes. What the order held before is its own to use, and units
  * that it had delivered before are no longer wanted.
@@ -13,10 +22,7 @@ export function shortagesOfChange(
   after: Order,
   freeUnits: (productId: string) => number,
 ): Shortage[] {
-  const held = new Map<string, number>();
-  for (const change of before ? stockChange(null, before) : []) {
-    held.set(change.productId, (held.get(change.productId) ?? 0) + change.held);
-  }
+  const held = heldUnits(before);
   const deliveredBefore = new Map(before?.lines.map(({ id, deliveredQty }) => [id, deliveredQty]));
   const wanted = after.lines.flatMap((line) => {
     const handedNow = line.deliveredQty - (deliveredBefore.get(line.id) ?? 0);

@@ -9,6 +9,7 @@ interface Props {
   line: CartLine;
   product: CartProduct;
   fulfillment: Fulfillment | undefined;
+  unitCents: number;
   discountCents: number;
   totalCents: number;
   problem: string | null;
@@ -36,7 +37,7 @@ export const CartLineRow = memo(function CartLineRow(props: Props): ReactElement
     <ListRow
       leading={<ProductPicture product={{ imageUrl: product.imageUrl ?? null, source: product.source }} />}
       title={product.name}
-      subtitle={`${line.qty} × ${formatMoney(product.priceCents)}`}
+      subtitle={`${line.qty} × ${formatMoney(props.unitCents)}`}
       badges={badges}
       figure={formatMoney(props.totalCents)}
       chevron

@@ -1,4 +1,4 @@
-import { sumOf } from '@direct-sales/domain';
+import { PLAIN_AMOUNT, sumOf } from '@direct-sales/domain';
 import { useToast } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { changeLine, insertLine, removeLine, type CartLine } from './cart';
@@ -16,7 +16,7 @@ interface Props {
   halfPriceItems?: number;
 }
 
-/** The cart's lines, edge to edge. A tap opens one for its quantity, fulfillment and discount. */
+/** The cart's lines, edge to edge. A tap opens one for its quantity, price, fulfillment and discount. */
 export function CartLines({ editor, hideDiscount, hideStock, halfPriceItems = 0, ...props }: Props): ReactElement {
   const { cart, edit, totals, shortOf, pricing } = editor;
   const toast = useToast();
@@ -33,12 +33,12 @@ export function CartLines({ editor, hideDiscount, hideStock, halfPriceItems = 0,
 
   return (
     <>
-      {totals.lines.map(({ entered, product, fulfillment, discountCents, totalCents, problem }) => (
+      {totals.lines.map(({ entered, product, fulfillment, unitCents, discountCents, totalCents, problem }) => (
         <CartLineRow
           key={entered.key}
           {...{ product, discountCents, totalCents, problem }}
           line={entered}
-          fulfillment={hideFulfillment ? undefined : fulfillment}
+          fulfillment={hideFulfillment || product.id === PLAIN_AMOUNT ? undefined : fulfillment}
           free={hideStock ? undefined : shortOf.get(entered.key)}
           onOpen={setOpenKey}
         />

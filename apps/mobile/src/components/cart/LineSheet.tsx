@@ -1,4 +1,4 @@
-import { formatMoney, MAX_QTY } from '@direct-sales/domain';
+import { formatMoney, MAX_QTY, PLAIN_AMOUNT } from '@direct-sales/domain';
 import { Button, Grow, IconButton, Inline, Sheet, ValueRow } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function LineSheet({ line, halfPriceLeft, onChange, onRemove, onClose, ...hidden }: Props): ReactElement {
-  const { name, priceCents, available, discontinued } = line.product;
+  const { name, available, discontinued } = line.product;
   const { form, totalCents } = useLineForm(line, halfPriceLeft, (change) => {
     onChange(change);
     onClose();
@@ -38,7 +38,7 @@ export function LineSheet({ line, halfPriceLeft, onChange, onRemove, onClose, ..
     form.setValue('qty', stepped, { shouldDirty: true, shouldValidate: true });
   }
 
-  const subtitle = `${formatMoney(priceCents)} each${available === undefined ? '' : ` · ${available} available`}`;
+  const subtitle = `${formatMoney(line.usualCents)} each${available === undefined ? '' : ` · ${available} available`}`;
   return (
     <Sheet visible title={name} subtitle={subtitle} onClose={form.guarded(onClose)}>
       <Inline wrap={false}>
@@ -48,7 +48,8 @@ export function LineSheet({ line, halfPriceLeft, onChange, onRemove, onClose, ..
         <IconButton icon="minus" label="One fewer" disabled={qty <= 1} onPress={() => step(-1)} />
         <IconButton icon="plus" label="One more" onPress={() => step(1)} />
       </Inline>
-      {!hidden.hideFulfillment && (
+      {!hidden.hideDiscount && <FormMoney form={form} name="unitCents" label="Price each" />}
+      {!hidden.hideFulfillment && line.productId !== PLAIN_AMOUNT && line.fixedQty === 0 && (
         <FormChoice
           form={form}
           name="fulfillment"
@@ -72,7 +73,7 @@ export function LineSheet({ line, halfPriceLeft, onChange, onRemove, onClose, ..
       )}
       <ValueRow strong label="Line total" value={totalCents === undefined ? '—' : formatMoney(totalCents)} />
       <Inline>
-        <Button label="Remove" icon="trash-can-outline" variant="outlined" destructive onPress={onRemove} />
+        {line.fixedQty === 0 && <Button label="Remove" icon="trash-can-outline" variant="outlined" destructive onPress={onRemove} />}
         <Grow>
           <Button label="Done" onPress={form.submit} />
         </Grow>

@@ -1,4 +1,4 @@
-import { sumOf, type Fulfillment } from '@direct-sales/domain';
+import { PLAIN_AMOUNT, sumOf, type Fulfillment } from '@direct-sales/domain';
 import type { Cart, CartLine, CartProduct } from '../../store/drafts';
 
 export type { Cart, CartLine, CartProduct };
@@ -52,6 +52,14 @@ export function setProductQty(cart: Cart, product: CartProduct, qty: number, ful
     fulfillment: discontinued ? 'inventory' : fulfillment,
     discount: null,
     halfPriceQty: 0,
+  });
+}
+
+/** Adds a line that no product is behind. */
+export function addPlainAmount(cart: Cart, name: string, priceCents: number): Cart {
+  return insertLine(cart, {
+    product: { id: PLAIN_AMOUNT, name, source: 'custom', components: [], priceCents },
+    ...{ qty: 1, fulfillment: 'inventory', discount: null, halfPriceQty: 0 },
   });
 }
 

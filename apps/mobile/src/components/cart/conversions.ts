@@ -1,12 +1,12 @@
 import type { LineInput, OrderInput } from '@direct-sales/contract';
-import type { Order, OrderLine } from '@direct-sales/domain';
-import { EMPTY_CART, type Cart } from './cart';
+import { PLAIN_AMOUNT, type Order, type OrderLine } from '@direct-sales/domain';
+import { EMPTY_CART, type Cart, type CartLine } from './cart';
 
 type StoredLine = Pick<OrderLine, 'productId' | 'name' | 'qty' | 'unitCents' | 'fulfillment'> &
-  Partial<Pick<OrderLine, 'source' | 'components' | 'discount' | 'halfPriceQty'>>;
+  Partial<Pick<OrderLine, 'id' | 'source' | 'components' | 'discount' | 'halfPriceQty' | 'ownPrice'>>;
 
 /** What an order takes of a cart. Whose it is, the caller adds. */
-export type CartInput = Required<Omit<OrderInput, 'contactId' | 'newContact' | 'partyId' | 'discount'>>;
+export type CartInput = Required<Omit<OrderInput, 'contactId' | 'newContact' | 'partyId'>>;
 
 export function cartFromLines(lines: readonly StoredLine[]): Cart {
   return {
@@ -18,17 +18,20 @@ export function cartFromLines(lines: readonly StoredLine[]): Cart {
       fulfillment: line.fulfillment,
       discount: line.discount ?? null,
       halfPriceQty: line.halfPriceQty ?? 0,
+      unitCents: line.ownPrice ? unitCents : null,
+      lineId: line.id,
     })),
   };
 }
 
 export function cartFromOrder(order: Order): Cart {
-  const { creditCents, handOver, address, note, overrides } = order;
+  const { discount, creditCents, handOver, address, note, overrides } = order;
   return {
     ...cartFromLines(order.lines),
     couponCodes: order.couponEntries.map(({ code }) => code),
     taxPercent: overrides.taxPercent ?? null,
     shippingRateCents: overrides.shippingRateCents ?? null,
+    discount,
     creditCents,
     handOver,
     address,
@@ -36,13 +39,11 @@ export function cartFromOrder(order: Order): Cart {
   };
 }
 
-export function toOrderInput({ lines, ...rest }: Cart): CartInput {
-  const inputs = lines.map(({ product, qty, fulfillment, discount, halfPriceQty }): LineInput => ({
-    productId: product.id,
-    qty,
-    fulfillment,
-    discount,
-    halfPriceQty,
-  }));
-  return { ...rest, lines: inputs };
+function toLineInput({ product, qty, fulfillment, discount, halfPriceQty, unitCents, lineId }: CartLine): LineInput {
+  const plain = product.id === PLAIN_AMOUNT && { name: product.name, unitCents: unitCents ?? product.priceCents };
+  return { id: lineId, productId: product.id, qty, unitCents, fulfillment, discount, halfPriceQty, ...plain };
+}
+
+export function toOrderInput({ lines, discount = null, ...rest }: Cart): CartInput {
+  return { ...rest, discount, lines: lines.map(toLineInput) };
 }

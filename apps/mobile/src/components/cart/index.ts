@@ -2,10 +2,13 @@ export { EMPTY_CART, qtyInCart, setProductQty, withoutRewards, type Cart, type E
 export { CartCoupons } from './CartCoupons';
 export { CartFooter } from './CartFooter';
 export { CartLines } from './CartLines';
+export { LapsedCoupons } from './LapsedCoupons';
+export { PlainAmountRow } from './PlainAmountRow';
+export { OrderDiscountRow } from './OrderDiscountRow';
 export { CartPicker } from './CartPicker';
 export { cartFromLines, cartFromOrder } from './conversions';
 export { describeCoupon } from './describe-coupon';
 export { FULFILLMENT_HINTS, FULFILLMENT_LABELS } from './fulfillment';
-export { useCart, type CartEditor } from './use-cart';
+export { useCart, type CartEditor, type CartOptions } from './use-cart';
 export { useCurrentProducts } from './use-pricing';
 export { DraftRow } from './DraftRow';

@@ -1,6 +1,7 @@
 import type { Settings } from '@direct-sales/contract';
-import { chooseCoupon, computeTotals, findShortages, saleObstacle } from '@direct-sales/domain';
-import type { Coupon, CouponOutcome, Fulfillment, PriceableLine, Totals } from '@direct-sales/domain';
+import { chooseCoupon, computeTotals, countOf, findShortages, fixedQty, heldUnits } from '@direct-sales/domain';
+import { keepsAmounts, matchLines, PLAIN_AMOUNT, saleObstacle } from '@direct-sales/domain';
+import type { Coupon, CouponOutcome, CouponTerms, Fulfillment, Order, OrderLine, PriceableLine, Totals } from '@direct-sales/domain';
 import type { Cart, CartLine, CartProduct } from './cart';
 
 export interface Pricing {
@@ -12,17 +13,26 @@ export interface Pricing {
   today: string;
   /** One method for every line. */
   fulfillment?: Fulfillment;
+  /** The order that the cart changes. One that is frozen keeps its prices, its rates and its coupons' terms. */
+  stored?: Order | null;
 }
 
 interface Line extends PriceableLine {
+  /** Of the frozen order's line that it continues. */
+  id?: string;
   entered: CartLine;
   product: CartProduct;
+  /** Its price unless she sets her own. */
+  usualCents: number;
+  /** Its units that were delivered or returned, and so have to stay. */
+  fixedQty: number;
   /** Why the line cannot be ordered as it is. */
   problem: string | null;
 }
 
 export interface PricedCart {
   totals: Totals<Line>;
+  rates: Pick<Order, 'taxPercent' | 'shippingRateCents' | 'minShippingCents'>;
   /** What came of each code, as entered. */
   coupons: CouponOutcome[];
   /** By line key, the units that are free for each inventory line that wants more. */
@@ -31,51 +41,85 @@ export interface PricedCart {
 
 export type PricedLine = PricedCart['totals']['lines'][number];
 
-function currentLine(entered: CartLine, { products, settings, ...pricing }: Pricing): Line {
-  const known = products.get(entered.product.id);
-  const product = known ?? entered.product;
-  const { qty, discount, halfPriceQty } = entered;
-  const fulfillment = pricing.fulfillment ?? entered.fulfillment;
-
-  const obstacle = saleObstacle(product, fulfillment, settings.fulfillmentOptions);
-  const problem = known === null ? 'No longer in your catalog' : (obstacle?.message ?? null);
-  const unitCents = product.priceCents;
-  return { entered, product, problem, productId: product.id, unitCents, qty, fulfillment, discount, halfPriceQty };
+function problemWith(line: Omit<Line, 'problem'>, stays: OrderLine | undefined, { products, settings }: Pricing) {
+  if (line.qty < line.fixedQty) return `${countOf(line.fixedQty, 'unit')} must stay: use a return`;
+  if (line.productId === PLAIN_AMOUNT || (stays && line.qty <= stays.qty)) return null;
+  if (products.get(line.productId) === null) return 'No longer in your catalog';
+  return saleObstacle(line.product, line.fulfillment, settings.fulfillmentOptions)?.message ?? null;
 }
 
-function lookUpCoupon(code: string, { coupons, today }: Pricing): Coupon | string {
+function currentLines({ lines }: Cart, pricing: Pricing): Line[] {
+  const wanted = lines.map((entered) => {
+    const productId = entered.product.id;
+    const fulfillment = productId === PLAIN_AMOUNT ? 'inventory' : (pricing.fulfillment ?? entered.fulfillment);
+    return { entered, id: entered.lineId, productId, fulfillment };
+  });
+  const staying = matchLines(pricing.stored?.frozen ? pricing.stored.lines : [], wanted);
+  return wanted.map(({ entered, productId, fulfillment }, index) => {
+    const stays = staying[index];
+    const product = pricing.products.get(productId) ?? entered.product;
+    const usualCents = stays?.unitCents ?? product.priceCents;
+    const { qty, discount, halfPriceQty } = entered;
+    const line = {
+      ...{ id: stays?.id, entered, product, productId, fulfillment, qty, discount, halfPriceQty },
+      ...{ usualCents, unitCents: entered.unitCents ?? usualCents, fixedQty: stays ? fixedQty(stays) : 0 },
+    };
+    return { ...line, problem: problemWith(line, stays, pricing) };
+  });
+}
+
+function lookUpCoupon(code: string, { coupons, today, stored }: Pricing): CouponTerms | string {
+  const entry = stored?.frozen ? stored.couponEntries.find((each) => each.code === code) : undefined;
+  if (entry) return entry.terms ?? entry.problem ?? '';
   return coupons
     ? chooseCoupon(code, coupons, 'customer', today)
     : `${code} cannot be checked until your coupons load.`;
 }
 
-function shortagesOf(lines: Line[], { products }: Pricing): Map<string, number> {
+/** A frozen order keeps a rate until she changes it. */
+function ratesOf(cart: Cart, { settings, stored }: Pricing): PricedCart['rates'] {
+  const frozen = stored?.frozen ? stored : undefined;
+  const rateOf = (rate: keyof Order['overrides']): number =>
+    frozen && cart[rate] === (frozen.overrides[rate] ?? null) ? frozen[rate] : (cart[rate] ?? settings[rate]);
+  const { minShippingCents } = frozen ?? settings;
+  return { taxPercent: rateOf('taxPercent'), shippingRateCents: rateOf('shippingRateCents'), minShippingCents };
+}
+
+/** What the stored order holds is its own to use. */
+function shortagesOf(lines: Line[], { products, stored }: Pricing): Map<string, number> {
   const own = new Map(lines.map(({ product }) => [product.id, product]));
+  const held = heldUnits(stored);
   const shortages = findShortages(
-    lines.map(({ entered, product, ...line }) => ({ ...product, ...line, id: entered.key })),
-    (productId) => (products.get(productId) ?? own.get(productId))?.available ?? Number.MAX_SAFE_INTEGER,
+    lines.map(({ entered, product, ...line }) => ({ ...product, ...line, qty: line.qty - line.fixedQty, id: entered.key })),
+    (productId) => ((products.get(productId) ?? own.get(productId))?.available ?? Infinity) + (held.get(productId) ?? 0),
   );
   return new Map(shortages.map(({ lineId, available }) => [lineId, available]));
 }
 
+function storedTotals(stored: Order, lines: Line[]): Totals<Line> {
+  const savedBy = new Map(stored.coupons.map(({ code, savedCents }) => [code, savedCents]));
+  return {
+    ...stored,
+    lines: stored.lines.flatMap((line, index) => (lines[index] ? { ...line, ...lines[index] } : [])),
+    coupons: stored.couponEntries.map(({ code, problem }) => ({ code, problem, savedCents: savedBy.get(code) ?? 0 })),
+  };
+}
+
 /** The cart as the server would price it. A coupon that cannot apply saves nothing, and says why. */
 export function priceCart(cart: Cart, pricing: Pricing): PricedCart {
-  const { settings } = pricing;
-  const lines = cart.lines.map((line) => currentLine(line, pricing));
+  const { stored } = pricing;
+  const lines = currentLines(cart, pricing);
   const found = cart.couponCodes.map((code) => ({ code, coupon: lookUpCoupon(code, pricing) }));
-  const totals = computeTotals({
-    lines,
-    coupons: found.flatMap(({ coupon }) => (typeof coupon === 'string' ? [] : [coupon])),
-    creditCents: cart.creditCents,
-    taxPercent: cart.taxPercent ?? settings.taxPercent,
-    shippingRateCents: cart.shippingRateCents ?? settings.shippingRateCents,
-    minShippingCents: settings.minShippingCents,
-    handOver: cart.handOver,
-  });
+  const rates = ratesOf(cart, pricing);
+  const terms = { lines, ...rates, discount: cart.discount ?? null, creditCents: cart.creditCents, handOver: cart.handOver };
+  const totals =
+    stored && keepsAmounts(stored, { ...terms, couponEntries: found })
+      ? storedTotals(stored, lines)
+      : computeTotals({ ...terms, coupons: found.flatMap(({ coupon }) => (typeof coupon === 'string' ? [] : [coupon])) });
   const coupons = found.flatMap(({ code, coupon }) =>
     typeof coupon === 'string'
       ? [{ code, savedCents: 0, problem: coupon }]
       : totals.coupons.filter((outcome) => outcome.code === code),
   );
-  return { totals, coupons, shortOf: shortagesOf(lines, pricing) };
+  return { totals, rates, coupons, shortOf: shortagesOf(lines, pricing) };
 }

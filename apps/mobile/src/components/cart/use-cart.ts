@@ -1,4 +1,3 @@
-import type { Fulfillment } from '@direct-sales/domain';
 import { useMemo } from 'react';
 import type { Cart, EditCart } from './cart';
 import { toOrderInput, type CartInput } from './conversions';
@@ -10,27 +9,34 @@ export interface CartEditor extends PricedCart {
   cart: Cart;
   edit: EditCart;
   pricing: Pricing;
-  /** The cart for the server, without the coupons that cannot apply. */
+  /** The cart for the server, without the new coupons that cannot apply. */
   input: CartInput;
   /** Why the cart cannot be sent as it is. */
   obstacle: string | null;
 }
 
+export interface CartOptions extends Pick<Pricing, 'fulfillment' | 'stored'> {
+  /** The codes that the cart was saved with, where it is no order. They stay on it even while they do not apply. */
+  savedCodes?: readonly string[];
+}
+
 /** Prices a cart on the phone as it changes. `fulfillment` sets one method for every line, and hides the choice. */
-export function useCart(cart: Cart, edit: EditCart, { fulfillment }: { fulfillment?: Fulfillment } = {}): CartEditor {
-  const pricing = usePricing(cart, fulfillment);
+export function useCart(cart: Cart, edit: EditCart, { fulfillment, stored, savedCodes }: CartOptions = {}): CartEditor {
+  const current = usePricing(cart, fulfillment);
   return useMemo(() => {
+    const pricing = { ...current, stored };
+    const saved = savedCodes ?? stored?.couponEntries.map(({ code }) => code) ?? [];
     const priced = priceCart(cart, pricing);
     const { lines, creditCents } = priced.totals;
     const input = toOrderInput({
       ...cart,
       lines: lines.map((line) => ({ ...line.entered, fulfillment: line.fulfillment })),
       // Codes that the phone cannot check are left for the server to judge.
-      couponCodes: priced.coupons.filter(({ problem }) => !problem || !pricing.coupons).map(({ code }) => code),
+      couponCodes: priced.coupons.filter(({ code, problem }) => !problem || !pricing.coupons || saved.includes(code)).map(({ code }) => code),
       creditCents,
     });
     const faulty = lines.find(({ problem }) => problem);
     const fault = faulty ? `${faulty.product.name}. ${faulty.problem}.` : null;
     return { ...priced, cart, edit, pricing, input, obstacle: lines.length === 0 ? 'Add a product first.' : fault };
-  }, [cart, edit, pricing]);
+  }, [cart, edit, current, stored, savedCodes]);
 }

@@ -20,6 +20,6 @@ export type SellingParams = {
   Payment: { orderId: string };
   Coupons: undefined;
   /** A new `corporate` coupon is one from her company's flyer. */
-  CouponEditor: { couponId?: string; owner?: 'consultant' | 'corporate' } | undefined;
+  CouponEditor: { couponId?: string; owner?: 'consultant' | 'corporate'; code?: string } | undefined;
   Merchant: undefined;
 };

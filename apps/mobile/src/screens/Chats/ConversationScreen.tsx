@@ -1,3 +1,4 @@
+import { actionObstacle } from '@direct-sales/domain';
 import { MAX_MESSAGE_LENGTH, type Conversation } from '@direct-sales/contract';
 import { formatMoney } from '@direct-sales/domain';
 import { Notice, SegmentedFilter, TextField } from '@direct-sales/ui-kit';
@@ -44,7 +45,7 @@ function OpenConversation({ conversation }: { conversation: Conversation }): Rea
   }
   const linkTo = (id: string | null): void => update.run({ params: { id: conversationId }, body: { contactId: id } });
   const { order, editor } = cart;
-  const totalCents = order?.frozen ? order.totalCents : editor.totals.totalCents;
+  const totalCents = order && actionObstacle(order, 'edit') ? order.totalCents : editor.totals.totalCents;
 
   return (
     <Screen

@@ -51,7 +51,7 @@ export function useLiveCart({ id: conversationId, cartOrderId }: Conversation): 
   if (read.data && !unsent && !sending && isNewer(read.data, state)) setState(stateOf(read.data));
 
   const edit = useCallback<EditCart>((change) => setState((now) => ({ ...now, cart: change(now.cart) })), []);
-  const editor = useCart(cart, edit);
+  const editor = useCart(cart, edit, { stored: order });
   const { input } = editor;
 
   useEffect(() => {

@@ -38,7 +38,7 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
   return (
     <Screen
       title={`Invoice #${invoice.number}`}
-      actions={invoice.frozen ? [] : [{ icon: 'pencil-outline', label: 'Edit', onPress: edit }]}
+      actions={unpaid || status === 'draft' ? [{ icon: 'pencil-outline', label: 'Edit', onPress: edit }] : []}
       menu={menu}
       footer={<CartFooter totals={invoice} action={main} />}
     >

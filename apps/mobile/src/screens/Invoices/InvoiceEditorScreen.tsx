@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { FormChoice, FormContact, FormDate, FormSwitch, Loaded, Screen, useDates } from '../../components';
-import { CartFooter, FULFILLMENT_LABELS } from '../../components/cart';
+import { CartFooter, FULFILLMENT_LABELS, OrderDiscountRow } from '../../components/cart';
 import { CartCard } from '../../components/links/CartCard';
 import { FormParty } from '../../components/links/FormParty';
 import type { ScreenProps } from '../../navigation/types';
@@ -22,7 +22,8 @@ function InvoiceForm(start: InvoiceStart): ReactElement {
   const { form, editor, submit } = useInvoiceForm(start);
   const { fulfillmentOptions } = useUser();
   const today = useDates().today();
-  const send = { label: 'Send invoice', loading: form.saving, onPress: () => submit('send') };
+  const isSent = start.invoice !== undefined && start.invoice.status !== 'draft';
+  const send = { label: isSent ? 'Save changes' : 'Send invoice', loading: form.saving, onPress: () => submit(isSent ? 'keep' : 'send') };
 
   return (
     <Screen
@@ -32,7 +33,9 @@ function InvoiceForm(start: InvoiceStart): ReactElement {
       footer={<CartFooter totals={editor.totals} action={send} />}
     >
       <FormContact form={form} name="contactId" label="Customer" />
-      <CartCard editor={editor} />
+      <CartCard editor={editor}>
+<OrderDiscountRow editor={editor} />
+</CartCard>
       <FormChoice
         form={form}
         name="fulfillment"

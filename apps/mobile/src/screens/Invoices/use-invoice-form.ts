@@ -7,7 +7,7 @@ import { useAppForm, useDates, useShowError, type AppForm } from '../../componen
 import { cartFromLines, EMPTY_CART, type Cart, type CartEditor } from '../../components/cart';
 import { cartField, useFormCart } from '../../components/links/use-form-cart';
 import { useAppNavigation } from '../../navigation/hooks';
-import { useUser, useWrite } from '../../store';
+import { useRead, useUser, useWrite } from '../../store';
 import { useShowInvoice } from './use-show-invoice';
 
 const DAYS_TO_PAY = 7;
@@ -28,8 +28,8 @@ interface InvoiceForm {
   submit: (then: 'keep' | 'send') => void;
 }
 
-function cartOf({ lines, coupons, handOver, creditCents }: Invoice): Cart {
-  return { ...cartFromLines(lines), couponCodes: coupons.map(({ code }) => code), handOver, creditCents };
+function cartOf({ lines, couponEntries, discount, handOver, creditCents }: Invoice): Cart {
+  return { ...cartFromLines(lines), couponCodes: couponEntries.map(({ code }) => code), discount, handOver, creditCents };
 }
 
 export function useInvoiceForm({ invoice, contactId, partyId }: InvoiceStart): InvoiceForm {
@@ -51,8 +51,8 @@ export function useInvoiceForm({ invoice, contactId, partyId }: InvoiceStart): I
       cart: invoice ? cartOf(invoice) : EMPTY_CART,
     },
     async onSubmit({ cart: { handOver }, ...fields }) {
-      const { lines, couponCodes } = editor.input;
-      const body = { ...fields, lines, couponCodes, handOver };
+      const { lines, couponCodes, discount } = editor.input;
+      const body = { ...fields, lines, couponCodes, discount, handOver };
       const saved = await (invoice ? update.send({ params: { id: invoice.id }, body }) : create.send({ body }));
       show(saved);
       // The draft is safe by now, so a failure to send leads on to its screen, which offers Send again.
@@ -61,7 +61,9 @@ export function useInvoiceForm({ invoice, contactId, partyId }: InvoiceStart): I
       else navigation.replace('InvoiceDetail', { invoiceId: saved.id });
     },
   });
-  const editor: CartEditor = useFormCart(form, useWatch({ control: form.control, name: 'fulfillment' }));
+  const stored = useRead('getOrder', invoice ? { params: { id: invoice.orderId } } : null).data;
+  const fulfillment = useWatch({ control: form.control, name: 'fulfillment' });
+  const editor: CartEditor = useFormCart(form, { fulfillment, stored });
 
   function submit(then: 'keep' | 'send'): void {
     afterSaving.current = then;

@@ -45,7 +45,7 @@ function LinkForm({ link, partyId = null }: { link?: Link; partyId?: string | nu
       else navigation.replace('LinkDetail', { linkId: saved.id });
     },
   });
-  const editor: CartEditor = useFormCart(form);
+  const editor: CartEditor = useFormCart(form, { savedCodes: link?.couponCodes });
   const { control, setValue } = form;
   const chosenId = useWatch({ control, name: 'partyId' });
   const inPerson = useRead('getParty', chosenId ? { params: { id: chosenId } } : null).data?.type === 'inPerson';

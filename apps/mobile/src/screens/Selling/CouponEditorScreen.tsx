@@ -10,9 +10,9 @@ import { CouponProducts } from './coupons/CouponProducts';
 import { useCouponWords } from './coupons/use-coupon-words';
 
 export function CouponEditorScreen({ route: { params = {} } }: ScreenProps<'CouponEditor'>): ReactElement {
-  const { couponId, owner = 'consultant' } = params;
+  const { couponId, owner = 'consultant', code } = params;
   const coupon = useRead('getCoupon', couponId ? { params: { id: couponId } } : null);
-  if (!couponId) return <CouponForm owner={owner} />;
+  if (!couponId) return <CouponForm owner={owner} code={code} />;
   return (
     <Loaded read={coupon} screenTitle="Coupon">
       {(data) => (data.shared ? <SharedCoupon coupon={data} /> : <CouponForm owner={data.owner} coupon={data} />)}

@@ -29,10 +29,11 @@ export const draftsSlice = createSlice({
   // The answer may come long after she has left the builder, and the sale must not then be both a draft and an order.
   extraReducers: (builder) =>
     builder.addCase(entryAnswered, ({ byId }, { payload: { entry, answer } }) => {
-      if (entry.name !== 'createOrder' || !entry.memo) return;
+      if ((entry.name !== 'createOrder' && entry.name !== 'recordSale') || !entry.memo) return;
       const { draftId, sent } = entry.memo as DraftMemo;
       const kept = byId[draftId];
-      if (kept) byId[draftId] = afterSending(kept, answer as Order, sent);
+      if (entry.name === 'recordSale') Reflect.deleteProperty(byId, draftId);
+      else if (kept) byId[draftId] = afterSending(kept, answer as Order, sent);
     }),
 });
 

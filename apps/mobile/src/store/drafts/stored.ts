@@ -14,20 +14,31 @@ export interface CartProduct {
   available?: number;
 }
 
+interface Reduction {
+  type: 'amount' | 'percent';
+  value: number;
+}
+
 export interface CartLine {
   /** Unique within its cart. */
   key: string;
   product: CartProduct;
   qty: number;
   fulfillment: 'inventory' | 'dropship' | 'openOrder';
-  discount: { type: 'amount' | 'percent'; value: number } | null;
+  discount: Reduction | null;
   halfPriceQty: number;
+  /** Her own price, in place of the product's. */
+  unitCents?: number | null;
+  /** The stored order's line that this one is. */
+  lineId?: string;
 }
 
 /** What she has entered for one sale, as plain data. A null rate follows her settings. */
 export interface Cart {
   lines: CartLine[];
   couponCodes: string[];
+  /** For the whole order. */
+  discount?: Reduction | null;
   creditCents: number;
   handOver: boolean;
   taxPercent: number | null;

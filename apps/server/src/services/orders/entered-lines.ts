@@ -1,5 +1,5 @@
 import type { LineInput } from '@direct-sales/contract';
-import { InvalidInput, matchLines, newLine, PLAIN_AMOUNT, saleObstacle } from '@direct-sales/domain';
+import { InvalidInput, matchLines, newLine, PLAIN_AMOUNT, PLAIN_AMOUNT_NAME, saleObstacle } from '@direct-sales/domain';
 import type { Order, OrderLine, Product, UnpricedLine } from '@direct-sales/domain';
 import { OPERATOR_ID } from '../../db/account';
 import type { Books } from '../../db/books';
@@ -22,7 +22,7 @@ export function toLineInput(line: OrderLine): Required<LineInput> {
 
 function plainAmount({ name, unitCents }: LineInput, index: number): Goods {
   if (typeof unitCents !== 'number') throw new InvalidInput(`lines.${index}.unitCents`, 'Enter the amount.');
-  const words = { sku: '', name: name ?? 'Other item' };
+  const words = { sku: '', name: name ?? PLAIN_AMOUNT_NAME };
   return { id: PLAIN_AMOUNT, ...words, source: 'custom', components: [], priceCents: unitCents, stockless: true };
 }
 

@@ -1,8 +1,7 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { SaleInput } from '@direct-sales/contract';
 import { assertKeepsHistory, cleanCouponCode, formatMoney, InvalidInput, MAX_ORDER_CENTS } from '@direct-sales/domain';
-import { retotal, sumOf } from '@direct-sales/domain';
-import type { CouponEntry, Order, Product, UnpricedLine } from '@direct-sales/domain';
+import { keepsAmounts, retotal, sumOf } from '@direct-sales/domain';
+import type { CouponEntry, Order, Product } from '@direct-sales/domain';
 import type { Books } from '../../db/books';
 import { honorCoupons, resolveCoupons } from '../coupons/applying';
 import { currentLines, enteredLines } from './entered-lines';
@@ -45,16 +44,6 @@ function withTodaysRates({ account: { settings } }: Books, order: Order, { minSh
   return { ...order, taxPercent, shippingRateCents, minShippingCents: minShippingCents ?? settings.minShippingCents };
 }
 
-/** All that an order's amounts follow from. */
-function inputsOf(order: Order, lines: readonly UnpricedLine[]): unknown {
-  const { discount, creditCents, taxPercent, shippingRateCents, handOver } = order;
-  return [
-    [discount, creditCents, taxPercent, shippingRateCents, handOver],
-    order.couponEntries.map(({ code }) => code),
-    lines.map((line) => [line.id, line.qty, line.unitCents, line.discount, line.halfPriceQty]),
-  ];
-}
-
 /**
  * Prices `changed`, which is `stored` with what she entered on it: at today's prices, coupons and settings, or on its
  * own terms if it is frozen. A coupon that she adds must apply. One that it had stays, with the reason if it does not.
@@ -77,8 +66,7 @@ export async function priceChange(
 
   const couponEntries = await entriesFor(books, stored, entered, late);
   const terms = { ...(frozen ? changed : withTodaysRates(books, changed, entered)), couponEntries };
-  if (frozen && isDeepStrictEqual(inputsOf(terms, lines), inputsOf(stored, stored.lines))) {
-    // Working it out again could move cents that a split, or a shortage, has shared out.
+  if (keepsAmounts(stored, { ...terms, lines })) {
     return { order: { ...terms, lines: stored.lines.map((line, index) => ({ ...line, ...lines[index] })) } };
   }
 

@@ -2,13 +2,13 @@ import { actionObstacle, formatMoney, ORDER_STATUS_LABELS, type Order } from '@d
 import { Button, EmptyState, ListRow, Notice } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { Loaded } from '../../../components';
-import { CartCoupons, CartFooter, CartLines, CartPicker } from '../../../components/cart';
+import { CartCoupons, CartFooter, CartLines, CartPicker, OrderDiscountRow } from '../../../components/cart';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { LiveCart } from '../use-live-cart';
 
 const isSettled = (order: Order | null): order is Order => order !== null && actionObstacle(order, 'edit') !== null;
 
-/** The cart that the visitor watches: hers to change until it has a payment. */
+/** The cart that the visitor watches: hers to change until it is paid. */
 export function CartPanel({ cart }: { cart: LiveCart }): ReactElement {
   const { editor, order, waitingFor } = cart;
   const [picking, setPicking] = useState(false);
@@ -30,6 +30,7 @@ export function CartPanel({ cart }: { cart: LiveCart }): ReactElement {
           <CartLines editor={editor} />
           <ListRow icon={add.icon} iconTone="primary" title={add.label} onPress={add.onPress} />
           <CartCoupons editor={editor} />
+          <OrderDiscountRow editor={editor} />
           {order && <OrderLink order={order} disabled={cart.unsent} />}
         </>
       )}

@@ -13,15 +13,18 @@ import {
 import type { MenuAction } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '../../../components';
-import { CartCoupons, CartFooter, CartLines, CartPicker } from '../../../components/cart';
+import { CartCoupons, CartFooter, CartLines, CartPicker, OrderDiscountRow, PlainAmountRow } from '../../../components/cart';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useAppDispatch, useIsOffline } from '../../../store';
 import { draftDropped, draftKept } from '../../../store/drafts';
 import { ChangedElsewhere } from './ChangedElsewhere';
 import { DeliveryChoice } from './DeliveryChoice';
 import { DetailRows } from './DetailRows';
+import { FrozenNotice } from './FrozenNotice';
 import { RewardRows, RewardsOffer } from './HostRewards';
 import { OtherDrafts } from './OtherDrafts';
+import { PastSale } from './PastSale';
+import { withOwnRewards } from './rewards';
 import { SaleCard } from './SaleCard';
 import { useDraft, type DraftProps } from './use-draft';
 import { useSendDraft } from './use-send-draft';
@@ -39,6 +42,8 @@ export function Builder(props: DraftProps): ReactElement {
   const { send, sending } = useSendDraft(open, kept ? undefined : sources.order);
   const isEmpty = draft.cart.lines.length === 0;
   const [picking, setPicking] = useState(isEmpty && !sources.product);
+  const [dating, setDating] = useState(false);
+  const host = withOwnRewards(sources.contact, sources.order);
   const pick = { label: 'Add products', icon: 'plus', onPress: () => setPicking(true) } as const;
 
   async function takePayment(): Promise<void> {
@@ -72,6 +77,10 @@ export function Builder(props: DraftProps): ReactElement {
     const onPress = (): void => open.change((now) => ({ ...now, partyId: null }));
     menu.unshift({ label: 'Take it off the party', icon: 'party-popper', onPress });
   }
+  if (!draft.order && !isEmpty) {
+    const disabledReason = editor.obstacle ?? (offline ? 'This needs a connection.' : null);
+    menu.unshift({ label: 'Record as a past sale', icon: 'history', disabledReason, onPress: () => setDating(true) });
+  }
   const pay = {
     label: 'Take payment',
     loading: sending === 'pay',
@@ -81,7 +90,7 @@ export function Builder(props: DraftProps): ReactElement {
   };
   const large = hasLargeText();
   const review = <Button label="Review cart" variant="outlined" onPress={() => setPicking(false)} />;
-  const offer = <RewardsOffer editor={editor} host={sources.contact} />;
+  const offer = <RewardsOffer editor={editor} host={host} />;
 
   return (
     <>
@@ -97,30 +106,37 @@ export function Builder(props: DraftProps): ReactElement {
       >
         <Stack padding="md">
           {sources.order && <ChangedElsewhere open={open} latest={sources.order} />}
+          {sources.order?.frozen && <FrozenNotice order={sources.order} totalCents={editor.totals.totalCents} />}
           <SaleCard open={open} partyTitle={sources.party?.title} />
           {offer}
         </Stack>
         {isEmpty ? (
+          <>
+          <PlainAmountRow editor={editor} />
           <EmptyState
             icon="cart-outline"
             title="Nothing in the cart"
             message="Choose or scan what you sell."
             action={pick}
           />
+          </>
         ) : (
           <>
             <SectionHeader title="Products" figure={countOf(draft.cart.lines.length, 'line')} />
-            <CartLines editor={editor} halfPriceItems={sources.contact?.halfPriceItems} />
+            <CartLines editor={editor} halfPriceItems={host?.halfPriceItems} />
             <ListRow icon="plus" iconTone="primary" title={pick.label} onPress={pick.onPress} />
+            <PlainAmountRow editor={editor} />
             <SectionHeader title="Savings" />
-            <RewardRows editor={editor} host={sources.contact} />
+            <RewardRows editor={editor} host={host} />
             <CartCoupons editor={editor} />
+            <OrderDiscountRow editor={editor} />
             <SectionHeader title="Delivery and tax" />
             <DetailRows editor={editor} />
           </>
         )}
       </Screen>
 
+      {dating && <PastSale open={open} onClose={() => setDating(false)} />}
       <CartPicker
         editor={editor}
         visible={picking}

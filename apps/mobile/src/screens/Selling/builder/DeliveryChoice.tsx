@@ -9,9 +9,8 @@ interface Props {
   onlyIfCharged?: boolean;
 }
 
-export function DeliveryChoice({ editor: { cart, edit, pricing }, onlyIfCharged }: Props): ReactElement | null {
-  const { minShippingCents, shippingRateCents } = pricing.settings;
-  const chargeCents = Math.max(cart.shippingRateCents ?? shippingRateCents, minShippingCents);
+export function DeliveryChoice({ editor: { cart, edit, rates }, onlyIfCharged }: Props): ReactElement | null {
+  const chargeCents = Math.max(rates.shippingRateCents, rates.minShippingCents);
   if (onlyIfCharged && chargeCents === 0) return null;
 
   const shipsAnyway = cart.handOver && cart.lines.some((line) => line.fulfillment === 'dropship');

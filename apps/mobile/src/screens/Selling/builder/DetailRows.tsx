@@ -12,7 +12,7 @@ type Detail = keyof typeof TITLES;
 
 /** The order's address, shipping, tax and note, each of which opens to be changed. */
 export function DetailRows({ editor }: { editor: CartEditor }): ReactElement {
-  const { cart, totals, pricing } = editor;
+  const { cart, totals, rates } = editor;
   const [open, setOpen] = useState<Detail>();
   const dropships = cart.lines.some((line) => line.fulfillment === 'dropship');
   const row = (detail: Detail) =>
@@ -34,7 +34,7 @@ export function DetailRows({ editor }: { editor: CartEditor }): ReactElement {
       <ListRow
         {...row('tax')}
         icon="percent"
-        subtitle={`${cart.taxPercent ?? pricing.settings.taxPercent}%`}
+        subtitle={`${rates.taxPercent}%`}
         figure={formatMoney(totals.taxCents)}
       />
       <ListRow {...row('note')} icon="note-text" subtitle={cart.note} />

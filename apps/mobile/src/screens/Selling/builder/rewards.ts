@@ -1,11 +1,18 @@
 import type { Contact } from '@direct-sales/contract';
-import { sumOf } from '@direct-sales/domain';
+import { creditInUse, sumOf, type Order } from '@direct-sales/domain';
 import type { Cart } from '../../../components/cart';
 
 type Rewards = Pick<Contact, 'creditBalanceCents' | 'halfPriceItems'>;
 
 export function halfPriceUnits({ lines }: Cart): number {
   return sumOf(lines, (line) => line.halfPriceQty);
+}
+
+/** A host with what this order has already spent of hers, which is still its own to use. */
+export function withOwnRewards(host: Contact | undefined, order: Order | undefined): Contact | undefined {
+  if (!host || order?.contactId !== host.id) return host;
+  const { amountCents, halfPriceItems } = creditInUse(order);
+  return { ...host, creditBalanceCents: host.creditBalanceCents + amountCents, halfPriceItems: host.halfPriceItems + halfPriceItems };
 }
 
 /** Spends a host's unused half-price items on the dearest units that have no discount, and her credit on the rest. */

@@ -37,7 +37,7 @@ export function useDraft({ draftId, kept, params, sources }: DraftProps): OpenDr
   );
   const edit = useCallback<EditCart>((update) => change((now) => ({ ...now, cart: update(now.cart) })), [change]);
   const draft = kept ?? start;
-  const editor = useCart(draft.cart, edit);
+  const editor = useCart(draft.cart, edit, { stored: sources.order });
 
   const takeParams = useEffectEvent(() => {
     const { product } = sources;

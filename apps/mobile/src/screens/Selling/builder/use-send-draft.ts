@@ -1,3 +1,4 @@
+import type { OrderInput } from '@direct-sales/contract';
 import type { Order } from '@direct-sales/domain';
 import { useToast } from '@direct-sales/ui-kit';
 import { useRef, useState } from 'react';
@@ -14,6 +15,11 @@ interface Sender {
   sending: Purpose | null;
 }
 
+export function orderInputOf({ draft: { customer, partyId }, editor }: Pick<OpenDraft, 'draft' | 'editor'>): OrderInput {
+  const contactId = customer?.contactId ?? null;
+  return { ...editor.input, partyId, contactId, newContact: customer && !contactId ? customer : undefined };
+}
+
 /** `unchanged` is the stored order, while the draft does not differ from it. */
 export function useSendDraft({ draft, change, editor }: OpenDraft, unchanged: Order | undefined): Sender {
   const dispatch = useAppDispatch();
@@ -26,9 +32,8 @@ export function useSendDraft({ draft, change, editor }: OpenDraft, unchanged: Or
   const isSending = useRef(false);
 
   async function store(): Promise<Order> {
-    const { customer, partyId, order } = draft;
-    const contactId = customer?.contactId ?? null;
-    const body = { ...editor.input, partyId, contactId, newContact: customer && !contactId ? customer : undefined };
+    const { order } = draft;
+    const body = orderInputOf({ draft, editor });
     // Kept now if it was not yet, so that the answer finds it even after a restart.
     change((kept) => kept);
     if (!order) return create.send({ body }, draftEntryOptions(draft.id, draft));

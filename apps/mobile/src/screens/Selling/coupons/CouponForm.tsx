@@ -1,5 +1,5 @@
 import { couponInputSchema } from '@direct-sales/contract';
-import type { Coupon } from '@direct-sales/domain';
+import { countOf, type Coupon } from '@direct-sales/domain';
 import { ChoiceChips, Notice, useConfirm, useToast } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -11,6 +11,7 @@ import {
   FormRefusal,
   FormSwitch,
   FormText,
+  FormWholeNumber,
   Screen,
   useAppForm,
   useFormField,
@@ -38,9 +39,19 @@ const TYPES = [
   { value: 'amount', label: 'An amount' },
 ] as const;
 
-const BLANK = { code: '', scope: 'cart', type: 'percent', startsAt: null, endsAt: null, active: true } as const;
+const BLANK = { scope: 'cart', type: 'percent', minSpendCents: null, maxUses: null, startsAt: null, endsAt: null, active: true } as const;
 
-export function CouponForm({ owner, coupon }: { owner: Coupon['owner']; coupon?: Coupon }): ReactElement {
+interface Props {
+  owner: Coupon['owner'];
+  coupon?: Coupon;
+  /** What she has typed already of a new one. */
+  code?: string;
+}
+
+/** A BOGO's 100% is not hers to keep, should it become another kind. */
+const startFrom = (coupon: Coupon) => ({ ...coupon, value: coupon.scope === 'bogo' ? undefined : coupon.value });
+
+export function CouponForm({ owner, coupon, code = '' }: Props): ReactElement {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const toast = useToast();
@@ -49,7 +60,7 @@ export function CouponForm({ owner, coupon }: { owner: Coupon['owner']; coupon?:
   const deletion = useWrite('deleteCoupon');
   const form = useAppForm({
     schema: couponInputSchema,
-    defaultValues: coupon ?? { ...BLANK, owner, productIds: [] },
+    defaultValues: coupon ? startFrom(coupon) : { ...BLANK, code, owner, productIds: [] },
     async onSubmit(typed) {
       const body = { ...typed, productIds: typed.scope === 'cart' ? [] : typed.productIds };
       const saved = await (coupon ? update.send({ params: { id: coupon.id }, body }) : create.send({ body }));
@@ -60,7 +71,7 @@ export function CouponForm({ owner, coupon }: { owner: Coupon['owner']; coupon?:
   const scope = useWatch({ control: form.control, name: 'scope' });
 
   async function remove({ id, code }: Coupon): Promise<void> {
-    const message = 'Orders that already have a payment keep their saving.';
+    const message = 'Orders that have a payment, are on account or were invoiced keep their saving.';
     if (!(await confirm({ title: `Delete ${code}?`, message, confirmLabel: 'Delete', destructive: true }))) return;
     form.reset();
     deletion.run({ params: { id } }, () => navigation.goBack());
@@ -79,10 +90,17 @@ export function CouponForm({ owner, coupon }: { owner: Coupon['owner']; coupon?:
     >
       <FormRefusal form={form} />
       {owner === 'corporate' && <Notice message="From your company’s flyer. It works in your wholesale cart only." />}
-      <FormText form={form} name="code" label="Code" kind="code" autoFocus={!coupon} />
+      <FormText form={form} name="code" label="Code" kind="code" autoFocus={!coupon && !code} />
       <FormChoice form={form} name="scope" label="Kind" options={SCOPES} hint={SCOPE_HINTS[scope]} />
       {scope !== 'bogo' && <Reduction form={form} />}
       {scope !== 'cart' && <Products form={form} optional={scope === 'bogo'} />}
+      <FormMoney form={form} name="minSpendCents" label="Minimum spend" hint="Optional. Counts items, not tax or shipping." />
+      <FormWholeNumber
+        form={form}
+        name="maxUses"
+        label="Number of uses"
+        hint={`Leave it empty for no limit.${coupon?.uses ? ` Used ${countOf(coupon.uses, 'time')} so far.` : ''}`}
+      />
       <FormDate form={form} name="startsAt" label="First day" clearable />
       <FormDate form={form} name="endsAt" label="Last day" clearable hint="It works until the end of that day." />
       <FormSwitch form={form} name="active" label="Active" />

@@ -12,9 +12,10 @@ export function useCouponWords(): CouponWords {
   const dates = useDates();
   const today = dates.today();
   return {
-    state({ active, startsAt, endsAt }) {
+    state({ active, startsAt, endsAt, uses, maxUses }) {
       if (!active) return { label: 'Off', tone: 'neutral' };
       if (endsAt && endsAt < today) return { label: 'Ended', tone: 'neutral' };
+      if (maxUses !== null && uses >= maxUses) return { label: 'Used up', tone: 'neutral' };
       return startsAt && startsAt > today ? { label: 'Upcoming', tone: 'info' } : { label: 'Active', tone: 'success' };
     },
     nextDate({ startsAt, endsAt }) {

@@ -4,13 +4,13 @@ import {
   formatDecimal,
   formatMoney,
   parseMoney,
-  takeCash,
   type PaymentMethod,
 } from '@direct-sales/domain';
 import { CheckboxRow, Chip, ChoiceChips, Inline, KeypadSheet, Text, TextField } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
+import { PAYMENT_APPS } from '../../../components/order-words';
 import { cardName } from '../cards/SavedCardRow';
-import { likelyCash, nextShare } from './amounts';
+import { likelyCash, nextShare, readCash } from './amounts';
 import type { Tendered } from './use-payments';
 
 interface Props {
@@ -25,7 +25,6 @@ interface Props {
 }
 
 const SPLITS = [1, 2, 3, 4].map((value) => ({ value, label: value === 1 ? 'The rest' : `÷ ${value}` }));
-const APPS = ['Venmo', 'Zelle', 'PayPal', 'Cash App'];
 
 function submitLabel(method: PaymentMethod, card: SavedCard | undefined): string {
   if (method === 'payLater' || card?.providerRef) return 'Charge';
@@ -41,7 +40,7 @@ export function AmountSheet({ method, card, cardHolder, leftCents, onSubmit, onC
 
   function read(text: string): { amountCents: number; changeCents: number } {
     const cents = parseMoney(text) ?? 0;
-    return method === 'cash' ? takeCash(cents, dueCents) : { amountCents: cents, changeCents: 0 };
+    return method === 'cash' ? readCash(cents, dueCents, leftCents) : { amountCents: cents, changeCents: 0 };
   }
 
   function problemWith(text: string): string | null {
@@ -108,7 +107,7 @@ export function AmountSheet({ method, card, cardHolder, leftCents, onSubmit, onC
             <>
               <TextField label="Paid with" maxLength={60} value={label} onChange={setLabel} />
               <Inline wrap>
-                {APPS.map((app) => (
+                {PAYMENT_APPS.map((app) => (
                   <Chip key={app} label={app} onPress={() => setLabel(app)} />
                 ))}
               </Inline>

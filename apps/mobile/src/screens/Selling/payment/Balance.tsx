@@ -1,9 +1,11 @@
-import { formatMoney, type Order } from '@direct-sales/domain';
+import { formatMoney, keptCents, type Order } from '@direct-sales/domain';
 import { Card, Grow, Inline, ProgressBar, Text } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 
 export function Balance({ order }: { order: Order }): ReactElement {
-  const { balanceCents, paidCents, pendingCents, totalCents, status } = order;
+  const { balanceCents, pendingCents, status } = order;
+  const totalCents = order.totalCents - order.returnedCents;
+  const paidCents = Math.max(0, keptCents(order));
   const pending = pendingCents > 0 ? ` · ${formatMoney(pendingCents)} pending` : '';
   return (
     <Card>

@@ -2,6 +2,7 @@ import { formatMoney, type Order } from '@direct-sales/domain';
 import { Button, Card, Grow, Inline, ListRow, RoundIcon, Stack, Text, type PageProps } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { Screen } from '../../../components';
+import { RefundNotice } from '../../../components/RefundNotice';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { putRead, useAppDispatch, useDownload, useWrite } from '../../../store';
 import { handOverLines } from './hand-over';
@@ -54,7 +55,7 @@ export function Paid({ order, frame, changeCents, dropshipOrder, exits }: Props)
       <Stack align="center" gap="xs" padding="lg">
         <RoundIcon name="check-bold" tone="success" size={64} />
         <Text variant="title" role="heading" align="center" aria-live="polite">
-          {`Paid in full: ${formatMoney(order.totalCents)}`}
+          {`Paid in full: ${formatMoney(order.totalCents - order.returnedCents)}`}
         </Text>
         <Text tone="secondary" align="center">
           {whatIsNext(order)}
@@ -70,6 +71,7 @@ export function Paid({ order, frame, changeCents, dropshipOrder, exits }: Props)
           </Inline>
         </Card>
       )}
+      <RefundNotice order={order} onOpen={exits.openOrder} />
       <PaymentList payments={order.payments} />
       <Card flush>
         {lines.length > 0 && (

@@ -1,8 +1,10 @@
 import { formatMoney, type Order } from '@direct-sales/domain';
-import { Button, Notice, Stack } from '@direct-sales/ui-kit';
+import { Notice } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
-import { putRead, useAppDispatch, useIsOffline, useUser, useWrite } from '../../../store';
+import { LapsedCoupons } from '../../../components/cart';
+import { useIsOffline } from '../../../store';
 import { GatewayPage } from '../cards/GatewayPage';
+import { ShortageNotice } from './ShortageNotice';
 import type { Payments } from './use-payments';
 
 interface Props {
@@ -20,6 +22,7 @@ export function PaymentNotices(props: Props): ReactElement {
   const { sending, failure } = payments;
   const offline = useIsOffline();
   const [settling, setSettling] = useState(false);
+  const isShort = failure?.code === 'outOfStock';
   const latest = order.payments.at(-1);
 
   return (
@@ -32,7 +35,16 @@ export function PaymentNotices(props: Props): ReactElement {
         />
       )}
       {sending && !sending.inDoubt && <Notice icon="timer-sand" title="Taking the payment" message={sending.title} />}
-      {failure && <FailureNotice {...props} />}
+      {failure && !isShort && <Notice tone="danger" title="Nothing was taken" message={failure.message} />}
+      {!sending && (
+        <ShortageNotice
+          order={order}
+          refusal={isShort ? failure.message : undefined}
+          onCovered={() => isShort && payments.retry()}
+          onEdit={props.onEdit}
+        />
+      )}
+      <LapsedCoupons order={order} />
       {latest?.status === 'failed' && !sending && !failure && (
         <Notice
           tone="danger"
@@ -61,32 +73,5 @@ export function PaymentNotices(props: Props): ReactElement {
         <GatewayPage title="Test payments" url={testPaymentsUrl} onClose={() => setSettling(false)} />
       )}
     </>
-  );
-}
-
-function FailureNotice({ order, payments: { failure, retry }, onEdit }: Props): ReactElement | null {
-  const dispatch = useAppDispatch();
-  const takesOpenOrders = useUser().fulfillmentOptions.includes('openOrder');
-  const coverShortages = useWrite('coverShortages');
-  if (!failure) return null;
-
-  function cover(): void {
-    const request = { params: { id: order.id } };
-    coverShortages.run(request, (covered) => {
-      dispatch(putRead('getOrder', request, covered));
-      retry();
-    });
-  }
-
-  return (
-    <Stack gap="sm">
-      <Notice tone="danger" title="Nothing was taken" message={failure.message} />
-      {failure.code === 'outOfStock' && takesOpenOrders && (
-        <Button label="Sell the rest as open-order" loading={coverShortages.busy} onPress={cover} />
-      )}
-      {failure.code === 'outOfStock' && onEdit && (
-        <Button label="Change the order" variant="outlined" onPress={onEdit} />
-      )}
-    </Stack>
   );
 }

@@ -3,9 +3,10 @@ import { isTenderOffered, payableCents, tenderObstacle, type Order, type Payment
 import { Card, ListRow, Notice, type Action, type IconName } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { putRead, useAppDispatch, useUser, useWrite } from '../../../store';
+import { useUser } from '../../../store';
 import { SavedCardRow } from '../cards/SavedCardRow';
 import { useSavedCards } from '../cards/use-saved-cards';
+import { DropshipWays } from './DropshipWays';
 import { TenderFlow, type Tender } from './TenderFlow';
 import type { Tendered } from './use-payments';
 
@@ -31,9 +32,7 @@ const ROWS: Record<PaymentMethod, { title: string; icon: IconName; subtitle?: st
 /** The ways to pay. Those that this order cannot take are disabled, under the reason and the way out. */
 export function Tenders({ order, merchant, blocked, shares, onTake, onSplitOff }: Props): ReactElement {
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
   const user = useUser();
-  const splitOff = useWrite('splitOffDropship');
   const holder = order.kind === 'wholesale' ? 'self' : order.contactId;
   const cards = useSavedCards(holder).data?.items ?? [];
   const [chosen, setChosen] = useState<Tender>();
@@ -46,28 +45,29 @@ export function Tenders({ order, merchant, blocked, shares, onTake, onSplitOff }
   });
   const row = (method: PaymentMethod) =>
     isTenderOffered(order, method, standing) && (
-      <ListRow {...ROWS[method]} iconTone="primary" chevron {...choose(method)} />
+      <ListRow {...ROWS[method]} iconTone={obstacleTo(method) ? 'neutral' : 'primary'} chevron={!obstacleTo(method)} {...choose(method)} />
     );
   const reason = (method: PaymentMethod, action?: Action) => {
     const message = obstacleTo(method);
     return message && <Notice banner message={message} action={action} />;
   };
 
-  function moveDropship(): void {
-    splitOff.run({ params: { id: order.id } }, (split) => {
-      dispatch(putRead('getOrder', { params: { id: order.id } }, split.order));
-      onSplitOff(split.dropshipOrder);
-    });
-  }
-
-  const canMove = !order.frozen && !order.invoiceId && order.lines.some((line) => line.fulfillment !== 'dropship');
   const apply = { label: 'Merchant account', onPress: () => navigation.navigate('Merchant') };
   const outside = (
     <Card flush key="outside">
-      {reason('cash', canMove ? { label: 'Move dropship items', onPress: moveDropship } : undefined)}
-      {row('cash')}
-      {row('check')}
-      {row('other')}
+      {reason('cash')}
+      {obstacleTo('cash') ? (
+        <>
+          <ListRow icon="cash" iconTone="neutral" title="Cash, check or other" {...choose('cash')} />
+          <DropshipWays {...{ order, blocked, onSplitOff }} />
+        </>
+      ) : (
+        <>
+          {row('cash')}
+          {row('check')}
+          {row('other')}
+        </>
+      )}
     </Card>
   );
   const byCard = (
@@ -82,9 +82,11 @@ export function Tenders({ order, merchant, blocked, shares, onTake, onSplitOff }
     </Card>
   );
 
+  const takesCards = !obstacleTo('card') || isTenderOffered(order, 'company', standing);
+  const cardsFirst = order.kind === 'wholesale' || (obstacleTo('cash') && takesCards);
   return (
     <>
-      {order.kind === 'wholesale' || obstacleTo('cash') ? [byCard, outside] : [outside, byCard]}
+      {cardsFirst ? [byCard, outside] : [outside, byCard]}
       {chosen && (
         <TenderFlow
           tender={chosen}

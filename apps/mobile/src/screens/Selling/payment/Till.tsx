@@ -1,7 +1,7 @@
-import { actionObstacle, isSold, payableCents, type Order } from '@direct-sales/domain';
-import { Button, CheckboxRow, Notice, type MenuAction } from '@direct-sales/ui-kit';
+import { actionObstacle, isSold, payableCents, shiftDay, type Order } from '@direct-sales/domain';
+import { Button, CheckboxRow, DateField, Notice, type MenuAction } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
-import { Screen } from '../../../components';
+import { Screen, useDates } from '../../../components';
 import { CartFooter } from '../../../components/cart';
 import { counterpartOf } from '../../../components/order-words';
 import { useIsOffline, useRead } from '../../../store';
@@ -13,6 +13,7 @@ import { PaymentList } from './PaymentList';
 import { PaymentNotices } from './PaymentNotices';
 import { Tenders } from './Tenders';
 import { useExits } from './use-exits';
+import { useFinishLater } from './use-finish-later';
 import { usePayments, type Tendered } from './use-payments';
 
 /** Takes payment for one order, tender by tender, until it is paid. */
@@ -23,16 +24,24 @@ export function Till({ order }: { order: Order }): ReactElement {
   const exits = useExits(order);
   const [handsOver, setHandsOver] = useState(true);
   const [dropshipOrder, setDropshipOrder] = useState<Order>();
+  /** The day of her outside payments, once she has asked to set it. */
+  const [receivedOn, setReceivedOn] = useState<string>();
+  const dates = useDates();
+  const offersHandOver = order.handOver && handOverLines(order).length > 0;
+  const later = useFinishLater(order, offersHandOver && handsOver, exits.done);
 
   const frame = { title: 'Payment', subtitle: `Order #${order.number} · ${counterpartOf(order)}`, onBack: exits.back };
   const changeCents = payments.taken?.changeCents ?? 0;
   if (isSold(order)) return <Paid {...{ order, frame, changeCents, dropshipOrder, exits }} />;
 
   const obstacle = actionObstacle(order, 'pay');
-  const offersHandOver = order.handOver && handOverLines(order).length > 0;
   const blocked = offline || payments.sending !== undefined;
-  const take = ({ input, ...rest }: Tendered): void =>
-    payments.take({ ...rest, input: { ...input, deliver: offersHandOver && handsOver } });
+  const earlier = receivedOn && receivedOn < dates.today() ? dates.at(receivedOn, '12:00') : undefined;
+  function take({ input, ...rest }: Tendered): void {
+    const movesMoney = input.method === 'payLater' || (input.method === 'card' && merchant?.gatewayConnected);
+    const receivedAt = movesMoney ? undefined : earlier;
+    payments.take({ ...rest, input: { ...input, receivedAt, deliver: offersHandOver && handsOver } });
+  }
   const confirmFree = {
     label: 'Confirm the order',
     disabled: offline,
@@ -42,6 +51,7 @@ export function Till({ order }: { order: Order }): ReactElement {
   const menu: MenuAction[] = [
     { label: 'Open the order', icon: 'clipboard-text-outline', onPress: exits.openOrder },
     ...(exits.edit ? [{ label: 'Change the order', icon: 'pencil-outline', onPress: exits.edit } as const] : []),
+    { label: 'Paid on an earlier day', icon: 'calendar-arrow-left', onPress: () => setReceivedOn(shiftDay(dates.today(), -1)) },
   ];
 
   return (
@@ -49,7 +59,7 @@ export function Till({ order }: { order: Order }): ReactElement {
       {...frame}
       menu={menu}
       toolbar={<Balance order={order} />}
-      footer={<CartFooter totals={order} action={order.totalCents === 0 && !obstacle ? confirmFree : undefined} />}
+      footer={<CartFooter totals={order} action={order.balanceCents === 0 && !obstacle ? confirmFree : undefined} />}
     >
       {obstacle && <Notice tone="warning" message={obstacle} />}
       <PaymentNotices
@@ -58,6 +68,16 @@ export function Till({ order }: { order: Order }): ReactElement {
         testPaymentsUrl={merchant?.testPaymentsUrl}
       />
       {order.payments.length > 0 && <PaymentList payments={order.payments} />}
+      {receivedOn && !obstacle && (
+        <DateField
+          label="Paid on"
+          hint="For cash, checks and other payments that you record here."
+          max={dates.today()}
+          value={receivedOn}
+          onChange={setReceivedOn}
+          onClear={() => setReceivedOn(undefined)}
+        />
+      )}
       {offersHandOver && !obstacle && (
         <CheckboxRow
           label="Hand over now"
@@ -75,7 +95,7 @@ export function Till({ order }: { order: Order }): ReactElement {
         />
       )}
       {!obstacle && <PayCodes order={order} disabled={blocked} onRecord={(input) => take({ input })} />}
-      <Button label="Finish later" variant="text" onPress={exits.done} />
+      <Button label="Finish later" variant="text" loading={later.busy} onPress={later.finish} />
     </Screen>
   );
 }

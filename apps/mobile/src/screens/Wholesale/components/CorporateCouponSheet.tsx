@@ -49,7 +49,7 @@ export function CorporateCouponSheet({ cart, onClose }: { cart: WholesaleCart; o
           chevron
           title="Enter one from a flyer"
           subtitle="For a code that is not known here yet"
-          onPress={() => navigation.push('CouponEditor', { owner: 'corporate' })}
+          onPress={() => navigation.push('CouponEditor', { owner: 'corporate', code: typed })}
         />
       </Card>
       <Button label="Apply" loading={update.busy} onPress={() => apply(typed)} />
