@@ -53,7 +53,8 @@ export function OrderRow({ order, title, badges, caption }: Props): ReactElement
     navigation.push('OrderDetail', { orderId: id });
   }
 
-  const due = status !== 'draft' && !isRequest(order) && order.balanceCents > 0 ? `${formatMoney(order.balanceCents)} due` : null;
+  const due =
+    status !== 'draft' && !isRequest(order) && order.balanceCents > 0 ? `${formatMoney(order.balanceCents)} due` : null;
   return (
     <ListRow
       icon={order.kind === 'wholesale' ? 'truck-delivery' : 'clipboard-text'}

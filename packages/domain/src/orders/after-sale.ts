@@ -7,7 +7,6 @@ import type { Order, OrderLine } from './model';
 import { hasDelivered } from './progress';
 import { refundExcess, type Stamp } from './refunds';
 import { assertAction } from './states';
-import { assertPaymentsFit } from './tenders';
 
 export interface ReturnedUnits extends LineUnits {
   restock: boolean;
@@ -52,9 +51,9 @@ export function takeBack(order: Order, units: readonly ReturnedUnits[], withShip
       returnFromLine(line, { ...each, delivered: each.delivered ?? order.writtenOffAt !== null }),
     );
   }, order);
-  const neverShipped = !hasDelivered(lighter) && lighter.lines.every((line) => line.returnedQty === line.qty);
+  const neverShipped =
+    units.length > 0 && !hasDelivered(lighter) && lighter.lines.every((line) => line.returnedQty === line.qty);
   const next = { ...lighter, shippingReturned: order.shippingReturned || withShipping || neverShipped };
-  assertPaymentsFit(next);
   return { order: next, valueCents: returnedOf(next) - returnedOf(order), refundCents: Math.max(0, -unpaidOf(next)) };
 }
 

@@ -50,11 +50,26 @@ type Terms = Pick<Order, 'discount' | 'creditCents' | 'taxPercent' | 'shippingRa
   lines: readonly (PriceableLine & { id?: string })[];
 };
 
-function inputsOf({ discount, creditCents, taxPercent, shippingRateCents, handOver, couponEntries, lines }: Terms): string {
+function inputsOf({
+  discount,
+  creditCents,
+  taxPercent,
+  shippingRateCents,
+  handOver,
+  couponEntries,
+  lines,
+}: Terms): string {
   return JSON.stringify([
     [discount?.type, discount?.value, creditCents, taxPercent, shippingRateCents, handOver],
     couponEntries.map(({ code }) => code),
-    lines.map(({ id, qty, unitCents, discount, halfPriceQty }) => [id, qty, unitCents, discount?.type, discount?.value, halfPriceQty]),
+    lines.map(({ id, qty, unitCents, discount, halfPriceQty }) => [
+      id,
+      qty,
+      unitCents,
+      discount?.type,
+      discount?.value,
+      halfPriceQty,
+    ]),
   ]);
 }
 

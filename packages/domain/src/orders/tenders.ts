@@ -125,16 +125,17 @@ export function withPayment(order: Order, changed: Payment): Order {
   return { ...order, payments: order.payments.map((payment) => (payment.id === changed.id ? changed : payment)) };
 }
 
+/** Why a changed order must wait for its pending payments, or null if it need not. */
+export function pendingObstacle(order: Order): string | null {
+  const pendingCents = pendingOf(order);
+  if (pendingCents === 0 || pendingCents <= unpaidOf(order)) return null;
+  return `A payment of ${formatMoney(pendingCents)} is still pending, and this would leave less than that to pay.`;
+}
+
 /** Refuses a changed order that its payments could not have been taken for. */
 export function assertPaymentsFit(order: Order): void {
-  const pendingCents = pendingOf(order);
-  if (pendingCents > 0 && pendingCents > unpaidOf(order)) {
-    const pending = `A payment of ${formatMoney(pendingCents)} is still pending`;
-    throw new Conflict(
-      'paymentPending',
-      `${pending}, and this would leave less than that to pay. Wait for its answer.`,
-    );
-  }
+  const pending = pendingObstacle(order);
+  if (pending) throw new Conflict('paymentPending', pending);
   const merchant: Merchant = { gatewayConnected: true, merchantStatus: 'active' };
   for (const payment of order.payments.filter((each) => isLive(each) && each.amountCents > 0)) {
     const obstacle = payment.method !== 'company' && tenderObstacle(order, payment.method, merchant);

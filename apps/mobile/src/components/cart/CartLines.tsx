@@ -36,7 +36,7 @@ export function CartLines({ editor, hideDiscount, hideStock, halfPriceItems = 0,
       {totals.lines.map(({ entered, product, fulfillment, unitCents, discountCents, totalCents, problem }) => (
         <CartLineRow
           key={entered.key}
-          {...{ product, discountCents, totalCents, problem }}
+          {...{ product, unitCents, discountCents, totalCents, problem }}
           line={entered}
           fulfillment={hideFulfillment || product.id === PLAIN_AMOUNT ? undefined : fulfillment}
           free={hideStock ? undefined : shortOf.get(entered.key)}

@@ -73,7 +73,9 @@ export function LineSheet({ line, halfPriceLeft, onChange, onRemove, onClose, ..
       )}
       <ValueRow strong label="Line total" value={totalCents === undefined ? '—' : formatMoney(totalCents)} />
       <Inline>
-        {line.fixedQty === 0 && <Button label="Remove" icon="trash-can-outline" variant="outlined" destructive onPress={onRemove} />}
+        {line.fixedQty === 0 && (
+          <Button label="Remove" icon="trash-can-outline" variant="outlined" destructive onPress={onRemove} />
+        )}
         <Grow>
           <Button label="Done" onPress={form.submit} />
         </Grow>

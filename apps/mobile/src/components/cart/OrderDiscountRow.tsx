@@ -39,7 +39,10 @@ export function OrderDiscountRow({ editor }: { editor: CartEditor }): ReactEleme
 function DiscountSheet({ editor, onClose }: { editor: CartEditor; onClose: () => void }): ReactElement {
   const { cart, edit, pricing } = editor;
   const [type, setType] = useState<Discount['type']>(cart.discount?.type ?? 'percent');
-  const read = (text: string): Discount => ({ type, value: type === 'amount' ? (parseMoney(text) ?? 0) : Number(text) });
+  const read = (text: string): Discount => ({
+    type,
+    value: type === 'amount' ? (parseMoney(text) ?? 0) : Number(text),
+  });
   const problemWith = (text: string) => discountInputSchema.safeParse(read(text)).error?.issues[0]?.message;
   const withTyped = (text: string) => (read(text).value > 0 ? read(text) : null);
 

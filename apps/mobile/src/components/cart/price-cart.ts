@@ -1,7 +1,16 @@
 import type { Settings } from '@direct-sales/contract';
 import { chooseCoupon, computeTotals, countOf, findShortages, fixedQty, heldUnits } from '@direct-sales/domain';
 import { keepsAmounts, matchLines, PLAIN_AMOUNT, saleObstacle } from '@direct-sales/domain';
-import type { Coupon, CouponOutcome, CouponTerms, Fulfillment, Order, OrderLine, PriceableLine, Totals } from '@direct-sales/domain';
+import type {
+  Coupon,
+  CouponOutcome,
+  CouponTerms,
+  Fulfillment,
+  Order,
+  OrderLine,
+  PriceableLine,
+  Totals,
+} from '@direct-sales/domain';
 import type { Cart, CartLine, CartProduct } from './cart';
 
 export interface Pricing {
@@ -90,8 +99,14 @@ function shortagesOf(lines: Line[], { products, stored }: Pricing): Map<string, 
   const own = new Map(lines.map(({ product }) => [product.id, product]));
   const held = heldUnits(stored);
   const shortages = findShortages(
-    lines.map(({ entered, product, ...line }) => ({ ...product, ...line, qty: line.qty - line.fixedQty, id: entered.key })),
-    (productId) => ((products.get(productId) ?? own.get(productId))?.available ?? Infinity) + (held.get(productId) ?? 0),
+    lines.map(({ entered, product, ...line }) => ({
+      ...product,
+      ...line,
+      qty: line.qty - line.fixedQty,
+      id: entered.key,
+    })),
+    (productId) =>
+      ((products.get(productId) ?? own.get(productId))?.available ?? Infinity) + (held.get(productId) ?? 0),
   );
   return new Map(shortages.map(({ lineId, available }) => [lineId, available]));
 }
@@ -111,11 +126,20 @@ export function priceCart(cart: Cart, pricing: Pricing): PricedCart {
   const lines = currentLines(cart, pricing);
   const found = cart.couponCodes.map((code) => ({ code, coupon: lookUpCoupon(code, pricing) }));
   const rates = ratesOf(cart, pricing);
-  const terms = { lines, ...rates, discount: cart.discount ?? null, creditCents: cart.creditCents, handOver: cart.handOver };
+  const terms = {
+    lines,
+    ...rates,
+    discount: cart.discount ?? null,
+    creditCents: cart.creditCents,
+    handOver: cart.handOver,
+  };
   const totals =
     stored && keepsAmounts(stored, { ...terms, couponEntries: found })
       ? storedTotals(stored, lines)
-      : computeTotals({ ...terms, coupons: found.flatMap(({ coupon }) => (typeof coupon === 'string' ? [] : [coupon])) });
+      : computeTotals({
+          ...terms,
+          coupons: found.flatMap(({ coupon }) => (typeof coupon === 'string' ? [] : [coupon])),
+        });
   const coupons = found.flatMap(({ code, coupon }) =>
     typeof coupon === 'string'
       ? [{ code, savedCents: 0, problem: coupon }]

@@ -32,7 +32,9 @@ export function useCart(cart: Cart, edit: EditCart, { fulfillment, stored, saved
       ...cart,
       lines: lines.map((line) => ({ ...line.entered, fulfillment: line.fulfillment })),
       // Codes that the phone cannot check are left for the server to judge.
-      couponCodes: priced.coupons.filter(({ code, problem }) => !problem || !pricing.coupons || saved.includes(code)).map(({ code }) => code),
+      couponCodes: priced.coupons
+        .filter(({ code, problem }) => !problem || !pricing.coupons || saved.includes(code))
+        .map(({ code }) => code),
       creditCents,
     });
     const faulty = lines.find(({ problem }) => problem);

@@ -21,7 +21,10 @@ type LineFields = z.input<typeof lineFields>;
 
 export type LineChange = Pick<CartLine, 'qty' | 'unitCents' | 'fulfillment' | 'discount' | 'halfPriceQty'>;
 
-function toChange({ qty, fulfillment, amountOff, percentOff, halfPriceQty, ...typed }: LineFields, usualCents: number): LineChange {
+function toChange(
+  { qty, fulfillment, amountOff, percentOff, halfPriceQty, ...typed }: LineFields,
+  usualCents: number,
+): LineChange {
   const unitCents = typed.unitCents === usualCents ? null : typed.unitCents;
   let discount: Discount | null = null;
   if (amountOff) discount = { type: 'amount', value: amountOff };
@@ -73,6 +76,10 @@ export function useLineForm(
   );
 
   const typed = schema.safeParse(useWatch({ control: form.control })).data;
-  const priced = typed && { ...line, ...toChange(typed, line.usualCents), unitCents: typed.unitCents ?? line.usualCents };
+  const priced = typed && {
+    ...line,
+    ...toChange(typed, line.usualCents),
+    unitCents: typed.unitCents ?? line.usualCents,
+  };
   return { form, totalCents: priced && computeTotals({ lines: [priced] }).totalCents };
 }

@@ -23,7 +23,11 @@ function InvoiceForm(start: InvoiceStart): ReactElement {
   const { fulfillmentOptions } = useUser();
   const today = useDates().today();
   const isSent = start.invoice !== undefined && start.invoice.status !== 'draft';
-  const send = { label: isSent ? 'Save changes' : 'Send invoice', loading: form.saving, onPress: () => submit(isSent ? 'keep' : 'send') };
+  const send = {
+    label: isSent ? 'Save changes' : 'Send invoice',
+    loading: form.saving,
+    onPress: () => submit(isSent ? 'keep' : 'send'),
+  };
 
   return (
     <Screen
@@ -34,8 +38,8 @@ function InvoiceForm(start: InvoiceStart): ReactElement {
     >
       <FormContact form={form} name="contactId" label="Customer" />
       <CartCard editor={editor}>
-<OrderDiscountRow editor={editor} />
-</CartCard>
+        <OrderDiscountRow editor={editor} />
+      </CartCard>
       <FormChoice
         form={form}
         name="fulfillment"

@@ -29,7 +29,13 @@ interface InvoiceForm {
 }
 
 function cartOf({ lines, couponEntries, discount, handOver, creditCents }: Invoice): Cart {
-  return { ...cartFromLines(lines), couponCodes: couponEntries.map(({ code }) => code), discount, handOver, creditCents };
+  return {
+    ...cartFromLines(lines),
+    couponCodes: couponEntries.map(({ code }) => code),
+    discount,
+    handOver,
+    creditCents,
+  };
 }
 
 export function useInvoiceForm({ invoice, contactId, partyId }: InvoiceStart): InvoiceForm {

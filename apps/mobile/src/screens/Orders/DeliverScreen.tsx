@@ -1,4 +1,4 @@
-import { countOf, dueQty, sumOf, type Order, type OrderLine } from '@direct-sales/domain';
+import { countOf, dueQty, isDeliverable, isSold, sumOf, type Order, type OrderLine } from '@direct-sales/domain';
 import { Button, List, Notice } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { Screen, useUnitEntries } from '../../components';
@@ -28,11 +28,14 @@ function Delivery({ order, onlyLineId }: { order: Order; onlyLineId?: string }):
   const waits = useRead('getOrderProgress', { params }).data?.waitingFor ?? [];
   const { entries: chosen, outdated, enter } = useUnitEntries<number>(sumOf(order.lines, dueQty));
 
-  const due = order.lines.filter((line) => dueQty(line) > 0);
+  const due = order.lines.filter((line) => isDeliverable(order, line));
   const handsOver = due.some((line) => line.fulfillment !== 'dropship');
   const isMeant = (line: OrderLine): boolean =>
     onlyLineId ? line.id === onlyLineId : line.fulfillment !== 'dropship' || !handsOver;
-  const suggested = (line: OrderLine): number => (isMeant(line) && !outdated ? readyQty(line, waits) : 0);
+  // Nothing is ordered for an open-order line until it is paid, so she says herself if she has it.
+  const isHere = (line: OrderLine): boolean => line.fulfillment !== 'openOrder' || isSold(order);
+  const suggested = (line: OrderLine): number =>
+    isMeant(line) && !outdated && isHere(line) ? readyQty(line, waits) : 0;
   const qtyOf = (line: OrderLine): number => Math.min(chosen?.[line.id] ?? suggested(line), dueQty(line));
   const lines = due.map((line) => ({ lineId: line.id, qty: qtyOf(line) })).filter(({ qty }) => qty > 0);
   const units = countOf(

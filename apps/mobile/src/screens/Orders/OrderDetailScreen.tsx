@@ -1,4 +1,4 @@
-import { formatMoney, isSold, saleFigures, uncostedItemsOf, type Order } from '@direct-sales/domain';
+import { formatMoney, isSold, ledgerFigures, uncostedItemsOf, type Order } from '@direct-sales/domain';
 import { List, Stack, type ValueRowProps } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components';
@@ -22,8 +22,15 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactE
   );
 }
 
-function moneyRows({ paidCents, pendingCents, refundedCents, balanceCents }: Order): ValueRowProps[] {
-  return Object.entries({ Paid: paidCents, Pending: pendingCents, Refunds: -refundedCents, 'Still due': balanceCents })
+function moneyRows(order: Order): ValueRowProps[] {
+  return Object.entries({
+    Returned: -order.returnedCents,
+    Paid: order.paidCents,
+    Pending: order.pendingCents,
+    Refunds: -order.refundedCents,
+    'Written off': order.writtenOffCents,
+    'Still due': order.balanceCents,
+  })
     .filter(([, cents]) => cents !== 0)
     .map(([label, cents]) => ({ label, value: formatMoney(cents), strong: true }));
 }
@@ -49,8 +56,8 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
           <Stack padding="md">
             <PaymentsCard order={order} />
             {order.kind === 'wholesale' && order.status !== 'cancelled' && <OrderSheetActions order={order} />}
-            {order.kind === 'customer' && isSold(order) && (
-              <ProfitCard figures={saleFigures(order)} uncostedItems={uncostedItemsOf(order)} />
+            {order.kind === 'customer' && (isSold(order) || order.writtenOffAt) && (
+              <ProfitCard figures={ledgerFigures(order)} uncostedItems={uncostedItemsOf(order)} />
             )}
             <TimelineCard events={progress.data?.timeline} />
           </Stack>

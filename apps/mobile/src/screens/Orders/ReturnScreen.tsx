@@ -1,6 +1,6 @@
-import { countOf, formatMoney, sumOf, type Order } from '@direct-sales/domain';
-import { CheckboxRow, List, Notice, TotalsFooter } from '@direct-sales/ui-kit';
-import type { ReactElement } from 'react';
+import { countOf, describeTender, formatMoney, sumOf, type Order } from '@direct-sales/domain';
+import { CheckboxRow, ChoiceChips, List, Notice, Stack, TotalsFooter } from '@direct-sales/ui-kit';
+import { useState, type ReactElement } from 'react';
 import { Screen } from '../../components';
 import { counterpartOf } from '../../components/order-words';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -8,9 +8,12 @@ import type { ScreenProps } from '../../navigation/types';
 import { useWrite } from '../../store';
 import { LoadedOrder } from './components/LoadedOrder';
 import { UnitsRow } from './components/UnitsRow';
-import { previewRefund } from './refunds';
+import { HAND_TENDERS, previewRefund } from './refunds';
 import { useReturn, type ReturnPart } from './use-return';
 import { useShowChange } from './use-show-change';
+
+const AS_PAID = 'As it was paid';
+const WAYS = [AS_PAID, ...HAND_TENDERS.map(describeTender)].map((value) => ({ value, label: value }));
 
 export function ReturnScreen({ route }: ScreenProps<'Return'>): ReactElement {
   return (
@@ -24,17 +27,29 @@ function Return({ order }: { order: Order }): ReactElement {
   const navigation = useAppNavigation();
   const showChange = useShowChange();
   const returnOrder = useWrite('returnOrder');
-  const { parts, units, after, refundCents, creditCents, outdated, choose, chooseAll } = useReturn(order);
+  const { parts, units, after, shipping, valueCents, refundCents, creditCents, outdated, ...form } = useReturn(order);
+  const { obstacle, choose, chooseAll } = form;
+  const [way, setWay] = useState(AS_PAID);
+  const givenAs = refundCents > 0 ? HAND_TENDERS.find((tender) => describeTender(tender) === way) : undefined;
   const count = sumOf(units, ({ qty }) => qty);
+  const loweredCents = valueCents - refundCents;
   const outcome = [
-    ...previewRefund(after),
-    ...(creditCents > 0 ? [`${formatMoney(creditCents)} goes back as host credit.`] : []),
-  ];
+    loweredCents > 0 &&
+      `${formatMoney(loweredCents)} comes off what ${order.writtenOffAt ? 'you wrote off' : 'is owed'}.`,
+    ...(givenAs ? [`You hand back ${formatMoney(refundCents)} now: ${way}.`] : previewRefund(after)),
+    creditCents > 0 && `${formatMoney(creditCents)} goes back as host credit.`,
+  ].filter(Boolean);
 
   function save(): void {
-    returnOrder.run({ params: { id: order.id }, body: { lines: units } }, (saved) => {
+    const body = {
+      lines: units,
+      refundShipping: shipping?.value,
+      refundMethod: givenAs?.method,
+      refundLabel: givenAs?.label,
+    };
+    returnOrder.run({ params: { id: order.id }, body }, (saved) => {
       navigation.goBack();
-      showChange(`Returned, for ${formatMoney(saved.refundCents)}`)(saved.order);
+      showChange(`Returned, for ${formatMoney(saved.order.returnedCents - order.returnedCents)}`)(saved.order);
     });
   }
 
@@ -79,11 +94,11 @@ function Return({ order }: { order: Order }): ReactElement {
         <TotalsFooter
           label="Refund"
           value={formatMoney(refundCents)}
-          caption={outcome.join('\n') || 'What was paid for the units, with tax and without shipping.'}
+          caption={outcome.join('\n') || 'What was paid for the units, with their tax.'}
           action={{
             icon: 'undo',
-            label: `Return ${countOf(count, 'unit')}`,
-            disabledReason: count === 0 ? 'Choose what comes back.' : null,
+            label: count === 0 && valueCents > 0 ? 'Refund the shipping' : `Return ${countOf(count, 'unit')}`,
+            disabledReason: count === 0 && valueCents === 0 ? 'Choose what comes back.' : obstacle,
             loading: returnOrder.busy,
             onPress: save,
           }}
@@ -95,7 +110,21 @@ function Return({ order }: { order: Order }): ReactElement {
         keyOf={(part) => part.key}
         sectionOf={(part) => (part.delivered ? 'Delivered' : 'Not delivered yet')}
         renderItem={renderPart}
-        empty={{ icon: 'undo', title: 'Everything has been returned' }}
+        empty={shipping ? undefined : { icon: 'undo', title: 'Everything has been returned' }}
+        footer={
+          <Stack padding="md">
+            {shipping && (
+              <CheckboxRow
+                label={`Give back the ${formatMoney(order.shippingCents)} shipping`}
+                hint={shipping.fixed ? 'Nothing was shipped, so it goes back too.' : undefined}
+                value={shipping.value}
+                disabled={shipping.fixed}
+                onChange={shipping.set}
+              />
+            )}
+            {refundCents > 0 && <ChoiceChips label="Refund by" options={WAYS} value={way} onChange={setWay} />}
+          </Stack>
+        }
       />
     </Screen>
   );

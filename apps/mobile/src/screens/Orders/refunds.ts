@@ -1,21 +1,30 @@
-import { describeTender, formatMoney, refundExcess, type Order, type Payment } from '@direct-sales/domain';
+import { describeTender, formatMoney, isRefundByHand, refundExcess, refundTender } from '@direct-sales/domain';
+import type { Order, Refund } from '@direct-sales/domain';
+import { PAYMENT_APPS } from '../../components/order-words';
+
+export type HandTender = NonNullable<Refund['givenAs']>;
+
+/** The ways in which she can hand money back herself. */
+export const HAND_TENDERS: HandTender[] = [
+  { method: 'cash', label: null },
+  { method: 'check', label: null },
+  ...PAYMENT_APPS.map((label) => ({ method: 'other' as const, label })),
+];
 
 /** What the company charged for, the company gives back. */
-export function isHersToRefund(order: Order, payment: Payment): boolean {
-  return order.kind === 'customer' && !payment.viaGateway && payment.method !== 'company';
+export function isHersToRefund(order: Order, refund: Refund): boolean {
+  return order.kind === 'customer' && isRefundByHand(order, refund) && refundTender(order, refund).method !== 'company';
 }
 
 /** How what was paid beyond a changed order's worth would go back, in a sentence for each payment that it draws on. */
 export function previewRefund(order: Order): string[] {
   const added = refundExcess(order, { at: '', newId: () => '' }).refunds.slice(order.refunds.length);
-  return order.payments.flatMap((payment) =>
-    added
-      .filter(({ paymentId }) => paymentId === payment.id)
-      .map(({ amountCents }) => {
-        const [amount, tender] = [formatMoney(amountCents), describeTender(payment)];
-        if (payment.viaGateway) return `${amount} goes back to ${tender}.`;
-        if (isHersToRefund(order, payment)) return `You hand back ${amount}: ${tender}.`;
-        return `Ask the company to refund ${amount}.`;
-      }),
-  );
+  const inTurn = order.payments.flatMap(({ id }) => added.filter(({ paymentId }) => paymentId === id));
+  return inTurn.map((refund) => {
+    const [amount, tender] = [formatMoney(refund.amountCents), describeTender(refundTender(order, refund))];
+    if (!isRefundByHand(order, refund)) return `${amount} goes back to ${tender}.`;
+    return isHersToRefund(order, refund)
+      ? `You hand back ${amount}: ${tender}.`
+      : `Ask the company to refund ${amount}.`;
+  });
 }

@@ -1,9 +1,19 @@
-import { actionObstacle, formatMoney, incomingOf, ORDER_STATES, payableCents } from '@direct-sales/domain';
+import {
+  actionObstacle,
+  dueUnits,
+  formatMoney,
+  hasShippingToReturn,
+  isOnAccount,
+  incomingOf,
+  ORDER_STATES,
+  payableCents,
+} from '@direct-sales/domain';
 import type { Order, OrderAction } from '@direct-sales/domain';
 import type { Action, IconButtonProps, MenuAction } from '@direct-sales/ui-kit';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useDownload } from '../../store';
 import { useOrderAgain } from '../Wholesale/use-order-again';
+import { useCorrections } from './use-corrections';
 import { useStatusActions } from './use-status-actions';
 
 interface OrderActions {
@@ -23,7 +33,7 @@ export function useOrderActions(order: Order): OrderActions {
   const navigation = useAppNavigation();
   const receipt = useDownload('getReceiptPdf');
   const packingList = useDownload('getPackingListPdf');
-  const statusActions = useStatusActions(order);
+  const lastActions = [...useCorrections(order), ...useStatusActions(order)];
   const refillAgain = useOrderAgain(order);
   const { id: orderId, invoiceId } = order;
   const isSale = order.kind === 'customer';
@@ -39,13 +49,13 @@ export function useOrderActions(order: Order): OrderActions {
   const pay = offer('pay', { icon: 'cash', label: paymentLabel(order), onPress: open('Payment') });
   const [main, ...steps] = [
     ...(order.lines.some((line) => incomingOf(line) > 0) ? [...receive, ...pay] : [...pay, ...receive]),
-    ...deliver,
+    ...(dueUnits(order).length > 0 ? deliver : []),
   ].filter((step) => !step.disabledReason);
 
   const orderAgain = isSale ? () => navigation.push('OrderBuilder', { copyOf: orderId }) : refillAgain;
   const again: MenuAction[] = orderAgain ? [{ icon: 'content-copy', label: 'Order again', onPress: orderAgain }] : [];
 
-  if (!isSale) return { main, bar: [], menu: [...steps, ...again, ...statusActions] };
+  if (!isSale) return { main, bar: [], menu: [...steps, ...again, ...lastActions] };
 
   const request = { params: { id: orderId } };
   const shareReceipt = {
@@ -59,17 +69,19 @@ export function useOrderActions(order: Order): OrderActions {
     onPress: () =>
       invoiceId ? navigation.push('InvoiceEditor', { invoiceId }) : navigation.push('OrderBuilder', { orderId }),
   });
-  const hasReturnable = order.lines.some((line) => line.returnedQty < line.qty);
+  const hasLeft = order.lines.some((line) => line.returnedQty < line.qty) || hasShippingToReturn(order);
+  const hasReturnable = hasLeft && (order.status !== 'awaitingPayment' || isOnAccount(order));
   return {
     main,
     bar: [{ ...shareReceipt, loading: receipt.busy || packingList.busy }],
     menu: [
+      ...steps,
       ...edit,
       ...(hasReturnable ? offer('return', { icon: 'undo', label: 'Return items', onPress: open('Return') }) : []),
       ...again,
       { icon: 'printer-outline', label: 'Print receipt', onPress: () => receipt.print(request) },
       { icon: 'format-list-checks', label: 'Share packing list', onPress: () => packingList.share(request) },
-      ...statusActions,
+      ...lastActions,
     ],
   };
 }

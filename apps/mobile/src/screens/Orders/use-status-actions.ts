@@ -3,6 +3,7 @@ import {
   countOf,
   dueQty,
   incomingOf,
+  isHolding,
   ORDER_STATES,
   ORDER_STATUS_LABELS,
   sumOf,
@@ -16,7 +17,7 @@ import { useShowChange } from './use-show-change';
 function cancellingMeans(order: Order): string {
   const effects = [
     order.kind === 'wholesale' && 'Its items go back to your wholesale cart. Cancel it with the company too.',
-    order.kind === 'customer' && order.paidCents + order.pendingCents > 0 && 'Its items are free to sell again.',
+    order.kind === 'customer' && isHolding(order) && 'Its items are free to sell again.',
     ...previewRefund({ ...order, status: 'cancelled' }),
     order.pendingCents > 0 && 'A pending payment is refunded if it goes through.',
     order.frozen && order.creditCents > 0 && 'The host gets the credit back.',

@@ -1,8 +1,9 @@
 import type { VisitorCart } from '@direct-sales/contract';
 import { formatMoney, totalSteps, type Order } from '@direct-sales/domain';
 
-function stateOf({ status, paidAt, paidCents, balanceCents }: Order): string {
+function stateOf({ status, writtenOffAt, paidAt, paidCents, balanceCents }: Order): string {
   if (status === 'cancelled') return 'Cancelled';
+  if (writtenOffAt) return 'Closed';
   if (paidAt) return 'Paid. Thank you!';
   return paidCents > 0 ? `${formatMoney(balanceCents)} left to pay` : 'Not paid yet';
 }

@@ -1,4 +1,12 @@
-import { describeTender, formatMoney, isLive, totalSteps, type Order, type OrderLine } from '@direct-sales/domain';
+import {
+  describeTender,
+  formatMoney,
+  isLive,
+  refundTender,
+  totalSteps,
+  type Order,
+  type OrderLine,
+} from '@direct-sales/domain';
 import type { Books } from '../../db/books';
 import type { Download } from '../../download';
 import type { Column, Figure } from './blocks';
@@ -26,15 +34,19 @@ function moneyFigures(books: Books, order: Order): Figure[] {
     label: `${describeTender(payment)}, ${payment.status === 'pending' ? 'pending' : printedDate(books, payment.at)}`,
     value: formatMoney(payment.amountCents),
   }));
-  const refunds = order.payments.flatMap((payment) =>
-    order.refunds
-      .filter(({ paymentId }) => paymentId === payment.id)
-      .map(({ status, at, amountCents }) => ({
-        label: `${describeTender(payment)} refund, ${status === 'succeeded' ? printedDate(books, at) : 'to come'}`,
-        value: formatMoney(-amountCents),
-      })),
-  );
-  return [...payments, { label: 'Balance due', value: formatMoney(order.balanceCents), strong: true }, ...refunds];
+  const refunds = order.refunds.map((refund) => ({
+    label: `${describeTender(refundTender(order, refund))} refund, ${refund.status === 'succeeded' ? printedDate(books, refund.at) : 'to come'}`,
+    value: formatMoney(-refund.amountCents),
+  }));
+  const offTheTotal = Object.entries({ Returned: order.returnedCents, 'Written off': order.writtenOffCents })
+    .filter(([, cents]) => cents > 0)
+    .map(([label, cents]) => ({ label, value: formatMoney(-cents) }));
+  return [
+    ...offTheTotal,
+    ...payments,
+    ...refunds,
+    { label: 'Balance due', value: formatMoney(order.balanceCents), strong: true },
+  ];
 }
 
 export async function receiptPdf(books: Books, id: string): Promise<Download> {

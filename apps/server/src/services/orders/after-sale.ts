@@ -1,5 +1,6 @@
 import type { ReturnInput } from '@direct-sales/contract';
 import {
+  assertPaymentsFit,
   cancel,
   Conflict,
   deliver,
@@ -51,6 +52,7 @@ export async function returnOrder(
   const before = await loadOrder(tx, id);
   const { order, valueCents, refundCents } = takeBack(before, units, refundShipping);
   if (units.length === 0 && valueCents === 0) throw new InvalidInput('lines', 'Choose what comes back.');
+  assertPaymentsFit(order);
   const restocked = units.filter(({ restock }) => restock);
   await assertStillStocked(tx, linesOf(before, restocked), 'so it cannot go back into stock');
 

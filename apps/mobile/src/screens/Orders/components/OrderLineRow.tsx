@@ -1,5 +1,5 @@
 import type { Wait } from '@direct-sales/contract';
-import { actionObstacle, dueQty, formatMoney, type Order, type OrderLine } from '@direct-sales/domain';
+import { actionObstacle, formatMoney, isDeliverable, type Order, type OrderLine } from '@direct-sales/domain';
 import { IconButton, ListRow, type BadgeProps } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { ProductPicture } from '../../../components';
@@ -15,7 +15,7 @@ function progressBadge({ qty, deliveredQty }: OrderLine, verb: string): BadgePro
 
 function saleBadges(line: OrderLine, waits: readonly Wait[]): (BadgeProps | false)[] {
   return [
-    { label: FULFILLMENT_LABELS[line.fulfillment], tone: 'info' },
+    !line.stockless && { label: FULFILLMENT_LABELS[line.fulfillment], tone: 'info' },
     progressBadge(line, 'delivered'),
     line.returnedQty > 0 && { label: `${line.returnedQty} returned`, tone: 'danger' },
     ...waitsOf(line, waits).map((wait) => waitBadge(wait, line.name)),
@@ -44,7 +44,7 @@ export function OrderLineRow({ order, line, waits }: Props): ReactElement {
   const navigation = useAppNavigation();
   const badges = order.kind === 'customer' ? saleBadges(line, waits) : wholesaleBadges(line);
   const discount = line.discountCents > 0 ? `, ${formatMoney(line.discountCents)} off` : '';
-  const deliverable = order.lines.length > 1 && dueQty(line) > 0 && !actionObstacle(order, 'deliver');
+  const deliverable = order.lines.length > 1 && isDeliverable(order, line) && !actionObstacle(order, 'deliver');
 
   return (
     <ListRow

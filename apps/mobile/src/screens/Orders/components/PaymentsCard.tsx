@@ -1,17 +1,11 @@
-import {
-  actionObstacle,
-  describeTender,
-  formatMoney,
-  type Order,
-  type Payment,
-  type Refund,
-} from '@direct-sales/domain';
+import { describeTender, formatMoney, voidObstacle, voidPayment, withProgress } from '@direct-sales/domain';
+import type { Order, Payment } from '@direct-sales/domain';
 import { Button, Card, ListRow, useConfirm, type BadgeProps } from '@direct-sales/ui-kit';
 import { Fragment, type ReactElement } from 'react';
 import { useDates } from '../../../components';
 import { useWrite } from '../../../store';
-import { isHersToRefund } from '../refunds';
 import { useShowChange } from '../use-show-change';
+import { RefundRow } from './RefundRow';
 
 const PAYMENT_BADGES: Record<Payment['status'], BadgeProps[]> = {
   succeeded: [],
@@ -21,81 +15,56 @@ const PAYMENT_BADGES: Record<Payment['status'], BadgeProps[]> = {
   voided: [{ label: 'Voided' }],
 };
 
-interface RowProps {
-  order: Order;
-  payment: Payment;
+function voidingMeans(order: Order, payment: Payment): string {
+  const after = withProgress(voidPayment(order, payment), payment.at);
+  const dueCents = after.balanceCents - order.balanceCents;
+  const lostCents = after.writtenOffCents - order.writtenOffCents;
+  const withdrawnCents = order.refundedCents - after.refundedCents;
+  const effects = [
+    'For a payment that you recorded by mistake, or that bounced. No money moves.',
+    dueCents > 0 && `${formatMoney(dueCents)} becomes due again.`,
+    lostCents > 0 && `${formatMoney(lostCents)} is written off.`,
+    withdrawnCents > 0 && `The refund of ${formatMoney(withdrawnCents)} is no longer due.`,
+  ];
+  return effects.filter(Boolean).join(' ');
 }
 
-function PaymentRow({ order, payment }: RowProps): ReactElement {
+function PaymentRow({ order, payment }: { order: Order; payment: Payment }): ReactElement {
   const dates = useDates();
   const confirm = useConfirm();
   const showChange = useShowChange();
-  const voidPayment = useWrite('voidPayment');
-  const [tender, amount] = [describeTender(payment), formatMoney(payment.amountCents)];
+  const voiding = useWrite('voidPayment');
+  const name = `${describeTender(payment)} ${formatMoney(payment.amountCents)}`;
   const succeeded = payment.status === 'succeeded';
+  const isHersToVoid = succeeded && !payment.viaGateway;
+  const obstacle = isHersToVoid && voidObstacle(order, payment);
 
   async function askAndVoid(): Promise<void> {
-    const message = `Void a payment that you recorded by mistake. The ${amount} becomes due again, and no money moves.`;
-    if (
-      await confirm({ title: `Void ${tender} ${amount}?`, message, confirmLabel: 'Void payment', destructive: true })
-    ) {
-      voidPayment.run({ params: { id: order.id, paymentId: payment.id } }, showChange('Payment voided'));
+    const message = voidingMeans(order, payment);
+    if (await confirm({ title: `Void ${name}?`, message, confirmLabel: 'Void payment', destructive: true })) {
+      voiding.run({ params: { id: order.id, paymentId: payment.id } }, showChange('Payment voided'));
     }
   }
 
+  const remarks = [dates.dateTime(payment.at), payment.failure, obstacle && `Cannot be voided: ${obstacle}`];
   return (
     <ListRow
-      title={tender}
-      subtitle={[dates.dateTime(payment.at), payment.failure].filter(Boolean).join('\n')}
+      title={describeTender(payment)}
+      subtitle={remarks.filter(Boolean).join('\n')}
       badges={PAYMENT_BADGES[payment.status]}
-      figure={amount}
+      figure={formatMoney(payment.amountCents)}
       figureTone={succeeded ? undefined : 'neutral'}
       trailing={
-        succeeded &&
-        !payment.viaGateway &&
-        !actionObstacle(order, 'void') && (
+        isHersToVoid &&
+        !obstacle && (
           <Button
             compact
             destructive
             variant="text"
             label="Void"
-            accessibilityLabel={`Void ${tender} ${amount}`}
-            loading={voidPayment.busy}
+            accessibilityLabel={`Void ${name}`}
+            loading={voiding.busy}
             onPress={() => void askAndVoid()}
-          />
-        )
-      }
-    />
-  );
-}
-
-function RefundRow({ order, payment, refund }: RowProps & { refund: Refund }): ReactElement {
-  const dates = useDates();
-  const showChange = useShowChange();
-  const markRefunded = useWrite('markRefunded');
-  const badges: Record<Refund['status'], BadgeProps> = {
-    succeeded: { label: 'Refunded', tone: 'success' },
-    pending: { label: 'On its way', tone: 'info' },
-    due: { label: isHersToRefund(order, payment) ? 'Refund due' : 'Due from the company', tone: 'warning' },
-  };
-  const tickOff = (): void =>
-    markRefunded.run({ params: { id: order.id, refundId: refund.id }, body: {} }, showChange('Marked as refunded'));
-
-  return (
-    <ListRow
-      title={`Refund: ${describeTender(payment)}`}
-      subtitle={dates.dateTime(refund.at)}
-      badges={[badges[refund.status]]}
-      figure={formatMoney(-refund.amountCents)}
-      below={
-        refund.status === 'due' && (
-          <Button
-            compact
-            variant="outlined"
-            icon="check"
-            label="Mark as refunded"
-            loading={markRefunded.busy}
-            onPress={tickOff}
           />
         )
       }
@@ -114,7 +83,7 @@ export function PaymentsCard({ order }: { order: Order }): ReactElement | null {
           {order.refunds
             .filter(({ paymentId }) => paymentId === payment.id)
             .map((refund) => (
-              <RefundRow key={refund.id} order={order} payment={payment} refund={refund} />
+              <RefundRow key={refund.id} order={order} refund={refund} />
             ))}
         </Fragment>
       ))}

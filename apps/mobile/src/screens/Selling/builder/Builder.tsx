@@ -13,7 +13,14 @@ import {
 import type { MenuAction } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '../../../components';
-import { CartCoupons, CartFooter, CartLines, CartPicker, OrderDiscountRow, PlainAmountRow } from '../../../components/cart';
+import {
+  CartCoupons,
+  CartFooter,
+  CartLines,
+  CartPicker,
+  OrderDiscountRow,
+  PlainAmountRow,
+} from '../../../components/cart';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useAppDispatch, useIsOffline } from '../../../store';
 import { draftDropped, draftKept } from '../../../store/drafts';
@@ -112,13 +119,13 @@ export function Builder(props: DraftProps): ReactElement {
         </Stack>
         {isEmpty ? (
           <>
-          <PlainAmountRow editor={editor} />
-          <EmptyState
-            icon="cart-outline"
-            title="Nothing in the cart"
-            message="Choose or scan what you sell."
-            action={pick}
-          />
+            <PlainAmountRow editor={editor} />
+            <EmptyState
+              icon="cart-outline"
+              title="Nothing in the cart"
+              message="Choose or scan what you sell."
+              action={pick}
+            />
           </>
         ) : (
           <>

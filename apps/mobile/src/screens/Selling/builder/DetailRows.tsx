@@ -31,12 +31,7 @@ export function DetailRows({ editor }: { editor: CartEditor }): ReactElement {
           <ListRow {...row('shipping')} icon="truck" figure={formatMoney(totals.shippingCents)} />
         </>
       )}
-      <ListRow
-        {...row('tax')}
-        icon="percent"
-        subtitle={`${rates.taxPercent}%`}
-        figure={formatMoney(totals.taxCents)}
-      />
+      <ListRow {...row('tax')} icon="percent" subtitle={`${rates.taxPercent}%`} figure={formatMoney(totals.taxCents)} />
       <ListRow {...row('note')} icon="note-text" subtitle={cart.note} />
       {open && <DetailSheet editor={editor} detail={open} onClose={() => setOpen(undefined)} />}
     </>

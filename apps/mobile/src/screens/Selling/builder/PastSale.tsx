@@ -1,7 +1,7 @@
 import { amountField, dateField, optionalText } from '@direct-sales/contract';
-import { formatMoney, outsideMethodSchema, shiftDay, tenderObstacle } from '@direct-sales/domain';
-import { Button, SwitchRow, useToast } from '@direct-sales/ui-kit';
-import type { ReactElement } from 'react';
+import { formatMoney, outsideMethodSchema, shiftDay, tenderObstacle, type Order } from '@direct-sales/domain';
+import { Button, Notice, SwitchRow, useToast } from '@direct-sales/ui-kit';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { FormChoice, FormDate, FormMoney, FormRefusal, FormText, FormTime } from '../../../components';
@@ -36,26 +36,59 @@ export function PastSale({ open, onClose }: { open: OpenDraft; onClose: () => vo
   const toast = useToast();
   const dates = useDates();
   const record = useWrite('recordSale');
-  const tendered = { kind: 'customer' as const, payments: [], lines: lines.map((line) => ({ ...line.product, ...line })) };
+  const tendered = {
+    kind: 'customer' as const,
+    payments: [],
+    lines: lines.map((line) => ({ ...line.product, ...line })),
+  };
   const obstacle = tenderObstacle(tendered, 'cash', useUser());
+
+  const [recorded, setRecorded] = useState<{ order: Order; notices: string[] }>();
+
+  function openOrder({ id, createdAt }: Order): void {
+    toast(`Recorded for ${dates.date(createdAt)}`);
+    onClose();
+    navigation.replace('OrderDetail', { orderId: id });
+  }
 
   const form = useAppForm({
     schema,
-    defaultValues: { day: shiftDay(dates.today(), -1), time: '12:00', method: obstacle ? 'none' : 'cash', label: '', amountCents: null },
+    defaultValues: {
+      day: shiftDay(dates.today(), -1),
+      time: '12:00',
+      method: obstacle ? 'none' : 'cash',
+      label: '',
+      amountCents: null,
+    },
     async onSubmit({ day, time, method, label, amountCents }) {
       const tender = method !== 'none' && { method, label: method === 'cash' ? null : label };
       const payments = tender ? [{ ...tender, amountCents: amountCents ?? totalCents }] : [];
       const body = { ...orderInputOf(open), soldAt: dates.at(day, time), payments, expectedTotalCents: totalCents };
       const { order, notices } = await record.send({ body }, draftEntryOptions(draft.id, draft));
       dispatch(putRead('getOrder', { params: { id: order.id } }, order));
-      toast(`Recorded for ${dates.date(order.createdAt)}`);
-      onClose();
-      navigation.replace('OrderDetail', { orderId: order.id, notices });
+      if (notices.length > 0) setRecorded({ order, notices });
+      else openOrder(order);
     },
   });
   const method = useWatch({ control: form.control, name: 'method' });
   const methods = METHODS.map((each) => ({ ...each, disabledReason: each.value === 'none' ? null : obstacle }));
 
+  if (recorded) {
+    const done = (): void => openOrder(recorded.order);
+    return (
+      <ModalScreen
+        visible
+        body="form"
+        title="Sale recorded"
+        onClose={done}
+        footer={<Button label="Done" onPress={done} />}
+      >
+        {recorded.notices.map((notice) => (
+          <Notice key={notice} tone="warning" message={notice} />
+        ))}
+      </ModalScreen>
+    );
+  }
   return (
     <ModalScreen
       visible

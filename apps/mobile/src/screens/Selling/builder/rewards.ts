@@ -12,7 +12,11 @@ export function halfPriceUnits({ lines }: Cart): number {
 export function withOwnRewards(host: Contact | undefined, order: Order | undefined): Contact | undefined {
   if (!host || order?.contactId !== host.id) return host;
   const { amountCents, halfPriceItems } = creditInUse(order);
-  return { ...host, creditBalanceCents: host.creditBalanceCents + amountCents, halfPriceItems: host.halfPriceItems + halfPriceItems };
+  return {
+    ...host,
+    creditBalanceCents: host.creditBalanceCents + amountCents,
+    halfPriceItems: host.halfPriceItems + halfPriceItems,
+  };
 }
 
 /** Spends a host's unused half-price items on the dearest units that have no discount, and her credit on the rest. */

@@ -58,7 +58,13 @@ export function startingDraft(id: string, params: BuilderParams, sources: Source
     return { ...blank, cart: cartFromOrder(order), customer: customerOf(order), partyId: order.partyId, order: stored };
   }
   if (copied) {
-    const lines = copied.lines.map((line) => ({ ...line, id: undefined, ownPrice: false, discount: null, halfPriceQty: 0 }));
+    const lines = copied.lines.map((line) => ({
+      ...line,
+      id: undefined,
+      ownPrice: false,
+      discount: null,
+      halfPriceQty: 0,
+    }));
     const cart = { ...cartFromLines(lines), handOver: copied.handOver, address: copied.address };
     return { ...blank, cart, customer: customerOf(copied) };
   }

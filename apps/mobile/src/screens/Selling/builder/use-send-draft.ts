@@ -15,7 +15,10 @@ interface Sender {
   sending: Purpose | null;
 }
 
-export function orderInputOf({ draft: { customer, partyId }, editor }: Pick<OpenDraft, 'draft' | 'editor'>): OrderInput {
+export function orderInputOf({
+  draft: { customer, partyId },
+  editor,
+}: Pick<OpenDraft, 'draft' | 'editor'>): OrderInput {
   const contactId = customer?.contactId ?? null;
   return { ...editor.input, partyId, contactId, newContact: customer && !contactId ? customer : undefined };
 }

@@ -39,7 +39,15 @@ const TYPES = [
   { value: 'amount', label: 'An amount' },
 ] as const;
 
-const BLANK = { scope: 'cart', type: 'percent', minSpendCents: null, maxUses: null, startsAt: null, endsAt: null, active: true } as const;
+const BLANK = {
+  scope: 'cart',
+  type: 'percent',
+  minSpendCents: null,
+  maxUses: null,
+  startsAt: null,
+  endsAt: null,
+  active: true,
+} as const;
 
 interface Props {
   owner: Coupon['owner'];
@@ -94,7 +102,12 @@ export function CouponForm({ owner, coupon, code = '' }: Props): ReactElement {
       <FormChoice form={form} name="scope" label="Kind" options={SCOPES} hint={SCOPE_HINTS[scope]} />
       {scope !== 'bogo' && <Reduction form={form} />}
       {scope !== 'cart' && <Products form={form} optional={scope === 'bogo'} />}
-      <FormMoney form={form} name="minSpendCents" label="Minimum spend" hint="Optional. Counts items, not tax or shipping." />
+      <FormMoney
+        form={form}
+        name="minSpendCents"
+        label="Minimum spend"
+        hint="Optional. Counts items, not tax or shipping."
+      />
       <FormWholeNumber
         form={form}
         name="maxUses"

@@ -1,11 +1,5 @@
 import type { SavedCard } from '@direct-sales/contract';
-import {
-  describeTender,
-  formatDecimal,
-  formatMoney,
-  parseMoney,
-  type PaymentMethod,
-} from '@direct-sales/domain';
+import { describeTender, formatDecimal, formatMoney, parseMoney, type PaymentMethod } from '@direct-sales/domain';
 import { CheckboxRow, Chip, ChoiceChips, Inline, KeypadSheet, Text, TextField } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { PAYMENT_APPS } from '../../../components/order-words';

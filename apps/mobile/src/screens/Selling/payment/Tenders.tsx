@@ -45,7 +45,12 @@ export function Tenders({ order, merchant, blocked, shares, onTake, onSplitOff }
   });
   const row = (method: PaymentMethod) =>
     isTenderOffered(order, method, standing) && (
-      <ListRow {...ROWS[method]} iconTone={obstacleTo(method) ? 'neutral' : 'primary'} chevron={!obstacleTo(method)} {...choose(method)} />
+      <ListRow
+        {...ROWS[method]}
+        iconTone={obstacleTo(method) ? 'neutral' : 'primary'}
+        chevron={!obstacleTo(method)}
+        {...choose(method)}
+      />
     );
   const reason = (method: PaymentMethod, action?: Action) => {
     const message = obstacleTo(method);

@@ -51,7 +51,11 @@ export function Till({ order }: { order: Order }): ReactElement {
   const menu: MenuAction[] = [
     { label: 'Open the order', icon: 'clipboard-text-outline', onPress: exits.openOrder },
     ...(exits.edit ? [{ label: 'Change the order', icon: 'pencil-outline', onPress: exits.edit } as const] : []),
-    { label: 'Paid on an earlier day', icon: 'calendar-arrow-left', onPress: () => setReceivedOn(shiftDay(dates.today(), -1)) },
+    {
+      label: 'Paid on an earlier day',
+      icon: 'calendar-arrow-left',
+      onPress: () => setReceivedOn(shiftDay(dates.today(), -1)),
+    },
   ];
 
   return (

@@ -10,7 +10,11 @@ function goesOnAccount(order: Order): boolean {
 }
 
 /** Leaves the payment screen with what is unpaid on account. She says whether a hand-over sale's goods go with it. */
-export function useFinishLater(order: Order, handsOver: boolean, leave: () => void): { finish: () => void; busy: boolean } {
+export function useFinishLater(
+  order: Order,
+  handsOver: boolean,
+  leave: () => void,
+): { finish: () => void; busy: boolean } {
   const dispatch = useAppDispatch();
   const offline = useIsOffline();
   const toast = useToast();
@@ -27,7 +31,8 @@ export function useFinishLater(order: Order, handsOver: boolean, leave: () => vo
   }
 
   function putOnAccount(withGoods: boolean): void {
-    if (!order.placedAt) place.run({ params, body: { deliver: withGoods, expectedTotalCents: order.totalCents } }, done);
+    if (!order.placedAt)
+      place.run({ params, body: { deliver: withGoods, expectedTotalCents: order.totalCents } }, done);
     else if (withGoods) deliver.run({ params, body: { lines: handOverLines(order) } }, done);
     else done(order);
   }
@@ -35,7 +40,8 @@ export function useFinishLater(order: Order, handsOver: boolean, leave: () => vo
   function finish(): void {
     if (!goesOnAccount(order)) return leave();
     if (offline) {
-      if (!order.placedAt) toast('The order is saved, but is not on account yet. That needs a connection.', { tone: 'info' });
+      if (!order.placedAt)
+        toast('The order is saved, but is not on account yet. That needs a connection.', { tone: 'info' });
       return leave();
     }
     if (!handsOver) return putOnAccount(false);

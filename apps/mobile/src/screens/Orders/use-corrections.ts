@@ -1,0 +1,84 @@
+import {
+  actionObstacle,
+  describeArrival,
+  dueQty,
+  formatMoney,
+  isRequest,
+  keptCents,
+  latestArrival,
+} from '@direct-sales/domain';
+import { lineById, ORDER_STATES, undoDeliveryObstacle, type Order, type OrderAction } from '@direct-sales/domain';
+import { useConfirm, type MenuAction } from '@direct-sales/ui-kit';
+import { useWrite } from '../../store';
+import { useShowChange } from './use-show-change';
+
+function writingOffMeans(order: Order): string {
+  const paidCents = keptCents(order);
+  const effects = [
+    'It leaves your balances, and the order is closed.',
+    order.invoiceId && 'Its invoice becomes void, and reminders stop.',
+    order.lines.some((line) => dueQty(line) > 0) && 'Items that you have not delivered are free to sell again.',
+    paidCents > 0 && `You keep the ${formatMoney(paidCents)} that was paid, and it counts as the sale.`,
+    'You can take this back if the money comes after all.',
+  ];
+  return effects.filter(Boolean).join(' ');
+}
+
+/** What undoing would take back, or undefined where there is nothing. */
+function latestStep(order: Order): { name: string; message: string; obstacle: string | null } | undefined {
+  const [arrival, delivery] = [latestArrival(order), order.deliveries.at(-1)];
+  if (arrival) {
+    const message = `${describeArrival(order, arrival)}. Your stock, its cost and this order go back to how they were.`;
+    return { name: 'arrival', message, obstacle: null };
+  }
+  if (!delivery) return undefined;
+  const units = delivery.lines.map(({ lineId, qty }) => `${qty} × ${lineById(order, lineId, 'lines').name}`);
+  const message = `${units.join(', ')} will be waiting for delivery again. For items that came back, use a return.`;
+  return { name: 'delivery', message, obstacle: undoDeliveryObstacle(order) };
+}
+
+/** The menu's ways to put an order on account, to take a step back, and to end a debt that will never be paid. */
+export function useCorrections(order: Order): MenuAction[] {
+  const confirm = useConfirm();
+  const showChange = useShowChange();
+  const [place, undo] = [useWrite('placeOrder'), useWrite('undoOrderStep')];
+  const [writeOff, reopen] = [useWrite('writeOffOrder'), useWrite('reopenOrder')];
+  const params = { id: order.id };
+  const owed = formatMoney(order.balanceCents);
+  const isOpenTo = (action: OrderAction): boolean => !actionObstacle(order, action);
+  const step = latestStep(order);
+  const offered: MenuAction[] = [];
+
+  // A request is accepted on a card of its own, and an invoice becomes a debt by being sent.
+  if (isOpenTo('place') && !isRequest(order) && !order.invoiceId) {
+    const body = { expectedTotalCents: order.totalCents };
+    const onPress = (): void => place.run({ params, body }, showChange(`${owed} is on account`));
+    offered.push({ icon: 'account-clock-outline', label: 'Put on account', onPress });
+  }
+  if (step) {
+    const { name, message, obstacle } = step;
+    const onPress = async (): Promise<void> => {
+      if (!(await confirm({ title: `Undo the last ${name}?`, message, confirmLabel: `Undo ${name}` }))) return;
+      undo.run({ params }, showChange(`The ${name} is undone`));
+    };
+    offered.push({ icon: 'undo-variant', label: `Undo last ${name}`, disabledReason: obstacle, onPress });
+  }
+  if (ORDER_STATES[order.kind][order.status].actions.includes('writeOff') && order.frozen && !isRequest(order)) {
+    const onPress = async (): Promise<void> => {
+      const question = { title: `Write off ${owed}?`, message: writingOffMeans(order), confirmLabel: 'Write it off' };
+      if (await confirm({ ...question, destructive: true }))
+        writeOff.run({ params }, showChange(`${owed} written off`));
+    };
+    offered.push({
+      icon: 'cash-remove',
+      label: `Write off ${owed}`,
+      disabledReason: actionObstacle(order, 'writeOff'),
+      onPress,
+    });
+  }
+  if (isOpenTo('reopen')) {
+    const done = showChange(`${formatMoney(order.writtenOffCents)} is due again`);
+    offered.push({ icon: 'cash-plus', label: 'Take back the write-off', onPress: () => reopen.run({ params }, done) });
+  }
+  return offered;
+}
