@@ -30,7 +30,7 @@ function completingMeans({ kind, lines }: Order): string {
   if (kind === 'customer') return `This marks ${countOf(sumOf(lines, dueQty), 'unit')} as delivered.`;
   const short = sumOf(lines, incomingOf);
   return short > 0
-    ? `This closes it ${countOf(short, 'unit')} short, and adds nothing to your stock. If they have come, use Receive.`
+    ? `This closes it ${countOf(short, 'unit')} short, and adds nothing to your stock. What never came comes off its total. If they have come, use Receive.`
     : 'This marks its dropship items as shipped.';
 }
 

@@ -1,4 +1,4 @@
-import { saleChange } from '@direct-sales/domain';
+import { isSold } from '@direct-sales/domain';
 import type { OrderFollower } from '../orders/follower';
 
 /** A lead who buys becomes a customer. One who was deleted comes back if a late sale leaves her owing. */
@@ -6,6 +6,6 @@ export const followContact: OrderFollower = async (tx, before, after, { late }) 
   if (!after.contactId) return;
   const contact = tx.update('contacts').where('id', '=', after.contactId);
   if (late && after.balanceCents > 0) await contact.set({ deletedAt: null }).execute();
-  if (saleChange(before, after).orders > 0)
-    await contact.set({ status: 'customer' }).where('status', '=', 'lead').execute();
+  const knew = before !== null && isSold(before) && before.contactId === after.contactId;
+  if (isSold(after) && !knew) await contact.set({ status: 'customer' }).where('status', '=', 'lead').execute();
 };

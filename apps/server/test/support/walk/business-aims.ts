@@ -19,7 +19,10 @@ export const businessAims: Aims = {
         : { productId, kind: 'count', counted: world.roll(14), countedAt: world.rarely(3, world.earlier()) },
     };
   },
-  setMinimum: (world) => ({ params: { productId: world.pick(world.items) }, body: { minQty: world.roll(9) } }),
+  setMinimum: (world) => ({
+    params: { productId: world.pick(world.items) },
+    body: world.oneIn(3) ? { costCents: 100 + world.roll(900) } : { minQty: world.roll(9) },
+  }),
   addToWholesaleCart: (world) => ({ body: { productId: world.pick(world.products), qty: 1 + world.roll(6) } }),
   changeWholesaleCartRow: (world) => ({
     params: { productId: world.pick(world.items) },
@@ -32,7 +35,14 @@ export const businessAims: Aims = {
     if (!order || !line) return undefined;
     const qty = 1 + world.roll(dueQty(line));
     const damagedQty = qty < dueQty(line) ? world.roll(2) : 0;
-    return { params: { id: order.id }, body: { lines: [{ productId: line.productId, qty, damagedQty }] } };
+    const arrived = {
+      productId: line.productId,
+      qty,
+      damagedQty,
+      damageRefunded: world.oneIn(2),
+      unitCents: world.rarely(3, 50 + world.roll(1200)),
+    };
+    return { params: { id: order.id }, body: { lines: [arrived], closeShort: world.oneIn(5) } };
   },
 
   completeParty: aParty,

@@ -70,7 +70,14 @@ export const orderAims: Aims = {
   payOrder: (world) =>
     about(world.orderFor('pay'), (order) => {
       const amountCents = world.oneIn(3) ? Math.ceil(payableCents(order) / 2) : payableCents(order);
-      const cardToken = world.pick(['test_succeeded', 'test_succeeded', 'test_failed', 'test_pending']);
+      const cardToken = world.pick([
+        'test_succeeded',
+        'test_succeeded',
+        'test_failed',
+        'test_pending',
+        'test_confirm',
+        'test_refund_failed',
+      ]);
       const tender =
         hasDropship(order) || world.oneIn(4)
           ? { method: 'card' as const, cardToken }
@@ -96,6 +103,12 @@ export const orderAims: Aims = {
   voidPayment(world) {
     const payments = world.orders.flatMap((order) => order.payments);
     const payment = world.pick(payments.filter(({ viaGateway, status }) => !viaGateway && status === 'succeeded'));
+    return payment && { params: { id: payment.orderId, paymentId: payment.id } };
+  },
+  cancelPayment(world) {
+    const payment = world.pick(
+      world.orders.flatMap((order) => order.payments).filter(({ status }) => status === 'pending'),
+    );
     return payment && { params: { id: payment.orderId, paymentId: payment.id } };
   },
   markRefunded(world) {

@@ -43,7 +43,10 @@ interface Props {
 export function OrderLineRow({ order, line, waits }: Props): ReactElement {
   const navigation = useAppNavigation();
   const badges = order.kind === 'customer' ? saleBadges(line, waits) : wholesaleBadges(line);
-  const discount = line.discountCents > 0 ? `, ${formatMoney(line.discountCents)} off` : '';
+  const discount =
+    line.discountCents === 0
+      ? ''
+      : `, ${formatMoney(Math.abs(line.discountCents))} ${line.discountCents > 0 ? 'off' : 'more'}`;
   const deliverable = order.lines.length > 1 && isDeliverable(order, line) && !actionObstacle(order, 'deliver');
 
   return (
