@@ -172,3 +172,52 @@ test('an import shows each match by name, and she joins, splits and leaves out r
   const { items } = await consultant.api.call('listContacts');
   expect(items.map(({ name }) => name)).toEqual(['Jennifer Cole', 'Jo Reed', 'Jo Reed']);
 });
+
+test('a guest gets a second cart, a doubtful customer is asked about, and a correction names its party', async ({
+  page,
+  consultant,
+  taps,
+}) => {
+  const { api } = consultant;
+  await stockUp(consultant, 'Rose balm', 900);
+  const host = await api.call('createContact', { body: { name: 'Jennifer Cole', phone: '312 555 0101' } });
+  const creditRule = { percent: 10, thresholdCents: 0 };
+  const party = await api.call('createParty', {
+    body: {
+      type: 'inPerson',
+      title: 'Spring Night',
+      startsAt: new Date().toISOString(),
+      hostIds: [host.id],
+      creditRule,
+    },
+  });
+  await consultant.open(`parties/${party.id}`);
+  for (let cart = 0; cart < 2; cart++) {
+    await choose(taps, 'Start another cart', 'More for Jennifer Cole');
+    await taps.on(row(page, 'Rose balm'));
+    await taps.on('Review cart');
+    await taps.on('Back');
+  }
+  await expect(page.getByRole('tab', { name: /Carts \(2\)/ })).toBeVisible();
+
+  await taps.on('New cart');
+  await taps.on(row(page, 'Rose balm'));
+  await taps.on('Review cart');
+  await taps.on('New customer');
+  await field(page, 'Name').fill('Jen');
+  await field(page, 'Phone').fill('(312) 555-0101');
+  await taps.on('Use Jennifer Cole');
+  await expect(page.getByRole('button', { name: /^Customer/ })).toContainText('Jennifer Cole');
+
+  await consultant.open(`credits/${host.id}`);
+  await taps.on('Credit by hand');
+  await taps.on(page.getByRole('radio', { name: 'Take away' }));
+  await field(page, 'Half-price items').fill('3');
+  await expect(shown(page, 'This leaves Jennifer Cole 3 half-price items overdrawn.')).toBeVisible();
+  await taps.on(/^For which party/);
+  await taps.on(page.getByRole('radio', { name: 'Spring Night' }));
+  await taps.on('Correction');
+  await taps.on('Take credit away');
+  await expect(shown(page, 'and 3 half-price items overdrawn')).toBeVisible();
+  expect((await api.call('listHostCredits')).items).toMatchObject([{ partyId: party.id, halfPriceItems: -3 }]);
+});

@@ -67,12 +67,14 @@ describe('search', () => {
 });
 
 describe('C2: merging', () => {
-  it('moves orders, credit, cards, answers and hosting, and keeps both sets of details', async () => {
+  it('moves orders, invoices, credit, cards, answers and hosting, and keeps both sets of details', async () => {
     const kept = await shop.contact('Jennifer Cole', { email: 'jennifer@example.com' });
     const gone = await shop.contact('Jen', { email: 'jen@example.com', phone: '312 555 0101', note: 'Dry skin' });
     await give(kept, 1000);
     await give(gone, 700);
     const order = await delivered(gone, { creditCents: 200 });
+    const lines = [{ productId: await shop.product({ qty: 1 }), qty: 1 }];
+    const invoice = await shop.call('createInvoice', { body: { contactId: gone, lines, dueDate: '2099-01-01' } });
     await shop.call('saveCard', { body: { contactId: gone, cardToken: 'test_succeeded' } });
     const [hosted, visited] = [await planParty(shop, { hostIds: [gone] }), await planParty(shop)];
     await shop.call('addGuest', { params: visited.params, body: { contactId: kept } });
@@ -91,6 +93,8 @@ describe('C2: merging', () => {
     expect((await shop.refused('getContact', { params: { id: gone } })).status).toBe(404);
     expect((await shop.refused('mergeContacts', { params: { id: kept }, body: { contactId: kept } })).status).toBe(422);
     expect(await (await fetch(hosted.hosts[0]!.pageUrl)).text()).toContain('$15.00 to spend now');
+    expect((await shop.order([], { contactId: gone })).contactId).toBe(kept);
+    expect(await shop.call('getInvoice', { params: invoice })).toMatchObject({ contactId: kept });
     await returnUnits(shop, order, 1);
     expect(await creditOf(shop, kept)).toEqual([1700, 0]);
   });
@@ -134,6 +138,7 @@ describe('C2: deleting', () => {
     expect(await shop.reload(order)).toMatchObject({ contactName: 'Maya Chen', address: null });
     expect([await found('maya'), (await shop.call('getGuestList', { params: party.params })).rsvps]).toEqual([[], []]);
     expect((await shop.call('exportSheet', { params: { name: 'contacts' } })).toString()).not.toContain('Maya');
+    expect((await shop.refused('createOrder', { body: { contactId: id, lines: [] } })).status).toBe(404);
     await returnUnits(shop, order, 1);
     expect(await shop.call('getContact', { params: { id } })).toMatchObject({ email: null, creditBalanceCents: 500 });
   });

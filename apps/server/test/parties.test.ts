@@ -3,6 +3,8 @@ import { DAY, iso } from '../src/time';
 import { creditOf, partyBody, planParty, returnUnits } from './support/parties';
 import { useServer } from './support/server';
 import { openShop, type Shop } from './support/shop';
+import { BUYER } from './support/shopper';
+import { openStorefront } from './support/storefront';
 
 const server = useServer();
 let shop: Shop;
@@ -180,6 +182,41 @@ describe('automatic credit', () => {
     const body = { hostIds: [party.hostIds[1]!], creditRule: { percent: 20, thresholdCents: 0 } };
     await shop.call('updateParty', { params: party.params, body });
     expect(amounts(await party.credits())).toEqual([1500, 1500, 4500, -1500]);
+  });
+});
+
+describe('the board', () => {
+  it('lists nobody who left at the card page, and a request as no guest’s', async () => {
+    for (const practice of [true, false]) {
+      const { shop, editLink, request } = await openStorefront(server, { practice });
+      const party = await planParty(shop);
+      await editLink({ partyId: party.id });
+      await request(practice ? { way: 'card' } : {});
+      expect(await shop.call('getGuestList', { params: party.params })).toMatchObject({
+        rsvps: [],
+        carts: practice ? [] : [{ isRequest: true, contactId: null, contactName: BUYER.name }],
+      });
+    }
+  });
+
+  it('keeps a cancelled order in sight while its refund is due', async () => {
+    const party = await planParty(shop);
+    await shop.call('cancelOrder', { params: await party.sell(5000) });
+    const { carts } = await shop.call('getGuestList', { params: party.params });
+    expect(carts).toMatchObject([{ status: 'cancelled', refundDueCents: 5000 }]);
+  });
+
+  it('shows door prizes less what was put back, and not what was sold', async () => {
+    const party = await planParty(shop);
+    const [productId, contactId] = [await shop.product({ qty: 5, name: 'Balm' }), await shop.contact('Winner')];
+    await shop.sell([{ productId, qty: 1 }], { partyId: party.id });
+    for (const delta of [-3, 1]) {
+      const body = { kind: 'adjust', productId, delta, cause: 'gift', contactId, partyId: party.id } as const;
+      await shop.call('addStockMove', { body });
+    }
+    expect((await party.read()).giveaways).toMatchObject([
+      { name: 'Balm', cause: 'gift', contactName: 'Winner', qty: 2 },
+    ]);
   });
 });
 

@@ -1,5 +1,5 @@
 import type { Contact, contactInputSchema } from '@direct-sales/contract';
-import { Directory } from '@direct-sales/domain';
+import { Directory, findSamePerson } from '@direct-sales/domain';
 import { useConfirm } from '@direct-sales/ui-kit';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -14,6 +14,8 @@ const MOST_SHOWN = 3;
 interface Twins {
   /** The contacts whom the person being typed is or may be. */
   twins: Contact[];
+  /** The one of them who surely is that person. */
+  same: Contact | undefined;
   /** Submits the form. Where that may add someone twice, it asks first. */
   save: () => void;
 }
@@ -34,5 +36,5 @@ export function useTwins(form: ContactForm, editedId?: string): Twins {
     }
   }
 
-  return { twins, save: () => void save() };
+  return { twins, same: findSamePerson({ name, email, phone }, twins), save: () => void save() };
 }

@@ -24,8 +24,10 @@ export async function customerOf(
   late?: LateSale,
 ): Promise<Contact | null> {
   if (newContact) return findOrCreateContact(tx, newContact);
-  const evenIfGone = late !== undefined || contactId === order.contactId;
-  return contactId ? loadContact(tx, contactId, { evenIfGone }) : null;
+  if (!contactId) return null;
+  // A cart on her phone may name a contact who has since been merged into another.
+  const contact = await loadContact(tx, contactId, { evenIfGone: true });
+  return late || contactId === order.contactId ? contact : loadContact(tx, contact.id);
 }
 
 export function withCustomer(order: Order, contact: Contact | null): Order {

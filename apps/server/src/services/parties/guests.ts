@@ -34,6 +34,10 @@ function toCart(order: Order, isReward: boolean): PartyCart {
   };
 }
 
+/** A visitor who opened a link, or got as far as the card page, has ordered nothing yet. */
+const isUnfinishedCheckout = ({ status, linkId, request }: Order): boolean =>
+  status === 'draft' && (linkId !== null || request !== null);
+
 export async function loadGuestList(books: Books, partyId: string): Promise<GuestList> {
   await loadParty(books, partyId);
   const orders = books.select('orders').where('partyId', '=', partyId);
@@ -41,6 +45,7 @@ export async function loadGuestList(books: Books, partyId: string): Promise<Gues
   const rewardIds = new Set((await rewards.execute()).map(({ orderId }) => orderId));
   const carts = (await orders.select(ORDER).orderBy('number').execute())
     .map(toOrder)
+    .filter((order) => !isUnfinishedCheckout(order))
     .map((order) => toCart(order, rewardIds.has(order.id)))
     .filter(({ status, refundDueCents }) => status !== 'cancelled' || refundDueCents > 0);
   return { rsvps: (await loadGuests(books, partyId)).map(toRsvp), carts };

@@ -9,6 +9,14 @@ import { GuestPicker } from './GuestPicker';
 import { GuestRow } from './GuestRow';
 import type { BoardView } from './view';
 
+/** Nobody is coming to a party that is over or off. */
+const PAST_GROUPS: Partial<Record<ReturnType<typeof guestGroupOf>, string>> = {
+  Coming: 'Said yes',
+  Maybe: 'Said maybe',
+  'Not coming': 'Said no',
+  Shopping: 'Shopped',
+};
+
 export function useGuestsView({ party, attendees }: PartyBoard, onInvite: () => void): BoardView {
   const { remind, showMenu } = useGuestActions(party);
   const { openCartOf } = useOpenCart(party.id);
@@ -23,12 +31,12 @@ export function useGuestsView({ party, attendees }: PartyBoard, onInvite: () => 
   return {
     rows: attendees.map((attendee) => ({
       key: attendee.key,
-      section: guestGroupOf(attendee),
+      section: (!isOpen(party) && PAST_GROUPS[guestGroupOf(attendee)]) || guestGroupOf(attendee),
       render: () => (
         <GuestRow attendee={attendee} booked={bookers.includes(attendee.key)} onPress={openCartOf} onMenu={showMenu} />
       ),
     })),
-    tools: (
+    tools: party.status !== 'cancelled' && (
       <Inline>
         <Grow>
           <Button compact variant="outlined" icon="account-plus" label="Add guests" onPress={() => setPicking(true)} />

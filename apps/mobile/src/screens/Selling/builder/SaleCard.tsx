@@ -3,6 +3,8 @@ import { Badge, Button, Card, Grow, IconButton, Inline, PickerField, Sheet } fro
 import { useState, type ReactElement } from 'react';
 import { ContactPicker, useAppForm } from '../../../components';
 import { ContactBasics } from '../../../components/contacts/ContactBasics';
+import { TwinsCard } from '../../../components/contacts/TwinsCard';
+import { useTwins } from '../../../components/contacts/use-twins';
 import { WALK_UP } from '../../../components/order-words';
 import type { Guest } from '../../../store/drafts';
 import { DeliveryChoice } from './DeliveryChoice';
@@ -44,19 +46,23 @@ export function SaleCard({ open, partyTitle }: { open: OpenDraft; partyTitle?: s
 }
 
 /** A new customer waits in the draft until the order is sent, so this needs no connection. */
-function GuestSheet(props: { onAdd: (guest: Guest) => void; onClose: () => void }): ReactElement {
+function GuestSheet(props: { onAdd: (chosen: Contact | Guest) => void; onClose: () => void }): ReactElement {
+  function choose(chosen: Contact | Guest): void {
+    props.onAdd(chosen);
+    props.onClose();
+  }
+
   const form = useAppForm({
     schema: contactInputSchema,
     defaultValues: { name: '', phone: '', email: '' },
-    onSubmit(guest) {
-      props.onAdd(guest);
-      props.onClose();
-    },
+    onSubmit: choose,
   });
+  const { twins, same, save } = useTwins(form);
   return (
     <Sheet visible title="New customer" onClose={form.guarded(props.onClose)}>
       <ContactBasics form={form} autoFocus />
-      <Button label="Add customer" onPress={form.submit} />
+      <TwinsCard twins={twins} verb="Use" onChoose={choose} />
+      {!same && <Button label="Add customer" onPress={save} />}
     </Sheet>
   );
 }
