@@ -24,3 +24,4 @@ export * from './routes/stock-reports';
 export * from './routes/wholesale';
 export * from './socket-events';
 export * from './table';
+export * from './was';

@@ -37,7 +37,7 @@ export type RequestOf<R extends Route, Upload = Uint8Array> = ([ParamNames<R['pa
   : { params: ParamsOf<R> }) &
   (R['query'] extends z.ZodType ? { query?: z.input<R['query']> } : { query?: undefined }) &
   (R['body'] extends z.ZodType
-    ? { body: z.input<R['body']> }
+    ? { body: z.input<R['body']> & (R['method'] extends 'PATCH' ? { was?: Record<string, unknown> } : unknown) }
     : R['uploadBytes'] extends number
       ? { body: Upload }
       : { body?: undefined });

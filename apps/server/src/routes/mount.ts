@@ -1,4 +1,4 @@
-import { idField, routes, type Route, type RouteName } from '@direct-sales/contract';
+import { idField, routes, wasSchema, type Route, type RouteName } from '@direct-sales/contract';
 import { bodyParser } from '@koa/bodyparser';
 import type Router from '@koa/router';
 import type { RouterContext } from '@koa/router';
@@ -11,6 +11,7 @@ import { digest } from '../ids';
 import { admitWrite } from '../services/accounts/room';
 import { authenticate } from '../services/accounts/sessions';
 import { answerOnce } from './idempotency';
+import { assertStillAsRead } from './lost-updates';
 import { handlers } from './table';
 
 const parseJson = bodyParser({
@@ -69,7 +70,13 @@ async function serve(app: App, ctx: RouterContext, name: RouteName): Promise<voi
     return respond(ctx, await answerOnce(session.books, { key, path: ctx.path, content }, handle, toJson));
   }
 
-  const answer = await handle((work: (tx: Transaction) => Promise<unknown>) => session.books.transact(work));
+  const was = route.method === 'PATCH' ? wasSchema.parse(ctx.request.body).was : undefined;
+  const answer = await handle((work: (tx: Transaction) => Promise<unknown>) =>
+    session.books.transact(async (tx) => {
+      if (was) await assertStillAsRead(tx, route, input, was);
+      return work(tx);
+    }),
+  );
   if (!route.download) return respond(ctx, toJson(answer));
   ctx.attachment((answer as Download).filename);
   ctx.type = route.download;

@@ -1,4 +1,4 @@
-import { errorSchema, routes, type Route } from '@direct-sales/contract';
+import { errorSchema, readerOf, routes, wasSchema, type Route } from '@direct-sales/contract';
 import { z } from 'zod';
 import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
 
@@ -7,7 +7,9 @@ const json = (schema: z.ZodType) => ({ 'application/json': { schema } });
 
 function operationOf(name: string, route: Route): ZodOpenApiOperationObject {
   const params = [...route.path.matchAll(/:(\w+)/g)].map(([, param]) => [param, z.string()]);
-  const request = route.body ? json(route.body) : route.uploadBytes && { 'application/octet-stream': FILE };
+  const body =
+    readerOf(route) && route.body instanceof z.ZodObject ? route.body.safeExtend(wasSchema.shape) : route.body;
+  const request = body ? json(body) : route.uploadBytes && { 'application/octet-stream': FILE };
   const answer = route.response ? json(route.response) : route.download && { [route.download]: FILE };
   const takesKey = route.method === 'POST' && !route.path.startsWith('/auth/');
   return {
