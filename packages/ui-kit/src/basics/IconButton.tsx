@@ -34,6 +34,7 @@ export function IconButton(props: IconButtonProps): ReactNode {
       accessibilityLabel={label}
       aria-busy={loading}
       hitSlop={0}
+      contentStyle={tap.style}
       style={[styles.button, disabled && styles.dimmed]}
     />
   );

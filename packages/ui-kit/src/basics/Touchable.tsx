@@ -27,7 +27,7 @@ export function Touchable(props: TouchableProps): ReactNode {
       role={role}
       rippleColor={ink ? `${ink}33` : colors.pressed}
       onLongPress={onLongPress && (() => onLongPress())}
-      style={[styles.target, style]}
+      style={[styles.target, style, tap.style]}
     >
       <>{children}</>
     </TouchableRipple>

@@ -1,4 +1,5 @@
 import { useLayoutEffect, useState, useSyncExternalStore } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 /** The two halves of a double tap are up to 350 ms apart. */
 const DOUBLE_TAP_MS = 400;
@@ -57,6 +58,7 @@ export function useTapGuard({ onPress, disabled, meaning, instant }: GuardedCont
   disabled: boolean;
   onPressIn: () => void;
   onPress: () => void;
+  style: ViewStyle | undefined;
 } {
   const [control] = useState(() => ({ broughtUpBy: lastTap }));
   const held = useSyncExternalStore(subscribe, () => {
@@ -66,6 +68,7 @@ export function useTapGuard({ onPress, disabled, meaning, instant }: GuardedCont
   });
   return {
     disabled: Boolean(disabled) || held,
+    style: held ? styles.held : undefined,
     onPressIn: () => noteTouch(control),
     onPress() {
       notePress(control, meaning);
@@ -81,3 +84,5 @@ export function useSceneChange(covered?: boolean): void {
     return noteSceneChange;
   }, [covered]);
 }
+
+const styles = StyleSheet.create({ held: { pointerEvents: 'none' } });

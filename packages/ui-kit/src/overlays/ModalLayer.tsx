@@ -34,7 +34,11 @@ export function ModalLayer({ label, onClose, covered, children }: ModalLayerProp
           accessible={false}
           tabIndex={-1}
           {...tapOutside}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim, outlineStyle: 'solid', outlineWidth: 0 }]}
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: colors.scrim, outlineStyle: 'solid', outlineWidth: 0 },
+            tapOutside.style,
+          ]}
         />
         <View style={layout.column}>{children}</View>
       </GestureHandlerRootView>
