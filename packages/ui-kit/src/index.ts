@@ -15,6 +15,7 @@ export { Touchable } from './basics/Touchable';
 
 export { Notice } from './page/Notice';
 export { Page, type PageProps } from './page/Page';
+export { Revealed } from './page/reveal';
 export { EmptyState, ErrorState, LoadingState, type EmptyStateProps } from './page/states';
 export { TotalsFooter } from './page/TotalsFooter';
 

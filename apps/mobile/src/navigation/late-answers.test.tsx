@@ -9,6 +9,8 @@ test('a save that is answered after she has left does not replace the tabs', asy
   api.delayMs = 3000;
   await press('Save');
   await press('Back');
+  await wait(1000);
+  await press('Leave');
   await wait(4000);
   expect(api.callsTo('createContact')).toHaveLength(1);
   expect(screen.getByText('More')).toBeTruthy();
@@ -25,6 +27,8 @@ test('a save that is answered after she has left does not close the screen that 
   api.delayMs = 3000;
   await press('Save');
   await press('Back');
+  await wait(1000);
+  await press('Leave');
   await wait(4000);
   await wait(1000);
   expect(screen.getByRole('button', { name: 'New invoice' })).toBeTruthy();

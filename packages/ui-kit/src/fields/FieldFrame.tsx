@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { layout } from '../basics/layout';
 import { Text } from '../basics/Text';
+import { Revealed } from '../page/reveal';
 import { radius, spacing } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 
@@ -21,7 +22,7 @@ interface FieldMessageProps extends Pick<FieldProps, 'error' | 'hint'> {
 
 export function FieldMessage({ error, hint, id, indented }: FieldMessageProps): ReactNode {
   if (!error && !hint) return null;
-  return (
+  const message = (
     <Text
       id={id}
       variant="caption"
@@ -33,6 +34,7 @@ export function FieldMessage({ error, hint, id, indented }: FieldMessageProps): 
       {error || hint}
     </Text>
   );
+  return error ? <Revealed>{message}</Revealed> : message;
 }
 
 /** A piece of the outline's top edge, which runs through the middle of the label's line. */

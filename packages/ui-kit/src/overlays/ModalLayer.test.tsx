@@ -34,11 +34,14 @@ test('a sheet that replaces another shows at once', () => {
 });
 
 test('when the keyboard shortens a sheet, it scrolls to the focused field', () => {
-  const field = { measureLayout: (_: unknown, measured: (...box: number[]) => void) => measured(0, 500, 300, 44) };
+  const at = (y: number, height: number) => ({
+    measureInWindow: (measured: (...box: number[]) => void) => measured(0, y, 300, height),
+  });
   jest.spyOn(KeyboardController, 'isVisible').mockReturnValue(true);
-  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(field as never);
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(at(600, 44) as never);
   render(sheet('Long form'), { wrapper: KitProvider });
   const scroller = screen.UNSAFE_getByType(ScrollView);
-  fireEvent(scroller, 'layout', { nativeEvent: { layout: { height: 300 } } });
-  expect(scroller.instance.scrollTo).toHaveBeenCalledWith({ y: 284, animated: false });
+  scroller.instance.getNativeScrollRef.mockReturnValue(at(100, 300));
+  fireEvent(scroller, 'layout');
+  expect(scroller.instance.scrollTo).toHaveBeenCalledWith({ y: 372, animated: false });
 });

@@ -30,10 +30,11 @@ function commandsOf(store: ShownStore): OverlayCommands {
         // A question that another replaces counts as declined.
         store.read().question?.onAnswer(false);
         const onAnswer = (agreed: boolean): void => {
-          show({ question: undefined });
+          if (store.read().question?.onAnswer === onAnswer) show({ question: undefined });
           resolve(agreed);
         };
         show({ question: { ...request, onAnswer } });
+        void request.answeredBy?.then(onAnswer);
       }),
     raiseLayer: (id) => {
       setShown((current) => ({ ...current, layers: [...current.layers, id] }));

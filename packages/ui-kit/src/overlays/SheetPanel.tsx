@@ -1,14 +1,13 @@
-import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useRef, type ReactNode } from 'react';
-import { TextInput, View, type LayoutChangeEvent } from 'react-native';
+import { TextInput, View, type ScrollView } from 'react-native';
 import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RevealContext, useReveal } from '../page/reveal';
 import { makeStyles } from '../theme/useTheme';
 
 const SLIDE = { duration: 160 };
-/** Room for a field's error beneath it. */
-const UNDER_FIELD = 40;
 
 function Grip(): ReactNode {
   const styles = useStyles();
@@ -28,8 +27,8 @@ export function SheetPanel({ onClose, children }: { onClose: () => void; childre
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
-  const scroller = useRef<BottomSheetScrollViewMethods>(null);
-  const content = useRef<View>(null);
+  const scroller = useRef<ScrollView>(null);
+  const { reveal, onScroll } = useReveal(scroller);
 
   function draggedAway(): void {
     onClose();
@@ -38,11 +37,9 @@ export function SheetPanel({ onClose, children }: { onClose: () => void; childre
   }
 
   // `KeyboardAwareScrollView` would scroll by the keyboard's height, though the panel has already risen by as much.
-  function revealField({ nativeEvent: { layout: room } }: LayoutChangeEvent): void {
-    if (!KeyboardController.isVisible() || !content.current) return;
-    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, top, _width, height) =>
-      scroller.current?.scrollTo({ y: Math.max(0, top + height + UNDER_FIELD - room.height), animated: false }),
-    );
+  function revealField(): void {
+    const field = KeyboardController.isVisible() && TextInput.State.currentlyFocusedInput();
+    if (field) reveal(field);
   }
 
   return (
@@ -64,13 +61,12 @@ export function SheetPanel({ onClose, children }: { onClose: () => void; childre
         >
           <BottomSheetScrollView
             ref={scroller}
+            onScroll={onScroll}
             onLayout={revealField}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ paddingBottom: bottom }}
           >
-            <View ref={content} collapsable={false}>
-              {children}
-            </View>
+            <RevealContext value={reveal}>{children}</RevealContext>
           </BottomSheetScrollView>
         </BottomSheet>
       </View>

@@ -19,6 +19,8 @@ export interface ConfirmRequest {
   /** A verb that says what will happen, such as "Delete". */
   confirmLabel: string;
   cancelLabel?: string;
+  /** Answers in her place, if it settles while she is still being asked. */
+  answeredBy?: Promise<boolean>;
   destructive?: boolean;
 }
 

@@ -1,6 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '../basics/layout';
@@ -9,6 +13,7 @@ import { Toast } from '../overlays/Toast';
 import { spacing } from '../theme/themes';
 import { makeStyles } from '../theme/useTheme';
 import { AppBar, type AppBarProps } from './AppBar';
+import { RevealContext, useReveal } from './reveal';
 
 export interface PageProps extends Omit<AppBarProps, 'title'> {
   /** Without a title there is no app bar. */
@@ -50,6 +55,8 @@ export function Page({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const homeBar = aboveTabBar ? 0 : insets.bottom;
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const { reveal, onScroll } = useReveal(scroller);
   useSceneChange(covered);
   return (
     <KeyboardAvoidingView
@@ -66,13 +73,15 @@ export function Page({
           children
         ) : (
           <KeyboardAwareScrollView
+            ref={scroller}
+            onScroll={onScroll}
             tabIndex={0}
             style={layout.fill}
             contentContainerStyle={body === 'form' ? [styles.form, toolbar ? styles.underToolbar : null] : styles.rows}
             bottomOffset={footerHeight + spacing.xxl}
             keyboardShouldPersistTaps="handled"
           >
-            {children}
+            <RevealContext value={reveal}>{children}</RevealContext>
           </KeyboardAwareScrollView>
         )}
         {!covered && <Toast />}

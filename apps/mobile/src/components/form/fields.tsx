@@ -4,6 +4,7 @@ import {
   DateField,
   Notice,
   RadioList,
+  Revealed,
   SelectField,
   SwitchRow,
   TextField,
@@ -17,12 +18,14 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { REFUSAL, useFormField, useShownOnForm, type AppForm, type BoundProps } from './use-app-form';
 
+const inQuotes = (text: string): string => `“${text}”`;
+
 export function FormText<Input extends FieldValues>({
   form,
   name,
   ...props
 }: BoundProps<Input, TextFieldProps>): ReactElement {
-  const { value, onChange, onBlur, error, ref } = useFormField(form, name);
+  const { value, onChange, onBlur, error, ref } = useFormField(form, name, inQuotes);
   return <TextField {...props} {...{ onChange, onBlur, error, ref }} value={value ?? ''} />;
 }
 
@@ -81,5 +84,9 @@ export function FormTime<Input extends FieldValues>({
 /** Keeps in view a refusal that belongs to no field. A form without it shows those in a toast. */
 export function FormRefusal<Input extends FieldValues>({ form }: { form: AppForm<Input> }): ReactElement | null {
   useShownOnForm(form, REFUSAL);
-  return form.refusal ? <Notice tone="danger" message={form.refusal} /> : null;
+  return form.refusal ? (
+    <Revealed>
+      <Notice tone="danger" message={form.refusal} />
+    </Revealed>
+  ) : null;
 }

@@ -42,13 +42,13 @@ test.each([
 ])('a price typed as %s is %i cents', async (text, priceCents) => {
   type('Price', text);
   await press('Save');
-  expect(onSubmit).toHaveBeenCalledWith(expect.objectContaining({ priceCents }));
+  expect(onSubmit).toHaveBeenCalledWith(expect.objectContaining({ priceCents }), expect.anything());
 });
 
 test('an empty optional field is null or left out, as its schema wants', async () => {
   type('Cost', '');
   await press('Save');
-  expect(onSubmit).toHaveBeenCalledWith({ name: 'Balm', email: null, priceCents: 500, qty: 1, percent: 0 });
+  expect(onSubmit.mock.calls[0][0]).toEqual({ name: 'Balm', email: null, priceCents: 500, qty: 1, percent: 0 });
 });
 
 test.each([

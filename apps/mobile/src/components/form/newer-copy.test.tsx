@@ -19,9 +19,10 @@ async function editSavedCopy(): Promise<FakeApi> {
 test('a form that opened on a saved copy does not save that over the newer record', async () => {
   const api = await editSavedCopy();
   await wait(1500);
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Allergic to rose');
   type('Name', 'Maya Lee');
   await press('Save');
-  expect(api.callsTo('updateContact')[0]?.body).toMatchObject({ name: 'Maya Lee', note: 'Allergic to rose' });
+  expect(api.callsTo('updateContact')[0]?.body).toEqual({ name: 'Maya Lee', was: { name: contact.name } });
 });
 
 test('the newer record takes away nothing that she has typed', async () => {

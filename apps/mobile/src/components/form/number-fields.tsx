@@ -19,7 +19,8 @@ function FormNumber<Input extends FieldValues>({
   format,
   ...props
 }: NumberProps<Input> & Notation): ReactElement {
-  const { value, onChange, onBlur, error, ref } = useFormField(form, name);
+  const spell = (number: number): string => `${props.prefix ?? ''}${format(number)}${props.suffix ?? ''}`;
+  const { value, onChange, onBlur, error, ref } = useFormField(form, name, spell);
   const [typed, setTyped] = useState<string>();
   const read = (text: string): number | null => (text.trim() === '' ? null : (parse(text) ?? NaN));
 

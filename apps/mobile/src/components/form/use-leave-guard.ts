@@ -1,24 +1,46 @@
 import { useConfirm } from '@direct-sales/ui-kit';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
 
-/** Resolves to true when she agrees to lose what she typed. */
-export function useConfirmDiscard(): () => Promise<boolean> {
+/** How long leaving waits for a save's outcome before she is asked. */
+const PATIENCE_MS = 1000;
+
+/** Says whether what she typed may be left. `saving` is a save under way, which resolves to whether it worked. */
+export function useMayLeave(): (saving?: Promise<boolean>) => Promise<boolean> {
   const confirm = useConfirm();
-  return () =>
-    confirm({
-      title: 'Discard your changes?',
-      message: 'What you typed has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      destructive: true,
-    });
+  return async (saving) => {
+    if (!saving) {
+      return confirm({
+        title: 'Discard your changes?',
+        message: 'What you typed has not been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        destructive: true,
+      });
+    }
+    const saved = await Promise.race([saving, new Promise<undefined>((resolve) => setTimeout(resolve, PATIENCE_MS))]);
+    return (
+      saved ??
+      confirm({
+        title: 'Still saving',
+        message: 'If you leave now and the save fails, what you typed is lost.',
+        confirmLabel: 'Leave',
+        cancelLabel: 'Wait',
+        answeredBy: saving,
+      })
+    );
+  };
 }
 
-/** Asks before the screen closes with unsaved changes, unless `mayLeave` says at that moment that they are saved. */
-export function useLeaveGuard(unsaved: boolean, mayLeave?: () => boolean): void {
+/** Asks before the screen closes with unsaved changes. During a save it closes once that has worked. */
+export function useLeaveGuard(unsaved: boolean, saving?: () => Promise<boolean> | undefined): void {
   const navigation = useNavigation();
-  const confirmDiscard = useConfirmDiscard();
+  const mayLeave = useMayLeave();
+  // Her Back and the save's own may both be waiting.
+  const left = useRef(false);
   usePreventRemove(unsaved, async ({ data: { action } }) => {
-    if (mayLeave?.() || (await confirmDiscard())) navigation.dispatch(action);
+    if (!(await mayLeave(saving?.())) || left.current) return;
+    left.current = true;
+    navigation.dispatch(action);
   });
 }

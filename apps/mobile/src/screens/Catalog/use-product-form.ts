@@ -1,5 +1,5 @@
 import { ApiError } from '@direct-sales/api-client';
-import { productInputSchema, unitsField, type ProductDetail } from '@direct-sales/contract';
+import { productInputSchema, unitsField, type ProductDetail, type ProductInput } from '@direct-sales/contract';
 import type { Product } from '@direct-sales/domain';
 import { useToast } from '@direct-sales/ui-kit';
 import { useRef } from 'react';
@@ -39,8 +39,22 @@ export function useProductForm({ product, bundle, guard }: Options): ProductForm
   const removePicture = useWrite('removeProductPicture');
   const setMinimum = useWrite('setMinimum');
   // Where a later step fails, the form stays open, and saving again must change this product and not add another.
-  const stored = useRef<Product | undefined>(product);
-  const counted = useRef<number>(undefined);
+  const added = useRef<{ id?: string; minQty: number; openingQty: number }>({ minQty: 0, openingQty: 0 });
+
+  async function saveNew(body: ProductInput): Promise<Product> {
+    const { id } = added.current;
+    const saved = await (id ? update.send({ params: { id }, body }) : create.send({ body }));
+    added.current.id = saved.id;
+    return saved;
+  }
+
+  async function saveStock({ id: productId, name }: Product, minQty = 0, openingQty = 0): Promise<void> {
+    if (minQty !== added.current.minQty) await setMinimum.send({ params: { productId }, body: { minQty } });
+    if (openingQty !== added.current.openingQty) {
+      void dispatch(saveCounts([dispatch(makeCount({ productId, name }, openingQty))]));
+    }
+    added.current = { ...added.current, minQty, openingQty };
+  }
 
   async function savePicture({ id, imageUrl }: Product, picture: PickedFile | 'kept' | 'none'): Promise<void> {
     try {
@@ -56,19 +70,13 @@ export function useProductForm({ product, bundle, guard }: Options): ProductForm
     schema: product?.sku === '' ? noSkuSchema : formSchema,
     guard,
     defaultValues: product ? { ...product, picture: 'kept' } : { ...BLANK, source: bundle ? 'bundle' : 'custom' },
-    async onSubmit({ picture, openingQty, minQty, ...body }) {
-      const before = stored.current;
-      const saved = await (before ? update.send({ params: { id: before.id }, body }) : create.send({ body }));
-      stored.current = saved;
-      const { id, name } = saved;
-
-      if (minQty) await setMinimum.send({ params: { productId: id }, body: { minQty } });
-      if (openingQty && openingQty !== counted.current) {
-        counted.current = openingQty;
-        void dispatch(saveCounts([dispatch(makeCount({ productId: id, name }, openingQty))]));
-      }
+    async onSubmit({ picture, openingQty, minQty, ...body }, sendChanges) {
+      const saved = await (product
+        ? sendChanges(body, (changes) => update.send({ params: { id: product.id }, body: changes }))
+        : saveNew(body));
+      await saveStock(saved, minQty, openingQty);
       await savePicture(saved, picture);
-      toast(`${name} saved`, { tone: 'success' });
+      toast(`${saved.name} saved`, { tone: 'success' });
       navigation.goBack();
     },
   });

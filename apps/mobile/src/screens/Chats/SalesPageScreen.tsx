@@ -29,9 +29,10 @@ function SalesPageForm({ page }: { page: SalesPage }): ReactElement {
   const form = useAppForm({
     schema: salesPageInputSchema,
     defaultValues: { videoUrl: uploaded ? null : page.videoUrl, socialLinks, featuredProductIds, showParties },
-    async onSubmit({ videoUrl, ...rest }) {
+    record: page,
+    async onSubmit({ videoUrl, ...rest }, sendChanges) {
       // An empty address leaves an uploaded video where it is.
-      await update.send({ body: !videoUrl && uploaded ? rest : { ...rest, videoUrl } });
+      await sendChanges(!videoUrl && uploaded ? rest : { ...rest, videoUrl }, (body) => update.send({ body }));
       if (previewWanted.current) setPreviewing(true);
       else toast('Sales page saved');
     },

@@ -45,8 +45,11 @@ function ContactForm({ contact }: { contact?: Contact }): ReactElement {
   const form = useAppForm({
     schema: formSchema,
     defaultValues: contact ? { ...contact, birthday: typedBirthday(contact.birthday) } : NEW_CONTACT,
-    async onSubmit(body) {
-      const saved = await (contact ? update.send({ params: { id: contact.id }, body }) : create.send({ body }));
+    record: contact,
+    async onSubmit(entered, sendChanges) {
+      const saved = await (contact
+        ? sendChanges(entered, (body) => update.send({ params: { id: contact.id }, body }))
+        : create.send({ body: entered }));
       dispatch(putRead('getContact', { params: { id: saved.id } }, saved));
       if (contact) navigation.goBack();
       else navigation.replace('ContactDetail', { contactId: saved.id });

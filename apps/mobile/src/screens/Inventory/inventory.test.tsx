@@ -2,6 +2,7 @@ import { ApiError } from '@direct-sales/api-client';
 import type { InventoryItem, StockMove } from '@direct-sales/contract';
 import { onePage, sampleProduct, type FakeAnswers, type FakeApi } from '@direct-sales/stand-ins';
 import { screen } from '@testing-library/react-native';
+import { files } from '../../device/files';
 import { press, renderScreen, type, wait } from '../../test/render-app';
 
 const balm: InventoryItem = {
@@ -114,4 +115,36 @@ test('a second code on the package does not close the count that the first has o
   expect(await screen.findByText('Matches the 2 expected')).toBeTruthy();
   await wait(2000);
   expect(screen.getByText('Matches the 2 expected')).toBeTruthy();
+});
+
+test('after a picture error, a new product takes the stock fields as she last typed them', async () => {
+  const product = sampleProduct();
+  const picture = { uri: 'file://balm.jpg', name: 'balm.jpg', size: 1, read: async () => new ArrayBuffer(1) };
+  jest.spyOn(files, 'pickMedia').mockResolvedValue(picture as never);
+  const answers = {
+    createProduct: product,
+    updateProduct: product,
+    setProductPicture: (): never => {
+      throw new ApiError(422, { code: 'invalid', message: 'That is no picture.' });
+    },
+    setMinimum: balm,
+    addStockMove: move,
+  };
+  const api = await renderScreen('ProductEditor', { answers });
+  for (const [label, text] of Object.entries({
+    Name: 'Balm',
+    SKU: 'B',
+    Price: '20',
+    'In stock now': '5',
+    Minimum: '3',
+  }))
+    type(label, text);
+  await press('Add a picture');
+  await press('Save');
+  type('In stock now', '0');
+  type('Minimum', '');
+  await press('Save');
+  await wait(1000);
+  expect(api.callsTo('setMinimum').map(({ body }) => body)).toEqual([{ minQty: 3 }, { minQty: 0 }]);
+  expect(api.callsTo('addStockMove').map(({ body }) => body)).toMatchObject([{ counted: 5 }, { counted: 0 }]);
 });

@@ -56,10 +56,14 @@ export function useInvoiceForm({ invoice, contactId, partyId }: InvoiceStart): I
       dueDate: invoice?.dueDate ?? shiftDay(today, DAYS_TO_PAY),
       cart: invoice ? cartOf(invoice) : EMPTY_CART,
     },
-    async onSubmit({ cart: { handOver }, ...fields }) {
+    record: invoice,
+    async onSubmit({ cart: { handOver }, ...fields }, sendChanges) {
       const { lines, couponCodes, discount } = editor.input;
-      const body = { ...fields, lines, couponCodes, discount, handOver };
-      const saved = await (invoice ? update.send({ params: { id: invoice.id }, body }) : create.send({ body }));
+      const cart = { lines, couponCodes, discount, handOver };
+      const edited = { ...fields, ...(form.getFieldState('cart').isDirty && cart) };
+      const saved = await (invoice
+        ? sendChanges(edited, (body) => update.send({ params: { id: invoice.id }, body }))
+        : create.send({ body: { ...fields, ...cart } }));
       show(saved);
       // The draft is safe by now, so a failure to send leads on to its screen, which offers Send again.
       if (afterSaving.current === 'send') await send.send({ params: { id: saved.id } }).then(show, showError);

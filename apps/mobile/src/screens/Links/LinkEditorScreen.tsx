@@ -37,9 +37,13 @@ function LinkForm({ link, partyId = null }: { link?: Link; partyId?: string | nu
       fixed: link?.fixed ?? false,
       cart: { ...cartFromLines(link?.cartLines ?? []), couponCodes: link?.couponCodes ?? [] },
     },
-    async onSubmit({ title, partyId, fixed }) {
-      const body = { title, partyId, fixed, cartLines: editor.input.lines, couponCodes: editor.input.couponCodes };
-      const saved = await (link ? update.send({ params: { id: link.id }, body }) : create.send({ body }));
+    record: link,
+    async onSubmit({ cart: _priced, ...fields }, sendChanges) {
+      const cart = { cartLines: editor.input.lines, couponCodes: editor.input.couponCodes };
+      const edited = { ...fields, ...(form.getFieldState('cart').isDirty && cart) };
+      const saved = await (link
+        ? sendChanges(edited, (body) => update.send({ params: { id: link.id }, body }))
+        : create.send({ body: { ...fields, ...cart } }));
       show(saved);
       if (link) navigation.goBack();
       else navigation.replace('LinkDetail', { linkId: saved.id });

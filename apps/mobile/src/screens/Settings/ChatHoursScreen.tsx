@@ -13,8 +13,9 @@ export function ChatHoursScreen(): ReactElement {
   const [adding, setAdding] = useState(false);
 
   function remove(block: ChatBlock): void {
-    update.run({ body: { chatBlocks: chatBlocks.filter((each) => each !== block) } }, () =>
-      toast('Hours removed', { onUndo: () => update.run({ body: { chatBlocks } }) }),
+    const left = chatBlocks.filter((each) => each !== block);
+    update.run({ body: { chatBlocks: left, was: { chatBlocks } } }, () =>
+      toast('Hours removed', { onUndo: () => update.run({ body: { chatBlocks, was: { chatBlocks: left } } }) }),
     );
   }
 

@@ -28,8 +28,10 @@ function OrderPlaced({ order }: { order: Order }): ReactElement {
   const form = useAppForm({
     schema: confirmationSchema,
     defaultValues: { confirmationNumber: order.confirmationNumber },
-    async onSubmit(body) {
-      if (body.confirmationNumber !== order.confirmationNumber) await update.send({ params: { id: order.id }, body });
+    async onSubmit(entered, sendChanges) {
+      if (entered.confirmationNumber !== order.confirmationNumber) {
+        await sendChanges(entered, (body) => update.send({ params: { id: order.id }, body }));
+      }
       next.current?.();
     },
   });

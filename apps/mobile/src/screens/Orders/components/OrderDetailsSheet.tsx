@@ -16,7 +16,10 @@ export function OrderDetailsSheet({ order, onClose }: { order: Order; onClose: (
   const form = useAppForm({
     schema,
     defaultValues: { address, note, confirmationNumber },
-    onSubmit: (body) => update.send({ params: { id }, body }).then(showChange('Details saved')).then(onClose),
+    onSubmit: (details, sendChanges) =>
+      sendChanges(details, (body) => update.send({ params: { id }, body }))
+        .then(showChange('Details saved'))
+        .then(onClose),
   });
 
   return (

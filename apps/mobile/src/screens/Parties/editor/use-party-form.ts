@@ -50,13 +50,16 @@ export function usePartyForm(party: Party | undefined, creditRule: CreditRule, b
       creditRule,
       saveAsDefault: false,
     },
-    async onSubmit({ day, time, ...entered }) {
+    record: party,
+    async onSubmit({ day, time, ...entered }, sendChanges) {
       const at = parse(`${day} ${time}`, 'yyyy-MM-dd HH:mm', TZDate.tz(timeZone));
       const unused = entered.type === 'inPerson' ? { onlineUrl: null } : { location: null };
       // The form shows whole minutes, and guests would be told of a start that had moved by seconds.
       const kept = party && Math.floor(Date.parse(party.startsAt) / MINUTE) === at.getTime() / MINUTE;
       const body = { ...entered, ...unused, startsAt: kept ? party.startsAt : new Date(at.getTime()).toISOString() };
-      const saved = await (party ? updateParty.send({ params: { id: party.id }, body }) : createParty.send({ body }));
+      const saved = await (party
+        ? sendChanges(body, (changes) => updateParty.send({ params: { id: party.id }, body: changes }))
+        : createParty.send({ body }));
       dispatch(putRead('getParty', { params: { id: saved.id } }, saved));
       if (body.saveAsDefault) dispatch(putRead('getDefaultCreditRule', {}, saved.creditRule));
       if (party && ANNOUNCED_FIELDS.some((field) => saved[field] !== party[field])) tell('Party changed.');

@@ -69,9 +69,16 @@ export function CouponForm({ owner, coupon, code = '' }: Props): ReactElement {
   const form = useAppForm({
     schema: couponInputSchema,
     defaultValues: coupon ? startFrom(coupon) : { ...BLANK, code, owner, productIds: [] },
-    async onSubmit(typed) {
-      const body = { ...typed, productIds: typed.scope === 'cart' ? [] : typed.productIds };
-      const saved = await (coupon ? update.send({ params: { id: coupon.id }, body }) : create.send({ body }));
+    record: coupon,
+    async onSubmit(typed, sendChanges) {
+      const entered = { ...typed, productIds: typed.scope === 'cart' ? [] : typed.productIds };
+      // The same number means something else under another kind, so it goes along.
+      const withValue = typed.type !== coupon?.type || typed.scope !== coupon?.scope ? { value: typed.value } : {};
+      const saved = await (coupon
+        ? sendChanges(entered, (changes) =>
+            update.send({ params: { id: coupon.id }, body: { ...withValue, ...changes } }),
+          )
+        : create.send({ body: entered }));
       toast(`${saved.code} saved`);
       navigation.goBack();
     },

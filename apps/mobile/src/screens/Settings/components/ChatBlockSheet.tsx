@@ -21,7 +21,7 @@ export function ChatBlockSheet({ onClose }: { onClose: () => void }): ReactEleme
     guard: false,
     async onSubmit({ days, start, end }) {
       const added = days.map((day) => ({ day, start, end }));
-      await update.send({ body: { chatBlocks: joinBlocks([...chatBlocks, ...added]) } });
+      await update.send({ body: { chatBlocks: joinBlocks([...chatBlocks, ...added]), was: { chatBlocks } } });
       onClose();
     },
   });
