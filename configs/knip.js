@@ -42,7 +42,6 @@ export default {
         'react-native-keyboard-controller',
         'react-native-paper',
         'react-native-reanimated',
-        'react-native-svg',
         '@react-native-masked-view/masked-view',
         'react-native-worklets',
         // knip expects these of every Expo app.
