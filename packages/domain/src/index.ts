@@ -1,3 +1,4 @@
+export * from './barcodes';
 export * from './calendar';
 export * from './catalog';
 export * from './chat-hours';

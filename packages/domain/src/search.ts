@@ -1,3 +1,4 @@
+import { barcodeKey } from './barcodes';
 import type { Product } from './catalog';
 import { cleanSku, fold } from './text';
 
@@ -30,12 +31,7 @@ export function skuKey(sku: string): string {
   return cleanSku(sku).toLowerCase();
 }
 
-/** The ways that a scanned barcode may be stored: a 12-digit UPC and its EAN differ by a leading zero. */
-export function barcodesLike(code: string): string[] {
-  return [code, `0${code}`, code.replace(/^0(?=\d{12}$)/, '')];
-}
-
 /** Whether a scanned or typed code is the product's barcode or SKU. */
 export function hasCode({ sku, barcode }: Pick<Product, 'sku' | 'barcode'>, code: string): boolean {
-  return (barcode !== null && barcodesLike(code).includes(barcode)) || (sku !== '' && skuKey(sku) === skuKey(code));
+  return (barcode !== null && barcodeKey(barcode) === barcodeKey(code)) || (sku !== '' && skuKey(sku) === skuKey(code));
 }

@@ -6,10 +6,29 @@ import { defineRoutes } from '../route';
 
 export const MAX_PICTURE_BYTES = 15 * 1024 * 1024;
 
+export const MAX_NAME_LENGTH = 200;
+/** The products that one request can change. */
+export const MAX_PRODUCTS_AT_ONCE = 1000;
+
+export const productIdsField = z
+  .array(idField)
+  .min(1, 'Choose some items.')
+  .max(MAX_PRODUCTS_AT_ONCE, 'Choose at most 1,000 items at a time.');
+
+/** What she can say of any product, the operator's too. */
+export const productChoicesSchema = z.object({
+  category: optionalText(80),
+  packSize: wholeNumber(1, 10_000).nullish(),
+  discontinued: z.boolean().optional(),
+});
+export type ProductChoices = z.output<typeof productChoicesSchema>;
+
 export const productInputSchema = z.object({
   source: productSourceSchema.default('custom'),
-  sku: text(64).overwrite(cleanSku).min(1, 'Enter a SKU.'),
-  name: requiredText(200, 'Enter a name.'),
+  sku: text(64).overwrite(cleanSku).nullish().describe('Left out or empty, one is made'),
+  name: requiredText(MAX_NAME_LENGTH, 'Enter a name.'),
+  variant: optionalText(100).describe('A shade or size, which is added to the name unless that ends in it'),
+  ...productChoicesSchema.shape,
   description: optionalText(2000),
   barcode: optionalText(64),
   priceCents: priceField,
@@ -18,7 +37,6 @@ export const productInputSchema = z.object({
     .array(z.object({ productId: idField, qty: qtyField }))
     .max(50, 'A bundle holds at most 50 items.')
     .optional(),
-  discontinued: z.boolean().optional(),
 });
 export type ProductInput = z.output<typeof productInputSchema>;
 
@@ -37,6 +55,8 @@ export type ProductDetail = z.infer<typeof productDetailSchema>;
 
 const productQuery = searchQuery.extend({
   source: productSourceSchema.optional(),
+  category: text(80).optional().describe('Whatever its case'),
+  uncategorized: flagField.optional(),
   stocked: flagField.optional().describe('Leave bundles out'),
   code: text(64).optional().describe('An exact barcode or SKU'),
   ids: text(20_000).optional().describe('Ids, separated by commas'),
@@ -69,9 +89,16 @@ export const catalogRoutes = defineRoutes({
   updateProduct: {
     method: 'PATCH',
     path: '/products/:id',
-    summary: 'Change one of her own products',
+    summary: 'Change a product. Of the operator’s, only the category, the pack size and `discontinued`',
     body: productChangeSchema,
     response: productSchema,
+  },
+  updateProducts: {
+    method: 'PATCH',
+    path: '/products',
+    summary: 'Set the category or pack size of many products, discontinue them or bring them back',
+    body: productChoicesSchema.extend({ productIds: productIdsField }),
+    response: z.object({ changedIds: z.array(z.string()).describe('Those that were not so already') }),
   },
   deleteProduct: { method: 'DELETE', path: '/products/:id', summary: 'Delete a product that nothing open uses' },
   setProductPicture: {

@@ -12,6 +12,7 @@ const MOST_CHANGES = 2000;
 /** An inventory item less what its product says. */
 export const stockLevelSchema = inventoryItemSchema
   .omit({ source: true, sku: true, name: true, barcode: true, imageUrl: true, discontinued: true, priceCents: true })
+  .omit({ variant: true, category: true, packSize: true })
   .meta({ id: 'StockLevel' });
 export type StockLevel = z.infer<typeof stockLevelSchema>;
 

@@ -6,12 +6,10 @@ import {
   productSourceSchema,
 } from '@direct-sales/domain';
 import { z } from 'zod';
-import { flagField, idField, optionalText, priceField, timeField, unitsField, wholeNumber } from '../fields';
+import { flagField, idField, optionalText, priceField, text, timeField, unitsField, wholeNumber } from '../fields';
 import { pageOf, pageQuery, searchQuery } from '../paging';
 import { defineRoutes } from '../route';
-
-/** The items that one request can set a minimum for. */
-export const MAX_MINIMUMS = 1000;
+import { productIdsField } from './catalog';
 
 export const inventoryItemSchema = z
   .object({
@@ -19,6 +17,9 @@ export const inventoryItemSchema = z
     source: productSourceSchema,
     sku: z.string(),
     name: z.string(),
+    variant: z.string().nullable(),
+    category: z.string().nullable(),
+    packSize: z.int().nullable(),
     barcode: z.string().nullable(),
     imageUrl: z.string().nullable(),
     discontinued: z.boolean(),
@@ -94,7 +95,10 @@ const itemChangeSchema = z.object({
 export type ItemChange = z.output<typeof itemChangeSchema>;
 
 const inventoryQuery = searchQuery.extend({
-  low: flagField.optional().describe('Below the minimum'),
+  low: flagField.optional().describe('Below the minimum, and not discontinued'),
+  clearance: flagField.optional().describe('Discontinued, with units on hand'),
+  category: text(80).optional().describe('Whatever its case'),
+  uncategorized: flagField.optional(),
   owed: flagField.optional(),
   kept: flagField.optional().describe('With units on hand or owed, or with a minimum'),
   out: flagField.optional().describe('None on hand'),
@@ -131,10 +135,7 @@ export const inventoryRoutes = defineRoutes({
     path: '/inventory',
     summary: 'Set one minimum for many items',
     body: z.object({
-      productIds: z
-        .array(idField)
-        .min(1, 'Choose some items.')
-        .max(MAX_MINIMUMS, 'Choose at most 1,000 items at a time.'),
+      productIds: productIdsField,
       minQty: unitsField,
     }),
   },

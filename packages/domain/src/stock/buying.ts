@@ -1,5 +1,6 @@
 import { Conflict, InvalidInput } from '../errors';
 import { groupBy } from '../group-by';
+import { MAX_QTY } from '../limits';
 import { sumOf } from '../money';
 import { dueQty } from '../orders/lines';
 import type { CartTag, OrderLine } from '../orders/model';
@@ -41,10 +42,22 @@ export function requiredWaiting(stock: Pick<Stock, 'qty' | 'held' | 'incoming' |
   return Math.min(stock.waiting, Math.max(0, owedOf(stock) - stock.incoming));
 }
 
-export function limitRefill({ stock }: Shelf, qty: number): void {
-  const need = refillNeed(stock);
+export function limitRefill(shelf: Shelf, qty: number): void {
+  const need = refillNeed(shelf);
   if (qty > need) throw new InvalidInput('refillQty', `The minimum calls for ${need}. Add any more by hand.`);
-  stock.refillSkip = need - qty;
+  shelf.stock.refillSkip = need - qty;
+}
+
+/** Units added by hand change what fills a pack, but not a refill that she has lowered. */
+export function setManualQty(shelf: Shelf, qty: number): void {
+  const { stock } = shelf;
+  if (shelf.discontinued && qty > stock.manualQty) {
+    throw new Conflict('discontinued', `${shelf.name} is discontinued, so it cannot be ordered.`);
+  }
+  if (qty > MAX_QTY) throw new InvalidInput('qty', `A line holds at most ${MAX_QTY.toLocaleString('en-US')} units.`);
+  const before = refillNeed(shelf);
+  stock.manualQty = qty;
+  if (stock.refillSkip > 0) stock.refillSkip = Math.max(0, stock.refillSkip + refillNeed(shelf) - before);
 }
 
 /** Lowers the open-order units in the cart, as far as stock on hand or on its way already covers their buyers. */

@@ -62,6 +62,7 @@ export interface Shelf {
   name: string;
   wholesaleCents: number | null;
   discontinued: boolean;
+  packSize: number | null;
   stock: Stock;
   claims: Claim[];
   /** The claims that were left unread, because the change concerns one order. */
@@ -103,9 +104,25 @@ export function owedOf({ qty, held }: Level): number {
   return Math.max(0, held - qty);
 }
 
-/** The units that bring an item back to its minimum, before any that she skips. */
-export function refillNeed(stock: Pick<Stock, 'minQty' | 'qty' | 'incoming' | 'waiting'>): number {
-  return Math.max(0, stock.minQty - stock.qty - stock.incoming - stock.waiting);
+/**
+ * S2, S14: the units that bring an item back to its minimum, and the cart's units for her shelf up to whole packs,
+ * before any that she skips.
+ */
+export function refillNeed({
+  stock,
+  discontinued,
+  packSize,
+}: Pick<Shelf, 'stock' | 'discontinued' | 'packSize'>): number {
+  if (discontinued) return 0;
+  const short = Math.max(0, stock.minQty - stock.qty - stock.incoming - stock.waiting);
+  const others = stock.waiting + stock.manualQty;
+  const pack = packSize ?? 1;
+  return Math.ceil((short + others) / pack) * pack - others;
+}
+
+/** S14: a discontinued item is never low. */
+export function isLow(item: Pick<Stock, 'qty' | 'minQty'> & Pick<Shelf, 'discontinued'>): boolean {
+  return item.qty < item.minQty && !item.discontinued;
 }
 
 export function setMinimum({ stock }: Shelf, minQty: number): void {
@@ -180,6 +197,10 @@ export function rebalance(shelf: Shelf): void {
     (claim, units) => (claim.short += units),
   );
 
+  if (shelf.discontinued) {
+    stock.manualQty = 0;
+    for (const claim of queue) claim.waiting = Math.min(claim.waiting, claim.short);
+  }
   handOut(
     owedOf(stock) - stock.incoming - unread.waiting - sumOf(queue, (claim) => claim.waiting),
     lastFirst,
@@ -193,6 +214,6 @@ export function rebalance(shelf: Shelf): void {
   const own = claimTotals(shelf.claims);
   stock.waiting = unread.waiting + own.waiting;
   stock.dropshipWaiting = unread.dropshipWaiting + own.dropshipWaiting;
-  stock.refillQty = shelf.discontinued ? 0 : Math.max(0, refillNeed(stock) - stock.refillSkip);
+  stock.refillQty = Math.max(0, refillNeed(shelf) - stock.refillSkip);
   shelf.claims = shelf.claims.filter((claim) => claim.held + claim.open + claim.waiting + claim.placed > 0);
 }

@@ -8,6 +8,7 @@ import { isSold } from '../orders/progress';
 import { countOf } from '../text';
 import { moveBuyers } from './buying';
 import { giveFirstCost, MILLS_PER_CENT, moveStock, valueOfUnits } from './ledger';
+import type { Move } from './moves';
 import { newClaim } from './selling';
 import { freeOf, type Shelf } from './shelf';
 
@@ -68,7 +69,7 @@ export function shelveArrival(shelf: Shelf, parts: readonly LineArrival[]): void
   );
   const { good, missing, missingByHand, costCents, lostCents } = totalsOf(parts);
   stock.incoming -= good + missing;
-  if (!shelf.discontinued) stock.manualQty = Math.min(MAX_QTY, stock.manualQty + missingByHand);
+  stock.manualQty = Math.min(MAX_QTY, stock.manualQty + missingByHand);
   const ended = new Set(parts.map(({ line }) => line).filter((line) => dueQty(line) === 0));
   moveBuyers(shelf, [...ended], 'placed', null);
 
@@ -106,18 +107,37 @@ function restoreBuyers(shelf: Shelf, parts: readonly LineArrival[], orders: Map<
   }
 }
 
+/** What an item's ledger says of the time around an arrival. */
+export interface AroundArrival {
+  /** The cost that an emptied shelf goes back to. */
+  costMillsBefore: number | null;
+  /** What the counts since then have found or lost, in all. */
+  counted: Pick<Move, 'delta' | 'valueCents'>;
+}
+
+/** Units that a count has since missed are off the shelf already, so that much of its loss is reversed. */
+function reverseCountedLoss(shelf: Shelf, arrived: number, { counted }: AroundArrival): void {
+  const delta = Math.min(arrived, -counted.delta);
+  if (delta <= 0) return;
+  const valueCents = scale(Math.max(0, -counted.valueCents), delta, -counted.delta);
+  const note = 'A count missed these, and their arrival was undone';
+  moveStock(shelf, { kind: 'adjust', entry: 'count', cause: 'correction', delta, valueCents, note });
+}
+
 /**
  * P14: takes one product's part of an arrival off its shelf again, with what it cost. `dropshipOrders` are the customer
- * orders that its dropship lines were for, and `costMillsBefore` is the cost that an emptied shelf goes back to.
+ * orders that its dropship lines were for.
  */
 export function unshelveArrival(
   shelf: Shelf,
   parts: readonly LineArrival[],
   dropshipOrders: Map<string, Order>,
-  costMillsBefore: number | null,
+  around: AroundArrival,
 ): void {
+  const { costMillsBefore } = around;
   const { stock } = shelf;
   const { good, missing, missingByHand, costCents, lostCents } = totalsOf(parts);
+  reverseCountedLoss(shelf, good, around);
   if (good > freeOf(stock)) {
     const state = `${countOf(good, 'unit')} of ${shelf.name} came, and only ${freeOf(stock)} can be taken back`;
     const wayOut = 'Cancel or return the orders that have the rest, or leave this delivery and count what you have.';

@@ -1,6 +1,16 @@
 import type { ApiRequest } from '@direct-sales/api-client';
 import type { RouteName, StockLevel } from '@direct-sales/contract';
-import { contactSearchQuery, dayOf, hasCode, hasWords, searchText, searchWords, skuKey } from '@direct-sales/domain';
+import {
+  contactSearchQuery,
+  dayOf,
+  fold,
+  hasCode,
+  hasWords,
+  isLow,
+  searchText,
+  searchWords,
+} from '@direct-sales/domain';
+import type { Product } from '@direct-sales/domain';
 import type { RowOf } from '../api/route-kinds';
 import type { Shop } from './shop';
 
@@ -21,34 +31,44 @@ interface LocalList<Name extends ListName> {
 
 const STOCK_FILTERS = {
   kept: (item: StockLevel) => item.qty !== 0 || item.minQty > 0,
-  low: (item: StockLevel) => item.qty < item.minQty,
+  low: ({ qty, minQty }: StockLevel, { discontinued }: Product) => isLow({ qty, minQty, discontinued }),
+  clearance: (item: StockLevel, product: Product) => item.qty > 0 && product.discontinued,
   owed: (item: StockLevel) => item.owed > 0,
   out: (item: StockLevel) => item.qty <= 0,
   needsCost: (item: StockLevel) => item.needsCost,
 };
 const STOCK_FILTER_NAMES = Object.keys(STOCK_FILTERS) as (keyof typeof STOCK_FILTERS)[];
 
+function inCategory({
+  category,
+  uncategorized,
+}: Pick<Query<'listProducts'>, 'category' | 'uncategorized'>): (product: Product) => boolean {
+  if (!category) return (product) => !uncategorized || product.category === null;
+  const key = fold(category);
+  return (product) => product.category !== null && fold(product.category) === key;
+}
+
 const LISTS: { [Name in ListName]: LocalList<Name> } = {
   listProducts: {
-    filters: ['source', 'stocked', 'code', 'ids'],
-    rows(shop, { q, source, stocked, code, ids }, limit) {
+    filters: ['source', 'stocked', 'code', 'ids', 'category', 'uncategorized'],
+    rows(shop, { q, source, stocked, code, ids, ...group }, limit) {
+      const isInGroup = inCategory(group);
       const wanted = ids !== undefined && new Set(ids.split(','));
-      // A product's text holds its codes, so this passes over most rows quickly.
-      const words = [...searchWords(q), ...searchWords(code && skuKey(code).replace(/^0/, ''))];
-      return shop.tables.products.search(words, limit, (product) => {
+      return shop.tables.products.search(searchWords(q), limit, (product) => {
         const isListed = (!source || product.source === source) && !(stocked && product.source === 'bundle');
         const isNamed = (!wanted || wanted.has(product.id)) && (!code || hasCode(product, code));
-        return isListed && isNamed && shop.catalogItem(product);
+        return isListed && isNamed && isInGroup(product) && shop.catalogItem(product);
       });
     },
   },
   listInventory: {
-    filters: STOCK_FILTER_NAMES,
+    filters: [...STOCK_FILTER_NAMES, 'category', 'uncategorized'],
     rows(shop, query, limit) {
+      const isInGroup = inCategory(query);
       const tests = STOCK_FILTER_NAMES.filter((name) => query[name]).map((name) => STOCK_FILTERS[name]);
       return shop.tables.products.search(searchWords(query.q), limit, (product) => {
-        const level = shop.levelOf(product.id);
-        return level && tests.every((test) => test(level)) && shop.inventoryItem(product);
+        const level = isInGroup(product) && shop.levelOf(product.id);
+        return level && tests.every((test) => test(level, product)) && shop.inventoryItem(product);
       });
     },
   },

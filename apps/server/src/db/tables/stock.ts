@@ -1,13 +1,27 @@
 import type { StockMove } from '@direct-sales/contract';
 import type { Claim, Move, Product, Stock } from '@direct-sales/domain';
 
-export interface ProductRow extends Omit<Product, 'components' | 'discontinued' | 'shared'> {
+export interface ProductRow extends Omit<Product, 'components' | 'discontinued' | 'shared' | 'costFromDiscount'> {
   accountId: string;
   /** What makes two products the same one. Null once it is deleted: the row stays, to name its stock moves. */
   matchKey: string | null;
   /** Name, SKU and barcode, folded. Lists sort by it too. */
   search: string;
+  /** Its category, folded. Empty if it has none. */
+  categoryKey: string;
+  barcodeKey: string | null;
   components: string | null;
+  discontinued: number;
+}
+
+/** What she has said of one of the operator's products. Where a field is null, the operator's stands. */
+export interface ProductChoiceRow {
+  accountId: string;
+  productId: string;
+  /** Empty where she has taken it out of the operator's category. */
+  category: string | null;
+  categoryKey: string | null;
+  packSize: number | null;
   discontinued: number;
 }
 
@@ -16,7 +30,10 @@ export interface StockRow extends Stock {
   productId: string;
   /** The account whose product row describes this item: hers, or the operator's. */
   productOwner: string;
+  /** Its product's `search`, `categoryKey` and `discontinued`, as she sees them. */
   search: string;
+  inCategory: string;
+  retired: number;
   claimCount: number;
   /** Its place in the wholesale cart: 0 for a customer, 1 for her shelf, 2 for a skipped refill, null if not there. */
   cartRank: number | null;
@@ -40,6 +57,7 @@ export interface StockMoveRow extends Omit<StockMove, 'at' | 'kind' | 'valueCent
 
 export interface StockTables {
   products: ProductRow;
+  productChoices: ProductChoiceRow;
   priceChanges: { accountId: string; productId: string; id: string; at: number; previousPriceCents: number };
   stock: StockRow;
   claims: ClaimRow;

@@ -6,6 +6,7 @@ import { openBooks, type Books, type Transaction } from '../../db/books';
 import type { Tables } from '../../db/tables';
 import { newId } from '../../ids';
 import { iso } from '../../time';
+import { followDiscount } from '../catalog/discount';
 import { merchantOf } from '../payments/merchant';
 import { startSession } from './sessions';
 
@@ -93,6 +94,8 @@ export async function updateSettings(tx: Transaction, change: Partial<Settings>)
     const field = change.defaultOrderMode ? 'defaultOrderMode' : 'fulfillmentOptions';
     throw new InvalidInput(field, 'The default order mode must be one of the ways that you offer.');
   }
+  const isNewDiscount = settings.wholesaleDiscountPercent !== tx.account.settings.wholesaleDiscountPercent;
   await tx.updateAccount({ settings });
+  if (isNewDiscount) await followDiscount(tx);
   return settings;
 }

@@ -1,4 +1,4 @@
-import { costOfParts, type Product } from '@direct-sales/domain';
+import { costOfParts, wholesaleCostOf, type Product } from '@direct-sales/domain';
 import type { Books } from '../../db/books';
 import { findProducts } from './product-rows';
 
@@ -11,11 +11,25 @@ export function findComponents(books: Books, products: Iterable<Product>): Promi
   );
 }
 
-export function wholesaleCentsOf({ components, wholesaleCents }: Product, known: Map<string, Product>): number | null {
-  if (components.length === 0) return wholesaleCents;
+export function wholesaleCentsOf(books: Books, product: Product, components: Map<string, Product>): number | null {
+  const costOf = (one?: Product): number | null =>
+    one ? wholesaleCostOf(one, books.account.settings.wholesaleDiscountPercent) : null;
+  if (product.components.length === 0) return costOf(product);
   return costOfParts(
-    components.map(({ productId, qty }) => ({ qty, wholesaleCents: known.get(productId)?.wholesaleCents ?? null })),
+    product.components.map(({ productId, qty }) => ({ qty, wholesaleCents: costOf(components.get(productId)) })),
   );
+}
+
+/** A product as an answer gives it: at what it costs her, be that from its components or from her discount. */
+export function withCost(books: Books, product: Product, components: Map<string, Product>): Product {
+  const wholesaleCents = wholesaleCentsOf(books, product, components);
+  const costFromDiscount = product.source === 'corporate' && wholesaleCents !== product.wholesaleCents;
+  return { ...product, wholesaleCents, costFromDiscount };
+}
+
+export async function withCosts(books: Books, products: Product[]): Promise<Product[]> {
+  const components = await findComponents(books, products);
+  return products.map((product) => withCost(books, product, components));
 }
 
 /** Products by id, for selling: a bundle counts as discontinued as soon as one of its components is. */

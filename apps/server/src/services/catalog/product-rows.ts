@@ -1,4 +1,12 @@
-import { fold, productSearchText, skuKey, type Component, type Product } from '@direct-sales/domain';
+import {
+  barcodeKey,
+  fold,
+  groupBy,
+  productSearchText,
+  skuKey,
+  type Component,
+  type Product,
+} from '@direct-sales/domain';
 import { OPERATOR_ID } from '../../db/account';
 import type { Books } from '../../db/books';
 import type { ProductRow } from '../../db/tables/stock';
@@ -15,6 +23,9 @@ export function toProduct(row: ProductRow): Product {
     source: row.source,
     sku: row.sku,
     name: row.name,
+    variant: row.variant,
+    category: row.category,
+    packSize: row.packSize,
     description: row.description,
     barcode: row.barcode,
     priceCents: row.priceCents,
@@ -27,14 +38,35 @@ export function toProduct(row: ProductRow): Product {
 }
 
 export function toProductRow(product: Product): Omit<ProductRow, 'accountId'> {
-  const { shared, components, discontinued, ...columns } = product;
+  const { shared, costFromDiscount, components, discontinued, ...columns } = product;
   return {
     ...columns,
     matchKey: matchKeyOf(product),
     search: productSearchText(product),
+    categoryKey: fold(product.category ?? ''),
+    barcodeKey: product.barcode && barcodeKey(product.barcode),
     components: components.length > 0 ? JSON.stringify(components) : null,
     discontinued: Number(discontinued),
   };
+}
+
+/** Rows as she sees them: the operator's with what she has said of them. */
+export async function toHerProducts(books: Books, rows: readonly ProductRow[]): Promise<Product[]> {
+  const products = rows.map(toProduct);
+  const sharedIds = books.isOperator ? [] : products.filter(({ shared }) => shared).map(({ id }) => id);
+  const choices = new Map(
+    (await books.find('productChoices', 'productId', sharedIds)).map((row) => [row.productId, row]),
+  );
+  return products.map((product) => {
+    const choice = product.shared && choices.get(product.id);
+    if (!choice) return product;
+    return {
+      ...product,
+      category: (choice.category ?? product.category) || null,
+      packSize: choice.packSize ?? product.packSize,
+      discontinued: product.discontinued || Boolean(choice.discontinued),
+    };
+  });
 }
 
 async function findBy(
@@ -42,13 +74,14 @@ async function findBy(
   column: 'id' | 'matchKey',
   values: Iterable<string>,
 ): Promise<Map<string, Product>> {
-  const products = new Map<string, Product>();
+  const rows = new Map<string, ProductRow>();
   for (const row of await books.find('products', column, [...new Set(values)], [books.account.id, OPERATOR_ID])) {
     const key = row[column];
-    const hidden = row.accountId === OPERATOR_ID && products.has(key ?? '');
-    if (key && row.matchKey && !hidden) products.set(key, toProduct(row));
+    const hidden = row.accountId === OPERATOR_ID && rows.has(key ?? '');
+    if (key && row.matchKey && !hidden) rows.set(key, row);
   }
-  return products;
+  const products = await toHerProducts(books, [...rows.values()]);
+  return new Map(products.map((product) => [column === 'id' ? product.id : matchKeyOf(product), product]));
 }
 
 /** Products by id, her own row before the operator's. Deleted and unknown ones are left out. */
@@ -75,4 +108,22 @@ export async function findListedProducts(books: Books, ids: Iterable<string>): P
   const sharedKeys = products.filter(({ shared }) => shared).map(matchKeyOf);
   const taken = new Set((await books.find('products', 'matchKey', sharedKeys)).map(({ matchKey }) => matchKey));
   return products.filter((product) => !product.shared || !taken.has(matchKeyOf(product)));
+}
+
+/** The listed products that have any of some barcodes, by `barcodeKey`. Only data from before the rule has two for one. */
+export async function findProductsByBarcode(
+  books: Books,
+  barcodes: readonly string[],
+): Promise<Map<string, Product[]>> {
+  const keys = new Set(barcodes.map(barcodeKey));
+  const rows = await books.find('products', 'barcodeKey', [...keys], [books.account.id, OPERATOR_ID]);
+  const listed = await findListedProducts(
+    books,
+    rows.map(({ id }) => id),
+  );
+  const keyOf = ({ barcode }: Product): string => barcodeKey(barcode ?? '');
+  return groupBy(
+    listed.filter((product) => keys.has(keyOf(product))),
+    keyOf,
+  );
 }

@@ -1,6 +1,6 @@
 import type { ProductChange, ProductInput } from '@direct-sales/contract';
-import { Conflict, correctCost, InvalidInput, Refusal, writeOffDeleted, type Product } from '@direct-sales/domain';
-import { formatMoney, MAX_PRICE_CENTS } from '@direct-sales/domain';
+import { Conflict, correctCost, InvalidInput, writeOffDeleted, type Product } from '@direct-sales/domain';
+import { BLANK_PRODUCT, formatMoney, parentNameOf, MAX_PRICE_CENTS } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import { OPERATOR_ID } from '../../db/account';
 import type { Books, Transaction } from '../../db/books';
@@ -10,7 +10,8 @@ import { openOrderWith } from '../orders/line-rows';
 import { changeShelves, type Shelves } from '../stock/shelves';
 import { removeUpload } from '../uploads/uploads';
 import { wholesaleCentsOf } from './bundles';
-import { findProducts, findProductsByKey, loadProduct, matchKeyOf, toProduct, toProductRow } from './product-rows';
+import { assertBarcodeFree, duplicateSku, newSku, productWithSameKey, withFullName } from './identity';
+import { findProducts, loadProduct, matchKeyOf, toProduct, toProductRow } from './product-rows';
 
 /** When a product of hers takes or gives up a shared one's SKU, that hides or shows it, and moves its coupons. */
 async function markSharedTwins(tx: Transaction, matchKeys: string[]): Promise<void> {
@@ -69,31 +70,22 @@ async function withCheckedComponents(books: Books, product: Product): Promise<Pr
     throw new InvalidInput('components', 'A bundle cannot contain a bundle.');
   }
   const bundle = { ...product, components: [...quantities].map(([productId, qty]) => ({ productId, qty })) };
-  const wholesaleCents = wholesaleCentsOf(bundle, products);
+  const wholesaleCents = wholesaleCentsOf(books, bundle, products);
   if ((wholesaleCents ?? 0) > MAX_PRICE_CENTS) {
     throw new InvalidInput('components', `A bundle’s items can cost you at most ${formatMoney(MAX_PRICE_CENTS)}.`);
   }
   return { ...bundle, wholesaleCents };
 }
 
-async function productWithSameKey(books: Books, product: Product): Promise<Product | undefined> {
-  const key = matchKeyOf(product);
-  return (await findProductsByKey(books, [key])).get(key);
-}
-
-function duplicateSku(other: Product): Refusal {
-  const message = `${other.name} already has this SKU.`;
-  return new Refusal('duplicateSku', message, { sku: message });
-}
-
 export async function createProduct(tx: Transaction, input: ProductInput): Promise<Product> {
-  const blank = { description: null, barcode: null, wholesaleCents: null, components: [], discontinued: false };
-  const product = await withCheckedComponents(tx, { id: newId(), ...blank, ...input, imageUrl: null, shared: false });
+  const sku = input.sku || (await newSku(tx));
+  const product = await withCheckedComponents(tx, withFullName({ id: newId(), ...BLANK_PRODUCT, ...input, sku }));
   const other = await productWithSameKey(tx, product);
   if (other && (!other.shared || product.source === 'bundle')) throw duplicateSku(other);
 
   // Her own row takes the id of the shared one that it hides, so that her stock and orders carry on under it.
   const after = { ...product, id: other?.id ?? product.id };
+  await assertBarcodeFree(tx, after);
   await storeProducts(tx, [{ before: other, after }]);
   return after;
 }
@@ -101,7 +93,10 @@ export async function createProduct(tx: Transaction, input: ProductInput): Promi
 export async function loadOwnProduct(books: Books, id: string): Promise<Product> {
   const product = await loadProduct(books, id);
   if (product.shared)
-    throw new Conflict('sharedProduct', 'This product comes from the company’s catalog, which you cannot change.');
+    throw new Conflict(
+      'sharedProduct',
+      'This product comes from the company’s catalog, so you can change only its category and pack size, or discontinue it.',
+    );
   return product;
 }
 
@@ -114,9 +109,13 @@ export async function updateProduct(
   if (change.source && (change.source === 'bundle') !== (before.source === 'bundle')) {
     throw new InvalidInput('source', 'A product cannot become a bundle, nor a bundle a product.');
   }
-  const after = await withCheckedComponents(tx, { ...before, ...change });
+  const { name = parentNameOf(before), sku: typed = before.sku } = change;
+  const sku = typed || (before.sku && (await newSku(tx)));
+  const parentName = parentNameOf({ name, variant: change.name === undefined ? null : before.variant });
+  const after = await withCheckedComponents(tx, withFullName({ ...before, ...change, sku, name: parentName }));
   const other = await productWithSameKey(tx, after);
   if (other && other.id !== id) throw duplicateSku(other);
+  if (after.barcode !== before.barcode) await assertBarcodeFree(tx, after);
   await storeProducts(tx, [{ before, after }], ({ all: [shelf] }) => {
     // Until an arrival or a correction says what she paid, the product's cost is all that there is to go by.
     const isCorrected = after.wholesaleCents !== before.wholesaleCents && shelf && !shelf.stock.ownCost;
@@ -156,5 +155,5 @@ export async function deleteProduct(tx: Transaction, id: string): Promise<void> 
     await tx.delete('claims').where('productId', '=', id).execute();
     await tx.delete('stock').where('productId', '=', id).execute();
   }
-  await tx.update('products').set({ matchKey: null, imageUrl: null }).where('id', '=', id).execute();
+  await tx.update('products').set({ matchKey: null, barcodeKey: null, imageUrl: null }).where('id', '=', id).execute();
 }

@@ -5,7 +5,7 @@ import { OPERATOR_ID } from '../../db/account';
 import type { Books } from '../../db/books';
 import type { ChangeRow, CopiedTable } from '../../db/tables/changes';
 import { userOf } from '../accounts/accounts';
-import { findComponents, wholesaleCentsOf } from '../catalog/bundles';
+import { withCosts } from '../catalog/bundles';
 import { findListedProducts } from '../catalog/product-rows';
 import { toContact } from '../contacts/contact-rows';
 import { findCouponsById } from '../coupons/coupons';
@@ -46,8 +46,7 @@ async function catalogAmong(
   for await (const batch of inBatches([...ids])) {
     const listed = await findListedProducts(books, batch);
     const changed = listed.filter(({ id }) => productIds.has(id));
-    const components = await findComponents(books, changed);
-    products.push(...changed.map((product) => ({ ...product, wholesaleCents: wholesaleCentsOf(product, components) })));
+    products.push(...(await withCosts(books, changed)));
     const stocked = listed.filter(({ source }) => source !== 'bundle');
     stock.push(...(await inventoryItemsOf(books, stocked)).map((item) => stockLevelSchema.parse(item)));
   }

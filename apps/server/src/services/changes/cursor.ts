@@ -16,9 +16,9 @@ export function fingerprint(value: unknown): string {
   return digest(JSON.stringify(value)).slice(0, 16);
 }
 
-/** Revisions compare only within one account, and only since its last restore. */
-function historyOf({ id, restoredAt }: Account): string {
-  return fingerprint([id, restoredAt]);
+/** Revisions compare only within one account, and only since its last restore. A new discount changes every cost. */
+function historyOf({ id, restoredAt, settings }: Account): string {
+  return fingerprint([id, restoredAt, settings.wholesaleDiscountPercent]);
 }
 
 export function firstCursor({ account }: Books): Cursor {

@@ -7,9 +7,10 @@ import {
   stockChange,
   worthOf,
 } from '@direct-sales/domain';
+import { OPERATOR_ID } from '../../db/account';
 import { Tally, type Audit } from '../check/audit';
 import { total } from '../reports/ledger';
-import { selectStockWithProducts } from './stock-rows';
+import { byProduct, selectStockWithProducts } from './stock-rows';
 
 /**
  * Stock and its value equal the ledger, the ledger and every counter equal the orders, and the cart equals the refill
@@ -58,8 +59,9 @@ export const auditStock: Audit = (books, compare) => {
           [dropship ? 'dropshipWaiting' : 'waiting']: waiting,
         });
       }
+      const chosen = byProduct(await books.select('productChoices').selectAll().execute());
       const items = selectStockWithProducts(books);
-      for (const item of await items.selectAll('stock').select(['name', 'discontinued']).execute()) {
+      for (const item of await items.selectAll('stock').select(['name', 'packSize']).execute()) {
         const sum = (name: string): number => tally.of(`${item.productId} ${name}`);
         const check = (what: string, stored: number, expected: number) =>
           compare(`${item.name}: ${what}`, stored, expected);
@@ -85,7 +87,10 @@ export const auditStock: Audit = (books, compare) => {
         check('what its claims have open', sum('claimsOpen'), sum('open'));
         check('what open-order lines are short', sum('short'), owedOf(item));
         check('owed and neither coming nor in the cart', Math.max(0, owedOf(item) - item.incoming - item.waiting), 0);
-        check('the refill', item.refillQty, item.discontinued ? 0 : Math.max(0, refillNeed(item) - item.refillSkip));
+        const choice = item.productOwner === OPERATOR_ID ? chosen.get(item.productId) : undefined;
+        const packSize = choice?.packSize ?? item.packSize;
+        const need = refillNeed({ stock: item, discontinued: Boolean(item.retired), packSize });
+        check('the refill', item.refillQty, Math.max(0, need - item.refillSkip));
       }
     },
   };

@@ -1,4 +1,4 @@
-import type { PastSale, PastHolding, Stock } from '@direct-sales/domain';
+import type { AroundArrival, PastSale, PastHolding, Stock } from '@direct-sales/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Books } from '../../db/books';
 import type { Tables } from '../../db/tables';
@@ -20,7 +20,7 @@ function movesSince(books: Books, productId: string, at: number): Moves {
 }
 
 /** The average cost that the item's latest move up to a time left. Null if it had not moved yet. */
-export async function costMillsAt(books: Books, productId: string, at: number): Promise<number | null> {
+async function costMillsAt(books: Books, productId: string, at: number): Promise<number | null> {
   const earlier = selectMoves(books, productId).select('costMills').where('at', '<=', at);
   return (await earlier.orderBy('at', 'desc').orderBy('id', 'desc').limit(1).executeTakeFirst())?.costMills ?? null;
 }
@@ -63,4 +63,19 @@ export function firstCountSince(books: Books, productId: string, at: number): Pr
     .orderBy('id')
     .limit(1)
     .executeTakeFirst();
+}
+
+export async function aroundArrival(
+  books: Books,
+  productId: string,
+  orderId: string,
+  at: number,
+): Promise<AroundArrival> {
+  const arrivals = selectMoves(books, productId).where('at', '=', at).where('refId', '=', orderId);
+  const counted = await selectMoves(books, productId)
+    .select([total('delta').as('delta'), total('valueCents').as('valueCents')])
+    .where('entry', '=', 'count')
+    .where(sql<boolean>`(at, id) > (${at}, ${arrivals.select(sql<string>`coalesce(max(id), '')`.as('id'))})`)
+    .executeTakeFirstOrThrow();
+  return { costMillsBefore: await costMillsAt(books, productId, at - 1), counted };
 }

@@ -1,61 +1,76 @@
 import type { InventoryItem, InventoryQuery, ItemChange, Page } from '@direct-sales/contract';
-import { correctCost, EMPTY_STOCK, freeOf, owedOf, setMinimum, unitCostCents } from '@direct-sales/domain';
+import {
+  correctCost,
+  EMPTY_STOCK,
+  fold,
+  freeOf,
+  owedOf,
+  setMinimum,
+  unitCostCents,
+  wholesaleCostOf,
+} from '@direct-sales/domain';
 import type { Product, Stock } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import type { Books, Transaction } from '../../db/books';
-import { mapPage, readPage } from '../../db/paging';
+import { readPage } from '../../db/paging';
 import { matches } from '../../db/search';
 import { found } from '../../errors';
 import { iso } from '../../time';
-import { loadProduct } from '../catalog/product-rows';
+import { findProducts, loadProduct } from '../catalog/product-rows';
 import { changeShelves } from './shelves';
-import { byProduct, selectStockWithProducts } from './stock-rows';
+import { byProduct } from './stock-rows';
 
-/** Each is the condition of an index. */
+/** An index answers those that Home counts. */
 export const STOCK_FILTERS = {
-  low: sql<boolean>`qty < "minQty"`,
+  low: sql<boolean>`(qty < "minQty" and retired = 0)`,
+  clearance: sql<boolean>`(qty > 0 and retired = 1)`,
   owed: sql<boolean>`qty < held`,
   out: sql<boolean>`qty <= 0`,
+  uncategorized: sql<boolean>`"inCategory" = ''`,
   needsCost: sql<boolean>`"needsCost" = 1`,
   kept: sql<boolean>`(qty <> 0 or "minQty" > 0)`,
 };
 
-type Described = Pick<Product, 'source' | 'sku' | 'name' | 'barcode' | 'imageUrl' | 'priceCents' | 'wholesaleCents'>;
-type ItemRow = Described & Stock & { productId: string; discontinued: number | boolean; updatedAt: number };
-
-function toItem(row: ItemRow): InventoryItem {
-  const owed = owedOf(row);
+function toItem(books: Books, product: Product, stock: Stock & { updatedAt: number }): InventoryItem {
+  const owed = owedOf(stock);
   return {
-    productId: row.productId,
-    source: row.source,
-    sku: row.sku,
-    name: row.name,
-    barcode: row.barcode,
-    imageUrl: row.imageUrl,
-    discontinued: Boolean(row.discontinued),
-    priceCents: row.priceCents,
-    costCents: unitCostCents(row.wholesaleCents, row),
-    needsCost: Boolean(row.needsCost),
-    qty: row.qty,
-    minQty: row.minQty,
-    held: row.held,
-    incoming: row.incoming,
+    productId: product.id,
+    source: product.source,
+    sku: product.sku,
+    name: product.name,
+    variant: product.variant,
+    category: product.category,
+    packSize: product.packSize,
+    barcode: product.barcode,
+    imageUrl: product.imageUrl,
+    discontinued: product.discontinued,
+    priceCents: product.priceCents,
+    costCents: unitCostCents(wholesaleCostOf(product, books.account.settings.wholesaleDiscountPercent), stock),
+    needsCost: Boolean(stock.needsCost),
+    qty: stock.qty,
+    minQty: stock.minQty,
+    held: stock.held,
+    incoming: stock.incoming,
     owed,
-    inCart: row.waiting + row.refillQty + row.manualQty,
-    setAside: row.undelivered - owed,
-    handedOver: row.handedOver,
-    updatedAt: iso(row.updatedAt),
+    inCart: stock.waiting + stock.refillQty + stock.manualQty,
+    setAside: stock.undelivered - owed,
+    handedOver: stock.handedOver,
+    updatedAt: iso(stock.updatedAt),
   };
 }
 
 export async function listInventory(books: Books, query: InventoryQuery): Promise<Page<InventoryItem>> {
-  let rows = selectStockWithProducts(books)
-    .selectAll('stock')
-    .select(['source', 'sku', 'name', 'barcode', 'imageUrl', 'priceCents', 'wholesaleCents', 'discontinued'])
-    .where(matches('stock.search', query.q));
-  for (const filter of ['low', 'owed', 'out', 'kept', 'needsCost'] as const)
+  let rows = books.select('stock').selectAll().where(matches('search', query.q));
+  for (const filter of Object.keys(STOCK_FILTERS) as (keyof typeof STOCK_FILTERS)[])
     if (query[filter]) rows = rows.where(STOCK_FILTERS[filter]);
-  return mapPage(await readPage(rows, { by: { 'stock.search': 'text', productId: 'text' } }, query), toItem);
+  if (query.category) rows = rows.where('inCategory', '=', fold(query.category));
+  const page = await readPage(rows, { by: { search: 'text', productId: 'text' } }, query);
+  const products = await findProducts(books, byProduct(page.items).keys());
+  const items = page.items.flatMap((row) => {
+    const product = products.get(row.productId);
+    return product ? toItem(books, product, row) : [];
+  });
+  return { ...page, items };
 }
 
 /** A shared product that she has never stocked is an item too, with nothing on the shelf. */
@@ -63,9 +78,7 @@ export async function inventoryItemsOf(books: Books, products: Product[]): Promi
   const ids = products.map(({ id }) => id);
   const stored = byProduct(await books.find('stock', 'productId', ids));
   const empty = { ...EMPTY_STOCK, updatedAt: books.account.createdAt };
-  return products.map((product) =>
-    toItem(Object.assign({ productId: product.id }, product, stored.get(product.id) ?? empty)),
-  );
+  return products.map((product) => toItem(books, product, stored.get(product.id) ?? empty));
 }
 
 export async function loadInventoryItem(books: Books, productId: string): Promise<InventoryItem> {

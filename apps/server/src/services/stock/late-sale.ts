@@ -39,7 +39,7 @@ export async function makeRoomForLateSale(tx: Transaction, order: Order, late: L
   for (const product of (await findProducts(tx, changes.keys())).values()) {
     const { id: productId, name } = product;
     const units = sumOf(changes.get(productId) ?? [], (change) => change.delivered);
-    const shelf = toShelf(product, (await tx.find('stock', 'productId', [productId]))[0]);
+    const shelf = toShelf(tx, product, (await tx.find('stock', 'productId', [productId]))[0]);
     if (units <= freeOf(shelf.stock) || (await firstCountSince(tx, productId, late.at))) continue;
 
     await tellWhoWaits(tx, shelf, units - freeOf(shelf.stock), late);

@@ -54,7 +54,7 @@ export async function changeShelves(
   const { products, deleted } = await loadStocked(tx, ids, options);
   const olderIds = ids.filter((id) => !options.newIds?.has(id));
   const stored = byProduct(await tx.find('stock', 'productId', olderIds));
-  const shelves = [...products.values()].map((product) => toShelf(product, stored.get(product.id)));
+  const shelves = [...products.values()].map((product) => toShelf(tx, product, stored.get(product.id)));
   let claims = await readClaims(tx, shelves, order?.kind === 'customer' ? ['=', order.id] : undefined);
 
   // A first cost rewrites past orders, which must not happen under one that is being saved.

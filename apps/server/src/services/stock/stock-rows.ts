@@ -1,4 +1,4 @@
-import { claimTotals, EMPTY_STOCK, groupBy, owedOf, unitCostMills } from '@direct-sales/domain';
+import { claimTotals, EMPTY_STOCK, groupBy, owedOf, unitCostMills, wholesaleCostOf } from '@direct-sales/domain';
 import type { Claim, ClaimTotals, Product, Shelf, Stock } from '@direct-sales/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Books } from '../../db/books';
@@ -18,12 +18,14 @@ function totalsOf(row: StockRow): ClaimTotals {
 }
 
 /** A product's shelf, with all its claims still unread. */
-export function toShelf({ id, name, wholesaleCents, discontinued }: Product, row: StockRow | undefined): Shelf {
+export function toShelf(books: Books, product: Product, row: StockRow | undefined): Shelf {
+  const { id, name, discontinued, packSize } = product;
+  const wholesaleCents = wholesaleCostOf(product, books.account.settings.wholesaleDiscountPercent);
   const counters = row ?? EMPTY_STOCK;
   const stock = Object.fromEntries(COUNTERS.map((counter) => [counter, counters[counter]])) as unknown as Stock;
   stock.costMills = unitCostMills(wholesaleCents, stock);
   const unread = row ? totalsOf(row) : claimTotals([]);
-  return { productId: id, name, wholesaleCents, discontinued, stock, claims: [], unread, moves: [] };
+  return { productId: id, name, wholesaleCents, discontinued, packSize, stock, claims: [], unread, moves: [] };
 }
 
 /** Reads claims onto the shelves that have any unread: those of one order, those of all the others, or every one. */

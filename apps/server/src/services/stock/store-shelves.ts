@@ -1,4 +1,12 @@
-import { groupBy, productSearchText, refillNeed, type Order, type Product, type Shelf } from '@direct-sales/domain';
+import {
+  fold,
+  groupBy,
+  productSearchText,
+  refillNeed,
+  type Order,
+  type Product,
+  type Shelf,
+} from '@direct-sales/domain';
 import { OPERATOR_ID } from '../../db/account';
 import { changedColumns, type Transaction } from '../../db/books';
 import type { ClaimRow, StockMoveRow, StockRow } from '../../db/tables/stock';
@@ -38,10 +46,11 @@ export async function storeMoves(tx: Transaction, shelves: Shelf[], order?: Movi
   return rows;
 }
 
-function cartRankOf({ stock, discontinued }: Shelf): number | null {
+function cartRankOf(shelf: Shelf): number | null {
+  const { stock } = shelf;
   if (stock.waiting + stock.dropshipWaiting > 0) return 0;
   if (stock.refillQty + stock.manualQty > 0) return 1;
-  return !discontinued && refillNeed(stock) > 0 ? 2 : null;
+  return refillNeed(shelf) > 0 ? 2 : null;
 }
 
 export async function storeCounters(
@@ -57,6 +66,8 @@ export async function storeCounters(
       productId: shelf.productId,
       productOwner: product.shared ? OPERATOR_ID : tx.account.id,
       search: productSearchText(product),
+      inCategory: fold(product.category ?? ''),
+      retired: Number(product.discontinued),
       ...shelf.stock,
       claimCount: shelf.claims.length + shelf.unread.count,
       cartRank: cartRankOf(shelf),

@@ -1,6 +1,6 @@
 import type { CartRowChange, CheckoutInput, OrderChange, WholesaleCart } from '@direct-sales/contract';
-import { cleanCouponCode, Conflict, InvalidInput, limitRefill, limitWaiting, MAX_QTY } from '@direct-sales/domain';
-import { groupBy, partsOf, placeLines, type Order, type Shelf } from '@direct-sales/domain';
+import { cleanCouponCode, Conflict, InvalidInput, limitRefill, limitWaiting } from '@direct-sales/domain';
+import { groupBy, partsOf, placeLines, setManualQty, type Order } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
 import { newId } from '../../ids';
 import { loadProduct } from '../catalog/product-rows';
@@ -9,14 +9,6 @@ import { nextOrderNumber, saveOrder } from '../orders/save-order';
 import { assertTotalIs } from '../payments/paying';
 import { changeShelves } from '../stock/shelves';
 import { loadCart, priceCartLines } from './cart';
-
-function setManualQty(shelf: Shelf, qty: number): void {
-  if (shelf.discontinued && qty > shelf.stock.manualQty) {
-    throw new Conflict('discontinued', `${shelf.name} is discontinued, so it cannot be ordered.`);
-  }
-  if (qty > MAX_QTY) throw new InvalidInput('qty', `A line holds at most ${MAX_QTY.toLocaleString('en-US')} units.`);
-  shelf.stock.manualQty = qty;
-}
 
 export async function addToCart(tx: Transaction, productId: string, qty: number): Promise<WholesaleCart> {
   const product = await loadProduct(tx, productId);

@@ -28,7 +28,8 @@ import { findOrders } from '../orders/order-rows';
 import { couponProblems } from '../orders/pricing';
 import { byProduct, readClaims, toShelf } from '../stock/stock-rows';
 
-function toRow({ stock, discontinued }: Shelf, product: Product): CartRow {
+function toRow(shelf: Shelf, product: Product): CartRow {
+  const { stock, packSize } = shelf;
   const { minQty, qty, incoming, waiting, refillQty, manualQty } = stock;
   return {
     productId: product.id,
@@ -41,10 +42,11 @@ function toRow({ stock, discontinued }: Shelf, product: Product): CartRow {
     incoming,
     waiting,
     requiredWaiting: requiredWaiting(stock),
-    refillNeed: discontinued ? 0 : refillNeed(stock),
+    refillNeed: refillNeed(shelf),
+    packSize,
     refillQty,
     manualQty,
-    needsCost: product.wholesaleCents === null && stock.costMills === null,
+    needsCost: shelf.wholesaleCents === null && stock.costMills === null,
   };
 }
 
@@ -53,7 +55,7 @@ function toLines(shelf: Shelf, needs: CartNeed[], product: Product): UnpricedLin
     newLine(product, {
       id: `${product.id}-${dropship ? buyers[0]?.lineId.slice(-12) : tag}`,
       qty,
-      unitCents: product.wholesaleCents ?? costOfUnits(shelf.stock.costMills ?? 0, 1),
+      unitCents: shelf.wholesaleCents ?? costOfUnits(shelf.stock.costMills ?? 0, 1),
       fulfillment: dropship ? 'dropship' : 'inventory',
       tag,
       damagedQty: 0,
@@ -97,7 +99,7 @@ export async function loadCart(books: Books): Promise<WholesaleCart> {
   const products = await findProducts(books, stock.keys());
   const productOf = (id: string): Product => found(products.get(id), 'product');
 
-  const shelves = [...stock.values()].map((row) => toShelf(productOf(row.productId), row));
+  const shelves = [...stock.values()].map((row) => toShelf(books, productOf(row.productId), row));
   await readClaims(books, shelves);
 
   const rows: CartRow[] = [];

@@ -11,7 +11,7 @@ import { findOrders, loadOrder } from '../orders/order-rows';
 import { assertWithinLimit } from '../orders/pricing';
 import { saveOrder } from '../orders/save-order';
 import { awaitFirstCost } from '../stock/first-cost';
-import { costMillsAt } from '../stock/history';
+import { aroundArrival } from '../stock/history';
 import { changeShelves } from '../stock/shelves';
 
 /** Saves a wholesale order whose total may have changed, with the refund that this leaves due to her. */
@@ -92,8 +92,8 @@ export async function undoArrival(tx: Transaction, before: Order): Promise<Order
     parts.keys(),
     async ({ of }) => {
       for (const [productId, own] of parts) {
-        const costMills = await costMillsAt(tx, productId, Date.parse(arrival.at) - 1);
-        unshelveArrival(of(productId), own, dropshipOrders, costMills);
+        const around = await aroundArrival(tx, productId, before.id, Date.parse(arrival.at));
+        unshelveArrival(of(productId), own, dropshipOrders, around);
       }
     },
     { order },

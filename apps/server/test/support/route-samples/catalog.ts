@@ -14,7 +14,10 @@ export const catalogSamples: Samples = {
   }),
   updateProduct: async (shop) => ({
     ...byId({ id: await stocked(shop) }),
-    body: { name: 'Renamed', priceCents: 1234, barcode: '1' },
+    body: { name: 'Renamed', priceCents: 1234, barcode: unique() },
+  }),
+  updateProducts: async (shop) => ({
+    body: { productIds: [await stocked(shop)], category: 'Lips', packSize: 6, discontinued: true },
   }),
   deleteProduct: async (shop) => byId({ id: await stocked(shop) }),
   setProductPicture: async (shop) => ({ ...byId({ id: await stocked(shop) }), body: await picture() }),

@@ -1,4 +1,4 @@
-import { MAX_MINIMUMS, type InventoryItem } from '@direct-sales/contract';
+import { MAX_PRODUCTS_AT_ONCE, type InventoryItem } from '@direct-sales/contract';
 import { countOf } from '@direct-sales/domain';
 import { useToast } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
@@ -20,8 +20,8 @@ export function MinimumSheet({ items, onSaved, onClose }: Props): ReactElement {
 
   async function save(minQty: number): Promise<void> {
     const ids = items.map((item) => item.productId);
-    for (let start = 0; start < ids.length; start += MAX_MINIMUMS) {
-      await setMinimums.send({ body: { productIds: ids.slice(start, start + MAX_MINIMUMS), minQty } });
+    for (let start = 0; start < ids.length; start += MAX_PRODUCTS_AT_ONCE) {
+      await setMinimums.send({ body: { productIds: ids.slice(start, start + MAX_PRODUCTS_AT_ONCE), minQty } });
     }
     toast(`Minimum set to ${minQty}${only ? '' : ` for ${items.length} items`}`, { tone: 'success' });
     onClose();

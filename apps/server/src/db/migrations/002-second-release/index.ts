@@ -1,4 +1,5 @@
 import type { SchemaBuilder } from '../schema-builder';
+import { upgradeCatalog } from './catalog';
 import { createChangeLog } from './changes';
 import { upgradeDocuments } from './documents';
 import { upgradeMessages } from './messages';
@@ -14,6 +15,7 @@ import { upgradeStock } from './stock';
 export async function secondRelease(schema: SchemaBuilder): Promise<void> {
   await createSignInTables(schema);
   await upgradeStock(schema);
+  await upgradeCatalog(schema);
   await upgradeStorage(schema);
   await upgradeDocuments(schema);
   await upgradeOrderTerms(schema);

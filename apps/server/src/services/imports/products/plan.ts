@@ -1,5 +1,5 @@
 import type { ImportUpload } from '@direct-sales/contract';
-import { EMPTY_STOCK, expectedCount, formatMoney, type Product, type Stock } from '@direct-sales/domain';
+import { BLANK_PRODUCT, EMPTY_STOCK, expectedCount, formatMoney, type Product, type Stock } from '@direct-sales/domain';
 import type { Books } from '../../../db/books';
 import { newId } from '../../../ids';
 import { byProduct } from '../../stock/stock-rows';
@@ -51,7 +51,7 @@ function newProduct(entry: Entry, source: Product['source']): Product {
   if (name === undefined) throw new RowProblem(`No product has the SKU ${quoted(sku)}, and a new one needs a name.`);
   if (priceCents === undefined) throw new RowProblem('It has no price, and a new product needs one.');
   const stated = { sku, name, priceCents, wholesaleCents, barcode, description, discontinued };
-  return { id: newId(), source: entry.source ?? source, ...stated, imageUrl: null, components: [], shared: false };
+  return { id: newId(), ...BLANK_PRODUCT, source: entry.source ?? source, ...stated };
 }
 
 function describeNew({ sku, priceCents, wholesaleCents }: Product, { qty, minQty }: Entry): string {

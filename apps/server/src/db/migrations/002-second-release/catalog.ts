@@ -1,0 +1,41 @@
+import { barcodeKey } from '@direct-sales/domain';
+import { sql } from 'kysely';
+import type { SchemaBuilder } from '../schema-builder';
+
+async function keyBarcodes(schema: SchemaBuilder): Promise<void> {
+  type Row = { accountId: string; id: string; barcode: string | null; matchKey: string | null };
+  for await (const rows of schema.batches<Row>('products', ['accountId', 'id'])) {
+    for (const { accountId, id, barcode, matchKey } of rows) {
+      if (barcode === null || matchKey === null) continue;
+      await sql`update products set "barcodeKey" = ${barcodeKey(barcode)}
+        where "accountId" = ${accountId} and id = ${id}`.execute(schema.db);
+    }
+  }
+  await schema.db.schema.dropIndex('productsByBarcode').execute();
+  await schema.index('productsByBarcode', 'products', ['accountId', 'barcodeKey'], {
+    where: '"barcodeKey" is not null',
+  });
+}
+
+export async function upgradeCatalog(schema: SchemaBuilder): Promise<void> {
+  await schema.addColumns('products', {
+    variant: 'text?',
+    category: 'text?',
+    categoryKey: ['text', ''],
+    packSize: 'int?',
+    barcodeKey: 'text?',
+  });
+  await keyBarcodes(schema);
+  await schema.accountTable('productChoices', ['productId'], {
+    productId: 'text',
+    category: 'text?',
+    categoryKey: 'text?',
+    packSize: 'int?',
+    discontinued: 'int',
+  });
+
+  await schema.addColumns('stock', { inCategory: ['text', ''], retired: ['int', 0] });
+  await sql`update stock set retired = 1 where exists (
+    select 1 from products where "accountId" = stock."productOwner" and id = stock."productId" and discontinued = 1
+  )`.execute(schema.db);
+}
