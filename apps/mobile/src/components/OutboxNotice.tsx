@@ -31,7 +31,7 @@ export function OutboxNotice(): ReactElement | null {
       <Notice
         banner
         tone={refused ? 'danger' : 'info'}
-        title={`${refused ? 'Not saved' : 'Answered'}: ${title}`}
+        title={`${refused ? 'Not saved' : 'Sent'}: ${title}`}
         message={andMore(noticeOf(entry) ?? 'It was saved.')}
         onDismiss={drop}
       />
@@ -44,7 +44,7 @@ export function OutboxNotice(): ReactElement | null {
       tone="warning"
       icon="cloud-upload-outline"
       title={`${serverFailed ? 'The server failed' : 'No answer yet'}: ${title}`}
-      message={andMore('It is sent again by itself and counts once, so do not enter it again.')}
+      message={andMore('Your phone keeps sending it, and it counts once. Do not enter it again.')}
       action={serverFailed ? { label: 'Stop', onPress: () => void giveUp() } : undefined}
     />
   );
