@@ -50,6 +50,6 @@ export default {
       ],
       ignoreUnresolved: ['babel-jest'],
     },
-    'packages/ui-kit': { entry: ['src/**/*.web.{ts,tsx}', 'src/**/*.test.{ts,tsx}'] },
+    'packages/ui-kit': { entry: ['src/**/*.{web,ios}.{ts,tsx}', 'src/**/*.test.{ts,tsx}'] },
   },
 };

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState, type ReactNode } from 'react';
 
+import { FieldMessage } from '../fields/FieldFrame';
 import { Stepper } from '../fields/Stepper';
 import { KeypadSheet } from '../keypad/KeypadSheet';
 import { KitProvider } from '../KitProvider';
@@ -80,4 +81,21 @@ test('a stepper takes quick taps, but not once its minus has become a bin', () =
   tap('Decrease Rose', 80);
   tap('Remove Rose');
   expect(onRemove).not.toHaveBeenCalled();
+});
+
+test('a double tap on Save does not answer the objection that its first half raised', () => {
+  const onKeep = jest.fn();
+  function Conflict(): ReactNode {
+    const [error, setError] = useState<string>();
+    return (
+      <>
+        <FieldMessage error={error} />
+        <Button label="Save" onPress={error ? onKeep : () => setError('Save again to keep yours.')} />
+      </>
+    );
+  }
+  render(<Conflict />, { wrapper: KitProvider });
+  tap('Save', 200);
+  tap('Save');
+  expect(onKeep).not.toHaveBeenCalled();
 });

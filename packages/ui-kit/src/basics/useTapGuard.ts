@@ -40,7 +40,8 @@ function notePress(control: object, meaning: string | undefined): void {
   publish({ control, meaning, changedScene: false });
 }
 
-function noteSceneChange(): void {
+/** Counts everything in view as new to her. */
+export function noteSceneChange(): void {
   if (lastTap) publish({ ...lastTap, changedScene: true });
 }
 

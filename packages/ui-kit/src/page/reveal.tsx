@@ -1,6 +1,8 @@
 import { createContext, use, useEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { View, type HostInstance, type ScrollView, type ScrollViewProps } from 'react-native';
 
+import { noteSceneChange } from '../basics/useTapGuard';
+
 type Reveal = (target: Pick<HostInstance, 'measureInWindow'>) => void;
 
 /** Scrolls the page or sheet that a view is in, so that the view can be seen. */
@@ -34,6 +36,8 @@ export function Revealed({ children }: { children: ReactNode }): ReactNode {
   const reveal = use(RevealContext);
   const view = useRef<View>(null);
   useEffect(() => {
+    // The second half of a double tap on Save must not pass for her answer to it.
+    noteSceneChange();
     if (view.current) reveal(view.current);
   }, [reveal]);
   return (

@@ -22,8 +22,9 @@ export function WaysToPayScreen(): ReactElement {
   const add = { icon: 'plus', label: 'Add a way', onPress: () => setEditing('new') } as const;
 
   function remove(way: WayToPay): void {
-    update.run({ body: { waysToPay: waysToPay.filter((each) => each !== way) } }, () =>
-      toast(`${way.name} removed`, { onUndo: () => update.run({ body: { waysToPay } }) }),
+    const left = waysToPay.filter((each) => each !== way);
+    update.run({ body: { waysToPay: left, was: { waysToPay } } }, () =>
+      toast(`${way.name} removed`, { onUndo: () => update.run({ body: { waysToPay, was: { waysToPay: left } } }) }),
     );
   }
 

@@ -22,7 +22,7 @@ export function WaySheet({ way, onClose }: { way?: WayToPay; onClose: () => void
     defaultValues: way ?? { name: '', address: '' },
     async onSubmit(entered) {
       const changed = way ? waysToPay.map((each) => (isEdited(each) ? entered : each)) : [...waysToPay, entered];
-      await update.send({ body: { waysToPay: changed } });
+      await update.send({ body: { waysToPay: changed, was: { waysToPay } } });
       onClose();
     },
   });
