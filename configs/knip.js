@@ -3,13 +3,14 @@ export default {
   workspaces: {
     '.': {
       entry: ['configs/*.js', 'bench/api/floor-server.js', 'e2e/{pictures,screens}/*.{config,pictures}.ts'],
-      // The server's bundle loads these at run time, and scripts/check.js runs the last.
+      // The server's bundle loads these at run time, and the scripts run the last two.
       ignoreDependencies: [
         '@fontsource-variable/.*',
         '@node-rs/argon2',
         'pdfkit',
         'socket.io',
         'subset-font',
+        'concurrently',
         'dependency-cruiser',
       ],
     },
