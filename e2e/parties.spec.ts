@@ -265,9 +265,9 @@ test('carts are built with no connection, stay apart, and are paid once it is ba
   await stockUp(consultant, 'Night cream', 5000);
   await stockUp(consultant, 'Rose balm', 4000);
   const party = await planParty(consultant, ['Maya Chen']);
-  const saved = [/\/products\?/, /\/contacts\?/].map((list) => page.waitForResponse(list));
+  const saved = page.waitForResponse(/\/changes/);
   await consultant.open('parties');
-  await Promise.all(saved);
+  await saved;
   // They answer after the phone has saved her contacts.
   for (const name of ['Ann Lee', 'Bea Ortiz'])
     await consultant.api.call('addGuest', { params: party, body: { newContact: { name } } });

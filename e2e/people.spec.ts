@@ -134,7 +134,7 @@ test('she is warned of a twin, merges two, and deletes many', async ({ page, con
   await choose(taps, 'Select contacts');
   await taps.on('Select all');
   await taps.on('Delete');
-  await taps.on(page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }));
+  await taps.on(page.getByRole('dialog').getByRole('button', { name: 'Delete' }));
   await expect(shown(page, '2 contacts deleted. Maya Chen has a host credit balance of $10.00')).toBeVisible();
   expect((await consultant.api.call('listContacts')).items).toMatchObject([{ name: 'Maya Chen', birthday: '03-14' }]);
 });
