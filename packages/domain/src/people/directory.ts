@@ -1,7 +1,7 @@
 import { detailKeysOf, likenessOf, nameKeyOf, type Person } from './same-person';
 
 /** A name or number that this many contacts have, such as a shop's own, says nothing about the next one. */
-const MOST_PER_KEY = 50;
+const MOST_PER_KEY = 10;
 
 /** People by their names and details, so that finding who someone may be does not mean reading them all. */
 export class Directory<Known extends Person> {

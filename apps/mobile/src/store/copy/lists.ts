@@ -6,6 +6,7 @@ import {
   fold,
   hasCode,
   hasWords,
+  nameSearchText,
   isLow,
   searchText,
   searchWords,
@@ -91,7 +92,10 @@ const LISTS: { [Name in ListName]: LocalList<Name> } = {
     rows(shop, { q, open, today }, limit, { now, timeZone }) {
       if (!open && !today) return undefined;
       return shop.tables.parties.search([], limit, (party) => {
-        const isFound = hasWords(searchText(party.title, ...party.hostNames, party.location), searchWords(q));
+        const isFound = hasWords(
+          searchText(party.title, ...party.hostNames.map(nameSearchText), party.location),
+          searchWords(q),
+        );
         const isDue = !today || dayOf(Date.parse(party.startsAt), timeZone) === dayOf(now, timeZone);
         return isFound && isDue && shop.party(party, now);
       });
