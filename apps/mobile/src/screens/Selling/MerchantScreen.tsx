@@ -2,8 +2,9 @@ import type { MerchantState } from '@direct-sales/contract';
 import type { MerchantStatus } from '@direct-sales/domain';
 import { Button, StatusCard, type Tone } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
+import { Linking } from 'react-native';
 import { Loaded, Screen } from '../../components';
-import { markStale, useAppDispatch, useRead, useWrite } from '../../store';
+import { markStale, useAppDispatch, useRead, useShowError, useWrite } from '../../store';
 import { GatewayPage } from './cards/GatewayPage';
 import { OwnCards } from './cards/OwnCards';
 
@@ -62,11 +63,15 @@ export function MerchantScreen(): ReactElement {
 
 function Merchant({ merchant }: { merchant: MerchantState }): ReactElement {
   const dispatch = useAppDispatch();
+  const showError = useShowError();
   const application = useWrite('applyForMerchant');
   const [page, setPage] = useState<{ title: string; url: string }>();
   const { status, tone, text, apply } = merchant.gatewayConnected ? STANDINGS[merchant.status] : NO_GATEWAY;
   const { testPaymentsUrl } = merchant;
-  const start = (): void => application.run({}, ({ url }) => setPage({ title: 'Application', url }));
+  const start = (): void =>
+    application.run({}, ({ url, inBrowser }) =>
+      inBrowser ? void Linking.openURL(url).catch(showError) : setPage({ title: 'Application', url }),
+    );
 
   function closePage(): void {
     setPage(undefined);

@@ -1,9 +1,10 @@
 import { describeTender, formatMoney, voidObstacle, voidPayment, withProgress } from '@direct-sales/domain';
-import type { Order, Payment } from '@direct-sales/domain';
+import type { Dispute, Order, Payment } from '@direct-sales/domain';
 import { Button, Card, ListRow, useConfirm, type BadgeProps } from '@direct-sales/ui-kit';
 import { Fragment, type ReactElement } from 'react';
 import { useDates } from '../../../components';
 import { useWrite } from '../../../store';
+import { CancelPaymentButton } from '../../Selling/payment/CancelPaymentButton';
 import { useShowChange } from '../use-show-change';
 import { RefundRow } from './RefundRow';
 
@@ -14,6 +15,17 @@ const PAYMENT_BADGES: Record<Payment['status'], BadgeProps[]> = {
   late: [{ label: 'Came too late', tone: 'warning' }],
   voided: [{ label: 'Voided' }],
 };
+
+const DISPUTE_BADGES: Record<Dispute['status'], BadgeProps> = {
+  open: { label: 'Disputed', tone: 'danger' },
+  won: { label: 'Dispute won', tone: 'success' },
+  lost: { label: 'Dispute lost', tone: 'danger' },
+};
+
+function badgesOf({ status, stopped, dispute }: Payment): BadgeProps[] {
+  if (dispute) return [DISPUTE_BADGES[dispute.status]];
+  return status === 'failed' && stopped ? [{ label: 'Cancelled' }] : PAYMENT_BADGES[status];
+}
 
 function voidingMeans(order: Order, payment: Payment): string {
   const after = withProgress(voidPayment(order, payment), payment.at);
@@ -51,9 +63,10 @@ function PaymentRow({ order, payment }: { order: Order; payment: Payment }): Rea
     <ListRow
       title={describeTender(payment)}
       subtitle={remarks.filter(Boolean).join('\n')}
-      badges={PAYMENT_BADGES[payment.status]}
+      badges={badgesOf(payment)}
       figure={formatMoney(payment.amountCents)}
       figureTone={succeeded ? undefined : 'neutral'}
+      below={payment.status === 'pending' && <CancelPaymentButton payment={payment} />}
       trailing={
         isHersToVoid &&
         !obstacle && (

@@ -13,6 +13,14 @@ import { useWrite } from '../../../store';
 import { HAND_TENDERS, isHersToRefund, type HandTender } from '../refunds';
 import { useShowChange } from '../use-show-change';
 
+function remarkOn({ status, gateway, givenAs, unasked }: Refund): string | null {
+  if (unasked) return unasked === 'twice' ? 'It went through after you had paid it yourself.' : null;
+  if (gateway?.status === 'pending' && givenAs) return 'The card refund may still go through as well.';
+  if (status !== 'due') return null;
+  if (gateway?.status === 'unanswered') return 'The card processor never answered. Check with it before you pay.';
+  return gateway?.status === 'failed' ? `The card refund failed. ${gateway.failure ?? ''}`.trim() : null;
+}
+
 /** A refund, which she ticks off in the tender that she really gave it in. */
 export function RefundRow({ order, refund }: { order: Order; refund: Refund }): ReactElement {
   const dates = useDates();
@@ -23,8 +31,9 @@ export function RefundRow({ order, refund }: { order: Order; refund: Refund }): 
   const params = { id: order.id, refundId: refund.id };
   const isHers = isHersToRefund(order, refund);
   const amount = formatMoney(refund.amountCents);
+  const isTakenBack = refund.unasked === 'dispute';
   const badges: Record<Refund['status'], BadgeProps> = {
-    succeeded: { label: 'Refunded', tone: 'success' },
+    succeeded: isTakenBack ? { label: 'Taken back', tone: 'danger' } : { label: 'Refunded', tone: 'success' },
     pending: { label: 'On its way', tone: 'info' },
     due: { label: isHers ? 'Refund due' : 'Due from the company', tone: 'warning' },
   };
@@ -39,8 +48,8 @@ export function RefundRow({ order, refund }: { order: Order; refund: Refund }): 
 
   return (
     <ListRow
-      title={`Refund: ${describeTender(refundTender(order, refund))}`}
-      subtitle={dates.dateTime(refund.at)}
+      title={`${isTakenBack ? 'Dispute' : 'Refund'}: ${describeTender(refundTender(order, refund))}`}
+      subtitle={[dates.dateTime(refund.at), remarkOn(refund)].filter(Boolean).join('\n')}
       badges={[badges[refund.status]]}
       figure={formatMoney(-refund.amountCents)}
       trailing={
@@ -52,22 +61,37 @@ export function RefundRow({ order, refund }: { order: Order; refund: Refund }): 
             label="Undo"
             accessibilityLabel={`Undo the refund of ${amount}`}
             loading={markDue.busy}
-            onPress={() => markDue.run({ params }, showChange('The refund is due again'))}
+            onPress={() => markDue.run({ params }, showChange('No longer marked as refunded'))}
           />
         )
       }
       below={
-        refund.status === 'due' && (
+        refund.status !== 'succeeded' && (
           <Inline wrap>
-            <Button
-              compact
-              variant="outlined"
-              icon="check"
-              label="Mark as refunded"
-              loading={markRefunded.busy}
-              onPress={() => tickOff()}
-            />
-            {isHers && <Button compact variant="text" label="Another way" onPress={chooseTender} />}
+            {refund.gateway || refund.status === 'pending' ? (
+              <Button
+                compact
+                variant="outlined"
+                label="It was paid back another way"
+                loading={markRefunded.busy}
+                onPress={chooseTender}
+              />
+            ) : (
+              <>
+                <Button
+                  compact
+                  variant="outlined"
+                  icon="check"
+                  label="Mark as refunded"
+                  loading={markRefunded.busy}
+                  onPress={() => tickOff()}
+                />
+                {isHers && <Button compact variant="text" label="Another way" onPress={chooseTender} />}
+              </>
+            )}
+            {refund.gateway?.status === 'unanswered' && (
+              <Button compact variant="text" label="It reached the card" onPress={() => tickOff()} />
+            )}
           </Inline>
         )
       }

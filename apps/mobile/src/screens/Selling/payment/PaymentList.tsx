@@ -21,7 +21,7 @@ export function PaymentList({ payments }: { payments: readonly Payment[] }): Rea
             leading={<Icon name={icon} tone={tone} />}
             title={describeTender(payment)}
             figure={formatMoney(payment.amountCents)}
-            caption={word}
+            caption={payment.status === 'failed' && payment.stopped ? 'Cancelled' : word}
             captionTone={tone}
           />
         );

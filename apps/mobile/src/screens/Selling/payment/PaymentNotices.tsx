@@ -1,9 +1,9 @@
-import { formatMoney, type Order } from '@direct-sales/domain';
+import { fateOf, formatMoney, type Order } from '@direct-sales/domain';
 import { Notice } from '@direct-sales/ui-kit';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { LapsedCoupons } from '../../../components/cart';
 import { useIsOffline } from '../../../store';
-import { GatewayPage } from '../cards/GatewayPage';
+import { PendingPayment } from './PendingPayment';
 import { ShortageNotice } from './ShortageNotice';
 import type { Payments } from './use-payments';
 
@@ -21,7 +21,6 @@ export function PaymentNotices(props: Props): ReactElement {
   const { order, payments, changeCents, dropshipOrder, testPaymentsUrl } = props;
   const { sending, failure } = payments;
   const offline = useIsOffline();
-  const [settling, setSettling] = useState(false);
   const isShort = failure?.code === 'outOfStock';
   const latest = order.payments.at(-1);
 
@@ -48,29 +47,22 @@ export function PaymentNotices(props: Props): ReactElement {
       {latest?.status === 'failed' && !sending && !failure && (
         <Notice
           tone="danger"
-          title={`${formatMoney(latest.amountCents)} was declined`}
+          title={`${formatMoney(latest.amountCents)} was ${fateOf(latest)}`}
           message={`${latest.failure ?? ''} Nothing was charged. Try another way to pay.`.trim()}
         />
       )}
       {changeCents > 0 && (
         <Notice tone="success" title={`Give ${formatMoney(changeCents)} change`} message="That share is paid." />
       )}
-      {order.pendingCents > 0 && (
-        <Notice
-          tone="warning"
-          icon="clock-outline"
-          title={`${formatMoney(order.pendingCents)} is pending`}
-          message="The card processor has not decided yet. The order updates by itself, even if you leave."
-          action={testPaymentsUrl ? { label: 'Settle test payment', onPress: () => setSettling(true) } : undefined}
-        />
-      )}
+      {order.payments
+        .filter(({ status }) => status === 'pending')
+        .map((payment) => (
+          <PendingPayment key={payment.id} payment={payment} testPaymentsUrl={testPaymentsUrl} />
+        ))}
       {dropshipOrder && (
         <Notice
           message={`The dropship items are now order #${dropshipOrder.number}, ${formatMoney(dropshipOrder.totalCents)}. It comes next.`}
         />
-      )}
-      {settling && testPaymentsUrl && (
-        <GatewayPage title="Test payments" url={testPaymentsUrl} onClose={() => setSettling(false)} />
       )}
     </>
   );
