@@ -15,7 +15,7 @@ export default {
       ],
     },
     'apps/server': {
-      entry: ['src/main.ts', 'public/*.js', 'test/support/unsteady-gateway.js'],
+      entry: ['src/main.ts', 'public/*.js', 'test/support/{unsteady-,processor/}gateway.js'],
       // knip does not see these fonts and types being used.
       ignoreDependencies: [
         '@fontsource-variable/.*',
