@@ -65,6 +65,9 @@ export const SIDE_STOPS = {
   picked: from(STOPS['new-sale'], /^Brown Sugar/),
   'cart-line': from(STOPS.cart, /^Eucalyptus.*×/),
   'cart-coupon': from(STOPS.cart, /^Add a coupon/),
+  'cart-discount': from(STOPS.cart, /^Discount the whole order/),
+  'cart-amount': from(STOPS.cart, /^Add an amount/),
+  'past-sale': from(hostCart, 'More actions', 'Record as a past sale'),
   'cart-tax': from(STOPS.cart, /^Sales tax/),
   'cart-totals': from(STOPS.cart, /^Total/),
   'customer-picker': from(STOPS.cart, /^Customer/),
@@ -79,6 +82,7 @@ export const SIDE_STOPS = {
   'wholesale-order': order('wholesale'),
   'order-menu': from(STOPS.order, 'More actions'),
   'order-details': from(STOPS.order, 'Edit details'),
+  'write-off': from(order('partPaid'), 'More actions', /^Write off/),
   'cancel-order': from(order('partPaid'), 'More actions', 'Cancel order'),
 
   'party-carts': from(STOPS.party, /^Carts/),

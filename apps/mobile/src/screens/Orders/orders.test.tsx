@@ -1,4 +1,13 @@
-import { blankOrder, computeTotals, newLine, withProgress, type Order, type Payment } from '@direct-sales/domain';
+import {
+  blankOrder,
+  computeTotals,
+  newLine,
+  refundExcess,
+  takeBack,
+  withProgress,
+  type Order,
+  type Payment,
+} from '@direct-sales/domain';
 import { onePage, sampleProduct } from '@direct-sales/stand-ins';
 import { screen } from '@testing-library/react-native';
 import { press, renderScreen } from '../../test/render-app';
@@ -58,4 +67,15 @@ test('a return tells delivered units from the others, and says where the money g
 test('a screen that the order’s state forbids says why', async () => {
   await renderScreen('Return', { params, answers: { getOrder: { ...paidOrder(), status: 'cancelled' } } });
   expect(screen.getByText('This customer order is cancelled, so nothing on it can be returned.')).toBeTruthy();
+});
+
+test('Void stays after a return, and says that the refund she still owes goes with it', async () => {
+  const { order } = takeBack(paidOrder(), [{ lineId: 'line-1', qty: 2, restock: true }]);
+  const getOrder = withProgress(refundExcess(order, { at: AT, newId: () => String(Math.random()) }), AT);
+  await renderScreen('OrderDetail', {
+    params,
+    answers: { getOrder, getOrderProgress: { waitingFor: [], timeline: [] } },
+  });
+  await press('Void Cash $30.00');
+  expect(screen.getByText(/\$20\.00 becomes due again\. The refund of \$10\.00 is no longer due\./)).toBeTruthy();
 });

@@ -1,7 +1,7 @@
-import { blankOrder, type Order, type Payment } from '@direct-sales/domain';
+import { blankOrder, type Coupon, type Order, type Payment } from '@direct-sales/domain';
 import { computeTotals, newLine, withProgress } from '@direct-sales/domain';
 import { onePage, sampleProduct } from '@direct-sales/stand-ins';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { press, renderScreen, wait } from '../../test/render-app';
 
 const AT = '2026-03-10T15:00:00.000Z';
@@ -75,4 +75,25 @@ test('an empty coupon list leads to the editor', async () => {
   await renderScreen('Coupons', { answers });
   await press('Create a coupon');
   expect(screen.getByLabelText('Percent off')).toBeTruthy();
+});
+
+test('a new coupon starts with the code that she had typed', async () => {
+  await renderScreen('CouponEditor', { params: { owner: 'corporate', code: 'SPRING' }, answers });
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('SPRING');
+});
+
+test('a BOGO that becomes a cart coupon does not start at 100%', async () => {
+  const getCoupon: Coupon = {
+    ...{ id: 'pair', code: 'PAIR', owner: 'consultant', scope: 'bogo', productIds: [], type: 'percent', value: 100 },
+    ...{ minSpendCents: null, maxUses: null, uses: 0, startsAt: null, endsAt: null, active: true, shared: false },
+  };
+  await renderScreen('CouponEditor', { params: { couponId: 'pair' }, answers: { ...answers, getCoupon } });
+  fireEvent.press(await screen.findByText('Whole cart'));
+  expect(await screen.findByLabelText('Percent off')).toHaveDisplayValue('');
+});
+
+test('a shortage is named before she takes any money', async () => {
+  const listProducts = onePage({ ...balm, available: 0 });
+  await renderScreen('Payment', { params: { orderId: unpaid.id }, answers: { ...answers, listProducts } });
+  expect(await screen.findByText('Rose lip balm: 1 wanted, 0 free.')).toBeTruthy();
 });
