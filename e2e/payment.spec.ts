@@ -61,7 +61,7 @@ test('acceptance 5: a dropship line disables cash, says why and offers the way o
   await expect(shown(page, 'Outside payments cannot cover dropship items')).toBeVisible();
   await expect(shown(page, 'No card processor is connected')).toBeVisible();
 
-  await taps.on('Move dropship items');
+  await taps.on(row(page, 'Move dropship items'));
   await expect(total(page)).toContainText('$20.00');
   await taps.on(row(page, 'Cash'));
   await taps.on('Record payment');

@@ -70,7 +70,7 @@ test('P4, P7, P11: dropship becomes open-order, a split is paid off on its day, 
   await taps.on(row(page, 'Make them open-order'));
   await taps.on('More actions');
   await taps.on('Paid on an earlier day');
-  await taps.on(row(page, /^Check/));
+  await taps.on(/^Check/);
   await taps.on(page.getByRole('radio', { name: '÷ 3' }));
   await taps.on('Record payment');
   await expect(shown(page, '$21.65 of $64.95 paid')).toBeVisible();

@@ -47,11 +47,12 @@ test('a receipt explains every cent, with its payments and returns', async () =>
     'Tax $2.60',
     'Shipping $7.00',
     'Total $41.10',
+    'Returned −$17.05',
     expect.stringMatching(/^Cash, .* \$10\.00$/),
     expect.stringMatching(/^Venmo, .* \$31\.10$/),
-    'Balance due $0.00',
     'Cash refund, to come −$10.00',
     'Venmo refund, to come −$7.05',
+    'Balance due $0.00',
   ]);
 });
 

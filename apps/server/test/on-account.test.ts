@@ -73,6 +73,16 @@ describe('P10: on account', () => {
     expect((await shop.call('getTakings')).sales).toMatchObject({ orders: 1, goodsCents: 5000, costCents: 2500 });
   });
 
+  test('a write-off that is taken back leaves its day, whatever date the payment that follows has', async () => {
+    const { shop, order, writeOff, voidPayment, takingsOn } = await fiftyDollars();
+    await writeOff(await shop.place(order, true));
+    nextDay();
+    nextDay();
+    const reopened = await shop.call('reopenOrder', { params: order });
+    await voidPayment(await shop.pay(reopened, { receivedAt: daysAgo(1) }));
+    for (const days of [2, 1, 0]) expect((await takingsOn(daysAgo(days))).sales.profitCents).toBe(0);
+  });
+
   test('H1, H5: a written-off order is no party sale, and gives back the credit on what went back', async () => {
     const { shop, productId, contactId, deliver, writeOff } = await fiftyDollars();
     const party = await planParty(shop);

@@ -2,10 +2,12 @@ import { isSold } from '@direct-sales/domain';
 import type { OrderFollower } from '../orders/follower';
 
 /** A lead who buys becomes a customer. One who was deleted comes back if a late sale leaves her owing. */
-export const followContact: OrderFollower = async (tx, before, after, { late }) => {
+export const followContact: OrderFollower = async (tx, before, after, { late, contact: loaded }) => {
   if (!after.contactId) return;
   const contact = tx.update('contacts').where('id', '=', after.contactId);
   if (late && after.balanceCents > 0) await contact.set({ deletedAt: null }).execute();
   const knew = before !== null && isSold(before) && before.contactId === after.contactId;
-  if (isSold(after) && !knew) await contact.set({ status: 'customer' }).where('status', '=', 'lead').execute();
+  const mayBeLead = !loaded || loaded.status === 'lead';
+  if (isSold(after) && !knew && mayBeLead)
+    await contact.set({ status: 'customer' }).where('status', '=', 'lead').execute();
 };

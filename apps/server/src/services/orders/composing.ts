@@ -84,7 +84,12 @@ function withOverrides({ account }: Books, order: Order, change: Pick<Change, ke
 }
 
 /** Puts what she entered on an order that is not paid yet, and prices it. */
-export async function compose(tx: Transaction, start: Order, change: Change, late?: LateSale): Promise<Priced> {
+export async function compose(
+  tx: Transaction,
+  start: Order,
+  change: Change,
+  late?: LateSale,
+): Promise<Priced & { contact: Contact | null }> {
   const { contactId, newContact, taxPercent, shippingRateCents, taxCents, ...rest } = change;
   const { lines, couponCodes, couponTerms, minShippingCents, ...asEntered } = rest;
   const contact = await customerOf(tx, start, { contactId, newContact }, late);
@@ -97,5 +102,5 @@ export async function compose(tx: Transaction, start: Order, change: Change, lat
   const changed = withOverrides(tx, entered, { taxPercent, shippingRateCents });
   const priced = await priceChange(tx, start, changed, { lines, couponCodes, couponTerms, minShippingCents }, late);
   assertCreditCovers(contact, change.creditCents ?? priced.order.creditCents, priced.order, start, late);
-  return priced;
+  return { ...priced, contact };
 }

@@ -1,3 +1,4 @@
+import type { Contact } from '@direct-sales/contract';
 import type { Order, Product } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
 
@@ -8,8 +9,9 @@ export interface LateSale {
 }
 
 export interface SaveOptions {
-  /** Saves loading again what the caller has. */
+  /** These save asking again for what the caller has just loaded. */
   products?: Map<string, Product>;
+  contact?: Contact | null;
   late?: LateSale;
 }
 

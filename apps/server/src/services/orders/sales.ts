@@ -35,7 +35,7 @@ export async function recordSale(tx: Transaction, input: SaleInput): Promise<{ o
   const { soldAt, payments, expectedTotalCents, ...entered } = input;
   const late: LateSale | undefined = soldAt ? { at: pastTime(tx, soldAt, 'soldAt'), notices: [] } : undefined;
   const at = iso(late?.at ?? tx.now);
-  const { order: priced, products } = await compose(tx, { ...(await startOrder(tx)), createdAt: at }, entered, late);
+  const { order: priced, ...loaded } = await compose(tx, { ...(await startOrder(tx)), createdAt: at }, entered, late);
   checkTotal(expectedTotalCents, priced, late);
 
   let order = place(late && !priced.handOver ? await withPromisesKept(tx, priced, late) : priced, at);
@@ -50,5 +50,8 @@ export async function recordSale(tx: Transaction, input: SaleInput): Promise<{ o
   const event = `${late ? 'Sale recorded afterwards' : 'Sold'}: ${steps.join(', ')}`;
   const done = order.handOver ? withHandOver(order, event, at) : { order, event };
   if (late) await makeRoomForLateSale(tx, done.order, late);
-  return { order: await saveOrder(tx, null, done.order, done.event, { products, late }), notices: late?.notices ?? [] };
+  return {
+    order: await saveOrder(tx, null, done.order, done.event, { ...loaded, late }),
+    notices: late?.notices ?? [],
+  };
 }

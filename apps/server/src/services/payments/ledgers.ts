@@ -58,16 +58,15 @@ async function unbook(tx: Transaction, orderId: string, since: number): Promise<
 
 /** A sale counts on the day that it was paid or written off, and whatever changes it later counts on its own day. */
 export const followSales: OrderFollower = async (tx, before, after) => {
-  const figures = ledgerFigures(after);
-  const change = figuresChange(ledgerFigures(before), figures);
-  if (isNothing(change)) return;
-  const book = (at: number | null, entry: SaleFigures): Promise<void> =>
-    tx.insert('sales', [{ at: at ?? tx.now, id: newId(), orderId: after.id, partyId: after.partyId, ...entry }]);
-
-  const since = bookedAt(before);
-  if (since === null) return book(bookedAt(after), change);
-  if (countVoided(after) === countVoided(before)) return book(null, change);
-  // A voided payment never happened, and so neither did the sale that it made.
-  await unbook(tx, after.id, since);
-  if (!isNothing(figures)) await book(bookedAt(after), figures);
+  async function book(at: number | null, entry: SaleFigures): Promise<void> {
+    if (isNothing(entry)) return;
+    await tx.insert('sales', [{ at: at ?? tx.now, id: newId(), orderId: after.id, partyId: after.partyId, ...entry }]);
+  }
+  const [since, figures] = [bookedAt(before), ledgerFigures(after)];
+  if (since !== null && bookedAt(after) !== null && countVoided(after) === countVoided(before)) {
+    return book(null, figuresChange(ledgerFigures(before), figures));
+  }
+  // A voided payment or a write-off that is taken back never happened, and so neither did the sale that it made.
+  if (since !== null) await unbook(tx, after.id, since);
+  await book(bookedAt(after), figures);
 };
