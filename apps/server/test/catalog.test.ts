@@ -178,6 +178,7 @@ test('her category, pack size and retiring of the operator’s product are hers 
     importSharedCatalog(server.app, { filename: 'list.csv', bytes: Buffer.from(`SKU,Name,Retail\nS1,Soap,${price}`) });
   await publish(4);
   const [other, { id }] = [await openShop(server), (await shop.call('listProducts')).items[0]!];
+  expect(await listed({ q: 'soap' })).toEqual([id]);
   await discount(50);
   await shop.call('setMinimum', { params: { productId: id }, body: { minQty: 1 } });
   await change(id, { category: 'Bath', packSize: 4 });

@@ -13,7 +13,7 @@ test('R5: a product that leaves the price list stops refilling, and refills agai
   const shop = await openShop(server);
   expect(await publish('A,Soap,4', 'B,Lamp,9')).toMatchObject({ created: 2 });
   await importFile(shop, 'products', 'SKU,Qty,Min\nA,1,3');
-  const productId = (await inventoryOf(shop))[0]!.productId;
+  const productId = (await inventoryOf(shop)).find(({ sku }) => sku === 'A')!.productId;
   expect(await shop.cart(productId)).toEqual({ minStock: 2 });
 
   const doubtful = await publish('A,Soap,four', 'B,Lamp,9');

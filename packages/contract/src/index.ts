@@ -12,6 +12,7 @@ export * from './routes/files';
 export * from './routes/inventory';
 export * from './routes/invoices';
 export * from './routes/links';
+export * from './routes/loans';
 export * from './routes/messages';
 export * from './routes/notifications';
 export * from './routes/orders';

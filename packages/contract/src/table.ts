@@ -8,6 +8,7 @@ import { fileRoutes } from './routes/files';
 import { inventoryRoutes } from './routes/inventory';
 import { invoiceRoutes } from './routes/invoices';
 import { linkRoutes } from './routes/links';
+import { loanRoutes } from './routes/loans';
 import { messageRoutes } from './routes/messages';
 import { notificationRoutes } from './routes/notifications';
 import { orderRoutes } from './routes/orders';
@@ -31,6 +32,7 @@ export const routes = {
   ...inventoryRoutes,
   ...invoiceRoutes,
   ...linkRoutes,
+  ...loanRoutes,
   ...messageRoutes,
   ...notificationRoutes,
   ...orderRoutes,

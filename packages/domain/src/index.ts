@@ -40,6 +40,7 @@ export * from './stock/counting';
 export * from './stock/cover';
 export * from './stock/ledger';
 export * from './stock/line-costs';
+export * from './stock/loans';
 export * from './stock/moves';
 export * from './stock/receiving';
 export * from './stock/selling';

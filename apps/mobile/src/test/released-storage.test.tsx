@@ -51,7 +51,7 @@ test('every slice of 0.1.0 opens whole, and again after it has been stored anew'
 
 test('the count queue of 0.1.0 is sent as it was stored, and its refused count is still shown', async () => {
   const move = { id: 'move', productId: BALM, delta: 0, reason: 'adjust', kind: 'count', counted: 4 } as const;
-  const blanks = { cause: null, note: null, refId: null, orderNumber: null, notice: null };
+  const blanks = { cause: null, note: null, refId: null, loanId: null, orderNumber: null, notice: null };
   const api = await renderScreen('Inventory', {
     user,
     answers: {

@@ -1,7 +1,8 @@
 import type { inventoryRoutes } from '@direct-sales/contract';
 import { count } from '../services/stock/counts';
 import { changeItem, listInventory, loadInventoryItem, setMinimums } from '../services/stock/inventory';
-import { adjust, listMoves } from '../services/stock/moves';
+import { adjust, adjustMany, listMoves } from '../services/stock/moves';
+import { listOwedUnits } from '../services/stock/owed-units';
 import type { Handlers } from './handler';
 
 export const inventoryHandlers: Handlers<typeof inventoryRoutes> = {
@@ -10,6 +11,8 @@ export const inventoryHandlers: Handlers<typeof inventoryRoutes> = {
   setMinimum: ({ params, body, commit }) => commit((tx) => changeItem(tx, params.productId, body)),
   setMinimums: ({ body, commit }) => commit((tx) => setMinimums(tx, body.productIds, body.minQty)),
   listStockMoves: ({ books, query }) => listMoves(books, query),
+  listOwedUnits: ({ books, query }) => listOwedUnits(books, query),
+  adjustMany: ({ body, commit }) => commit(async (tx) => ({ moves: await adjustMany(tx, body) })),
   addStockMove: ({ body, commit }) =>
     commit(async (tx) => (body.kind === 'count' ? count(tx, body) : { ...(await adjust(tx, body)), notice: null })),
 };

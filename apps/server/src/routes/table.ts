@@ -9,6 +9,7 @@ import { fileHandlers } from './files';
 import { inventoryHandlers } from './inventory';
 import { invoiceHandlers } from './invoices';
 import { linkHandlers } from './links';
+import { loanHandlers } from './loans';
 import { messageHandlers } from './messages';
 import { notificationHandlers } from './notifications';
 import { orderHandlers } from './orders';
@@ -32,6 +33,7 @@ export const handlers: Handlers<Routes> = {
   ...inventoryHandlers,
   ...invoiceHandlers,
   ...linkHandlers,
+  ...loanHandlers,
   ...messageHandlers,
   ...notificationHandlers,
   ...orderHandlers,

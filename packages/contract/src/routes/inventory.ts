@@ -10,6 +10,7 @@ import { flagField, idField, optionalText, priceField, text, timeField, unitsFie
 import { pageOf, pageQuery, searchQuery } from '../paging';
 import { defineRoutes } from '../route';
 import { productIdsField } from './catalog';
+import { linesOf } from './orders';
 
 export const inventoryItemSchema = z
   .object({
@@ -54,6 +55,7 @@ export const stockMoveSchema = z
     note: z.string().nullable(),
     refId: z.string().nullable().describe('The order behind the move'),
     orderNumber: z.int().nullable(),
+    loanId: z.string().nullable(),
     contactId: z.string().nullable(),
     partyId: z.string().nullable(),
     at: z.iso.datetime(),
@@ -88,6 +90,21 @@ export const adjustmentInputSchema = z.object({
 });
 export type AdjustmentInput = z.output<typeof adjustmentInputSchema>;
 
+export const adjustmentsInputSchema = adjustmentInputSchema.omit({ kind: true, productId: true, delta: true }).extend({
+  lines: linesOf(adjustmentInputSchema.pick({ productId: true, delta: true })).min(1, 'Add at least one item.'),
+});
+export type AdjustmentsInput = z.output<typeof adjustmentsInputSchema>;
+
+const owedUnitsSchema = z.object({
+  productId: z.string(),
+  orderId: z.string(),
+  orderNumber: z.int(),
+  lineId: z.string(),
+  contactName: z.string().nullable(),
+  qty: z.int(),
+});
+export type OwedUnits = z.infer<typeof owedUnitsSchema>;
+
 const itemChangeSchema = z.object({
   minQty: unitsField.optional(),
   costCents: priceField.optional().describe('Counts from now on. An item’s first cost also fills in for its past'),
@@ -113,7 +130,7 @@ export const inventoryRoutes = defineRoutes({
   listInventory: {
     method: 'GET',
     path: '/inventory',
-    summary: 'Her items by name',
+    summary: 'Items by name. With no filter of stock, that is the whole catalog but for bundles',
     query: inventoryQuery,
     response: pageOf(inventoryItemSchema),
   },
@@ -145,6 +162,20 @@ export const inventoryRoutes = defineRoutes({
     summary: 'The stock ledger, newest first. For one product, each move has the balance after it',
     query: moveQuery,
     response: pageOf(listedMoveSchema),
+  },
+  listOwedUnits: {
+    method: 'GET',
+    path: '/owed-units',
+    summary: 'Who is waiting for the units that she owes, in the order that arrivals will cover them',
+    query: moveQuery,
+    response: pageOf(owedUnitsSchema),
+  },
+  adjustMany: {
+    method: 'POST',
+    path: '/stock-moves/batch',
+    summary: 'Adjust several items for one cause: all of them, or none',
+    body: adjustmentsInputSchema,
+    response: z.object({ moves: z.array(stockMoveSchema) }),
   },
   addStockMove: {
     method: 'POST',

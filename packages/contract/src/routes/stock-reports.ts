@@ -32,6 +32,12 @@ export const stockReportRoutes = defineRoutes({
     summary: 'How an item sells, how long its stock will last, and a minimum to suit',
     response: itemInsightSchema,
   },
+  getUnitsSold: {
+    method: 'GET',
+    path: '/units-sold',
+    summary: 'How many of each item have sold from stock lately, less what was put back',
+    response: z.object({ days: z.int(), sold: z.array(z.object({ productId: z.string(), qty: z.int() })) }),
+  },
   getShelfValue: {
     method: 'GET',
     path: '/shelf-value',

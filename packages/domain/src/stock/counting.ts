@@ -41,15 +41,17 @@ export function recordCount(
   shelf.stock.countedAt = at;
 }
 
+export function assertFree({ name, stock }: Shelf, units: number): void {
+  if (units <= freeOf(stock)) return;
+  const held = stock.held > 0 ? ` (${stock.held} held for an unpaid order)` : '';
+  throw new Conflict('notEnoughStock', `${name} has only ${freeOf(stock)} to take off${held}.`);
+}
+
 export function adjustStock(
   shelf: Shelf,
   move: Pick<Move, 'delta' | 'note' | 'contactId' | 'partyId'> & { cause: AdjustmentCause },
 ): void {
-  const free = freeOf(shelf.stock);
-  if (-move.delta > free) {
-    const held = shelf.stock.held > 0 ? ` (${shelf.stock.held} held for an unpaid order)` : '';
-    throw new Conflict('notEnoughStock', `${shelf.name} has only ${free} to take off${held}.`);
-  }
+  assertFree(shelf, -move.delta);
   moveStock(shelf, { kind: 'adjust', entry: move.cause === 'correction' ? 'correction' : 'used', ...move });
 }
 

@@ -9,7 +9,7 @@ export interface SalesPace {
   deliveryDays: number;
 }
 
-const PACE_MAX_DAYS = 84;
+export const PACE_MAX_DAYS = 84;
 /** One sale on an item's first day is not a sale every day. */
 const PACE_MIN_DAYS = 14;
 const USUAL_DELIVERY_DAYS = 7;

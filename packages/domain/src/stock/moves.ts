@@ -4,7 +4,7 @@ export const adjustmentCauseSchema = z.enum(['damaged', 'sample', 'demo', 'perso
 export type AdjustmentCause = z.infer<typeof adjustmentCauseSchema>;
 
 /** What happened, as an item's history tells it. */
-export const moveKindSchema = z.enum(['sale', 'putBack', 'arrival', 'count', 'adjust', 'cost']);
+export const moveKindSchema = z.enum(['sale', 'putBack', 'arrival', 'count', 'adjust', 'cost', 'loan']);
 
 /**
  * The line of the year's sum that a move's value belongs to. Over any period, the entries add up to the change in the
@@ -14,6 +14,7 @@ export const moveKindSchema = z.enum(['sale', 'putBack', 'arrival', 'count', 'ad
  * - `sale`: what went out on customer orders, less what came back.
  * - `used`: given, damaged or used, as the move's cause says.
  * - `count`, `correction`: what was found or lost.
+ * - `loan`: lent, borrowed, traded or given back, at cost. It is neither a sale nor a cost.
  * - `revaluation`: a cost that she corrected, or that a move dated in the past left without units.
  * - `owed`: what owed units came to cost, beside the cost frozen on their sale.
  * - `rounding`: cents that 0.1.0 rounded away. The ledger is in whole cents, and makes none.
@@ -25,6 +26,7 @@ export const stockEntrySchema = z.enum([
   'used',
   'count',
   'correction',
+  'loan',
   'revaluation',
   'owed',
   'rounding',
@@ -46,4 +48,5 @@ export interface Move {
   note?: string | null;
   contactId?: string | null;
   partyId?: string | null;
+  loanId?: string;
 }

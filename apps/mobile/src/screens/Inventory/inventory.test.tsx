@@ -14,7 +14,7 @@ const toner = { ...balm, productId: 'toner', name: 'Toner', qty: 9, incoming: 0 
 const move: StockMove & { notice: null } = {
   ...{ id: 'move-1', productId: 'balm', delta: 2, reason: 'adjust', kind: 'count', cause: null, counted: 2 },
   ...{ note: null, refId: null, orderNumber: null, at: balm.updatedAt, notice: null },
-  ...{ entry: 'count', valueCents: 2000, costCents: 1000, contactId: null, partyId: null },
+  ...{ entry: 'count', valueCents: 2000, costCents: 1000, loanId: null, contactId: null, partyId: null },
 };
 const answers: FakeAnswers = {
   listInventory: onePage(balm, toner),

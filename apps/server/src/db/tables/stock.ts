@@ -1,4 +1,4 @@
-import type { StockMove } from '@direct-sales/contract';
+import type { Loan, StockMove } from '@direct-sales/contract';
 import type { Claim, Move, Product, Stock } from '@direct-sales/domain';
 
 export interface ProductRow extends Omit<Product, 'components' | 'discontinued' | 'shared' | 'costFromDiscount'> {
@@ -55,7 +55,20 @@ export interface StockMoveRow extends Omit<StockMove, 'at' | 'kind' | 'valueCent
   costMills: number | null;
 }
 
+export interface LoanRow extends Pick<Loan, 'id' | 'consultant' | 'direction' | 'note'> {
+  accountId: string;
+  /** The consultant's name, folded. */
+  search: string;
+  isTrade: number;
+  createdAt: number;
+  closedAt: number | null;
+  moneyCents: number;
+  /** JSON: each step with the ids of its moves. */
+  steps: string;
+}
+
 export interface StockTables {
+  loans: LoanRow;
   products: ProductRow;
   productChoices: ProductChoiceRow;
   priceChanges: { accountId: string; productId: string; id: string; at: number; previousPriceCents: number };

@@ -6,6 +6,7 @@ import { OPERATOR_ID } from '../../db/account';
 import type { Books, Transaction } from '../../db/books';
 import { found } from '../../errors';
 import { newId } from '../../ids';
+import { openLoanWith } from '../loans/loan-rows';
 import { openOrderWith } from '../orders/line-rows';
 import { changeShelves, type Shelves } from '../stock/shelves';
 import { removeUpload } from '../uploads/uploads';
@@ -131,6 +132,10 @@ async function assertUnused(books: Books, { id, name }: Product): Promise<void> 
     .map(toProduct)
     .find(({ components }) => components.some(({ productId }) => productId === id));
   if (bundle) throw new Conflict('productInUse', `${name} is in the bundle ${bundle.name}, so it cannot be deleted.`);
+
+  const loan = await openLoanWith(books, id);
+  if (loan)
+    throw new Conflict('productInUse', `${name} is on an open loan with ${loan.consultant}, so it cannot be deleted.`);
 
   const order = await openOrderWith(books, id);
   if (order) throw new Conflict('productInUse', `${name} is on open order #${order.number}, so it cannot be deleted.`);

@@ -2,6 +2,7 @@ import {
   arrivalByProduct,
   costByProduct,
   incomingOf,
+  loanFlow,
   owedOf,
   refillNeed,
   stockChange,
@@ -9,6 +10,7 @@ import {
 } from '@direct-sales/domain';
 import { OPERATOR_ID } from '../../db/account';
 import { Tally, type Audit } from '../check/audit';
+import { stepsOf } from '../loans/loan-rows';
 import { total } from '../reports/ledger';
 import { byProduct, selectStockWithProducts } from './stock-rows';
 
@@ -47,7 +49,13 @@ export const auditStock: Audit = (books, compare) => {
         .select(['productId', 'entry', total('delta').as('delta'), total('valueCents').as('value')]);
       for (const { productId, entry, delta, value } of await moves.groupBy(['productId', 'entry']).execute()) {
         const tradedInLedger = entry === 'sale' || entry === 'purchase' ? delta : 0;
-        add(productId, { ledger: delta, value, tradedInLedger, [entry]: value });
+        add(productId, {
+          ledger: delta,
+          value,
+          tradedInLedger,
+          loanedInLedger: entry === 'loan' ? delta : 0,
+          [entry]: value,
+        });
       }
       for (const claim of await books.select('claims').selectAll().execute()) {
         const { productId, held, open, short, waiting, dropship } = claim;
@@ -59,6 +67,10 @@ export const auditStock: Audit = (books, compare) => {
           [dropship ? 'dropshipWaiting' : 'waiting']: waiting,
         });
       }
+      for (const loan of await books.select('loans').selectAll().execute()) {
+        for (const { kind, lines } of stepsOf(loan))
+          for (const { productId, qty } of lines) add(productId, { loaned: loanFlow(loan, kind) * qty });
+      }
       const chosen = byProduct(await books.select('productChoices').selectAll().execute());
       const items = selectStockWithProducts(books);
       for (const item of await items.selectAll('stock').select(['name', 'packSize']).execute()) {
@@ -67,6 +79,7 @@ export const auditStock: Audit = (books, compare) => {
           compare(`${item.name}: ${what}`, stored, expected);
         check('the quantity', item.qty, sum('ledger'));
         check('the ledger’s sum of sales and arrivals', sum('tradedInLedger'), sum('traded'));
+        check('the ledger’s sum of loans', sum('loanedInLedger'), sum('loaned'));
         check('the value', item.valueCents, sum('value'));
         check('the value with no units behind it', item.qty < 0 ? 0 : item.valueCents - worthOf(item), 0);
         check('the ledger’s cost of what arrived', sum('purchase'), sum('paid'));

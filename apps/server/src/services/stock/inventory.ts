@@ -16,6 +16,7 @@ import { readPage } from '../../db/paging';
 import { matches } from '../../db/search';
 import { found } from '../../errors';
 import { iso } from '../../time';
+import { pageOfProducts } from '../catalog/listing';
 import { findProducts, loadProduct } from '../catalog/product-rows';
 import { changeShelves } from './shelves';
 import { byProduct } from './stock-rows';
@@ -26,7 +27,6 @@ export const STOCK_FILTERS = {
   clearance: sql<boolean>`(qty > 0 and retired = 1)`,
   owed: sql<boolean>`qty < held`,
   out: sql<boolean>`qty <= 0`,
-  uncategorized: sql<boolean>`"inCategory" = ''`,
   needsCost: sql<boolean>`"needsCost" = 1`,
   kept: sql<boolean>`(qty <> 0 or "minQty" > 0)`,
 };
@@ -60,10 +60,15 @@ function toItem(books: Books, product: Product, stock: Stock & { updatedAt: numb
 }
 
 export async function listInventory(books: Books, query: InventoryQuery): Promise<Page<InventoryItem>> {
+  const filters = (Object.keys(STOCK_FILTERS) as (keyof typeof STOCK_FILTERS)[]).filter((filter) => query[filter]);
+  if (filters.length === 0) {
+    const page = await pageOfProducts(books, { ...query, stocked: true });
+    return { ...page, items: await inventoryItemsOf(books, page.items) };
+  }
+
   let rows = books.select('stock').selectAll().where(matches('search', query.q));
-  for (const filter of Object.keys(STOCK_FILTERS) as (keyof typeof STOCK_FILTERS)[])
-    if (query[filter]) rows = rows.where(STOCK_FILTERS[filter]);
-  if (query.category) rows = rows.where('inCategory', '=', fold(query.category));
+  for (const filter of filters) rows = rows.where(STOCK_FILTERS[filter]);
+  if (query.category || query.uncategorized) rows = rows.where('inCategory', '=', fold(query.category ?? ''));
   const page = await readPage(rows, { by: { search: 'text', productId: 'text' } }, query);
   const products = await findProducts(books, byProduct(page.items).keys());
   const items = page.items.flatMap((row) => {

@@ -1,4 +1,4 @@
-import type { AdjustmentInput, ListedMove, MoveQuery, Page, StockMove } from '@direct-sales/contract';
+import type { AdjustmentInput, AdjustmentsInput, ListedMove, MoveQuery, Page, StockMove } from '@direct-sales/contract';
 import { adjustStock, costOfUnits } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import type { Books, Transaction } from '../../db/books';
@@ -19,6 +19,7 @@ export function toMove(row: NewMove): StockMove {
     kind: kind === 'value' ? 'cost' : kind,
     valueCents: costMills === null ? null : row.valueCents,
     costCents: costMills === null ? null : costOfUnits(costMills, 1),
+    loanId: row.loanId,
     contactId: row.contactId,
     partyId: row.partyId,
     at: iso(row.at),
@@ -55,9 +56,22 @@ export async function listMoves(books: Books, query: MoveQuery): Promise<Page<Li
   });
 }
 
-export async function adjust(tx: Transaction, { productId, kind, ...move }: AdjustmentInput): Promise<StockMove> {
+export async function adjustMany(tx: Transaction, { lines, ...move }: AdjustmentsInput): Promise<StockMove[]> {
   if (move.contactId) await loadContact(tx, move.contactId);
   if (move.partyId) await loadParty(tx, move.partyId);
-  const { moves } = await changeShelves(tx, [productId], (shelves) => adjustStock(shelves.of(productId), move));
-  return toMove(found(moves[0], 'move'));
+  const { moves } = await changeShelves(
+    tx,
+    lines.map(({ productId }) => productId),
+    ({ of }) => {
+      for (const { productId, delta } of lines) adjustStock(of(productId), { ...move, delta });
+    },
+  );
+  return moves.filter(({ kind }) => kind === 'adjust').map(toMove);
+}
+
+export async function adjust(
+  tx: Transaction,
+  { productId, delta, kind, ...move }: AdjustmentInput,
+): Promise<StockMove> {
+  return found((await adjustMany(tx, { ...move, lines: [{ productId, delta }] }))[0], 'move');
 }

@@ -38,6 +38,7 @@ export async function storeMoves(tx: Transaction, shelves: Shelf[], order?: Movi
       note: move.note ?? null,
       refId: order?.id ?? null,
       orderNumber: order?.number ?? null,
+      loanId: move.loanId ?? null,
       contactId: move.contactId ?? null,
       partyId: move.partyId ?? (move.entry === 'sale' ? order?.partyId : null) ?? null,
     })),

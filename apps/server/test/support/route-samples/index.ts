@@ -10,6 +10,7 @@ import { fileSamples } from './files';
 import { inventorySamples } from './inventory';
 import { invoiceSamples } from './invoices';
 import { linkSamples } from './links';
+import { loanSamples } from './loans';
 import { orderSamples } from './orders';
 import { partySamples } from './parties';
 import { paymentSamples } from './payments';
@@ -27,6 +28,7 @@ const SAMPLES: Samples = {
   ...accountSamples,
   ...catalogSamples,
   ...inventorySamples,
+  ...loanSamples,
   ...contactSamples,
   ...couponSamples,
   ...orderSamples,

@@ -7,6 +7,8 @@ export const inventorySamples: Samples = {
   setMinimum: async (shop) => ({ params: { productId: await stocked(shop) }, body: { minQty: 4 } }),
   setMinimums: async (shop) => ({ body: { productIds: [await stocked(shop)], minQty: 4 } }),
   listStockMoves: async (shop) => ({ query: { productId: await stocked(shop) } }),
+  listOwedUnits: async (shop) => ({ query: { productId: await stocked(shop) } }),
+  adjustMany: async (shop) => ({ body: { cause: 'sample', lines: [{ productId: await stocked(shop), delta: -2 }] } }),
   addStockMove: async (shop) => ({
     body: {
       productId: await stocked(shop),

@@ -3,11 +3,26 @@ import type { Aims, World } from './world';
 
 const aParty = (world: World) => ({ params: { id: world.pick(world.parties) } });
 
+const someGoods = (world: World) => [1, 2].map(() => ({ productId: world.pick(world.items), qty: 1 + world.roll(2) }));
+
 export const businessAims: Aims = {
-  updateSettings: (world) => ({ body: { taxPercent: world.pick([0, 8.25]), minShippingCents: world.pick([0, 700]) } }),
+  updateSettings: (world) => ({
+    body: {
+      taxPercent: world.pick([0, 8.25]),
+      wholesaleDiscountPercent: world.pick([null, 40, 50]),
+      minShippingCents: world.pick([0, 700]),
+    },
+  }),
   updateProduct: (world) => ({
     params: { id: world.pick(world.items) },
-    body: world.pick([{ priceCents: 300 + world.roll(2000) }, { wholesaleCents: 100 + world.roll(900) }]),
+    body: world.pick([
+      { priceCents: 300 + world.roll(2000) },
+      { wholesaleCents: 100 + world.roll(900) },
+      { wholesaleCents: null },
+    ]),
+  }),
+  updateProducts: (world) => ({
+    body: { productIds: [world.pick(world.items)], packSize: world.pick([null, 3, 6]), discontinued: world.oneIn(4) },
   }),
   updateCoupon: (world) => ({ params: { id: world.pick(world.coupons).id }, body: { active: !world.oneIn(3) } }),
 
@@ -19,6 +34,17 @@ export const businessAims: Aims = {
         : { productId, kind: 'count', counted: world.roll(14), countedAt: world.rarely(3, world.earlier()) },
     };
   },
+  adjustMany: (world) => ({
+    body: { cause: 'sample', lines: someGoods(world).map(({ productId, qty }) => ({ productId, delta: -qty })) },
+  }),
+  createLoan: (world) => ({
+    body: {
+      consultant: 'Dana',
+      direction: world.pick(['lent', 'borrowed'] as const),
+      lines: someGoods(world),
+      settlement: world.rarely(3, { lines: someGoods(world), moneyCents: world.roll(900) - 300 }),
+    },
+  }),
   setMinimum: (world) => ({
     params: { productId: world.pick(world.items) },
     body: world.oneIn(3) ? { costCents: 100 + world.roll(900) } : { minQty: world.roll(9) },

@@ -12,10 +12,12 @@ const LOOKS: Record<StockMove['kind'], { label: string; icon: IconName; tone: To
   arrival: { label: 'Received', icon: 'package-down', tone: 'success' },
   count: { label: 'Counted', icon: 'clipboard-check-outline', tone: 'primary' },
   adjust: { label: 'Adjusted', icon: 'plus-minus-variant', tone: 'warning' },
+  loan: { label: 'Loan', icon: 'swap-horizontal', tone: 'info' },
   cost: { label: 'Cost corrected', icon: 'currency-usd', tone: 'neutral' },
 };
 
-function titleOf({ kind, reason, cause, counted, delta, costCents }: StockMove): string {
+function titleOf({ kind, reason, cause, counted, delta, costCents, note }: StockMove): string {
+  if (kind === 'loan' && note) return note;
   if (kind === 'cost') return `${LOOKS.cost.label} to ${formatMoney(costCents ?? 0)}`;
   if (kind === 'arrival' && delta < 0) return 'Delivery undone';
   if (cause) return CAUSE_LABELS[cause];
@@ -27,8 +29,13 @@ function titleOf({ kind, reason, cause, counted, delta, costCents }: StockMove):
 export function MoveRow({ move }: { move: ListedMove }): ReactElement {
   const navigation = useAppNavigation();
   const dates = useDates();
-  const { refId, orderNumber, balance } = move;
-  const about = [orderNumber && `Order #${orderNumber}`, move.contactName, !refId && move.partyTitle, move.note];
+  const { refId, loanId, orderNumber, balance } = move;
+  const about = [
+    orderNumber && `Order #${orderNumber}`,
+    move.contactName,
+    !refId && move.partyTitle,
+    !loanId && move.note,
+  ];
   return (
     <ListRow
       icon={LOOKS[move.kind].icon}

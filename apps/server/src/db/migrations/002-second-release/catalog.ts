@@ -17,7 +17,26 @@ async function keyBarcodes(schema: SchemaBuilder): Promise<void> {
   });
 }
 
+async function createLoanTables(schema: SchemaBuilder): Promise<void> {
+  await schema.accountTable('loans', ['id'], {
+    id: 'text',
+    consultant: 'text',
+    search: 'text',
+    direction: 'text',
+    isTrade: 'int',
+    note: 'text?',
+    createdAt: 'int',
+    closedAt: 'int?',
+    moneyCents: 'int',
+    steps: 'text',
+  });
+  await schema.index('openLoans', 'loans', ['accountId', 'search', 'id'], { where: '"closedAt" is null' });
+  await schema.addColumns('stockMoves', { loanId: 'text?' });
+  await schema.index('movesByLoan', 'stockMoves', ['accountId', 'loanId'], { where: '"loanId" is not null' });
+}
+
 export async function upgradeCatalog(schema: SchemaBuilder): Promise<void> {
+  await createLoanTables(schema);
   await schema.addColumns('products', {
     variant: 'text?',
     category: 'text?',

@@ -1,0 +1,13 @@
+import type { loanRoutes } from '@direct-sales/contract';
+import { listLoans, loadLoan } from '../services/loans/loan-rows';
+import { createLoan, returnLoan, settleLoan, undoLoanStep } from '../services/loans/loans';
+import type { Handlers } from './handler';
+
+export const loanHandlers: Handlers<typeof loanRoutes> = {
+  listLoans: ({ books, query }) => listLoans(books, query),
+  getLoan: ({ books, params }) => loadLoan(books, params.id),
+  createLoan: ({ body, commit }) => commit((tx) => createLoan(tx, body)),
+  returnLoan: ({ params, body, commit }) => commit((tx) => returnLoan(tx, params.id, body.lines)),
+  settleLoan: ({ params, body, commit }) => commit((tx) => settleLoan(tx, params.id, body)),
+  undoLoanStep: ({ params, commit }) => commit((tx) => undoLoanStep(tx, params.id)),
+};
