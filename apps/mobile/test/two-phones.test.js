@@ -1,4 +1,3 @@
-import axios from 'axios';
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 import { useServer } from '../../server/test/support/server';
@@ -8,7 +7,6 @@ import { openShop } from '../../server/test/support/shop';
 /* Two of the app's own stores against a real server, over a network that loses requests and answers. */
 
 const server = useServer();
-const http = axios.getAdapter('http');
 const PAGE = 3;
 
 vi.mock('../src/device/default-server', () => ({ defaultServerUrl: () => '' }));
@@ -48,13 +46,14 @@ class Phone {
     this.session = { token, user, serverUrl: server.url };
   }
 
-  adapter = async (config) => {
+  adapter = async ({ url, method, params, headers, data }) => {
     const lost = this.cuts.shift();
     if (lost === 'request') throw new Error('No signal.');
-    const params = config.url === '/changes' ? { ...config.params, limit: PAGE } : config.params;
-    const response = await http({ ...config, params });
+    const query = url === '/changes' ? `?${new URLSearchParams({ since: params.since ?? '', limit: PAGE })}` : '';
+    const response = await fetch(server.url + url + query, { method, headers: headers.toJSON(), body: data });
+    const text = await response.text();
     if (lost === 'answer') throw new Error('No signal.');
-    return response;
+    return { status: response.status, headers: {}, data: text };
   };
 
   async restart() {
