@@ -10,9 +10,9 @@ export interface Period {
   to: string;
 }
 
-export type PeriodUnit = 'day' | 'week' | 'month' | 'year';
+export type PeriodUnit = 'day' | 'week' | 'month' | 'quarter' | 'year';
 
-/** The day, week (from Sunday), month or year that holds `day`, or the one that many `steps` after it. */
+/** The day, week (from Sunday), month, quarter or year that holds `day`, or the one that many `steps` after it. */
 export function periodOf(unit: PeriodUnit, day: string, steps = 0): Period {
   const monthsAfter = (first: string, months: number): string =>
     lightFormat(addMonths(parseISO(first), months), 'yyyy-MM-dd');
@@ -20,6 +20,7 @@ export function periodOf(unit: PeriodUnit, day: string, steps = 0): Period {
     day: (step: number) => shiftDay(day, step),
     week: (step: number) => shiftDay(day, 7 * step - getDay(parseISO(day))),
     month: (step: number) => monthsAfter(`${day.slice(0, 7)}-01`, step),
+    quarter: (step: number) => monthsAfter(`${day.slice(0, 7)}-01`, 3 * step - (parseISO(day).getMonth() % 3)),
     year: (step: number) => monthsAfter(`${day.slice(0, 4)}-01-01`, 12 * step),
   }[unit];
   return { from: startOf(steps), to: shiftDay(startOf(steps + 1), -1) };

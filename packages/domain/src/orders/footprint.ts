@@ -86,9 +86,18 @@ export interface SaleFigures {
   taxCents: number;
   shippingCents: number;
   costCents: number;
+  /** The part of the cost that the company shipped itself, and that was never on her shelf. */
+  dropshipCents: number;
 }
 
-const NO_SALE: Readonly<SaleFigures> = { orders: 0, goodsCents: 0, taxCents: 0, shippingCents: 0, costCents: 0 };
+const NO_SALE: Readonly<SaleFigures> = {
+  orders: 0,
+  goodsCents: 0,
+  taxCents: 0,
+  shippingCents: 0,
+  costCents: 0,
+  dropshipCents: 0,
+};
 
 /** The line as it stands once a write-off has sent its undelivered units back. */
 function lessGivenUp(order: Order, line: OrderLine): OrderLine {
@@ -110,12 +119,14 @@ function costOf(line: OrderLine): number {
 }
 
 function figuresOf(order: Order): SaleFigures {
+  const cost = (line: OrderLine): number => costOf(lessGivenUp(order, line));
   return {
     orders: 1,
     goodsCents: sumOf(order.lines, (line) => keptOf(line, line.netCents)),
     taxCents: sumOf(order.lines, (line) => keptOf(line, line.taxCents)),
     shippingCents: order.shippingReturned ? 0 : order.shippingCents,
-    costCents: sumOf(order.lines, (line) => costOf(lessGivenUp(order, line))),
+    costCents: sumOf(order.lines, cost),
+    dropshipCents: sumOf(order.lines, (line) => (line.fulfillment === 'dropship' ? cost(line) : 0)),
   };
 }
 
@@ -142,6 +153,7 @@ export function figuresChange(was: SaleFigures, now: SaleFigures): SaleFigures {
     taxCents: now.taxCents - was.taxCents,
     shippingCents: now.shippingCents - was.shippingCents,
     costCents: now.costCents - was.costCents,
+    dropshipCents: now.dropshipCents - was.dropshipCents,
   };
 }
 

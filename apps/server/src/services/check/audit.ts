@@ -17,4 +17,17 @@ export class Tally {
   of(key: string): number {
     return this.sums.get(key) ?? 0;
   }
+
+  /** The total of the sums above zero, and of those below it. Both are positive. */
+  bySign(): { above: number; below: number } {
+    const sides = { above: 0, below: 0 };
+    for (const sum of this.sums.values()) sides[sum > 0 ? 'above' : 'below'] += Math.abs(sum);
+    return sides;
+  }
+
+  /** The keys whose sum is above zero, the largest first. */
+  ranked(): string[] {
+    const positive = [...this.sums].filter(([, sum]) => sum > 0);
+    return positive.sort(([a, first], [b, second]) => second - first || (a < b ? -1 : 1)).map(([key]) => key);
+  }
 }

@@ -2,7 +2,7 @@ import { isSold, ledgerFigures, sumOf } from '@direct-sales/domain';
 import { Tally, type Audit } from '../check/audit';
 import { total } from '../reports/ledger';
 
-const FIGURES = ['orders', 'goodsCents', 'taxCents', 'shippingCents', 'costCents'] as const;
+const FIGURES = ['orders', 'goodsCents', 'taxCents', 'shippingCents', 'costCents', 'dropshipCents'] as const;
 
 /** An order's parts add up to its total, a paid order equals its payments, and both ledgers equal the orders. */
 export const auditMoney: Audit = (books, compare) => {

@@ -8,12 +8,43 @@ export function total(amount: string | RawBuilder<unknown>): RawBuilder<number> 
   return sql`cast(coalesce(sum(${typeof amount === 'string' ? sql.ref(amount) : amount}), 0) as bigint)`;
 }
 
-/** The rows of the payments or sales ledger that a report covers. Days are those of her time zone. */
-export function within({ account }: Books, { from, to, partyId }: TakingsQuery): RawBuilder<SqlBool> {
+/** The moments at which a report's days begin and end in her time zone. The end is not included. */
+export function spanOf({ account }: Books, { from, to }: TakingsQuery): { start: number; end: number } {
   const { timeZone } = account.settings;
-  const conditions = [sql`1 = 1`];
-  if (from) conditions.push(sql`"at" >= ${dayStart(from, timeZone)}`);
-  if (to) conditions.push(sql`"at" < ${dayStart(shiftDay(to, 1), timeZone)}`);
-  if (partyId) conditions.push(sql`"partyId" = ${partyId}`);
-  return sql`${sql.join(conditions, sql` and `)}`;
+  return {
+    start: from ? dayStart(from, timeZone) : Number.MIN_SAFE_INTEGER,
+    end: to ? dayStart(shiftDay(to, 1), timeZone) : Number.MAX_SAFE_INTEGER,
+  };
+}
+
+const between = (start: number, end: number): RawBuilder<SqlBool> => sql`"at" >= ${start} and "at" < ${end}`;
+
+/** The rows of a ledger that a report covers. */
+export function within(books: Books, query: TakingsQuery): RawBuilder<SqlBool> {
+  const { start, end } = spanOf(books, query);
+  // The `+ 0` leaves a party's rows to be found by its own index.
+  return query.partyId
+    ? sql`"partyId" = ${query.partyId} and "at" + 0 >= ${start} and "at" + 0 < ${end}`
+    : between(start, end);
+}
+
+const SLICE_ROWS = 2000;
+
+/** `within`, cut into conditions of a few thousand rows each, so that no one statement holds up other accounts. */
+export async function* slicesOf(
+  books: Books,
+  ledger: 'sales' | 'payments' | 'stockMoves',
+  query: TakingsQuery,
+): AsyncGenerator<RawBuilder<SqlBool>> {
+  if (query.partyId) return yield within(books, query);
+  const { start, end } = spanOf(books, query);
+  for (let first = start; first < end;) {
+    const later = books
+      .select(ledger as 'sales')
+      .select('at')
+      .where(between(first + 1, end));
+    const next = await later.orderBy('at').limit(sql.lit(1)).offset(sql.lit(SLICE_ROWS)).executeTakeFirst();
+    yield between(first, next?.at ?? end);
+    first = next?.at ?? end;
+  }
 }

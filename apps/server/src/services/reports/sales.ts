@@ -1,22 +1,18 @@
 import type { MonthlySales, Sales, TakingsQuery } from '@direct-sales/contract';
 import { periodOf, profitOf } from '@direct-sales/domain';
 import type { Books } from '../../db/books';
-import { total, within } from './ledger';
+import { slicesOf, total } from './ledger';
 
 const MONTHS = 12;
+const FIGURES = ['orders', 'goodsCents', 'taxCents', 'shippingCents', 'costCents'] as const;
 
 export async function salesIn(books: Books, query: TakingsQuery): Promise<Sales> {
-  const sums = await books
-    .select('sales')
-    .select([
-      total('orders').as('orders'),
-      total('goodsCents').as('goodsCents'),
-      total('taxCents').as('taxCents'),
-      total('shippingCents').as('shippingCents'),
-      total('costCents').as('costCents'),
-    ])
-    .where(within(books, query))
-    .executeTakeFirstOrThrow();
+  const sums = { orders: 0, goodsCents: 0, taxCents: 0, shippingCents: 0, costCents: 0 };
+  const rows = books.select('sales').select(FIGURES.map((figure) => total(figure).as(figure)));
+  for await (const slice of slicesOf(books, 'sales', query)) {
+    const part = await rows.where(slice).executeTakeFirstOrThrow();
+    for (const figure of FIGURES) sums[figure] += part[figure];
+  }
   return { ...sums, totalCents: sums.goodsCents + sums.taxCents + sums.shippingCents, profitCents: profitOf(sums) };
 }
 

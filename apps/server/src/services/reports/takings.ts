@@ -1,9 +1,10 @@
 import type { Takings, TakingsQuery } from '@direct-sales/contract';
 import { fold, sumOf } from '@direct-sales/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Books } from '../../db/books';
+import { Tally } from '../check/audit';
 import { countUncostedItems } from '../stock-reports/uncosted';
-import { total, within } from './ledger';
+import { slicesOf, total } from './ledger';
 import { salesIn } from './sales';
 
 /** A refund counts from the moment of its return, as the sale that it undoes does, whether handed back yet or not. */
@@ -12,12 +13,12 @@ const COUNTS = sql<boolean>`("kind" = 'refund' or "status" = 'succeeded')`;
 /** Only an "other" payment is told apart by its label: Venmo is a tender, and a check's number is not. */
 const TENDER_LABEL = sql<string | null>`case when "method" = 'other' then "label" end`;
 
-function paymentGroups(books: Books, query: TakingsQuery) {
+function paymentGroups(books: Books, slice: RawBuilder<SqlBool>) {
   return books
     .select('payments')
     .select(['orderKind', 'kind', 'status', 'method', TENDER_LABEL.as('tenderLabel')])
     .select([total('amountCents').as('cents'), total(sql`1`).as('count')])
-    .where(within(books, query))
+    .where(slice)
     .where('status', 'not in', ['failed', 'voided'])
     .where('amountCents', '!=', 0)
     .groupBy(['orderKind', 'kind', 'status', 'method', TENDER_LABEL])
@@ -41,38 +42,33 @@ function byTender(groups: Group[]): Takings['tenders'] {
 }
 
 /** Sets each order's money against its sale. The two differ where an order was paid in parts across the period's edge. */
-function timingDifferences(
+async function timingDifferences(
   books: Books,
   query: TakingsQuery,
 ): Promise<Pick<Takings, 'partPaidCents' | 'takenEarlierCents' | 'companyTaxCents'>> {
-  const money = books
-    .select('payments')
-    .select(['orderId', 'amountCents as cents', sql<number>`0`.as('taxCents')])
-    .select(sql<number>`case when "method" = 'company' then 1 else 0 end`.as('byCompany'))
-    .where(within(books, query))
-    .where('orderKind', '=', 'customer')
-    .where(COUNTS);
-  const sales = books
-    .select('sales')
-    .select(['orderId', sql<number>`-("goodsCents" + "taxCents" + "shippingCents")`.as('cents'), 'taxCents'])
-    .select(sql<number>`0`.as('byCompany'))
-    .where(within(books, query));
-  const perOrder = books.db
-    .selectFrom(money.unionAll(sales).as('entries'))
-    .select([total('cents').as('gap'), total('taxCents').as('taxCents'), total('byCompany').as('byCompany')])
-    .groupBy('orderId');
-  return books.db
-    .selectFrom(perOrder.as('gaps'))
-    .select([
-      total(sql`case when "gap" > 0 then "gap" end`).as('partPaidCents'),
-      total(sql`case when "gap" < 0 then -"gap" end`).as('takenEarlierCents'),
-      total(sql`case when "byCompany" > 0 then "taxCents" end`).as('companyTaxCents'),
-    ])
-    .executeTakeFirstOrThrow();
+  const [gaps, chargedByCompany] = [new Tally(), new Set<string>()];
+  const money = books.select('payments').select(['orderId', 'amountCents', 'method']);
+  for await (const slice of slicesOf(books, 'payments', query)) {
+    for (const row of await money.where(slice).where('orderKind', '=', 'customer').where(COUNTS).execute()) {
+      gaps.add(row.orderId, row.amountCents);
+      if (row.method === 'company') chargedByCompany.add(row.orderId);
+    }
+  }
+  let companyTaxCents = 0;
+  const sales = books.select('sales').select(['orderId', 'goodsCents', 'taxCents', 'shippingCents']);
+  for await (const slice of slicesOf(books, 'sales', query)) {
+    for (const { orderId, goodsCents, taxCents, shippingCents } of await sales.where(slice).execute()) {
+      gaps.add(orderId, -(goodsCents + taxCents + shippingCents));
+      if (chargedByCompany.has(orderId)) companyTaxCents += taxCents;
+    }
+  }
+  const { above, below } = gaps.bySign();
+  return { partPaidCents: above, takenEarlierCents: below, companyTaxCents };
 }
 
 export async function takings(books: Books, query: TakingsQuery): Promise<Takings> {
-  const groups = await paymentGroups(books, query);
+  const groups: Group[] = [];
+  for await (const slice of slicesOf(books, 'payments', query)) groups.push(...(await paymentGroups(books, slice)));
   const isPending = ({ kind, status }: Group): boolean => kind === 'payment' && status === 'pending';
   const customers = groups.filter((group) => group.orderKind === 'customer');
   const hers = customers.filter((group) => group.method !== 'company' && !isPending(group));

@@ -1,4 +1,5 @@
 import {
+  figuresChange,
   fillInCost,
   groupBy,
   ledgerFigures,
@@ -29,10 +30,10 @@ async function costSale(tx: Transaction, before: Order, after: Order, putBacks: 
   if (after.kind !== 'customer' || soldAt === null) return;
   const at = Date.parse(soldAt);
   const later = putBacks.filter((putBack) => putBack.at > at);
-  const keptCents = ledgerFigures(after).costCents - ledgerFigures(before).costCents;
+  const { costCents: keptCents, dropshipCents } = figuresChange(ledgerFigures(before), ledgerFigures(after));
   const entries = [
-    { at, costCents: keptCents + sumOf(later, ({ cents }) => cents) },
-    ...later.map((putBack) => ({ at: putBack.at, costCents: -putBack.cents })),
+    { at, costCents: keptCents + sumOf(later, ({ cents }) => cents), dropshipCents },
+    ...later.map((putBack) => ({ at: putBack.at, costCents: -putBack.cents, dropshipCents: 0 })),
   ];
   const blank = { orderId: after.id, partyId: after.partyId, orders: 0, goodsCents: 0, taxCents: 0, shippingCents: 0 };
   await tx.insert(

@@ -29,6 +29,7 @@ function PeriodStepper({
     day: dates.dayHeading(from),
     week: `${formatDay(from, 'MMM d')} – ${dates.date(to)}`,
     month: formatDay(from, 'MMMM yyyy'),
+    quarter: `${formatDay(from, 'MMM')} – ${formatDay(to, 'MMM yyyy')}`,
     year: formatDay(from, 'yyyy'),
   };
   const step = (steps: number) => () => onChange(periodOf(unit, day, steps).from);

@@ -5,6 +5,7 @@ import { upgradeDocuments } from './documents';
 import { upgradeMessages } from './messages';
 import { upgradeOrderTerms } from './order-terms';
 import { upgradeOrderTables } from './orders';
+import { upgradeResults } from './results';
 import { extendSandbox } from './sandbox';
 import { createSignInTables } from './sign-in';
 import { upgradeStorage } from './storage';
@@ -25,4 +26,5 @@ export async function secondRelease(schema: SchemaBuilder): Promise<void> {
   await createChangeLog(schema);
   await upgradeMessages(schema);
   await createRequestTables(schema);
+  await upgradeResults(schema);
 }
