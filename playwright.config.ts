@@ -1,9 +1,11 @@
 import { availableParallelism } from 'node:os';
+import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: path.join(import.meta.dirname, 'scripts/before-tests.js'),
   fullyParallel: true,
   workers: availableParallelism() >= 4 ? 3 : process.env.CI ? 2 : 1,
   forbidOnly: Boolean(process.env.CI),

@@ -7,6 +7,7 @@ export default defineConfig({
       'apps/server/**/*.test.ts',
       'apps/mobile/test/*.test.js',
     ],
+    globalSetup: 'scripts/before-tests.js',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

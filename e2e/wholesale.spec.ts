@@ -82,7 +82,8 @@ test('S5: a refill is skipped, restored and lowered, units are added by hand, an
   await expect(shown(page, 'There is no coupon with the code NOPE.')).toBeVisible();
   await field(page, 'Coupon code').fill(' ten ');
   await taps.on('Apply');
-  await expect(button(page, 'Total $63.00')).toBeVisible();
+  // The company's coupon takes 10% off its own $50, and nothing off her $20 of candles.
+  await expect(button(page, 'Total $65.00')).toBeVisible();
 
   await taps.on(/^Soy candle/);
   await taps.on(page.getByRole('checkbox', { name: /^Leave out of this checkout/ }));

@@ -10,6 +10,5 @@ process.on('exit', postgres.remove);
 // Ctrl-C ends the tests, and this script then gets to clean up.
 process.on('SIGINT', () => undefined);
 
-run('node scripts/build.js server');
 process.env.TEST_DATABASE_URL = postgres.url;
 run(`npx vitest run ${process.argv.slice(2).join(' ') || 'apps/server'}`);

@@ -2,7 +2,6 @@ import { install } from './lib/install.js';
 import { run, runSideBySide } from './lib/run.js';
 
 install();
-run('node scripts/build.js server');
 runSideBySide({ server: 'npx vitest run', app: 'npm test -w apps/mobile' });
 
 if (process.argv.includes('no-browser')) {

@@ -44,6 +44,9 @@ export const tenders = {
 /** Three masks and a cream for her minimums, the gift set that Bea is owed, and the company's shipping. */
 export const refill = 3 * 600 + 2500 + 5500 + 950;
 
+/** One of the masks never comes. She closes the order short, which makes its price a refund due to her. */
+export const refillRefund = 600;
+
 /** The opening count, then each movement in the order in which it happened. */
 export const shelf = {
   'Rose balm': 10 - 2 - 2 - 1,

@@ -1,6 +1,6 @@
 import { expect, shown } from '../support';
 import { row } from '../support/selling';
-import { costOfGoodsSold, credit, dollars, monthOf, refill, shelf, shelfValue, tenders } from './books';
+import { costOfGoodsSold, credit, dollars, monthOf, refill, refillRefund, shelf, shelfValue, tenders } from './books';
 import { expectShelf, openFromMore, openTab, type Day } from './hands';
 
 export async function closeTheBooks(day: Day): Promise<void> {
@@ -18,7 +18,7 @@ export async function closeTheBooks(day: Day): Promise<void> {
   })) {
     await expect(shown(page, new RegExp(`^${label}$`)).locator('../..')).toContainText(dollars(cents));
   }
-  await expect(shown(page, `${dollars(refill)} that you paid for wholesale orders`)).toBeVisible();
+  await expect(shown(page, `${dollars(refill - refillRefund)} that you paid for wholesale orders`)).toBeVisible();
   await taps.on('Back');
 
   await taps.on(/^Host credit/);

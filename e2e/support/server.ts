@@ -1,4 +1,4 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
@@ -22,7 +22,6 @@ export async function startServer(env: Record<string, string> = {}): Promise<Tes
   if (!existsSync(path.join(ROOT, 'apps/mobile/dist/web/index.html'))) {
     throw new Error('Build the app first: npm run build:web -w apps/mobile');
   }
-  execFileSync(process.execPath, ['scripts/build.js', 'server'], { cwd: ROOT, stdio: 'inherit' });
   const port = env.PORT ?? (await freePort());
   const url = `http://127.0.0.1:${port}`;
   const dataDir = await mkdtemp(path.join(tmpdir(), 'direct-sales-e2e-'));

@@ -1,7 +1,7 @@
-import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
-import { beforeAll, expect, test as base, vi } from 'vitest';
+import { expect, test as base, vi } from 'vitest';
 import type { App } from '../../src/app';
 import { withApp } from '../../src/cli/installation';
 import { readConfig } from '../../src/config';
@@ -76,7 +76,6 @@ async function lend(use: (installation: Installation) => Promise<void>) {
 
 // Every test starts several processes, which is slow on a busy machine.
 vi.setConfig({ testTimeout: 180_000 });
-beforeAll(() => void execFileSync(process.execPath, [join(ROOT, 'scripts/build.js'), 'server']));
 
 /** Each test gets empty installations of its own, whose processes end with it. */
 export const test = base.extend<{ site: Installation; spare: Installation }>({
