@@ -1,7 +1,8 @@
 import type { ExportName } from '@direct-sales/contract';
 import { parse } from 'csv-parse/sync';
 import { strFromU8, unzipSync } from 'fflate';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { SHEETS } from '../src/services/exports/sheets';
 import { importFile, inventoryOf } from './support/importing';
 import { useServer } from './support/server';
 import { openShop, type Shop } from './support/shop';
@@ -68,4 +69,21 @@ test('everything holds all her rows, and no secret or other account’s row', as
   expect(JSON.parse(texts['data/parties.json']!)).toEqual([]);
   expect(await sheet(shop, 'stock-moves')).toHaveLength(603);
   expect(Object.values(texts).join()).not.toMatch(/Hash|argon2|Somebody Else/);
+});
+
+test('everything is of one moment, and nobody waits for it', async () => {
+  const [shop, other] = [await busyShop(), await openShop(server)];
+  const productId = await shop.product({ sku: 'M', qty: 9 });
+  const { orders } = SHEETS;
+  vi.spyOn(SHEETS, 'orders').mockImplementationOnce(async function* (books) {
+    await shop.sell([{ productId, qty: 4 }]);
+    await other.contact();
+    await download(other, 'contacts');
+    yield* orders(books);
+  });
+  const files = unzipSync(await shop.call('exportEverything'));
+  const rowsOf = (table: string) => JSON.parse(strFromU8(files[`data/${table}.json`]!));
+  expect(rowsOf('orders')).toHaveLength(1);
+  expect(rowsOf('stock')).toContainEqual(expect.objectContaining({ productId, qty: 9 }));
+  expect(await shop.item(productId)).toMatchObject({ qty: 5 });
 });

@@ -28,6 +28,18 @@ export function openPostgres(url: string, log: Logger): Database {
     reader: over(readPool),
     writer,
     transact: groupCommits(writer, (accountId) => accountId),
+    async snapshot(read) {
+      const own = createPool(url, log);
+      try {
+        return await over(own)
+          .transaction()
+          .setIsolationLevel('repeatable read')
+          .setAccessMode('read only')
+          .execute(read);
+      } finally {
+        await own.end();
+      }
+    },
     pool: readPool,
     async close() {
       await Promise.all([readPool.end(), writePool.end()]);

@@ -41,6 +41,14 @@ export function openSqlite(dataDir: string): Database {
     reader,
     writer,
     transact: groupCommits(writer, () => 'the whole file'),
+    async snapshot(read) {
+      const own = connect(new BetterSqlite(file), 'reader');
+      try {
+        return await own.transaction().execute(read);
+      } finally {
+        await own.destroy();
+      }
+    },
     async close() {
       // Kysely closes only a connection that it has used.
       await Promise.all([reader.destroy(), writer.destroy()]);

@@ -1,6 +1,6 @@
-import { Readable } from 'node:stream';
 import { exportNameSchema, importKindSchema, type fileRoutes, type ImportKind } from '@direct-sales/contract';
 import { found } from '../errors';
+import { ofOneMoment } from '../services/exports/moment';
 import type { Handlers } from './handler';
 
 type FileHandlers = Handlers<typeof fileRoutes>;
@@ -12,8 +12,6 @@ function preview(kind: ImportKind): FileHandlers['previewProducts'] {
   return async ({ books, query, body, commit }) =>
     commit(await (await imports()).startImport(books, kind, query, body));
 }
-
-const streamOf = (pieces: AsyncIterable<string | Uint8Array>): Readable => Readable.from(pieces, { objectMode: false });
 
 export const fileHandlers: FileHandlers = {
   previewProducts: preview('products'),
@@ -34,10 +32,10 @@ export const fileHandlers: FileHandlers = {
   async exportSheet({ books, params }) {
     const name = found(exportNameSchema.safeParse(params.name).data, 'export');
     const { SHEETS } = await import('../services/exports/sheets');
-    return { filename: `${name}-${books.today}.csv`, content: streamOf(SHEETS[name](books)) };
+    return { filename: `${name}-${books.today}.csv`, content: await ofOneMoment(books, SHEETS[name]) };
   },
   async exportEverything({ books }) {
     const { zipEverything } = await import('../services/exports/everything');
-    return { filename: `direct-sales-${books.today}.zip`, content: streamOf(zipEverything(books)) };
+    return { filename: `direct-sales-${books.today}.zip`, content: await ofOneMoment(books, zipEverything) };
   },
 };

@@ -19,7 +19,7 @@ export function mountUploads(app: App, router: Router): void {
     });
     ctx.status = range ? 206 : 200;
     ctx.type = upload.mediaType;
-    ctx.body = Readable.from(readUpload(app, upload, start, end));
+    ctx.body = Readable.from(readUpload(app.database.reader, upload, start, end));
     ctx.length = end - start + 1;
   });
 }

@@ -27,8 +27,7 @@ function writeCell(cell: Cell): string {
   return typeof cell === 'number' ? String(cell) : formatDecimal(cell.cents);
 }
 
-/** Rows to append to a file that `toCsv` began. */
-export function csvLines(rows: Cell[][]): string {
+function csvLines(rows: Cell[][]): string {
   return stringify(
     rows.map((row) => row.map(writeCell)),
     // Some spreadsheets also split on semicolons and tabs, which would start a new, unguarded cell.
@@ -40,3 +39,14 @@ export function csvLines(rows: Cell[][]): string {
 export function toCsv(header: string[], rows: Cell[][]): string {
   return BYTE_ORDER_MARK + csvLines([header, ...rows]);
 }
+
+type Columns<Row> = Record<string, (row: Row) => Cell>;
+
+/** A CSV file in pieces, with a column for each heading. */
+export async function* write<Row>(pages: AsyncIterable<Row[]>, columns: Columns<Row>): AsyncGenerator<string> {
+  const cells = Object.values(columns);
+  yield toCsv(Object.keys(columns), []);
+  for await (const rows of pages) yield csvLines(rows.map((row) => cells.map((cell) => cell(row))));
+}
+
+export const money = (cents: number | null): Cell => (cents === null ? null : { cents });

@@ -15,7 +15,7 @@ async function* entriesOf(books: Books): AsyncGenerator<Entry> {
   for await (const uploads of pagesOf(books.select('uploads').selectAll(), { by: { id: 'text' } })) {
     for (const upload of uploads) {
       const name = `uploads/${upload.id}.${upload.mediaType.replace(/.*\//, '').replace('quicktime', 'mov')}`;
-      yield [new ZipPassThrough(name), readUpload(books.app, upload, 0, upload.size - 1)];
+      yield [new ZipPassThrough(name), readUpload(books.db, upload, 0, upload.size - 1)];
     }
   }
 }

@@ -1,60 +1,17 @@
 import type { ExportName } from '@direct-sales/contract';
-import {
-  costOfUnits,
-  describeDay,
-  expectedCount,
-  owedOf,
-  unitCostCents,
-  wallClock,
-  worthOf,
-  type Order,
-} from '@direct-sales/domain';
+import { costOfUnits, describeDay, wallClock, type Order } from '@direct-sales/domain';
 import { OPERATOR_ID } from '../../db/account';
 import type { Books } from '../../db/books';
 import { ORDER, toOrder } from '../orders/order-rows';
 import { selectContacts, toContact } from '../contacts/contact-rows';
 import { checkCodeOf } from '../imports/contacts/changes';
-import { csvLines, toCsv, type Cell } from './csv';
+import { money, write, type Cell } from './csv';
+import { inventory } from './inventory';
 import { pagesOf } from './pages';
-import { selectStockWithProducts } from '../stock/stock-rows';
-
-type Columns<Row> = Record<string, (row: Row) => Cell>;
-
-async function* write<Row>(pages: AsyncIterable<Row[]>, columns: Columns<Row>): AsyncGenerator<string> {
-  const cells = Object.values(columns);
-  yield toCsv(Object.keys(columns), []);
-  for await (const rows of pages) yield csvLines(rows.map((row) => cells.map((cell) => cell(row))));
-}
-
-const money = (cents: number | null): Cell => (cents === null ? null : { cents });
 
 /** In her time zone, and in a form that spreadsheets take for a date. */
 function localTime(books: Books, at: number | string | null): Cell {
   return at === null ? null : wallClock(new Date(at).getTime(), books.account.settings.timeZone);
-}
-
-/** Its headings are those that the import reads. */
-function inventory(books: Books): AsyncGenerator<string> {
-  const rows = selectStockWithProducts(books)
-    .selectAll('stock')
-    .select(['sku', 'name', 'barcode', 'description', 'source', 'priceCents', 'wholesaleCents', 'discontinued']);
-  return write(pagesOf(rows, { by: { 'stock.search': 'text', productId: 'text' } }), {
-    SKU: (row) => row.sku,
-    Name: (row) => row.name,
-    Price: (row) => money(row.priceCents),
-    Cost: (row) => money(row.wholesaleCents),
-    'On hand': (row) => expectedCount(row),
-    Minimum: (row) => row.minQty,
-    Owed: (row) => owedOf(row),
-    Incoming: (row) => row.incoming,
-    'Average cost': (row) => money(unitCostCents(row.wholesaleCents, row)),
-    'Value at cost': (row) => money(row.needsCost ? null : worthOf(row)),
-    'Value at retail': (row) => money(row.priceCents * Math.max(0, row.qty)),
-    Barcode: (row) => row.barcode,
-    Description: (row) => row.description,
-    'Product source': (row) => row.source,
-    Discontinued: (row) => Boolean(row.discontinued),
-  });
 }
 
 function stockMoves(books: Books): AsyncGenerator<string> {

@@ -1,3 +1,4 @@
+import type { Kysely } from 'kysely';
 import type { App } from '../../app';
 import type { Transaction } from '../../db/books';
 import type { Tables } from '../../db/tables';
@@ -33,8 +34,13 @@ export async function findUpload({ database }: App, id: string): Promise<Upload>
 }
 
 /** The bytes of an upload from `first` to `last`, both included. */
-export async function* readUpload(app: App, upload: Upload, first: number, last: number): AsyncGenerator<Buffer> {
-  const chunks = app.database.reader
+export async function* readUpload(
+  db: Kysely<Tables>,
+  upload: Upload,
+  first: number,
+  last: number,
+): AsyncGenerator<Buffer> {
+  const chunks = db
     .selectFrom('uploadChunks')
     .select('bytes')
     .where('accountId', '=', upload.accountId)

@@ -6,7 +6,8 @@ import type { RawRow } from '../reading/table';
 import type { Sheet } from '../sheet';
 import { readCents, readUnits, type NumberStyle } from '../values/numbers';
 import { hasLostDigits, isSpreadsheetError, quoted, readYesNo } from '../values/text';
-import { RowProblem, shorten, withoutMarkup } from '../values/text';
+import { RowProblem, shorten } from '../values/text';
+import { withoutMarkup } from '../values/markup';
 
 type Stated = 'name' | 'priceCents' | 'wholesaleCents' | 'barcode' | 'description' | 'discontinued';
 

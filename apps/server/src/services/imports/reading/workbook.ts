@@ -1,13 +1,15 @@
 import { Refusal } from '@direct-sales/domain';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
-import readWorkbookFile from 'read-excel-file/node';
+import type { CellValue, Sheet } from 'hucre';
+import { rangeRef, readXlsx, streamXlsxRows } from 'hucre/xlsx';
 import { TooLarge } from '../../../errors';
 import { letOthersRun } from '../batches';
-import { isBlank, MAX_CELLS, tooManyCells, unreadable, type RawCell, type Table } from './table';
-import { areaOf, readDisplays, withShownText } from './workbook-cells';
+import { isBlank, MAX_CELLS, MAX_COLUMNS, tooManyCells, unreadable, type RawCell, type Table } from './table';
 
 const MAX_UNPACKED_MB = 50;
 const MAX_PARTS = 2000;
+const MAX_SHEETS = 100;
+const ROWS_PER_TURN = 500;
 const CHUNK_BYTES = 16 * 1024;
 
 /** The workbook's XML parts. What comes out is counted, since an archive can misstate its sizes. */
@@ -16,7 +18,7 @@ async function unpack(bytes: Buffer): Promise<Map<string, Buffer>> {
   let [size, count] = [0, 0];
   const archive = new Unzip((file) => {
     count += 1;
-    if (!/^xl\/.*\.(xml|rels)$/.test(file.name)) return;
+    if (!/\.(xml|rels)$/.test(file.name)) return;
     const pieces: Uint8Array[] = [];
     file.ondata = (error, piece, isLast) => {
       if (error) throw error;
@@ -37,43 +39,67 @@ async function unpack(bytes: Buffer): Promise<Map<string, Buffer>> {
   return parts;
 }
 
-async function checkedCopy(bytes: Buffer): Promise<Buffer> {
-  const parts = await unpack(bytes);
-  const displays = readDisplays(parts.get('xl/styles.xml')?.toString() ?? '');
-  let cells = 0;
-  for (const [name, part] of parts) {
-    if (!part.includes('sheetData')) continue;
-    const xml = part.toString();
-    cells += areaOf(xml);
-    if (cells > MAX_CELLS) throw tooManyCells();
-    await letOthersRun();
-    const shown = withShownText(xml, displays);
-    if (shown !== xml) parts.set(name, Buffer.from(shown));
-    await letOthersRun();
+/** The rectangle around a sheet's values, measured a row at a time, since the reader will fill all of it in. */
+async function extentOf(workbook: Uint8Array, sheet: number): Promise<{ rows: number; columns: number }> {
+  let [rows, columns] = [0, 0];
+  for await (const { index, values } of streamXlsxRows(workbook, { sheet })) {
+    const width = values.findLastIndex((value) => value !== null && value !== '') + 1;
+    if (width > 0) [rows, columns] = [Math.max(rows, index + 1), Math.max(columns, width)];
+    if (columns > MAX_COLUMNS || rows * columns > MAX_CELLS) throw tooManyCells();
+    if (index % ROWS_PER_TURN === 0) await letOthersRun();
   }
-  const { buffer, byteOffset, length } = zipSync(Object.fromEntries(parts), { level: 0 });
-  return Buffer.from(buffer, byteOffset, length);
+  return { rows, columns };
 }
 
-function toCell(value: unknown): RawCell {
-  // A spreadsheet keeps 15 digits; the rest is the noise of binary fractions.
-  if (typeof value === 'number') return Number.isInteger(value) ? value : Number(value.toPrecision(15));
+/** A number stays one, unless its format changes what it says: the SKU 00123 is not 123, nor is 10% 0.1. */
+function toCell(value: CellValue, format = ''): RawCell {
   if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '#DATE';
-  return typeof value === 'string' || typeof value === 'boolean' ? String(value) : '';
+  if (typeof value !== 'number') return String(value ?? '');
+  if (/^0{2,64}$/.test(format)) return String(value).padStart(format.length, '0');
+  if (/^0(\.0+)?\s?%$/.test(format)) return `${Number((value * 100).toPrecision(12))}%`;
+  // A spreadsheet keeps 15 digits; the rest is the noise of binary fractions.
+  return Number.isInteger(value) ? value : Number(value.toPrecision(15));
 }
 
-export async function readWorkbook(bytes: Buffer): Promise<Table[]> {
-  const sheets = await checkedCopy(bytes)
-    .then((copy) => readWorkbookFile(copy))
-    .catch((error: unknown) => {
-      if (error instanceof Refusal) throw error;
-      throw unreadable('This is not an Excel workbook (.xlsx), or it is damaged. Save it as .xlsx or CSV.');
-    });
-  return sheets.map(({ sheet, data }) => ({
-    name: sheet,
-    rows: data
-      .map((values, index) => ({ number: index + 1, cells: values.map(toCell) }))
-      .filter(({ cells }) => !cells.every(isBlank)),
-    notes: [],
+function toTable({ name, rows, cells }: Sheet): Table {
+  const all = rows.map((values, row) => ({
+    number: row + 1,
+    cells: values.map((value, column) => toCell(value, cells?.get(`${row},${column}`)?.style?.numFmt)),
   }));
+  return { name, rows: all.filter((row) => !row.cells.every(isBlank)), notes: [] };
+}
+
+async function readSheets(bytes: Buffer): Promise<Table[]> {
+  const workbook = zipSync(Object.fromEntries(await unpack(bytes)), { level: 0 });
+  const indexes: number[] = [];
+  await readXlsx(workbook, {
+    sheets({ index }) {
+      indexes.push(index);
+      return false;
+    },
+  });
+  if (indexes.length > MAX_SHEETS) {
+    throw new TooLarge(`A workbook can have at most ${MAX_SHEETS} sheets. Save the one that you need as CSV.`);
+  }
+
+  const tables: Table[] = [];
+  let cellCount = 0;
+  for (const index of indexes) {
+    const { rows, columns } = await extentOf(workbook, index);
+    cellCount += rows * columns;
+    if (cellCount > MAX_CELLS) throw tooManyCells();
+    if (rows === 0) continue;
+    const range = rangeRef(0, 0, rows - 1, columns - 1);
+    const { sheets } = await readXlsx(workbook, { sheets: [index], range, readStyles: true });
+    await letOthersRun();
+    tables.push(...sheets.map(toTable));
+  }
+  return tables;
+}
+
+export function readWorkbook(bytes: Buffer): Promise<Table[]> {
+  return readSheets(bytes).catch((error: unknown) => {
+    if (error instanceof Refusal) throw error;
+    throw unreadable('This is not an Excel workbook (.xlsx), or it is damaged. Save it as .xlsx or CSV.');
+  });
 }

@@ -12,7 +12,6 @@ export class RowProblem {
 
 const INVISIBLE = /(?![\t\n\r])[\p{Cc}\p{Cs}\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/gu;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|ERROR!|#+)$/i;
-const ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"', apos: "'", nbsp: ' ', rsquo: '’' };
 /** No field holds more, so the rest need not be looked at. */
 const LONGEST_CELL = 20_000;
 
@@ -49,21 +48,6 @@ export function shorten(text: string, length: number): string {
 /** A value for a message. */
 export function quoted(value: RawCell): string {
   return `“${shorten(oneLine(String(value).slice(0, 200)), 40)}”`;
-}
-
-function character(entity: string, name: string): string {
-  if (!name.startsWith('#')) return Object.hasOwn(ENTITIES, name) ? (ENTITIES[name] ?? '') : entity;
-  const code = Number(name.slice(1).replace(/^x/i, '0x'));
-  return code <= 0x10ffff ? String.fromCodePoint(code) : entity;
-}
-
-/** The words of a web shop's description. The result is only ever shown as text. */
-export function withoutMarkup(html: string): string {
-  const text = html
-    .replace(/<(br|\/p|\/li|\/div|\/h\d)\b[^<>]*>|\\n/gi, '\n')
-    .replace(/<[/!a-z][^<>]*>/gi, '')
-    .replace(/&(#?\w{1,8});/g, character);
-  return text.split('\n').map(oneLine).filter(Boolean).join('\n');
 }
 
 export function readYesNo(text: string, label: string): boolean | undefined {
