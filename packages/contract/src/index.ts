@@ -9,6 +9,7 @@ export * from './routes/chat';
 export * from './routes/contacts';
 export * from './routes/coupons';
 export * from './routes/files';
+export * from './routes/follow-ups';
 export * from './routes/inventory';
 export * from './routes/invoices';
 export * from './routes/links';

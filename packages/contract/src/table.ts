@@ -5,6 +5,7 @@ import { chatRoutes } from './routes/chat';
 import { contactRoutes } from './routes/contacts';
 import { couponRoutes } from './routes/coupons';
 import { fileRoutes } from './routes/files';
+import { followUpRoutes } from './routes/follow-ups';
 import { inventoryRoutes } from './routes/inventory';
 import { invoiceRoutes } from './routes/invoices';
 import { linkRoutes } from './routes/links';
@@ -29,6 +30,7 @@ export const routes = {
   ...contactRoutes,
   ...couponRoutes,
   ...fileRoutes,
+  ...followUpRoutes,
   ...inventoryRoutes,
   ...invoiceRoutes,
   ...linkRoutes,

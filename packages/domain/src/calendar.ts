@@ -16,10 +16,16 @@ export function dayOf(at: number, timeZone: string): string {
   return wallClock(at, timeZone).slice(0, DAY_FORMAT.length);
 }
 
+/** The moment at which a clock in a time zone shows `HH:mm` on a `YYYY-MM-DD` date. */
+export function momentAt(day: string, time: string, timeZone: string): number {
+  const date = parseISO(day);
+  const [hours = 0, minutes = 0] = time.split(':').map(Number);
+  return new TZDate(date.getFullYear(), date.getMonth(), date.getDate(), hours, minutes, timeZone).getTime();
+}
+
 /** The moment at which a `YYYY-MM-DD` date begins in a time zone. */
 export function dayStart(day: string, timeZone: string): number {
-  const date = parseISO(day);
-  return new TZDate(date.getFullYear(), date.getMonth(), date.getDate(), timeZone).getTime();
+  return momentAt(day, '00:00', timeZone);
 }
 
 export function shiftDay(day: string, days: number): string {

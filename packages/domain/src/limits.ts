@@ -5,3 +5,6 @@ export const MAX_ORDER_LINES = 500;
 /** The items that an order's bundles list, over all its lines. */
 export const MAX_ORDER_PARTS = 10_000;
 export const MAX_ORDER_PAYMENTS = 200;
+
+export const MAX_TAGS = 20;
+export const MAX_TAG_LENGTH = 40;

@@ -47,6 +47,10 @@ export function sampleHome(changes: Partial<ApiAnswer<'getHome'>> = {}): ApiAnsw
     requests: 0,
     reportedPayments: 0,
     unreadNotifications: 0,
+    followUpsDue: 0,
+    salesTodayCents: 0,
+    salesThisMonthCents: 0,
+    firstSteps: [],
     ...changes,
   };
 }
@@ -61,6 +65,7 @@ export function sampleContact(changes: Partial<Contact> = {}): Contact {
     otherPhones: [],
     address: null,
     birthday: null,
+    tags: [],
     note: null,
     status: 'customer',
     creditBalanceCents: 0,

@@ -54,6 +54,15 @@ export async function readPage<DB, T extends keyof DB, Row extends object>(
   return toPage((await afterCursor(query, sort, page).execute()) as Row[], sort, page);
 }
 
+/** One page of rows that are worked out in memory, in the order of a key that no two of them share. */
+export function pageOfRows<Row>(rows: readonly Row[], keyOf: (row: Row) => string, page: PageQuery): Page<Row> {
+  const sort: Sort = { by: { key: 'text' } };
+  const after = page.cursor ? String(readCursor(page.cursor, sort)[0]) : '';
+  const rest = rows.map((row) => ({ row, key: keyOf(row) })).filter(({ key }) => key > after);
+  rest.sort((a, b) => (a.key < b.key ? -1 : 1));
+  return mapPage(toPage(rest, sort, page), ({ row }) => row);
+}
+
 export function mapPage<Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> {
   return { items: page.items.map(toItem), nextCursor: page.nextCursor };
 }

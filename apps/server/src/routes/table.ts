@@ -6,6 +6,7 @@ import { chatHandlers } from './chat';
 import { contactHandlers } from './contacts';
 import { couponHandlers } from './coupons';
 import { fileHandlers } from './files';
+import { followUpHandlers } from './follow-ups';
 import { inventoryHandlers } from './inventory';
 import { invoiceHandlers } from './invoices';
 import { linkHandlers } from './links';
@@ -30,6 +31,7 @@ export const handlers: Handlers<Routes> = {
   ...contactHandlers,
   ...couponHandlers,
   ...fileHandlers,
+  ...followUpHandlers,
   ...inventoryHandlers,
   ...invoiceHandlers,
   ...linkHandlers,

@@ -24,10 +24,16 @@ export const newPasswordField = z
   .min(8, 'Use at least 8 characters.')
   .max(200, 'Use at most 200 characters.');
 
+const clockField = z.string('Choose a time.').regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time, like 09:00.');
+const followUpDaysField = wholeNumber(1, 365).nullable().describe('After a customer’s latest delivery. Null stops it');
+
+export const firstStepSchema = z.enum(['products', 'count', 'discount', 'tax', 'waysToPay']);
+export type FirstStep = z.infer<typeof firstStepSchema>;
+
 const chatBlockSchema = z
   .object({
     day: wholeNumber(0, 6).describe('0 is Sunday'),
-    start: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time, like 09:00.'),
+    start: clockField,
     end: z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Enter a time, like 17:00.'),
   })
   .refine((block) => block.start !== block.end, { path: ['end'], error: 'The end must differ from the start.' })
@@ -54,6 +60,12 @@ export const settingsSchema = z
     waysToPay: z.array(wayToPaySchema).max(MAX_WAYS_TO_PAY, `List at most ${MAX_WAYS_TO_PAY} ways.`),
     chatBlocks: z.array(chatBlockSchema).max(70),
     biometricEnabled: z.boolean(),
+    thankYouDays: followUpDaysField,
+    checkInDays: followUpDaysField,
+    reorderDays: followUpDaysField,
+    remindersOn: z.boolean().describe('Her phone rings for follow-ups, parties and invoices that fall due'),
+    reminderTime: clockField,
+    dismissedSteps: z.array(firstStepSchema).max(firstStepSchema.options.length),
   })
   .meta({ id: 'Settings' });
 export type Settings = z.infer<typeof settingsSchema>;
@@ -72,6 +84,12 @@ export const DEFAULT_SETTINGS: Settings = {
   waysToPay: [],
   chatBlocks: [],
   biometricEnabled: false,
+  thankYouDays: 2,
+  checkInDays: 14,
+  reorderDays: 60,
+  remindersOn: true,
+  reminderTime: '09:00',
+  dismissedSteps: [],
 };
 
 export const userSchema = settingsSchema
@@ -163,7 +181,7 @@ export const accountRoutes = defineRoutes({
   getHome: {
     method: 'GET',
     path: '/home',
-    summary: 'The counts on the Home tiles',
+    summary: 'The counts and figures on Home',
     response: z.object({
       ordersToFulfill: z.int(),
       lowStock: z.int(),
@@ -177,6 +195,10 @@ export const accountRoutes = defineRoutes({
       requests: z.int(),
       reportedPayments: z.int(),
       unreadNotifications: z.int(),
+      followUpsDue: z.int(),
+      salesTodayCents: z.int().describe('Total sales, as `/reports/sales` has them'),
+      salesThisMonthCents: z.int(),
+      firstSteps: z.array(firstStepSchema).describe('The steps of setting up that are neither done nor dismissed'),
     }),
   },
 });

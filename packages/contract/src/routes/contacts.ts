@@ -1,4 +1,4 @@
-import { MAX_OTHER_DETAILS } from '@direct-sales/domain';
+import { distinctTags, MAX_OTHER_DETAILS, MAX_TAG_LENGTH, MAX_TAGS } from '@direct-sales/domain';
 import { z } from 'zod';
 import { emailField, idField, optionalText, phoneField, requiredText } from '../fields';
 import { pageOf, searchQuery } from '../paging';
@@ -20,6 +20,7 @@ export const contactSchema = z
     otherPhones: z.array(z.string()),
     address: z.string().nullable(),
     birthday: z.string().nullable().describe('`YYYY-MM-DD`, or `MM-DD` where the year is not known'),
+    tags: z.array(z.string()),
     note: z.string().nullable(),
     status: contactStatusSchema,
     creditBalanceCents: z.int().describe('Negative when overdrawn'),
@@ -36,6 +37,12 @@ export const birthdayField = z
     'Enter a birthday, like 3/14.',
   );
 
+const tagField = requiredText(MAX_TAG_LENGTH, 'Enter a tag.').regex(
+  /^[^,;\n]*$/,
+  'A tag cannot hold a comma or semicolon.',
+);
+export const tagsField = z.array(tagField).max(MAX_TAGS, `Keep this to ${MAX_TAGS} tags.`).overwrite(distinctTags);
+
 const tooMany = `Keep this to ${MAX_OTHER_DETAILS}.`;
 
 export const contactIdsField = z
@@ -51,12 +58,13 @@ export const contactInputSchema = z.object({
   otherPhones: z.array(phoneField).max(MAX_OTHER_DETAILS, tooMany).optional(),
   address: optionalText(500),
   birthday: birthdayField.nullish(),
+  tags: tagsField.optional(),
   note: optionalText(MAX_NOTE_LENGTH),
   status: contactStatusSchema.optional(),
 });
 export type ContactInput = z.output<typeof contactInputSchema>;
 
-const contactQuery = searchQuery.extend({ status: contactStatusSchema.optional() });
+const contactQuery = searchQuery.extend({ status: contactStatusSchema.optional(), tag: tagField.optional() });
 export type ContactQuery = z.output<typeof contactQuery>;
 
 const deletionsSchema = z.object({

@@ -30,6 +30,7 @@ export const IMPORT_FIELDS = {
     phone: 'Phone',
     address: 'Address',
     birthday: 'Birthday',
+    tags: 'Tags',
     note: 'Note',
     status: 'Status',
     id: 'Contact ID',

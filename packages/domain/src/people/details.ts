@@ -1,5 +1,6 @@
 import { describeDay } from '../calendar';
 import { fold } from '../text';
+import { MAX_TAGS } from '../limits';
 import { emailKeyOf, emailsOf, isNameless, nameKeyOf, phoneKeyOf, phonesOf, type Person } from './same-person';
 
 /** How many more e-mail addresses a contact can have beside her main one, and likewise numbers. */
@@ -8,6 +9,7 @@ export const MAX_OTHER_DETAILS = 10;
 export interface Card extends Person {
   address?: string | null;
   birthday?: string | null;
+  tags?: string[];
   note?: string | null;
 }
 
@@ -28,6 +30,7 @@ export function combineCards(kept: Card, other: Card): FullCard {
   const address = kept.address ?? other.address ?? null;
   const birthdays = [kept.birthday, other.birthday].flatMap((day) => day ?? []);
   const birthday = birthdays.filter((day) => day.endsWith(birthdays[0] ?? '')).pop() ?? null;
+  const tags = distinctBy([...(kept.tags ?? []), ...(other.tags ?? [])], fold);
   const spare = [
     ...(other.note ?? '').split('\n'),
     !isNameless(other) && nameKeyOf(other.name) !== nameKeyOf(name) && `Also known as ${other.name}`,
@@ -35,9 +38,10 @@ export function combineCards(kept: Card, other: Card): FullCard {
     other.birthday && !birthday?.endsWith(other.birthday) && `Other birthday: ${describeDay(other.birthday)}`,
     ...otherEmails.splice(MAX_OTHER_DETAILS),
     ...otherPhones.splice(MAX_OTHER_DETAILS),
+    ...tags.splice(MAX_TAGS),
   ];
   const noted = plain(kept.note ?? '');
   const news = spare.filter((line) => line && !noted.includes(plain(line)));
   const note = [kept.note, ...news].filter(Boolean).join('\n') || null;
-  return { name, email, phone, otherEmails, otherPhones, address, birthday, note };
+  return { name, email, phone, otherEmails, otherPhones, address, birthday, tags, note };
 }

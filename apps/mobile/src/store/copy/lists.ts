@@ -5,6 +5,7 @@ import {
   dayOf,
   fold,
   hasCode,
+  hasTag,
   hasWords,
   nameSearchText,
   isLow,
@@ -74,12 +75,12 @@ const LISTS: { [Name in ListName]: LocalList<Name> } = {
     },
   },
   listContacts: {
-    filters: ['status'],
-    rows: ({ tables }, { q, status }, limit) =>
+    filters: ['status', 'tag'],
+    rows: ({ tables }, { q, status, tag }, limit) =>
       tables.contacts.search(
         searchWords(contactSearchQuery(q)),
         limit,
-        (row) => (!status || row.status === status) && row,
+        (row) => (!status || row.status === status) && (!tag || hasTag(row, tag)) && row,
       ),
   },
   listCoupons: {

@@ -1,6 +1,6 @@
 import type { Contact } from '@direct-sales/contract';
 
-export interface ContactRow extends Omit<Contact, 'createdAt' | 'otherEmails' | 'otherPhones'> {
+export interface ContactRow extends Omit<Contact, 'createdAt' | 'otherEmails' | 'otherPhones' | 'tags'> {
   accountId: string;
   search: string;
   /** The name alone, by which her orders are found. */
@@ -9,6 +9,8 @@ export interface ContactRow extends Omit<Contact, 'createdAt' | 'otherEmails' | 
   nameKey: string;
   otherEmails: string;
   otherPhones: string;
+  tags: string;
+  tagsKey: string;
   createdAt: number;
   /** A contact who was deleted or merged keeps a row with her name alone, for her past orders and parties. */
   deletedAt: number | null;

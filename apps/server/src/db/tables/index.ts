@@ -3,6 +3,7 @@ import type { StockTables } from './stock';
 import type { OrderTables } from './orders';
 import type { PartyTables } from './parties';
 import type { MessageTables } from './messages';
+import type { FollowUpTables } from './follow-ups';
 import type { InvoiceTables } from './invoices';
 import type { ChangeTables } from './changes';
 import type { RequestTables } from './requests';
@@ -17,6 +18,7 @@ export type Tables = AccountTables &
   OrderTables &
   PartyTables &
   MessageTables &
+  FollowUpTables &
   InvoiceTables &
   ChangeTables &
   RequestTables &

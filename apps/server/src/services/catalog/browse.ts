@@ -9,7 +9,7 @@ import { findProducts, loadProduct } from './product-rows';
 
 const RECENT_ORDERS = 30;
 
-async function withAvailability(books: Books, products: Product[]): Promise<CatalogItem[]> {
+export async function withAvailability(books: Books, products: Product[]): Promise<CatalogItem[]> {
   const items = (await withCosts(books, products)).map((product) => ({
     productId: product.id,
     components: product.components,

@@ -1,5 +1,5 @@
 import type { Contact, ContactInput } from '@direct-sales/contract';
-import { contactSearchText, nameKeyOf, nameSearchText } from '@direct-sales/domain';
+import { contactSearchText, nameKeyOf, nameSearchText, tagsKey } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import type { ContactRow } from '../../db/tables/contacts';
 import { newId } from '../../ids';
@@ -16,15 +16,16 @@ export function toContact(row: ContactRow): Contact {
     ...{ id, name, email, phone, address, birthday, note, status, creditBalanceCents, halfPriceItems },
     otherEmails: JSON.parse(row.otherEmails) as string[],
     otherPhones: JSON.parse(row.otherPhones) as string[],
+    tags: JSON.parse(row.tags) as string[],
     createdAt: iso(row.createdAt),
   };
 }
 
 export function newContact(books: Books, input: ContactInput): Contact {
   const { name, email = null, phone = null, address = null, birthday = null, note = null } = input;
-  const { otherEmails = [], otherPhones = [], status = 'lead' } = input;
+  const { otherEmails = [], otherPhones = [], tags = [], status = 'lead' } = input;
   return {
-    ...{ id: newId(), name, email, phone, otherEmails, otherPhones, address, birthday, note, status },
+    ...{ id: newId(), name, email, phone, otherEmails, otherPhones, address, birthday, tags, note, status },
     ...{ creditBalanceCents: 0, halfPriceItems: 0, createdAt: iso(books.now) },
   };
 }
@@ -41,6 +42,8 @@ export function storeContacts(
     ...fate,
     otherEmails: JSON.stringify(contact.otherEmails),
     otherPhones: JSON.stringify(contact.otherPhones),
+    tags: JSON.stringify(contact.tags),
+    tagsKey: tagsKey(contact.tags),
     search: contactSearchText(contact),
     nameSearch: nameSearchText(contact.name),
     nameKey: nameKeyOf(contact.name),

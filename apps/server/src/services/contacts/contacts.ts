@@ -1,8 +1,8 @@
 import type { Contact, ContactInput, ContactQuery, Page } from '@direct-sales/contract';
-import { contactSearchQuery, findSamePerson, nameKeyOf } from '@direct-sales/domain';
+import { contactSearchQuery, findSamePerson, nameKeyOf, tagsKey } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import { mapPage, readPage } from '../../db/paging';
-import { matches } from '../../db/search';
+import { contains, matches } from '../../db/search';
 import { found } from '../../errors';
 import { loadHostedParties, storeParty } from '../parties/party-rows';
 import { newContact, selectContacts, storeContacts, toContact } from './contact-rows';
@@ -12,6 +12,7 @@ export async function listContacts(books: Books, query: ContactQuery): Promise<P
     .selectAll()
     .where(matches('search', contactSearchQuery(query.q)));
   if (query.status) rows = rows.where('status', '=', query.status);
+  if (query.tag) rows = rows.where(contains('tagsKey', tagsKey([query.tag])));
   return mapPage(await readPage(rows, { by: { search: 'text', id: 'text' } }, query), toContact);
 }
 

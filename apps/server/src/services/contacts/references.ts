@@ -25,6 +25,8 @@ const REFERENCES: Record<Holder, Reference> = {
   conversations: { onDelete: 'unlink' },
   creditDeadlines: { onDelete: 'remove' },
   creditEntries: { onDelete: 'keep' },
+  deliveryDays: { onDelete: 'remove' },
+  followUps: { onDelete: 'remove' },
   orders: {
     onMerge: (tx, goneId, contactId) => changeOrders(tx, goneId, { contactId }),
     async onDelete(tx, id) {

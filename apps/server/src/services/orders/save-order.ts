@@ -6,6 +6,7 @@ import { followChat } from '../chat/follow-order';
 import { followContact } from '../contacts/follow-order';
 import { followCoupons } from '../coupons/applying';
 import { followCredit } from '../credits/follow-order';
+import { followDeliveries } from '../follow-ups/follow-order';
 import { followInvoice } from '../invoices/follow-order';
 import { followLink } from '../links/follow-order';
 import { followNotices } from '../notifications/follow-order';
@@ -25,6 +26,7 @@ const FOLLOWERS: OrderFollower[] = [
   followCoupons,
   followCredit,
   followContact,
+  followDeliveries,
   followParty,
   followInvoice,
   followLink,

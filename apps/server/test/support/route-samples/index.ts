@@ -7,6 +7,7 @@ import { chatSamples } from './chat';
 import { contactSamples } from './contacts';
 import { couponSamples } from './coupons';
 import { fileSamples } from './files';
+import { followUpSamples } from './follow-ups';
 import { inventorySamples } from './inventory';
 import { invoiceSamples } from './invoices';
 import { linkSamples } from './links';
@@ -30,6 +31,7 @@ const SAMPLES: Samples = {
   ...inventorySamples,
   ...loanSamples,
   ...contactSamples,
+  ...followUpSamples,
   ...couponSamples,
   ...orderSamples,
   ...paymentSamples,

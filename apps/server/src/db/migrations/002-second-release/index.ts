@@ -2,6 +2,7 @@ import type { SchemaBuilder } from '../schema-builder';
 import { upgradeCatalog } from './catalog';
 import { createChangeLog } from './changes';
 import { upgradeDocuments } from './documents';
+import { createFollowUpTables } from './follow-ups';
 import { upgradeMessages } from './messages';
 import { upgradeOrderTerms } from './order-terms';
 import { upgradeOrderTables } from './orders';
@@ -23,6 +24,7 @@ export async function secondRelease(schema: SchemaBuilder): Promise<void> {
   await upgradeOrderTables(schema);
   await extendSandbox(schema);
   await upgradePeople(schema);
+  await createFollowUpTables(schema);
   await createChangeLog(schema);
   await upgradeMessages(schema);
   await createRequestTables(schema);

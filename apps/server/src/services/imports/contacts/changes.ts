@@ -4,7 +4,7 @@ import { digest } from '../../../ids';
 import type { Mapping } from '../columns';
 import { oneLine, shorten } from '../values/text';
 
-const FIELDS = ['name', 'email', 'phone', 'address', 'birthday', 'status', 'note'] as const;
+const FIELDS = ['name', 'email', 'phone', 'address', 'birthday', 'status', 'note', 'tags'] as const;
 type Field = (typeof FIELDS)[number];
 
 const MARK_LENGTH = 4;
@@ -13,6 +13,7 @@ const MARK_LENGTH = 4;
 function valueOf(card: ContactInput, field: Field): string {
   if (field === 'email') return emailsOf(card).join();
   if (field === 'phone') return phonesOf(card).map(phoneKeyOf).join();
+  if (field === 'tags') return (card.tags ?? []).join();
   return oneLine(card[field] ?? '');
 }
 
@@ -29,10 +30,10 @@ export function checkCodeOf(contact: Contact): string {
  */
 export function withEdits(contact: Contact, row: ContactInput, checkCode: string, mapping: Mapping): Contact {
   const { name, email = null, phone = null, otherEmails = [], otherPhones = [], status = contact.status } = row;
-  const { address = null, birthday = null, note = null } = row;
+  const { address = null, birthday = null, note = null, tags = [] } = row;
   const cells: Record<Field, Partial<Contact>> = {
     ...{ name: isNameless(row) ? {} : { name }, email: { email, otherEmails }, phone: { phone, otherPhones } },
-    ...{ address: { address }, birthday: { birthday }, status: { status }, note: { note } },
+    ...{ address: { address }, birthday: { birthday }, status: { status }, note: { note }, tags: { tags } },
   };
   return FIELDS.reduce((edited, field, at) => {
     const exported = checkCode.slice(1 + at * MARK_LENGTH, 1 + (at + 1) * MARK_LENGTH);
@@ -53,6 +54,7 @@ export function describeChanges(before: Contact, after: Contact): string[] {
   const shown: Record<Field, string | null> = {
     ...after,
     ...{ email: emailsOf(after).join(', '), phone: phonesOf(after).join(', ') },
+    tags: after.tags.join(', '),
     birthday: after.birthday && describeDay(after.birthday),
   };
   return FIELDS.filter((field) => valueOf(before, field) !== valueOf(after, field)).map(

@@ -1,6 +1,7 @@
 import { contactInputSchema, emailField, MAX_NOTE_LENGTH, phoneField } from '@direct-sales/contract';
 import type { ContactInput, ContactStatus, ImportChoices } from '@direct-sales/contract';
-import { describeDay, distinctBy, emailKeyOf, MAX_OTHER_DETAILS, phoneKeyOf } from '@direct-sales/domain';
+import { describeDay, distinctBy, emailKeyOf, phoneKeyOf, splitTags } from '@direct-sales/domain';
+import { MAX_OTHER_DETAILS, MAX_TAG_LENGTH, MAX_TAGS } from '@direct-sales/domain';
 import type { z } from 'zod';
 import { SEVERAL_VALUES } from '../layouts/contacts';
 import type { RawRow } from '../reading/table';
@@ -56,6 +57,18 @@ function validAmong(texts: string[], field: z.ZodString, what: string, warnings:
   const valid = values.flatMap((value) => field.safeParse(value).data ?? []);
   if (valid.length === 0 && values[0]) warnings.push(`${quoted(values[0])} is not ${what}, and is left out.`);
   return distinctBy(valid, field === phoneField ? phoneKeyOf : emailKeyOf).slice(0, MAX_OTHER_DETAILS + 1);
+}
+
+/** Google's own groups, which it gives every contact or marks with a star. */
+const GOOGLE_GROUP = /^(\* .*|myContacts|starred|Imported (on )?\d.*)$/;
+
+function tagsIn(texts: string[], warnings: string[]): string[] {
+  const given = splitTags(texts.join().replaceAll(SEVERAL_VALUES, ',')).filter((tag) => !GOOGLE_GROUP.test(tag));
+  const tags = given.filter((tag) => tag.length <= MAX_TAG_LENGTH).slice(0, MAX_TAGS);
+  if (tags.length < given.length) {
+    warnings.push(`A contact has at most ${MAX_TAGS} tags of ${MAX_TAG_LENGTH} characters, so some are left out.`);
+  }
+  return tags;
 }
 
 /** Reads the rows of one sheet. */
@@ -124,6 +137,7 @@ export class ContactReader {
 
     const { data, error } = contactInputSchema.safeParse({
       ...{ name: name || email || phone, email, phone, otherEmails, otherPhones, birthday, status },
+      tags: tagsIn(sheet.texts(row, 'tags'), warnings),
       address: fitted(addressParts, ', ', 500, 'address'),
       note: fitted([...sheet.texts(row, 'note'), ...extras], '\n', MAX_NOTE_LENGTH, 'note'),
     });

@@ -8,7 +8,7 @@ import { tooManyRows, unreadable, type RawRow, type Table } from './table';
 
 type Property = VCard.Property & Partial<Record<'type' | 'encoding' | 'charset' | 'pref', string | string[]>>;
 
-const HEADINGS = ['Name', 'E-mail', 'Phone', 'Address', 'Birthday', 'Note'];
+const HEADINGS = ['Name', 'E-mail', 'Phone', 'Address', 'Birthday', 'Note', 'Tags'];
 const MAX_CARD_LINE = 100_000;
 
 const typesOf = (property: Property): string => [property.type, property.encoding].flat().join(' ').toLowerCase();
@@ -77,6 +77,7 @@ function toCells(card: VCard): string[] {
     partsOf(all('adr')[0]).filter(Boolean).join(', '),
     all('bday').map(birthdayOf)[0] ?? '',
     all('note').map(textOf).join('\n'),
+    all('categories').map(textOf).join(),
   ];
 }
 
