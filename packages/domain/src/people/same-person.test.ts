@@ -52,7 +52,12 @@ test('C2: two cards become one with both sets of details, once', () => {
   );
   expect(card).toEqual({
     ...{ name: 'Jennifer', email: 'j@example.com', otherEmails: [email], phone, otherPhones: [] },
-    ...{ address: '1 Elm St', birthday: '1980-03-14', note: 'Dry\nAlso known as Jen\nOther address: 2 Oak St' },
+    ...{
+      address: '1 Elm St',
+      birthday: '1980-03-14',
+      tags: [],
+      note: 'Dry\nAlso known as Jen\nOther address: 2 Oak St',
+    },
   });
   expect(combineCards(card, other)).toEqual(card);
 });
