@@ -1,4 +1,4 @@
-import { formatMoney, MAX_ORDER_CENTS, MAX_PRICE_CENTS, MAX_QTY } from '@direct-sales/domain';
+import { formatMoney, MAX_ORDER_CENTS, MAX_PRICE_CENTS, MAX_QTY, toTenths } from '@direct-sales/domain';
 import { z } from 'zod';
 
 /* Each input's rules, declared once for the app's forms and the server. The messages are the ones that she reads. */
@@ -64,6 +64,17 @@ export const percentField = z
   .min(0, 'Enter a percentage from 0 to 100.')
   .max(100, 'Enter a percentage from 0 to 100.')
   .refine((value) => Math.round(value * 1000) / 1000 === value, 'Use at most three decimals.');
+
+function tenths(max: number, message: string): z.ZodNumber {
+  return z
+    .number(message)
+    .positive(message)
+    .max(max, `Enter ${max.toLocaleString('en-US')} or less.`)
+    .refine((value) => toTenths(value) / 10 === value, 'Use at most one decimal.');
+}
+
+export const milesField = tenths(100_000, 'Enter the miles that you drove.');
+export const centsPerMileField = tenths(1000, 'Enter your rate, in cents a mile.');
 
 const isRecent = (value: string): boolean => value >= '1970' && value < '2200';
 

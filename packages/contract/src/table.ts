@@ -4,6 +4,7 @@ import { changeRoutes } from './routes/changes';
 import { chatRoutes } from './routes/chat';
 import { contactRoutes } from './routes/contacts';
 import { couponRoutes } from './routes/coupons';
+import { expenseRoutes } from './routes/expenses';
 import { fileRoutes } from './routes/files';
 import { followUpRoutes } from './routes/follow-ups';
 import { inventoryRoutes } from './routes/inventory';
@@ -18,6 +19,7 @@ import { paymentRoutes } from './routes/payments';
 import { recoveryRoutes } from './routes/recovery';
 import { reportRoutes } from './routes/reports';
 import { requestRoutes } from './routes/requests';
+import { resultRoutes } from './routes/results';
 import { stockReportRoutes } from './routes/stock-reports';
 import { wholesaleRoutes } from './routes/wholesale';
 
@@ -29,6 +31,7 @@ export const routes = {
   ...chatRoutes,
   ...contactRoutes,
   ...couponRoutes,
+  ...expenseRoutes,
   ...fileRoutes,
   ...followUpRoutes,
   ...inventoryRoutes,
@@ -43,6 +46,7 @@ export const routes = {
   ...recoveryRoutes,
   ...reportRoutes,
   ...requestRoutes,
+  ...resultRoutes,
   ...stockReportRoutes,
   ...wholesaleRoutes,
 };

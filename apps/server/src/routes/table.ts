@@ -5,6 +5,7 @@ import { changeHandlers } from './changes';
 import { chatHandlers } from './chat';
 import { contactHandlers } from './contacts';
 import { couponHandlers } from './coupons';
+import { expenseHandlers } from './expenses';
 import { fileHandlers } from './files';
 import { followUpHandlers } from './follow-ups';
 import { inventoryHandlers } from './inventory';
@@ -19,6 +20,7 @@ import { paymentHandlers } from './payments';
 import { recoveryHandlers } from './recovery';
 import { reportHandlers } from './reports';
 import { requestHandlers } from './requests';
+import { resultHandlers } from './results';
 import { stockReportHandlers } from './stock-reports';
 import { wholesaleHandlers } from './wholesale';
 import type { Handlers } from './handler';
@@ -30,6 +32,7 @@ export const handlers: Handlers<Routes> = {
   ...chatHandlers,
   ...contactHandlers,
   ...couponHandlers,
+  ...expenseHandlers,
   ...fileHandlers,
   ...followUpHandlers,
   ...inventoryHandlers,
@@ -44,6 +47,7 @@ export const handlers: Handlers<Routes> = {
   ...recoveryHandlers,
   ...reportHandlers,
   ...requestHandlers,
+  ...resultHandlers,
   ...stockReportHandlers,
   ...wholesaleHandlers,
 };

@@ -1,6 +1,15 @@
 import { fulfillmentSchema, merchantStatusSchema } from '@direct-sales/domain';
 import { z } from 'zod';
-import { emailField, optionalText, percentField, priceField, requiredText, text, wholeNumber } from '../fields';
+import {
+  centsPerMileField,
+  emailField,
+  optionalText,
+  percentField,
+  priceField,
+  requiredText,
+  text,
+  wholeNumber,
+} from '../fields';
 import { defineRoutes } from '../route';
 
 function isTimeZone(name: string): boolean {
@@ -46,6 +55,11 @@ export const wayToPaySchema = z.object({
   address: requiredText(300, 'Enter your link or handle.').describe('A link or handle. The server never calls it'),
 });
 
+export const wholesaleTargetSchema = z.object({
+  period: z.enum(['month', 'quarter']),
+  amountCents: priceField.min(1, 'Enter an amount above zero.'),
+});
+
 export const settingsSchema = z
   .object({
     displayName: displayNameField,
@@ -56,6 +70,8 @@ export const settingsSchema = z
     shippingRateCents: priceField,
     taxPercent: percentField,
     wholesaleDiscountPercent: percentField.nullable().describe('Off the price of a corporate product that has no cost'),
+    wholesaleTarget: wholesaleTargetSchema.nullable(),
+    centsPerMile: centsPerMileField.nullable().describe('Her rate for the next trip'),
     paymentInstructions: optionalText(1000).unwrap(),
     waysToPay: z.array(wayToPaySchema).max(MAX_WAYS_TO_PAY, `List at most ${MAX_WAYS_TO_PAY} ways.`),
     chatBlocks: z.array(chatBlockSchema).max(70),
@@ -80,6 +96,8 @@ export const DEFAULT_SETTINGS: Settings = {
   shippingRateCents: 0,
   taxPercent: 0,
   wholesaleDiscountPercent: null,
+  wholesaleTarget: null,
+  centsPerMile: null,
   paymentInstructions: null,
   waysToPay: [],
   chatBlocks: [],

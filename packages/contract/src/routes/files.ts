@@ -115,7 +115,15 @@ const uploadQuery = z.object({
 });
 export type ImportUpload = z.output<typeof uploadQuery>;
 
-export const exportNameSchema = z.enum(['inventory', 'stock-moves', 'orders', 'payments', 'host-credits', 'contacts']);
+export const exportNameSchema = z.enum([
+  'inventory',
+  'stock-moves',
+  'orders',
+  'payments',
+  'expenses',
+  'host-credits',
+  'contacts',
+]);
 export type ExportName = z.infer<typeof exportNameSchema>;
 
 const upload = {

@@ -4,7 +4,7 @@ import { dateField, idField } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import { defineRoutes } from '../route';
 
-const takingsQuery = z
+export const takingsQuery = z
   .object({
     from: dateField.optional().describe('The first day, in her time zone'),
     to: dateField.optional().describe('The last day, included'),
@@ -15,7 +15,7 @@ export type TakingsQuery = z.output<typeof takingsQuery>;
 
 const tenderSchema = z.object({ method: paymentMethodSchema, label: z.string().nullable() });
 
-const salesSchema = z.object({
+export const salesSchema = z.object({
   orders: z.int().describe('Paid in full, less those cancelled'),
   goodsCents: z.int().describe('After discounts, coupons, host credit and returns'),
   taxCents: z.int(),

@@ -9,6 +9,7 @@ const SHEETS: Record<ExportName, { title: string; subtitle: string; icon: IconNa
   'stock-moves': { title: 'Stock moves', subtitle: 'Every sale, arrival and count', icon: 'swap-vertical' },
   orders: { title: 'Orders', subtitle: 'Customer and wholesale, a row per line', icon: 'clipboard-text' },
   payments: { title: 'Payments', subtitle: 'With refunds', icon: 'cash' },
+  expenses: { title: 'Expenses', subtitle: 'With mileage and other income', icon: 'receipt-text' },
   'host-credits': { title: 'Host credit', subtitle: 'Earned, given and spent', icon: 'gift' },
   contacts: { title: 'Contacts', subtitle: 'With their credit', icon: 'account-multiple' },
 };

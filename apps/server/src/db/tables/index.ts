@@ -1,6 +1,7 @@
 import type { AccountTables } from './accounts';
 import type { StockTables } from './stock';
 import type { OrderTables } from './orders';
+import type { ExpenseTables } from './expenses';
 import type { PartyTables } from './parties';
 import type { MessageTables } from './messages';
 import type { FollowUpTables } from './follow-ups';
@@ -16,6 +17,7 @@ import type { OperationTables } from './operations';
 export type Tables = AccountTables &
   StockTables &
   OrderTables &
+  ExpenseTables &
   PartyTables &
   MessageTables &
   FollowUpTables &

@@ -13,7 +13,7 @@ function unreadable(): never {
 }
 
 /** A small, upright WebP. Sharp writes no metadata unless it is asked to, so the photo's location is gone. */
-export async function shrinkPicture(original: Buffer): Promise<Buffer> {
+export async function shrinkPicture(original: Buffer, longestSide = LONGEST_SIDE): Promise<Buffer> {
   if (original.length === 0) unreadable();
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
@@ -23,7 +23,7 @@ export async function shrinkPicture(original: Buffer): Promise<Buffer> {
   if (width * height > MOST_MEGAPIXELS * 1e6)
     throw new TooLarge(`A picture can have at most ${MOST_MEGAPIXELS} megapixels.`);
   return picture
-    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
     .webp()
     .toBuffer()
     .catch(unreadable);

@@ -14,7 +14,7 @@ export interface Figure {
 export type Block =
   | { kind: 'text'; heading: string; text: string }
   | { kind: 'table'; heading?: string; columns: Column[]; rows: string[][] }
-  | { kind: 'figures'; figures: Figure[] };
+  | { kind: 'figures'; heading?: string; figures: Figure[] };
 
 /** What a printed document says, apart from how it is drawn. */
 export interface Paper {

@@ -69,6 +69,7 @@ class Printer {
     this.y += 14;
     if (block.kind === 'figures') {
       yield* this.makeRoom(Math.min(block.figures.length, 12) * 20);
+      if (block.heading) yield* this.text(block.heading, STYLES.heading);
       for (const { label, value, strong } of block.figures) {
         const row = await this.row(FIGURE_COLUMNS, [label, value], strong ? STRONG : BODY);
         yield* this.makeRoom(row.height + PADDING);

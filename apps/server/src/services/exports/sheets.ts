@@ -3,6 +3,7 @@ import { costOfUnits, describeDay, wallClock, type Order } from '@direct-sales/d
 import { OPERATOR_ID } from '../../db/account';
 import type { Books } from '../../db/books';
 import { ORDER, toOrder } from '../orders/order-rows';
+import { expenses } from './expenses';
 import { selectContacts, toContact } from '../contacts/contact-rows';
 import { checkCodeOf } from '../imports/contacts/changes';
 import { money, write, type Cell } from './csv';
@@ -179,6 +180,7 @@ export const SHEETS: Record<ExportName, (books: Books) => AsyncGenerator<string>
   'stock-moves': stockMoves,
   orders,
   payments,
+  expenses,
   'host-credits': hostCredits,
   contacts,
 };

@@ -3,7 +3,7 @@ import { fold, sumOf } from '@direct-sales/domain';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Books } from '../../db/books';
 import { Tally } from '../check/audit';
-import { countUncostedItems } from '../stock-reports/uncosted';
+import { uncostedItemsSold } from '../stock-reports/uncosted';
 import { slicesOf, total } from './ledger';
 import { salesIn } from './sales';
 
@@ -76,7 +76,7 @@ export async function takings(books: Books, query: TakingsQuery): Promise<Taking
     takenCents: centsOf(hers),
     tenders: byTender(hers),
     sales: await salesIn(books, query),
-    uncostedItems: await countUncostedItems(books, query),
+    uncostedItems: (await uncostedItemsSold(books, query)).length,
     companyChargedCents: centsOf(customers.filter((group) => group.method === 'company')),
     ...(await timingDifferences(books, query)),
     refundsOpenCents: Math.abs(centsOf(hers.filter(({ status }) => status !== 'succeeded'))),

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { byId, lines, stocked, unique, type Samples } from './records';
 
-const picture = () =>
+export const picture = () =>
   sharp({ create: { width: 1200, height: 900, channels: 3, background: 'teal' } })
     .jpeg()
     .toBuffer();

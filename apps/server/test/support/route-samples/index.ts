@@ -17,6 +17,7 @@ import { partySamples } from './parties';
 import { paymentSamples } from './payments';
 import type { Samples } from './records';
 import { requestSamples } from './requests';
+import { resultSamples } from './results';
 import { wholesaleSamples } from './wholesale';
 
 /*
@@ -36,6 +37,7 @@ const SAMPLES: Samples = {
   ...orderSamples,
   ...paymentSamples,
   ...wholesaleSamples,
+  ...resultSamples,
   ...partySamples,
   ...invoiceSamples,
   ...linkSamples,

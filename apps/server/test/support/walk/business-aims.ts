@@ -1,4 +1,4 @@
-import { dueQty } from '@direct-sales/domain';
+import { adjustmentCauseSchema, dueQty } from '@direct-sales/domain';
 import type { Aims, World } from './world';
 
 const aParty = (world: World) => ({ params: { id: world.pick(world.parties) } });
@@ -28,6 +28,10 @@ export const businessAims: Aims = {
 
   addStockMove(world) {
     const productId = world.pick(world.items);
+    if (world.oneIn(3)) {
+      const cause = world.pick(adjustmentCauseSchema.exclude(['correction']).options);
+      return { body: { productId, kind: 'adjust', delta: -1, cause, partyId: world.rarely(2, world.parties[0]) } };
+    }
     return {
       body: world.oneIn(3)
         ? { productId, kind: 'adjust', delta: world.pick([-2, -1, 3]), cause: 'correction' }
@@ -70,6 +74,17 @@ export const businessAims: Aims = {
     };
     return { params: { id: order.id }, body: { lines: [arrived], closeShort: world.oneIn(5) } };
   },
+
+  createExpense: (world) => ({
+    body: {
+      on: world.earlier().slice(0, 10),
+      category: world.pick(['Supplies', 'Fees']),
+      partyId: world.rarely(3, world.parties[0]),
+      ...(world.oneIn(3)
+        ? { miles: (1 + world.roll(900)) / 10, centsPerMile: 65.5 }
+        : { kind: world.pick(['expense', 'income'] as const), amountCents: 1 + world.roll(5000) }),
+    },
+  }),
 
   completeParty: aParty,
   reopenParty: aParty,

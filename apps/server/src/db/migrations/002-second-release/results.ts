@@ -39,4 +39,17 @@ async function splitDropshipCosts(schema: SchemaBuilder): Promise<void> {
 
 export async function upgradeResults(schema: SchemaBuilder): Promise<void> {
   await splitDropshipCosts(schema);
+  await schema.accountTable('expenses', ['id'], {
+    id: 'text',
+    kind: 'text',
+    day: 'text',
+    category: 'text',
+    amountCents: 'int',
+    tenthsOfMiles: 'int?',
+    mileRate: 'int?',
+    partyId: 'text?',
+    note: 'text?',
+    receiptUrl: 'text?',
+  });
+  await schema.index('expensesByDay', 'expenses', ['accountId', 'day', 'id']);
 }
