@@ -11,7 +11,7 @@ export { findByCode, findInventoryItem } from './copy/look-up';
 export { useAppDispatch, useAppSelector } from './hooks';
 export type { EntryOf } from './outbox/entries';
 export { useOutbox } from './outbox/hooks';
-export { entriesDropped, isUnsent } from './outbox/slice';
+export { entriesDropped, entriesPut, isUnsent } from './outbox/slice';
 export { holdForTap, release } from './outbox/writes';
 export { useServerUrl, useSignOut, useUser } from './session/hooks';
 export { useSessionControl } from './session/SessionProvider';

@@ -12,6 +12,8 @@ import type { Persistence } from './persistence';
 import { preferencesMigrations, preferencesSlice } from './preferences/slice';
 import { revocationMigrations, revocationsSlice } from './session/revocations';
 import { sessionSlice } from './session/slice';
+import { tillSlice } from './till/slice';
+import { tillMigrations } from './till/stored';
 
 function reducersOf(persistence: Persistence) {
   return {
@@ -24,6 +26,7 @@ function reducersOf(persistence: Persistence) {
     drafts: persistence.perAccount(draftsSlice, draftMigrations),
     outbox: persistence.perAccount(outboxSlice, outboxMigrations),
     counts: persistence.perAccount(countsSlice, countMigrations),
+    till: persistence.perAccount(tillSlice, tillMigrations),
     leftOut: persistence.perAccount(leftOutSlice, leftOutMigrations),
   };
 }

@@ -4,6 +4,7 @@ import { createOrder, currentOrder, updateOrder } from '../services/orders/build
 import { listFulfillmentQueue, listOrders, orderProgress } from '../services/orders/lists';
 import { placeOrder, reopenOrder, writeOffOrder } from '../services/orders/on-account';
 import { recordSale } from '../services/orders/sales';
+import { voidSale } from '../services/orders/void-sale';
 import { coverShortages, makeDropshipOpenOrder, splitOffDropship } from '../services/orders/ways-out';
 import { sendRefunds } from '../services/payments/refunds';
 import { loadCart } from '../services/wholesale/cart';
@@ -28,6 +29,7 @@ export const orderHandlers: Handlers<typeof orderRoutes> = {
     sendRefunds(books, await commit((tx) => cancelOrder(tx, params.id))),
   placeOrder: ({ params, body, commit }) => commit((tx) => placeOrder(tx, params.id, body)),
   writeOffOrder: ({ params, commit }) => commit((tx) => writeOffOrder(tx, params.id)),
+  voidSale: ({ params, commit }) => commit((tx) => voidSale(tx, params.id)),
   reopenOrder: ({ params, commit }) => commit((tx) => reopenOrder(tx, params.id)),
   undoOrderStep: ({ params, commit }) => commit((tx) => undoLatest(tx, params.id)),
   deliverOrder: ({ params, body, commit }) => commit((tx) => deliverOrder(tx, params.id, body.lines)),

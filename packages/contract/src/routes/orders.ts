@@ -98,6 +98,7 @@ export const saleInputSchema = orderInputSchema.extend({
     .max(20, 'Use at most 20 payments.')
     .default([])
     .describe('What they leave unpaid is on account'),
+  orderId: idField.optional().describe('The draft order that this sale finishes, in place of a new order'),
   soldAt: timeField
     .optional()
     .describe('For a sale that has already happened. What would have refused it is then among the `notices`'),
@@ -224,6 +225,12 @@ export const orderRoutes = defineRoutes({
     method: 'POST',
     path: '/orders/:id/write-off',
     summary: 'Give up on what an order still owes. Undelivered units go back, and what was paid is the sale',
+    response: orderSchema,
+  },
+  voidSale: {
+    method: 'POST',
+    path: '/orders/:id/void',
+    summary: 'Take back a sale that never happened: undo its deliveries, void its outside payments and cancel it',
     response: orderSchema,
   },
   reopenOrder: {

@@ -18,13 +18,16 @@ export interface CartEditor extends PricedCart {
 export interface CartOptions extends Pick<Pricing, 'fulfillment' | 'stored'> {
   /** The codes that the cart was saved with, where it is no order. They stay on it even while they do not apply. */
   savedCodes?: readonly string[];
+  /** For a sale that has been made: what its price depended on then, in place of today's. */
+  asSold?: (current: Pricing) => Pricing;
 }
 
 /** Prices a cart on the phone as it changes. `fulfillment` sets one method for every line, and hides the choice. */
-export function useCart(cart: Cart, edit: EditCart, { fulfillment, stored, savedCodes }: CartOptions = {}): CartEditor {
+export function useCart(cart: Cart, edit: EditCart, options: CartOptions = {}): CartEditor {
+  const { fulfillment, stored, savedCodes, asSold } = options;
   const current = usePricing(cart, fulfillment);
   return useMemo(() => {
-    const pricing = { ...current, stored };
+    const pricing = { ...(asSold?.(current) ?? current), stored };
     const saved = savedCodes ?? stored?.couponEntries.map(({ code }) => code) ?? [];
     const priced = priceCart(cart, pricing);
     const { lines, creditCents } = priced.totals;
@@ -40,5 +43,5 @@ export function useCart(cart: Cart, edit: EditCart, { fulfillment, stored, saved
     const faulty = lines.find(({ problem }) => problem);
     const fault = faulty ? `${faulty.product.name}. ${faulty.problem}.` : null;
     return { ...priced, cart, edit, pricing, input, obstacle: lines.length === 0 ? 'Add a product first.' : fault };
-  }, [cart, edit, current, stored, savedCodes]);
+  }, [cart, edit, current, stored, savedCodes, asSold]);
 }

@@ -11,13 +11,13 @@ export interface BuilderParams {
   productId?: string;
   /** Starts from the customer and the lines of a past order. */
   copyOf?: string;
-  /** Starts as handed over, in place of shipped. */
-  handOver?: boolean;
 }
 
 export type SellingParams = {
   OrderBuilder: BuilderParams | undefined;
   Payment: { orderId: string };
+  ReadySales: undefined;
+  CorrectSale: { saleKey: string };
   Coupons: undefined;
   /** A new `corporate` coupon is one from her company's flyer. */
   CouponEditor: { couponId?: string; owner?: 'consultant' | 'corporate'; code?: string } | undefined;

@@ -2,6 +2,7 @@ import { Button } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { Screen, useDates } from '../../components';
 import { StaleNotice } from '../../components/ReadProblem';
+import { ReadySalesNotice } from '../../components/sales/ReadySalesNotice';
 import type { TabProps } from '../../navigation/types';
 import { useRead, useUser } from '../../store';
 import { NotificationBanner } from '../Chats/NotificationBanner';
@@ -23,6 +24,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
       notice={<StaleNotice read={home} />}
       footer={<Button label="New sale" icon="cart-plus" onPress={() => navigation.navigate('OrderBuilder')} />}
     >
+      <ReadySalesNotice />
       <NotificationBanner />
       <FaceUnlockOffer />
       <FirstSteps />

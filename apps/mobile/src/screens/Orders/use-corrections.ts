@@ -7,7 +7,14 @@ import {
   keptCents,
   latestArrival,
 } from '@direct-sales/domain';
-import { lineById, ORDER_STATES, undoDeliveryObstacle, type Order, type OrderAction } from '@direct-sales/domain';
+import {
+  lineById,
+  ORDER_STATES,
+  undoDeliveryObstacle,
+  voidSaleObstacle,
+  type Order,
+  type OrderAction,
+} from '@direct-sales/domain';
 import { useConfirm, type MenuAction } from '@direct-sales/ui-kit';
 import { useWrite } from '../../store';
 import { useShowChange } from './use-show-change';
@@ -43,6 +50,7 @@ export function useCorrections(order: Order): MenuAction[] {
   const showChange = useShowChange();
   const [place, undo] = [useWrite('placeOrder'), useWrite('undoOrderStep')];
   const [writeOff, reopen] = [useWrite('writeOffOrder'), useWrite('reopenOrder')];
+  const voidSale = useWrite('voidSale');
   const params = { id: order.id };
   const owed = formatMoney(order.balanceCents);
   const isOpenTo = (action: OrderAction): boolean => !actionObstacle(order, action);
@@ -75,6 +83,14 @@ export function useCorrections(order: Order): MenuAction[] {
       disabledReason: actionObstacle(order, 'writeOff'),
       onPress,
     });
+  }
+  if (order.paidCents > 0 && !voidSaleObstacle(order)) {
+    const onPress = async (): Promise<void> => {
+      const message = `For a sale that never happened. Its ${formatMoney(order.paidCents)} leaves your takings, its items go back to stock, and it is cancelled. If money changed hands, use a return.`;
+      const question = { title: `Take back sale #${order.number}?`, message, confirmLabel: 'Take it back' };
+      if (await confirm({ ...question, destructive: true })) voidSale.run({ params }, showChange('Sale taken back'));
+    };
+    offered.push({ icon: 'backspace-outline', label: 'Rung up by mistake', onPress });
   }
   if (isOpenTo('reopen')) {
     const done = showChange(`${formatMoney(order.writtenOffCents)} is due again`);

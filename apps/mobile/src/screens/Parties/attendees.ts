@@ -1,5 +1,6 @@
 import type { GuestList, PartyCart, PartySummary, Rsvp } from '@direct-sales/contract';
 import type { Draft } from '../../store/drafts';
+import type { Sale } from '../../store/till';
 
 /** Someone at a party: a host, a guest who answered, or a person with a cart there. */
 export interface Attendee {
@@ -11,6 +12,8 @@ export interface Attendee {
   rsvp?: Rsvp;
   carts: PartyCart[];
   drafts: Draft[];
+  /** Her sales that are not in the books yet. */
+  sales: Sale[];
 }
 
 export function isUnpaid({ status, isRequest }: PartyCart): boolean {
@@ -25,10 +28,15 @@ export function guestGroupOf({ isHost, rsvp }: Attendee): (typeof GROUPS)[number
 const GROUPS = ['Coming', 'Shopping', 'Hosts', 'Maybe', 'Not coming'] as const;
 
 /** One row per person, by group and then by name. Carts are tied to her by contact id, never by name. */
-export function attendeesOf(party: PartySummary, { rsvps, carts }: GuestList, drafts: Draft[]): Attendee[] {
+export function attendeesOf(
+  party: PartySummary,
+  { rsvps, carts }: GuestList,
+  drafts: Draft[],
+  sales: Sale[] = [],
+): Attendee[] {
   const people = new Map<string, Attendee>();
   function person(name: string, contactId: string | null, key = contactId ?? ''): Attendee {
-    const attendee = people.get(key) ?? { key, name, contactId, isHost: false, carts: [], drafts: [] };
+    const attendee = people.get(key) ?? { key, name, contactId, isHost: false, carts: [], drafts: [], sales: [] };
     people.set(key, attendee);
     return attendee;
   }
@@ -41,6 +49,10 @@ export function attendeesOf(party: PartySummary, { rsvps, carts }: GuestList, dr
   for (const draft of drafts) {
     const { customer, id } = draft;
     if (customer) person(customer.name, customer.contactId ?? null, customer.contactId ?? id).drafts.push(draft);
+  }
+  for (const sale of sales) {
+    const { customer, id } = sale.memo.draft;
+    if (customer) person(customer.name, customer.contactId ?? null, customer.contactId ?? id).sales.push(sale);
   }
   const rank = (attendee: Attendee): number => GROUPS.indexOf(guestGroupOf(attendee));
   return [...people.values()].sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name));

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { WALK_UP } from '../../components/order-words';
 import { useAppSelector, type Read } from '../../store';
 import { selectPartyDrafts, type Draft } from '../../store/drafts';
+import { selectUnrecordedSales, type Sale } from '../../store/till';
 import { attendeesOf, isUnpaid, type Attendee } from './attendees';
 
 const NO_GUESTS: GuestList = { rsvps: [], carts: [] };
@@ -15,6 +16,8 @@ export interface PartyBoard {
   carts: PartyCart[];
   /** The carts that are only on this phone, or have changes there. */
   drafts: Draft[];
+  /** The sales that are not in the books yet. A stored cart that one of them finishes is left out of `carts`. */
+  sales: Sale[];
   /** Every cart that is not paid in full, stored or on this phone, once each. */
   unpaid: { key: string; name: string; dueCents: number }[];
   owedUnits: number;
@@ -22,10 +25,13 @@ export interface PartyBoard {
 
 export function usePartyBoard(party: Party, guests: Read<GuestList>): PartyBoard {
   const drafts = useAppSelector((state) => selectPartyDrafts(state, party.id));
-  const list = guests.data ?? NO_GUESTS;
+  const unrecorded = useAppSelector(selectUnrecordedSales);
+  const known = guests.data ?? NO_GUESTS;
 
   const figures = useMemo(() => {
-    const stored = list.carts.filter(
+    const sales = unrecorded.filter(({ memo }) => memo.draft.partyId === party.id);
+    const carts = known.carts.filter((cart) => !sales.some(({ request }) => request.body.orderId === cart.id));
+    const stored = carts.filter(
       (cart) => isUnpaid(cart) && cart.units > 0 && !drafts.some(({ order }) => order?.id === cart.id),
     );
     const unpaid = [
@@ -33,11 +39,13 @@ export function usePartyBoard(party: Party, guests: Read<GuestList>): PartyBoard
       ...drafts.map((draft) => ({ key: draft.id, name: draft.customer?.name, dueCents: draft.totalCents })),
     ];
     return {
-      attendees: attendeesOf(party, list, drafts),
+      carts,
+      sales,
+      attendees: attendeesOf(party, { ...known, carts }, drafts, sales),
       unpaid: unpaid.map((cart) => ({ ...cart, name: cart.name ?? WALK_UP })),
       owedUnits: sumOf(party.owedItems, (item) => (item.fulfilled ? 0 : item.qty)),
     };
-  }, [party, list, drafts]);
+  }, [party, known, drafts, unrecorded]);
 
-  return { party, guests, carts: list.carts, drafts, ...figures };
+  return { party, guests, drafts, ...figures };
 }

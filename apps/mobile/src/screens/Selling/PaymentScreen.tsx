@@ -3,6 +3,7 @@ import { Loaded } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useRead } from '../../store';
 import { Till } from './payment/Till';
+import { UnlessSold } from './till/UnlessSold';
 
 const ASK_AGAIN_MS = 2000;
 
@@ -13,8 +14,10 @@ export function PaymentScreen({ route }: ScreenProps<'Payment'>): ReactElement {
     { pollMs: ASK_AGAIN_MS, pollWhile: ({ pendingCents }) => pendingCents > 0 },
   );
   return (
-    <Loaded read={order} screenTitle="Payment">
-      {(data) => <Till key={data.id} order={data} />}
-    </Loaded>
+    <UnlessSold orderId={route.params.orderId}>
+      <Loaded read={order} screenTitle="Payment">
+        {(data) => <Till key={data.id} order={data} />}
+      </Loaded>
+    </UnlessSold>
   );
 }

@@ -61,6 +61,8 @@ export interface Draft {
   /** A contact, a guest (who has no `contactId`), or null for a walk-up sale. */
   customer: (Guest & { contactId?: string }) | null;
   partyId: string | null;
+  /** Where the cart's `handOver` came from: her habit, which it follows as the customer changes, or her own tap. */
+  delivery?: 'usual' | 'chosen';
   /** The stored order that this changes, at the revision that she started from. */
   order: { id: string; number: number; revision: number } | null;
   /** Whether it was the same as that order when the server last answered for it. Her next change ends this. */

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { followAnswer } from '../till/follow';
 import type { Entry, Outbox, Problem } from './stored';
 
 const initialState: Outbox = { entries: [] };
@@ -29,6 +30,7 @@ export const outboxSlice = createSlice({
     },
     entryAnswered(outbox, { payload: { entry, answer } }: PayloadAction<{ entry: Entry; answer: unknown }>) {
       change(outbox, entry.key, { state: 'sent', answer, problem: undefined });
+      outbox.entries = followAnswer(outbox.entries, entry, answer);
     },
     entryFailed(outbox, { payload }: PayloadAction<{ key: string; problem: Problem; refused: boolean }>) {
       change(outbox, payload.key, { problem: payload.problem, ...(payload.refused && { state: 'refused' }) });

@@ -33,6 +33,7 @@ export const orderSamples: Samples = {
   placeOrder: async (shop) => ({ ...byId(await draft(shop)), body: { deliver: true } }),
   writeOffOrder: async (shop) => byId(await shop.place(await draft(shop), true)),
   reopenOrder: async (shop) => byId(await shop.call('writeOffOrder', byId(await shop.place(await draft(shop), true)))),
+  voidSale: async (shop) => byId(await shop.pay(await draft(shop), { deliver: true })),
   undoOrderStep: async (shop) => byId(await shop.pay(await draft(shop), { deliver: true })),
   async deliverOrder(shop) {
     const order = await paid(shop);

@@ -123,6 +123,7 @@ export const orderAims: Aims = {
   cancelOrder: plain('cancel'),
   writeOffOrder: plain('writeOff'),
   reopenOrder: plain('reopen'),
+  voidSale: plain('void'),
   undoOrderStep: plain('undo'),
   coverShortages: plain('pay'),
   splitOffDropship: plain('edit', hasDropship),

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { OrderRow, PagedList, useDates } from '../../../components';
 import { DraftRow } from '../../../components/cart';
 import { matchingRows } from '../../../components/matching-rows';
+import { ReadySalesNotice } from '../../../components/sales/ReadySalesNotice';
 import { useAppSelector, usePages } from '../../../store';
 import { selectDrafts, type Draft } from '../../../store/drafts';
 import type { OrderFilter } from './HistoryFilters';
@@ -49,6 +50,7 @@ export function OrderHistory({ query, create }: { query: Query; create: Action }
       keyOf={(row) => (isDraft(row) ? `draft ${row.id}` : row.id)}
       sectionOf={(row) => (isDraft(row) ? 'Not sent yet' : dates.dayHeading(row.createdAt))}
       renderItem={(row) => (isDraft(row) ? <DraftRow draft={row} /> : <OrderRow order={row} />)}
+      header={<ReadySalesNotice />}
       filtered={Object.values(query).some(Boolean)}
       empty={{
         icon: 'clipboard-text-outline',

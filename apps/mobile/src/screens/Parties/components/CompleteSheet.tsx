@@ -56,6 +56,13 @@ export function CompleteSheet({ board, onClose }: { board: PartyBoard; onClose: 
           value={formatMoney(earlier.creditRule.bookingCents)}
         />
       )}
+      {board.sales.length > 0 && (
+        <Notice
+          tone="warning"
+          title={`${countOf(board.sales.length, 'sale is', 'sales are')} not recorded yet`}
+          message="These figures leave them out. Record them from Home first."
+        />
+      )}
       {unpaid.length > 0 && (
         <Notice
           tone="warning"

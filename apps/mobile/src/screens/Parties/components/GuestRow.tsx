@@ -1,6 +1,7 @@
 import { formatMoney, sumOf } from '@direct-sales/domain';
 import { IconButton, ListRow, type Tone } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
+import { saleTotal } from '../../../store/till';
 import { isUnpaid, type Attendee } from '../attendees';
 
 interface GuestRowProps {
@@ -12,10 +13,15 @@ interface GuestRowProps {
 }
 
 /** The figure that matters now: the cart that a tap opens or, with none open, what she has bought. */
-function cartFigure({ drafts: [draft], carts }: Attendee): { cents: number; caption: string; tone?: Tone } | null {
+function cartFigure({
+  drafts: [draft],
+  carts,
+  sales,
+}: Attendee): { cents: number; caption: string; tone?: Tone } | null {
   const unpaid = carts.filter(isUnpaid).at(-1);
   if (draft) return { cents: draft.totalCents, caption: 'in the cart', tone: 'warning' };
   if (unpaid) return { cents: unpaid.balanceCents, caption: 'due', tone: 'warning' };
+  if (sales.length > 0) return { cents: sumOf(sales, saleTotal), caption: 'to record', tone: 'info' };
   return carts.length > 0
     ? { cents: sumOf(carts, (cart) => cart.totalCents - cart.refundedCents), caption: 'paid', tone: 'success' }
     : null;

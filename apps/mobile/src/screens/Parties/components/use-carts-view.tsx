@@ -4,6 +4,7 @@ import { ListRow, type BadgeProps } from '@direct-sales/ui-kit';
 import { DraftRow } from '../../../components/cart/DraftRow';
 import { WALK_UP } from '../../../components/order-words';
 import { ORDER_STATUS_TONES } from '../../../components/OrderRow';
+import { SaleRow } from '../../../components/sales/SaleRow';
 import { isUnpaid } from '../attendees';
 import { useOpenCart } from '../use-open-cart';
 import type { PartyBoard } from '../use-party-board';
@@ -28,7 +29,7 @@ function badgesOf({ status, isRequest, isReward }: PartyCart): BadgeProps[] {
   return isReward ? [badge, { label: 'Host rewards: not in party sales' }] : [badge];
 }
 
-export function useCartsView({ party, carts, drafts }: PartyBoard): BoardView {
+export function useCartsView({ party, carts, drafts, sales }: PartyBoard): BoardView {
   const { openCart, startCart } = useOpenCart(party.id);
   const toRow = (cart: PartyCart): BoardView['rows'][number] => ({
     key: cart.id,
@@ -50,6 +51,11 @@ export function useCartsView({ party, carts, drafts }: PartyBoard): BoardView {
 
   return {
     rows: [
+      ...sales.map((sale) => ({
+        key: sale.key,
+        section: 'Sold, not recorded yet',
+        render: () => <SaleRow sale={sale} />,
+      })),
       ...drafts.map((draft) => ({ key: draft.id, section: SECTIONS[0], render: () => <DraftRow draft={draft} /> })),
       ...SECTIONS.flatMap((section) => stored.filter((cart) => sectionOf(cart) === section).map(toRow)),
     ],

@@ -1,44 +1,39 @@
-import { countOf } from '@direct-sales/domain';
-import {
-  Button,
-  EmptyState,
-  Grow,
-  hasLargeText,
-  Inline,
-  ListRow,
-  SectionHeader,
-  Stack,
-  useToast,
-} from '@direct-sales/ui-kit';
+import { Button, Grow, hasLargeText, Inline, Stack, useToast } from '@direct-sales/ui-kit';
 import type { MenuAction } from '@direct-sales/ui-kit';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Screen } from '../../../components';
-import {
-  CartCoupons,
-  CartFooter,
-  CartLines,
-  CartPicker,
-  OrderDiscountRow,
-  PlainAmountRow,
-} from '../../../components/cart';
+import { CartFooter, CartPicker } from '../../../components/cart';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { useAppDispatch, useIsOffline } from '../../../store';
+import { useAppDispatch, useAppSelector, useIsOffline } from '../../../store';
 import { draftDropped, draftKept } from '../../../store/drafts';
+import { selectUnrecordedSales, type Handed } from '../../../store/till';
+import { HandedPage } from '../till/HandedPage';
+import { QuickTenders } from '../till/QuickTenders';
+import { useSoldToast } from '../till/use-sold-toast';
+import { useTill } from '../till/use-till';
+import { CartSections } from './CartSections';
 import { ChangedElsewhere } from './ChangedElsewhere';
 import { DeliveryChoice } from './DeliveryChoice';
-import { DetailRows } from './DetailRows';
 import { FrozenNotice } from './FrozenNotice';
-import { RewardRows, RewardsOffer } from './HostRewards';
+import { RewardsOffer } from './HostRewards';
 import { OtherDrafts } from './OtherDrafts';
 import { PastSale } from './PastSale';
-import { withOwnRewards } from './rewards';
+import { lessUnrecorded, withOwnRewards } from './rewards';
 import { SaleCard } from './SaleCard';
 import { useDraft, type DraftProps } from './use-draft';
 import { useSendDraft } from './use-send-draft';
 
-const OFFLINE_REASON = 'Payment needs a connection. This draft is kept on your phone.';
+const OFFLINE_REASON = 'Payment needs a connection. Your changes are kept on this phone.';
+const DELIVERY_REASON = 'Choose Ship or Hand over first.';
 
-export function Builder(props: DraftProps): ReactElement {
+interface Props extends DraftProps {
+  /** Gets the key of a sale that the cart has become. Without it, the builder closes. */
+  onNextSale: ((saleKey: string) => void) | undefined;
+  /** Shown until this sale has begun. */
+  lastSale: ReactNode;
+}
+
+export function Builder({ onNextSale, lastSale, ...props }: Props): ReactElement {
   const { kept, sources } = props;
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
@@ -50,11 +45,23 @@ export function Builder(props: DraftProps): ReactElement {
   const isEmpty = draft.cart.lines.length === 0;
   const [picking, setPicking] = useState(isEmpty && !sources.product);
   const [dating, setDating] = useState(false);
-  const host = withOwnRewards(sources.contact, sources.order);
-  const pick = { label: 'Add products', icon: 'plus', onPress: () => setPicking(true) } as const;
+  const host = lessUnrecorded(withOwnRewards(sources.contact, sources.order), useAppSelector(selectUnrecordedSales));
+  const [noting, setNoting] = useState(false);
+  const till = useTill(open, sources.order);
+  const tellSold = useSoldToast();
+
+  function sell(handed: Handed[]): void {
+    const sold = till.sell(handed);
+    if (onNextSale) return onNextSale(sold.key);
+    setNoting(false);
+    navigation.goBack();
+    tellSold(sold);
+  }
 
   async function takePayment(): Promise<void> {
+    if (offline) return setNoting(true);
     const order = await send('pay');
+    setNoting(false);
     setPicking(false);
     if (order) navigation.navigate('Payment', { orderId: order.id });
   }
@@ -90,11 +97,21 @@ export function Builder(props: DraftProps): ReactElement {
   }
   const pay = {
     label: 'Take payment',
-    loading: sending === 'pay',
-    disabled: isEmpty,
-    disabledReason: isEmpty ? null : (editor.obstacle ?? (offline ? OFFLINE_REASON : null)),
+    loading: sending === 'pay' && !offline,
+    disabled: isEmpty || open.asksDelivery,
+    disabledReason: isEmpty ? null : (editor.obstacle ?? (offline && !till.offered ? OFFLINE_REASON : null)),
     onPress: () => void takePayment(),
   };
+  const isHeldUp = isEmpty || open.asksDelivery || (sending !== null && !offline);
+  const tenders = till.offered && (!draft.order || offline) && (
+    <QuickTenders
+      totalCents={editor.totals.totalCents}
+      disabled={isHeldUp || till.obstacle !== null}
+      reason={open.asksDelivery ? DELIVERY_REASON : editor.obstacle ? null : till.obstacle}
+      onSell={sell}
+      onSplit={() => setNoting(true)}
+    />
+  );
   const large = hasLargeText();
   const review = <Button label="Review cart" variant="outlined" onPress={() => setPicking(false)} />;
   const offer = <RewardsOffer editor={editor} host={host} />;
@@ -105,11 +122,17 @@ export function Builder(props: DraftProps): ReactElement {
         title={draft.order ? `Order #${draft.order.number}` : 'New sale'}
         subtitle={kept && !isEmpty ? 'Draft kept on this phone' : undefined}
         body="scroll"
-        covered={picking}
+        covered={picking || noting}
         onSave={() => void save()}
         saving={sending === 'save'}
         menu={menu}
-        footer={<CartFooter totals={editor.totals} action={pay} />}
+        footer={
+          <>
+            <CartFooter totals={editor.totals} />
+            {tenders}
+            <Button {...pay} />
+          </>
+        }
       >
         <Stack padding="md">
           {sources.order && <ChangedElsewhere open={open} latest={sources.order} />}
@@ -117,43 +140,23 @@ export function Builder(props: DraftProps): ReactElement {
           <SaleCard open={open} partyTitle={sources.party?.title} />
           {offer}
         </Stack>
-        {isEmpty ? (
-          <>
-            <PlainAmountRow editor={editor} />
-            <EmptyState
-              icon="cart-outline"
-              title="Nothing in the cart"
-              message="Choose or scan what you sell."
-              action={pick}
-            />
-          </>
-        ) : (
-          <>
-            <SectionHeader title="Products" figure={countOf(draft.cart.lines.length, 'line')} />
-            <CartLines editor={editor} halfPriceItems={host?.halfPriceItems} />
-            <ListRow icon="plus" iconTone="primary" title={pick.label} onPress={pick.onPress} />
-            <PlainAmountRow editor={editor} />
-            <SectionHeader title="Savings" />
-            <RewardRows editor={editor} host={host} />
-            <CartCoupons editor={editor} />
-            <OrderDiscountRow editor={editor} />
-            <SectionHeader title="Delivery and tax" />
-            <DetailRows editor={editor} />
-          </>
-        )}
+        <CartSections editor={editor} host={host} onPick={() => setPicking(true)} />
       </Screen>
 
       {dating && <PastSale open={open} onClose={() => setDating(false)} />}
+      {noting && <HandedPage open={open} obstacle={till.obstacle} onSubmit={sell} onClose={() => setNoting(false)} />}
       <CartPicker
         editor={editor}
-        visible={picking}
+        visible={picking && !noting}
         title={draft.customer ? `Add for ${draft.customer.name}` : undefined}
         onClose={() => setPicking(false)}
         footer={
           <>
             <CartFooter totals={editor.totals} />
             {!large && offer}
-            {isEmpty ? !draft.customer && <OtherDrafts /> : !large && <DeliveryChoice editor={editor} onlyIfCharged />}
+            {isEmpty && (lastSale || (!draft.customer && <OtherDrafts />))}
+            {!isEmpty && (!large || open.asksDelivery) && <DeliveryChoice open={open} onlyIfCharged />}
+            {!large && tenders}
             <Inline align="flex-start">
               {large ? <Grow>{review}</Grow> : review}
               <Grow>

@@ -9,6 +9,7 @@ import { ModalScreen, useAppForm, useDates } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { putRead, useAppDispatch, useUser, useWrite } from '../../../store';
 import { draftEntryOptions } from '../../../store/drafts';
+import { withDelivery } from './delivery';
 import { orderInputOf } from './use-send-draft';
 import type { OpenDraft } from './use-draft';
 
@@ -104,7 +105,7 @@ export function PastSale({ open, onClose }: { open: OpenDraft; onClose: () => vo
       <SwitchRow
         label="The customer has the items"
         value={draft.cart.handOver}
-        onChange={(handOver) => editor.edit((cart) => ({ ...cart, handOver }))}
+        onChange={(handOver) => open.change((now) => withDelivery(now, handOver))}
       />
       <FormChoice form={form} name="method" label="Paid by" options={methods} />
       {method === 'other' && <FormText form={form} name="label" label="Paid with" hint="Venmo, Zelle, a transfer" />}

@@ -32,7 +32,7 @@ export function SaleCard({ open, partyTitle }: { open: OpenDraft; partyTitle?: s
         </Grow>
         <IconButton icon="account-plus-outline" label="New customer" onPress={() => setAdding(true)} />
       </Inline>
-      <DeliveryChoice editor={open.editor} />
+      <DeliveryChoice open={open} />
       <ContactPicker
         visible={picking}
         title="Choose the customer"

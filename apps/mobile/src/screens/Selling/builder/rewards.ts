@@ -1,6 +1,7 @@
 import type { Contact } from '@direct-sales/contract';
 import { creditInUse, sumOf, type Order } from '@direct-sales/domain';
 import type { Cart } from '../../../components/cart';
+import type { Sale } from '../../../store/till';
 
 type Rewards = Pick<Contact, 'creditBalanceCents' | 'halfPriceItems'>;
 
@@ -16,6 +17,17 @@ export function withOwnRewards(host: Contact | undefined, order: Order | undefin
     ...host,
     creditBalanceCents: host.creditBalanceCents + amountCents,
     halfPriceItems: host.halfPriceItems + halfPriceItems,
+  };
+}
+
+/** A host without what she has spent in sales that are not in the books yet. */
+export function lessUnrecorded(host: Contact | undefined, sales: readonly Sale[]): Contact | undefined {
+  const hers = sales.filter(({ request }) => request.body.contactId === host?.id);
+  if (!host || hers.length === 0) return host;
+  return {
+    ...host,
+    creditBalanceCents: host.creditBalanceCents - sumOf(hers, ({ request }) => request.body.creditCents ?? 0),
+    halfPriceItems: host.halfPriceItems - sumOf(hers, ({ memo }) => halfPriceUnits(memo.asSold)),
   };
 }
 

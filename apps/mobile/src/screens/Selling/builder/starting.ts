@@ -42,13 +42,14 @@ export function withCustomer(draft: Draft, chosen: Contact | Guest | null): Draf
 
 /** The draft before she has changed anything. */
 export function startingDraft(id: string, params: BuilderParams, sources: Sources): Draft {
-  const { partyId, contactId, contactName, handOver } = params;
+  const { partyId, contactId, contactName } = params;
   const { order, copied, contact, party } = sources;
   const blank: Draft = {
     id,
-    cart: { ...EMPTY_CART, handOver: handOver ?? party?.type === 'inPerson' },
+    cart: { ...EMPTY_CART, handOver: party?.type === 'inPerson' },
     customer: null,
     partyId: partyId ?? null,
+    delivery: partyId || order || copied ? undefined : 'usual',
     order: null,
     totalCents: 0,
     updatedAt: '',

@@ -2,8 +2,9 @@ import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useMemo, useRe
 import { qtyInCart, setProductQty, useCart, type CartEditor, type EditCart } from '../../../components/cart';
 import type { BuilderParams } from '../../../navigation/params/selling';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { useAppDispatch, useUser } from '../../../store';
+import { useAppDispatch, useAppSelector, useUser } from '../../../store';
 import { changeDraft, draftPriced, dropIfEmpty, type Draft } from '../../../store/drafts';
+import { mustAskDelivery, withUsualDelivery } from './delivery';
 import { startingDraft, type Sources } from './starting';
 
 export interface DraftProps {
@@ -18,22 +19,29 @@ export interface OpenDraft {
   draft: Draft;
   change: (update: (draft: Draft) => Draft) => void;
   editor: CartEditor;
+  /** She has to say whether it is shipped or handed over before it can be paid. */
+  asksDelivery?: boolean;
 }
 
 /** The builder's draft. Each change is kept at once, and the screen's address leads back to it. */
 export function useDraft({ draftId, kept, params, sources }: DraftProps): OpenDraft {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { defaultOrderMode } = useUser();
-  const start = useMemo(() => startingDraft(draftId, params, sources), [draftId, params, sources]);
+  const user = useUser();
+  const { defaultOrderMode } = user;
+  const handsOver = useAppSelector(({ till }) => till.handsOver);
+  const start = useMemo(
+    () => withUsualDelivery(startingDraft(draftId, params, sources), handsOver, user),
+    [draftId, params, sources, handsOver, user],
+  );
   const latestStart = useRef(start);
   useLayoutEffect(() => {
     latestStart.current = start;
   });
 
   const change = useCallback<OpenDraft['change']>(
-    (update) => dispatch(changeDraft(latestStart.current, update)),
-    [dispatch],
+    (update) => dispatch(changeDraft(latestStart.current, (now) => withUsualDelivery(update(now), handsOver, user))),
+    [dispatch, handsOver, user],
   );
   const edit = useCallback<EditCart>((update) => change((now) => ({ ...now, cart: update(now.cart) })), [change]);
   const draft = kept ?? start;
@@ -55,5 +63,5 @@ export function useDraft({ draftId, kept, params, sources }: DraftProps): OpenDr
     if (isTotalStale) dispatch(draftPriced({ id: draftId, totalCents }));
   }, [dispatch, draftId, isTotalStale, totalCents]);
 
-  return { draft, change, editor };
+  return { draft, change, editor, asksDelivery: mustAskDelivery(draft, handsOver, editor.totals.shippingCents) };
 }

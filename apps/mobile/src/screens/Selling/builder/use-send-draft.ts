@@ -1,3 +1,4 @@
+import { ApiError } from '@direct-sales/api-client';
 import type { OrderInput } from '@direct-sales/contract';
 import type { Order } from '@direct-sales/domain';
 import { useToast } from '@direct-sales/ui-kit';
@@ -5,6 +6,7 @@ import { useRef, useState } from 'react';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { putRead, useAppDispatch, useShowError, useWrite } from '../../../store';
 import { draftDropped, draftEntryOptions, draftSent, keptDraft } from '../../../store/drafts';
+import { saleWentAhead } from '../../../store/till';
 import type { OpenDraft } from './use-draft';
 
 type Purpose = 'pay' | 'save';
@@ -39,6 +41,7 @@ export function useSendDraft({ draft, change, editor }: OpenDraft, unchanged: Or
     const body = orderInputOf({ draft, editor });
     // Kept now if it was not yet, so that the answer finds it even after a restart.
     change((kept) => kept);
+    dispatch(saleWentAhead(draft));
     if (!order) return create.send({ body }, draftEntryOptions(draft.id, draft));
     const updated = await update.send({ params: { id: order.id }, body: { ...body, revision: order.revision } });
     dispatch(draftSent({ sent: draft, order: updated }));
@@ -56,12 +59,17 @@ export function useSendDraft({ draft, change, editor }: OpenDraft, unchanged: Or
     return order;
   }
 
+  /** An order that is still on its way when she leaves is named by the outbox's own banner. */
+  function fail(error: unknown): void {
+    if (!(error instanceof ApiError && error.code === 'waiting')) showError(error);
+  }
+
   async function send(purpose: Purpose): Promise<Order | null> {
     if (unchanged) return unchanged;
     if (isSending.current) return null;
     isSending.current = true;
     setSending(purpose);
-    const order = await store().then(goOn, showError);
+    const order = await store().then(goOn, fail);
     isSending.current = false;
     setSending(null);
     return order ?? null;

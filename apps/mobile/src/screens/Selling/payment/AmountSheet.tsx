@@ -14,6 +14,7 @@ interface Props {
   leftCents: number;
   /** The even shares that are left to pay; 1 is the rest. */
   shares: number;
+  submitLabel?: string;
   onSubmit: (tendered: Tendered) => void;
   onClose: () => void;
 }
@@ -65,7 +66,7 @@ export function AmountSheet({ method, card, cardHolder, leftCents, onSubmit, onC
       initialValue={formatDecimal(dueCents)}
       hint={outcomeOf}
       validate={problemWith}
-      submitLabel={submitLabel(method, card)}
+      submitLabel={start.submitLabel ?? submitLabel(method, card)}
       onSubmit={submit}
       onClose={onClose}
     >

@@ -1,6 +1,36 @@
 import { formatMoney, keptCents, type Order } from '@direct-sales/domain';
 import { Card, Grow, Inline, ProgressBar, Text } from '@direct-sales/ui-kit';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+
+interface FigureProps {
+  label: string;
+  cents: number;
+  tone?: 'success';
+  warning?: string;
+  children?: ReactNode;
+}
+
+/** The one amount that matters now, at the top of Payment. */
+export function Figure({ label, cents, tone, warning, children }: FigureProps): ReactElement {
+  return (
+    <Card>
+      <Inline>
+        <Grow>
+          <Text variant="heading">{label}</Text>
+          {warning && (
+            <Text variant="label" tone="warning">
+              {warning}
+            </Text>
+          )}
+        </Grow>
+        <Text variant="display" tone={tone} aria-live="polite" maxFontSizeMultiplier={1.4}>
+          {formatMoney(cents)}
+        </Text>
+      </Inline>
+      {children}
+    </Card>
+  );
+}
 
 export function Balance({ order }: { order: Order }): ReactElement {
   const { balanceCents, pendingCents, status } = order;
@@ -8,20 +38,11 @@ export function Balance({ order }: { order: Order }): ReactElement {
   const paidCents = Math.max(0, keptCents(order));
   const pending = pendingCents > 0 ? ` · ${formatMoney(pendingCents)} pending` : '';
   return (
-    <Card>
-      <Inline>
-        <Grow>
-          <Text variant="heading">Left to pay</Text>
-          {status === 'awaitingPayment' && (
-            <Text variant="label" tone="warning">
-              Awaiting payment
-            </Text>
-          )}
-        </Grow>
-        <Text variant="display" aria-live="polite" maxFontSizeMultiplier={1.4}>
-          {formatMoney(balanceCents)}
-        </Text>
-      </Inline>
+    <Figure
+      label="Left to pay"
+      cents={balanceCents}
+      warning={status === 'awaitingPayment' ? 'Awaiting payment' : undefined}
+    >
       {paidCents + pendingCents > 0 && (
         <>
           <ProgressBar label="Paid so far" tone="success" value={paidCents / totalCents} />
@@ -30,6 +51,6 @@ export function Balance({ order }: { order: Order }): ReactElement {
           </Text>
         </>
       )}
-    </Card>
+    </Figure>
   );
 }

@@ -1,12 +1,13 @@
 import type { MerchantState, SavedCard } from '@direct-sales/contract';
 import { isTenderOffered, payableCents, tenderObstacle, type Order, type PaymentMethod } from '@direct-sales/domain';
-import { Card, ListRow, Notice, type Action, type IconName } from '@direct-sales/ui-kit';
+import { Card, ListRow, Notice, type Action } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useUser } from '../../../store';
 import { SavedCardRow } from '../cards/SavedCardRow';
 import { useSavedCards } from '../cards/use-saved-cards';
 import { DropshipWays } from './DropshipWays';
+import { TENDER_ROWS } from './tender-rows';
 import { TenderFlow, type Tender } from './TenderFlow';
 import type { Tendered } from './use-payments';
 
@@ -19,15 +20,6 @@ interface Props {
   onTake: (tendered: Tendered) => void;
   onSplitOff: (dropshipOrder: Order) => void;
 }
-
-const ROWS: Record<PaymentMethod, { title: string; icon: IconName; subtitle?: string }> = {
-  cash: { title: 'Cash', icon: 'cash' },
-  check: { title: 'Check', icon: 'checkbook' },
-  other: { title: 'Other', icon: 'cellphone', subtitle: 'Venmo, Zelle, a transfer' },
-  card: { title: 'New card', icon: 'credit-card-plus' },
-  payLater: { title: 'Pay later', icon: 'calendar-clock' },
-  company: { title: 'Charged by the company', icon: 'domain', subtitle: 'You placed it on the company’s site' },
-};
 
 /** The ways to pay. Those that this order cannot take are disabled, under the reason and the way out. */
 export function Tenders({ order, merchant, blocked, shares, onTake, onSplitOff }: Props): ReactElement {
@@ -46,7 +38,7 @@ export function Tenders({ order, merchant, blocked, shares, onTake, onSplitOff }
   const row = (method: PaymentMethod) =>
     isTenderOffered(order, method, standing) && (
       <ListRow
-        {...ROWS[method]}
+        {...TENDER_ROWS[method]}
         iconTone={obstacleTo(method) ? 'neutral' : 'primary'}
         chevron={!obstacleTo(method)}
         {...choose(method)}

@@ -4,8 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { Screen, useDates } from '../../../components';
 import { CartFooter } from '../../../components/cart';
 import { counterpartOf } from '../../../components/order-words';
-import { useIsOffline, useRead } from '../../../store';
+import { useAppDispatch, useIsOffline, useRead } from '../../../store';
+import { tenderUsed } from '../../../store/till';
 import { PayCodes } from '../../WaysToPay/components/PayCodes';
+import { MarkOrderReady } from '../till/MarkOrderReady';
 import { Balance } from './Balance';
 import { handOverLines } from './hand-over';
 import { Paid } from './Paid';
@@ -18,6 +20,7 @@ import { usePayments, type Tendered } from './use-payments';
 
 /** Takes payment for one order, tender by tender, until it is paid. */
 export function Till({ order }: { order: Order }): ReactElement {
+  const dispatch = useAppDispatch();
   const offline = useIsOffline();
   const merchant = useRead('getMerchant').data;
   const payments = usePayments(order);
@@ -40,6 +43,7 @@ export function Till({ order }: { order: Order }): ReactElement {
   function take({ input, ...rest }: Tendered): void {
     const movesMoney = input.method === 'payLater' || (input.method === 'card' && merchant?.gatewayConnected);
     const receivedAt = movesMoney ? undefined : earlier;
+    if (order.kind === 'customer' && input.amountCents > 0) dispatch(tenderUsed(input));
     payments.take({ ...rest, input: { ...input, receivedAt, deliver: offersHandOver && handsOver } });
   }
   const confirmFree = {
@@ -71,6 +75,7 @@ export function Till({ order }: { order: Order }): ReactElement {
         onEdit={exits.edit}
         testPaymentsUrl={merchant?.testPaymentsUrl}
       />
+      {offline && <MarkOrderReady order={order} onSold={exits.done} />}
       {order.payments.length > 0 && <PaymentList payments={order.payments} />}
       {receivedOn && !obstacle && (
         <DateField

@@ -8,7 +8,6 @@ export interface Exits {
   /** Back to where the sale began, past its builder or "Order placed". */
   done: () => void;
   openOrder: () => void;
-  /** Starts the next sale as handed over if this one was, as at a market stall. */
   newSale: () => void;
   /** Only while the order can still change. */
   edit: (() => void) | undefined;
@@ -35,7 +34,7 @@ export function useExits(order: Order): Exits {
     back: () => (isEditable ? navigation.goBack() : popPast('OrderBuilder')),
     done: () => popPast('OrderBuilder', 'OrderPlaced'),
     openOrder: () => leaveFor('OrderDetail', { orderId }),
-    newSale: () => leaveFor('OrderBuilder', order.handOver ? { handOver: true } : {}),
+    newSale: () => leaveFor('OrderBuilder', {}),
     edit: isEditable ? () => leaveFor('OrderBuilder', { orderId }) : undefined,
   };
 }

@@ -1,0 +1,39 @@
+import { describeTender, formatMoney, sumOf } from '@direct-sales/domain';
+import { saleTotal, type Handed, type Sale } from '../../store/till';
+
+export const changeOf = (handed: readonly Handed[]): number => sumOf(handed, ({ changeCents }) => changeCents);
+export const keptOf = (handed: readonly Handed[]): number => sumOf(handed, ({ amountCents }) => amountCents);
+
+/** `Cash`, or `Cash $10.00, Venmo $5.00, $5.00 on account`. */
+export function describeHanded(sale: Sale): string {
+  const { handed } = sale.memo;
+  const owedCents = saleTotal(sale) - keptOf(handed);
+  const isWhole = handed.length === 1 && owedCents === 0;
+  const parts = handed.map((each) => describeTender(each) + (isWhole ? '' : ` ${formatMoney(each.amountCents)}`));
+  if (owedCents > 0) parts.push(`${formatMoney(owedCents)} on account`);
+  return parts.join(', ') || 'No charge';
+}
+
+export function describeGoods({ memo }: Sale): string {
+  return memo.draft.cart.lines.map(({ qty, product }) => `${qty} × ${product.name}`).join(', ');
+}
+
+/** Where a sale stands, in a word or two. */
+export function standingOfSale({ state, problem, answer }: Sale): {
+  label: string;
+  tone: 'warning' | 'danger' | 'success' | 'info';
+} {
+  if (state === 'ready') return { label: 'Ready', tone: 'warning' };
+  if (state === 'refused') return { label: 'Not recorded', tone: 'danger' };
+  if (state === 'sent') return { label: `Recorded as #${answer?.order.number}`, tone: 'success' };
+  return problem ? { label: 'No answer yet', tone: 'warning' } : { label: 'Sending', tone: 'info' };
+}
+
+/** What she should know of a sale beyond where it stands. */
+export function remarksOn({ state, problem, answer }: Sale): string[] {
+  if (state === 'sent') return answer?.notices ?? [];
+  if (!problem) return [];
+  return [
+    state === 'refused' ? problem.message : 'It is sent again by itself and counts once, so do not enter it again.',
+  ];
+}
