@@ -39,6 +39,9 @@ const hostCart: Stop = {
   screen: 'OrderBuilder',
   at: ({ host, product }) => `sale?contactId=${host}&productId=${product}`,
 };
+const offlineCart: Stop = { ...STOPS.cart, offline: true };
+const noting = from(offlineCart, 'Take payment', 'Cash', 'Add');
+const waiting = from(noting, 'Mark as ready', /^1 sale to record/);
 const importPreview = from(STOPS.import, (page) => chooseFile(page, 'stock.csv', SHEET));
 const publicCard = from(STOPS['public-cart'], guest, typing({ 'Delivery address': '5 Elm Street' }), 'Pay by card');
 const publicAnswer = from(STOPS['public-rsvp'], guest, 'Send my answer', reload);
@@ -73,6 +76,9 @@ export const SIDE_STOPS = {
   'customer-picker': from(STOPS.cart, /^Customer/),
   'new-customer': from(STOPS.cart, 'New customer'),
   'host-cart': hostCart,
+  'offline-payment': noting,
+  'sales-waiting': { ...waiting, screen: 'ReadySales' },
+  correcting: { ...from(waiting, /Ready/, 'Correct it'), screen: 'CorrectSale' },
   'other-tender': from(STOPS.payment, /^Other/),
   'new-card': from(STOPS.payment, /^New card/),
   paid: payment('paid'),

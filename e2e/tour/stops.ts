@@ -40,6 +40,8 @@ export const STOPS = {
   cart: { screen: 'OrderBuilder', at: ({ completedOrder }) => `sale?copyOf=${completedOrder}` },
   payment: { screen: 'Payment', at: ({ partPaidOrder }) => `orders/${partPaidOrder}/payment` },
   cash: { screen: 'Payment', at: ({ partPaidOrder }) => `orders/${partPaidOrder}/payment`, steps: [/^Cash$/] },
+  'ready-sales': { screen: 'ReadySales', at: 'ready-sales' },
+  'correct-sale': { screen: 'CorrectSale', at: 'ready-sales/recorded' },
   orders: { screen: 'Orders', at: 'orders' },
   queue: { screen: 'Orders', at: 'orders?view=queue' },
   order: { screen: 'OrderDetail', at: ({ paidOrder }) => `orders/${paidOrder}` },

@@ -15,5 +15,5 @@ export { entriesDropped, entriesPut, isUnsent } from './outbox/slice';
 export { holdForTap, release } from './outbox/writes';
 export { useServerUrl, useSignOut, useUser } from './session/hooks';
 export { useSessionControl } from './session/SessionProvider';
-export { serverNow, storeNow } from './thunk';
+export { serverNow } from './thunk';
 export { messageOf, useShowError } from './use-show-error';

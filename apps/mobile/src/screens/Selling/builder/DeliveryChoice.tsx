@@ -18,7 +18,7 @@ export function DeliveryChoice({ open, onlyIfCharged }: Props): ReactElement | n
   const shipsAnyway = cart.handOver && cart.lines.some((line) => line.fulfillment === 'dropship');
   return (
     <ChoiceChips
-      label={open.asksDelivery ? 'Do you ship it or hand it over? Asked only once.' : 'Delivery'}
+      label={open.asksDelivery ? 'Ship it or hand it over?' : 'Delivery'}
       hideLabel={!open.asksDelivery}
       columns={2}
       hint={shipsAnyway ? 'Dropship items always ship.' : undefined}

@@ -7,13 +7,15 @@ import type { Handed } from '../../../store/till';
 
 const APPS_SHOWN = 2;
 
-/** The apps that she was last paid with, then her ways to be paid. In name order, so that a button keeps its place. */
+/** The apps that she was last paid with, then her ways to be paid, and at first Venmo. In name order, so that each keeps its place. */
 function appsToOffer(used: string[], ways: string[]): string[] {
-  const names = [...used, ...ways].filter((name) => !/^(cash|check)$/i.test(name));
+  const names = [...used, ...ways, ...(used.length > 0 ? [] : ['Venmo'])].filter(
+    (name) => !/^(cash|check)$/i.test(name),
+  );
   const distinct = names.filter(
     (name, index) => names.findIndex((each) => each.toLowerCase() === name.toLowerCase()) === index,
   );
-  return distinct.length > 0 ? distinct.slice(0, hasLargeText() ? 1 : APPS_SHOWN).sort() : ['Venmo'];
+  return distinct.slice(0, hasLargeText() ? 1 : APPS_SHOWN).sort();
 }
 
 interface Props {
