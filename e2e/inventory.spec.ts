@@ -206,7 +206,7 @@ test('Select all takes every item, and a minimum must be typed', async ({ page, 
   await Promise.all(Array.from({ length: 130 }, (_, index) => stockProduct(api, `Shade ${index}`)));
   await consultant.open('inventory');
   await taps.on('More actions');
-  await taps.on('Set many minimums');
+  await taps.on('Select several');
   await taps.on('Select all');
   await expect(shown(page, '130 selected')).toBeVisible();
   await taps.on('Set minimum');

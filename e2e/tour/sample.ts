@@ -31,9 +31,12 @@ async function openSample(serverUrl: string): Promise<Sample> {
   const party = pick(parties, ({ status }) => status === 'active');
   const invoice = pick((await api.call('listInvoices')).items);
   const link = pick((await api.call('listLinks')).items);
+  const lines = [{ productId: pick(products, ({ sku }) => sku === 'WAX-201').id, qty: 1 }];
+  const loan = await api.call('createLoan', { body: { consultant: 'Tess Morgan', direction: 'lent', lines } });
 
   return {
     session,
+    loan: loan.id,
     product: pick(products, ({ sku }) => sku === 'CAN-101').id,
     bundle: pick(products, ({ source }) => source === 'bundle').id,
     host: pick((await api.call('listContacts')).items, ({ name }) => name === 'Ana Ruiz').id,
@@ -60,7 +63,7 @@ type OrderName = `${'partPaid' | 'paid' | 'completed' | 'wholesale'}Order`;
 type RecordName = 'product' | 'bundle' | 'host' | 'party' | 'completedParty' | 'invoice' | 'link' | 'conversation';
 
 /** The sample account: the ids of its records, and the addresses of its public pages. */
-export interface Sample extends Record<OrderName | RecordName, string> {
+export interface Sample extends Record<OrderName | RecordName | 'loan', string> {
   session: Session;
   urls: Record<'invoice' | 'link' | 'rsvp' | 'host' | 'sales', string>;
 }

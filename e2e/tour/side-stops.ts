@@ -54,7 +54,7 @@ export const SIDE_STOPS = {
   'sign-up-refused': from(STOPS['sign-up'], 'Sign up'),
 
   'inventory-menu': from(STOPS.inventory, 'More actions'),
-  'inventory-selection': from(STOPS.inventory, 'More actions', 'Set many minimums', 'Select all'),
+  'inventory-selection': from(STOPS.inventory, 'More actions', 'Select several', 'Select all'),
   scan: from(STOPS.inventory, 'Scan a barcode'),
   adjust: from(STOPS.item, 'Adjust'),
   minimum: from(STOPS.item, /^Minimum, /),

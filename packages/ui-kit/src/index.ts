@@ -19,6 +19,7 @@ export { Revealed } from './page/reveal';
 export { EmptyState, ErrorState, LoadingState, type EmptyStateProps } from './page/states';
 export { TotalsFooter } from './page/TotalsFooter';
 
+export { GroupTiles } from './lists/GroupTiles';
 export { List, type ListProps } from './lists/List';
 export { ListRow } from './lists/ListRow';
 export { SearchField } from './lists/SearchField';

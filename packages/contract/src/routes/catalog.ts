@@ -15,10 +15,12 @@ export const productIdsField = z
   .min(1, 'Choose some items.')
   .max(MAX_PRODUCTS_AT_ONCE, 'Choose at most 1,000 items at a time.');
 
+export const packSizeField = wholeNumber(1, 10_000);
+
 /** What she can say of any product, the operator's too. */
 export const productChoicesSchema = z.object({
   category: optionalText(80),
-  packSize: wholeNumber(1, 10_000).nullish(),
+  packSize: packSizeField.nullish(),
   discontinued: z.boolean().optional(),
 });
 export type ProductChoices = z.output<typeof productChoicesSchema>;

@@ -104,6 +104,10 @@ export function owedOf({ qty, held }: Level): number {
   return Math.max(0, held - qty);
 }
 
+export function shortOfMinimum(stock: Pick<Stock, 'minQty' | 'qty' | 'incoming' | 'waiting'>): number {
+  return Math.max(0, stock.minQty - stock.qty - stock.incoming - stock.waiting);
+}
+
 /**
  * S2, S14: the units that bring an item back to its minimum, and the cart's units for her shelf up to whole packs,
  * before any that she skips.
@@ -114,10 +118,9 @@ export function refillNeed({
   packSize,
 }: Pick<Shelf, 'stock' | 'discontinued' | 'packSize'>): number {
   if (discontinued) return 0;
-  const short = Math.max(0, stock.minQty - stock.qty - stock.incoming - stock.waiting);
   const others = stock.waiting + stock.manualQty;
   const pack = packSize ?? 1;
-  return Math.ceil((short + others) / pack) * pack - others;
+  return Math.ceil((shortOfMinimum(stock) + others) / pack) * pack - others;
 }
 
 /** S14: a discontinued item is never low. */

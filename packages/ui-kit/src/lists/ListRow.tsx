@@ -34,6 +34,8 @@ interface ListRowProps {
   chevron?: boolean;
   /** Given at all, makes the row a checkbox, as in selection mode. */
   selected?: boolean;
+  /** For a row that unfolds others. */
+  expanded?: boolean;
   disabled?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
@@ -92,6 +94,7 @@ export function ListRow(props: ListRowProps): ReactNode {
           <Touchable
             role={selected === undefined ? 'button' : 'checkbox'}
             aria-checked={selected}
+            aria-expanded={props.expanded}
             instant={selected !== undefined}
             aria-label={props.accessibilityLabel}
             disabled={disabled}

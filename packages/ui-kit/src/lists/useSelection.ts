@@ -13,13 +13,21 @@ interface SelectionOptions<Item> {
   actions?: readonly IconButtonProps[];
 }
 
+interface RowProps {
+  selected?: boolean;
+  onPress: () => void;
+  onLongPress: () => void;
+}
+
 interface Selection<Item> {
   /** Null while she is not selecting. */
   items: Item[] | null;
   start: () => void;
   clear: () => void;
   /** For a `ListRow`: a long press starts selecting, and a tap then toggles the row in place of `open`. */
-  row: (item: Item, open: () => void) => { selected?: boolean; onPress: () => void; onLongPress: () => void };
+  row: (item: Item, open: () => void) => RowProps;
+  /** The same for a row that stands for several items. */
+  rowOfMany: (items: readonly Item[], open: () => void) => RowProps;
   /** For the page's `selection`. */
   bar: AppBarProps['selection'];
 }
@@ -30,10 +38,17 @@ export function useSelection<Item>({ keyOf, everything, onError, actions }: Sele
   const [gathering, setGathering] = useState(false);
   const clear = (): void => setChosen(null);
 
-  function toggle(item: Item): void {
-    const next = new Map(chosen);
-    if (!next.delete(keyOf(item))) next.set(keyOf(item), item);
-    setChosen(next);
+  function rowOfMany(items: readonly Item[], open: () => void): RowProps {
+    const selected = chosen ? items.every((item) => chosen.has(keyOf(item))) : undefined;
+    function toggle(): void {
+      const next = new Map(chosen);
+      for (const item of items) {
+        if (selected) next.delete(keyOf(item));
+        else next.set(keyOf(item), item);
+      }
+      setChosen(next);
+    }
+    return { selected, onPress: chosen ? toggle : open, onLongPress: toggle };
   }
 
   function selectAll(): void {
@@ -49,11 +64,8 @@ export function useSelection<Item>({ keyOf, everything, onError, actions }: Sele
     items: chosen && [...chosen.values()],
     start: () => setChosen(new Map()),
     clear,
-    row: (item, open) => ({
-      selected: chosen?.has(keyOf(item)),
-      onPress: chosen ? () => toggle(item) : open,
-      onLongPress: () => toggle(item),
-    }),
+    row: (item, open) => rowOfMany([item], open),
+    rowOfMany,
     bar: chosen ? { count: chosen.size, onClear: clear, actions: [all, ...(actions ?? [])] } : undefined,
   };
 }

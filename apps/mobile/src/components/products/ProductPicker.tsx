@@ -1,5 +1,5 @@
 import type { CatalogItem } from '@direct-sales/contract';
-import { MAX_QTY } from '@direct-sales/domain';
+import { MAX_QTY, sumOf } from '@direct-sales/domain';
 import { SearchField, useToast } from '@direct-sales/ui-kit';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -8,8 +8,10 @@ import { ScanSheet } from '../ScanSheet';
 import { ModalScreen } from '../Screen';
 import { UnitsSheet } from '../UnitsSheet';
 import { useSearch } from '../use-search';
+import { FamilyRow, priceFrom } from './FamilyRow';
 import { useProductLookup } from './product-search';
 import { ProductPickerRow } from './ProductPickerRow';
+import { useCategoryFilter } from './use-category-filter';
 import { usePickerRows } from './use-picker-rows';
 
 interface Shared {
@@ -50,7 +52,8 @@ function OpenProductPicker(props: ProductPickerProps): ReactElement {
   const navigation = useAppNavigation();
   const toast = useToast();
   const search = useSearch();
-  const rows = usePickerRows(search.q, stocked);
+  const categories = useCategoryFilter(search.q);
+  const rows = usePickerRows(search.q, stocked, categories.query);
   const lookUp = useProductLookup();
   const [scanning, setScanning] = useState(false);
   const [typingFor, setTypingFor] = useState<CatalogItem>();
@@ -80,6 +83,13 @@ function OpenProductPicker(props: ProductPickerProps): ReactElement {
     navigation.push('ProductEditor');
   }
 
+  const priceOf = (product: CatalogItem): number | null =>
+    props.wholesale ? product.wholesaleCents : product.priceCents;
+  function addedOf(products: CatalogItem[]): string | undefined {
+    const units = sumOf(products, ({ id }) => qtyOf?.(id) ?? 0);
+    return units > 0 ? `${units} added` : undefined;
+  }
+
   const scanAction = { icon: 'barcode-scan', label: 'Scan a barcode', onPress: () => setScanning(true) } as const;
   return (
     <ModalScreen
@@ -91,19 +101,29 @@ function OpenProductPicker(props: ProductPickerProps): ReactElement {
     >
       <PagedList
         pages={rows}
-        keyOf={(row) => row.product.id}
+        header={categories.tiles}
+        keyOf={(row) => row.key}
         sectionOf={(row) => row.section}
-        renderItem={({ product }) => (
-          <ProductPickerRow
-            product={product}
-            priceCents={props.wholesale ? product.wholesaleCents : product.priceCents}
-            qty={qtyOf?.(product.id) ?? 0}
-            onPress={() => choose(product)}
-            onChangeQty={(qty) => onChangeQty?.(product, qty)}
-            onTypeQty={() => setTypingFor(product)}
-          />
-        )}
-        filtered={search.q !== undefined}
+        renderItem={(row) =>
+          row.family ? (
+            <FamilyRow
+              family={row.family}
+              figure={priceFrom(row.family.members.map(priceOf))}
+              caption={addedOf(row.family.members)}
+            />
+          ) : (
+            <ProductPickerRow
+              product={row.item}
+              inFamily={row.inFamily}
+              priceCents={priceOf(row.item)}
+              qty={qtyOf?.(row.item.id) ?? 0}
+              onPress={() => choose(row.item)}
+              onChangeQty={(qty) => onChangeQty?.(row.item, qty)}
+              onTypeQty={() => setTypingFor(row.item)}
+            />
+          )
+        }
+        filtered={search.q !== undefined || categories.isOn}
         empty={{
           icon: 'tag-outline',
           title: 'No products yet',

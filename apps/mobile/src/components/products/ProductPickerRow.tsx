@@ -3,10 +3,11 @@ import { formatMoney, MAX_QTY } from '@direct-sales/domain';
 import { ListRow, Stepper, Text } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { availability } from './availability';
-import { ProductPicture } from './ProductPicture';
+import { productHeading } from './FamilyRow';
 
 interface Props {
   product: CatalogItem;
+  inFamily: boolean;
   priceCents: number | null;
   /** Above zero, the row shows a stepper. */
   qty: number;
@@ -21,7 +22,7 @@ export function ProductPickerRow(props: Props): ReactElement {
   const price = priceCents === null ? 'No cost yet' : formatMoney(priceCents);
   const stock = availability(product);
   const stockTone = available > 0 && available >= qty ? 'secondary' : 'warning';
-  const row = { title: name, leading: <ProductPicture product={product} />, onPress };
+  const row = { ...productHeading(product, props.inFamily), onPress };
 
   if (qty === 0) {
     const subtitle = [sku, discontinued && 'Discontinued'].filter(Boolean).join(' · ');

@@ -1,15 +1,14 @@
 import type { CatalogItem } from '@direct-sales/contract';
 import { useState } from 'react';
 import { useCopiedRows, usePages, useRead, type Pages } from '../../store';
+import type { CategoryQuery } from './use-category-filter';
+import { useFamilies, type FamilyEntry } from './use-families';
 
-export interface PickerRow {
-  section: string;
-  product: CatalogItem;
-}
+type PickerRow = FamilyEntry<CatalogItem> & { section: string };
 
-/** What she sold lately, and then the whole catalog; or what matches her search. */
-export function usePickerRows(q: string | undefined, stocked: boolean): Pages<PickerRow> {
-  const products = usePages('listProducts', { query: { q, stocked: stocked || undefined } });
+/** What she sold lately, and then the whole catalog; or what matches her search or category. */
+export function usePickerRows(q: string | undefined, stocked: boolean, group: CategoryQuery): Pages<PickerRow> {
+  const products = usePages('listProducts', { query: { q, stocked: stocked || undefined, ...group } });
   const recent = useRead('listRecentProducts');
 
   // The recent list is settled before any row shows, so that none moves from under her thumb. The copy waits for nothing.
@@ -22,12 +21,19 @@ export function usePickerRows(q: string | undefined, stocked: boolean): Pages<Pi
   if (!products.lagging && searched !== Boolean(q)) setSearched(Boolean(q));
 
   const current = (copied ?? recent.data?.items ?? []).filter(({ source }) => !stocked || source !== 'bundle');
-  const top = searched ? [] : (recentIds ?? []).flatMap((id) => current.find((item) => item.id === id) ?? []);
-  const rest = products.data?.filter((product) => !top.some(({ id }) => id === product.id));
+  const top =
+    searched || group.category || group.uncategorized
+      ? []
+      : (recentIds ?? []).flatMap((id) => current.find((item) => item.id === id) ?? []);
+  // A recent shade stays among the others too, so that its product's row is whole.
+  const others = products.data?.filter(
+    (product) => product.variant !== null || !top.some(({ id }) => id === product.id),
+  );
+  const rest = useFamilies(others, ({ id }) => id, q ? 'unfolded' : 'folded');
   const waiting = !recentIds && recent.fetching && !q;
   const rows = rest && [
-    ...top.map((product) => ({ section: 'Recent', product })),
-    ...rest.map((product) => ({ section: top.length > 0 ? 'Other products' : '', product })),
+    ...top.map((item) => ({ section: 'Recent', key: `recent ${item.id}`, item, inFamily: false })),
+    ...rest.map((entry) => ({ ...entry, section: top.length > 0 ? 'Other products' : '' })),
   ];
   return { ...products, data: waiting && !products.error ? undefined : rows };
 }

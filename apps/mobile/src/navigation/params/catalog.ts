@@ -1,5 +1,7 @@
 export type CatalogParams = {
   Catalog: undefined;
   ProductDetail: { productId: string };
-  ProductEditor: { productId?: string; bundle?: boolean } | undefined;
+  ProductEditor: { productId?: string; bundle?: boolean; likeId?: string } | undefined;
+  Discount: undefined;
+  Retire: { productIds: string[] };
 };

@@ -1,12 +1,16 @@
 import type { CatalogItem } from '@direct-sales/contract';
 import { formatMoney, type ProductSource } from '@direct-sales/domain';
-import { ListRow, SearchField, SegmentedFilter, useActionSheet } from '@direct-sales/ui-kit';
+import { Button, ListRow, SearchField, SegmentedFilter, useActionSheet, useSelection } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
-import { PagedList, ProductPicture, ScanSheet, Screen } from '../../components';
+import { PagedList, ScanSheet, Screen } from '../../components';
 import { useProductLookup, useSearch } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { usePages } from '../../store';
+import { useEveryRow, usePages, useShowError } from '../../store';
 import { availability } from '../../components/products/availability';
+import { FamilyRow, priceFrom, productHeading } from '../../components/products/FamilyRow';
+import { useCategoryFilter } from '../../components/products/use-category-filter';
+import { useFamilies } from '../../components/products/use-families';
+import { useProductActions } from '../../components/products/use-product-actions';
 
 const FILTERS = [
   { value: 'all', label: 'All' },
@@ -29,7 +33,14 @@ export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactElem
   const [filter, setFilter] = useState<ProductSource | 'all'>('all');
   const [scanning, setScanning] = useState(false);
   const source = filter === 'all' ? undefined : filter;
-  const products = usePages('listProducts', { query: { q, source } });
+  const categories = useCategoryFilter(q);
+  const query = { q, source, ...categories.query };
+  const products = usePages('listProducts', { query });
+  const rows = useFamilies(products.data, ({ id }) => id, q ? 'unfolded' : 'folded');
+  const everything = useEveryRow('listProducts', query);
+  const selection = useSelection({ keyOf: (product: CatalogItem) => product.id, everything, onError: useShowError() });
+  const selected = selection.items;
+  const { actions, sheet } = useProductActions(selected ?? [], selection.clear);
 
   function open(product: CatalogItem | undefined): void {
     if (!product) return;
@@ -63,6 +74,13 @@ export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactElem
           onPress: () => showActions({ actions: [addProduct, addBundle, importList] }),
         },
       ]}
+      menu={[{ icon: 'checkbox-multiple-marked-outline', label: 'Select several', onPress: selection.start }]}
+      selection={selection.bar}
+      footer={
+        selected && (
+          <Button label="Change these" disabled={selected.length === 0} onPress={() => showActions({ actions })} />
+        )
+      }
       toolbar={
         <>
           <SearchField
@@ -76,25 +94,34 @@ export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactElem
       }
     >
       <PagedList
-        pages={products}
-        keyOf={(product) => product.id}
-        renderItem={(product) => (
-          <ListRow
-            leading={<ProductPicture product={product} />}
-            title={product.name}
-            subtitle={[product.sku, product.discontinued && 'Discontinued'].filter(Boolean).join(' · ')}
-            figure={formatMoney(product.priceCents)}
-            caption={availability(product)}
-            onPress={() => open(product)}
-          />
-        )}
-        filtered={q !== undefined}
+        pages={{ ...products, data: rows }}
+        header={categories.tiles}
+        keyOf={(row) => row.key}
+        renderItem={(row) =>
+          row.family ? (
+            <FamilyRow
+              family={row.family}
+              figure={priceFrom(row.family.members.map(({ priceCents }) => priceCents))}
+              {...selection.rowOfMany(row.family.members, row.family.toggle)}
+            />
+          ) : (
+            <ListRow
+              {...productHeading(row.item, row.inFamily)}
+              subtitle={[row.item.sku, row.item.discontinued && 'Discontinued'].filter(Boolean).join(' · ')}
+              figure={formatMoney(row.item.priceCents)}
+              caption={availability(row.item)}
+              {...selection.row(row.item, () => open(row.item))}
+            />
+          )
+        }
+        filtered={q !== undefined || categories.isOn}
         empty={{
           icon: 'book-open-outline',
           ...EMPTY[filter],
           ...(filter === 'bundle' ? { action: addBundle } : { action: addProduct, secondaryAction: importList }),
         }}
       />
+      {sheet}
       <ScanSheet
         visible={scanning}
         onScan={(code) => void lookUp(code).then(open)}

@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useRead } from '../../store';
 import { AddToCartSheet } from '../Wholesale/components/AddToCartSheet';
 import { availability } from '../../components/products/availability';
+import { useProductActions } from '../../components/products/use-product-actions';
 
 const KINDS = { corporate: 'Corporate', custom: 'Custom', bundle: 'Bundle' };
 
@@ -25,6 +26,12 @@ function Product({ product }: { product: ProductDetail }): ReactElement {
   const [ordering, setOrdering] = useState(false);
   const { id: productId, name, sku, barcode, priceCents, wholesaleCents, discontinued, parts } = product;
   const isBundle = product.source === 'bundle';
+  const { actions, sheet } = useProductActions([product]);
+  const addShade = {
+    icon: 'palette-outline',
+    label: 'Add a shade or size',
+    onPress: () => navigation.push('ProductEditor', { likeId: productId }),
+  } as const;
   const edit = {
     icon: 'pencil-outline',
     label: 'Edit',
@@ -35,6 +42,7 @@ function Product({ product }: { product: ProductDetail }): ReactElement {
     <Screen
       title={isBundle ? 'Bundle' : 'Product'}
       actions={product.shared ? [] : [edit]}
+      menu={isBundle ? actions : [addShade, ...actions]}
       footer={
         <>
           <Button
@@ -61,16 +69,17 @@ function Product({ product }: { product: ProductDetail }): ReactElement {
         title={name}
         status={discontinued ? 'Discontinued' : KINDS[product.source]}
         tone={discontinued ? 'warning' : 'primary'}
-        lines={[sku && `SKU ${sku}`, barcode && `Barcode ${barcode}`]}
+        lines={[product.category, sku && `SKU ${sku}`, barcode && `Barcode ${barcode}`]}
       >
         {product.description ? <Text>{product.description}</Text> : null}
       </StatusCard>
       <Card>
         <ValueRow strong label="Price" value={formatMoney(priceCents)} />
         <ValueRow
-          label="Wholesale cost"
+          label={product.costFromDiscount ? 'Cost at your discount' : 'Wholesale cost'}
           value={wholesaleCents === null ? 'Not entered' : formatMoney(wholesaleCents)}
         />
+        {product.packSize !== null && <ValueRow label="Units in a pack" value={product.packSize} />}
         {wholesaleCents !== null && <ValueRow label="You make" value={formatMoney(priceCents - wholesaleCents)} />}
       </Card>
       <Card flush title={isBundle ? `In this bundle · ${availability(product).toLowerCase()}` : undefined}>
@@ -96,6 +105,7 @@ function Product({ product }: { product: ProductDetail }): ReactElement {
           />
         )}
       </Card>
+      {sheet}
       {ordering && <AddToCartSheet productId={productId} name={name} offerCart onClose={() => setOrdering(false)} />}
     </Screen>
   );

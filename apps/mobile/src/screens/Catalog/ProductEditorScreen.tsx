@@ -1,10 +1,11 @@
 import type { ProductDetail } from '@direct-sales/contract';
 import { Button, Grow, Inline } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { FormChoice, FormMoney, FormRefusal, FormSwitch, FormText, FormWholeNumber } from '../../components';
-import { Loaded, Screen } from '../../components';
+import { Loaded, Screen, SuggestedText } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { useRead } from '../../store';
+import { useCategories, useRead, useUser } from '../../store';
 import { BarcodeField } from './components/BarcodeField';
 import { ComponentsField } from './components/ComponentsField';
 import { PictureField } from './components/PictureField';
@@ -17,37 +18,76 @@ const SOURCES = [
 ];
 
 export function ProductEditorScreen({ route }: ScreenProps<'ProductEditor'>): ReactElement {
-  const id = route.params?.productId;
+  const { productId, likeId, bundle = false } = route.params ?? {};
+  const id = productId ?? likeId;
   const product = useRead('getProduct', id ? { params: { id } } : null);
-  if (!id) return <ProductEditor bundle={route.params?.bundle ?? false} />;
+  if (!id) return <ProductEditor bundle={bundle} />;
   return (
-    <Loaded read={product} screenTitle="Edit product">
-      {(data) => <ProductEditor product={data} bundle={data.source === 'bundle'} />}
+    <Loaded read={product} screenTitle={productId ? 'Edit product' : 'New product'}>
+      {(data) => (
+        <ProductEditor {...(productId ? { product: data } : { like: data })} bundle={data.source === 'bundle'} />
+      )}
     </Loaded>
   );
 }
 
-function ProductEditor({ product, bundle }: { product?: ProductDetail; bundle: boolean }): ReactElement {
+interface EditorProps {
+  product?: ProductDetail;
+  like?: ProductDetail;
+  bundle: boolean;
+}
+
+function ProductEditor({ product, like, bundle }: EditorProps): ReactElement {
+  const categories = useCategories();
+  const { wholesaleDiscountPercent } = useUser();
   const deletion = useDeleteProduct();
-  const form = useProductForm({ product, bundle, guard: !deletion.done });
+  const form = useProductForm({ product, like, bundle, guard: !deletion.done });
+  const source = useWatch({ control: form.control, name: 'source' });
+  const isDiscounted = source === 'corporate' && wholesaleDiscountPercent !== null;
   const noun = bundle ? 'bundle' : 'product';
 
   return (
     <Screen title={`${product ? 'Edit' : 'New'} ${noun}`} onSave={form.submit} saving={form.saving}>
       <FormRefusal form={form} />
-      <FormText form={form} name="name" label="Name" autoFocus={!product} />
-      <FormText form={form} name="sku" label="SKU" kind="code" />
+      <FormText form={form} name="name" label="Name" autoFocus={!product && !like} />
+      <Inline align="flex-start">
+        {!bundle && (
+          <Grow>
+            <FormText
+              form={form}
+              name="variant"
+              label="Shade or size"
+              hint="If it comes in several."
+              autoFocus={Boolean(like)}
+            />
+          </Grow>
+        )}
+        <Grow>
+          <FormText
+            form={form}
+            name="sku"
+            label="SKU"
+            kind="code"
+            hint={product ? undefined : 'Leave empty to get one.'}
+          />
+        </Grow>
+      </Inline>
       <Inline align="flex-start">
         <Grow>
           <FormMoney form={form} name="priceCents" label="Price" />
         </Grow>
         {!bundle && (
           <Grow>
-            <FormMoney form={form} name="wholesaleCents" label="Wholesale cost" />
+            <FormMoney
+              form={form}
+              name="wholesaleCents"
+              label="Wholesale cost"
+              hint={isDiscounted ? `Leave empty for ${wholesaleDiscountPercent}% off.` : undefined}
+            />
           </Grow>
         )}
       </Inline>
-      {bundle && <ComponentsField form={form} parts={product?.parts ?? []} />}
+      {bundle && <ComponentsField form={form} />}
       {!bundle && !product && (
         <Inline align="flex-start">
           <Grow>
@@ -65,6 +105,15 @@ function ProductEditor({ product, bundle }: { product?: ProductDetail; bundle: b
           label="Kind"
           options={SOURCES}
           hint="Only your company’s products go on its order sheet."
+        />
+      )}
+      <SuggestedText form={form} name="category" label="Category" suggestions={categories.names} />
+      {!bundle && (
+        <FormWholeNumber
+          form={form}
+          name="packSize"
+          label="Units in a pack"
+          hint="Only if you must order whole packs."
         />
       )}
       <BarcodeField form={form} />

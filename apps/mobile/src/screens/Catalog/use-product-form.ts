@@ -1,6 +1,6 @@
 import { ApiError } from '@direct-sales/api-client';
 import { productInputSchema, unitsField, type ProductDetail, type ProductInput } from '@direct-sales/contract';
-import type { Product } from '@direct-sales/domain';
+import { nameWithVariant, parentNameOf, type Product } from '@direct-sales/domain';
 import { useToast } from '@direct-sales/ui-kit';
 import { useRef } from 'react';
 import { z } from 'zod';
@@ -15,21 +15,28 @@ const formSchema = productInputSchema.extend({
   openingQty: unitsField.optional(),
   minQty: unitsField.optional(),
 });
-/** An imported product that came without a SKU can stay so. */
-const noSkuSchema = formSchema.partial({ sku: true }) as unknown as typeof formSchema;
 
 export type ProductForm = AppForm<z.input<typeof formSchema>>;
 
 const BLANK = { name: '', sku: '', barcode: '', description: '', components: [], picture: 'none' as const };
 
+/** The form has the name without its shade, and only a cost that is the product's own. */
+function sharedByShades(product: Product): Partial<ProductInput> {
+  const { source, category, packSize, description, priceCents } = product;
+  const wholesaleCents = product.costFromDiscount ? null : product.wholesaleCents;
+  return { name: parentNameOf(product), source, category, packSize, description, priceCents, wholesaleCents };
+}
+
 interface Options {
   product: ProductDetail | undefined;
+  /** The product that a new one is another shade or size of. */
+  like?: ProductDetail;
   bundle: boolean;
   guard: boolean;
 }
 
 /** Saves the product, and then its minimum, opening count and picture. */
-export function useProductForm({ product, bundle, guard }: Options): ProductForm {
+export function useProductForm({ product, like, bundle, guard }: Options): ProductForm {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const toast = useToast();
@@ -67,10 +74,14 @@ export function useProductForm({ product, bundle, guard }: Options): ProductForm
   }
 
   return useAppForm({
-    schema: product?.sku === '' ? noSkuSchema : formSchema,
+    schema: formSchema,
     guard,
-    defaultValues: product ? { ...product, picture: 'kept' } : { ...BLANK, source: bundle ? 'bundle' : 'custom' },
-    async onSubmit({ picture, openingQty, minQty, ...body }, sendChanges) {
+    record: product,
+    defaultValues: product
+      ? { ...product, ...sharedByShades(product), picture: 'kept' }
+      : { ...BLANK, source: bundle ? 'bundle' : 'custom', ...(like && sharedByShades(like)) },
+    async onSubmit({ picture, openingQty, minQty, ...typed }, sendChanges) {
+      const body = { ...typed, name: nameWithVariant(typed.name, typed.variant ?? null) };
       const saved = await (product
         ? sendChanges(body, (changes) => update.send({ params: { id: product.id }, body: changes }))
         : saveNew(body));

@@ -3,14 +3,15 @@ import { countOf } from '@direct-sales/domain';
 import { Button, SearchField, SegmentedFilter, useConfirm } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { PagedList, ScanSheet, Screen, useSearch } from '../../components';
+import { useCategoryFilter } from '../../components/products/use-category-filter';
 import { useAppNavigation } from '../../navigation/hooks';
-import { useAppDispatch, useAppSelector } from '../../store';
+import { useAppDispatch, useAppSelector, usePages } from '../../store';
 import { walkDiscarded, walkEntered } from '../../store/counts/slice';
 import { makeCount } from '../../store/counts/thunks';
 import { CountReview } from './components/CountReview';
 import { CountSheet } from './components/CountSheet';
 import { WalkRow } from './components/WalkRow';
-import { useInventory, useItemLookup } from './use-inventory';
+import { itemQuery, useItemLookup } from './use-inventory';
 
 /** Going from item to item never scrolls the list, so the next page is asked for this far ahead. */
 const ROWS_AHEAD = 10;
@@ -28,7 +29,10 @@ export function CountModeScreen(): ReactElement {
   const search = useSearch();
   const [scope, setScope] = useState<'kept' | 'all'>('kept');
   const keptOnly = scope === 'kept' && !search.q;
-  const items = useInventory(search.q, keptOnly ? 'kept' : undefined);
+  const categories = useCategoryFilter(search.q);
+  const items = usePages('listInventory', {
+    query: itemQuery(search.q, keptOnly ? 'kept' : undefined, categories.query),
+  });
   const lookUp = useItemLookup();
   const walk = useAppSelector(({ counts }) => counts.walk);
   const [counting, setCounting] = useState<InventoryItem>();
@@ -82,6 +86,7 @@ export function CountModeScreen(): ReactElement {
     >
       <PagedList
         pages={items}
+        header={categories.tiles}
         keyOf={(item) => item.productId}
         renderItem={(item) => (
           <WalkRow
@@ -91,10 +96,12 @@ export function CountModeScreen(): ReactElement {
             onMatch={(expected) => enter(item, expected, expected)}
           />
         )}
-        filtered={search.q !== undefined}
+        filtered={search.q !== undefined || (categories.isOn && !keptOnly)}
         empty={{
           icon: 'clipboard-check-outline',
-          title: keptOnly ? 'Nothing is stocked yet' : 'Nothing to count yet',
+          title: keptOnly
+            ? `Nothing is stocked ${categories.isOn ? 'in this category' : 'yet'}`
+            : 'Nothing to count yet',
           action: keptOnly
             ? { label: 'Count from all items', onPress: () => setScope('all') }
             : { label: 'Add a product', onPress: () => navigation.navigate('ProductEditor') },

@@ -1,14 +1,18 @@
 import type { InventoryItem } from '@direct-sales/contract';
-import { Button, SearchField, SegmentedFilter, useSelection } from '@direct-sales/ui-kit';
+import { SearchField, SegmentedFilter, useActionSheet, useSelection } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { PagedList, ScanSheet, Screen, useSearch, useShowError } from '../../components';
+import { useCategoryFilter } from '../../components/products/use-category-filter';
+import { useFamilies } from '../../components/products/use-families';
 import type { TabProps } from '../../navigation/types';
+import { useEveryRow, usePages } from '../../store';
 import { CostSheet } from './components/CostSheet';
 import { CountNotices } from './components/CountNotices';
-import { InventoryRow } from './components/InventoryRow';
-import { MinimumSheet } from './components/MinimumSheet';
-import { useEveryItem } from './use-every-item';
-import { useInventory, useItemLookup, useOpenItem } from './use-inventory';
+import { InventoryFamilyRow, InventoryRow } from './components/InventoryRow';
+import { SelectionFooter } from './components/SelectionFooter';
+import { itemQuery, useItemLookup, useOpenItem } from './use-inventory';
+import { SORTS, useSortedItems, type Sort } from './use-sorted-items';
+import { waitingName } from './wording';
 
 const FILTERS = [
   { value: 'all', label: 'All' },
@@ -16,6 +20,7 @@ const FILTERS = [
   { value: 'low', label: 'Low stock' },
   { value: 'owed', label: 'Owed' },
   { value: 'out', label: 'Out' },
+  { value: 'clearance', label: 'Clearance' },
 ] as const;
 /** Offered only while it is chosen, since most days there is nothing under it. */
 const NEEDS_COST = { value: 'needsCost', label: 'Needs cost' } as const;
@@ -25,18 +30,30 @@ const NONE = {
   low: 'Nothing is below its minimum',
   owed: 'Nothing is owed',
   out: 'Nothing is out of stock',
+  clearance: 'Nothing discontinued is left on your shelf',
   needsCost: 'All that you stock or have sold has a cost',
 };
 
 export function InventoryScreen({ navigation, route }: TabProps<'Inventory'>): ReactElement {
   const filter = route.params?.filter;
   const search = useSearch();
-  const items = useInventory(search.q, filter);
+  const showActions = useActionSheet();
+  const categories = useCategoryFilter(search.q);
+  const [sort, setSort] = useState<Sort>('name');
+  const query = itemQuery(search.q, filter, categories.query);
+  const { pages, rankOf } = useSortedItems(query, sort);
+  // Each shade has a rank of its own, so only the list by name keeps them together.
+  const rows = useFamilies(
+    pages.data,
+    ({ productId }) => productId,
+    sort !== 'name' ? 'apart' : search.q || (filter && filter !== 'kept') ? 'unfolded' : 'folded',
+  );
+  const owed = usePages('listOwedUnits', filter === 'owed' ? { query: { limit: 200 } } : null).data;
   const openItem = useOpenItem();
   const lookUp = useItemLookup();
-  const [sheet, setSheet] = useState<'scan' | 'minimum'>();
+  const [scanning, setScanning] = useState(false);
   const [costing, setCosting] = useState<InventoryItem>();
-  const everything = useEveryItem(search.q, filter);
+  const everything = useEveryRow('listInventory', query);
   const selection = useSelection({
     keyOf: (item: InventoryItem) => item.productId,
     everything,
@@ -48,8 +65,22 @@ export function InventoryScreen({ navigation, route }: TabProps<'Inventory'>): R
   async function scan(code: string): Promise<void> {
     const item = await lookUp(code);
     if (!item) return;
-    setSheet(undefined);
+    setScanning(false);
     openItem(item);
+  }
+
+  function waitingFor({ productId }: InventoryItem): string | undefined {
+    const names = new Set(owed?.filter((units) => units.productId === productId).map(waitingName));
+    return names.size > 0 ? `For ${[...names].join(', ')}` : undefined;
+  }
+
+  function askSort(): void {
+    const actions = (Object.keys(SORTS) as Sort[]).map((value) => ({
+      icon: value === sort ? ('radiobox-marked' as const) : ('radiobox-blank' as const),
+      label: SORTS[value],
+      onPress: () => setSort(value),
+    }));
+    showActions({ title: 'Sort by', actions });
   }
 
   const add = { icon: 'plus', label: 'New product', onPress: () => navigation.navigate('ProductEditor') } as const;
@@ -61,13 +92,17 @@ export function InventoryScreen({ navigation, route }: TabProps<'Inventory'>): R
     <Screen
       title="Inventory"
       body="plain"
+      subtitle={sort === 'name' ? undefined : `By ${SORTS[sort].toLowerCase()}`}
       actions={[
+        { icon: 'sort', label: 'Sort', onPress: askSort },
         { icon: 'clipboard-check-outline', label: 'Count the shelf', onPress: () => navigation.navigate('CountMode') },
         add,
       ]}
       menu={[
         { icon: 'cart-outline', label: 'Wholesale cart', onPress: () => navigation.navigate('WholesaleCart') },
-        { icon: 'checkbox-multiple-marked-outline', label: 'Set many minimums', onPress: selection.start },
+        { icon: 'checkbox-multiple-marked-outline', label: 'Select several', onPress: selection.start },
+        { icon: 'tray-arrow-up', label: 'Take off the shelf', onPress: () => navigation.navigate('TakeOff') },
+        { icon: 'swap-horizontal', label: 'Loans and trades', onPress: () => navigation.navigate('Loans') },
         {
           icon: 'currency-usd-off',
           label: 'Items with no cost',
@@ -85,7 +120,7 @@ export function InventoryScreen({ navigation, route }: TabProps<'Inventory'>): R
             label="Search inventory"
             placeholder="Name, SKU or barcode"
             {...search.field}
-            action={{ icon: 'barcode-scan', label: 'Scan a barcode', onPress: () => setSheet('scan') }}
+            action={{ icon: 'barcode-scan', label: 'Scan a barcode', onPress: () => setScanning(true) }}
           />
           <SegmentedFilter
             label="Stock"
@@ -95,15 +130,24 @@ export function InventoryScreen({ navigation, route }: TabProps<'Inventory'>): R
           />
         </>
       }
-      footer={
-        selected && <Button label="Set minimum" disabled={selected.length === 0} onPress={() => setSheet('minimum')} />
-      }
+      footer={selected && <SelectionFooter items={selected} onDone={selection.clear} />}
     >
       <PagedList
-        pages={items}
-        keyOf={(item) => item.productId}
-        renderItem={(item) => <InventoryRow item={item} {...selection.row(item, () => open(item))} />}
-        filtered={search.q !== undefined}
+        pages={{ ...pages, data: rows }}
+        header={categories.tiles}
+        keyOf={(row) => row.key}
+        renderItem={({ family, item, inFamily }) =>
+          family ? (
+            <InventoryFamilyRow family={family} {...selection.rowOfMany(family.members, family.toggle)} />
+          ) : (
+            <InventoryRow
+              {...{ item, inFamily }}
+              notes={[rankOf(item), waitingFor(item)]}
+              {...selection.row(item, () => open(item))}
+            />
+          )
+        }
+        filtered={search.q !== undefined || categories.isOn}
         empty={
           filter
             ? { icon: 'check-circle-outline', tone: 'success', title: NONE[filter] }
@@ -116,10 +160,7 @@ export function InventoryScreen({ navigation, route }: TabProps<'Inventory'>): R
               }
         }
       />
-      <ScanSheet visible={sheet === 'scan'} onScan={(code) => void scan(code)} onClose={() => setSheet(undefined)} />
-      {sheet === 'minimum' && selected && (
-        <MinimumSheet items={selected} onSaved={selection.clear} onClose={() => setSheet(undefined)} />
-      )}
+      <ScanSheet visible={scanning} onScan={(code) => void scan(code)} onClose={() => setScanning(false)} />
       {costing && <CostSheet item={costing} onClose={() => setCosting(undefined)} />}
     </Screen>
   );

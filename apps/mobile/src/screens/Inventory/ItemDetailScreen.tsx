@@ -13,6 +13,7 @@ import { CountNotices } from './components/CountNotices';
 import { CountSheet } from './components/CountSheet';
 import { InsightCard } from './components/InsightCard';
 import { ItemSummary } from './components/ItemSummary';
+import { ItemTies } from './components/ItemTies';
 import { MinimumSheet } from './components/MinimumSheet';
 import { MoveRow } from './components/MoveRow';
 import { useSaveCounts } from './use-counts';
@@ -77,6 +78,7 @@ function ItemDetail({ item }: { item: InventoryItem }): ReactElement {
                 action={{ label: 'Enter cost', onPress: () => setSheet('cost') }}
               />
             )}
+            <ItemTies item={item} />
             {moves.data?.length !== 0 && <InsightCard item={item} />}
           </Stack>
         }

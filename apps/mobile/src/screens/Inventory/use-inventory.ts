@@ -1,12 +1,15 @@
 import type { InventoryItem } from '@direct-sales/contract';
 import { useToast } from '@direct-sales/ui-kit';
 import { useProductLookup, useShowError } from '../../components';
+import type { CategoryQuery } from '../../components/products/use-category-filter';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { InventoryFilter } from '../../navigation/params/inventory';
-import { findInventoryItem, putRead, useAppDispatch, usePages, type Pages } from '../../store';
+import { findInventoryItem, putRead, useAppDispatch } from '../../store';
 
-export function useInventory(q: string | undefined, filter?: InventoryFilter): Pages<InventoryItem> {
-  return usePages('listInventory', { query: { q, ...(filter && { [filter]: true }) } });
+export type ItemQuery = CategoryQuery & { q?: string } & Partial<Record<InventoryFilter, true>>;
+
+export function itemQuery(q: string | undefined, filter: InventoryFilter | undefined, group: CategoryQuery): ItemQuery {
+  return { q, ...(filter && { [filter]: true }), ...group };
 }
 
 /** Opens an item with what the list already knows of it, so that it shows at once during a first sync too. */

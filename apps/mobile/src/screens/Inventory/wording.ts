@@ -1,5 +1,5 @@
-import type { InventoryItem } from '@direct-sales/contract';
-import type { AdjustmentCause } from '@direct-sales/domain';
+import type { InventoryItem, OwedUnits } from '@direct-sales/contract';
+import { isLow, type AdjustmentCause } from '@direct-sales/domain';
 import type { Tone } from '@direct-sales/ui-kit';
 
 export const CAUSE_LABELS: Record<AdjustmentCause, string> = {
@@ -11,6 +11,11 @@ export const CAUSE_LABELS: Record<AdjustmentCause, string> = {
   correction: 'Correction',
 };
 
+/** Whether someone, or a party, gets the units. */
+export function isGivenAway(cause: AdjustmentCause | undefined): boolean {
+  return cause === 'sample' || cause === 'demo' || cause === 'gift';
+}
+
 /** `+3`, `−2`, `0`. */
 export function signed(units: number): string {
   return units > 0 ? `+${units}` : unitsText(units);
@@ -21,8 +26,13 @@ export function unitsText(units: number): string {
 }
 
 /** The one word that says most about an item's stock. */
-export function stockStatus({ qty, minQty, owed }: InventoryItem): { label: string; tone: Tone } {
+export function stockStatus(item: InventoryItem): { label: string; tone: Tone } {
+  const { qty, owed } = item;
   if (owed > 0) return { label: `${owed} owed`, tone: 'danger' };
-  if (qty <= 0) return { label: 'Out of stock', tone: minQty > 0 ? 'danger' : 'neutral' };
-  return qty < minQty ? { label: 'Low', tone: 'warning' } : { label: 'In stock', tone: 'success' };
+  if (qty <= 0) return { label: 'Out of stock', tone: isLow(item) ? 'danger' : 'neutral' };
+  return isLow(item) ? { label: 'Low', tone: 'warning' } : { label: 'In stock', tone: 'success' };
+}
+
+export function waitingName({ contactName, orderNumber }: OwedUnits): string {
+  return contactName ?? `Order #${orderNumber}`;
 }

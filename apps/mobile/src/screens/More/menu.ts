@@ -24,6 +24,7 @@ export const MENU: Record<string, MenuItem[]> = {
   Products: [
     { screen: 'Catalog', title: 'Catalog', subtitle: 'Corporate products, your own, and bundles', icon: 'tag' },
     { screen: 'WholesaleCart', title: 'Wholesale cart', subtitle: 'Refills and what customers ordered', icon: 'cart' },
+    { screen: 'Loans', title: 'Loans and trades', subtitle: 'With other consultants', icon: 'swap-horizontal' },
     { screen: 'Coupons', title: 'Coupons', subtitle: 'Yours and the company’s', icon: 'ticket-percent' },
     { screen: 'SalesPage', title: 'Sales page', subtitle: 'Your public page', icon: 'storefront' },
   ],

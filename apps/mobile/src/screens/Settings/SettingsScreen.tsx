@@ -33,6 +33,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         onPress={() => navigation.navigate('OrderSettings')}
       />
       <ListRow
+        icon="sale"
+        title="My discount"
+        subtitle={user.wholesaleDiscountPercent === null ? 'Not set' : `${user.wholesaleDiscountPercent}% off retail`}
+        chevron
+        onPress={() => navigation.navigate('Discount')}
+      />
+      <ListRow
         icon="chat"
         title="Chat hours"
         subtitle={describeChatDays(user.chatBlocks)}

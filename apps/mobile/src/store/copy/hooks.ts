@@ -51,12 +51,12 @@ export function useLocalRows(name: RouteName, query: object | null, limit: numbe
   );
 }
 
-/** Every row of a list that the copy holds, or undefined until the first sync has ended. */
+/** Every row of a list that the copy holds, or undefined until the first sync has ended. `null` asks nothing. */
 export function useCopiedRows<Name extends ListName>(
   name: Name,
-  query?: ApiRequest<Name>['query'],
+  query?: ApiRequest<Name>['query'] | null,
 ): RowOf<Name>[] | undefined {
-  return useLocalRows(name, query ?? {}, Infinity) as RowOf<Name>[] | undefined;
+  return useLocalRows(name, query === undefined ? {} : query, Infinity) as RowOf<Name>[] | undefined;
 }
 
 interface Found {

@@ -4,13 +4,13 @@ import type { AppThunk } from '../thunk';
 import { clock, selectShop } from './hooks';
 import { localRows } from './lists';
 
-/** The product of a barcode or SKU. One that the copy lacks may just have been added, so the server is asked too. */
-export function findByCode(code: string): AppThunk<Promise<CatalogItem | undefined>> {
+/** The products with a barcode or SKU. One that the copy lacks may just have been added, so the server is asked too. */
+export function findByCode(code: string): AppThunk<Promise<CatalogItem[]>> {
   return async (dispatch, getState) => {
     const shop = selectShop(getState());
-    const [held] = (shop && localRows(shop, 'listProducts', { code }, 1, dispatch(clock()))) ?? [];
-    if (held || (shop && getState().connection.offline)) return held as CatalogItem | undefined;
-    return (await dispatch(callRoute('listProducts', { query: { code } }))).items[0];
+    const held = (shop && localRows(shop, 'listProducts', { code }, Infinity, dispatch(clock()))) ?? [];
+    if (held.length > 0 || (shop && getState().connection.offline)) return held as CatalogItem[];
+    return (await dispatch(callRoute('listProducts', { query: { code } }))).items;
   };
 }
 

@@ -3,7 +3,7 @@ import { adjustmentCauseSchema, type AdjustmentCause } from '@direct-sales/domai
 import { ChoiceChips, Grow, Inline, SegmentedFilter, useToast } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { messageOf, useWrite } from '../../../store';
-import { CAUSE_LABELS, signed, unitsText } from '../wording';
+import { CAUSE_LABELS, isGivenAway, signed, unitsText } from '../wording';
 import { ContactField, UnitsSheet } from '../../../components';
 import { PartyField } from '../../../components/parties/PartyField';
 
@@ -22,7 +22,7 @@ export function AdjustSheet({ item, onClose }: { item: InventoryItem; onClose: (
   const [tiedTo, setTiedTo] = useState<{ contactId?: string; partyId?: string }>({});
   // A refusal is about the direction that it was given for.
   const [refusal, setRefusal] = useState<{ direction: string; message: string }>();
-  const isGiven = cause === 'sample' || cause === 'demo' || cause === 'gift';
+  const isGiven = isGivenAway(cause);
   const sign = direction === 'off' ? -1 : 1;
 
   async function save(units: number): Promise<void> {

@@ -1,18 +1,26 @@
 import type { InventoryItem } from '@direct-sales/contract';
+import { isLow, sumOf } from '@direct-sales/domain';
 import { ListRow, type BadgeProps } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
-import { ProductPicture } from '../../../components';
+import { FamilyRow, productHeading } from '../../../components/products/FamilyRow';
+import type { Family } from '../../../components/products/use-families';
 import { useIsCountWaiting } from '../use-counts';
 import { stockStatus, unitsText } from '../wording';
 
-interface Props {
-  item: InventoryItem;
+interface RowProps {
   selected?: boolean;
   onPress: () => void;
   onLongPress: () => void;
 }
 
-export function InventoryRow({ item, ...row }: Props): ReactElement {
+interface Props extends RowProps {
+  item: InventoryItem;
+  inFamily: boolean;
+  /** More to say of it, after its SKU. */
+  notes: (string | undefined)[];
+}
+
+export function InventoryRow({ item, inFamily, notes, ...row }: Props): ReactElement {
   const waiting = useIsCountWaiting(item.productId);
   const status = stockStatus(item);
   const needsHer = status.tone === 'danger' || status.tone === 'warning';
@@ -24,13 +32,23 @@ export function InventoryRow({ item, ...row }: Props): ReactElement {
   return (
     <ListRow
       {...row}
-      leading={<ProductPicture product={item} />}
-      title={item.name}
-      subtitle={[item.sku, item.discontinued && 'Discontinued'].filter(Boolean).join(' · ')}
+      {...productHeading(item, inFamily)}
+      subtitle={[item.sku, item.discontinued && 'Discontinued', ...notes].filter(Boolean).join(' · ')}
       badges={badges}
       figure={unitsText(item.qty)}
       figureTone={needsHer ? status.tone : undefined}
-      caption={`min ${item.minQty}`}
+      caption={item.discontinued ? null : `min ${item.minQty}`}
     />
   );
+}
+
+/** A product's shades or sizes, with what is on the shelf of them all, and how many of them need her. */
+export function InventoryFamilyRow({ family, ...row }: RowProps & { family: Family<InventoryItem> }): ReactElement {
+  const owed = sumOf(family.members, (item) => item.owed);
+  const low = family.members.filter(isLow).length;
+  const badges: BadgeProps[] = [];
+  if (owed > 0) badges.push({ label: `${owed} owed`, tone: 'danger' });
+  if (low > 0) badges.push({ label: `${low} low`, tone: 'warning' });
+  const qty = sumOf(family.members, (item) => Math.max(0, item.qty));
+  return <FamilyRow {...row} family={family} badges={badges} figure={qty} caption="in all" />;
 }

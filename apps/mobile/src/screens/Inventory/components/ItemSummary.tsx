@@ -30,8 +30,8 @@ export function ItemSummary(props: Props): ReactElement {
       tone={tone}
       leading={<ProductPicture product={item} size={48} />}
       lines={[
-        [item.sku, item.discontinued && 'Discontinued'].filter(Boolean).join(' · '),
-        `Sells at ${formatMoney(item.priceCents)}`,
+        [item.sku, item.category, item.discontinued && 'Discontinued'].filter(Boolean).join(' · '),
+        `Sells at ${formatMoney(item.priceCents)}${item.packSize ? ` · packs of ${item.packSize}` : ''}`,
       ]}
     >
       <Inline style={{ marginTop: spacing.xs }}>

@@ -25,7 +25,7 @@ function titleOf({ kind, reason, cause, counted, delta, costCents, note }: Stock
   return counted === null ? LOOKS[kind].label : `${LOOKS[kind].label} ${counted}`;
 }
 
-/** One move of an item's history, with the balance it left. It opens its order. */
+/** One move of an item's history, with the balance it left. It opens its order or loan. */
 export function MoveRow({ move }: { move: ListedMove }): ReactElement {
   const navigation = useAppNavigation();
   const dates = useDates();
@@ -36,6 +36,7 @@ export function MoveRow({ move }: { move: ListedMove }): ReactElement {
     !refId && move.partyTitle,
     !loanId && move.note,
   ];
+  const openLoan = loanId ? () => navigation.push('LoanDetail', { loanId }) : undefined;
   return (
     <ListRow
       icon={LOOKS[move.kind].icon}
@@ -44,7 +45,7 @@ export function MoveRow({ move }: { move: ListedMove }): ReactElement {
       subtitle={[dates.time(move.at), ...about].filter(Boolean).join(' · ')}
       figure={move.kind === 'cost' ? undefined : signed(move.delta)}
       caption={balance === null ? null : `balance ${unitsText(balance)}`}
-      onPress={refId ? () => navigation.push('OrderDetail', { orderId: refId }) : undefined}
+      onPress={refId ? () => navigation.push('OrderDetail', { orderId: refId }) : openLoan}
     />
   );
 }

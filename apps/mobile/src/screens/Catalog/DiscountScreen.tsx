@@ -1,0 +1,45 @@
+import { settingsSchema } from '@direct-sales/contract';
+import { formatMoney, wholesaleCostOf } from '@direct-sales/domain';
+import { Card, Text, ValueRow } from '@direct-sales/ui-kit';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { FormPercent, FormRefusal, Screen, useAppForm } from '../../components';
+import { useUser } from '../../store';
+import { useSaveSettings } from '../Settings/use-save-settings';
+
+const schema = settingsSchema.pick({ wholesaleDiscountPercent: true });
+const EXAMPLE = { source: 'corporate', priceCents: 2000, wholesaleCents: null } as const;
+
+export function DiscountScreen(): ReactElement {
+  const { wholesaleDiscountPercent } = useUser();
+  const form = useAppForm({ schema, defaultValues: { wholesaleDiscountPercent }, onSubmit: useSaveSettings() });
+  const typed = schema.safeParse(useWatch({ control: form.control })).data?.wholesaleDiscountPercent ?? null;
+  const costCents = wholesaleCostOf(EXAMPLE, typed);
+
+  return (
+    <Screen title="My discount" onSave={form.submit} saving={form.saving}>
+      <FormRefusal form={form} />
+      <FormPercent
+        form={form}
+        name="wholesaleDiscountPercent"
+        label="My discount"
+        hint="What your company takes off its retail prices for you."
+        autoFocus={wholesaleDiscountPercent === null}
+        onSubmit={form.submit}
+      />
+      {costCents !== null && (
+        <Card>
+          <ValueRow
+            strong
+            label={`A ${formatMoney(EXAMPLE.priceCents)} product costs you`}
+            value={formatMoney(costCents)}
+          />
+        </Card>
+      )}
+      <Text tone="secondary">
+        It sets the cost of every company product that has no cost of its own, and follows each new price list. Units
+        that already have a cost keep it.
+      </Text>
+    </Screen>
+  );
+}
