@@ -27,3 +27,8 @@ test.each([
 ])('with the barcode %s and the SKU AB-1, the code %s matches: %s', (barcode, code, expected) => {
   expect(hasCode({ sku: 'AB-1', barcode }, code)).toBe(expected);
 });
+
+test('a barcode that lost its zero is found as it is printed, and as it is stored', () => {
+  const text = productSearchText({ name: 'Mascara', sku: 'M', barcode: '42100005264' });
+  expect(['042100005264', '42100005264'].map((typed) => hasWords(text, searchWords(typed)))).toEqual([true, true]);
+});

@@ -23,7 +23,9 @@ export function hasWords(text: string, words: readonly string[]): boolean {
 }
 
 export function productSearchText({ name, sku, barcode }: Pick<Product, 'name' | 'sku' | 'barcode'>): string {
-  return searchText(name, sku, barcode);
+  // The barcode's key holds the zeros that it may have lost.
+  const key = barcode && barcodeKey(barcode);
+  return searchText(name, sku, barcode && key?.endsWith(barcode) ? null : barcode, key);
 }
 
 /** A SKU as it is compared. */

@@ -16,7 +16,7 @@ interface CategoryFilter {
 }
 
 /* A category's name is never empty and has no outer spaces. */
-const ALL = { value: '', label: 'All' };
+const ALL = { value: '', label: 'All categories' };
 const NONE = { value: ' ', label: 'No category' };
 
 /** Tiles that narrow a list to one category. A search looks through all of them, so the tiles step aside for it. */

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { useAppForm, type AppForm } from '../../components';
 import type { PickedFile } from '../../device/types';
 import { useAppNavigation } from '../../navigation/hooks';
-import { messageOf, useAppDispatch, useWrite } from '../../store';
+import { messageOf, useAppDispatch, useUser, useWrite } from '../../store';
 import { makeCount, saveCounts } from '../../store/counts/thunks';
 
 const formSchema = productInputSchema.extend({
@@ -40,6 +40,8 @@ export function useProductForm({ product, like, bundle, guard }: Options): Produ
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const toast = useToast();
+  // With a discount, most of what she adds is the company's, and only that gets its cost from it.
+  const usualSource = useUser().wholesaleDiscountPercent === null ? 'custom' : 'corporate';
   const create = useWrite('createProduct');
   const update = useWrite('updateProduct');
   const setPicture = useWrite('setProductPicture');
@@ -79,7 +81,7 @@ export function useProductForm({ product, like, bundle, guard }: Options): Produ
     record: product,
     defaultValues: product
       ? { ...product, ...sharedByShades(product), picture: 'kept' }
-      : { ...BLANK, source: bundle ? 'bundle' : 'custom', ...(like && sharedByShades(like)) },
+      : { ...BLANK, source: bundle ? 'bundle' : usualSource, ...(like && sharedByShades(like)) },
     async onSubmit({ picture, openingQty, minQty, ...typed }, sendChanges) {
       const body = { ...typed, name: nameWithVariant(typed.name, typed.variant ?? null) };
       const saved = await (product

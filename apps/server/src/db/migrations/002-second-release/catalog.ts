@@ -1,14 +1,14 @@
-import { barcodeKey } from '@direct-sales/domain';
+import { barcodeKey, productSearchText } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import type { SchemaBuilder } from '../schema-builder';
 
 async function keyBarcodes(schema: SchemaBuilder): Promise<void> {
-  type Row = { accountId: string; id: string; barcode: string | null; matchKey: string | null };
+  type Row = Record<'accountId' | 'id' | 'name' | 'sku', string> & Record<'barcode' | 'matchKey', string | null>;
   for await (const rows of schema.batches<Row>('products', ['accountId', 'id'])) {
-    for (const { accountId, id, barcode, matchKey } of rows) {
-      if (barcode === null || matchKey === null) continue;
-      await sql`update products set "barcodeKey" = ${barcodeKey(barcode)}
-        where "accountId" = ${accountId} and id = ${id}`.execute(schema.db);
+    for (const row of rows) {
+      if (row.barcode === null || row.matchKey === null) continue;
+      await sql`update products set "barcodeKey" = ${barcodeKey(row.barcode)}, search = ${productSearchText(row)}
+        where "accountId" = ${row.accountId} and id = ${row.id}`.execute(schema.db);
     }
   }
   await schema.db.schema.dropIndex('productsByBarcode').execute();
@@ -54,7 +54,6 @@ export async function upgradeCatalog(schema: SchemaBuilder): Promise<void> {
   });
 
   await schema.addColumns('stock', { inCategory: ['text', ''], retired: ['int', 0] });
-  await sql`update stock set retired = 1 where exists (
-    select 1 from products where "accountId" = stock."productOwner" and id = stock."productId" and discontinued = 1
-  )`.execute(schema.db);
+  await sql`update stock set retired = products.discontinued, search = products.search from products
+    where products."accountId" = stock."productOwner" and products.id = stock."productId"`.execute(schema.db);
 }
