@@ -174,13 +174,13 @@ test('takings explain the gap between sales and money, for a day or a party', as
   await sell(api, 'Lena Novak', dropship, { method: 'company', confirmationNumber: 'C-1' });
   const figure = (label: string) => shown(page, new RegExp(`^${label}$`)).locator('../..');
 
-  await consultant.open('takings');
+  await consultant.open('sales');
   await expect(figure('Venmo')).toContainText('$43.30');
   await expect(figure('Total sales')).toContainText('$70.30');
   await expect(figure('Charged by the company')).toContainText('−$27.00');
   await expect(figure('Part payments')).toContainText('+$15.00');
   await expect(figure('Comes to money taken')).toContainText('$58.30');
-  await expect(figure('Your profit')).toContainText('$30.00');
+  await expect(figure('Gross profit')).toContainText('$30.00');
   await expectAccessible(page);
 
   await taps.on('Previous day');

@@ -5,7 +5,7 @@ import { expectShelf, openFromMore, openTab, type Day } from './hands';
 
 export async function closeTheBooks(day: Day): Promise<void> {
   const { page, taps } = day;
-  await openFromMore(day, 'Takings');
+  await openFromMore(day, 'Sales.*What you sold');
   await openTab(day, 'Month');
   for (const [label, cents] of Object.entries({
     ...tenders,
@@ -14,7 +14,7 @@ export async function closeTheBooks(day: Day): Promise<void> {
     Shipping: monthOf('shipping'),
     'Total sales': monthOf('total'),
     'What they cost you': -costOfGoodsSold,
-    'Your profit': monthOf('goods') - costOfGoodsSold,
+    'Gross profit': monthOf('goods') - costOfGoodsSold,
   })) {
     await expect(shown(page, new RegExp(`^${label}$`)).locator('../..')).toContainText(dollars(cents));
   }

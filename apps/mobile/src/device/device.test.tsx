@@ -2,7 +2,7 @@ import { createApiClient } from '@direct-sales/api-client';
 import { routes } from '@direct-sales/contract';
 import { KitProvider } from '@direct-sales/ui-kit';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { openSettings, openURL } from 'expo-linking';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -32,6 +32,8 @@ jest.mock('expo-file-system', () => ({
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchImageLibraryAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(), openURL: jest.fn() }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
@@ -73,6 +75,16 @@ describe('files', () => {
 
     launch.mockResolvedValueOnce({ canceled: true, assets: null });
     expect(await files.pickMedia('images')).toBeNull();
+  });
+
+  test('a photo needs her leave to use the camera', async () => {
+    const asset = { uri: 'file:///receipt.jpg', width: 1, height: 1 };
+    mockDisk.set(asset.uri, new Uint8Array(4));
+    jest.mocked(launchCameraAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+    const ask = jest.mocked(requestCameraPermissionsAsync);
+    ask.mockResolvedValueOnce({ granted: false } as never).mockResolvedValueOnce({ granted: true } as never);
+    await expect(files.takePhoto()).rejects.toThrow('Allow the camera');
+    expect(await files.takePhoto()).toMatchObject({ uri: asset.uri, size: 4 });
   });
 
   test('a video goes to the server from the disk, with its progress', async () => {

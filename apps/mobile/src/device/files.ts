@@ -1,7 +1,12 @@
 import type { DownloadedFile, FileOnDisk } from '@direct-sales/api-client';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { Files, PickedFile } from './types';
@@ -42,6 +47,13 @@ export const files: Files = {
       // JPEG and H.264 in place of an iPhone's HEIC and HEVC, which the server and most browsers cannot read.
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
     });
+    return assets?.[0] ? picked(assets[0].uri, assets[0].fileName) : null;
+  },
+  async takePhoto() {
+    if (!(await requestCameraPermissionsAsync()).granted) {
+      throw new Error('Allow the camera in your phone’s settings, or choose a photo.');
+    }
+    const { assets } = await launchCameraAsync({ quality: 0.8 });
     return assets?.[0] ? picked(assets[0].uri, assets[0].fileName) : null;
   },
   share: async (file) => shareAsync(writeToCache(file), { mimeType: file.mediaType, dialogTitle: file.name }),

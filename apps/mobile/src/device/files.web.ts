@@ -3,9 +3,10 @@ import type { Files, PickedFile } from './types';
 
 const ADDRESS_LIFETIME_MS = 60_000;
 
-function pick(accept: string): Promise<PickedFile | null> {
+function pick(accept: string, capture?: 'environment'): Promise<PickedFile | null> {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), { type: 'file', accept, hidden: true });
+    if (capture) input.setAttribute('capture', capture);
     input.onchange = input.oncancel = () => {
       const file = input.files?.[0];
       input.remove();
@@ -29,6 +30,7 @@ async function save(file: DownloadedFile): Promise<void> {
 export const files: Files = {
   pickDocument: () => pick(''),
   pickMedia: (kind) => pick(kind === 'images' ? 'image/*' : 'video/*'),
+  takePhoto: () => pick('image/*', 'environment'),
   share: save,
   async print(pdf) {
     // The browser's own viewer has the Print button. Where a new tab is blocked, she gets the file.

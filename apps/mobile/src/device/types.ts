@@ -31,6 +31,7 @@ export interface PickedFile {
 export interface Files {
   pickDocument(): Promise<PickedFile | null>;
   pickMedia(kind: 'images' | 'videos'): Promise<PickedFile | null>;
+  takePhoto(): Promise<PickedFile | null>;
   /** The share sheet on a phone; a download in a browser. */
   share(file: DownloadedFile): Promise<void>;
   print(pdf: DownloadedFile): Promise<void>;

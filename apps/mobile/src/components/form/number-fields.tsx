@@ -45,6 +45,12 @@ export function FormPercent<Input extends FieldValues>(props: NumberProps<Input>
   return <FormNumber kind="decimal" suffix="%" {...props} parse={parsePercent} format={String} />;
 }
 
+/** Holds a plain number with up to two decimals, such as miles. */
+export function FormDecimal<Input extends FieldValues>(props: NumberProps<Input>): ReactElement {
+  const parse = (text: string): number => (parseMoney(text) ?? NaN) / 100;
+  return <FormNumber kind="decimal" {...props} parse={parse} format={String} />;
+}
+
 export function FormWholeNumber<Input extends FieldValues>(props: NumberProps<Input>): ReactElement {
   return <FormNumber kind="integer" {...props} parse={parseWholeNumber} format={String} />;
 }

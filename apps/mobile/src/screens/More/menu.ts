@@ -29,7 +29,10 @@ export const MENU: Record<string, MenuItem[]> = {
     { screen: 'SalesPage', title: 'Sales page', subtitle: 'Your public page', icon: 'storefront' },
   ],
   Money: [
-    { screen: 'Takings', title: 'Takings', subtitle: 'Sales, tax and profit', icon: 'chart-bar' },
+    { screen: 'Sales', title: 'Sales', subtitle: 'What you sold, and how you were paid', icon: 'chart-bar' },
+    { screen: 'Profit', title: 'Profit', subtitle: 'What you really earned', icon: 'trending-up' },
+    { screen: 'Expenses', title: 'Expenses', subtitle: 'With mileage and other income', icon: 'receipt-text' },
+    { screen: 'Reports', title: 'Reports', subtitle: 'Tax time, best sellers, your target', icon: 'file-chart' },
     { screen: 'Balances', title: 'Balances', subtitle: 'Who still owes you', icon: 'cash-clock' },
     { screen: 'Credits', title: 'Host credit', subtitle: 'What your hosts can spend', icon: 'gift' },
     { screen: 'WaysToPay', title: 'Ways to be paid', subtitle: 'Venmo, PayPal, Cash App, Zelle', icon: 'qrcode' },

@@ -22,7 +22,7 @@ export function OrdersScreen({ route, navigation }: TabProps<'Orders'>): ReactEl
       body="plain"
       actions={[
         { icon: 'cash-clock', label: 'Balances', onPress: () => navigation.navigate('Balances') },
-        { icon: 'chart-bar', label: 'Takings', onPress: () => navigation.navigate('Takings') },
+        { icon: 'chart-bar', label: 'Sales report', onPress: () => navigation.navigate('Sales') },
         newSale,
       ]}
       toolbar={

@@ -24,7 +24,8 @@ export function usePartyMenu(party: Party, stage: PartyStage, show: (sheet: Part
       icon: 'file-document-outline',
       onPress: () => navigation.push('InvoiceEditor', ofParty),
     },
-    { label: 'Takings', icon: 'cash-multiple', onPress: () => navigation.push('Takings', ofParty) },
+    { label: 'Sales', icon: 'cash-multiple', onPress: () => navigation.push('Sales', ofParty) },
+    { label: 'Profit and expenses', icon: 'trending-up', onPress: () => navigation.push('Profit', ofParty) },
     isOn && !isOpen(party) && { label: 'Reopen party', icon: 'undo', onPress: stage.reopen },
     isOn && { label: 'Call off party', icon: 'calendar-remove-outline', destructive: true, onPress: stage.callOff },
     paidOrders + bookings.length === 0 && {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { press, renderScreen } from '../../test/render-app';
 
-test('a month’s takings say what is not counted, and step to the month before', async () => {
-  const api = await renderScreen('Takings', {
-    params: { month: '2024-03-01' },
+test('a month’s sales say what is not counted, and step to the month before', async () => {
+  const api = await renderScreen('Sales', {
+    params: { view: 'month', from: '2024-03-01' },
     answers: {
       getTakings: {
         takenCents: 2500,

@@ -1,11 +1,12 @@
 import type { CatalogItem, WholesaleCart } from '@direct-sales/contract';
-import { countOf } from '@direct-sales/domain';
+import { countOf, towardTarget } from '@direct-sales/domain';
 import { List, Notice } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { Loaded, ProductPicker, Screen } from '../../components';
 import { CartFooter } from '../../components/cart/CartFooter';
-import { useOpenTab } from '../../navigation/hooks';
+import { useAppNavigation, useOpenTab } from '../../navigation/hooks';
 import { useRead } from '../../store';
+import { TargetProgress } from '../Reports/components/TargetProgress';
 import { AddToCartSheet } from './components/AddToCartSheet';
 import { CartEntryRow } from './components/CartEntryRow';
 import { CartEntrySheet } from './components/CartEntrySheet';
@@ -23,6 +24,7 @@ export function WholesaleCartScreen(): ReactElement {
 }
 
 function Cart({ cart, unconfirmed }: { cart: WholesaleCart; unconfirmed: boolean }): ReactElement {
+  const navigation = useAppNavigation();
   const openTab = useOpenTab();
   const entries = useCartEntries(cart);
   const { leaveOut, setLeftOut } = useLeftOut(cart);
@@ -75,6 +77,7 @@ function Cart({ cart, unconfirmed }: { cart: WholesaleCart; unconfirmed: boolean
             onPress={() => setEditingId(entry.productId)}
           />
         )}
+        header={<TargetProgress cartCents={towardTarget(totals)} onPress={() => navigation.push('WholesaleTarget')} />}
         footer={entries.length > 0 ? <CorporateCoupons cart={cart} totals={totals} /> : null}
         empty={{
           icon: 'cart-outline',

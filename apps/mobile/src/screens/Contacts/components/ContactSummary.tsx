@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { CONTACT_STATUSES } from '../../../components/contacts/contact-status';
 import { openCall, openMail, openText } from '../../../device/reach-out';
 import { useAppNavigation } from '../../../navigation/hooks';
+import { ContactSpend } from '../../Reports/components/ContactSpend';
 
 /** Who she is, the ways to reach her, and her host credit. */
 export function ContactSummary({ contact }: { contact: Contact }): ReactElement {
@@ -42,6 +43,7 @@ export function ContactSummary({ contact }: { contact: Contact }): ReactElement 
           </Grow>
         ))}
       </Inline>
+      <ContactSpend contactId={contact.id} />
       <Card flush>
         <ListRow
           chevron

@@ -14,7 +14,8 @@ export function MoneyTakenCard({ takings }: { takings: Takings }): ReactElement 
     tenders.length === 0 && 'No customer paid you in this time.',
     refundsOpenCents > 0 && `Already taken off: ${formatMoney(refundsOpenCents)} of refunds still to go back.`,
     pendingCents > 0 && `Not counted yet: ${formatMoney(pendingCents)} of pending payments.`,
-    wholesalePaidCents > 0 && `Not taken off: ${formatMoney(wholesalePaidCents)} that you paid for wholesale orders.`,
+    wholesalePaidCents > 0 &&
+      `Not taken off: ${formatMoney(wholesalePaidCents)} that you paid for wholesale orders, less refunds.`,
   ];
   return (
     <Card title="Money taken">

@@ -25,7 +25,7 @@ export function MonthsCard({ onOpen }: { onOpen: (firstDay: string) => void }): 
           key={from}
           title={formatDay(from, 'MMMM yyyy')}
           figure={formatMoney(goodsCents)}
-          caption={`${formatMoney(profitCents)} profit`}
+          caption={`${formatMoney(profitCents)} over cost`}
           chevron
           onPress={() => onOpen(from)}
         />

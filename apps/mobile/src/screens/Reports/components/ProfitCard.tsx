@@ -1,5 +1,5 @@
 import { formatMoney, profitOf } from '@direct-sales/domain';
-import { Card, ValueRow } from '@direct-sales/ui-kit';
+import { Card, ValueRow, type Action } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { MissingCosts } from '../../../components/products/MissingCosts';
 
@@ -7,17 +7,18 @@ interface Props {
   figures: Parameters<typeof profitOf>[0];
   /** The items among these sales that have no cost. */
   uncostedItems: number;
+  action?: Action;
 }
 
-export function ProfitCard({ figures, uncostedItems }: Props): ReactElement {
+export function ProfitCard({ figures, uncostedItems, action }: Props): ReactElement {
   const profitCents = profitOf(figures);
   return (
-    <Card title="Profit">
+    <Card title="Profit on goods" action={action}>
       <ValueRow label="Goods sold" caption="Without tax or shipping" value={formatMoney(figures.goodsCents)} />
       <ValueRow label="What they cost you" value={formatMoney(-figures.costCents)} />
       <ValueRow
         strong
-        label="Your profit"
+        label="Gross profit"
         value={formatMoney(profitCents)}
         tone={profitCents < 0 ? 'danger' : 'success'}
       />

@@ -1,20 +1,11 @@
 import { periodOf, type Period, type PeriodUnit } from '@direct-sales/domain';
-import { DateField, Grow, IconButton, Inline, SegmentedFilter, Text } from '@direct-sales/ui-kit';
+import { DateField, EmptyState, Grow, IconButton, Inline, SegmentedFilter, Text } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useDates } from '../../../components';
 import { PartyField } from '../../../components/parties/PartyField';
-import { formatDay, type Scope } from '../scope';
+import { formatDay, VIEWS, type Scope } from '../scope';
 
-const VIEWS = [
-  { value: 'day', label: 'Day' },
-  { value: 'week', label: 'Week' },
-  { value: 'month', label: 'Month' },
-  { value: 'year', label: 'Year' },
-  { value: 'dates', label: 'Dates' },
-  { value: 'party', label: 'Party' },
-] as const;
-
-function PeriodStepper({
+export function PeriodStepper({
   unit,
   day,
   onChange,
@@ -76,7 +67,7 @@ export function ScopePicker({
   const { view } = scope;
   return (
     <>
-      <SegmentedFilter label="Takings for" options={VIEWS} value={view} onChange={(next) => onChange({ view: next })} />
+      <SegmentedFilter label="Report on" options={VIEWS} value={view} onChange={(next) => onChange({ view: next })} />
       {view === 'party' ? (
         <PartyField required value={scope.partyId} onChange={(party) => onChange({ partyId: party?.id })} />
       ) : view === 'dates' ? (
@@ -86,4 +77,8 @@ export function ScopePicker({
       )}
     </>
   );
+}
+
+export function ChooseAParty(): ReactElement {
+  return <EmptyState icon="party-popper" title="Choose a party" message="You will see what is tied to it." />;
 }

@@ -26,7 +26,7 @@ export function TimeZoneField({ value, error, onChange }: Props): ReactElement {
         label="Time zone"
         value={describeTimeZone(value)}
         error={error}
-        hint="It decides when your day ends: for takings, due dates, coupons and chat hours."
+        hint="It decides when your day ends: for reports, due dates, coupons and chat hours."
         onPress={() => setSearch('')}
       />
       {search !== undefined && (

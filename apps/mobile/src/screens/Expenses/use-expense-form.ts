@@ -1,0 +1,76 @@
+import { ApiError } from '@direct-sales/api-client';
+import { routes, type Expense, type ExpenseInput } from '@direct-sales/contract';
+import { formatMoney, type ExpenseKind } from '@direct-sales/domain';
+import { useToast } from '@direct-sales/ui-kit';
+import { useRef } from 'react';
+import { z } from 'zod';
+import { useAppForm, useDates, type AppForm } from '../../components';
+import type { PickedFile } from '../../device/types';
+import { useAppNavigation } from '../../navigation/hooks';
+import { messageOf, useUser, useWrite } from '../../store';
+
+type Receipt = PickedFile | 'kept' | 'none';
+
+const { amountCents, miles, centsPerMile, ...shared } = routes.createExpense.body.shape;
+const common = z.object({ ...shared, receipt: z.custom<Receipt>() });
+const schema = z.discriminatedUnion('kind', [
+  common.extend({ kind: z.enum(['expense', 'income']), amountCents: amountCents.unwrap() }),
+  common.extend({ kind: z.literal('mileage'), miles: miles.unwrap(), centsPerMile: centsPerMile.unwrap() }),
+]);
+
+export type ExpenseForm = AppForm<z.input<typeof schema>>;
+
+interface Options {
+  expense: Expense | undefined;
+  /** What a new one starts with. */
+  start: { kind?: ExpenseKind; partyId?: string };
+  guard: boolean;
+}
+
+/** Saves the expense, and then its receipt. */
+export function useExpenseForm({ expense, start, guard }: Options): ExpenseForm {
+  const navigation = useAppNavigation();
+  const toast = useToast();
+  const today = useDates().today();
+  const herRate = useUser().centsPerMile;
+  const create = useWrite('createExpense');
+  const update = useWrite('updateExpense');
+  const setReceipt = useWrite('setExpenseReceipt');
+  const removeReceipt = useWrite('removeExpenseReceipt');
+  // Where the photo fails, the form stays open, and saving again must not add a second expense.
+  const addedId = useRef<string>(undefined);
+
+  async function saveNew(body: ExpenseInput): Promise<Expense> {
+    const id = addedId.current;
+    const saved = await (id ? update.send({ params: { id }, body }) : create.send({ body }));
+    addedId.current = saved.id;
+    return saved;
+  }
+
+  async function saveReceipt({ id, receiptUrl }: Expense, receipt: Receipt): Promise<void> {
+    try {
+      if (typeof receipt === 'object') await setReceipt.send({ params: { id }, body: receipt.body });
+      else if (receipt === 'none' && receiptUrl) await removeReceipt.send({ params: { id } });
+    } catch (error) {
+      const message = `All but the photo is saved. ${messageOf(error)}`;
+      throw new ApiError(422, { code: 'receipt', message, fields: { receipt: message } });
+    }
+  }
+
+  const blank = { kind: start.kind ?? 'expense', on: today, category: '', partyId: start.partyId ?? null, note: '' };
+  const defaultValues = { ...(expense ?? blank), centsPerMile: expense?.centsPerMile ?? herRate, receipt: 'kept' };
+  return useAppForm({
+    schema,
+    guard,
+    defaultValues: defaultValues as z.input<typeof schema>,
+    record: expense,
+    async onSubmit({ receipt, ...body }, sendChanges) {
+      const saved = await (expense
+        ? sendChanges(body, (changes) => update.send({ params: { id: expense.id }, body: changes }))
+        : saveNew(body));
+      await saveReceipt(saved, receipt);
+      toast(`${saved.category}: ${formatMoney(saved.amountCents)} saved`, { tone: 'success' });
+      navigation.goBack();
+    },
+  });
+}
