@@ -1,15 +1,31 @@
 import { dayOf } from '@direct-sales/domain';
-import { expect, expectAccessible, shown } from './support';
+import { expect, expectAccessible, field, shown } from './support';
 import { test } from './support/shopping';
 import { sellForCash, stockProduct } from './support/stock';
 
 const DAY = 86_400_000;
 
-test('a new account is shown where to start, until it has a product', async ({ page, consultant, taps }) => {
+test('“Start here” keeps each step until it is done or dismissed', async ({ page, consultant, taps }) => {
   await consultant.open();
   await taps.on(/^Bring in your spreadsheet/);
   await expect(page.getByRole('button', { name: 'Choose a file' })).toBeVisible();
-  await stockProduct(consultant.api, 'Rose balm');
+  const productId = await stockProduct(consultant.api, 'Rose balm', { qty: 3 });
+  await sellForCash(consultant.api, [{ productId, qty: 1 }], 'Maya Chen');
+  await consultant.open();
+  await expect(page.getByRole('button', { name: 'Sales today $20.00, This month $20.00' })).toBeVisible();
+  const steps = page.getByRole('button', { name: /^Dismiss: / });
+  await expect(steps).toHaveCount(3);
+
+  await taps.on(/^Set your shipping and sales tax/);
+  await field(page, 'Sales tax').fill('7');
+  await taps.on('Save');
+  await expect(steps).toHaveCount(2);
+  await taps.on('Dismiss: Enter your consultant discount');
+  await taps.on('Undo');
+  await taps.on('Dismiss: Say how customers can pay you');
+  await expect(steps).toHaveCount(1);
+  await taps.on('Dismiss: Enter your consultant discount');
+  await expect(steps).toHaveCount(0);
   await consultant.open();
   await expect(page.getByRole('button', { name: 'Low stock, 0' })).toBeVisible();
   await expect(shown(page, 'Start here')).toBeHidden();

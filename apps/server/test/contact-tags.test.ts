@@ -31,3 +31,11 @@ test.each([
   await importFile(shop, 'contacts', file);
   expect(await tags()).toEqual([['VIP', 'Bride', 'Book club']]);
 });
+
+test('the export holds them, and a cell that she edits replaces them', async () => {
+  await shop.contact('Ana', { tags: ['VIP', 'Bride'] });
+  const sheet = await (await shop.send('exportSheet', { params: { name: 'contacts' } })).text();
+  expect(sheet).toContain('"VIP, Bride"');
+  await importFile(shop, 'contacts', sheet.replace('VIP, Bride', 'Host'));
+  expect(await tags()).toEqual([['Host']]);
+});

@@ -1,7 +1,9 @@
-import type { Notification } from '@direct-sales/contract';
+import type { Notification, Reminder } from '@direct-sales/contract';
 import { randomId } from './random-id';
 
 export type PushPermission = 'granted' | 'denied' | 'undetermined';
+/** What a tapped notification or reminder is about. */
+export type Subject = Pick<Notification | Reminder, 'kind' | 'refId'>;
 type Handler = (notification: Notification) => void;
 
 export interface PushService {
@@ -22,7 +24,7 @@ export interface SystemNotifications {
   ask(): Promise<PushPermission>;
   show(notification: Notification): Promise<void>;
   /** Listens for a tap on one. */
-  onOpen(handler: Handler): () => void;
+  onOpen(handler: (subject: Subject) => void): () => void;
   /** Takes those that still show off the screen. */
   clear(): Promise<void>;
 }

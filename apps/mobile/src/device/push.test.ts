@@ -5,7 +5,7 @@ import { renderScreen } from '../test/render-app';
 
 test('with the app in front, a notification sounds and shows no banner', async () => {
   const handler = jest.mocked(Notifications.setNotificationHandler).mock.lastCall?.[0];
-  expect(await handler?.handleNotification({} as Notifications.Notification)).toMatchObject({
+  expect(await handler?.handleNotification({ request: { content: {} } } as Notifications.Notification)).toMatchObject({
     shouldPlaySound: true,
     shouldShowBanner: false,
     shouldShowList: Platform.OS === 'ios',

@@ -1,16 +1,16 @@
-import type { Notification } from '@direct-sales/contract';
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { LocalPushService, type PushPermission } from './push-service';
+import { LocalPushService, type PushPermission, type Subject } from './push-service';
 
 const CHANNEL = 'activity';
 
-// With the app in front, its own toast takes the place of the banner. Android shows a banner for whatever it lists.
+// With the app in front, its own toast takes the place of the banner, but a scheduled reminder has no toast. Android
+// shows a banner for whatever it lists.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: false,
-    shouldShowList: Platform.OS !== 'android',
+  handleNotification: async ({ request: { content } }) => ({
+    shouldShowBanner: content.data?.scheduled === true,
+    shouldShowList: content.data?.scheduled === true || Platform.OS !== 'android',
     shouldPlaySound: true,
     shouldSetBadge: false,
   }),
@@ -52,7 +52,7 @@ export const push = new LocalPushService({
   onOpen(handler) {
     function open({ notification }: Notifications.NotificationResponse): void {
       Notifications.clearLastNotificationResponse();
-      handler(notification.request.content.data as Notification);
+      handler(notification.request.content.data as Subject);
     }
     // A tap that started the app came before she was signed in.
     const waiting = Notifications.getLastNotificationResponse();

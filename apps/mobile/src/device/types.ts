@@ -1,4 +1,5 @@
 import type { DownloadedFile, UploadBody } from '@direct-sales/api-client';
+import type { Reminder } from '@direct-sales/contract';
 import type { CodesInView } from './codes-in-view';
 
 /* What the app asks of the device. Each has a module for the phone and, where a browser differs, a `.web` twin. */
@@ -39,6 +40,11 @@ export interface Files {
 
 /** Offers text or a link to other apps. Where there is no share sheet it is copied, and she should be told so. */
 export type ShareText = (text: string) => Promise<'shared' | 'copied' | 'dismissed'>;
+
+export interface ReminderClock {
+  /** Schedules these as local notifications, and cancels any others. */
+  set(reminders: readonly Reminder[]): void;
+}
 
 export interface ScannerProps {
   /** A code that stays in view is reported once. */

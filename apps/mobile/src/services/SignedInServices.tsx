@@ -3,6 +3,7 @@ import { useSessionUpkeep } from '../store/session/hooks';
 import { CopyUpkeep } from './CopyUpkeep';
 import { LiveConnection } from './LiveConnection';
 import { OutboxSender } from './OutboxSender';
+import { ReminderUpkeep } from './ReminderUpkeep';
 
 /** What runs for as long as she is signed in, whichever screen is in view. */
 export function SignedInServices(): ReactElement {
@@ -12,6 +13,7 @@ export function SignedInServices(): ReactElement {
       <CopyUpkeep />
       <OutboxSender />
       <LiveConnection />
+      <ReminderUpkeep />
     </>
   );
 }

@@ -57,6 +57,8 @@ async function renderWith(content: ReactElement, signedIn: boolean, options: Opt
       listInventory: none,
       listContacts: none,
       listOrders: none,
+      listFollowUps: none,
+      listReminders: { items: [] },
     });
   api.answer(options.answers ?? {});
   const session = signedIn ? { token: 'token', serverUrl: 'http://server.test', user } : undefined;

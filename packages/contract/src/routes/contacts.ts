@@ -41,7 +41,15 @@ const tagField = requiredText(MAX_TAG_LENGTH, 'Enter a tag.').regex(
   /^[^,;\n]*$/,
   'A tag cannot hold a comma or semicolon.',
 );
-export const tagsField = z.array(tagField).max(MAX_TAGS, `Keep this to ${MAX_TAGS} tags.`).overwrite(distinctTags);
+/** A fault is reported on the whole list, which a form shows as one field. */
+const tagsField = z
+  .array(z.string().trim())
+  .max(MAX_TAGS, { error: `Keep this to ${MAX_TAGS} tags.`, abort: true })
+  .refine(
+    (tags) => tags.every((tag) => tagField.safeParse(tag).success),
+    `Keep each tag to ${MAX_TAG_LENGTH} characters, with no comma or semicolon.`,
+  )
+  .overwrite(distinctTags);
 
 const tooMany = `Keep this to ${MAX_OTHER_DETAILS}.`;
 

@@ -3,4 +3,7 @@ export type ContactsParams = {
   Duplicates: undefined;
   ContactDetail: { contactId: string };
   ContactEditor: { contactId?: string } | undefined;
+  FollowUps: undefined;
+  FollowUpEditor: { contactId?: string } | undefined;
+  FollowUpSettings: undefined;
 };

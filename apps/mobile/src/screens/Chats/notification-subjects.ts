@@ -1,12 +1,13 @@
-import type { Notification } from '@direct-sales/contract';
+import type { Notification, Reminder } from '@direct-sales/contract';
 import type { IconName, Tone } from '@direct-sales/ui-kit';
 import { StackActions } from '@react-navigation/native';
 import { useCallback } from 'react';
+import type { Subject } from '../../device/push-service';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { StackParams } from '../../navigation/types';
 
 interface Kind {
-  about: 'conversation' | 'invoice' | 'order' | 'party' | 'credit';
+  about: 'conversation' | 'invoice' | 'order' | 'party' | 'credit' | 'followUps';
   icon: IconName;
   tone: Tone;
 }
@@ -24,12 +25,19 @@ export const NOTIFICATION_KINDS: Record<Notification['kind'], Kind> = {
   creditExpiring: { about: 'credit', icon: 'timer-sand', tone: 'warning' },
 };
 
+const KINDS: Record<Notification['kind'] | Reminder['kind'], Pick<Kind, 'about'>> = {
+  ...NOTIFICATION_KINDS,
+  followUpsDue: { about: 'followUps' },
+  partySoon: { about: 'party' },
+  invoiceDue: { about: 'invoice' },
+};
+
 /** Opens what a notification is about. */
-export function useOpenSubject(): (notification: Notification) => void {
+export function useOpenSubject(): (subject: Subject) => void {
   const navigation = useAppNavigation();
   return useCallback(
     ({ kind, refId }) => {
-      const { about } = NOTIFICATION_KINDS[kind];
+      const { about } = KINDS[kind];
       // Pushed, so that a chat that is open keeps what she was typing in it.
       const open = <Name extends keyof StackParams>(name: Name, params: StackParams[Name]): void =>
         navigation.dispatch(StackActions.push(name, params));
@@ -37,6 +45,7 @@ export function useOpenSubject(): (notification: Notification) => void {
       else if (about === 'invoice') open('InvoiceDetail', { invoiceId: refId });
       else if (about === 'order') open('OrderDetail', { orderId: refId });
       else if (about === 'credit') open('CreditLedger', { contactId: refId });
+      else if (about === 'followUps') open('FollowUps', undefined);
       else open('PartyDetail', { partyId: refId });
     },
     [navigation],

@@ -11,6 +11,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { putRead, useAppDispatch, useRead, useWrite } from '../../store';
 import { storedBirthday, typedBirthday } from './birthday-text';
 import { OtherDetails } from './components/OtherDetails';
+import { TagsField } from './components/TagsField';
 
 const NEW_CONTACT = {
   name: '',
@@ -67,6 +68,7 @@ function ContactForm({ contact }: { contact?: Contact }): ReactElement {
       <FormChoice form={form} name="status" label="Status" options={CONTACT_STATUS_OPTIONS} />
       <FormText form={form} name="address" label="Delivery address" multiline />
       <FormText form={form} name="birthday" label="Birthday" hint="Like 3/14, or 3/14/1980." />
+      <TagsField form={form} />
       <FormText form={form} name="note" label="Note" multiline hint="Only you see this." />
     </Screen>
   );

@@ -10,11 +10,14 @@ import { FaceUnlockOffer } from './components/FaceUnlockOffer';
 import { FirstSteps } from './components/FirstSteps';
 import { HomeShortcuts } from './components/HomeShortcuts';
 import { HomeTiles } from './components/HomeTiles';
+import { SalesSoFar } from './components/SalesSoFar';
 
 export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
   const { displayName, expiresAt } = useUser();
   const dates = useDates();
   const home = useRead('getHome');
+  const steps = home.data?.firstSteps ?? [];
+  const isNew = steps.includes('products') || steps.includes('count');
 
   return (
     <Screen
@@ -27,9 +30,11 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
       <ReadySalesNotice />
       <NotificationBanner />
       <FaceUnlockOffer />
-      <FirstSteps />
+      {isNew && <FirstSteps steps={steps} />}
+      <SalesSoFar counts={home.data} />
       <HomeTiles counts={home.data} />
       <HomeShortcuts counts={home.data} />
+      {!isNew && <FirstSteps steps={steps} />}
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ interface MenuItem {
 export const MENU: Record<string, MenuItem[]> = {
   Customers: [
     { screen: 'Contacts', title: 'Contacts', subtitle: 'Customers, hosts and leads', icon: 'account-multiple' },
+    { screen: 'FollowUps', title: 'Follow-ups', subtitle: 'Whom to call or text today', icon: 'phone' },
     { screen: 'Chats', title: 'Chats', subtitle: 'From your sales page and parties', icon: 'chat' },
     { screen: 'Invoices', title: 'Invoices', subtitle: 'Send a bill and follow it up', icon: 'file-document' },
     { screen: 'Links', title: 'Links', subtitle: 'Ready-made carts to share', icon: 'link-variant' },

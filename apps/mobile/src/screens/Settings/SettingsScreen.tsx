@@ -46,6 +46,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         chevron
         onPress={() => navigation.navigate('ChatHours')}
       />
+      <ListRow
+        icon="bell"
+        title="Follow-ups and reminders"
+        chevron
+        onPress={() => navigation.navigate('FollowUpSettings')}
+      />
       <SectionHeader title="Account" />
       <ListRow
         icon="account"

@@ -1,3 +1,4 @@
+import { reminderClock } from '../../device/reminders';
 import { accountKey, keysUnder, removeKeys } from '../account-keys';
 import type { AppThunk } from '../thunk';
 import { dropKeptSample } from './kept-sample';
@@ -11,13 +12,14 @@ export interface Ending {
   sampleKept?: boolean;
 }
 
-/** Wipes the token, the copy and the saved reads. Drafts and the outbox wait for her return, unless the account is gone. */
+/** Wipes the token, copy, saved reads and reminders. Drafts and the outbox wait for her, unless the account is gone. */
 export function closeSession({ accountDeleted, sampleKept }: Ending): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { persistence, savedReads, copyStorage }) => {
     await persistence.close();
     const userId = getState().session.active?.user.id;
     if (userId === undefined) return;
     await Promise.all([dropKeptSession(userId), savedReads.wipe(), copyStorage?.wipe()]);
+    reminderClock?.set([]);
     if (getState().session.active?.user.expiresAt && !sampleKept) await dropKeptSample();
     if (accountDeleted) await removeKeys(await keysUnder(accountKey(userId, '')));
   };

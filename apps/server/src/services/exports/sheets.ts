@@ -166,6 +166,7 @@ function contacts(books: Books): AsyncGenerator<string> {
     Address: (row) => row.address,
     Birthday: ({ birthday }) => (birthday?.length === 'MM-DD'.length ? describeDay(birthday) : birthday),
     Status: (row) => row.status,
+    Tags: (row) => toContact(row).tags.join(', '),
     Note: (row) => row.note,
     'Host credit': (row) => money(row.creditBalanceCents),
     Added: (row) => localTime(books, row.createdAt),

@@ -6,6 +6,7 @@ import { CONTACT_STATUSES } from '../../../components/contacts/contact-status';
 import { openCall, openMail, openText } from '../../../device/reach-out';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { ContactSpend } from '../../Reports/components/ContactSpend';
+import { ContactFollowUps } from '../../FollowUps/components/ContactFollowUps';
 
 /** Who she is, the ways to reach her, and her host credit. */
 export function ContactSummary({ contact }: { contact: Contact }): ReactElement {
@@ -18,6 +19,7 @@ export function ContactSummary({ contact }: { contact: Contact }): ReactElement 
     ...emailsOf(contact),
     address,
     birthday && `Birthday ${describeDay(birthday)}`,
+    contact.tags.length > 0 && `Tags: ${contact.tags.join(', ')}`,
     note,
   ];
   const ways = [
@@ -56,6 +58,7 @@ export function ContactSummary({ contact }: { contact: Contact }): ReactElement 
           onPress={() => navigation.navigate('CreditLedger', { contactId: contact.id })}
         />
       </Card>
+      <ContactFollowUps contactId={contact.id} />
     </Stack>
   );
 }

@@ -12,6 +12,7 @@ export function HomeShortcuts({ counts }: { counts?: ApiAnswer<'getHome'> }): Re
   const {
     wholesaleCartProducts: toOrder,
     wholesaleOrdersDue: due = 0,
+    followUpsDue,
     requests = 0,
     reportedPayments = 0,
     messagesToSend = 0,
@@ -40,6 +41,13 @@ export function HomeShortcuts({ counts }: { counts?: ApiAnswer<'getHome'> }): Re
           onPress={() => navigation.navigate('Requests')}
         />
       )}
+      <ListRow
+        chevron
+        icon="phone-outline"
+        title="Follow-ups"
+        subtitle={followUpsDue ? `${followUpsDue} due today` : counts && 'None due today'}
+        onPress={() => navigation.navigate('FollowUps')}
+      />
       <ListRow
         chevron
         icon="cart-outline"

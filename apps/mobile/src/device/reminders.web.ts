@@ -1,0 +1,4 @@
+import type { ReminderClock } from './types';
+
+/** A browser cannot schedule a notification. */
+export const reminderClock: ReminderClock | null = null;
