@@ -21,13 +21,13 @@ beforeEach(() => {
 test('reminders that lie ahead are scheduled, and outlast the app but not a sign-out', async () => {
   const next = reminder('next', 3_600_000);
   phoneHolds(next.id, 'partySoon_called-off');
-  await renderScreen('Home', undefined, { answers: { listReminders: { items: [reminder('past', -1000), next] } } });
+  await renderScreen('Home', { answers: { listReminders: { items: [reminder('past', -1000), next] } } });
   expect(scheduled.mock.lastCall).toMatchObject([
     { identifier: next.id, content: { body: next.text }, trigger: { type: 'date', date: Date.parse(next.at) } },
   ]);
   expect(new Set(scheduled.mock.calls.map(([{ identifier }]) => identifier))).toEqual(new Set([next.id]));
   screen.unmount();
-  await renderScreen('Settings', undefined, { answers: { listReminders: { items: [next] }, signOut: undefined } });
+  await renderScreen('Settings', { answers: { listReminders: { items: [next] }, signOut: undefined, revokeSession: undefined } });
   expect(cancelled).toHaveBeenCalledWith('partySoon_called-off');
   expect(cancelled).not.toHaveBeenCalledWith(next.id);
 
@@ -36,7 +36,7 @@ test('reminders that lie ahead are scheduled, and outlast the app but not a sign
 });
 
 test('sample data rings nothing', async () => {
-  const api = await renderScreen('Home', undefined, { user: { expiresAt: '2099-01-01T00:00:00.000Z' } });
+  const api = await renderScreen('Home', { user: { expiresAt: '2099-01-01T00:00:00.000Z' } });
   expect(api.callsTo('listReminders')).toEqual([]);
 });
 
