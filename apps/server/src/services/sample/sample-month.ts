@@ -1,20 +1,24 @@
 import type { PartyInput } from '@direct-sales/contract';
 import { shiftDay } from '@direct-sales/domain';
 import { newId } from '../../ids';
-import { DAY, iso, MINUTE } from '../../time';
+import { iso } from '../../time';
 import { requestChat } from '../chat/entry';
 import { updateSalesPage } from '../chat/sales-page';
+import { updateContact } from '../contacts/contacts';
+import { createFollowUp } from '../follow-ups/follow-ups';
 import { createInvoice, sendInvoice } from '../invoices/invoices';
 import { createLink } from '../links/links';
 import { returnOrder } from '../orders/after-sale';
+import { placeOrder } from '../orders/on-account';
 import { addGuest } from '../parties/guests';
 import { createParty } from '../parties/parties';
-import { completeParty } from '../parties/stages';
+import { completeParty, startParty } from '../parties/stages';
 import { sendRefunds } from '../payments/refunds';
 import { adjust } from '../stock/moves';
 import { changeCart, checkOut } from '../wholesale/cart-changes';
 import { receiveOrder } from '../wholesale/receiving';
 import type { SampleCustomer } from './sample-catalog';
+import { openSampleShop } from './sample-opening';
 import { CARD, CASH, VENMO, type SampleShop } from './sample-shop';
 
 const CREDIT_RULE: PartyInput['creditRule'] = {
@@ -30,33 +34,40 @@ const CREDIT_RULE: PartyInput['creditRule'] = {
 function planParty(
   shop: SampleShop,
   title: string,
-  inDays: number,
+  at: number,
   hosts: SampleCustomer[],
   guests: SampleCustomer[],
+  bookedFromId?: string,
 ): Promise<string> {
   return shop.books.transact(async (tx) => {
     const hostIds = hosts.map((name) => shop.idOf(name));
-    const startsAt = iso(tx.now - (tx.now % (30 * MINUTE)) + inDays * DAY);
-    const party = { title, startsAt, location: '12 Sample Street', hostIds };
+    const party = { title, startsAt: iso(at), location: '12 Sample Street', hostIds, bookedFromId };
     const { id } = await createParty(tx, { ...party, type: 'inPerson', creditRule: CREDIT_RULE, saveAsDefault: true });
     for (const name of guests) await addGuest(tx, id, { contactId: shop.idOf(name), response: 'yes' });
     return id;
   });
 }
 
-async function firstWeeks(shop: SampleShop): Promise<void> {
+/** Gives the id of the party that was held. */
+async function firstWeeks(shop: SampleShop): Promise<string> {
   shop.daysAgo(29);
   await shop.sell('Ana Ruiz', { 'CAN-101': 2, 'WAX-201': 2 }, CASH, { couponCodes: ['WELCOME10'] });
   await shop.sell(null, { 'SKN-404': 3 }, CASH);
-  shop.daysAgo(27);
+  shop.daysAgo(27, '10:30');
   await shop.sell('Beth Olsen', { 'SKN-402': 1, 'SKN-403': 1 }, { ...CARD, saveCard: true });
-  shop.daysAgo(24);
+  shop.daysAgo(24, '16:15');
   await shop.sell('Carla Diaz', { 'SET-001': 2 }, VENMO);
   await shop.sell('Dana Kim', { 'WAX-201': 4, 'WAX-202': 2, 'HOM-301': 1 }, CARD, { couponCodes: ['MELTS'] });
 
-  shop.daysAgo(21);
+  shop.daysAgo(21, '19:00');
   const guests: SampleCustomer[] = ['Carla Diaz', 'Erin Walsh', 'Faith Okoro', 'Grace Liu'];
-  const partyId = await planParty(shop, 'Candle night at Ana’s', 0, ['Ana Ruiz', 'Beth Olsen'], guests);
+  const partyId = await planParty(
+    shop,
+    'Candle night at Ana’s',
+    shop.timeOn(-21, '18:30'),
+    ['Ana Ruiz', 'Beth Olsen'],
+    guests,
+  );
   await shop.sell('Carla Diaz', { 'CAN-101': 3, 'SKN-401': 2 }, CARD, { partyId });
   await shop.sell('Erin Walsh', { 'CAN-102': 3, 'WAX-202': 4 }, CASH, { partyId });
   const split = await shop.order('Faith Okoro', { 'HOM-301': 2, 'WAX-201': 6 }, { partyId });
@@ -64,11 +75,12 @@ async function firstWeeks(shop: SampleShop): Promise<void> {
   await shop.sell('Grace Liu', { 'CAN-101': 2, 'CAN-102': 2, 'SKN-402': 1 }, { method: 'check' }, { partyId });
   await shop.books.transact((tx) => completeParty(tx, partyId));
 
-  shop.daysAgo(20);
+  shop.daysAgo(20, '09:00');
   await shop.books.transact((tx) => changeCart(tx, { couponCodes: ['RESTOCK5'], shippingRateCents: 895 }));
   const refill = await shop.pay(await shop.books.transact((tx) => checkOut(tx, { leaveOut: [] })), CARD);
   shop.daysAgo(15);
   await shop.books.transact((tx) => receiveOrder(tx, refill.id, { lines: refill.lines }));
+  return partyId;
 }
 
 async function lastWeeks(shop: SampleShop): Promise<void> {
@@ -84,7 +96,7 @@ async function lastWeeks(shop: SampleShop): Promise<void> {
   await shop.books.transact((tx) =>
     adjust(tx, { productId: shop.idOf('SKN-401'), kind: 'adjust', delta: -1, cause: 'sample' }),
   );
-  shop.daysAgo(8);
+  shop.daysAgo(8, '11:00');
   await shop.sell('Iris Patel', { 'CAN-103': 3, 'SKN-404': 4 }, VENMO);
   await shop.sell(null, { 'WAX-201': 3, 'SKN-401': 3 }, CASH);
   shop.daysAgo(5);
@@ -98,23 +110,41 @@ async function lastWeeks(shop: SampleShop): Promise<void> {
     });
     await sendInvoice(tx, id);
   });
-  shop.daysAgo(3);
+  shop.daysAgo(3, '17:30');
   await shop.sell('Erin Walsh', {}, CARD, { lines: shop.lines({ 'CAN-104': 4 }, 'openOrder') });
   await shop.sell('Beth Olsen', { 'CAN-102': 2, 'SKN-403': 1 }, CARD, { handOver: false, address: '19 Sample Street' });
   shop.daysAgo(1);
   await shop.pay(await shop.order('Grace Liu', { 'SET-001': 1, 'CAN-101': 1 }), { ...CASH, amountCents: 4000 });
+  const onAccount = await shop.order('June Carver', { 'LIP-601': 1, 'LIP-603': 1 });
+  await shop.books.transact((tx) => placeOrder(tx, onAccount.id, { deliver: true }));
 }
 
-async function today(shop: SampleShop): Promise<void> {
-  shop.daysAgo(0);
-  await planParty(shop, 'Skin-care brunch', 9, ['Iris Patel'], ['June Carver']);
+/** Beside those that follow her deliveries: a birthday, a date, and two products that were asked for. */
+function planFollowUps(shop: SampleShop): Promise<void> {
+  return shop.books.transact(async (tx) => {
+    const birthdayIn = (days: number): string => shiftDay(tx.today, days).slice('YYYY-'.length);
+    await updateContact(tx, shop.idOf('Faith Okoro'), { birthday: birthdayIn(0) });
+    await updateContact(tx, shop.idOf('Ana Ruiz'), { birthday: birthdayIn(11) });
+    await createFollowUp(tx, { contactId: shop.idOf('Beth Olsen'), dueOn: tx.today, note: 'Ask about hosting again' });
+    await createFollowUp(tx, { contactId: shop.idOf('Erin Walsh'), productId: shop.idOf('HOM-301') });
+    await createFollowUp(tx, { contactId: shop.idOf('Iris Patel'), productId: shop.idOf('CAN-104') });
+  });
+}
+
+async function today(shop: SampleShop, pastPartyId: string): Promise<void> {
+  shop.earlierToday();
+  const evening = shop.timeOn(0, '18:00');
+  await planParty(shop, 'Skin-care brunch', shop.timeOn(9, '10:30'), ['Iris Patel'], ['June Carver']);
   const partyId = await planParty(
     shop,
     'Spa evening at Carla’s',
-    0,
+    evening,
     ['Carla Diaz'],
     ['Dana Kim', 'Hana Novak', 'June Carver'],
+    pastPartyId,
   );
+  // Opened in the daytime, the sample has guests who order ahead.
+  await shop.books.transact(async (tx) => tx.now < evening && startParty(tx, partyId));
   await shop.sell('Dana Kim', { 'BTH-501': 2, 'BTH-502': 2, 'CAN-101': 1 }, CASH, { partyId });
   await shop.sell('Hana Novak', { 'HOM-302': 3 }, CARD, { partyId });
   await shop.books.transact(async (tx) => {
@@ -127,8 +157,9 @@ async function today(shop: SampleShop): Promise<void> {
 /** A month with something on every screen: sales by each tender, two refills, a finished party and one going on. */
 export async function liveSampleMonth(shop: SampleShop): Promise<void> {
   shop.daysAgo(30);
-  await shop.open();
-  await firstWeeks(shop);
+  await openSampleShop(shop);
+  const partyId = await firstWeeks(shop);
   await lastWeeks(shop);
-  await today(shop);
+  await today(shop, partyId);
+  await planFollowUps(shop);
 }
