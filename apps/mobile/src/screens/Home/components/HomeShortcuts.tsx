@@ -81,6 +81,12 @@ export function HomeShortcuts({ counts }: { counts?: ApiAnswer<'getHome'> }): Re
           onPress={() => navigation.navigate('Notifications')}
         />
       )}
+      <ListRow
+        chevron
+        icon="receipt-text-plus-outline"
+        title="Add an expense"
+        onPress={() => navigation.navigate('ExpenseEditor')}
+      />
       {choosing && <DeliveriesSheet onPick={receive} onClose={() => setChoosing(false)} />}
     </Card>
   );

@@ -18,7 +18,7 @@ export function SalesSoFar({ counts }: { counts?: ApiAnswer<'getHome'> }): React
     <Card flush>
       <Touchable
         aria-label={figures.map(({ label, value }) => `${label} ${value}`).join(', ')}
-        onPress={() => navigation.navigate('Takings')}
+        onPress={() => navigation.navigate('Sales', { view: 'month' })}
         style={styles.figures}
       >
         {figures.map(({ label, value }) => (
