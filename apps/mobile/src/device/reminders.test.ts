@@ -27,7 +27,9 @@ test('reminders that lie ahead are scheduled, and outlast the app but not a sign
   ]);
   expect(new Set(scheduled.mock.calls.map(([{ identifier }]) => identifier))).toEqual(new Set([next.id]));
   screen.unmount();
-  await renderScreen('Settings', { answers: { listReminders: { items: [next] }, signOut: undefined, revokeSession: undefined } });
+  await renderScreen('Settings', {
+    answers: { listReminders: { items: [next] }, signOut: undefined, revokeSession: undefined },
+  });
   expect(cancelled).toHaveBeenCalledWith('partySoon_called-off');
   expect(cancelled).not.toHaveBeenCalledWith(next.id);
 

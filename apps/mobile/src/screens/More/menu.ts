@@ -12,28 +12,33 @@ interface MenuItem {
   icon: IconName;
 }
 
+/** At most four to a group, so that each is read at a glance. */
 export const MENU: Record<string, MenuItem[]> = {
   Customers: [
     { screen: 'Contacts', title: 'Contacts', subtitle: 'Customers, hosts and leads', icon: 'account-multiple' },
     { screen: 'FollowUps', title: 'Follow-ups', subtitle: 'Whom to call or text today', icon: 'phone' },
-    { screen: 'Chats', title: 'Chats', subtitle: 'From your sales page and parties', icon: 'chat' },
     { screen: 'Invoices', title: 'Invoices', subtitle: 'Send a bill and follow it up', icon: 'file-document' },
-    { screen: 'Links', title: 'Links', subtitle: 'Ready-made carts to share', icon: 'link-variant' },
-    { screen: 'Requests', title: 'Requests', subtitle: 'Online orders to accept', icon: 'cart-arrow-down' },
     { screen: 'ReadyToSend', title: 'Ready to send', subtitle: 'Reminders for your mail or text app', icon: 'send' },
   ],
   Products: [
     { screen: 'Catalog', title: 'Catalog', subtitle: 'Corporate products, your own, and bundles', icon: 'tag' },
     { screen: 'WholesaleCart', title: 'Wholesale cart', subtitle: 'Refills and what customers ordered', icon: 'cart' },
-    { screen: 'Loans', title: 'Loans and trades', subtitle: 'With other consultants', icon: 'swap-horizontal' },
     { screen: 'Coupons', title: 'Coupons', subtitle: 'Yours and the company’s', icon: 'ticket-percent' },
+    { screen: 'Loans', title: 'Loans and trades', subtitle: 'With other consultants', icon: 'swap-horizontal' },
+  ],
+  Online: [
+    { screen: 'Chats', title: 'Chats', subtitle: 'From your sales page and parties', icon: 'chat' },
+    { screen: 'Requests', title: 'Requests', subtitle: 'Online orders to accept', icon: 'cart-arrow-down' },
+    { screen: 'Links', title: 'Links', subtitle: 'Ready-made carts to share', icon: 'link-variant' },
     { screen: 'SalesPage', title: 'Sales page', subtitle: 'Your public page', icon: 'storefront' },
   ],
-  Money: [
+  Results: [
     { screen: 'Sales', title: 'Sales', subtitle: 'What you sold, and how you were paid', icon: 'chart-bar' },
     { screen: 'Profit', title: 'Profit', subtitle: 'What you really earned', icon: 'trending-up' },
     { screen: 'Expenses', title: 'Expenses', subtitle: 'With mileage and other income', icon: 'receipt-text' },
     { screen: 'Reports', title: 'Reports', subtitle: 'Tax time, best sellers, your target', icon: 'file-chart' },
+  ],
+  'Getting paid': [
     { screen: 'Balances', title: 'Balances', subtitle: 'Who still owes you', icon: 'cash-clock' },
     { screen: 'Credits', title: 'Host credit', subtitle: 'What your hosts can spend', icon: 'gift' },
     { screen: 'WaysToPay', title: 'Ways to be paid', subtitle: 'Venmo, PayPal, Cash App, Zelle', icon: 'qrcode' },
