@@ -99,8 +99,8 @@ test('she can join, split or leave out a row, and one that is unclear is kept ap
   await shop.contact('Jennifer Cole', { phone: '312-555-0101' });
   await shop.contact('Maya Chen', { email: 'maya@example.com' });
   const file = 'Name,Email,Phone\nJen,jen@example.com,3125550101\nMaya Chen,,312-555-0102\nSpam,,';
-  const people = { 2: 'join', 3: 'separate', 4: 'leaveOut' } as const;
-  const { rows, created, updated } = await importFile(shop, 'contacts', file, { people });
+  const choices = { 2: 'join', 3: 'separate', 4: 'leaveOut' } as const;
+  const { rows, created, updated } = await importFile(shop, 'contacts', file, { rows: choices });
   expect(rows[0]).toMatchObject({ action: 'create', match: { name: 'Jennifer Cole', joined: false } });
   expect([created, updated]).toEqual([1, 1]);
   expect(await contactsOf(shop)).toMatchObject([

@@ -54,3 +54,51 @@ test.for([
 ] as const)('%s', async ([name, expected]) => {
   expect((await sample('contacts', name)).contacts).toMatchObject(expected);
 });
+
+const tableOf = (items: Awaited<ReturnType<typeof inventoryOf>>) =>
+  items.map(({ name, priceCents, qty, minQty }) => [name, priceCents, qty, minQty]);
+
+test('parents and variants', async () => {
+  expect(tableOf((await sample('products', 'small/parents-and-variants.csv')).items)).toEqual([
+    ['Mug', 1200, 0, 0],
+    ['Tee - L', 2200, 6, 0],
+    ['Tee - S', 2000, 4, 0],
+  ]);
+});
+
+test('headings with the shop’s name', async () => {
+  expect(tableOf((await sample('products', 'small/headings-with-shop-name.csv')).items)).toEqual([
+    ['Balm', 500, 7, 3],
+    ['Gift wrap', 200, 0, 0],
+    ['Soap', 800, 0, 0],
+  ]);
+});
+
+test('her own habits', async () => {
+  const [shop, file] = [await openShop(server), readFileSync(new URL('small/her-own-habits.csv', SAMPLES))];
+  await importFile(shop, 'products', file, { mapping: { price: 'Charge', qty: 'Left', minQty: 'Never below' } });
+  expect(tableOf(await inventoryOf(shop))).toEqual([
+    ['Lipstick - Plum', 2000, 0, 2],
+    ['Lipstick - Rose', 2000, 3, 2],
+    ['Sample pack', 0, 12, 0],
+  ]);
+});
+
+test('stock with committed units', async () => {
+  const shop = await openShop(server);
+  for (const sku of ['B-1', 'S-1']) await shop.product({ sku, qty: 3 });
+  await importFile(shop, 'products', readFileSync(new URL('small/stock-with-committed.csv', SAMPLES)));
+  expect(await inventoryOf(shop)).toMatchObject([{ qty: 8 }, { qty: 3 }]);
+});
+
+test('a household, and addresses beside flags', async () => {
+  expect((await sample('contacts', 'small/household.csv')).contacts).toMatchObject([
+    { name: 'Bob Test' },
+    { name: 'Jo Sample', birthday: '1980-07-02', note: 'Skin type: Oily' },
+    { name: 'Mary Test', birthday: '03-14', note: 'Skin type: Dry' },
+  ]);
+  expect((await sample('contacts', 'small/customers-with-flags.csv')).contacts.map(({ address }) => address)).toEqual([
+    '1 Sample St, Dayton, Ohio, 45402',
+    '2 Sample St, Salem, Massachusetts, 01970',
+  ]);
+});

@@ -6,7 +6,10 @@ import { OperatorError } from '../operator-error';
 import { importSharedCatalog, importSharedCoupons } from '../services/imports/operator';
 import { withApp } from './installation';
 
-export interface ImportOptions extends Pick<ImportChoices, 'sheet' | 'decimalMark' | 'dateOrder'> {
+export interface ImportOptions extends Pick<
+  ImportChoices,
+  'sheet' | 'headerRow' | 'lookAlikes' | 'decimalMark' | 'dateOrder'
+> {
   coupons?: boolean;
   discontinueMost?: boolean;
   /** Each as `field=Heading`. */

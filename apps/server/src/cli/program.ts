@@ -30,6 +30,8 @@ program
   .option('--coupons', 'the file lists corporate coupons')
   .option('--discontinue-most', 'confirm a list that leaves out over half of the catalog')
   .option('--sheet <name>', 'the sheet of a workbook')
+  .option('--header-row <number>', 'the row of the headings, or 0 if there are none', Number)
+  .addOption(new Option('--look-alikes <choice>', 'for a known name with a new SKU').choices(['separate', 'join']))
   .option(
     '--column <field=heading>',
     'where a field is, such as price=Retail; once for each',

@@ -20,6 +20,9 @@ export const IMPORT_FIELDS = {
     minQty: 'Minimum',
     barcode: 'Barcode',
     description: 'Description',
+    category: 'Category',
+    packSize: 'Pack size',
+    items: 'Bundle items',
     discontinued: 'Discontinued',
   },
   contacts: {
@@ -41,6 +44,8 @@ export const IMPORT_FIELDS = {
     value: 'Discount',
     type: 'Type',
     skus: 'SKUs',
+    minSpend: 'Minimum order',
+    maxUses: 'Most uses',
     startsAt: 'First day',
     endsAt: 'Last day',
     active: 'Active',
@@ -49,8 +54,8 @@ export const IMPORT_FIELDS = {
 
 const columnRef = z.union([wholeNumber(0), text(500)]);
 
-const personChoiceSchema = z.enum(['separate', 'join', 'leaveOut']);
-export type PersonChoice = z.infer<typeof personChoiceSchema>;
+const rowChoiceSchema = z.enum(['separate', 'join', 'leaveOut']);
+export type RowChoice = z.infer<typeof rowChoiceSchema>;
 
 export const importChoicesSchema = z.object({
   mapping: z
@@ -61,10 +66,15 @@ export const importChoicesSchema = z.object({
   headerRow: wholeNumber(0).optional().describe('The row of the headings, or 0 where there are none'),
   decimalMark: z.enum(['point', 'comma']).optional().describe('Settles numbers such as 1,250'),
   dateOrder: z.enum(['monthFirst', 'dayFirst']).optional().describe('Settles dates such as 3/4/2027'),
-  people: z
-    .record(z.string().regex(/^\d{1,7}$/), personChoiceSchema)
+  everyCell: z.boolean().optional().describe('Also use the cells that are as they were exported or last imported'),
+  lookAlikes: rowChoiceSchema
+    .exclude(['leaveOut'])
     .optional()
-    .describe('By row of a contacts file: add it as a `separate` person, `join` it to its match, or `leaveOut`'),
+    .describe('For rows that have a known product’s name with another SKU, shade or size'),
+  rows: z
+    .record(z.string().regex(/^\d{1,7}$/), rowChoiceSchema)
+    .optional()
+    .describe('By row: add it as a `separate` contact or product, `join` it to its match, or `leaveOut`'),
 });
 export type ImportChoices = z.output<typeof importChoicesSchema>;
 
@@ -77,7 +87,7 @@ const importRowSchema = z.object({
   match: z
     .object({ name: z.string(), joined: z.boolean() })
     .optional()
-    .describe('The contact, or earlier row, that this is or may be, and whether it is taken as that person'),
+    .describe('The contact, product or earlier row that this is or may be, and whether it is taken as that'),
 });
 export type ImportRow = z.infer<typeof importRowSchema>;
 
@@ -90,6 +100,11 @@ const importCountsSchema = z.object({
 });
 export type ImportCounts = z.infer<typeof importCountsSchema>;
 
+const importResultSchema = importCountsSchema.extend({
+  missingIds: z.array(z.string()).describe('The company’s products of hers that a price list no longer has'),
+});
+export type ImportResult = z.infer<typeof importResultSchema>;
+
 const importPreviewSchema = z.object({
   id: z.string(),
   kind: importKindSchema,
@@ -98,13 +113,23 @@ const importPreviewSchema = z.object({
   sheets: z.array(z.string()),
   sheet: z.string().nullable(),
   headerRow: z.int(),
-  columns: z.array(z.object({ heading: z.string(), example: z.string() })),
+  firstRows: z.array(z.object({ row: z.int(), text: z.string() })).describe('Those that may hold the headings'),
+  columns: z.array(
+    z.object({
+      heading: z.string(),
+      example: z.string(),
+      unread: z.boolean().describe('It holds something that the import does not use'),
+    }),
+  ),
   mapping: z.record(z.string(), z.array(z.int())),
-  questions: z.array(z.enum(['decimalMark', 'dateOrder'])).describe('The choices that would settle some problems'),
+  questions: z
+    .array(z.enum(['decimalMark', 'dateOrder', 'lookAlikes', 'everyCell']))
+    .describe('The choices that would change the outcome'),
   notes: z.array(z.string()),
   counts: importCountsSchema.extend({ warned: z.int() }),
   rows: z.array(importRowSchema).describe('The first 200 of each action, and the first 200 with a warning'),
   problems: z.array(z.object({ row: z.int(), message: z.string() })).describe('The first 200'),
+  missingCount: z.int().describe('The company’s products of hers that a price list no longer has'),
   expiresAt: z.iso.datetime(),
 });
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
@@ -155,7 +180,7 @@ export const fileRoutes = defineRoutes({
     path: '/imports/:id/apply',
     summary: 'Apply a preview in one transaction. Rows with a problem are left out',
     body: importChoicesSchema,
-    response: importCountsSchema,
+    response: importResultSchema,
   },
   getImportProgress: {
     method: 'GET',

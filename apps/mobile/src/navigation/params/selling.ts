@@ -18,7 +18,7 @@ export type SellingParams = {
   Payment: { orderId: string };
   ReadySales: undefined;
   CorrectSale: { saleKey: string };
-  Coupons: undefined;
+  Coupons: { owner?: 'consultant' | 'corporate' } | undefined;
   /** A new `corporate` coupon is one from her company's flyer. */
   CouponEditor: { couponId?: string; owner?: 'consultant' | 'corporate'; code?: string } | undefined;
   Merchant: undefined;

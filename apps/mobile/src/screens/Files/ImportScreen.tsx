@@ -1,4 +1,4 @@
-import type { ImportCounts, ImportKind, ImportPreview } from '@direct-sales/contract';
+import type { ImportResult, ImportKind, ImportPreview } from '@direct-sales/contract';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/types';
 import { ChooseFile } from './components/ChooseFile';
@@ -9,14 +9,14 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
   const asked = route.params?.kind;
   const [kind, setKind] = useState<ImportKind>(asked === 'contacts' || asked === 'coupons' ? asked : 'products');
   const [preview, setPreview] = useState<ImportPreview | null>(null);
-  const [counts, setCounts] = useState<ImportCounts | null>(null);
+  const [result, setResult] = useState<ImportResult | null>(null);
 
   function startOver(): void {
     setPreview(null);
-    setCounts(null);
+    setResult(null);
   }
 
   if (!preview) return <ChooseFile kind={kind} onKind={setKind} onPreview={setPreview} />;
-  if (!counts) return <Preview first={preview} onApplied={setCounts} onCancel={startOver} />;
-  return <Imported kind={preview.kind} counts={counts} onAnother={startOver} />;
+  if (!result) return <Preview first={preview} onApplied={setResult} onCancel={startOver} />;
+  return <Imported kind={preview.kind} result={result} onAnother={startOver} />;
 }

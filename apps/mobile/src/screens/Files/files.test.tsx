@@ -12,7 +12,9 @@ const preview: ImportPreview = {
   sheets: [],
   sheet: null,
   headerRow: 1,
-  columns: [{ heading: 'Item Name', example: 'Fig candle' }],
+  columns: [{ heading: 'Item Name', example: 'Fig candle', unread: false }],
+  firstRows: [{ row: 1, text: 'Item Name' }],
+  missingCount: 0,
   mapping: { name: [0] },
   questions: [],
   notes: [],
@@ -31,7 +33,9 @@ function pick(size: number) {
 }
 
 test('a file is previewed with its problems, and applied only when she says', async () => {
-  const api = await renderScreen('Import', { answers: { previewProducts: preview, applyImport: counts } });
+  const api = await renderScreen('Import', {
+    answers: { previewProducts: preview, applyImport: { ...counts, missingIds: [] } },
+  });
   pick(8);
   await press('Choose a file');
   expect(screen.getByText('Square file')).toBeTruthy();

@@ -1,4 +1,4 @@
-import type { ImportChoices, ImportCounts, ImportPreview } from '@direct-sales/contract';
+import type { ImportChoices, ImportResult, ImportPreview } from '@direct-sales/contract';
 import { useEffect, useState } from 'react';
 import { useShowError } from '../../components';
 import { callRoute, useAppDispatch, useWrite } from '../../store';
@@ -39,7 +39,7 @@ function useProgress(id: string, isApplying: boolean): number | null {
 /** Another sheet or header row has other columns, and a column belongs to one field. */
 function withChange(choices: ImportChoices, change: ImportChoices): ImportChoices {
   if (change.sheet !== undefined) return change;
-  if ('headerRow' in change) return { ...choices, ...change, mapping: {}, people: {} };
+  if ('headerRow' in change) return { ...choices, ...change, mapping: {}, rows: {} };
   const taken = Object.values(change.mapping ?? {});
   const kept = Object.entries(choices.mapping ?? {}).map(
     ([field, at]) => [field, taken.includes(at) ? null : at] as const,
@@ -48,7 +48,7 @@ function withChange(choices: ImportChoices, change: ImportChoices): ImportChoice
 }
 
 /** A file between its preview and its applying. */
-export function usePreview(first: ImportPreview, onApplied: (counts: ImportCounts) => void): PreviewState {
+export function usePreview(first: ImportPreview, onApplied: (result: ImportResult) => void): PreviewState {
   const [{ preview, choices }, setRead] = useState({ preview: first, choices: {} as ImportChoices });
   const correctImport = useWrite('correctImport');
   const applyImport = useWrite('applyImport');

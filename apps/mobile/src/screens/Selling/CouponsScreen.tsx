@@ -1,6 +1,6 @@
 import type { Coupon } from '@direct-sales/domain';
 import { ListRow, SegmentedFilter } from '@direct-sales/ui-kit';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { PagedList, Screen } from '../../components';
 import { describeCoupon } from '../../components/cart';
 import type { ScreenProps } from '../../navigation/types';
@@ -25,10 +25,10 @@ const EMPTY = {
   },
 };
 
-export function CouponsScreen({ navigation }: ScreenProps<'Coupons'>): ReactElement {
+export function CouponsScreen({ navigation, route }: ScreenProps<'Coupons'>): ReactElement {
   const dispatch = useAppDispatch();
   const words = useCouponWords();
-  const [owner, setOwner] = useState<Coupon['owner']>('consultant');
+  const owner = route.params?.owner === 'corporate' ? 'corporate' : 'consultant';
   const coupons = usePages('listCoupons', { query: { owner } });
   const { label, ...empty } = EMPTY[owner];
   const add = (): void => navigation.navigate('CouponEditor', { owner });
@@ -50,7 +50,14 @@ export function CouponsScreen({ navigation }: ScreenProps<'Coupons'>): ReactElem
           onPress: () => navigation.navigate('Import', { kind: 'coupons' }),
         },
       ]}
-      toolbar={<SegmentedFilter label="Whose" options={OWNERS} value={owner} onChange={setOwner} />}
+      toolbar={
+        <SegmentedFilter
+          label="Whose"
+          options={OWNERS}
+          value={owner}
+          onChange={(chosen) => navigation.setParams({ owner: chosen })}
+        />
+      }
     >
       <PagedList
         pages={coupons}

@@ -13,4 +13,8 @@ export interface StoredImport extends ImportUpload {
 
 export interface FileTables {
   imports: StoredImport;
+  /** The columns that she chose for files with certain headings. */
+  importColumns: { accountId: string; kind: ImportKind; headingsKey: string; at: number; columns: string };
+  /** What files have said of a product, so that the next one shows what she changed. */
+  importHistories: { accountId: string; productId: string; history: string };
 }

@@ -3,6 +3,7 @@ import { InvalidInput } from '@direct-sales/domain';
 import { CONTACT_LAYOUTS } from './layouts/contacts';
 import { COUPON_LAYOUTS } from './layouts/coupons';
 import { fitsHeading, headingKey, type Layout } from './layouts/layout';
+import { withoutPlaces } from './layouts/places';
 import { NAME_OR_SKU, PRODUCT_LAYOUTS } from './layouts/products';
 import { isBlank, type RawCell, type RawRow } from './reading/table';
 
@@ -26,23 +27,42 @@ export function labelOf(kind: ImportKind, field: string): string | undefined {
   return Object.entries(IMPORT_FIELDS[kind]).find(([name]) => name === field)?.[1];
 }
 
-export function guessColumns(kind: ImportKind, headings: RawCell[]): Guess {
+/** `rows` keep a column of yes and no, such as "In stock?", from being taken for a number. */
+export function guessColumns(kind: ImportKind, headings: RawCell[], rows: RawRow[] = []): Guess {
   const keys = headings.map((heading) => headingKey(String(heading)));
-  const columnsOf = (pattern: string): number[] => keys.flatMap((key, at) => (fitsHeading(pattern, key) ? [at] : []));
+  const columnsOf = (pattern: string, among: (string | undefined)[] = keys): number[] =>
+    among.flatMap((key, at) => (key && fitsHeading(pattern, key) ? [at] : []));
   const layout = LAYOUTS[kind].find(({ marks }) => marks.every((mark) => columnsOf(mark).length > 0));
   if (!layout) throw new Error('The last layout of a kind must have no marks.');
+  const { columns, several = [], numbers = [] } = layout;
 
   const guess: Guess = { layout, mapping: {}, rivals: {} };
   const taken = new Set<number>();
-  for (const [field, patterns] of Object.entries(layout.columns)) {
-    const fitting = [...new Set(patterns.flatMap(columnsOf))].filter((column) => !taken.has(column));
-    if (fitting.length === 0) continue;
-    const chosen = layout.several?.includes(field) ? fitting : fitting.slice(0, 1);
+  function place(field: string, among: (string | undefined)[]): void {
+    const fitting = [...new Set(columns[field]?.flatMap((pattern) => columnsOf(pattern, among)))].filter(
+      (column) => !taken.has(column) && !(numbers.includes(field) && holdsYesOrNo(rows, column)),
+    );
+    const [best] = fitting;
+    if (best === undefined) return;
+    // The same heading for several places gives quantities to add up.
+    const isAlike = (column: number): boolean =>
+      field === 'qty' && among[column] === among[best] && keys[column] !== keys[best];
+    const chosen = fitting.filter((column) => column === best || several.includes(field) || isAlike(column));
     chosen.forEach((column) => taken.add(column));
     guess.mapping[field] = chosen;
-    guess.rivals[field] = fitting.slice(chosen.length);
+    guess.rivals[field] = fitting.filter((column) => !chosen.includes(column));
   }
+  for (const field of Object.keys(columns)) place(field, keys);
+
+  const patterns = numbers.flatMap((field) => columns[field] ?? []);
+  const stems = withoutPlaces(headings.map(String), (key) => patterns.some((pattern) => fitsHeading(pattern, key)));
+  for (const field of numbers) if (!guess.mapping[field]) place(field, stems);
   return guess;
+}
+
+export function holdsYesOrNo(rows: RawRow[], column: number): boolean {
+  const isYesOrNo = ({ cells }: RawRow): boolean => /^(y|n|yes|no|true|false)$/i.test(String(cells[column]).trim());
+  return rows.some(isYesOrNo) && rows.every((row) => isBlank(row.cells[column]) || isYesOrNo(row));
 }
 
 export function countKnownHeadings(kind: ImportKind, cells: RawCell[]): number {

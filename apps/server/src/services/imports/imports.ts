@@ -1,6 +1,6 @@
 import type {
   ImportChoices,
-  ImportCounts,
+  ImportResult,
   ImportKind,
   ImportPreview,
   ImportRow,
@@ -15,7 +15,8 @@ import { DAY } from '../../time';
 import { toCsv } from '../exports/csv';
 import { assertColumns, planAhead, planImport } from './planning';
 import { previewOf, reportOn } from './preview';
-import { openSheet } from './sheet';
+import { loadRemembered, remember } from './remembered';
+import { openSheet, type Sheet } from './sheet';
 
 /** A command's last step, which its route runs in the request's one transaction. */
 type Write<Answer> = (tx: Transaction) => Promise<Answer>;
@@ -46,6 +47,10 @@ async function loadWaiting(books: Books, id: string): Promise<StoredImport & { c
   return { ...file, content: file.content };
 }
 
+async function openHers(books: Books, kind: ImportKind, content: Buffer, choices: ImportChoices): Promise<Sheet> {
+  return openSheet(kind, content, choices, await loadRemembered(books, kind));
+}
+
 export async function startImport(
   books: Books,
   kind: ImportKind,
@@ -53,7 +58,7 @@ export async function startImport(
   content: Buffer,
 ): Promise<Write<ImportPreview>> {
   const file = { id: newId(), kind, ...upload, expiresAt: books.now + DAY, choices: '{}', content };
-  const preview = await previewOf(books, await openSheet(kind, content, {}), file);
+  const preview = await previewOf(books, await openHers(books, kind, content, {}), file);
   return async (tx) => {
     await tx.insert('imports', [file]);
     const latest = tx.select('imports').select('id').orderBy('id', 'desc').limit(KEPT_PREVIEWS);
@@ -64,7 +69,7 @@ export async function startImport(
 
 export async function correctImport(books: Books, id: string, choices: ImportChoices): Promise<Write<ImportPreview>> {
   const file = await loadWaiting(books, id);
-  const preview = await previewOf(books, await openSheet(file.kind, file.content, choices), file);
+  const preview = await previewOf(books, await openHers(books, file.kind, file.content, choices), file);
   return async (tx) => {
     await tx
       .update('imports')
@@ -77,7 +82,7 @@ export async function correctImport(books: Books, id: string, choices: ImportCho
 
 export async function writeReport(books: Books, id: string): Promise<string> {
   const file = await loadWaiting(books, id);
-  const sheet = await openSheet(file.kind, file.content, JSON.parse(file.choices) as ImportChoices);
+  const sheet = await openHers(books, file.kind, file.content, JSON.parse(file.choices) as ImportChoices);
   const { sortedRows } = await reportOn(books, sheet, file);
   return toCsv(
     ['Row', 'Result', 'Name', 'Details', 'Warning'],
@@ -90,13 +95,13 @@ export async function applyImport(
   books: Books,
   id: string,
   corrections: ImportChoices,
-  commit: (write: Write<ImportCounts>) => Promise<ImportCounts>,
-): Promise<ImportCounts> {
+  commit: (write: Write<ImportResult>) => Promise<ImportResult>,
+): Promise<ImportResult> {
   const { kind, source, content, choices } = await loadWaiting(books, id);
   const saved = JSON.parse(choices) as ImportChoices;
   try {
     const mapping = { ...saved.mapping, ...corrections.mapping };
-    const sheet = await openSheet(kind, content, { ...saved, ...corrections, mapping });
+    const sheet = await openHers(books, kind, content, { ...saved, ...corrections, mapping });
     assertColumns(sheet);
     progress.set(id, BEFORE_WRITING / 2);
     const planFor = await planAhead(books, (current) => planImport(current, sheet, source));
@@ -105,7 +110,10 @@ export async function applyImport(
       if (!(await waiting.returning('id').executeTakeFirst())) throw alreadyApplied();
       const plan = await planFor(tx);
       await plan.write(tx, (written) => progress.set(id, BEFORE_WRITING + written * (1 - BEFORE_WRITING)));
-      return plan.report.counts;
+      const { headings, chosen, headerRow } = sheet;
+      const hasChosen = Object.keys(chosen).length > 0 || sheet.choices.headerRow !== undefined;
+      if (hasChosen && headerRow > 0) await remember(tx, kind, { headings, chosen });
+      return { ...plan.report.counts, missingIds: plan.report.missingIds };
     });
   } finally {
     progress.delete(id);

@@ -75,7 +75,7 @@ async function refreshStockedItems(app: App): Promise<void> {
 
 /** Makes a price list the catalog of every account. Rows with a problem are left out and reported. */
 export async function importSharedCatalog(app: App, file: OperatorFile): Promise<OperatorResult> {
-  const sheet = await openSheet('products', file.bytes, file.choices ?? {});
+  const sheet = await openSheet('products', file.bytes, { lookAlikes: 'separate', ...file.choices });
   assertColumns(sheet);
   const books = await openBooks(app, OPERATOR_ID);
   const planFor = await planAhead(books, (current) => planProducts(current, sheet, 'corporate'));

@@ -11,6 +11,8 @@ export class Report {
   readonly notes: string[] = [];
   readonly questions = new Set<ImportPreview['questions'][number]>();
 
+  missingIds: string[] = [];
+
   add(
     row: number,
     action: ImportRow['action'],

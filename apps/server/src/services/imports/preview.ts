@@ -5,7 +5,7 @@ import { iso } from '../../time';
 import { labelOf } from './columns';
 import { Report } from './plan';
 import { missingColumn, planImport } from './planning';
-import { isBlank } from './reading/table';
+import { HEADER_SEARCH_ROWS, isBlank } from './reading/table';
 import type { Sheet } from './sheet';
 import { cellText, oneLine, shorten } from './values/text';
 
@@ -31,12 +31,20 @@ function firstOfEach(rows: ImportRow[]): ImportRow[] {
   return rows.filter(({ action, warning }) => [hasRoom(action), warning && hasRoom('warning')].includes(true));
 }
 
-function describeColumns({ headings, rows }: Sheet): ImportPreview['columns'] {
-  const first = rows.slice(0, 50);
+function describeColumns({ headings, rows, mapping }: Sheet): ImportPreview['columns'] {
+  const used = Object.values(mapping).flat();
   return headings.map((heading, at) => {
-    const example = first.find(({ cells }) => !isBlank(cells[at]))?.cells[at];
-    return { heading, example: shorten(oneLine(cellText(example)), 60) };
+    const example = rows.find(({ cells }) => !isBlank(cells[at]))?.cells[at];
+    const unread = example !== undefined && !used.includes(at);
+    return { heading, example: shorten(oneLine(cellText(example)), 60), unread };
   });
+}
+
+function describeFirstRows({ table }: Sheet): ImportPreview['firstRows'] {
+  return (table.headings ? [] : table.rows.slice(0, HEADER_SEARCH_ROWS)).map(({ number, cells }) => ({
+    row: number,
+    text: shorten(oneLine(cells.map(cellText).filter(Boolean).slice(0, 8).join(', ')), 80),
+  }));
 }
 
 export async function previewOf(books: Books, sheet: Sheet, file: Described): Promise<ImportPreview> {
@@ -49,6 +57,7 @@ export async function previewOf(books: Books, sheet: Sheet, file: Described): Pr
     sheets: sheet.sheetNames,
     sheet: sheet.table.name,
     headerRow: sheet.headerRow,
+    firstRows: describeFirstRows(sheet),
     columns: describeColumns(sheet),
     mapping: Object.fromEntries(Object.entries(sheet.mapping).filter(([field]) => labelOf(sheet.kind, field))),
     questions: [...report.questions],
@@ -56,6 +65,7 @@ export async function previewOf(books: Books, sheet: Sheet, file: Described): Pr
     counts: { ...report.counts, warned: report.rows.filter(({ warning }) => warning).length },
     rows: firstOfEach(report.sortedRows),
     problems: report.problems.slice(0, ROWS_SHOWN),
+    missingCount: report.missingIds.length,
     expiresAt: iso(file.expiresAt),
   };
 }

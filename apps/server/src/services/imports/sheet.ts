@@ -1,42 +1,15 @@
 import { MAX_IMPORT_ROWS, type ImportChoices, type ImportKind } from '@direct-sales/contract';
-import { InvalidInput } from '@direct-sales/domain';
 import { correctMapping, countKnownHeadings, guessColumns, labelOf, withCodesAsSkus } from './columns';
 import type { Guess, Mapping } from './columns';
+import { chooseHeader } from './heading-row';
 import type { Layout } from './layouts/layout';
 import { readFile } from './reading/file';
-import { HEADER_SEARCH_ROWS, isBlank, tooManyRows, unreadable } from './reading/table';
+import { isBlank, tooManyRows, unreadable } from './reading/table';
 import type { RawCell, RawRow, Table } from './reading/table';
+import { keyOfHeadings, recall, type Remembered } from './remembered';
+import { findTotals } from './totals';
 import { decimalMarkOf, type NumberStyle } from './values/numbers';
 import { cellText, oneLine, quoted, shorten } from './values/text';
-
-interface Header {
-  table: Table;
-  row: RawRow | undefined;
-  known: number;
-}
-
-const TOTALS = /^(grand |sub-?)?totals?( (value|cost|retail|items|units|stock|inventory)){0,2} ?:?$/i;
-
-const filledCount = ({ cells }: RawRow): number => cells.filter((cell) => !isBlank(cell)).length;
-
-/** The row with the most known headings or, where none has any, the first that is as full as any. */
-function findHeader(kind: ImportKind, table: Table): Header {
-  const rows = table.rows.slice(0, HEADER_SEARCH_ROWS);
-  const tries = rows.map((row) => ({ table, row, known: countKnownHeadings(kind, row.cells) }));
-  const [best] = tries.sort((a, b) => b.known - a.known || (a.known ? 0 : filledCount(b.row) - filledCount(a.row)));
-  return best ?? { table, row: undefined, known: -1 };
-}
-
-function chooseHeader(kind: ImportKind, tables: Table[], { sheet, headerRow }: ImportChoices): Header {
-  const named = tables.filter(({ name }) => sheet === undefined || name === sheet);
-  const [header] = named.map((table) => findHeader(kind, table)).sort((a, b) => b.known - a.known);
-  if (!header) throw new InvalidInput('sheet', `The file has no sheet ${quoted(sheet ?? '')}.`);
-  if (header.table.headings || headerRow === 0) return { ...header, row: undefined };
-  if (headerRow === undefined) return header;
-  const row = header.table.rows.find(({ number }) => number === headerRow);
-  if (!row) throw new InvalidInput('headerRow', `Row ${headerRow} is empty, so it cannot hold the headings.`);
-  return { ...header, row };
-}
 
 function usualWidth(rows: RawRow[]): number {
   const widths = rows.slice(0, 200).map(({ cells }) => cells.length);
@@ -51,7 +24,12 @@ export class Sheet {
   readonly layout: Layout;
   readonly mapping: Mapping;
   readonly notes: string[];
+  /** The same for every file with these headings. */
+  readonly key: string;
+  /** The fields whose columns she has chosen, for this file or an earlier one. */
+  readonly chosen: Mapping;
   private readonly width: number;
+  private readonly totals: Set<RawRow>;
 
   constructor(
     readonly kind: ImportKind,
@@ -59,6 +37,7 @@ export class Sheet {
     header: RawRow | undefined,
     readonly choices: ImportChoices,
     readonly sheetNames: string[],
+    remembered: Map<string, Remembered>,
   ) {
     this.headerRow = header?.number ?? 0;
     this.rows = table.rows.filter(({ number }) => number > this.headerRow);
@@ -67,11 +46,19 @@ export class Sheet {
     const cells = table.headings ?? header?.cells ?? Array<string>(this.width).fill('');
     this.headings = cells.map((cell, at) => shorten(oneLine(cellText(cell)), 100) || `Column ${at + 1}`);
 
-    const guess = guessColumns(kind, this.headings);
+    this.key = keyOfHeadings(this.headings);
+
+    const guess = guessColumns(kind, this.headings, this.rows);
     const guessed = withCodesAsSkus(guess.mapping, this.headings, this.rows);
+    const recalled = header ? recall(remembered, this.headings, guessed) : {};
     this.layout = guess.layout;
-    this.mapping = correctMapping(kind, guessed, this.headings, choices.mapping);
+    const known = correctMapping(kind, guessed, this.headings, recalled);
+    this.mapping = correctMapping(kind, known, this.headings, choices.mapping);
+    const fields = Object.keys({ ...recalled, ...choices.mapping });
+    this.chosen = Object.fromEntries(fields.map((field) => [field, this.mapping[field] ?? []]));
+    this.totals = findTotals(this.rows.filter((row) => this.cells(row, 'id').length === 0));
     this.notes = [...table.notes, ...this.notesOnRivals(guess)];
+    if (Object.keys(recalled).length > 0) this.notes.push('The columns that you chose last time are used again.');
     if (sheetNames.length > 1) this.notes.push(`Only the sheet ${quoted(table.name ?? '')} is read.`);
   }
 
@@ -110,9 +97,9 @@ export class Sheet {
   }
 
   /** Why a row is no record at all, if it is not. */
-  asideOf({ cells }: RawRow): string | undefined {
-    const first = String(cells.find((cell) => !isBlank(cell)));
-    if (TOTALS.test(first.trim())) return 'It is a row of totals.';
+  asideOf(row: RawRow): string | undefined {
+    const { cells } = row;
+    if (this.totals.has(row)) return 'It is a row of totals.';
     if (!cells.some((cell) => /[\p{L}\p{N}]/u.test(String(cell)))) return 'It holds no words or numbers.';
     const repeats = (cell: RawCell, at: number): boolean => isBlank(cell) || cellText(cell) === this.headings[at];
     return cells.every(repeats) && !this.table.headings ? 'It repeats the headings.' : undefined;
@@ -140,19 +127,24 @@ export class Sheet {
     return Object.entries(rivals).flatMap(([field, columns]) => {
       const [label, chosen] = [labelOf(this.kind, field), this.mapping[field]];
       const unused = columns.filter((column) => !used.has(column));
-      const isOpen = !this.layout.name && !this.choices.mapping?.[field] && unused.length > 0;
+      const isOpen = !this.layout.name && !this.chosen[field] && unused.length > 0;
       return isOpen && label && chosen ? [`${label} is read from ${names(chosen)}, not from ${names(unused)}.`] : [];
     });
   }
 }
 
-export async function openSheet(kind: ImportKind, bytes: Buffer, choices: ImportChoices): Promise<Sheet> {
+export async function openSheet(
+  kind: ImportKind,
+  bytes: Buffer,
+  choices: ImportChoices,
+  remembered = new Map<string, Remembered>(),
+): Promise<Sheet> {
   const all = await readFile(bytes, kind, (cells) => countKnownHeadings(kind, cells));
   const tables = all.filter(({ rows }) => rows.length > 0);
   if (tables.length === 0) throw unreadable('The file is empty.');
-  const { table, row } = chooseHeader(kind, tables, choices);
+  const { table, row } = chooseHeader(kind, tables, choices, remembered);
   const names = tables.flatMap(({ name }) => name ?? []);
-  const sheet = new Sheet(kind, table, row, choices, names);
+  const sheet = new Sheet(kind, table, row, choices, names, remembered);
   if (sheet.rows.length === 0 && names.length < 2) throw unreadable('The file has no rows under its headings.');
   return sheet;
 }

@@ -1,7 +1,17 @@
 import { IMPORT_FIELDS, type ImportKind } from '@direct-sales/contract';
 import { toCsv } from '../exports/csv';
 
-const SELDOM_NEEDED = ['discontinued', 'firstName', 'lastName', 'type', 'id', 'checkCode'];
+const SELDOM_NEEDED = [
+  'discontinued',
+  'packSize',
+  'items',
+  'maxUses',
+  'firstName',
+  'lastName',
+  'type',
+  'id',
+  'checkCode',
+];
 
 /** Headings only, so that no example row can end up in her books. */
 export function templateOf(kind: ImportKind): string {

@@ -1,5 +1,5 @@
 import { IMPORT_FIELDS, type ImportPreview } from '@direct-sales/contract';
-import { Notice, SelectField, SwitchRow, type Choice } from '@direct-sales/ui-kit';
+import { Notice, SelectField, type Choice } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import type { PreviewState } from '../use-preview';
 import { UnusedColumns } from './UnusedColumns';
@@ -11,6 +11,11 @@ function optionsFor({ columns }: ImportPreview, chosen: number[]): Choice<number
   const each = columns.map(({ heading, example }, value) => ({ value, label: heading, hint: example || 'Empty' }));
   const several = { value: SEVERAL, label: chosen.map((at) => columns[at]?.heading).join(' + ') };
   return [{ value: NONE, label: 'Not imported' }, ...(chosen.length > 1 ? [several] : []), ...each];
+}
+
+function headingRowsOf({ firstRows }: ImportPreview): Choice<number>[] {
+  const rows = firstRows.map(({ row, text }) => ({ value: row, label: `Row ${row}`, hint: text }));
+  return [{ value: 0, label: 'No row', hint: 'The file has no headings' }, ...rows];
 }
 
 /** Which column each field is read from. */
@@ -35,12 +40,12 @@ export function Columns({ state: { preview, correct, correcting, progress } }: {
         />
       )}
       {preview.layout !== 'vCard' && (
-        <SwitchRow
-          label="The file has headings"
-          hint={preview.headerRow > 0 ? `In row ${preview.headerRow}` : 'Every row is imported'}
-          value={preview.headerRow > 0}
+        <SelectField
+          label="Headings are in"
+          options={headingRowsOf(preview)}
+          value={preview.headerRow}
           disabled={disabled}
-          onChange={(has) => correct({ headerRow: has ? undefined : 0 })}
+          onChange={(headerRow) => correct({ headerRow })}
         />
       )}
       {Object.entries(IMPORT_FIELDS[kind]).map(([field, label]) => {

@@ -1,24 +1,24 @@
-import type { ImportCounts, ImportKind } from '@direct-sales/contract';
-import { Button, Card, Notice, ValueRow } from '@direct-sales/ui-kit';
+import type { ImportResult, ImportKind } from '@direct-sales/contract';
+import { Button, Card, Notice, Text, ValueRow } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { Screen } from '../../../components';
 import { useAppNavigation, useOpenTab } from '../../../navigation/hooks';
-import { countRecords, withCommas } from '../kinds';
+import { countRecords, describeMissing, withCommas } from '../kinds';
 
 interface Props {
   kind: ImportKind;
-  counts: ImportCounts;
+  result: ImportResult;
   onAnother: () => void;
 }
 
-export function Imported({ kind, counts, onAnother }: Props): ReactElement {
+export function Imported({ kind, result, onAnother }: Props): ReactElement {
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
-  const { created, updated, unchanged, skipped, failed } = counts;
+  const { created, updated, unchanged, skipped, failed, missingIds } = result;
   const next = {
     products: { label: 'Open inventory', onPress: () => openTab('Inventory') },
     contacts: { label: 'Open contacts', onPress: () => navigation.popTo('Contacts') },
-    coupons: { label: 'Open coupons', onPress: () => navigation.popTo('Coupons') },
+    coupons: { label: 'Open coupons', onPress: () => navigation.popTo('Coupons', { owner: 'corporate' }) },
   }[kind];
 
   return (
@@ -31,7 +31,22 @@ export function Imported({ kind, counts, onAnother }: Props): ReactElement {
         </>
       }
     >
-      <Notice tone="success" message={`${countRecords(created + updated, kind)} imported.`} />
+      <Notice
+        tone="success"
+        message={
+          created + updated > 0 ? `${countRecords(created + updated, kind)} imported.` : 'Nothing needed changing.'
+        }
+      />
+      {missingIds.length > 0 && (
+        <Card title={describeMissing(missingIds.length)}>
+          <Text tone="secondary">A retired product is no longer reordered, and you can still sell what you have.</Text>
+          <Button
+            label="See what to retire"
+            variant="outlined"
+            onPress={() => navigation.navigate('Retire', { productIds: missingIds })}
+          />
+        </Card>
+      )}
       <Card>
         <ValueRow label="New" value={withCommas(created)} />
         <ValueRow label="Changed" value={withCommas(updated)} />

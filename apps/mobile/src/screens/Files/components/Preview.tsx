@@ -1,4 +1,4 @@
-import type { ImportCounts, ImportPreview } from '@direct-sales/contract';
+import type { ImportResult, ImportPreview } from '@direct-sales/contract';
 import { Button, SegmentedFilter } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '../../../components';
@@ -15,7 +15,7 @@ const VIEWS = [
 
 interface Props {
   first: ImportPreview;
-  onApplied: (counts: ImportCounts) => void;
+  onApplied: (result: ImportResult) => void;
   onCancel: () => void;
 }
 
@@ -28,6 +28,9 @@ export function Preview({ first, onApplied, onCancel }: Props): ReactElement {
   const [view, setView] = useState<'rows' | 'columns'>(needsColumns(first) ? 'columns' : 'rows');
   const { preview, progress, correcting } = state;
   const changes = preview.counts.created + preview.counts.updated;
+  // A file that changes nothing is applied too, since the next one is compared with it.
+  const label =
+    changes > 0 ? `Import ${countRecords(changes, preview.kind)}` : preview.counts.unchanged > 0 && 'Finish';
 
   return (
     <Screen
@@ -39,9 +42,9 @@ export function Preview({ first, onApplied, onCancel }: Props): ReactElement {
       footer={
         <>
           {progress !== null && <Progress label="Importing…" value={progress} />}
-          {changes > 0 || correcting ? (
+          {label || correcting ? (
             <Button
-              label={correcting ? 'Reading the file again' : `Import ${countRecords(changes, preview.kind)}`}
+              label={correcting || !label ? 'Reading the file again' : label}
               loading={correcting || progress !== null}
               onPress={state.apply}
             />

@@ -3,7 +3,7 @@ import { Button, List, ListRow, Stack, Text, type IconName, type Tone } from '@d
 import { useMemo, type ReactElement } from 'react';
 import { useDownload } from '../../../store';
 import { withCommas } from '../kinds';
-import { describeMatch, usePersonChoices } from '../use-person-choices';
+import { describeMatch, useRowChoices } from '../use-row-choices';
 import type { PreviewState } from '../use-preview';
 import { PreviewSummary } from './PreviewSummary';
 
@@ -35,7 +35,8 @@ export function PreviewRows({ state, onColumns }: { state: PreviewState; onColum
   const { preview } = state;
   const report = useDownload('getImportReport');
   const rows = useMemo(() => inGroups(preview), [preview]);
-  const choicesFor = usePersonChoices(state);
+  const noun = preview.kind === 'contacts' ? 'person' : 'product';
+  const choicesFor = useRowChoices(state, noun);
   const place = preview.layout === 'vCard' ? 'Card' : 'Row';
 
   return (
@@ -51,7 +52,7 @@ export function PreviewRows({ state, onColumns }: { state: PreviewState; onColum
             title={name || 'No name'}
             icon={GROUPS[action].icon}
             iconTone={GROUPS[action].tone}
-            subtitle={describeMatch(item)}
+            subtitle={describeMatch(item, noun)}
             caption={`${place} ${row}`}
             chevron={onPress !== undefined}
             onPress={onPress}

@@ -1,13 +1,13 @@
 import { IMPORT_FIELDS } from '@direct-sales/contract';
 import { Card, Notice, Stack, Text } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
-import { withCommas } from '../kinds';
+import { describeMissing, withCommas } from '../kinds';
 import type { PreviewState } from '../use-preview';
 import { Questions } from './Questions';
 import { UnusedColumns } from './UnusedColumns';
 
 export function PreviewSummary({ state, onColumns }: { state: PreviewState; onColumns: () => void }): ReactElement {
-  const { kind, layout, mapping, notes, counts } = state.preview;
+  const { kind, layout, mapping, notes, counts, missingCount } = state.preview;
   const read = Object.entries(IMPORT_FIELDS[kind]).flatMap(([field, label]) => (mapping[field] ? [label] : []));
   const { created, updated, unchanged, skipped, failed } = counts;
   const totals = Object.entries({ new: created, changed: updated, unchanged, skipped: skipped - unchanged - failed });
@@ -29,6 +29,12 @@ export function PreviewSummary({ state, onColumns }: { state: PreviewState; onCo
         />
       )}
       <Questions state={state} />
+      {missingCount > 0 && (
+        <Notice
+          title={describeMissing(missingCount)}
+          message="After the import, you can see which and choose what to retire."
+        />
+      )}
       {notes.map((note) => (
         <Notice key={note} message={note} />
       ))}

@@ -1,4 +1,4 @@
-import { ChoiceChips } from '@direct-sales/ui-kit';
+import { ChoiceChips, SwitchRow } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import type { PreviewState } from '../use-preview';
 
@@ -9,6 +9,11 @@ const MARKS = [
 const ORDERS = [
   { value: 'monthFirst', label: 'Month/day' },
   { value: 'dayFirst', label: 'Day/month' },
+] as const;
+
+const LOOK_ALIKES = [
+  { value: 'join', label: 'The same ones' },
+  { value: 'separate', label: 'New products' },
 ] as const;
 
 /** What the file leaves open. A question that she has answered stays, so that she can change her mind. */
@@ -36,6 +41,28 @@ export function Questions({
           value={choices.dateOrder}
           disabled={disabled}
           onChange={(dateOrder) => correct({ dateOrder })}
+        />
+      )}
+      {(preview.questions.includes('lookAlikes') || choices.lookAlikes) && (
+        <ChoiceChips
+          label="Some rows look like products that you have, with another SKU, shade or size. What are they?"
+          options={LOOK_ALIKES}
+          value={choices.lookAlikes}
+          disabled={disabled}
+          onChange={(lookAlikes) => correct({ lookAlikes })}
+        />
+      )}
+      {(preview.questions.includes('everyCell') || choices.everyCell) && (
+        <SwitchRow
+          label="Overwrite changes made in the app"
+          hint={
+            choices.everyCell
+              ? 'Every cell counts, so stock goes back to the file’s numbers.'
+              : 'Only the cells that you changed in the file count, so your sales since then stay.'
+          }
+          value={choices.everyCell ?? false}
+          disabled={disabled}
+          onChange={(everyCell) => correct({ everyCell })}
         />
       )}
     </>

@@ -3,13 +3,8 @@ import { Text } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 
 /** Names the columns that hold something and are not read. A contact's go into her note. */
-export function UnusedColumns({
-  preview: { kind, columns, mapping },
-}: {
-  preview: ImportPreview;
-}): ReactElement | null {
-  const used = Object.values(mapping).flat();
-  const unused = columns.filter(({ example }, at) => example && !used.includes(at));
+export function UnusedColumns({ preview: { kind, columns } }: { preview: ImportPreview }): ReactElement | null {
+  const unused = columns.filter(({ unread }) => unread);
   if (unused.length === 0 || kind === 'contacts') return null;
   return <Text tone="secondary">Not imported: {unused.map(({ heading }) => heading).join(', ')}</Text>;
 }

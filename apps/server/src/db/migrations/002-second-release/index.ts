@@ -3,6 +3,7 @@ import { upgradeCatalog } from './catalog';
 import { createChangeLog } from './changes';
 import { upgradeDocuments } from './documents';
 import { createFollowUpTables } from './follow-ups';
+import { createImportMemory } from './imports';
 import { upgradeMessages } from './messages';
 import { upgradeOrderTerms } from './order-terms';
 import { upgradeOrderTables } from './orders';
@@ -18,6 +19,7 @@ export async function secondRelease(schema: SchemaBuilder): Promise<void> {
   await createSignInTables(schema);
   await upgradeStock(schema);
   await upgradeCatalog(schema);
+  await createImportMemory(schema);
   await upgradeStorage(schema);
   await upgradeDocuments(schema);
   await upgradeOrderTerms(schema);

@@ -35,7 +35,7 @@ class Planner {
 
   take(entry: Entry): void {
     const { row, input, id } = entry;
-    const choice = this.sheet.choices.people?.[row.number];
+    const choice = this.sheet.choices.rows?.[row.number];
     const match = this.roster.match(input, id);
     const successor = this.roster.successorOf(id);
     if (choice === 'leaveOut') {

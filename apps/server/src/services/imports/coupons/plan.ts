@@ -9,6 +9,7 @@ import type { RawRow } from '../reading/table';
 import type { Sheet } from '../sheet';
 import { dateOrderOf, readDay } from '../values/dates';
 import { quoted, readYesNo, RowProblem } from '../values/text';
+import { readConditions } from './conditions';
 import { readReduction, skusOf } from './entries';
 
 const keyOf = (sku: string): string => matchKeyOf({ sku, name: '' });
@@ -32,12 +33,15 @@ async function loadProductIds(books: Books, sheet: Sheet): Promise<Map<string, s
   return ids;
 }
 
-function describe({ scope, type, value = 0, productIds = [], startsAt, endsAt, active }: CouponInput): string {
+function describe(coupon: CouponInput): string {
+  const { scope, type, value = 0, productIds = [], minSpendCents, maxUses, startsAt, endsAt, active } = coupon;
   const off = scope === 'bogo' ? 'Buy one, get one' : `${type === 'amount' ? formatMoney(value) : `${value}%`} off`;
   const what = productIds.length > 0 ? countOf(productIds.length, 'product') : 'whole order';
   const terms = [
     off,
     what,
+    minSpendCents && `minimum order ${formatMoney(minSpendCents)}`,
+    maxUses && countOf(maxUses, 'use'),
     startsAt && `from ${startsAt}`,
     endsAt && `until ${endsAt}`,
     active === false && 'switched off',
@@ -50,7 +54,7 @@ const termsOf = (coupon: CouponInput): string => `${describe(coupon)} ${[...(cou
 /** Corporate coupons, matched by code. One that the file does not list is left alone. */
 export async function planCoupons(books: Books, sheet: Sheet): Promise<Plan> {
   const [stored, productIds] = [await loadOwnCoupons(books), await loadProductIds(books, sheet)];
-  const style = sheet.numberStyle(['value']);
+  const style = sheet.numberStyle(['value', 'minSpend']);
   const dates = sheet.rows.flatMap((row) => [sheet.text(row, 'startsAt'), sheet.text(row, 'endsAt')]);
   const order = sheet.choices.dateOrder ?? dateOrderOf(dates);
 
@@ -67,6 +71,7 @@ export async function planCoupons(books: Books, sheet: Sheet): Promise<Plan> {
       ? [...new Set(skusOf(sheet, row).map(productIdOf))]
       : (before?.productIds ?? []);
     const isForProducts = ids.length > 0 || /product/i.test(`${sheet.text(row, 'scope')} ${sheet.text(row, 'type')}`);
+    const { minSpendCents = before?.minSpendCents, maxUses = before?.maxUses } = readConditions(sheet, row, style);
     const { data, error } = couponInputSchema.safeParse({
       owner: 'corporate',
       code,
@@ -74,6 +79,8 @@ export async function planCoupons(books: Books, sheet: Sheet): Promise<Plan> {
         ? { scope: 'bogo' }
         : { scope: isForProducts ? 'product' : 'cart', type: reduction.type, value: reduction.value }),
       productIds: ids,
+      minSpendCents,
+      maxUses,
       startsAt: readDay(sheet.text(row, 'startsAt'), 'First day', order) ?? before?.startsAt,
       endsAt: readDay(sheet.text(row, 'endsAt'), 'Last day', order) ?? before?.endsAt,
       active: readYesNo(sheet.text(row, 'active'), 'Active') ?? before?.active,

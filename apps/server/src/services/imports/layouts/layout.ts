@@ -13,12 +13,16 @@ export interface Layout {
   columns: Record<string, string[]>;
   /** These fields take every column that fits. */
   several?: string[];
+  /** These fields hold numbers, and their headings may end in the name of a shop or place. */
+  numbers?: string[];
   /** Rows that are not for importing. A variant is skipped with its product. */
   skip?: { field: string; value: RegExp; reason: string }[];
   /** Cell values that stand for an empty cell. */
   blanks?: Record<string, RegExp>;
-  /** A web shop or till: descriptions are HTML, stock can be oversold, and a row with no price is not a product. */
+  /** A web shop or till: a row with no price is not a product. */
   isShop?: true;
+  /** Our own export, whose text is taken as it stands. */
+  isOurs?: true;
 }
 
 const UNITS = /[([]\s*(?:[$€£]|usd|cad|aud|eur|gbp|each|ea|units?|pcs|optional|required)\s*[)\]]| (?:usd|cad)$/g;

@@ -2,6 +2,7 @@ import type { Layout } from './layout';
 
 const NUMBER = '(no|num|nbr|nr|number|code|id)';
 const QUANTITY = '(qty|quantity|stock|count|level|units)';
+const COMMITTED = `(${QUANTITY} )?(committed|reserved|allocated)( ${QUANTITY}| not editable)?`;
 const EACH = '( each| ea| per (item|unit))?';
 
 /** Headings that name an item in some sheets and number it in others. */
@@ -17,14 +18,17 @@ const shopify: Layout = {
     variant: ['option [123] value'],
     price: ['(variant )?price'],
     cost: ['cost per item', 'variant cost'],
-    qty: ['variant inventory qty', 'inventory quantity', 'on hand( current)?', 'available( not editable)?'],
+    qty: ['variant inventory qty', 'inventory quantity', 'available( not editable)?', 'on hand( current)?'],
+    committed: [COMMITTED],
+    location: ['location'],
+    category: ['(product )?type', 'product category'],
     barcode: ['(variant )?barcodes?'],
     description: ['body html', 'description'],
     status: ['status'],
   },
   several: ['variant'],
   skip: [{ field: 'status', value: /^archived$/i, reason: 'It is archived in Shopify.' }],
-  blanks: { variant: /^default( title)?$/i, qty: /^not stocked$/i },
+  blanks: { variant: /^default$/i },
   isShop: true,
 };
 
@@ -39,13 +43,14 @@ const square: Layout = {
     cost: ['default unit cost'],
     qty: ['current quantity.*'],
     minQty: ['stock alert count.*'],
+    category: ['category', 'reporting category', 'categories'],
     barcode: ['gtin'],
     description: ['description'],
     status: ['archived'],
   },
   several: ['qty'],
   skip: [{ field: 'status', value: /^(y|yes|true)$/i, reason: 'It is archived in Square.' }],
-  blanks: { variant: /^regular$/i, price: /^variable$/i, qty: /^(no|n\/a)$/i },
+  blanks: { variant: /^regular$/i },
   isShop: true,
 };
 
@@ -62,15 +67,13 @@ const wooCommerce: Layout = {
     minQty: ['low stock amount'],
     barcode: ['gtin upc ean or isbn'],
     description: ['short description', 'description'],
+    category: ['categories'],
     rowId: ['id'],
     parent: ['parent'],
     type: ['type'],
   },
   several: ['variant'],
-  skip: [
-    { field: 'type', value: /\b(variable|grouped)\b/i, reason: 'It only groups other rows, which are the products.' },
-  ],
-  blanks: { qty: /^parent$/i },
+  skip: [{ field: 'type', value: /\bgrouped\b/i, reason: 'It only groups other rows, which are the products.' }],
   isShop: true,
 };
 
@@ -84,7 +87,11 @@ const ownSheet: Layout = {
       'code|ref|reference|part',
     ],
     name: ['(product|item) (name|title)', 'name|title', NAME_OR_SKU, '((item|product) )?(description|desc)'],
-    variant: ['variant|variation|option|shade|colou?r|scent|flavou?r|size'],
+    variant: [
+      '(variant|variation|shade|colou?r|scent|flavou?r|size)( name|s)?|options?( \\d)?',
+      '(product )?option( \\d)? (values?|description)( \\d)?',
+    ],
+    category: ['((product|item) )?(category|categories)', 'collections?|department|product (line|type|group)'],
     price: [
       `((suggested|sugg|sug|unit) )?retail( price| value| cost)?${EACH}`,
       '(customer|selling|sell|sales|list|regular|catalog|catalogue) price|msrp|srp|rrp',
@@ -97,21 +104,48 @@ const ownSheet: Layout = {
       '(purchase|buy|buying|my|your) (price|cost)|paid|price paid',
     ],
     qty: [
+      `(${QUANTITY} )?available( ${QUANTITY})?`,
       `(${QUANTITY} |no )?(on hand|in stock)( ${QUANTITY})?|qoh`,
       `((current|stock|inventory) )?${QUANTITY}|inventory|counted`,
-      `(${QUANTITY} )?available|how many|have`,
+      'how many|have',
     ],
     minQty: [
       `(min|minimum)( ${QUANTITY}){0,2}( on hand)?`,
       're order (at|point|level|when|below|threshold)|re order',
       'par( level)?|low stock( alert| amount| level| threshold)?|keep( at least| on hand)?|safety stock',
+      'stock alert( count)?',
     ],
     barcode: [`(bar code|upc|ean|gtin|isbn)( ${NUMBER}| a| 13| ean)?`],
     description: ['((item|product|long) )?(description|desc)', 'details'],
     discontinued: ['discontinued|retired'],
+    packSize: ['(pack|case) (size|qty|quantity)|case pack|(units |qty )?per (pack|case)'],
+    items: ['bundle (items|contents)'],
     source: ['product source'],
+    handle: ['(url )?handle( id)?'],
+    parent: ['parent sku'],
+    type: ['(field|row|record) type'],
+    surcharge: ['surcharge|upcharge|price (adjustment|difference)'],
+    committed: [COMMITTED],
+    tracked: ['(track|manage) (stock|inventory|quantity)'],
+    location: ['location|warehouse'],
   },
   several: ['variant'],
+  numbers: ['price', 'cost', 'qty', 'minQty', 'committed'],
 };
 
-export const PRODUCT_LAYOUTS: Layout[] = [shopify, square, wooCommerce, ownSheet];
+const ourExport: Layout = {
+  ...ownSheet,
+  name: 'Direct Sales Manager',
+  marks: ['product source|check code', 'average cost|product id'],
+  columns: {
+    id: ['product id'],
+    checkCode: ['check code'],
+    averageCost: ['average cost'],
+    ...ownSheet.columns,
+    unused: ['owed|incoming|value at (cost|retail)'],
+  },
+  several: ['variant', 'unused'],
+  isOurs: true,
+};
+
+export const PRODUCT_LAYOUTS: Layout[] = [ourExport, shopify, square, wooCommerce, ownSheet];

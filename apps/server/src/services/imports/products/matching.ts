@@ -1,67 +1,132 @@
-import { fold, groupBy, type Product } from '@direct-sales/domain';
+import { fold, groupBy, isMadeSku, parentNameOf, type Product } from '@direct-sales/domain';
 import type { Books } from '../../../db/books';
-import { findProducts, findProductsByKey } from '../../catalog/product-rows';
+import { findProducts, findProductsByKey, matchKeyOf } from '../../catalog/product-rows';
 import { pagesOf } from '../../exports/pages';
 import { inBatches } from '../batches';
-import type { Entry } from './entries';
+import { hasLostDigits } from '../values/text';
+import { fullNameOf, type Entry } from './cells';
 
-type Named = Pick<Product, 'id' | 'sku' | 'name'>;
+type Named = Pick<Product, 'id' | 'sku' | 'name' | 'variant'> & { isHers: boolean };
 
 export interface Matches {
   products: Map<Entry, Product>;
-  /** For a row whose SKU has lost its leading zeros, the SKU that it had. */
-  fullSkus: Map<Entry, string>;
+  /** For a row that has no match, a product of hers that the file does not list and that the row may well be. */
+  lookAlikes: Map<Entry, Product>;
 }
 
-/** The products that no row has claimed, by name. Her own come after the shared ones that they hide. */
-async function unclaimedByName(books: Books, names: Set<string>, claimed: Set<string>): Promise<Map<string, Named[]>> {
+const DATE_AS_TYPED = /^\d{1,4}([-/]\d{1,4}){1,2}$|^[a-z]{3,5}-?\d{1,4}$/i;
+const DATE_AS_SAVED = /^(\d+-[a-z]{3}(-\d+)?|[a-z]{3}-\d+|\d+([-/])\d+\3\d+)$/i;
+
+/** Whether a cell is what a spreadsheet makes of some text, which it takes for a number or a date: 7 for 007. */
+export function isMangled(cell: string, text: string): boolean {
+  if (hasLostDigits(cell)) return Number.isFinite(Number(text));
+  if (DATE_AS_SAVED.test(cell)) return DATE_AS_TYPED.test(text) && !/^[a-z]{3}-/i.test(text);
+  // It keeps 15 digits.
+  return cell === String(Number(cell)) && Number(cell) === Number(Number(text).toPrecision(15));
+}
+
+/** Where she has copied a row to add a product, the id is that of the row which is still most like the stored one. */
+async function matchByIds(books: Books, entries: Entry[], products: Matches['products']): Promise<void> {
+  const withIds = entries.filter(({ id }) => id);
+  for await (const batch of inBatches([...groupBy(withIds, ({ id }) => id)])) {
+    const found = await findProducts(
+      books,
+      batch.map(([id]) => id),
+    );
+    for (const [id, sharing] of batch) {
+      const product = found.get(id);
+      const owner =
+        sharing.find(({ key }) => product && key === matchKeyOf(product)) ??
+        sharing.find(({ name }) => name === product?.name) ??
+        sharing[0];
+      for (const entry of sharing) if (entry !== owner) Object.assign(entry, { id: '', checkCode: '' });
+      if (product) products.set(owner, product);
+    }
+  }
+}
+
+/** The products that no row has claimed. Her own come after the shared ones that they hide. */
+async function loadUnclaimed(books: Books, claimed: Set<string>): Promise<Named[]> {
   const byId = new Map<string, Named>();
-  for (const products of [books.selectShared('products'), books.select('products')]) {
-    const query = products.select(['id', 'sku', 'name']).where('matchKey', 'is not', null);
+  for (const [at, products] of [books.selectShared('products'), books.select('products')].entries()) {
+    const query = products.select(['id', 'sku', 'name', 'variant', 'discontinued']).where('matchKey', 'is not', null);
     for await (const page of pagesOf(query, { by: { id: 'text' } })) {
-      for (const product of page) {
-        if (!claimed.has(product.id) && names.has(fold(product.name))) byId.set(product.id, product);
+      for (const { discontinued, ...product } of page) {
+        if (!claimed.has(product.id)) byId.set(product.id, { ...product, isHers: at === 1 && !discontinued });
       }
     }
   }
-  return groupBy(byId.values(), (product) => fold(product.name));
+  return [...byId.values()];
 }
 
-/** Rows match by SKU. Where the row or the product has none, a name that only one product has will do. */
+/** The names that a row's product may have had before a column of shades or sizes was added. */
+function earlierNames({ cells: { name, variant } }: Entry): string[] {
+  const options = variant?.split(' / ') ?? [];
+  const fewer = options.map((_, left) => options.filter((__, at) => at !== left).join(' / '));
+  return [...fewer, ...(options.length > 1 ? [''] : [])].map((rest) =>
+    fullNameOf({ name, variant: rest || undefined }),
+  );
+}
+
+async function loadInto(books: Books, pairs: [Entry, string][], products: Map<Entry, Product>): Promise<void> {
+  for await (const batch of inBatches(pairs)) {
+    const found = await findProducts(
+      books,
+      batch.map(([, id]) => id),
+    );
+    for (const [entry, id] of batch) {
+      const product = found.get(id);
+      if (product) products.set(entry, product);
+    }
+  }
+}
+
+/** Rows match by id, then by SKU. Where the row or the product has none, a name that only one product has will do. */
 export async function matchProducts(books: Books, entries: Entry[]): Promise<Matches> {
-  const matches: Matches = { products: new Map(), fullSkus: new Map() };
-  for await (const batch of inBatches(entries)) {
+  const matches: Matches = { products: new Map(), lookAlikes: new Map() };
+  await matchByIds(books, entries, matches.products);
+  const claimed = new Set([...matches.products.values()].map(({ id }) => id));
+  const unmatched = (): Entry[] => entries.filter((entry) => !matches.products.has(entry));
+  for await (const batch of inBatches(unmatched())) {
     const found = await findProductsByKey(
       books,
       batch.map(({ key }) => key),
     );
     for (const entry of batch) {
       const product = found.get(entry.key);
-      if (product) matches.products.set(entry, product);
+      // Each account makes the same SKUs, so another's is no sign of the same product.
+      if (!product || claimed.has(product.id) || (entry.id && isMadeSku(product.sku) && product.name !== entry.name))
+        continue;
+      matches.products.set(entry, product);
+      claimed.add(product.id);
     }
   }
 
-  const left = entries.filter((entry) => !matches.products.has(entry));
-  if (left.length === 0) return matches;
-  const claimed = new Set([...matches.products.values()].map(({ id }) => id));
-  const byName = await unclaimedByName(books, new Set(left.map(({ name = '' }) => fold(name))), claimed);
-  if (byName.size === 0) return matches;
+  const left = unmatched().filter(({ name }) => name);
+  const others = left.length > 0 ? await loadUnclaimed(books, claimed) : [];
+  if (others.length === 0) return matches;
+  const byName = groupBy(others, ({ name }) => fold(name));
+  const named = left.flatMap((entry): [Entry, string][] => {
+    const [only, another] = byName.get(fold(entry.name)) ?? [];
+    if (!only || another || claimed.has(only.id) || (entry.cells.sku && only.sku && !isMadeSku(only.sku))) return [];
+    claimed.add(only.id);
+    return [[entry, only.id]];
+  });
+  await loadInto(books, named, matches.products);
 
-  for await (const batch of inBatches(left)) {
-    const ids = new Map<Entry, string>();
-    for (const entry of batch) {
-      const [only, another] = byName.get(fold(entry.name ?? '')) ?? [];
-      if (!only || another || claimed.has(only.id)) continue;
-      if (!entry.sku || !only.sku) {
-        ids.set(entry, only.id);
-        claimed.add(only.id);
-      } else if (only.sku.replace(/^0+/, '') === entry.sku) matches.fullSkus.set(entry, only.sku);
-    }
-    const found = await findProducts(books, ids.values());
-    for (const [entry, id] of ids) {
-      const product = found.get(id);
-      if (product) matches.products.set(entry, product);
-    }
-  }
+  const byParentName = groupBy(others, (product) => fold(parentNameOf(product)));
+  const alike = unmatched().flatMap((entry): [Entry, string][] => {
+    const sku = entry.cells.sku ?? '';
+    const candidates = [
+      ...[entry.name, ...earlierNames(entry)].map((name) => byName.get(fold(name))),
+      byParentName.get(fold(entry.name)),
+    ].flatMap((products) => products?.slice(0, 50) ?? []);
+    const twin = candidates.find(
+      (other) => !claimed.has(other.id) && (other.isHers || (sku && isMangled(sku, other.sku))),
+    );
+    if (twin) claimed.add(twin.id);
+    return twin ? [[entry, twin.id]] : [];
+  });
+  await loadInto(books, alike, matches.lookAlikes);
   return matches;
 }

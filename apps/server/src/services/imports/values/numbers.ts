@@ -25,6 +25,7 @@ const SHAPES: Record<Mark, RegExp> = {
   point: /^(\d*|[1-9]\d{0,2}(?:[, '’]\d{3})+)(?:\.(\d*))?$/,
   comma: /^(\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d*))?$/,
 };
+const ACCOUNTING_ZERO = /^([$€£]\s*[-–—]|[-–—]\s*[$€£]|free)$/i;
 const MARKS = ['point', 'comma'] as const;
 
 function bareDigits(cell: string): { digits: string; negative: boolean } {
@@ -80,14 +81,20 @@ function scaled({ whole, fraction }: Decimal, places: number): number {
 }
 
 /** Cents, rounded half-up where a formula has left more decimals. */
-export function readCents(cell: RawCell, label: string, style: NumberStyle): number {
+export function readSignedCents(cell: RawCell, label: string, style: NumberStyle): number {
+  if (ACCOUNTING_ZERO.test(cellText(cell))) return 0;
   const refuse = (why: string): RowProblem => new RowProblem(`${label} ${quoted(cell)} ${why}.`);
   const decimal = toDecimal(cell, label, style);
   if (!decimal) throw refuse('is not an amount. Write it like 12.50');
   const cents = scaled(decimal, 2);
-  if (decimal.negative && cents > 0) throw refuse('is negative');
   if (cents === 0 && decimal.fraction) throw refuse('is less than a cent');
   if (cents > MAX_PRICE_CENTS) throw refuse(`is more than ${formatMoney(MAX_PRICE_CENTS)}`);
+  return decimal.negative && cents > 0 ? -cents : cents;
+}
+
+export function readCents(cell: RawCell, label: string, style: NumberStyle): number {
+  const cents = readSignedCents(cell, label, style);
+  if (cents < 0) throw new RowProblem(`${label} ${quoted(cell)} is negative.`);
   return cents;
 }
 

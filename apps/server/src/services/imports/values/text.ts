@@ -41,6 +41,9 @@ export function hasLostDigits(code: string): boolean {
   return /^\d([.,]\d+)?e\+\d+$/i.test(code);
 }
 
+export const lostDigits = (label: string, code: string): string =>
+  `${label} ${quoted(code)} was shortened by a spreadsheet. Format the column as text and enter it again.`;
+
 export function shorten(text: string, length: number): string {
   return text.length <= length ? text : `${text.slice(0, length - 1).replace(/[\ud800-\udbff]$/, '')}…`;
 }
