@@ -109,6 +109,13 @@ test('a ledger that is read in several slices is counted once, also where many r
     );
   });
   expect(await shop.call('getSales')).toMatchObject({ orders: 7000, goodsCents: 7000 * 2000 });
+  const ids: string[] = [];
+  for (let cursor: string | undefined, more = true; more; more = cursor !== undefined) {
+    const page = await shop.call('listProfitEntries', { query: { cursor, limit: 200 } });
+    ids.push(...page.items.map(({ id }) => id));
+    cursor = page.nextCursor ?? undefined;
+  }
+  expect([ids.length, new Set(ids).size, ids[0]]).toEqual([7000, 7000, 'copy-6998']);
   await books.transact((tx) => tx.delete('sales').where('id', 'like', 'copy-%').execute());
 });
 

@@ -1,7 +1,9 @@
-import type { TakingsQuery } from '@direct-sales/contract';
+import type { Page, PageQuery, TakingsQuery } from '@direct-sales/contract';
 import { dayStart, shiftDay } from '@direct-sales/domain';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Books } from '../../db/books';
+import { afterCursor, toPage, type Sort } from '../../db/paging';
+import type { Tables } from '../../db/tables';
 
 /** A sum that is 0 over no rows, and a whole number on either database. */
 export function total(amount: string | RawBuilder<unknown>): RawBuilder<number> {
@@ -47,4 +49,26 @@ export async function* slicesOf(
     yield between(first, next?.at ?? end);
     first = next?.at ?? end;
   }
+}
+
+const LATEST_FIRST: Sort = { by: { moment: 'int', id: 'text' }, descending: true };
+
+/** A page of some rows of a ledger. They may be few and far apart, so they are looked for a slice at a time. */
+export async function latestOf<Ledger extends 'sales' | 'stockMoves', Row extends object>(
+  books: Books,
+  ledger: Ledger,
+  rows: SelectQueryBuilder<Tables, Ledger, Row>,
+  query: TakingsQuery & PageQuery,
+): Promise<Page<Row>> {
+  const slices = [];
+  for await (const slice of slicesOf(books, ledger, query)) slices.unshift(slice);
+  const found: Row[] = [];
+  for (const slice of slices) {
+    // Sorting by an expression keeps the cursor from taking the slice's place as the bound on the index.
+    const entries = rows.where(slice).select(sql`"at" + 0`.as('moment'));
+    const page = afterCursor(books.db.selectFrom(entries.as('entries')).selectAll(), LATEST_FIRST, query);
+    found.push(...((await page.execute()) as Row[]));
+    if (found.length > query.limit) break;
+  }
+  return toPage(found, LATEST_FIRST, query);
 }

@@ -1,26 +1,25 @@
 import type { Page, ProfitEntriesQuery, ProfitEntry } from '@direct-sales/contract';
 import { countOf, dayOf, describeMiles, type AdjustmentCause, type ExpenseKind } from '@direct-sales/domain';
 import type { Books } from '../../db/books';
-import { mapPage, readPage, type Sort } from '../../db/paging';
+import { mapPage, readPage } from '../../db/paging';
 import { listExpenses } from '../expenses/expense-rows';
 import { gainOfLoan } from '../loans/loan-rows';
 import { findOrders, toOrder } from '../orders/order-rows';
-import { spanOf, within } from './ledger';
+import { latestOf, spanOf } from './ledger';
 import { productNames } from './product-names';
 import { selectCostMoves } from './profit';
 import { selectPlaced } from './wholesale';
 
 type Entries = Promise<Page<ProfitEntry>>;
 
-const LATEST_FIRST: Sort = { by: { at: 'int', id: 'text' }, descending: true };
 const SALES_COLUMNS = { goods: 'goodsCents', shipping: 'shippingCents', costOfGoods: 'costCents' } as const;
 
 const dayIn = ({ account }: Books, at: number): string => dayOf(at, account.settings.timeZone);
 
 async function salesEntries(books: Books, query: ProfitEntriesQuery, line: keyof typeof SALES_COLUMNS): Entries {
   const column = SALES_COLUMNS[line];
-  const rows = books.select('sales').selectAll().where(within(books, query)).where(column, '!=', 0);
-  const page = await readPage(rows, LATEST_FIRST, query);
+  const rows = books.select('sales').selectAll().where(column, '!=', 0);
+  const page = await latestOf(books, 'sales', rows, query);
   const orders = await findOrders(
     books,
     page.items.map(({ orderId }) => orderId),
@@ -77,10 +76,9 @@ async function loanEntries(books: Books, query: ProfitEntriesQuery): Entries {
 async function moveEntries(books: Books, query: ProfitEntriesQuery, line: AdjustmentCause | 'counts'): Entries {
   const moves = selectCostMoves(books, query)
     .selectAll()
-    .where(within(books, query))
     .where((row) => row.or([row('delta', '!=', 0), row('valueCents', '!=', 0)]))
     .where('entry', line === 'counts' ? '!=' : '=', 'used');
-  const page = await readPage(line === 'counts' ? moves : moves.where('cause', '=', line), LATEST_FIRST, query);
+  const page = await latestOf(books, 'stockMoves', line === 'counts' ? moves : moves.where('cause', '=', line), query);
   const nameOf = await productNames(
     books,
     page.items.map(({ productId }) => productId),
