@@ -48,7 +48,7 @@ function Worth({ value, isToday }: { value: ShelfValue; isToday: boolean }): Rea
       header={
         <Stack padding="md">
           <Card>
-            <Inline>
+            <Inline wrap>
               <Figure label="At cost" value={formatMoney(costCents)} />
               <Figure label="At retail" value={formatMoney(retailCents)} />
             </Inline>

@@ -10,7 +10,7 @@ interface Props {
   onPress?: () => void;
 }
 
-/** A large figure over its name. Several share a line equally. */
+/** A large figure over its name. Up to three share a line that wraps, since none is squeezed below its digits. */
 export function Figure({ label, value, tone, onPress }: Props): ReactElement {
   const styles = useStyles();
   const content = (
@@ -39,6 +39,12 @@ export function Figure({ label, value, tone, onPress }: Props): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors, radius, spacing }) => ({
-  figure: { flex: 1, alignItems: 'center', paddingVertical: spacing.sm },
+  figure: {
+    flexGrow: 1,
+    minWidth: '30%',
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
   button: { borderWidth: 1, borderColor: colors.outline, borderRadius: radius.control },
 }));

@@ -34,7 +34,7 @@ export function ItemSummary(props: Props): ReactElement {
         `Sells at ${formatMoney(item.priceCents)}${item.packSize ? ` · packs of ${item.packSize}` : ''}`,
       ]}
     >
-      <Inline style={{ marginTop: spacing.xs }}>
+      <Inline wrap style={{ marginTop: spacing.xs }}>
         <Figure label="In stock" value={unitsText(item.qty)} />
         <Figure label="Minimum" value={item.minQty} onPress={props.onSetMinimum} />
         <Figure
