@@ -241,3 +241,67 @@ test('a cart that was stored, or being stored, as the signal went is sold as tha
     { id, status: 'completed', paidCents: 4000 },
   ]);
 });
+
+test('at a party that she never opened, a new guest and the host buy with a coupon that then ends', async ({
+  page,
+  consultant,
+  network,
+  taps,
+}) => {
+  const { api } = consultant;
+  await stockUp(consultant, 'Rose balm', 2000);
+  const host = await api.call('createContact', { body: { name: 'Maya Chen' } });
+  await api.call('addHostCredit', { body: { contactId: host.id, amountCents: 500, reason: 'Thanks' } });
+  const coupon = await api.call('createCoupon', { body: { code: 'TEN', scope: 'cart', type: 'percent', value: 10 } });
+  const creditRule = { percent: 10, thresholdCents: 0 };
+  const party = await api.call('createParty', {
+    body: {
+      type: 'inPerson',
+      title: 'Spring night',
+      startsAt: new Date().toISOString(),
+      hostIds: [host.id],
+      creditRule,
+    },
+  });
+  await consultant.open();
+  await untilCopied(page);
+  await network.disconnect();
+  await page.goto(`/app/parties/${party.id}`);
+
+  for (const withCoupon of [true, false]) {
+    await taps.on('New cart');
+    await taps.on(row(page, 'Rose balm'));
+    await taps.on('Review cart');
+    await taps.on('New customer');
+    await field(page, 'Name').fill('Lena Novak');
+    await taps.on('Add customer');
+    if (withCoupon) {
+      await taps.on(row(page, 'Add a coupon'));
+      await field(page, 'Coupon code').fill('ten');
+      await taps.on('Apply');
+    }
+    await taps.on(CASH);
+  }
+  await expect(row(page, 'Lena Novak')).toContainText(/\$38\.00\s*to record/);
+  await taps.on(row(page, 'Maya Chen'));
+  await taps.on(row(page, 'Rose balm'));
+  await taps.on('Apply');
+  await taps.on('Cash, exactly $15.00');
+  await taps.on(row(page, 'Maya Chen'));
+  await taps.on(row(page, 'Rose balm'));
+  await expect(total(page)).toContainText('$20.00');
+  await expect(shown(page, 'of host credit')).toBeHidden();
+
+  await api.call('updateCoupon', { params: { id: coupon.id }, body: { active: false, value: 50 } });
+  await expect.poll(() => storedOutbox(page, consultant)).toHaveLength(3);
+  await network.reconnect();
+  await consultant.open();
+  await taps.on('Record 3 sales');
+  await expect(shown(page, /^3 recorded/)).toBeVisible();
+  expect((await ordersOf(consultant)).map(({ paidCents, status }) => [paidCents, status])).toEqual([
+    [1500, 'completed'],
+    [2000, 'completed'],
+    [1800, 'completed'],
+  ]);
+  expect((await api.call('listContacts')).items.map(({ name }) => name)).toEqual(['Lena Novak', 'Maya Chen']);
+});

@@ -1,8 +1,8 @@
 import { formatMoney } from '@direct-sales/domain';
-import { ListRow, Text, useActionSheet, useToast } from '@direct-sales/ui-kit';
+import { ListRow, Text, useActionSheet, useConfirm, useToast } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/hooks';
-import { entriesPut, release, useAppDispatch, useIsOffline } from '../../store';
+import { entriesDropped, entriesPut, release, useAppDispatch, useIsOffline } from '../../store';
 import { dropUnsentSale, saleTotal, type Sale } from '../../store/till';
 import { WALK_UP } from '../order-words';
 import { useDates } from '../use-dates';
@@ -14,6 +14,7 @@ export function SaleRow({ sale }: { sale: Sale }): ReactElement {
   const dispatch = useAppDispatch();
   const offline = useIsOffline();
   const showActions = useActionSheet();
+  const confirm = useConfirm();
   const toast = useToast();
   const dates = useDates();
   const { key, state, memo, answer } = sale;
@@ -24,7 +25,15 @@ export function SaleRow({ sale }: { sale: Sale }): ReactElement {
     if (dispatch(dropUnsentSale(key))) toast('Sale dropped', { onUndo: () => dispatch(entriesPut([sale])) });
   }
 
+  async function giveUp(): Promise<void> {
+    const message =
+      'The server keeps failing. It may have been recorded already, so look under Orders before you enter it again.';
+    if (await confirm({ title: 'Stop sending this sale?', message, confirmLabel: 'Stop sending', destructive: true }))
+      dispatch(entriesDropped([key]));
+  }
+
   function open(): void {
+    if (state === 'waiting') return void giveUp();
     if (answer) return navigation.push('OrderDetail', { orderId: answer.order.id });
     showActions({
       title: `${title}, ${total}`,
@@ -54,7 +63,7 @@ export function SaleRow({ sale }: { sale: Sale }): ReactElement {
       badges={[standingOfSale(sale)]}
       figure={total}
       caption={dates.time(sale.request.body.soldAt)}
-      onPress={state === 'waiting' ? undefined : open}
+      onPress={state === 'waiting' && (sale.problem?.status ?? 0) < 500 ? undefined : open}
     >
       {remarksOn(sale).map((remark, index) => (
         <Text key={index} variant="caption" tone={state === 'refused' ? 'danger' : 'warning'}>

@@ -51,8 +51,10 @@ export function attendeesOf(
     if (customer) person(customer.name, customer.contactId ?? null, customer.contactId ?? id).drafts.push(draft);
   }
   for (const sale of sales) {
-    const { customer, id } = sale.memo.draft;
-    if (customer) person(customer.name, customer.contactId ?? null, customer.contactId ?? id).sales.push(sale);
+    // A new guest has no id until her first sale is recorded.
+    const { customer } = sale.memo.draft;
+    if (customer)
+      person(customer.name, customer.contactId ?? null, customer.contactId ?? `new/${customer.name}`).sales.push(sale);
   }
   const rank = (attendee: Attendee): number => GROUPS.indexOf(guestGroupOf(attendee));
   return [...people.values()].sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name));
