@@ -24,6 +24,7 @@ export * from './routes/recovery';
 export * from './routes/reports';
 export * from './routes/requests';
 export * from './routes/results';
+export * from './routes/sales-tax';
 export * from './routes/stock-reports';
 export * from './routes/wholesale';
 export * from './socket-events';

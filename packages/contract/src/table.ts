@@ -20,6 +20,7 @@ import { recoveryRoutes } from './routes/recovery';
 import { reportRoutes } from './routes/reports';
 import { requestRoutes } from './routes/requests';
 import { resultRoutes } from './routes/results';
+import { salesTaxRoutes } from './routes/sales-tax';
 import { stockReportRoutes } from './routes/stock-reports';
 import { wholesaleRoutes } from './routes/wholesale';
 
@@ -47,6 +48,7 @@ export const routes = {
   ...reportRoutes,
   ...requestRoutes,
   ...resultRoutes,
+  ...salesTaxRoutes,
   ...stockReportRoutes,
   ...wholesaleRoutes,
 };

@@ -21,6 +21,7 @@ export * from './orders/model';
 export * from './orders/order-sheet';
 export * from './orders/progress';
 export * from './orders/refunds';
+export * from './orders/sales-tax';
 export * from './orders/sellable';
 export * from './orders/shortages';
 export * from './orders/splitting';

@@ -21,6 +21,7 @@ import { recoveryHandlers } from './recovery';
 import { reportHandlers } from './reports';
 import { requestHandlers } from './requests';
 import { resultHandlers } from './results';
+import { salesTaxHandlers } from './sales-tax';
 import { stockReportHandlers } from './stock-reports';
 import { wholesaleHandlers } from './wholesale';
 import type { Handlers } from './handler';
@@ -48,6 +49,7 @@ export const handlers: Handlers<Routes> = {
   ...reportHandlers,
   ...requestHandlers,
   ...resultHandlers,
+  ...salesTaxHandlers,
   ...stockReportHandlers,
   ...wholesaleHandlers,
 };

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   centsPerMileField,
   emailField,
+  idField,
   optionalText,
   percentField,
   priceField,
@@ -60,6 +61,14 @@ export const wholesaleTargetSchema = z.object({
   amountCents: priceField.min(1, 'Enter an amount above zero.'),
 });
 
+export const MAX_TAX_RATES = 50;
+
+export const taxRateSchema = z.object({
+  id: idField.describe('Yours to choose. Contacts, parties and orders name the rate by it'),
+  name: requiredText(60, 'Name the place, like Cook County.'),
+  percent: percentField,
+});
+
 export const settingsSchema = z
   .object({
     displayName: displayNameField,
@@ -68,7 +77,13 @@ export const settingsSchema = z
     fulfillmentOptions: z.array(fulfillmentSchema).min(1, 'Offer at least one way.').max(3),
     minShippingCents: priceField,
     shippingRateCents: priceField,
-    taxPercent: percentField,
+    taxPercent: percentField.describe('Her usual rate'),
+    taxShipping: z.boolean(),
+    taxRates: z
+      .array(taxRateSchema)
+      .max(MAX_TAX_RATES, `Keep at most ${MAX_TAX_RATES} rates.`)
+      .refine((rates) => new Set(rates.map(({ id }) => id)).size === rates.length, 'Two rates have the same id.')
+      .refine((rates) => new Set(rates.map(({ name }) => name)).size === rates.length, 'Two rates have the same name.'),
     wholesaleDiscountPercent: percentField.nullable().describe('Off the price of a corporate product that has no cost'),
     wholesaleTarget: wholesaleTargetSchema.nullable(),
     centsPerMile: centsPerMileField.nullable().describe('Her rate for the next trip'),
@@ -95,6 +110,8 @@ export const DEFAULT_SETTINGS: Settings = {
   minShippingCents: 0,
   shippingRateCents: 0,
   taxPercent: 0,
+  taxShipping: false,
+  taxRates: [],
   wholesaleDiscountPercent: null,
   wholesaleTarget: null,
   centsPerMile: null,

@@ -23,6 +23,7 @@ export const contactSchema = z
     tags: z.array(z.string()),
     note: z.string().nullable(),
     status: contactStatusSchema,
+    taxRateId: z.string().nullish().describe('One of the `taxRates` in her settings'),
     creditBalanceCents: z.int().describe('Negative when overdrawn'),
     halfPriceItems: z.int(),
     createdAt: z.iso.datetime(),
@@ -69,6 +70,7 @@ export const contactInputSchema = z.object({
   tags: tagsField.optional(),
   note: optionalText(MAX_NOTE_LENGTH),
   status: contactStatusSchema.optional(),
+  taxRateId: idField.nullish(),
 });
 export type ContactInput = z.output<typeof contactInputSchema>;
 

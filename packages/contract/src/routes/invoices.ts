@@ -53,7 +53,15 @@ const invoiceSchema = invoiceOrderSchema
 export type Invoice = z.infer<typeof invoiceSchema>;
 
 export const invoiceInputSchema = orderInputSchema
-  .pick({ partyId: true, couponCodes: true, discount: true, taxPercent: true, shippingRateCents: true, handOver: true })
+  .pick({
+    partyId: true,
+    couponCodes: true,
+    discount: true,
+    taxPercent: true,
+    taxRateId: true,
+    shippingRateCents: true,
+    handOver: true,
+  })
   .extend({
     contactId: z.string('Choose who the invoice is for.').pipe(idField),
     lines: linesOf(lineInputSchema.omit({ fulfillment: true })).min(1, 'Add at least one item.'),

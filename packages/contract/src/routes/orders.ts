@@ -64,7 +64,12 @@ export const orderInputSchema = z.object({
   couponCodes: couponCodesField.optional(),
   discount: discountInputSchema.nullish().describe('For the whole order, in place of a cart coupon'),
   creditCents: amountField.optional(),
-  taxPercent: percentField.nullish().describe('Null follows her settings'),
+  taxPercent: percentField
+    .nullish()
+    .describe('Null follows the named rate of the order, its customer or its party, or else her usual one'),
+  taxRateId: idField
+    .nullish()
+    .describe('One of the `taxRates` in her settings. With `taxPercent`, it gives only the name'),
   shippingRateCents: priceField.nullish().describe('Null follows her settings'),
   handOver: z.boolean().optional(),
   ...orderNotesSchema.omit({ confirmationNumber: true }).shape,
@@ -104,6 +109,7 @@ export const saleInputSchema = orderInputSchema.extend({
     .describe('For a sale that has already happened. What would have refused it is then among the `notices`'),
   expectedTotalCents: expectedTotalField,
   minShippingCents: priceField.optional().describe('The minimum that she sold at, in place of her setting'),
+  taxShipping: z.boolean().optional().describe('As she sold, in place of her setting'),
   couponTerms: z
     .array(soldCouponSchema)
     .max(20, 'Use at most 20 coupons.')

@@ -35,6 +35,7 @@ const partySummarySchema = z.object({
   urlIsPublic: urlIsPublicField,
   completedAt: z.iso.datetime().nullable(),
   bookedFromId: z.string().nullable(),
+  taxRateId: z.string().nullish().describe('One of the `taxRates` in her settings'),
 });
 export type PartySummary = z.infer<typeof partySummarySchema>;
 
@@ -111,6 +112,7 @@ export const partyInputSchema = z.object({
     .describe('In order: the first gets any cent left over'),
   creditRule: creditRuleInputSchema,
   bookedFromId: idField.nullish().describe('The party at which this one was booked'),
+  taxRateId: idField.nullish(),
   saveAsDefault: z.boolean().optional().describe('New parties start with this credit rule'),
 });
 export type PartyInput = z.output<typeof partyInputSchema>;

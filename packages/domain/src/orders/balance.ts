@@ -1,6 +1,7 @@
 import { sumOf } from '../money';
 import { keptOf } from './lines';
 import type { Order, Payment, Refund } from './model';
+import { shippingTaxOf } from './sales-tax';
 
 /* An order's money, worked out from its lines, payments and refunds, so that it is right in the middle of a change. */
 
@@ -23,13 +24,14 @@ export function keptCents(order: Pick<Order, 'payments' | 'refunds'>): number {
 }
 
 /** What returns have taken off the total. */
-export function returnedOf({ lines, shippingReturned, shippingCents }: Order): number {
+export function returnedOf(order: Order): number {
+  const { lines, shippingReturned, shippingCents } = order;
   const goodsCents = sumOf(lines, (line) =>
     line.returnedQty > 0
       ? line.netCents + line.taxCents - keptOf(line, line.netCents) - keptOf(line, line.taxCents)
       : 0,
   );
-  return goodsCents + (shippingReturned ? shippingCents : 0);
+  return goodsCents + (shippingReturned ? shippingCents + shippingTaxOf(order) : 0);
 }
 
 /** What the order still lacks. It is negative while a refund has yet to be made. */

@@ -103,7 +103,16 @@ export function usableTerms(entries: readonly CouponEntry[]): NonNullable<Coupon
 
 /** Works an order's totals out on the terms that it holds: its coupons, discount, credit and rates. */
 export function retotal(order: Order, lines: readonly UnpricedLine[] = order.lines): Order {
-  const { couponEntries, discount, creditCents, taxPercent, shippingRateCents, minShippingCents, handOver } = order;
-  const terms = { discount, creditCents, taxPercent, shippingRateCents, minShippingCents, handOver };
+  const {
+    couponEntries,
+    discount,
+    creditCents,
+    taxPercent,
+    taxShipping,
+    shippingRateCents,
+    minShippingCents,
+    handOver,
+  } = order;
+  const terms = { discount, creditCents, taxPercent, taxShipping, shippingRateCents, minShippingCents, handOver };
   return withTotals(order, computeTotals({ lines, coupons: usableTerms(couponEntries), ...terms }), couponEntries);
 }

@@ -4,6 +4,7 @@ import { keptCents } from './balance';
 import { dueQty, keptOf } from './lines';
 import type { Order, OrderLine } from './model';
 import { isGivenUp, isHolding, isSold } from './progress';
+import { shippingTaxOf } from './sales-tax';
 import { isChargedByCompany } from './tenders';
 
 /*
@@ -123,7 +124,8 @@ function figuresOf(order: Order): SaleFigures {
   return {
     orders: 1,
     goodsCents: sumOf(order.lines, (line) => keptOf(line, line.netCents)),
-    taxCents: sumOf(order.lines, (line) => keptOf(line, line.taxCents)),
+    taxCents:
+      sumOf(order.lines, (line) => keptOf(line, line.taxCents)) + (order.shippingReturned ? 0 : shippingTaxOf(order)),
     shippingCents: order.shippingReturned ? 0 : order.shippingCents,
     costCents: sumOf(order.lines, cost),
     dropshipCents: sumOf(order.lines, (line) => (line.fulfillment === 'dropship' ? cost(line) : 0)),

@@ -192,10 +192,16 @@ export const orderSchema = z
     note: z.string().nullable(),
     confirmationNumber: z.string().nullable(),
     taxPercent: z.number(),
+    taxName: z.string().nullable().describe('Of the named rate that it took'),
+    taxShipping: z.boolean(),
     shippingRateCents: z.int(),
     minShippingCents: z.int(),
     overrides: z
-      .object({ taxPercent: z.number().optional(), shippingRateCents: z.int().optional() })
+      .object({
+        taxPercent: z.number().optional(),
+        taxRateId: z.string().optional(),
+        shippingRateCents: z.int().optional(),
+      })
       .describe('The rates that this order sets itself; the others follow her settings until it is frozen'),
     subtotalCents: z.int(),
     discountCents: z.int(),
@@ -241,6 +247,8 @@ const SHARED_ON_SPLIT = {
   note: null,
   overrides: {},
   taxPercent: 0,
+  taxName: null,
+  taxShipping: false,
   request: null,
   placedAt: null,
 } satisfies Partial<Order>;

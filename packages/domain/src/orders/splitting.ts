@@ -3,6 +3,7 @@ import { allocate, formatMoney, sumOf } from '../money';
 import { pendingOf, unpaidOf } from './balance';
 import { fixedQty, retotal, usableTerms } from './changing';
 import type { Discount, Order, OrderLine } from './model';
+import { shippingTaxOf } from './sales-tax';
 import { actionObstacle, assertAction } from './states';
 import { computeTotals } from './totals';
 
@@ -36,7 +37,7 @@ function shareOf<Terms extends Discount>(terms: Terms, cents: number): Terms {
 }
 
 /** Some of an order's lines with all that they carry. `savings` is in the order of `dropshipSavings`. */
-function halfOf(order: Order, lines: OrderLine[], shippingCents: number, savings: number[]) {
+function halfOf(order: Order, lines: OrderLine[], shippingCents: number, shippingTaxCents: number, savings: number[]) {
   const sum = (amount: (line: OrderLine) => number): number => sumOf(lines, amount);
   const coupons = order.coupons
     .map(({ code }, index) => ({ code, savedCents: savings[index] ?? 0 }))
@@ -64,9 +65,9 @@ function halfOf(order: Order, lines: OrderLine[], shippingCents: number, savings
     discountCents: sum((line) => line.discountCents),
     couponCents: sum((line) => line.couponCents),
     creditCents: sum((line) => line.creditCents),
-    taxCents: sum((line) => line.taxCents),
+    taxCents: sum((line) => line.taxCents) + shippingTaxCents,
     shippingCents,
-    totalCents: sum((line) => line.netCents + line.taxCents) + shippingCents,
+    totalCents: sum((line) => line.netCents + line.taxCents) + shippingCents + shippingTaxCents,
   } satisfies Partial<Order>;
 }
 
@@ -77,13 +78,15 @@ function halvesOf(order: Order): [kept: Half, moved: Half] {
   // What is handed over costs nothing to ship, and free goods ship on the dropship order.
   const keptWeight = order.handOver ? 0 : sumOf(kept, (line) => line.netCents);
   const [keptShipping = 0] = allocate(order.shippingCents, [keptWeight, sumOf(moved, (line) => line.netCents)]);
+  const movedShipping = order.shippingCents - keptShipping;
+  const [keptTax = 0, movedTax = 0] = allocate(shippingTaxOf(order), [keptShipping, movedShipping]);
   const movedSavings = dropshipSavings(order);
   const keptSavings = [...order.coupons.map(({ savedCents }) => savedCents), order.orderDiscountCents].map(
     (cents, index) => cents - (movedSavings[index] ?? 0),
   );
   return [
-    halfOf(order, kept, keptShipping, keptSavings),
-    halfOf(order, moved, order.shippingCents - keptShipping, movedSavings),
+    halfOf(order, kept, keptShipping, keptTax, keptSavings),
+    halfOf(order, moved, movedShipping, movedTax, movedSavings),
   ];
 }
 
@@ -131,5 +134,7 @@ export function dropshipToOpenOrder(order: Order): Order {
     turns(line) ? { ...line, fulfillment: 'openOrder', costCents: null } : line,
   );
   const { shippingCents } = retotal(order, lines);
-  return { ...order, lines, shippingCents, totalCents: order.totalCents - order.shippingCents + shippingCents };
+  const taxOffCents = shippingCents === 0 ? shippingTaxOf(order) : 0;
+  const totalCents = order.totalCents - order.shippingCents + shippingCents - taxOffCents;
+  return { ...order, lines, shippingCents, taxCents: order.taxCents - taxOffCents, totalCents };
 }

@@ -23,6 +23,7 @@ export interface TotalsInput<Line extends PriceableLine> {
   discount?: Discount | null;
   creditCents?: number;
   taxPercent?: number;
+  taxShipping?: boolean;
   /** Tax as an amount, in place of a rate: what the company charges on a wholesale order. */
   taxCents?: number;
   shippingRateCents?: number;
@@ -56,16 +57,13 @@ function discounted<Line extends PriceableLine>(line: Line): Line & LineAmounts 
   return { ...line, discountCents, totalCents, couponCents: 0, creditCents: 0, netCents: totalCents, taxCents: 0 };
 }
 
-/** Takes a reduction or a charge across the lines in proportion to what each still costs. */
-function spread(lines: LineAmounts[], part: 'creditCents' | 'taxCents', cents: number): void {
-  const parts = allocate(
-    cents,
-    lines.map((line) => line.netCents),
-  );
+/** Takes a reduction or a charge across the lines in proportion to what each still costs. Shipping can bear a share. */
+function spread(lines: LineAmounts[], part: 'creditCents' | 'taxCents', cents: number, shippingCents = 0): void {
+  const parts = allocate(cents, [...lines.map((line) => line.netCents), shippingCents]);
   lines.forEach((line, index) => (line[part] = parts[index] ?? 0));
 }
 
-/** The one calculator, for the app, the server and the public pages: discounts, coupons, credit, tax, shipping. */
+/** The one calculator, for the app, the server and the public pages: discounts, coupons, credit, shipping, tax. */
 export function computeTotals<Line extends PriceableLine>(input: TotalsInput<Line>): Totals<Line> {
   const lines = input.lines.map(discounted);
 
@@ -81,11 +79,13 @@ export function computeTotals<Line extends PriceableLine>(input: TotalsInput<Lin
   for (const line of lines) line.netCents -= line.creditCents;
 
   const goodsCents = beforeCreditCents - creditCents;
-  const taxCents = lines.length > 0 ? (input.taxCents ?? percentOf(goodsCents, input.taxPercent ?? 0)) : 0;
-  spread(lines, 'taxCents', taxCents);
-
   const ships = lines.some((line) => line.fulfillment === 'dropship' || !input.handOver);
   const shippingCents = ships ? Math.max(input.shippingRateCents ?? 0, input.minShippingCents ?? 0) : 0;
+
+  const taxedShippingCents = input.taxShipping ? shippingCents : 0;
+  const byRateCents = percentOf(goodsCents + taxedShippingCents, input.taxPercent ?? 0);
+  const taxCents = lines.length > 0 ? (input.taxCents ?? byRateCents) : 0;
+  spread(lines, 'taxCents', taxCents, taxedShippingCents);
 
   return {
     lines,

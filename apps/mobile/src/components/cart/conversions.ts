@@ -30,6 +30,7 @@ export function cartFromOrder(order: Order): Cart {
     ...cartFromLines(order.lines),
     couponCodes: order.couponEntries.map(({ code }) => code),
     taxPercent: overrides.taxPercent ?? null,
+    taxRateId: overrides.taxRateId ?? null,
     shippingRateCents: overrides.shippingRateCents ?? null,
     discount,
     creditCents,
@@ -44,6 +45,6 @@ function toLineInput({ product, qty, fulfillment, discount, halfPriceQty, unitCe
   return { id: lineId, productId: product.id, qty, unitCents, fulfillment, discount, halfPriceQty, ...plain };
 }
 
-export function toOrderInput({ lines, discount = null, ...rest }: Cart): CartInput {
-  return { ...rest, discount, lines: lines.map(toLineInput) };
+export function toOrderInput({ lines, discount = null, taxRateId = null, ...rest }: Cart): CartInput {
+  return { ...rest, discount, taxRateId, lines: lines.map(toLineInput) };
 }

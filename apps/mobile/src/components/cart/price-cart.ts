@@ -1,5 +1,13 @@
 import type { Settings } from '@direct-sales/contract';
-import { chooseCoupon, computeTotals, countOf, findShortages, fixedQty, heldUnits } from '@direct-sales/domain';
+import {
+  chooseCoupon,
+  chooseTax,
+  computeTotals,
+  countOf,
+  findShortages,
+  fixedQty,
+  heldUnits,
+} from '@direct-sales/domain';
 import { keepsAmounts, matchLines, PLAIN_AMOUNT, saleObstacle } from '@direct-sales/domain';
 import type {
   Coupon,
@@ -9,17 +17,23 @@ import type {
   Order,
   OrderLine,
   PriceableLine,
+  TaxSources,
   Totals,
 } from '@direct-sales/domain';
 import type { Cart, CartLine, CartProduct } from './cart';
 
 export interface Pricing {
-  settings: Pick<Settings, 'taxPercent' | 'shippingRateCents' | 'minShippingCents' | 'fulfillmentOptions'>;
+  settings: Pick<
+    Settings,
+    'taxPercent' | 'taxRates' | 'taxShipping' | 'shippingRateCents' | 'minShippingCents' | 'fulfillmentOptions'
+  >;
   /** Products as they are now; null for one that is gone. A line whose product is not here uses its own copy. */
   products: ReadonlyMap<string, CartProduct | null>;
   /** Undefined until her coupons are known. */
   coupons: readonly Coupon[] | undefined;
   today: string;
+  /** The named tax rates of the cart's customer and party. */
+  places?: Pick<TaxSources, 'contactRateId' | 'partyRateId'>;
   /** One method for every line. */
   fulfillment?: Fulfillment;
   /** The order that the cart changes. One that is frozen keeps its prices, its rates and its coupons' terms. */
@@ -41,7 +55,11 @@ interface Line extends PriceableLine {
 
 export interface PricedCart {
   totals: Totals<Line>;
-  rates: Pick<Order, 'taxPercent' | 'shippingRateCents' | 'minShippingCents'>;
+  rates: { taxRateId: string | null } & Pick<
+    Order,
+    'taxPercent' | 'taxShipping' | 'shippingRateCents' | 'minShippingCents'
+  >;
+  taxName: string | null;
   /** What came of each code, as entered. */
   coupons: CouponOutcome[];
   /** By line key, the units that are free for each inventory line that wants more. */
@@ -86,12 +104,17 @@ function lookUpCoupon(code: string, { coupons, today, stored }: Pricing): Coupon
 }
 
 /** A frozen order keeps a rate until she changes it. */
-function ratesOf(cart: Cart, { settings, stored }: Pricing): PricedCart['rates'] {
+function ratesOf(cart: Cart, { settings, stored, places }: Pricing): Pick<PricedCart, 'rates' | 'taxName'> {
   const frozen = stored?.frozen ? stored : undefined;
-  const rateOf = (rate: keyof Order['overrides']): number =>
-    frozen && cart[rate] === (frozen.overrides[rate] ?? null) ? frozen[rate] : (cart[rate] ?? settings[rate]);
-  const { minShippingCents } = frozen ?? settings;
-  return { taxPercent: rateOf('taxPercent'), shippingRateCents: rateOf('shippingRateCents'), minShippingCents };
+  const keeping = (...rates: (keyof Order['overrides'])[]): Order | undefined =>
+    rates.every((rate) => (cart[rate] ?? undefined) === frozen?.overrides[rate]) ? frozen : undefined;
+  const { taxPercent, taxName } =
+    keeping('taxPercent', 'taxRateId') ?? chooseTax({ settings, own: cart, handOver: cart.handOver, ...places });
+  const taxRateId = settings.taxRates.find(({ name }) => name === taxName)?.id ?? null;
+  const shippingRateCents =
+    keeping('shippingRateCents')?.shippingRateCents ?? cart.shippingRateCents ?? settings.shippingRateCents;
+  const { minShippingCents, taxShipping } = frozen ?? settings;
+  return { rates: { taxPercent, taxRateId, taxShipping, shippingRateCents, minShippingCents }, taxName };
 }
 
 /** What the stored order holds is its own to use. */
@@ -125,7 +148,7 @@ export function priceCart(cart: Cart, pricing: Pricing): PricedCart {
   const { stored } = pricing;
   const lines = currentLines(cart, pricing);
   const found = cart.couponCodes.map((code) => ({ code, coupon: lookUpCoupon(code, pricing) }));
-  const rates = ratesOf(cart, pricing);
+  const { rates, taxName } = ratesOf(cart, pricing);
   const terms = {
     lines,
     ...rates,
@@ -145,5 +168,5 @@ export function priceCart(cart: Cart, pricing: Pricing): PricedCart {
       ? [{ code, savedCents: 0, problem: coupon }]
       : totals.coupons.filter((outcome) => outcome.code === code),
   );
-  return { totals, rates, coupons, shortOf: shortagesOf(lines, pricing) };
+  return { totals, rates, taxName, coupons, shortOf: shortagesOf(lines, pricing) };
 }

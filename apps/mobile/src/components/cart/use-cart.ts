@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import type { Cart, EditCart } from './cart';
 import { toOrderInput, type CartInput } from './conversions';
 import { priceCart, type PricedCart, type Pricing } from './price-cart';
-import { usePricing } from './use-pricing';
+import { usePricing, type Whose } from './use-pricing';
 
 /** What every cart part takes. */
 export interface CartEditor extends PricedCart {
@@ -18,14 +18,16 @@ export interface CartEditor extends PricedCart {
 export interface CartOptions extends Pick<Pricing, 'fulfillment' | 'stored'> {
   /** The codes that the cart was saved with, where it is no order. They stay on it even while they do not apply. */
   savedCodes?: readonly string[];
+  /** Those of the stored order, unless given. */
+  whose?: Whose;
   /** For a sale that has been made: what its price depended on then, in place of today's. */
   asSold?: (current: Pricing) => Pricing;
 }
 
 /** Prices a cart on the phone as it changes. `fulfillment` sets one method for every line, and hides the choice. */
 export function useCart(cart: Cart, edit: EditCart, options: CartOptions = {}): CartEditor {
-  const { fulfillment, stored, savedCodes, asSold } = options;
-  const current = usePricing(cart, fulfillment);
+  const { fulfillment, stored, savedCodes, whose, asSold } = options;
+  const current = usePricing(cart, fulfillment, whose ?? stored ?? {});
   return useMemo(() => {
     const pricing = { ...(asSold?.(current) ?? current), stored };
     const saved = savedCodes ?? stored?.couponEntries.map(({ code }) => code) ?? [];

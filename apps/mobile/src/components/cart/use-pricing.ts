@@ -34,16 +34,30 @@ function useAllCoupons(): Coupon[] | undefined {
   return data;
 }
 
+/** Whose sale it is, and at which party. */
+export interface Whose {
+  contactId?: string | null;
+  partyId?: string | null;
+}
+
 /** Everything beside the cart that its price depends on. */
-export function usePricing({ lines }: Cart, fulfillment: Fulfillment | undefined): Pricing {
+export function usePricing(
+  { lines }: Cart,
+  fulfillment: Fulfillment | undefined,
+  { contactId, partyId }: Whose,
+): Pricing {
   const settings = useUser();
+  const hasRates = settings.taxRates.length > 0;
+  const contactRateId = useRead('getContact', hasRates && contactId ? { params: { id: contactId } } : null).data
+    ?.taxRateId;
+  const partyRateId = useRead('getParty', hasRates && partyId ? { params: { id: partyId } } : null).data?.taxRateId;
   const today = useDates().today();
   const coupons = useAllCoupons();
   const products = useCurrentProducts(
     lines.flatMap(({ product }) => [product.id, ...product.components.map((part) => part.productId)]),
   );
   return useMemo(
-    () => ({ settings, today, coupons, products, fulfillment }),
-    [settings, today, coupons, products, fulfillment],
+    () => ({ settings, today, coupons, products, fulfillment, places: { contactRateId, partyRateId } }),
+    [settings, today, coupons, products, fulfillment, contactRateId, partyRateId],
   );
 }

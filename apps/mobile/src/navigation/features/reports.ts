@@ -6,6 +6,7 @@ import { ProfitLineScreen } from '../../screens/Reports/ProfitLineScreen';
 import { ProfitScreen } from '../../screens/Reports/ProfitScreen';
 import { ReportsScreen } from '../../screens/Reports/ReportsScreen';
 import { SalesScreen } from '../../screens/Reports/SalesScreen';
+import { SalesTaxScreen } from '../../screens/Reports/SalesTaxScreen';
 import { SlowStockScreen } from '../../screens/Reports/SlowStockScreen';
 import { WholesaleTargetScreen } from '../../screens/Reports/WholesaleTargetScreen';
 import { YearSummaryScreen } from '../../screens/Reports/YearSummaryScreen';
@@ -20,6 +21,7 @@ export const reportsScreens: ScreenTable<ReportsParams> = {
   ExpenseEditor: { component: ExpenseEditorScreen, path: 'expense-editor' },
   Reports: { component: ReportsScreen, path: 'reports' },
   YearSummary: { component: YearSummaryScreen, path: 'year-summary' },
+  SalesTax: { component: SalesTaxScreen, path: 'sales-tax' },
   BestSellers: { component: BestSellersScreen, path: 'best-sellers' },
   BestCustomers: { component: BestCustomersScreen, path: 'best-customers' },
   SlowStock: { component: SlowStockScreen, path: 'not-selling' },

@@ -6,12 +6,14 @@ import { OrderSettingsScreen } from '../../screens/Settings/OrderSettingsScreen'
 import { ProfileScreen } from '../../screens/Settings/ProfileScreen';
 import { RealAccountScreen } from '../../screens/Settings/RealAccountScreen';
 import { SettingsScreen } from '../../screens/Settings/SettingsScreen';
+import { TaxRatesScreen } from '../../screens/Settings/TaxRatesScreen';
 import type { SettingsParams } from '../params/settings';
 import type { ScreenTable } from '../screen-table';
 
 export const settingsScreens: ScreenTable<SettingsParams> = {
   Settings: { component: SettingsScreen, path: 'settings' },
   OrderSettings: { component: OrderSettingsScreen, path: 'settings/orders' },
+  TaxRates: { component: TaxRatesScreen, path: 'settings/tax-rates' },
   ChatHours: { component: ChatHoursScreen, path: 'settings/chat-hours' },
   Profile: { component: ProfileScreen, path: 'settings/profile' },
   ChangePassword: { component: ChangePasswordScreen, path: 'settings/password' },

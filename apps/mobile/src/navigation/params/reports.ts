@@ -15,6 +15,7 @@ export type ReportsParams = {
   ExpenseEditor: { id?: string; kind?: ExpenseKind; partyId?: string } | undefined;
   Reports: undefined;
   YearSummary: undefined;
+  SalesTax: undefined;
   BestSellers: undefined;
   BestCustomers: undefined;
   SlowStock: undefined;

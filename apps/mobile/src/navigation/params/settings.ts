@@ -1,6 +1,7 @@
 export type SettingsParams = {
   Settings: undefined;
   OrderSettings: undefined;
+  TaxRates: undefined;
   ChatHours: undefined;
   Profile: undefined;
   ChangePassword: undefined;

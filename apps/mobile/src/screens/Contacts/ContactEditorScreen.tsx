@@ -1,11 +1,12 @@
 import { birthdayField, contactInputSchema, type Contact } from '@direct-sales/contract';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { FormChoice, FormRefusal, FormText, Loaded, Screen, useAppForm } from '../../components';
+import { FormChoice, FormRefusal, FormText, Loaded, Screen, useAppForm, useFormField } from '../../components';
 import { CONTACT_STATUS_OPTIONS } from '../../components/contacts/contact-status';
 import { ContactBasics } from '../../components/contacts/ContactBasics';
 import { TwinsCard } from '../../components/contacts/TwinsCard';
 import { useTwins } from '../../components/contacts/use-twins';
+import { TaxRateField } from '../../components/TaxRateField';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { putRead, useAppDispatch, useRead, useWrite } from '../../store';
@@ -56,6 +57,7 @@ function ContactForm({ contact }: { contact?: Contact }): ReactElement {
       else navigation.replace('ContactDetail', { contactId: saved.id });
     },
   });
+  const taxRate = useFormField(form, 'taxRateId');
   const { twins, save } = useTwins(form, contact?.id);
 
   return (
@@ -67,6 +69,7 @@ function ContactForm({ contact }: { contact?: Contact }): ReactElement {
       <OtherDetails form={form} name="otherEmails" />
       <FormChoice form={form} name="status" label="Status" options={CONTACT_STATUS_OPTIONS} />
       <FormText form={form} name="address" label="Delivery address" multiline />
+      <TaxRateField {...taxRate} />
       <FormText form={form} name="birthday" label="Birthday" hint="Like 3/14, or 3/14/1980." />
       <TagsField form={form} />
       <FormText form={form} name="note" label="Note" multiline hint="Only you see this." />

@@ -72,8 +72,11 @@ export function useInvoiceForm({ invoice, contactId, partyId }: InvoiceStart): I
     },
   });
   const stored = useRead('getOrder', invoice ? { params: { id: invoice.orderId } } : null).data;
-  const fulfillment = useWatch({ control: form.control, name: 'fulfillment' });
-  const editor: CartEditor = useFormCart(form, { fulfillment, stored });
+  const [fulfillment, customer, party] = useWatch({
+    control: form.control,
+    name: ['fulfillment', 'contactId', 'partyId'],
+  });
+  const editor: CartEditor = useFormCart(form, { fulfillment, stored, whose: { contactId: customer, partyId: party } });
 
   function submit(then: 'keep' | 'send'): void {
     afterSaving.current = then;

@@ -49,9 +49,9 @@ function LinkForm({ link, partyId = null }: { link?: Link; partyId?: string | nu
       else navigation.replace('LinkDetail', { linkId: saved.id });
     },
   });
-  const editor: CartEditor = useFormCart(form, { savedCodes: link?.couponCodes });
   const { control, setValue } = form;
   const chosenId = useWatch({ control, name: 'partyId' });
+  const editor: CartEditor = useFormCart(form, { savedCodes: link?.couponCodes, whose: { partyId: chosenId } });
   const inPerson = useRead('getParty', chosenId ? { params: { id: chosenId } } : null).data?.type === 'inPerson';
   // What is bought for an in-person party is handed over there, so the total has no shipping.
   useEffect(() => setValue('cart.handOver', inPerson), [setValue, inPerson, link]);

@@ -6,6 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { FormChoice, FormDate, FormRefusal, FormText, FormTime, Loaded, Screen, useFormField } from '../../components';
 import { PARTY_TYPES } from '../../components/parties/labels';
 import { PartyField } from '../../components/parties/PartyField';
+import { TaxRateField } from '../../components/TaxRateField';
 import type { ScreenProps } from '../../navigation/types';
 import { useRead } from '../../store';
 import { CreditRuleFields } from './editor/CreditRuleFields';
@@ -32,6 +33,7 @@ export function PartyEditorScreen({ route }: ScreenProps<'PartyEditor'>): ReactE
 function PartyForm({ party, rule, booking }: { party?: Party; rule: CreditRule; booking?: Booking }): ReactElement {
   const form = usePartyForm(party, rule, booking);
   const bookedFrom = useFormField(form, 'bookedFromId');
+  const taxRate = useFormField(form, 'taxRateId');
   const { hostId, hostName = '' } = booking ?? {};
   const type = useWatch({ control: form.control, name: 'type' });
   return (
@@ -62,6 +64,7 @@ function PartyForm({ party, rule, booking }: { party?: Party; rule: CreditRule; 
         error={bookedFrom.error}
         onChange={(earlier) => bookedFrom.onChange(earlier?.id ?? null)}
       />
+      <TaxRateField {...taxRate} />
       <CreditRuleFields form={form} />
     </Screen>
   );

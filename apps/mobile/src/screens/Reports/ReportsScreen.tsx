@@ -11,6 +11,7 @@ const REPORTS = {
       subtitle: 'A PDF or CSV for your tax preparer',
       icon: 'file-chart',
     },
+    { screen: 'SalesTax', title: 'Sales tax', subtitle: 'By rate, to file from', icon: 'percent' },
   ],
   'For selling': [
     { screen: 'BestSellers', title: 'Best sellers', subtitle: 'The products that bring in most', icon: 'podium' },

@@ -1,9 +1,19 @@
 import { settingsSchema } from '@direct-sales/contract';
 import { fulfillmentSchema, type Fulfillment } from '@direct-sales/domain';
-import { Card, CheckboxRow, ChoiceChips } from '@direct-sales/ui-kit';
+import { Card, CheckboxRow, ChoiceChips, ListRow } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
-import { FormMoney, FormPercent, FormRefusal, FormText, Screen, useAppForm, useFormField } from '../../components';
+import {
+  FormMoney,
+  FormPercent,
+  FormRefusal,
+  FormSwitch,
+  FormText,
+  Screen,
+  useAppForm,
+  useFormField,
+} from '../../components';
 import { FULFILLMENT_HINTS, FULFILLMENT_LABELS } from '../../components/cart';
+import { useAppNavigation } from '../../navigation/hooks';
 import { useUser } from '../../store';
 import { useSaveSettings } from './use-save-settings';
 
@@ -15,11 +25,14 @@ const schema = settingsSchema.pick({
   minShippingCents: true,
   shippingRateCents: true,
   taxPercent: true,
+  taxShipping: true,
   paymentInstructions: true,
 });
 
 export function OrderSettingsScreen(): ReactElement {
-  const form = useAppForm({ schema, defaultValues: schema.parse(useUser()), onSubmit: useSaveSettings() });
+  const navigation = useAppNavigation();
+  const { taxRates, ...user } = useUser();
+  const form = useAppForm({ schema, defaultValues: schema.parse(user), onSubmit: useSaveSettings() });
   const offered = useFormField(form, 'fulfillmentOptions');
   const defaultMode = useFormField(form, 'defaultOrderMode');
 
@@ -59,7 +72,17 @@ export function OrderSettingsScreen(): ReactElement {
         label="Minimum shipping charge"
         hint="A shipped order never pays less. One that you hand over pays none."
       />
-      <FormPercent form={form} name="taxPercent" label="Sales tax" hint="On goods, after discounts. Not on shipping." />
+      <FormPercent form={form} name="taxPercent" label="Sales tax" hint="Your usual rate, on goods after discounts." />
+      <FormSwitch form={form} name="taxShipping" label="Tax shipping too" />
+      <Card flush>
+        <ListRow
+          icon="map-marker-multiple"
+          title="Rates by place"
+          subtitle={taxRates.map(({ name }) => name).join(', ') || 'If you file in more than one place'}
+          chevron
+          onPress={() => navigation.navigate('TaxRates')}
+        />
+      </Card>
       <FormText
         form={form}
         name="paymentInstructions"

@@ -42,6 +42,7 @@ export interface Cart {
   creditCents: number;
   handOver: boolean;
   taxPercent: number | null;
+  taxRateId?: string | null;
   shippingRateCents: number | null;
   address: string | null;
   note: string | null;

@@ -45,6 +45,16 @@ export interface PaymentRow extends Pick<Payment, 'id' | 'orderId' | 'method' | 
   at: number;
 }
 
+/** The rate that an entry in the sales ledger was taxed at. */
+export interface SaleTax {
+  taxName: string | null;
+  /** Of a percent. */
+  taxThousandths: number;
+  taxShipping: number;
+  /** The company charged the customer, and so collected the tax. */
+  taxByCompany: number;
+}
+
 export interface OrderTables {
   contacts: ContactRow;
   coupons: CouponRow;
@@ -55,6 +65,6 @@ export interface OrderTables {
   orderEvents: { accountId: string; orderId: string; revision: number; status: OrderStatus; text: string; at: number };
   payments: PaymentRow;
   /** The sales ledger: what each payment in full, return and cancellation added or took away. */
-  sales: SaleFigures & { accountId: string; at: number; id: string; orderId: string; partyId: string | null };
+  sales: SaleFigures & SaleTax & { accountId: string; at: number; id: string; orderId: string; partyId: string | null };
   savedCards: SavedCard & { accountId: string };
 }

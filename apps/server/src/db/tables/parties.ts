@@ -3,7 +3,7 @@ import type { LedgerEntry } from '@direct-sales/domain';
 
 export interface PartyRow extends Pick<
   PartySummary,
-  'id' | 'type' | 'title' | 'location' | 'onlineUrl' | 'salesCents' | 'paidOrders' | 'bookedFromId'
+  'id' | 'type' | 'title' | 'location' | 'onlineUrl' | 'salesCents' | 'paidOrders' | 'bookedFromId' | 'taxRateId'
 > {
   accountId: string;
   /** What its public form's address ends in. */

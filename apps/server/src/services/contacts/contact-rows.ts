@@ -14,6 +14,7 @@ export function toContact(row: ContactRow): Contact {
   const { id, name, email, phone, address, birthday, note, status, creditBalanceCents, halfPriceItems } = row;
   return {
     ...{ id, name, email, phone, address, birthday, note, status, creditBalanceCents, halfPriceItems },
+    taxRateId: row.taxRateId,
     otherEmails: JSON.parse(row.otherEmails) as string[],
     otherPhones: JSON.parse(row.otherPhones) as string[],
     tags: JSON.parse(row.tags) as string[],
@@ -23,10 +24,10 @@ export function toContact(row: ContactRow): Contact {
 
 export function newContact(books: Books, input: ContactInput): Contact {
   const { name, email = null, phone = null, address = null, birthday = null, note = null } = input;
-  const { otherEmails = [], otherPhones = [], tags = [], status = 'lead' } = input;
+  const { otherEmails = [], otherPhones = [], tags = [], status = 'lead', taxRateId = null } = input;
   return {
     ...{ id: newId(), name, email, phone, otherEmails, otherPhones, address, birthday, tags, note, status },
-    ...{ creditBalanceCents: 0, halfPriceItems: 0, createdAt: iso(books.now) },
+    ...{ taxRateId, creditBalanceCents: 0, halfPriceItems: 0, createdAt: iso(books.now) },
   };
 }
 
@@ -40,6 +41,7 @@ export function storeContacts(
   const rows = contacts.map((contact) => ({
     ...contact,
     ...fate,
+    taxRateId: contact.taxRateId ?? null,
     otherEmails: JSON.stringify(contact.otherEmails),
     otherPhones: JSON.stringify(contact.otherPhones),
     tags: JSON.stringify(contact.tags),

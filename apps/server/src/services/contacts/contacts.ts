@@ -5,6 +5,7 @@ import { mapPage, readPage } from '../../db/paging';
 import { contains, matches } from '../../db/search';
 import { found } from '../../errors';
 import { loadHostedParties, storeParty } from '../parties/party-rows';
+import { assertTaxRate } from '../orders/tax';
 import { newContact, selectContacts, storeContacts, toContact } from './contact-rows';
 
 export async function listContacts(books: Books, query: ContactQuery): Promise<Page<Contact>> {
@@ -24,6 +25,7 @@ export async function loadContact(books: Books, id: string, { evenIfGone = false
 }
 
 export async function createContact(tx: Transaction, input: ContactInput): Promise<Contact> {
+  assertTaxRate(tx, input.taxRateId);
   const contact = newContact(tx, input);
   await storeContacts(tx, [contact]);
   return contact;
@@ -46,6 +48,7 @@ export async function followRename(tx: Transaction, { id }: Contact): Promise<vo
 
 export async function updateContact(tx: Transaction, id: string, change: Partial<ContactInput>): Promise<Contact> {
   const before = await loadContact(tx, id);
+  if (change.taxRateId !== before.taxRateId) assertTaxRate(tx, change.taxRateId);
   const contact = { ...before, ...change };
   await storeContacts(tx, [contact]);
   if (contact.name !== before.name) await followRename(tx, contact);

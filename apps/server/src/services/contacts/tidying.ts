@@ -21,6 +21,7 @@ export async function mergeContacts(tx: Transaction, keptId: string, goneId: str
   const merged: Contact = {
     ...kept,
     ...combineCards(kept, gone),
+    taxRateId: kept.taxRateId ?? gone.taxRateId,
     status: STATUSES.find((status) => status === kept.status || status === gone.status) ?? kept.status,
     creditBalanceCents: kept.creditBalanceCents + gone.creditBalanceCents,
     halfPriceItems: kept.halfPriceItems + gone.halfPriceItems,

@@ -1,12 +1,12 @@
 import type { Contact, OrderChange, SaleInput } from '@direct-sales/contract';
 import { Conflict, countOf, creditInUse, formatMoney, InvalidInput, sumOf, type Order } from '@direct-sales/domain';
-import type { Books, Transaction } from '../../db/books';
+import type { Transaction } from '../../db/books';
 import { findOrCreateContact, loadContact } from '../contacts/contacts';
 import { partyTerms } from '../parties/order-terms';
 import type { LateSale } from './follower';
 import { priceChange, type Priced } from './pricing';
 
-type Change = Omit<OrderChange, 'revision'> & Pick<SaleInput, 'couponTerms' | 'minShippingCents'>;
+type Change = Omit<OrderChange, 'revision'> & Pick<SaleInput, 'couponTerms' | 'minShippingCents' | 'taxShipping'>;
 type CustomerChange = Pick<Change, 'contactId' | 'newContact'>;
 
 /** Puts fields on an order as they were entered. One that an order does not have fails to compile. */
@@ -71,16 +71,11 @@ function assertCreditCovers(
   }
 }
 
-/** A rate that she changes is taken up at once, also by a frozen order. Null goes back to her settings. */
-function withOverrides({ account }: Books, order: Order, change: Pick<Change, keyof Order['overrides']>): Order {
-  const next = { ...order, overrides: { ...order.overrides } };
-  for (const rate of ['taxPercent', 'shippingRateCents'] as const) {
-    const entered = change[rate];
-    if (entered === undefined || (entered ?? undefined) === order.overrides[rate]) continue;
-    next.overrides[rate] = entered ?? undefined;
-    next[rate] = entered ?? account.settings[rate];
-  }
-  return next;
+/** Null takes the order's own rate off again. */
+function withOverrides(order: Order, change: Pick<Change, keyof Order['overrides']>): Order {
+  const entered = Object.entries(change).filter(([, value]) => value !== undefined);
+  const changes = Object.fromEntries(entered.map(([rate, value]) => [rate, value ?? undefined]));
+  return { ...order, overrides: { ...order.overrides, ...changes } };
 }
 
 /** Puts what she entered on an order that is not paid yet, and prices it. */
@@ -90,8 +85,8 @@ export async function compose(
   change: Change,
   late?: LateSale,
 ): Promise<Priced & { contact: Contact | null }> {
-  const { contactId, newContact, taxPercent, shippingRateCents, taxCents, ...rest } = change;
-  const { lines, couponCodes, couponTerms, minShippingCents, ...asEntered } = rest;
+  const { contactId, newContact, taxPercent, taxRateId, shippingRateCents, taxCents, ...rest } = change;
+  const { lines, couponCodes, couponTerms, minShippingCents, taxShipping, ...asEntered } = rest;
   const contact = await customerOf(tx, start, { contactId, newContact }, late);
   const joined = change.partyId && change.partyId !== start.partyId ? await partyTerms(tx, change.partyId) : null;
 
@@ -99,8 +94,14 @@ export async function compose(
     ...asEntered,
     handOver: change.handOver ?? joined?.inPerson,
   });
-  const changed = withOverrides(tx, entered, { taxPercent, shippingRateCents });
-  const priced = await priceChange(tx, start, changed, { lines, couponCodes, couponTerms, minShippingCents }, late);
+  const changed = withOverrides(entered, { taxPercent, taxRateId, shippingRateCents });
+  const priced = await priceChange(
+    tx,
+    start,
+    changed,
+    { lines, couponCodes, couponTerms, minShippingCents, taxShipping },
+    late,
+  );
   assertCreditCovers(contact, change.creditCents ?? priced.order.creditCents, priced.order, start, late);
   return { ...priced, contact };
 }

@@ -6,9 +6,10 @@ import type { Books } from '../../db/books';
 import { honorCoupons, resolveCoupons } from '../coupons/applying';
 import { currentLines, enteredLines } from './entered-lines';
 import type { LateSale } from './follower';
+import { todaysTax } from './tax';
 
 /** What is new on the order. These are checked; what it already had is carried over. */
-type Entered = Partial<Pick<SaleInput, 'lines' | 'couponCodes' | 'couponTerms' | 'minShippingCents'>>;
+type Entered = Partial<Pick<SaleInput, 'lines' | 'couponCodes' | 'couponTerms' | 'minShippingCents' | 'taxShipping'>>;
 
 export interface Priced {
   order: Order;
@@ -39,9 +40,19 @@ async function entriesFor(books: Books, order: Order, entered: Entered, late?: L
   return codes.flatMap((code) => known.get(code) ?? []);
 }
 
-function withTodaysRates({ account: { settings } }: Books, order: Order, { minShippingCents }: Entered): Order {
-  const { taxPercent = settings.taxPercent, shippingRateCents = settings.shippingRateCents } = order.overrides;
-  return { ...order, taxPercent, shippingRateCents, minShippingCents: minShippingCents ?? settings.minShippingCents };
+/** A frozen order keeps its rates, except one that she changes on it. */
+async function withRates(books: Books, stored: Order, order: Order, entered: Entered): Promise<Order> {
+  const { settings } = books.account;
+  const follows = (...rates: (keyof Order['overrides'])[]): boolean =>
+    !stored.frozen || rates.some((rate) => order.overrides[rate] !== stored.overrides[rate]);
+  const { minShippingCents = settings.minShippingCents, taxShipping = settings.taxShipping } = entered;
+  const { shippingRateCents = settings.shippingRateCents } = order.overrides;
+  return {
+    ...order,
+    ...(follows('taxPercent', 'taxRateId') && (await todaysTax(books, order))),
+    ...(follows('shippingRateCents') && { shippingRateCents }),
+    ...(!stored.frozen && { minShippingCents, taxShipping }),
+  };
 }
 
 /**
@@ -65,7 +76,7 @@ export async function priceChange(
   assertWithinLimit(sumOf(lines, (line) => line.qty * line.unitCents));
 
   const couponEntries = await entriesFor(books, stored, entered, late);
-  const terms = { ...(frozen ? changed : withTodaysRates(books, changed, entered)), couponEntries };
+  const terms = { ...(await withRates(books, stored, changed, entered)), couponEntries };
   if (keepsAmounts(stored, { ...terms, lines })) {
     return { order: { ...terms, lines: stored.lines.map((line, index) => ({ ...line, ...lines[index] })) } };
   }

@@ -5,6 +5,7 @@ import { newId, newSecret } from '../../ids';
 import { loadContact } from '../contacts/contacts';
 import { settleRewards } from '../credits/automatic';
 import { saveDefaultRule } from '../credits/default-rule';
+import { assertTaxRate } from '../orders/tax';
 import { tellOfChange } from './notices';
 import { loadParty, storeParty, type PartyRecord } from './party-rows';
 import { describeParty } from './reading';
@@ -23,9 +24,18 @@ async function assertBookable(tx: Transaction, { id, bookedFromId }: PartyRecord
 }
 
 export async function createParty(tx: Transaction, input: PartyInput): Promise<Party> {
-  const { saveAsDefault, startsAt, location = null, onlineUrl = null, bookedFromId = null, ...entered } = input;
+  const {
+    saveAsDefault,
+    startsAt,
+    location = null,
+    onlineUrl = null,
+    bookedFromId = null,
+    taxRateId = null,
+    ...entered
+  } = input;
+  assertTaxRate(tx, taxRateId);
   const party: PartyRecord = {
-    ...{ ...entered, location, onlineUrl, bookedFromId, startsAt: Date.parse(startsAt) },
+    ...{ ...entered, location, onlineUrl, bookedFromId, taxRateId, startsAt: Date.parse(startsAt) },
     ...{ id: newId(), token: newSecret(12), hostSecret: newSecret(), salesCents: 0, paidOrders: 0 },
     ...{ startedEarly: 0, completedAt: null, cancelledAt: null, changeUntold: 0, deleted: 0 },
   };
@@ -44,6 +54,7 @@ export async function updateParty(tx: Transaction, id: string, change: Partial<P
   if (party.startsAt !== before.startsAt) party.startedEarly = 0;
   if (moved && party.cancelledAt !== null) party.changeUntold = 1;
 
+  if (party.taxRateId !== before.taxRateId) assertTaxRate(tx, party.taxRateId);
   if (rebooked) await assertBookable(tx, party);
   const newHostIds = party.hostIds.filter((hostId) => !before.hostIds.includes(hostId));
   await appointHosts(tx, newHostIds);

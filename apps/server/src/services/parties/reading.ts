@@ -26,6 +26,7 @@ function toSummary(books: Books, party: PartyRecord, hosts: Hosts): PartySummary
   const { id, type, title, location, onlineUrl, hostIds, creditRule, salesCents, paidOrders, bookedFromId } = party;
   return {
     ...{ id, type, title, location, onlineUrl, hostIds, creditRule, salesCents, paidOrders, bookedFromId },
+    taxRateId: party.taxRateId,
     startsAt: iso(party.startsAt),
     completedAt: party.completedAt === null ? null : iso(party.completedAt),
     status: statusOf(party, books.now),

@@ -3,6 +3,7 @@ import type { Transaction } from '../../db/books';
 import type { PaymentRow } from '../../db/tables/orders';
 import { newId } from '../../ids';
 import type { OrderFollower } from '../orders/follower';
+import { saleTaxOf } from '../orders/tax';
 
 function ledgerRows(order: Order): Omit<PaymentRow, 'accountId'>[] {
   const ofOrder = { orderId: order.id, orderKind: order.kind, partyId: order.partyId };
@@ -50,8 +51,7 @@ function bookedAt(order: Order | null): number | null {
 async function unbook(tx: Transaction, orderId: string, since: number): Promise<void> {
   const entries = tx.select('sales').selectAll().where('at', '>=', since).where('orderId', '=', orderId);
   const reversed = (await entries.execute()).map((entry) => {
-    const { at, partyId } = entry;
-    return { at, id: newId(), orderId, partyId, ...figuresChange(entry, ledgerFigures(null)) };
+    return { ...entry, id: newId(), ...figuresChange(entry, ledgerFigures(null)) };
   });
   await tx.insert('sales', reversed);
 }
@@ -60,7 +60,9 @@ async function unbook(tx: Transaction, orderId: string, since: number): Promise<
 export const followSales: OrderFollower = async (tx, before, after) => {
   async function book(at: number | null, entry: SaleFigures): Promise<void> {
     if (isNothing(entry)) return;
-    await tx.insert('sales', [{ at: at ?? tx.now, id: newId(), orderId: after.id, partyId: after.partyId, ...entry }]);
+    await tx.insert('sales', [
+      { at: at ?? tx.now, id: newId(), orderId: after.id, partyId: after.partyId, ...saleTaxOf(after), ...entry },
+    ]);
   }
   const [since, figures] = [bookedAt(before), ledgerFigures(after)];
   if (since !== null && bookedAt(after) !== null && countVoided(after) === countVoided(before)) {

@@ -14,6 +14,7 @@ import { newId } from '../../ids';
 import { inBatches } from '../imports/batches';
 import { followLines } from '../orders/line-rows';
 import { findOrders, storeOrder } from '../orders/order-rows';
+import { saleTaxOf } from '../orders/tax';
 import { selectMoves } from './history';
 
 /** Notes that an order has had to do with any of these items whose cost is still unknown. */
@@ -38,7 +39,9 @@ async function costSale(tx: Transaction, before: Order, after: Order, putBacks: 
   const blank = { orderId: after.id, partyId: after.partyId, orders: 0, goodsCents: 0, taxCents: 0, shippingCents: 0 };
   await tx.insert(
     'sales',
-    entries.filter(({ costCents }) => costCents !== 0).map((entry) => ({ id: newId(), ...blank, ...entry })),
+    entries
+      .filter(({ costCents }) => costCents !== 0)
+      .map((entry) => ({ id: newId(), ...blank, ...saleTaxOf(after), ...entry })),
   );
 }
 

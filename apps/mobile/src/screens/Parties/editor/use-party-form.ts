@@ -47,6 +47,7 @@ export function usePartyForm(party: Party | undefined, creditRule: CreditRule, b
       onlineUrl: party?.onlineUrl ?? '',
       hostIds: party?.hostIds ?? (hostId ? [hostId] : []),
       bookedFromId: party?.bookedFromId ?? bookedFromId,
+      taxRateId: party?.taxRateId ?? null,
       creditRule,
       saveAsDefault: false,
     },

@@ -59,15 +59,18 @@ function DateRange({
 
 export function ScopePicker({
   scope,
+  periodsOnly,
   onChange,
 }: {
   scope: Scope;
+  periodsOnly?: boolean;
   onChange: (change: Partial<Scope>) => void;
 }): ReactElement {
   const { view } = scope;
+  const views = VIEWS.filter(({ value }) => !periodsOnly || value !== 'party');
   return (
     <>
-      <SegmentedFilter label="Report on" options={VIEWS} value={view} onChange={(next) => onChange({ view: next })} />
+      <SegmentedFilter label="Report on" options={views} value={view} onChange={(next) => onChange({ view: next })} />
       {view === 'party' ? (
         <PartyField required value={scope.partyId} onChange={(party) => onChange({ partyId: party?.id })} />
       ) : view === 'dates' ? (

@@ -1,9 +1,10 @@
 import { orderInputSchema } from '@direct-sales/contract';
-import { formatMoney } from '@direct-sales/domain';
-import { Button, ListRow, Sheet } from '@direct-sales/ui-kit';
+import { describeTaxRate, formatMoney } from '@direct-sales/domain';
+import { Button, ChoiceChips, ListRow, Sheet } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { FormMoney, FormPercent, FormText, useAppForm } from '../../../components';
 import type { CartEditor } from '../../../components/cart';
+import { NO_RATE, taxRateOptions } from '../../../components/TaxRateField';
 
 const detailsSchema = orderInputSchema.pick({ address: true, shippingRateCents: true, taxPercent: true, note: true });
 
@@ -12,7 +13,7 @@ type Detail = keyof typeof TITLES;
 
 /** The order's address, shipping, tax and note, each of which opens to be changed. */
 export function DetailRows({ editor }: { editor: CartEditor }): ReactElement {
-  const { cart, totals, rates } = editor;
+  const { cart, totals, rates, taxName } = editor;
   const [open, setOpen] = useState<Detail>();
   const dropships = cart.lines.some((line) => line.fulfillment === 'dropship');
   const row = (detail: Detail) =>
@@ -31,7 +32,12 @@ export function DetailRows({ editor }: { editor: CartEditor }): ReactElement {
           <ListRow {...row('shipping')} icon="truck" figure={formatMoney(totals.shippingCents)} />
         </>
       )}
-      <ListRow {...row('tax')} icon="percent" subtitle={`${rates.taxPercent}%`} figure={formatMoney(totals.taxCents)} />
+      <ListRow
+        {...row('tax')}
+        icon="percent"
+        subtitle={describeTaxRate({ ...rates, taxName })}
+        figure={formatMoney(totals.taxCents)}
+      />
       <ListRow {...row('note')} icon="note-text" subtitle={cart.note} />
       {open && <DetailSheet editor={editor} detail={open} onClose={() => setOpen(undefined)} />}
     </>
@@ -53,7 +59,8 @@ function DetailSheet({
     schema: detailsSchema,
     defaultValues: { address, shippingRateCents, taxPercent, note },
     onSubmit(details) {
-      editor.edit((cart) => ({ ...cart, ...details }));
+      const retyped = (details.taxPercent ?? null) !== taxPercent && { taxRateId: null };
+      editor.edit((cart) => ({ ...cart, ...details, ...retyped }));
       onClose();
     },
   });
@@ -73,12 +80,24 @@ function DetailSheet({
           onSubmit={form.submit}
         />
       )}
+      {detail === 'tax' && settings.taxRates.length > 0 && (
+        <ChoiceChips
+          label="Your rates"
+          options={taxRateOptions(settings.taxRates, 'Automatic')}
+          value={taxPercent === null ? (editor.cart.taxRateId ?? NO_RATE) : undefined}
+          onChange={(id) => {
+            editor.edit((cart) => ({ ...cart, taxPercent: null, taxRateId: id === NO_RATE ? null : id }));
+            onClose();
+          }}
+        />
+      )}
       {detail === 'tax' && (
         <FormPercent
           {...field}
           name="taxPercent"
           label="Tax rate for this order"
-          hint={`Leave it empty for your usual ${settings.taxPercent}%.`}
+          autoFocus={settings.taxRates.length === 0}
+          hint={`Leave it empty for ${settings.taxRates.length > 0 ? 'the rate of the customer or party, or else ' : ''}your usual ${settings.taxPercent}%.`}
           onSubmit={form.submit}
         />
       )}

@@ -45,7 +45,8 @@ export function useDraft({ draftId, kept, params, sources }: DraftProps): OpenDr
   );
   const edit = useCallback<EditCart>((update) => change((now) => ({ ...now, cart: update(now.cart) })), [change]);
   const draft = kept ?? start;
-  const editor = useCart(draft.cart, edit, { stored: sources.order });
+  const whose = { contactId: draft.customer?.contactId, partyId: draft.partyId };
+  const editor = useCart(draft.cart, edit, { stored: sources.order, whose });
 
   const takeParams = useEffectEvent(() => {
     const { product } = sources;

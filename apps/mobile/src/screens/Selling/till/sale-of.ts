@@ -20,7 +20,7 @@ export function saleOf(
 ): SaleToKeep {
   const { draft, editor } = open;
   const { totals, rates } = editor;
-  const { minShippingCents: _minimum, ...orderRates } = rates;
+  const { minShippingCents: _minimum, taxShipping: _onShipping, ...orderRates } = rates;
   const couponCodes = editor.coupons.flatMap(({ code, problem }) => (problem ? [] : [code]));
   const coupons = couponsUsed(editor).filter(({ code }) => couponCodes.includes(code));
   const lines = totals.lines.map(({ entered, product, unitCents }) => ({ ...entered, product, unitCents }));
@@ -61,13 +61,17 @@ export function saleOf(
   };
 }
 
-/** Prices a correction by the day, the coupons and the minimum shipping of the sale itself. */
+/** Prices a correction by the day, the coupons and the shipping terms of the sale itself. */
 export function pricingAsSold({ request: { body }, memo }: Sale, timeZone: string): (current: Pricing) => Pricing {
   const isUsed = ({ code }: Coupon): boolean => memo.coupons.some((used) => used.code === code);
   return (current) => ({
     ...current,
     today: dayOf(Date.parse(body.soldAt), timeZone),
-    settings: { ...current.settings, minShippingCents: body.minShippingCents ?? current.settings.minShippingCents },
+    settings: {
+      ...current.settings,
+      minShippingCents: body.minShippingCents ?? current.settings.minShippingCents,
+      taxShipping: body.taxShipping ?? current.settings.taxShipping,
+    },
     coupons: [...memo.coupons, ...(current.coupons ?? []).filter((coupon) => !isUsed(coupon))],
   });
 }

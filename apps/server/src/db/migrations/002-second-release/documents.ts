@@ -23,6 +23,8 @@ function upgradeOrder(order: StoredOrder): object {
   return {
     ...order,
     contactName: undefined,
+    taxName: null,
+    taxShipping: false,
     lines: order.lines.map(upgradeLine),
   };
 }

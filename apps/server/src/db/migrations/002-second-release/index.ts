@@ -8,6 +8,7 @@ import { upgradeMessages } from './messages';
 import { upgradeOrderTerms } from './order-terms';
 import { upgradeOrderTables } from './orders';
 import { upgradeResults } from './results';
+import { upgradeSalesTax } from './sales-tax';
 import { extendSandbox } from './sandbox';
 import { createSignInTables } from './sign-in';
 import { upgradeStorage } from './storage';
@@ -25,6 +26,7 @@ export async function secondRelease(schema: SchemaBuilder): Promise<void> {
   await upgradeOrderTerms(schema);
   await upgradeOrderTables(schema);
   await extendSandbox(schema);
+  await upgradeSalesTax(schema);
   await upgradePeople(schema);
   await createFollowUpTables(schema);
   await createChangeLog(schema);
