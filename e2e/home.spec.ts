@@ -31,6 +31,19 @@ test('“Start here” keeps each step until it is done or dismissed', async ({ 
   await expect(shown(page, 'Start here')).toBeHidden();
 });
 
+test('an expense takes at most 4 taps from Home', async ({ page, consultant, taps }) => {
+  await consultant.open();
+  await taps.on('Add an expense');
+  await field(page, 'Amount').fill('25');
+  await taps.on(page.getByText('Booth fees'));
+  await taps.on('Save');
+  await expect(page.getByRole('button', { name: 'Add an expense' })).toBeVisible();
+  expect((await consultant.api.call('listExpenses')).items).toMatchObject([
+    { category: 'Booth fees', amountCents: 2500 },
+  ]);
+  expect(taps.count).toBeLessThanOrEqual(4);
+});
+
 test('each tile counts what waits for her, and opens just that', async ({ page, consultant, taps, newCustomer }) => {
   const { api, session } = consultant;
   await stockProduct(api, 'Clay mask', { qty: 1, minQty: 2 });

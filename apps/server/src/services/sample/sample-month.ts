@@ -18,6 +18,7 @@ import { adjust } from '../stock/moves';
 import { changeCart, checkOut } from '../wholesale/cart-changes';
 import { receiveOrder } from '../wholesale/receiving';
 import type { SampleCustomer } from './sample-catalog';
+import { recordExpenses } from './sample-expenses';
 import { openSampleShop } from './sample-opening';
 import { CARD, CASH, VENMO, type SampleShop } from './sample-shop';
 
@@ -160,6 +161,7 @@ export async function liveSampleMonth(shop: SampleShop): Promise<void> {
   await openSampleShop(shop);
   const partyId = await firstWeeks(shop);
   await lastWeeks(shop);
+  await recordExpenses(shop, partyId);
   await today(shop, partyId);
   await planFollowUps(shop);
 }

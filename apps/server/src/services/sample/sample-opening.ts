@@ -17,6 +17,7 @@ async function chooseSettings(tx: Transaction): Promise<void> {
     taxPercent: 7.25,
     minShippingCents: 700,
     wholesaleDiscountPercent: 45,
+    wholesaleTarget: { period: 'quarter', amountCents: 60_000 },
     paymentInstructions: 'Cash, check or Venmo.',
     // A Venmo or PayPal handle would open the page of whoever really has it.
     waysToPay: [{ name: 'Zelle', address: 'payments@example.com' }],
