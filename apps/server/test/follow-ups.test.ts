@@ -111,12 +111,12 @@ test('C3: a birthday stays a week, February 29 falls on the 28th, and next yearâ
   await change(ana, { birthday: '1980-02-29' });
   await shop.contact('Bea', { birthday: '03-01' });
   expect(await dueOn('02-27')).toEqual([]);
-  expect(await dueOn('03-06')).toEqual(['birthday 02-28', 'birthday 03-01']);
+  expect(await dueOn('03-06')).toEqual(['birthday 03-01', 'birthday 02-28']);
   expect(await dueOn('03-07')).toEqual(['birthday 03-01']);
   await mark((await list())[0]!, { status: 'done' });
   vi.setSystemTime('2028-03-01T18:00:00Z');
   await shop.signIn();
-  expect(await due()).toEqual(['birthday 02-29', 'birthday 03-01']);
+  expect(await due()).toEqual(['birthday 03-01', 'birthday 02-29']);
 });
 
 test('C3: a date that she sets never lapses, and the list comes in pages', async () => {
@@ -124,9 +124,9 @@ test('C3: a date that she sets never lapses, and the list comes in pages', async
     await shop.call('createFollowUp', { body: { contactId: ana, dueOn: `2026-02-${day}` } });
   for (const body of [{ dueOn: '2026-01-31' }, {}])
     expect((await shop.send('createFollowUp', { body: { contactId: ana, ...body } })).status).toBe(422);
-  expect(await dueOn('09-01')).toEqual(['date 02-03', 'date 02-04', 'date 02-05']);
+  expect(await dueOn('09-01')).toEqual(['date 02-05', 'date 02-04', 'date 02-03']);
   const { nextCursor } = await shop.call('listFollowUps', { query: { limit: 2 } });
-  expect(await list({ limit: 2, cursor: nextCursor! })).toMatchObject([{ dueOn: '2026-02-05' }]);
+  expect(await list({ limit: 2, cursor: nextCursor! })).toMatchObject([{ dueOn: '2026-02-03' }]);
 });
 
 test('C3: what she asked for is due while it is in stock, once however often she asked', async () => {

@@ -55,11 +55,17 @@ export async function readPage<DB, T extends keyof DB, Row extends object>(
 }
 
 /** One page of rows that are worked out in memory, in the order of a key that no two of them share. */
-export function pageOfRows<Row>(rows: readonly Row[], keyOf: (row: Row) => string, page: PageQuery): Page<Row> {
+export function pageOfRows<Row>(
+  rows: readonly Row[],
+  keyOf: (row: Row) => string,
+  page: PageQuery,
+  descending = false,
+): Page<Row> {
   const sort: Sort = { by: { key: 'text' } };
-  const after = page.cursor ? String(readCursor(page.cursor, sort)[0]) : '';
-  const rest = rows.map((row) => ({ row, key: keyOf(row) })).filter(({ key }) => key > after);
-  rest.sort((a, b) => (a.key < b.key ? -1 : 1));
+  const follows = (key: string, other: string): boolean => (descending ? key < other : key > other);
+  const after = page.cursor && String(readCursor(page.cursor, sort)[0]);
+  const rest = rows.map((row) => ({ row, key: keyOf(row) })).filter(({ key }) => !after || follows(key, after));
+  rest.sort((a, b) => (follows(a.key, b.key) ? 1 : -1));
   return mapPage(toPage(rest, sort, page), ({ row }) => row);
 }
 

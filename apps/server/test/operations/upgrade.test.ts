@@ -55,6 +55,8 @@ test('a server started on the data of 0.1.0 answers as that did, and business go
   await serveThen(site);
   const shop = new Shop(site, BEFORE.token);
   await expectSameAnswers(shop);
+  const followUps = await shop.call('listFollowUps', { query: { view: 'open' } });
+  expect(followUps.items.map(({ kind }) => kind)).toContain('checkIn');
 
   // A phone sends again the count whose answer it lost before the upgrade.
   expect(await (await shop.send('addStockMove', BEFORE.count.request)).json()).toEqual(BEFORE.count.answer);

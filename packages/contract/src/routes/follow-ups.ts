@@ -64,7 +64,7 @@ export const followUpRoutes = defineRoutes({
   listFollowUps: {
     method: 'GET',
     path: '/follow-ups',
-    summary: 'Whom she should get in touch with, longest due first',
+    summary: 'Whom she should get in touch with. Today’s come before those that are left from earlier',
     query: followUpQuery,
     response: pageOf(followUpSchema),
   },

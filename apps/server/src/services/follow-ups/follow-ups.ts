@@ -44,7 +44,7 @@ export async function listFollowUps(books: Books, query: FollowUpQuery): Promise
   const { today } = books;
   const open = await openFollowUps(books, { through: view === 'due' ? today : shiftDay(today, DAYS_AHEAD), contactId });
   const shown = open.filter((followUp) => view === 'open' || isDue(followUp, today) === (view === 'due'));
-  const page = pageOfRows(shown, ({ dueOn, row }) => `${dueOn ?? NO_DAY} ${row.id}`, query);
+  const page = pageOfRows(shown, ({ dueOn, row }) => `${dueOn ?? NO_DAY} ${row.id}`, query, view === 'due');
   return { ...page, items: await describe(books, page.items) };
 }
 

@@ -5,7 +5,7 @@ import { iso } from '../../time';
 import { requestChat } from '../chat/entry';
 import { updateSalesPage } from '../chat/sales-page';
 import { updateContact } from '../contacts/contacts';
-import { createFollowUp } from '../follow-ups/follow-ups';
+import { createFollowUp, listFollowUps, markFollowUp } from '../follow-ups/follow-ups';
 import { createInvoice, sendInvoice } from '../invoices/invoices';
 import { createLink } from '../links/links';
 import { returnOrder } from '../orders/after-sale';
@@ -120,9 +120,12 @@ async function lastWeeks(shop: SampleShop): Promise<void> {
   await shop.books.transact((tx) => placeOrder(tx, onAccount.id, { deliver: true }));
 }
 
-/** Beside those that follow her deliveries: a birthday, a date, and two products that were asked for. */
+/** Beside those that follow her deliveries: a birthday, a date, and two products. She has done the older ones. */
 function planFollowUps(shop: SampleShop): Promise<void> {
   return shop.books.transact(async (tx) => {
+    for (const { id } of (await listFollowUps(tx, { view: 'due', limit: 50 })).items.slice(2)) {
+      await markFollowUp(tx, id, { status: 'done' });
+    }
     const birthdayIn = (days: number): string => shiftDay(tx.today, days).slice('YYYY-'.length);
     await updateContact(tx, shop.idOf('Faith Okoro'), { birthday: birthdayIn(0) });
     await updateContact(tx, shop.idOf('Ana Ruiz'), { birthday: birthdayIn(11) });
