@@ -60,3 +60,50 @@ test('contacts come in from a vCard file and go out as a sheet', async ({ page, 
   expect(await downloaded(page, /^Contacts/)).toContain('Maya Chen,,312-555-0142');
   expect(await downloaded(page, 'Export everything')).toContain('data/contacts.json');
 });
+
+test('a new list undoes no sale, doubles nothing, and shows what it no longer has', async ({
+  page,
+  consultant,
+  taps,
+}) => {
+  const { api } = consultant;
+  const list = (...rows: string[]) => ['Stock', 'SKU,Name,Price,Left', ...rows].join('\n');
+  await consultant.open('import');
+  await chooseFile(page, 'spring.csv', list('A,Balm,5,10', 'B1,Oil,8,2', 'C,Wax,3,1'));
+  await taps.on('Check columns');
+  await expect(page.getByRole('button', { name: /^Headings are in/ })).toContainText('Row 2');
+  await taps.on(page.getByRole('button', { name: /^On hand/ }));
+  await taps.on(page.getByRole('radio', { name: /^Left/ }));
+  await expect(shown(page, 'For example: 10')).toBeVisible();
+  await taps.on('Import 3 products');
+  await taps.on('Import another file');
+  const [balm] = (await api.call('listInventory')).items;
+  const sale = { lines: [{ productId: balm!.productId, qty: 3 }], handOver: true };
+  await api.call('recordSale', { body: { ...sale, payments: [{ method: 'cash', amountCents: 1500 }] } });
+
+  await chooseFile(page, 'fall.csv', list('A,Balm,6,10', 'B-1,Oil,8,2'));
+  await expect(shown(page, 'The columns that you chose last time are used again.')).toBeVisible();
+  await expect(page.getByRole('switch', { name: /^Overwrite changes/ })).not.toBeChecked();
+  await expectAccessible(page);
+  await taps.on(page.getByRole('radio', { name: 'The same ones' }));
+  await expect(shown(page, 'Same product as Oil')).toBeVisible();
+  await taps.on('Import 2 products');
+  await expect(shown(page, '2 products imported.')).toBeVisible();
+  await taps.on('Choose what to discontinue');
+  await taps.on('Discontinue 1 product');
+  await expect(shown(page, '1 product discontinued')).toBeVisible();
+  expect((await api.call('listProducts')).items).toMatchObject([
+    { sku: 'A', priceCents: 600, available: 7 },
+    { sku: 'B-1', available: 2 },
+    { sku: 'C', discontinued: true },
+  ]);
+});
+
+test('imported coupons open on their own tab', async ({ page, consultant, taps }) => {
+  await consultant.open('import?kind=coupons');
+  await chooseFile(page, 'flyer.csv', 'Code,Discount,Minimum order\nFALL,10%,$100');
+  await expect(shown(page, 'minimum order $100.00')).toBeVisible();
+  await taps.on('Import 1 coupon');
+  await taps.on('Open coupons');
+  await expect(page.getByRole('button', { name: /FALL/ })).toBeVisible();
+});

@@ -138,7 +138,9 @@ test('an export goes through LibreOffice and comes back unchanged', { timeout: 1
       await readFile(join(folder, `inventory.${type}`)),
       await readFile(join(folder, `contacts.${type}`)),
     ];
-    const { rows } = await preview(shop, 'products', stock);
+    const rows = [await preview(shop, 'products', stock), await preview(shop, 'contacts', people)].flatMap(
+      (each) => each.rows,
+    );
     expect(rows.filter(({ action }) => action !== 'unchanged')).toEqual([]);
     expect(await importFile(shop, 'products', stock)).toMatchObject({
       ...NOTHING,

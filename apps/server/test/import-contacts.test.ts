@@ -127,6 +127,10 @@ test('keeps birthdays and unknown columns, and reads no yes or no into an addres
     [null, '1980-07-02', null],
   ]);
   expect((await preview(shop, 'contacts', 'Name,Birthday\nDee,3/4')).questions).toEqual(['dateOrder']);
+  expect(await preview(shop, 'contacts', 'Name,Birthday\nDee,3/14\nEve,02/07/1980')).toMatchObject({
+    questions: ['dateOrder'],
+    notes: [expect.stringContaining('is read as March 4')],
+  });
 });
 
 test('reads a vCard address whose quoted label holds a colon or semicolon', async () => {

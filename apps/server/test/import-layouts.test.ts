@@ -19,7 +19,7 @@ describe('shades and sizes', () => {
   test('variants take their parent’s name, price and details, and a bare list of options is one product', async () => {
     const { table, products } = await imported(
       'Handle ID,Row type,Name,Description,Collection,SKU,Price,Surcharge,Visible,Inventory,Cost,Option 1 values',
-      'a,Product,Robe,<p>Warm &amp; <em>soft</em></p><p>Caf&eacute; color</p>,Sleep;Sale,,30,,false,,11,S;XL',
+      'a,Product,<b>Robe</b>,<p>Warm &amp; <em>soft</em></p><p>Caf&eacute; color</p>,Bed &amp; bath;Sale,,30,,false,,11,S;XL',
       'a,Variant,,,,R-S,,-1,true,2,,S',
       'a,Variant,,,,R-X,,2.50,true,5,,XL',
       'b,Product,Cap,Holds <5 pins>,Wear > Hats,C,9,,true,InStock,,Red;Blue',
@@ -31,7 +31,7 @@ describe('shades and sizes', () => {
     ]);
     expect(products).toMatchObject([
       { variant: null, category: 'Hats', description: 'Holds <5 pins>' },
-      { variant: 'S', category: 'Sleep', description: 'Warm & soft\nCafé color', wholesaleCents: 1100 },
+      { variant: 'S', category: 'Bed & bath', description: 'Warm & soft\nCafé color', wholesaleCents: 1100 },
       { variant: 'XL', discontinued: false },
     ]);
   });

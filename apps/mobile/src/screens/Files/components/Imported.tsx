@@ -39,9 +39,11 @@ export function Imported({ kind, result, onAnother }: Props): ReactElement {
       />
       {missingIds.length > 0 && (
         <Card title={describeMissing(missingIds.length)}>
-          <Text tone="secondary">A retired product is no longer reordered, and you can still sell what you have.</Text>
+          <Text tone="secondary">
+            A discontinued product is no longer reordered, and you can still sell what you have.
+          </Text>
           <Button
-            label="See what to retire"
+            label="Choose what to discontinue"
             variant="outlined"
             onPress={() => navigation.navigate('Retire', { productIds: missingIds })}
           />

@@ -32,7 +32,7 @@ export function PreviewSummary({ state, onColumns }: { state: PreviewState; onCo
       {missingCount > 0 && (
         <Notice
           title={describeMissing(missingCount)}
-          message="After the import, you can see which and choose what to retire."
+          message="After the import, you can see which and choose what to discontinue."
         />
       )}
       {notes.map((note) => (

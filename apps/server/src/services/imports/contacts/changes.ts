@@ -24,6 +24,14 @@ export function checkCodeOf(contact: Contact): string {
   return `c${FIELDS.map((field) => markOf(contact, field)).join('')}`;
 }
 
+function exportedMark(checkCode: string, field: Field): string {
+  return checkCode.slice(1 + FIELDS.indexOf(field) * MARK_LENGTH).slice(0, MARK_LENGTH);
+}
+
+export function isExportedBirthday(checkCode: string, birthday: string): boolean {
+  return markOf({ name: '', birthday }, 'birthday') === exportedMark(checkCode, 'birthday');
+}
+
 /**
  * A contact after the row that carries her id. Only the cells that were edited since the export count, so an old file
  * undoes nothing that has changed in the app.
@@ -35,8 +43,8 @@ export function withEdits(contact: Contact, row: ContactInput, checkCode: string
     ...{ name: isNameless(row) ? {} : { name }, email: { email, otherEmails }, phone: { phone, otherPhones } },
     ...{ address: { address }, birthday: { birthday }, status: { status }, note: { note }, tags: { tags } },
   };
-  return FIELDS.reduce((edited, field, at) => {
-    const exported = checkCode.slice(1 + at * MARK_LENGTH, 1 + (at + 1) * MARK_LENGTH);
+  return FIELDS.reduce((edited, field) => {
+    const exported = exportedMark(checkCode, field);
     const isGiven = field in mapping || valueOf(row, field) !== '';
     const isEdit = isGiven && markOf(row, field) !== exported && valueOf(row, field) !== valueOf(contact, field);
     return isEdit ? { ...edited, ...cells[field] } : edited;

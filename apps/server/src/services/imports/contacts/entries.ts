@@ -6,8 +6,9 @@ import type { z } from 'zod';
 import { SEVERAL_VALUES } from '../layouts/contacts';
 import type { RawRow } from '../reading/table';
 import type { Sheet } from '../sheet';
-import { dateOrderOf, readBirthdays } from '../values/dates';
+import { dateOrderOf, readBirthdays, readsEitherWay } from '../values/dates';
 import { cellText, isSpreadsheetError, quoted, RowProblem, shorten } from '../values/text';
+import { isExportedBirthday } from './changes';
 
 const STATUSES: [ContactStatus, RegExp][] = [
   ['lead', /^(lead|prospect)$/i],
@@ -102,7 +103,11 @@ export class ContactReader {
       rows.some(({ cells }) => !NO_VALUE.test(cellText(cells[column]))),
     );
     const names = filled.map((column) => quoted(headings[column] ?? ''));
-    return names.length > 0 ? [`These columns go into each contact’s note: ${names.join(', ')}.`] : [];
+    const order = this.asksDateOrder && this.dateOrder && (this.dateOrder === 'monthFirst' ? 'March 4' : 'April 3');
+    return [
+      names.length > 0 && `These columns go into each contact’s note: ${names.join(', ')}.`,
+      order && `A birthday such as 3/4 is read as ${order}, since the file’s other dates are written that way.`,
+    ].filter((note) => typeof note === 'string');
   }
 
   read(row: RawRow, name: string, warnings: string[]): ContactInput {
@@ -154,9 +159,14 @@ export class ContactReader {
   private birthday(row: RawRow, warnings: string[]): string | undefined {
     const text = this.sheet.line(row, 'birthday');
     if (NO_VALUE.test(text)) return undefined;
+    // A spreadsheet saves dates in its own order, but the check code knows which day was written.
+    const checkCode = this.sheet.line(row, 'checkCode');
+    const readings = checkCode ? readBirthdays(text, undefined, this.today) : [];
+    const exported = readings.find((reading) => isExportedBirthday(checkCode, reading));
+    if (exported) return exported;
     const [day, other] = readBirthdays(text, this.dateOrder, this.today);
+    this.asksDateOrder ||= !this.sheet.choices.dateOrder && readsEitherWay(text);
     if (day && !other) return day;
-    if (other) this.asksDateOrder = true;
     const fault = day && other ? `could mean ${describeDay(day)} or ${describeDay(other)}` : 'is not a date';
     warnings.push(`Birthday ${quoted(text)} ${fault}, so it goes into the note.`);
     return undefined;

@@ -45,8 +45,8 @@ export class ProductReader {
   naming(row: RawRow): Pick<Cells, 'name' | 'variant'> {
     const { sheet } = this;
     const family = this.families.get(row);
-    const familyName = family ? sheet.line(family.head, 'name') : '';
-    const name = sheet.line(row, 'name') || familyName || undefined;
+    const familyName = family ? this.words(sheet.line(family.head, 'name')) : '';
+    const name = this.words(sheet.line(row, 'name')) || familyName || undefined;
     const options = sheet.texts(row, 'variant').filter((text) => sheet.layout.isOurs || !NO_VARIANT.test(text));
     const variant = oneLine(options.join(' / ')) || undefined;
     if (this.isParent(row) || this.optionLists.has(row)) return { name };
@@ -131,6 +131,10 @@ export class ProductReader {
     return this.sheet.mapping.parent || heirs.length === family.members.length ? heirs : [];
   }
 
+  private words(text: string): string {
+    return oneLine(this.sheet.layout.isOurs ? text : withoutMarkup(text));
+  }
+
   private inherited(row: RawRow, field: string): string {
     const head = this.families.get(row)?.head;
     return this.sheet.text(row, field) || (head ? this.sheet.text(head, field) : '');
@@ -156,7 +160,7 @@ export class ProductReader {
 
   /** Of several categories the first, and of "Clothing > Hats" the last level. */
   private category(row: RawRow): string | undefined {
-    const text = oneLine(this.inherited(row, 'category'));
+    const text = this.words(this.inherited(row, 'category'));
     if (this.sheet.layout.isOurs) return check('Category', 'category', text || undefined);
     const [first = ''] = text.split(text.includes(' > ') ? /[;,]/ : ';');
     const last = first.split(' > ').at(-1)?.trim() ?? '';

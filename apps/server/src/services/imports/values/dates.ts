@@ -33,14 +33,23 @@ function dayIn(text: string, order: Order): string | undefined {
   return undefined;
 }
 
+const leadingNumbers = (text: string): number[] =>
+  /^(\d\d?)[ ./-](\d\d?)(?:[ ./-]\d|$)/.exec(text)?.slice(1).map(Number) ?? [];
+
 /** The order that the unmistakable dates among these agree on. */
 export function dateOrderOf(texts: Iterable<string>): Order | undefined {
   const seen = new Set<Order>();
   for (const text of new Set(texts)) {
-    const [, first = 0, second = 0] = (/^(\d\d?)[./-](\d\d?)(?:[./-]\d|$)/.exec(text) ?? []).map(Number);
+    const [first = 0, second = 0] = leadingNumbers(text);
     if (first > 12 !== second > 12) seen.add(first > 12 ? 'dayFirst' : 'monthFirst');
   }
   return seen.size === 1 ? [...seen][0] : undefined;
+}
+
+/** Whether a date's day and month could be swapped, as in 3/4. */
+export function readsEitherWay(text: string): boolean {
+  const [first = 0, second = 0] = leadingNumbers(text);
+  return first !== second && [first, second].every((number) => number >= 1 && number <= 12);
 }
 
 export function readDay(text: string, label: string, order: Order | undefined): string | undefined {
