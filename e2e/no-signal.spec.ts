@@ -268,20 +268,20 @@ test('at a party that she never opened, a new guest and the host buy with a coup
   await network.disconnect();
   await page.goto(`/app/parties/${party.id}`);
 
-  for (const withCoupon of [true, false]) {
-    await taps.on('New cart');
-    await taps.on(row(page, 'Rose balm'));
-    await taps.on('Review cart');
-    await taps.on('New customer');
-    await field(page, 'Name').fill('Lena Novak');
-    await taps.on('Add customer');
-    if (withCoupon) {
-      await taps.on(row(page, 'Add a coupon'));
-      await field(page, 'Coupon code').fill('ten');
-      await taps.on('Apply');
-    }
-    await taps.on(CASH);
-  }
+  await taps.on('New cart');
+  await taps.on(row(page, 'Rose balm'));
+  await taps.on('Review cart');
+  await taps.on('New customer');
+  await field(page, 'Name').fill('Lena Novak');
+  await field(page, 'Phone').fill('312 555 0142');
+  await taps.on('Add customer');
+  await taps.on(row(page, 'Add a coupon'));
+  await field(page, 'Coupon code').fill('ten');
+  await taps.on('Apply');
+  await taps.on(CASH);
+  await taps.on(page.getByRole('button', { name: /^Lena Novak/ }));
+  await taps.on(row(page, 'Rose balm'));
+  await taps.on(CASH);
   await expect(row(page, 'Lena Novak')).toContainText(/\$38\.00\s*to record/);
   await taps.on(row(page, 'Maya Chen'));
   await taps.on(row(page, 'Rose balm'));

@@ -1,6 +1,9 @@
 import type { PartyCart } from '@direct-sales/contract';
+import { EMPTY_CART } from '../../components/cart';
 import { randomId } from '../../device/random-id';
 import { useAppNavigation } from '../../navigation/hooks';
+import { useAppDispatch } from '../../store';
+import { draftKept, type Draft } from '../../store/drafts';
 import { isUnpaid, type Attendee } from './attendees';
 
 interface OpenCart {
@@ -14,6 +17,7 @@ interface OpenCart {
 
 export function useOpenCart(partyId: string): OpenCart {
   const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
   const startCart: OpenCart['startCart'] = (contactId, contactName) =>
     navigation.push('OrderBuilder', { partyId, contactId, contactName, draftId: randomId() });
 
@@ -24,10 +28,18 @@ export function useOpenCart(partyId: string): OpenCart {
     else navigation.push(cart.frozen ? 'Payment' : 'OrderBuilder', params);
   }
 
-  function openCartOf({ drafts: [draft], carts, contactId, name }: Attendee): void {
+  /** A guest who is not a contact yet is known only by the details on her earlier sale. */
+  function startCartLike(sold: Draft): void {
+    const draftId = randomId();
+    dispatch(draftKept({ ...sold, id: draftId, order: null, cart: { ...EMPTY_CART, handOver: sold.cart.handOver } }));
+    navigation.push('OrderBuilder', { partyId, draftId });
+  }
+
+  function openCartOf({ drafts: [draft], sales: [sale], carts, contactId, name }: Attendee): void {
     const unpaid = carts.filter(isUnpaid).at(-1);
     if (draft) navigation.push('OrderBuilder', { draftId: draft.id });
     else if (unpaid) openCart(unpaid);
+    else if (sale && !contactId) startCartLike(sale.memo.draft);
     else startCart(contactId ?? undefined, name);
   }
 

@@ -70,5 +70,5 @@ export function startingDraft(id: string, params: BuilderParams, sources: Source
     return { ...blank, cart, customer: customerOf(copied) };
   }
   if (contact) return withCustomer(blank, contact);
-  return { ...blank, customer: contactName ? { contactId, name: contactName } : null };
+  return { ...blank, customer: contactId && contactName ? { contactId, name: contactName } : null };
 }
