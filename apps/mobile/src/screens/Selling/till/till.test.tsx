@@ -9,10 +9,11 @@ const answers = {
   recordSale: { order: sampleOrder([sampleLine()]), notices: [] },
 };
 
-/** The picker's buttons are in front of the cart's. */
+/** Jest's text is large, so the tenders are on the cart and not in the picker. */
 async function sellForCash(taps = 1) {
   await press(/Rose lip balm/);
-  const cash = screen.getAllByRole('button', { name: /^Cash, exactly/ }).at(-1)!;
+  await press('Review cart');
+  const cash = screen.getByRole('button', { name: /^Cash, exactly/ });
   for (let tap = 0; tap < taps; tap += 1) fireEvent.press(cash);
   await wait();
 }
