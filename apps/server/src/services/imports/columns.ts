@@ -60,7 +60,7 @@ export function guessColumns(kind: ImportKind, headings: RawCell[], rows: RawRow
   return guess;
 }
 
-function holdsYesOrNo(rows: RawRow[], column: number): boolean {
+export function holdsYesOrNo(rows: RawRow[], column: number): boolean {
   const isYesOrNo = ({ cells }: RawRow): boolean => /^(y|n|yes|no|true|false)$/i.test(String(cells[column]).trim());
   return rows.some(isYesOrNo) && rows.every((row) => isBlank(row.cells[column]) || isYesOrNo(row));
 }

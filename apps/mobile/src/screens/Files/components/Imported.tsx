@@ -1,5 +1,5 @@
 import type { ImportResult, ImportKind } from '@direct-sales/contract';
-import { Button, Card, Notice, Text, ValueRow } from '@direct-sales/ui-kit';
+import { Button, Card, Notice, Stack, Text, ValueRow } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { Screen } from '../../../components';
 import { useAppNavigation, useOpenTab } from '../../../navigation/hooks';
@@ -39,14 +39,16 @@ export function Imported({ kind, result, onAnother }: Props): ReactElement {
       />
       {missingIds.length > 0 && (
         <Card title={describeMissing(missingIds.length)}>
-          <Text tone="secondary">
-            A discontinued product is no longer reordered, and you can still sell what you have.
-          </Text>
-          <Button
-            label="Choose what to discontinue"
-            variant="outlined"
-            onPress={() => navigation.navigate('Retire', { productIds: missingIds })}
-          />
+          <Stack gap="sm">
+            <Text tone="secondary">
+              A discontinued product is no longer reordered, and you can still sell what you have.
+            </Text>
+            <Button
+              label="Choose what to discontinue"
+              variant="outlined"
+              onPress={() => navigation.navigate('Retire', { productIds: missingIds })}
+            />
+          </Stack>
         </Card>
       )}
       <Card>

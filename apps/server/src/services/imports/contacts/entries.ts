@@ -3,6 +3,7 @@ import type { ContactInput, ContactStatus, ImportChoices } from '@direct-sales/c
 import { describeDay, distinctBy, emailKeyOf, phoneKeyOf, splitTags } from '@direct-sales/domain';
 import { MAX_OTHER_DETAILS, MAX_TAG_LENGTH, MAX_TAGS } from '@direct-sales/domain';
 import type { z } from 'zod';
+import { holdsYesOrNo } from '../columns';
 import { SEVERAL_VALUES } from '../layouts/contacts';
 import type { RawRow } from '../reading/table';
 import type { Sheet } from '../sheet';
@@ -17,7 +18,6 @@ const STATUSES: [ContactStatus, RegExp][] = [
   ['inactive', /^inactive$/i],
 ];
 const BETWEEN_VALUES = new RegExp(`${SEVERAL_VALUES}|[;,\\n]| / | or `);
-const YES_OR_NO = /^(y|n|yes|no|true|false)$/i;
 /** An empty cell, or Outlook's empty date. */
 const NO_VALUE = /^(0\/0\/00|-*)$/;
 
@@ -85,12 +85,8 @@ export class ContactReader {
     private readonly today: string,
   ) {
     const { mapping, headings, rows, choices } = sheet;
-    const isYesOrNo = (column: number): boolean => {
-      const texts = rows.map(({ cells }) => cellText(cells[column])).filter(Boolean);
-      return texts.length > 0 && texts.every((text) => YES_OR_NO.test(text));
-    };
     this.dateOrder = choices.dateOrder ?? dateOrderOf(rows.map((row) => sheet.line(row, 'birthday')));
-    this.addressColumns = (mapping.address ?? []).filter((column) => !isYesOrNo(column));
+    this.addressColumns = (mapping.address ?? []).filter((column) => !holdsYesOrNo(rows, column));
     const { company, address, ...fields } = mapping;
     const known = new Set([...Object.values(fields).flat(), ...this.addressColumns]);
     this.noteColumns = [...headings.keys()].filter((column) => !known.has(column));
