@@ -2,6 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { MINUTE } from '../../src/time';
+import { CounterTrade } from '../support/counter-trade';
 import { later, test } from '../support/installation';
 import { openShop } from '../support/shop';
 import { Trade } from '../support/trade';
@@ -13,7 +14,7 @@ test(
   { timeout: 120_000 + KILLS * 10_000 },
   async ({ site }) => {
     let server = await site.serve();
-    const trades = [await Trade.start(site), await Trade.start(site)];
+    const trades = [await Trade.start(site), await CounterTrade.start(site)];
     for (const ms of fc.sample(fc.noBias(fc.integer({ min: 0, max: 300 })), { seed: 9, numRuns: KILLS })) {
       await trades[0]!.sellMore(1);
       await pause(ms);
@@ -26,7 +27,7 @@ test(
     await server.kill();
     await site.serve(later(3 * MINUTE));
     for (const trade of trades) {
-      const cards = await site.inspect((app) => trade.expectNothingLost(app));
+      const cards = await site.inspect<unknown>((app) => trade.expectNothingLost(app));
       const { acknowledged, repeated, sales } = trade;
       if (process.env.KILLS) console.log({ sales: sales.length, acknowledged, repeated, interruptedCards: cards });
     }

@@ -1,13 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { setTimeout as pause } from 'node:timers/promises';
-import type { RouteName } from '@direct-sales/contract';
 import { expect } from 'vitest';
 import type { App } from '../../src/app';
-import type { Request } from './client';
-import { openShop, type Shop } from './shop';
-
-const STOCK = 500_000;
-const MOST_TRIES = 3000;
+import { Phones, STOCK } from './phones';
+import { openShop } from './shop';
 
 interface Sale {
   orderId: string;
@@ -15,41 +9,11 @@ interface Sale {
   interrupted: boolean;
 }
 
-/**
- * Phones that sell without a break, each sale with host credit, cash and a card. As the app does, a phone repeats a
- * write that got no answer, under the same idempotency key.
- */
-export class Trade {
-  readonly sales: Sale[] = [];
-  acknowledged = 0;
-  repeated = 0;
-  private open = true;
-  private phones: Promise<unknown> = Promise.resolve();
-
-  private constructor(
-    readonly shop: Shop,
-    private readonly productId: string,
-    private readonly contactId: string,
-  ) {}
-
+/** Each sale is an order, paid with host credit, cash and a card. */
+export class Trade extends Phones<Sale> {
   static async start(server: { url: string }, phones = 4): Promise<Trade> {
     const shop = await openShop(server, { practice: true });
-    const trade = new Trade(shop, await shop.product({ qty: STOCK, minQty: STOCK - 10 }), await shop.contact());
-    trade.phones = Promise.all(Array.from({ length: phones }, () => trade.keepSelling()));
-    // `stop` reports a failure.
-    trade.phones.catch(() => (trade.open = false));
-    return trade;
-  }
-
-  /** Waits until this many more sales have been made. */
-  async sellMore(count: number): Promise<void> {
-    const goal = this.sales.length + count;
-    while (this.sales.length < goal) await Promise.race([pause(10), this.phones]);
-  }
-
-  async stop(): Promise<void> {
-    this.open = false;
-    await this.phones;
+    return new Trade(shop, await shop.product({ qty: STOCK, minQty: STOCK - 10 }), await shop.contact()).begin(phones);
   }
 
   /** Every acknowledged write is there exactly once, and the gateway took exactly what the orders say. */
@@ -78,33 +42,14 @@ export class Trade {
     return { settled: interrupted - unpaid.length, failed: unpaid.length };
   }
 
-  private async keepSelling(): Promise<void> {
+  protected async sell(): Promise<Sale> {
     const { productId, contactId } = this;
-    while (this.open) {
-      await this.write('addHostCredit', { body: { contactId, amountCents: 700, reason: 'Thanks' } });
-      const order = { contactId, creditCents: 500, lines: [{ productId, qty: 2 }] };
-      const params = { id: (await this.write('createOrder', { body: order })).id };
-      await this.write('payOrder', { params, body: { method: 'cash', amountCents: 1500 } });
-      const byCard = { method: 'card', amountCents: 2000, cardToken: 'test_succeeded' } as const;
-      const { payment } = await this.write('payOrder', { params, body: byCard });
-      this.sales.push({ orderId: params.id, interrupted: payment.status === 'pending' });
-    }
-  }
-
-  private async write<Name extends RouteName>(name: Name, request: Request<Name>) {
-    const keyed = { ...request, key: randomUUID() };
-    for (let tries = 1; ; tries++) {
-      try {
-        const answer = await this.shop.call(name, keyed);
-        this.acknowledged++;
-        if (tries > 1) this.repeated++;
-        return answer;
-      } catch (error) {
-        // fetch throws a TypeError for a broken connection.
-        const unanswered = error instanceof TypeError || /answered 503/.test(String(error));
-        if (!unanswered || tries === MOST_TRIES) throw error;
-        await pause(20);
-      }
-    }
+    await this.write('addHostCredit', { body: { contactId, amountCents: 700, reason: 'Thanks' } });
+    const order = { contactId, creditCents: 500, lines: [{ productId, qty: 2 }] };
+    const params = { id: (await this.write('createOrder', { body: order })).id };
+    await this.write('payOrder', { params, body: { method: 'cash', amountCents: 1500 } });
+    const byCard = { method: 'card', amountCents: 2000, cardToken: 'test_succeeded' } as const;
+    const { payment } = await this.write('payOrder', { params, body: byCard });
+    return { orderId: params.id, interrupted: payment.status === 'pending' };
   }
 }
