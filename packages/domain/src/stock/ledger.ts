@@ -1,5 +1,6 @@
 import { Conflict } from '../errors';
-import { scale } from '../money';
+import { MAX_STOCK_CENTS } from '../limits';
+import { formatMoney, scale } from '../money';
 import type { Move } from './moves';
 import type { Shelf, Stock } from './shelf';
 
@@ -11,7 +12,6 @@ import type { Shelf, Stock } from './shelf';
 export const MILLS_PER_CENT = 1000;
 
 /** Far above any real shelf, and low enough for every sum to stay exact. */
-const MAX_VALUE_CENTS = 10 ** 14;
 const MAX_SHELF_QTY = 10 ** 9;
 
 /** An item's units and their cost, now or at a past time. */
@@ -55,12 +55,19 @@ export function moveStock(shelf: Shelf, move: Omit<Move, 'valueCents'> & Partial
   const { delta, valueCents = valueOfUnits(stock, delta) } = move;
   stock.qty += delta;
   stock.valueCents += valueCents;
-  if (Math.abs(stock.qty) > MAX_SHELF_QTY || Math.abs(stock.valueCents) > MAX_VALUE_CENTS) {
+  if (Math.abs(stock.qty) > MAX_SHELF_QTY) {
     throw new Conflict('tooLarge', `That is more ${shelf.name} than the books can hold.`);
   }
   if (delta !== 0) stock.refillSkip = 0;
   if (delta !== 0 && stock.costMills === null) stock.needsCost = 1;
   shelf.moves.push({ ...move, valueCents });
+}
+
+/** Refuses a value past the limit, unless it was further past it before. */
+export function assertStockValue(name: string, cents: number, centsBefore = 0): void {
+  if (Math.abs(cents) <= Math.max(MAX_STOCK_CENTS, Math.abs(centsBefore))) return;
+  const limit = formatMoney(MAX_STOCK_CENTS);
+  throw new Conflict('tooLarge', `Your stock of ${name} can be worth at most ${limit}. Check its quantity and cost.`);
 }
 
 /** An item as it stood at a past time, for a move that is dated then. */

@@ -1,4 +1,5 @@
 import {
+  assertStockValue,
   figuresChange,
   fillInCost,
   groupBy,
@@ -46,8 +47,10 @@ async function costSale(tx: Transaction, before: Order, after: Order, putBacks: 
 }
 
 /** S12: puts an item's first cost into its past moves, its orders and the sales ledger, where it was unknown. */
-export async function fillInPast(tx: Transaction, productId: string, costCents: number): Promise<void> {
+export async function fillInPast(tx: Transaction, { productId, name }: Shelf, costCents: number): Promise<void> {
   const unknown = selectMoves(tx, productId).where('costMills', 'is', null);
+  const largest = await unknown.select(sql<number | null>`max(abs(delta))`.as('units')).executeTakeFirst();
+  assertStockValue(name, (largest?.units ?? 0) * costCents);
   const moves = await unknown.select(['refId', 'at', 'delta']).where('kind', '=', 'putBack').execute();
   const putBacks = groupBy(moves, ({ refId }) => refId ?? '');
   await tx

@@ -1,4 +1,5 @@
 import {
+  assertStockValue,
   Conflict,
   giveFirstCost,
   needsWholeQueue,
@@ -67,9 +68,12 @@ export async function changeShelves(
 
   for (const shelf of shelves) {
     if (deleted.has(shelf.productId)) writeOffDeleted(shelf);
-    settleValue(shelf, stored.get(shelf.productId)?.qty ?? 0);
+    const before = stored.get(shelf.productId);
+    settleValue(shelf, before?.qty ?? 0);
+    // A customer's order has a limit of its own, and must settle once her card has been charged.
+    if (order?.kind !== 'customer') assertStockValue(shelf.name, shelf.stock.valueCents, before?.valueCents);
     rebalance(shelf);
-    if (shelf.firstCostCents !== undefined) await fillInPast(tx, shelf.productId, shelf.firstCostCents);
+    if (shelf.firstCostCents !== undefined) await fillInPast(tx, shelf, shelf.firstCostCents);
   }
   const moves = await storeMoves(tx, shelves, order);
   const kept = shelves.filter(({ productId }) => !deleted.has(productId));
