@@ -123,6 +123,21 @@ test('a sample account lasts 7 days and is then deleted, while a practice accoun
   await site.expectBalancedBooks();
 });
 
+test('a server with 128 MB of heap takes two of its largest files at once, and refuses a larger one', async ({
+  site,
+}) => {
+  await site.serve({ NODE_OPTIONS: '--max-old-space-size=128' });
+  const shop = await openShop(site);
+  const fileOf = (length: number, width: number) => {
+    const rows = Array.from({ length }, (_, index) => `S${index},Cream ${index},12.50,`.padEnd(width, 'Soft '));
+    return { query: { filename: 'prices.csv' }, body: Buffer.from(['SKU,Name,Price,Description', ...rows].join('\n')) };
+  };
+  const previews = await Promise.all([1, 2].map(() => shop.call('previewProducts', fileOf(20_000, 260))));
+  expect(previews.map(({ counts }) => counts.created)).toEqual([20_000, 20_000]);
+  expect((await shop.refused('previewProducts', fileOf(20_001, 0))).message).toContain('at most 20,000 rows');
+  expect((await shop.refused('previewProducts', fileOf(20_000, 400))).message).toContain('at most 5 MB');
+});
+
 test('input past a size limit is refused by a server with 128 MB of heap, which goes on selling', async ({ site }) => {
   const { url } = await site.serve({ NODE_OPTIONS: '--max-old-space-size=128' });
   const shop = await openShop(site);

@@ -13,6 +13,7 @@ import { found, NotFound } from '../../errors';
 import { newId } from '../../ids';
 import { DAY } from '../../time';
 import { toCsv } from '../exports/csv';
+import { inTurn } from './limits';
 import { assertColumns, planAhead, planImport } from './planning';
 import { previewOf, reportOn } from './preview';
 import { loadRemembered, remember } from './remembered';
@@ -47,8 +48,13 @@ async function loadWaiting(books: Books, id: string): Promise<StoredImport & { c
   return { ...file, content: file.content };
 }
 
-async function openHers(books: Books, kind: ImportKind, content: Buffer, choices: ImportChoices): Promise<Sheet> {
-  return openSheet(kind, content, choices, await loadRemembered(books, kind));
+function withSheet<T>(
+  books: Books,
+  { kind, content }: { kind: ImportKind; content: Buffer },
+  choices: ImportChoices,
+  work: (sheet: Sheet) => Promise<T>,
+): Promise<T> {
+  return inTurn(content, async () => work(await openSheet(kind, content, choices, await loadRemembered(books, kind))));
 }
 
 export async function startImport(
@@ -58,7 +64,7 @@ export async function startImport(
   content: Buffer,
 ): Promise<Write<ImportPreview>> {
   const file = { id: newId(), kind, ...upload, expiresAt: books.now + DAY, choices: '{}', content };
-  const preview = await previewOf(books, await openHers(books, kind, content, {}), file);
+  const preview = await withSheet(books, file, {}, (sheet) => previewOf(books, sheet, file));
   return async (tx) => {
     await tx.insert('imports', [file]);
     const latest = tx.select('imports').select('id').orderBy('id', 'desc').limit(KEPT_PREVIEWS);
@@ -69,7 +75,7 @@ export async function startImport(
 
 export async function correctImport(books: Books, id: string, choices: ImportChoices): Promise<Write<ImportPreview>> {
   const file = await loadWaiting(books, id);
-  const preview = await previewOf(books, await openHers(books, file.kind, file.content, choices), file);
+  const preview = await withSheet(books, file, choices, (sheet) => previewOf(books, sheet, file));
   return async (tx) => {
     await tx
       .update('imports')
@@ -82,8 +88,8 @@ export async function correctImport(books: Books, id: string, choices: ImportCho
 
 export async function writeReport(books: Books, id: string): Promise<string> {
   const file = await loadWaiting(books, id);
-  const sheet = await openHers(books, file.kind, file.content, JSON.parse(file.choices) as ImportChoices);
-  const { sortedRows } = await reportOn(books, sheet, file);
+  const choices = JSON.parse(file.choices) as ImportChoices;
+  const { sortedRows } = await withSheet(books, file, choices, (sheet) => reportOn(books, sheet, file));
   return toCsv(
     ['Row', 'Result', 'Name', 'Details', 'Warning'],
     sortedRows.map(({ row, action, name, detail, warning }) => [row, ACTIONS[action], name, detail, warning]),
@@ -97,15 +103,15 @@ export async function applyImport(
   corrections: ImportChoices,
   commit: (write: Write<ImportResult>) => Promise<ImportResult>,
 ): Promise<ImportResult> {
-  const { kind, source, content, choices } = await loadWaiting(books, id);
+  const file = await loadWaiting(books, id);
+  const { kind, source, choices } = file;
   const saved = JSON.parse(choices) as ImportChoices;
-  try {
-    const mapping = { ...saved.mapping, ...corrections.mapping };
-    const sheet = await openHers(books, kind, content, { ...saved, ...corrections, mapping });
+  const mapping = { ...saved.mapping, ...corrections.mapping };
+  return withSheet(books, file, { ...saved, ...corrections, mapping }, async (sheet) => {
     assertColumns(sheet);
     progress.set(id, BEFORE_WRITING / 2);
     const planFor = await planAhead(books, (current) => planImport(current, sheet, source));
-    return await commit(async (tx) => {
+    return commit(async (tx) => {
       const waiting = tx.update('imports').set({ content: null }).where('id', '=', id).where('content', 'is not', null);
       if (!(await waiting.returning('id').executeTakeFirst())) throw alreadyApplied();
       const plan = await planFor(tx);
@@ -115,9 +121,7 @@ export async function applyImport(
       if (hasChosen && headerRow > 0) await remember(tx, kind, { headings, chosen });
       return { ...plan.report.counts, missingIds: plan.report.missingIds };
     });
-  } finally {
-    progress.delete(id);
-  }
+  }).finally(() => progress.delete(id));
 }
 
 export async function progressOf(books: Books, id: string): Promise<{ fraction: number }> {

@@ -1,8 +1,9 @@
-import { MAX_IMPORT_ROWS, type ImportChoices, type ImportKind } from '@direct-sales/contract';
+import type { ImportChoices, ImportKind } from '@direct-sales/contract';
 import { correctMapping, countKnownHeadings, guessColumns, labelOf, withCodesAsSkus } from './columns';
 import type { Guess, Mapping } from './columns';
 import { chooseHeader } from './heading-row';
 import type { Layout } from './layouts/layout';
+import { LIMITS } from './limits';
 import { readFile } from './reading/file';
 import { isBlank, tooManyRows, unreadable } from './reading/table';
 import type { RawCell, RawRow, Table } from './reading/table';
@@ -41,7 +42,7 @@ export class Sheet {
   ) {
     this.headerRow = header?.number ?? 0;
     this.rows = table.rows.filter(({ number }) => number > this.headerRow);
-    if (this.rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
+    if (this.rows.length > LIMITS.rows) throw tooManyRows();
     this.width = usualWidth(this.rows);
     const cells = table.headings ?? header?.cells ?? Array<string>(this.width).fill('');
     this.headings = cells.map((cell, at) => shorten(oneLine(cellText(cell)), 100) || `Column ${at + 1}`);

@@ -1,9 +1,9 @@
 import { finished } from 'node:stream/promises';
-import { MAX_IMPORT_ROWS } from '@direct-sales/contract';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
 import { letOthersRun } from '../batches';
-import { HEADER_SEARCH_ROWS, isBlank, LAST_SHEET_ROW, MAX_CELLS, MAX_COLUMNS } from './table';
+import { LIMITS } from '../limits';
+import { HEADER_SEARCH_ROWS, isBlank, LAST_SHEET_ROW, MAX_COLUMNS } from './table';
 import { tooManyCells, tooManyRows, unreadable, type RawRow, type Table } from './table';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -44,8 +44,8 @@ export async function readCsv(text: string, score: HeadingScore): Promise<Omit<T
     if (cells.every(isBlank)) return;
     rows.push({ number, cells });
     cellCount += cells.length;
-    if (rows.length > MAX_IMPORT_ROWS + HEADER_SEARCH_ROWS) parser.destroy(tooManyRows());
-    if (cells.length > MAX_COLUMNS || cellCount > MAX_CELLS) parser.destroy(tooManyCells());
+    if (rows.length > LIMITS.rows + HEADER_SEARCH_ROWS) parser.destroy(tooManyRows());
+    if (cells.length > MAX_COLUMNS || cellCount > LIMITS.cells) parser.destroy(tooManyCells());
   });
   const feed = async (): Promise<void> => {
     for (let start = 0; start < bytes.length && !parser.destroyed; start += CHUNK_BYTES) {

@@ -1,7 +1,8 @@
 import { isUtf8 } from 'node:buffer';
-import { MAX_IMPORT_BYTES, type ImportKind } from '@direct-sales/contract';
+import type { ImportKind } from '@direct-sales/contract';
 import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { TooLarge } from '../../../errors';
+import { LIMITS } from '../limits';
 import { readCsv, type HeadingScore } from './csv';
 import { unreadable, type Table } from './table';
 
@@ -16,7 +17,7 @@ const WINDOWS_TEXT = 'The file was read as Western Windows text. If letters look
 
 /** The tables in a file, which is known by its content and not by its name. */
 export async function readFile(bytes: Buffer, kind: ImportKind, score: HeadingScore): Promise<Table[]> {
-  if (bytes.length > MAX_IMPORT_BYTES) throw new TooLarge(`A file can be at most ${MAX_IMPORT_BYTES / 2 ** 20} MB.`);
+  if (bytes.length > LIMITS.bytes) throw new TooLarge(`A file can be at most ${LIMITS.bytes / 2 ** 20} MB.`);
   if (bytes.toString('latin1', 0, 4) === 'PK\x03\x04') return (await import('./workbook')).readWorkbook(bytes);
 
   const isWindowsText = !isUtf8(bytes) && !getBOMEncoding(bytes);

@@ -1,6 +1,6 @@
-import { MAX_IMPORT_ROWS } from '@direct-sales/contract';
 import { InvalidInput } from '@direct-sales/domain';
 import { TooLarge } from '../../../errors';
+import { LIMITS } from '../limits';
 
 /** A number comes from a workbook, and so has no decimal mark to be mistaken. */
 export type RawCell = string | number;
@@ -24,7 +24,6 @@ export interface Table {
 /** The headings are looked for this far down. */
 export const HEADER_SEARCH_ROWS = 30;
 export const MAX_COLUMNS = 500;
-export const MAX_CELLS = 5_000_000;
 /** The last row that a spreadsheet has. */
 export const LAST_SHEET_ROW = 1_048_576;
 
@@ -33,12 +32,12 @@ export function unreadable(message: string): InvalidInput {
 }
 
 export function tooManyRows(): TooLarge {
-  return new TooLarge(`A file can have at most ${MAX_IMPORT_ROWS.toLocaleString('en-US')} rows. Split it in two.`);
+  return new TooLarge(`A file can have at most ${LIMITS.rows.toLocaleString('en-US')} rows. Split it in two.`);
 }
 
 export function tooManyCells(): TooLarge {
   return new TooLarge(
-    `A file can have at most ${MAX_COLUMNS} columns and ${MAX_CELLS / 1e6} million cells. Delete what is not needed.`,
+    `A file can have at most ${MAX_COLUMNS} columns and ${LIMITS.cells / 1e6} million cells. Delete what is not needed.`,
   );
 }
 

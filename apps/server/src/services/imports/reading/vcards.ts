@@ -1,8 +1,8 @@
-import { MAX_IMPORT_ROWS } from '@direct-sales/contract';
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { decode as decodeQuotedPrintable } from 'libqp';
 import VCard from 'vcf';
 import { inBatches } from '../batches';
+import { LIMITS } from '../limits';
 import { SEVERAL_VALUES } from '../layouts/contacts';
 import { tooManyRows, unreadable, type RawRow, type Table } from './table';
 
@@ -91,8 +91,8 @@ function readCard(text: string, number: number): RawRow {
 
 /** A row per card, so that the steps from here on are those of a spreadsheet. */
 export async function readVCards(text: string): Promise<Omit<Table, 'notes'>> {
-  const cards = text.split(/^(?=BEGIN:VCARD)/im, MAX_IMPORT_ROWS + 2).filter((card) => /^BEGIN:VCARD/i.test(card));
-  if (cards.length > MAX_IMPORT_ROWS) throw tooManyRows();
+  const cards = text.split(/^(?=BEGIN:VCARD)/im, LIMITS.rows + 2).filter((card) => /^BEGIN:VCARD/i.test(card));
+  if (cards.length > LIMITS.rows) throw tooManyRows();
   const rows: RawRow[] = [];
   for await (const batch of inBatches(cards)) for (const card of batch) rows.push(readCard(card, rows.length + 1));
   return { name: null, rows, headings: HEADINGS };

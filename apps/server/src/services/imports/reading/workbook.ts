@@ -4,9 +4,9 @@ import type { CellValue, Sheet } from 'hucre';
 import { rangeRef, readXlsx, streamXlsxRows } from 'hucre/xlsx';
 import { TooLarge } from '../../../errors';
 import { letOthersRun } from '../batches';
-import { isBlank, MAX_CELLS, MAX_COLUMNS, tooManyCells, unreadable, type RawCell, type Table } from './table';
+import { LIMITS } from '../limits';
+import { isBlank, MAX_COLUMNS, tooManyCells, unreadable, type RawCell, type Table } from './table';
 
-const MAX_UNPACKED_MB = 50;
 const MAX_PARTS = 2000;
 const MAX_SHEETS = 100;
 const ROWS_PER_TURN = 500;
@@ -31,8 +31,10 @@ async function unpack(bytes: Buffer): Promise<Map<string, Buffer>> {
   archive.register(UnzipInflate);
   for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
     archive.push(bytes.subarray(start, start + CHUNK_BYTES), start + CHUNK_BYTES >= bytes.length);
-    if (size > MAX_UNPACKED_MB * 2 ** 20 || count > MAX_PARTS) {
-      throw new TooLarge(`A workbook can be at most ${MAX_UNPACKED_MB} MB unpacked. Save the sheet as CSV.`);
+    if (size > LIMITS.unpackedBytes || count > MAX_PARTS) {
+      throw new TooLarge(
+        `A workbook can be at most ${LIMITS.unpackedBytes / 2 ** 20} MB unpacked. Save the sheet as CSV.`,
+      );
     }
     await letOthersRun();
   }
@@ -45,7 +47,7 @@ async function extentOf(workbook: Uint8Array, sheet: number): Promise<{ rows: nu
   for await (const { index, values } of streamXlsxRows(workbook, { sheet })) {
     const width = values.findLastIndex((value) => value !== null && value !== '') + 1;
     if (width > 0) [rows, columns] = [Math.max(rows, index + 1), Math.max(columns, width)];
-    if (columns > MAX_COLUMNS || rows * columns > MAX_CELLS) throw tooManyCells();
+    if (columns > MAX_COLUMNS || rows * columns > LIMITS.cells) throw tooManyCells();
     if (index % ROWS_PER_TURN === 0) await letOthersRun();
   }
   return { rows, columns };
@@ -87,7 +89,7 @@ async function readSheets(bytes: Buffer): Promise<Table[]> {
   for (const index of indexes) {
     const { rows, columns } = await extentOf(workbook, index);
     cellCount += rows * columns;
-    if (cellCount > MAX_CELLS) throw tooManyCells();
+    if (cellCount > LIMITS.cells) throw tooManyCells();
     if (rows === 0) continue;
     const range = rangeRef(0, 0, rows - 1, columns - 1);
     const { sheets } = await readXlsx(workbook, { sheets: [index], range, readStyles: true });
