@@ -1,13 +1,17 @@
 import { text, type Page, type PageQuery } from '@direct-sales/contract';
 import { InvalidInput } from '@direct-sales/domain';
-import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 
 /** The columns that a list is sorted by, in order. Together they must be unique, and an index should cover them. */
 export interface Sort {
   by: Record<string, 'text' | 'int'>;
   descending?: true;
+  /** For rows that can be large: about what one takes. Their page ends early once it holds `PAGE_BYTES`. */
+  bytes?: Expression<number>;
 }
+
+const PAGE_BYTES = 2 ** 21;
 
 const CURSOR_VALUES = { text: text(1000), int: z.int() };
 
@@ -45,12 +49,26 @@ export function toPage<Row extends object>(rows: Row[], sort: Sort, { limit }: P
   };
 }
 
+/** The page with as many of its rows as fit, and one at least. Neither database reads a value to give its size. */
+async function fitted<DB, T extends keyof DB>(
+  query: SelectQueryBuilder<DB, T, object>,
+  sort: Sort,
+  page: PageQuery,
+): Promise<PageQuery> {
+  const measuring = query.clearSelect().select(sql`${sort.bytes}`.as('bytes'));
+  const sizes = (await afterCursor(measuring, sort, page).execute()) as unknown as { bytes: number }[];
+  let room = PAGE_BYTES;
+  const fitting = sizes.findIndex(({ bytes }) => (room -= bytes) < 0);
+  return fitting < 0 ? page : { ...page, limit: Math.max(1, fitting) };
+}
+
 /** One page of a query, by keyset, so that the last page costs what the first does. It must select the sort's columns. */
 export async function readPage<DB, T extends keyof DB, Row extends object>(
   query: SelectQueryBuilder<DB, T, Row>,
   sort: Sort,
-  page: PageQuery,
+  asked: PageQuery,
 ): Promise<Page<Row>> {
+  const page = sort.bytes ? await fitted(query, sort, asked) : asked;
   return toPage((await afterCursor(query, sort, page).execute()) as Row[], sort, page);
 }
 

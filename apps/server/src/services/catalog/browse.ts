@@ -1,6 +1,8 @@
 import type { CatalogItem, Page, ProductDetail, ProductQuery } from '@direct-sales/contract';
 import { partsOf, unitsAvailable, type Product } from '@direct-sales/domain';
 import type { Books } from '../../db/books';
+import { readPage } from '../../db/paging';
+import { BY_NUMBER } from '../orders/many-orders';
 import { ORDER, toOrder } from '../orders/order-rows';
 import { loadFreeUnits } from '../stock/inventory';
 import { findComponents, withCost, withCosts } from './bundles';
@@ -25,8 +27,13 @@ export async function listProducts(books: Books, query: ProductQuery): Promise<P
 }
 
 export async function listRecentProducts(books: Books, limit: number): Promise<Page<CatalogItem>> {
-  const latest = books.select('orders').select(ORDER).where('kind', '!=', 'wholesale').orderBy('number', 'desc');
-  const orders = (await latest.limit(RECENT_ORDERS).execute()).map(toOrder);
+  const latest = books
+    .select('orders')
+    .select(['number', ...ORDER])
+    .where('kind', '!=', 'wholesale');
+  const orders = (await readPage(latest, { ...BY_NUMBER, descending: true }, { limit: RECENT_ORDERS })).items.map(
+    toOrder,
+  );
   const ids = [...new Set(orders.flatMap((order) => order.lines.map((line) => line.productId)))].slice(0, limit);
   const products = await findProducts(books, ids);
   const recent = ids.flatMap((id) => products.get(id) ?? []);

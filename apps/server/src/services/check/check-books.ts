@@ -7,6 +7,7 @@ import { auditCoupons } from '../coupons/applying';
 import { auditCredit } from '../credits/audit';
 import { pagesOf } from '../exports/pages';
 import { auditLines } from '../orders/line-rows';
+import { BY_NUMBER } from '../orders/many-orders';
 import { ORDER, toOrder } from '../orders/order-rows';
 import { auditMoney } from '../payments/audit';
 import { auditStock } from '../stock/audit';
@@ -33,7 +34,7 @@ export function checkAccount(books: Books): Promise<string[]> {
         if (stored !== expected) problems.push(`${what} is ${stored}, and should be ${expected}.`);
       }),
     );
-    for await (const rows of pagesOf(tx.select('orders').select(['number', ...ORDER]), { by: { number: 'int' } })) {
+    for await (const rows of pagesOf(tx.select('orders').select(['number', ...ORDER]), BY_NUMBER)) {
       for (const row of rows) {
         const order = readOrder(row);
         if (typeof order === 'string') problems.push(`Order #${row.number} is damaged: ${order}.`);

@@ -2,7 +2,8 @@ import type { Order } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
 import type { Tables } from '../../db/tables';
 import { withdrawMessages } from '../messages/queue';
-import { ORDER, storeOrder, toOrder } from '../orders/order-rows';
+import { eachOrder } from '../orders/many-orders';
+import { storeOrder } from '../orders/order-rows';
 
 /** Every table with a `contactId`. */
 type Holder = { [T in keyof Tables]: 'contactId' extends keyof Tables[T] ? T : never }[keyof Tables];
@@ -16,8 +17,8 @@ interface Reference {
 
 /** It is the same person's order still, so no stock, money or credit moves. */
 async function changeOrders(tx: Transaction, contactId: string, change: Partial<Order>): Promise<void> {
-  const orders = await tx.select('orders').select(ORDER).where('contactId', '=', contactId).execute();
-  for (const order of orders.map(toOrder)) await storeOrder(tx, order, { ...order, ...change });
+  const orders = tx.select('orders').where('contactId', '=', contactId);
+  for await (const order of eachOrder(orders)) await storeOrder(tx, order, { ...order, ...change });
 }
 
 /** What becomes of each table's rows when their contact is merged or deleted. A new table does not compile without it. */

@@ -6,6 +6,8 @@ import { pagesOf } from './pages';
 import { SHEETS } from './sheets';
 import { exportedTables, tableAsJson } from './tables';
 
+const BYTES_PER_TURN = 256 * 1024;
+
 type Entry = [file: ZipDeflate | ZipPassThrough, content: AsyncIterable<string | Buffer>];
 
 async function* entriesOf(books: Books): AsyncGenerator<Entry> {
@@ -30,9 +32,12 @@ export async function* zipEverything(books: Books): AsyncGenerator<Uint8Array> {
   for await (const [file, content] of entriesOf(books)) {
     zip.add(file);
     for await (const piece of content) {
-      file.push(Buffer.from(piece));
-      yield* ready.splice(0);
-      await letOthersRun();
+      const bytes = Buffer.from(piece);
+      for (let start = 0; start < bytes.length; start += BYTES_PER_TURN) {
+        file.push(bytes.subarray(start, start + BYTES_PER_TURN));
+        yield* ready.splice(0);
+        await letOthersRun();
+      }
     }
     file.push(new Uint8Array(), true);
   }

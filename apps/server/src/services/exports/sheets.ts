@@ -2,6 +2,7 @@ import type { ExportName } from '@direct-sales/contract';
 import { costOfUnits, describeDay, wallClock, type Order } from '@direct-sales/domain';
 import { OPERATOR_ID } from '../../db/account';
 import type { Books } from '../../db/books';
+import { BY_NUMBER } from '../orders/many-orders';
 import { ORDER, toOrder } from '../orders/order-rows';
 import { expenses } from './expenses';
 import { selectContacts, toContact } from '../contacts/contact-rows';
@@ -56,7 +57,7 @@ interface LineOfOrder {
 
 async function* linesOfOrders(books: Books): AsyncGenerator<LineOfOrder[]> {
   const orders = books.select('orders').select(['number', ...ORDER]);
-  for await (const rows of pagesOf(orders, { by: { number: 'int' } }, 100)) {
+  for await (const rows of pagesOf(orders, BY_NUMBER, 100)) {
     yield rows.map(toOrder).flatMap((order) => {
       const times = { created: localTime(books, order.createdAt), paid: localTime(books, order.paidAt) };
       const lines = order.lines.length > 0 ? order.lines : [undefined];

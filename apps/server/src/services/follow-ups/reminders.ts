@@ -2,7 +2,7 @@ import type { Reminder } from '@direct-sales/contract';
 import { countOf, formatMoney, momentAt, shiftDay } from '@direct-sales/domain';
 import type { Books } from '../../db/books';
 import { iso, MINUTE } from '../../time';
-import { ORDER, toOrder } from '../orders/order-rows';
+import { findHeads } from '../orders/many-orders';
 import { IS_OPEN } from '../parties/party-rows';
 import { isDue, openFollowUps } from './open';
 
@@ -52,10 +52,8 @@ async function invoiceReminders(books: Books, timeOn: (day: string) => number): 
     .orderBy('id')
     .limit(MOST)
     .execute();
-  if (invoices.length === 0) return [];
   const orderIds = invoices.map(({ orderId }) => orderId);
-  const rows = await books.select('orders').select(ORDER).where('orders.id', 'in', orderIds).execute();
-  const orders = new Map(rows.map(toOrder).map((order) => [order.id, order]));
+  const orders = await findHeads(books, orderIds);
   return invoices.flatMap(({ id, orderId, dueDate }) => {
     const order = orders.get(orderId);
     if (!order) return [];

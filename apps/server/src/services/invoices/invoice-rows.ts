@@ -6,6 +6,7 @@ import { found } from '../../errors';
 import { iso } from '../../time';
 import { urlOfOrderPage } from '../links/order-page';
 import { currentOrder } from '../orders/building';
+import { orderBytesOf } from '../orders/many-orders';
 import { findOrders } from '../orders/order-rows';
 import { UNPAID_STATUSES } from './counts';
 import { loadMessageStates } from './message-states';
@@ -54,7 +55,7 @@ export async function loadInvoice(books: Books, id: string): Promise<Invoice> {
 export async function listInvoices(books: Books, query: InvoiceQuery): Promise<Page<Invoice>> {
   let rows = selectInvoices(books);
   if (query.status) rows = rows.where('status', 'in', query.status === 'unpaid' ? UNPAID_STATUSES : [query.status]);
-  const page = await readPage(rows, { by: { id: 'text' }, descending: true }, query);
+  const page = await readPage(rows, { by: { id: 'text' }, descending: true, bytes: orderBytesOf('invoices') }, query);
   const orders = await findOrders(
     books,
     page.items.map(({ orderId }) => orderId),

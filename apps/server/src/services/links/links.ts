@@ -1,5 +1,6 @@
 import type { Link, LinkInput, Page, PageQuery } from '@direct-sales/contract';
 import { blankOrder } from '@direct-sales/domain';
+import { sql } from 'kysely';
 import type { App } from '../../app';
 import { openBooks, type Books, type Transaction } from '../../db/books';
 import { readPage } from '../../db/paging';
@@ -91,7 +92,9 @@ export async function loadLink(books: Books, id: string): Promise<Link> {
 }
 
 export async function listLinks(books: Books, query: PageQuery): Promise<Page<Link>> {
-  const page = await readPage(books.select('links').selectAll(), { by: { id: 'text' }, descending: true }, query);
+  // A cart is stored as ids and quantities, and is many times larger once it is priced.
+  const sort = { by: { id: 'text' }, descending: true, bytes: sql<number>`20 * octet_length(cart)` } as const;
+  const page = await readPage(books.select('links').selectAll(), sort, query);
   return { ...page, items: await Promise.all(page.items.map((row) => toLink(books, row))) };
 }
 

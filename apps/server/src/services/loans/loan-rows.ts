@@ -12,8 +12,9 @@ import { total } from '../reports/ledger';
 export type StoredStep = LoanStep & { moveIds: string[] };
 
 const IS_OPEN = sql<boolean>`"closedAt" is null`;
-const BY_CONSULTANT: Sort = { by: { search: 'text', id: 'text' } };
-const NEWEST_FIRST: Sort = { by: { id: 'text' }, descending: true };
+const bytes = sql<number>`octet_length(steps)`;
+const BY_CONSULTANT: Sort = { by: { search: 'text', id: 'text' }, bytes };
+const NEWEST_FIRST: Sort = { by: { id: 'text' }, descending: true, bytes };
 
 export function stepsOf(row: Pick<LoanRow, 'steps'>): StoredStep[] {
   return JSON.parse(row.steps) as StoredStep[];

@@ -7,9 +7,10 @@ import { contains, everyWord } from '../../db/search';
 import { iso } from '../../time';
 import { findProducts } from '../catalog/product-rows';
 import { byProduct } from '../stock/stock-rows';
+import { ORDER_BYTES } from './many-orders';
 import { loadOrder, OPEN_STATUSES, ORDER, toOrder } from './order-rows';
 
-const NEWEST_FIRST: Sort = { by: { number: 'int' }, descending: true };
+const NEWEST_FIRST: Sort = { by: { number: 'int' }, descending: true, bytes: ORDER_BYTES };
 
 function selectOrders(books: Books, query: OrderQuery) {
   const named = (word: string) => books.select('contacts').select('id').where(contains('nameSearch', word));
@@ -27,10 +28,9 @@ export async function listOrders(books: Books, query: OrderQuery): Promise<Page<
   let rows = selectOrders(books, query);
   if (query.q) {
     // A search may pass over every order. Asking only for numbers keeps it in an index, away from the documents.
-    rows = books
-      .select('orders')
-      .select('number')
-      .where('number', 'in', afterCursor(rows, NEWEST_FIRST, query));
+    const numbers = (await afterCursor(rows, NEWEST_FIRST, query).execute()).map(({ number }) => number);
+    if (numbers.length === 0) return { items: [], nextCursor: null };
+    rows = books.select('orders').select('number').where('number', 'in', numbers);
   }
   return mapPage(await readPage(rows.select(ORDER), NEWEST_FIRST, query), toOrder);
 }
@@ -61,7 +61,7 @@ export async function listFulfillmentQueue(books: Books, query: OrderQuery): Pro
   const rows = selectOrders(books, query)
     .select(['id', 'queuePriority', ...ORDER])
     .where('queuePriority', 'is not', null);
-  const page = await readPage(rows, { by: { queuePriority: 'int', number: 'int' } }, query);
+  const page = await readPage(rows, { by: { queuePriority: 'int', number: 'int' }, bytes: ORDER_BYTES }, query);
   const waitsOf = await loadWaits(
     books,
     page.items.map(({ id }) => id),

@@ -9,7 +9,7 @@ import { iso } from '../../time';
 import { selectContacts } from '../contacts/contact-rows';
 import { findOrCreateContact, loadContact } from '../contacts/contacts';
 import { withdrawMessages } from '../messages/queue';
-import { ORDER, toOrder } from '../orders/order-rows';
+import { eachOrder } from '../orders/many-orders';
 import { loadGuests, type Guest } from './guest-rows';
 import { loadParty } from './party-rows';
 
@@ -43,11 +43,11 @@ export async function loadGuestList(books: Books, partyId: string): Promise<Gues
   const orders = books.select('orders').where('partyId', '=', partyId);
   const rewards = books.select('rewardOrders').select('orderId').where('orderId', 'in', orders.select('id'));
   const rewardIds = new Set((await rewards.execute()).map(({ orderId }) => orderId));
-  const carts = (await orders.select(ORDER).orderBy('number').execute())
-    .map(toOrder)
-    .filter((order) => !isUnfinishedCheckout(order))
-    .map((order) => toCart(order, rewardIds.has(order.id)))
-    .filter(({ status, refundDueCents }) => status !== 'cancelled' || refundDueCents > 0);
+  const carts: GuestList['carts'] = [];
+  for await (const order of eachOrder(orders)) {
+    const cart = toCart(order, rewardIds.has(order.id));
+    if (!isUnfinishedCheckout(order) && (cart.status !== 'cancelled' || cart.refundDueCents > 0)) carts.push(cart);
+  }
   return { rsvps: (await loadGuests(books, partyId)).map(toRsvp), carts };
 }
 

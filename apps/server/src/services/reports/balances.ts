@@ -5,7 +5,7 @@ import type { Books } from '../../db/books';
 import { mapPage, readPage } from '../../db/paging';
 import { found } from '../../errors';
 import { iso } from '../../time';
-import { findOrders, ORDER, toOrder } from '../orders/order-rows';
+import { findHeads, readHeads } from '../orders/many-orders';
 import { total } from './ledger';
 
 const DEBTOR_ID = sql<string>`coalesce("contactId", "id")`;
@@ -45,8 +45,7 @@ export async function listDebtors(books: Books, query: PageQuery): Promise<Page<
   const page = await readPage(books.db.selectFrom(debts.as('debts')).selectAll(), sort, query);
 
   const ids = page.items.map(({ debtorId }) => debtorId);
-  const rows = unpaidOrders(books).select(ORDER).where(DEBTOR_ID, 'in', ids).orderBy('number');
-  const unpaid = ids.length > 0 ? (await rows.execute()).map(toOrder) : [];
+  const unpaid = ids.length > 0 ? await readHeads(unpaidOrders(books).where(DEBTOR_ID, 'in', ids)) : [];
   return mapPage(page, ({ debtorId, owedCents }) => {
     const orders = unpaid.filter((order) => (order.contactId ?? order.id) === debtorId);
     return {
@@ -61,7 +60,7 @@ export async function listDebtors(books: Books, query: PageQuery): Promise<Page<
 
 export async function listRefundsDue(books: Books, query: PageQuery): Promise<Page<RefundDue>> {
   const page = await readPage(refundsDue(books).selectAll(), { by: { id: 'text' } }, query);
-  const orders = await findOrders(
+  const orders = await findHeads(
     books,
     page.items.map(({ orderId }) => orderId),
   );

@@ -4,7 +4,7 @@ import { mapPage, readPage } from '../../db/paging';
 import type { ReportedPaymentRow } from '../../db/tables/requests';
 import { found } from '../../errors';
 import { iso } from '../../time';
-import { findOrders } from '../orders/order-rows';
+import { findHeads } from '../orders/many-orders';
 import { coverShortages } from '../orders/ways-out';
 import { payOrder } from '../payments/paying';
 import type { PaymentResult } from '../payments/settle';
@@ -14,7 +14,7 @@ export async function listReportedPayments(books: Books, query: ReportedPaymentQ
   let rows = books.select('reportedPayments').selectAll();
   if (query.orderId) rows = rows.where('orderId', '=', query.orderId);
   const page = await readPage(rows, { by: { id: 'text' } }, query);
-  const orders = await findOrders(
+  const orders = await findHeads(
     books,
     page.items.map(({ orderId }) => orderId),
   );

@@ -6,6 +6,7 @@ import { mapPage, readPage } from '../../db/paging';
 import { found, NotFound } from '../../errors';
 import { DAY, iso } from '../../time';
 import { cancelOrder } from '../orders/after-sale';
+import { findHeads, orderBytesOf } from '../orders/many-orders';
 import { findOrders, loadOrder } from '../orders/order-rows';
 import { placeOrder } from '../orders/on-account';
 import { coverShortages } from '../orders/ways-out';
@@ -14,7 +15,8 @@ import { loadReports } from './reports';
 const LAPSES_AFTER = 7 * DAY;
 
 export async function listRequests(books: Books, query: PageQuery): Promise<Page<OrderRequest>> {
-  const page = await readPage(books.select('requests').selectAll(), { by: { orderId: 'text' } }, query);
+  const sort = { by: { orderId: 'text' }, bytes: orderBytesOf('requests') } as const;
+  const page = await readPage(books.select('requests').selectAll(), sort, query);
   const orders = await findOrders(
     books,
     page.items.map(({ orderId }) => orderId),
@@ -47,7 +49,7 @@ async function answerRequest(tx: Transaction, id: string, { answer, orderIn }: R
 /** Each is answered on its own, oldest first, so that one that is refused holds up no other. */
 export async function answerRequests(books: Books, answer: RequestAnswer): Promise<RequestsAnswered> {
   const orderIds = [...new Set(answer.orderIds)].sort();
-  const orders = await findOrders(books, orderIds);
+  const orders = await findHeads(books, orderIds);
   if (orders.size < orderIds.length) throw new NotFound('order');
 
   const refused: RequestsAnswered['refused'] = [];

@@ -2,7 +2,7 @@ import type { MoveQuery, OwedUnits, Page } from '@direct-sales/contract';
 import type { Books } from '../../db/books';
 import { mapPage, readPage, type Sort } from '../../db/paging';
 import { loadProduct } from '../catalog/product-rows';
-import { findOrders } from '../orders/order-rows';
+import { findHeads } from '../orders/many-orders';
 
 const QUEUE: Sort = { by: { priority: 'int', orderNumber: 'int', lineId: 'text', productId: 'text' } };
 
@@ -10,7 +10,7 @@ export async function listOwedUnits(books: Books, query: MoveQuery): Promise<Pag
   let claims = books.select('claims').selectAll().where('short', '>', 0);
   if (query.productId) claims = claims.where('productId', '=', (await loadProduct(books, query.productId)).id);
   const page = await readPage(claims, QUEUE, query);
-  const orders = await findOrders(
+  const orders = await findHeads(
     books,
     page.items.map(({ orderId }) => orderId),
   );

@@ -24,7 +24,7 @@ import { found } from '../../errors';
 import { iso } from '../../time';
 import { findProducts } from '../catalog/product-rows';
 import { resolveCoupons } from '../coupons/applying';
-import { findOrders } from '../orders/order-rows';
+import { findHeads } from '../orders/many-orders';
 import { couponProblems } from '../orders/pricing';
 import { byProduct, readClaims, toShelf } from '../stock/stock-rows';
 
@@ -66,7 +66,7 @@ function toLines(shelf: Shelf, needs: CartNeed[], product: Product): UnpricedLin
 
 async function withDeliveryDetails(books: Books, lines: UnpricedLine[]): Promise<UnpricedLine[]> {
   const buyerOf = (line: UnpricedLine): string => (line.fulfillment === 'dropship' && line.buyers?.[0]?.orderId) || '';
-  const orders = await findOrders(books, lines.map(buyerOf).filter(Boolean));
+  const orders = await findHeads(books, lines.map(buyerOf).filter(Boolean));
   return lines.map((line) => {
     const order = orders.get(buyerOf(line));
     if (!order) return line;

@@ -7,6 +7,7 @@ import type { Transaction } from '../../db/books';
 import { found } from '../../errors';
 import { newId } from '../../ids';
 import { iso } from '../../time';
+import { findHeads } from '../orders/many-orders';
 import { findOrders, loadOrder } from '../orders/order-rows';
 import { assertWithinLimit } from '../orders/pricing';
 import { saveOrder } from '../orders/save-order';
@@ -26,7 +27,7 @@ async function whoIsCovered(
   waits: { claim: Claim; name: string; short: number }[],
 ): Promise<Covered[]> {
   const covered = waits.filter(({ claim, short }) => claim.short < short);
-  const orders = await findOrders(
+  const orders = await findHeads(
     tx,
     covered.map(({ claim }) => claim.orderId),
   );
