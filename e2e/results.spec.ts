@@ -12,16 +12,18 @@ test('she records what she spends, and her profit and year follow', async ({ pag
   await api.call('addStockMove', { body: { productId, kind: 'adjust', delta: -1, cause: 'gift' } });
   const payments = [{ method: 'cash', amountCents: 20_000 } as const];
   await api.call('recordSale', { body: { lines: [{ productId, qty: 10 }], newContact: { name: 'Maya' }, payments } });
-  await consultant.open('expenses');
+  await consultant.open('');
 
-  await taps.on('New expense');
+  await taps.on('Add an expense');
   await expect(field(page, 'Amount')).toBeFocused();
   await page.keyboard.type('20');
   await taps.on('Booth fees');
   await taps.on('Save');
-  await expect(row(page, /^Booth fees.*\$20\.00/)).toBeVisible();
+  await expect(shown(page, 'Booth fees: $20.00 saved')).toBeVisible();
   expect(taps.count).toBeLessThanOrEqual(4);
 
+  await consultant.open('expenses');
+  await expect(row(page, /^Booth fees.*\$20\.00/)).toBeVisible();
   await taps.on('New expense');
   await taps.on(page.getByRole('radio', { name: 'Mileage' }));
   await taps.on('Save');

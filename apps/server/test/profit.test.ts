@@ -40,6 +40,9 @@ test('B1: $200 of goods that cost $100, a $19 prize, $11.95 of freight and a $25
     ...{ goods: 20000, costOfGoods: -10000, gift: -1900, freight: -1195, expense: -2500 },
     personalUse: -1900,
   });
+  const summary = parse(await shop.call('getYearSummaryCsv'), { bom: true });
+  expect(summary).toContainEqual(['Sales tax: 8.25%', 'Tax collected', '9.90']);
+  expect(summary).toContainEqual(['Expenses by category', 'Booth', '25.00']);
   expect((await profitOf(shop, { partyId })).netCents).toBe(12000 - 6000 - 1900 - 2500);
   expect(nonZero((await profitOf(shop, { from: '2025-12-11' })).lines)).toEqual({});
 });
@@ -109,6 +112,7 @@ test('a ledger that is read in several slices is counted once, also where many r
     );
   });
   expect(await shop.call('getSales')).toMatchObject({ orders: 7000, goodsCents: 7000 * 2000 });
+  expect((await shop.call('getSalesTax')).total.untaxedCents).toBe(7000 * 2000);
   const ids: string[] = [];
   for (let cursor: string | undefined, more = true; more; more = cursor !== undefined) {
     const page = await shop.call('listProfitEntries', { query: { cursor, limit: 200 } });

@@ -43,7 +43,8 @@ async function netProfitFromExports(shop: Shop): Promise<number> {
     const kept = order.paidCents - order.refundedCents;
     if (order.writtenOffAt) return kept - taxInWriteOff(order, kept);
     const dropship = order.lines.filter(({ fulfillment }) => fulfillment === 'dropship');
-    const tax = sumOf(order.lines, (line) => left(line.taxCents, line.qty, line.returnedQty));
+    const onShipping = order.shippingReturned ? 0 : order.taxCents - sumOf(order.lines, (line) => line.taxCents);
+    const tax = onShipping + sumOf(order.lines, (line) => left(line.taxCents, line.qty, line.returnedQty));
     return kept - tax - sumOf(dropship, (line) => left(line.costCents ?? 0, line.qty, line.withdrawnQty));
   });
   const loans = sumOf(table('loans') as { id: string; closedAt: number | null; moneyCents: number }[], (loan) => {

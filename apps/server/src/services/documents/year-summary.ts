@@ -1,9 +1,17 @@
-import type { YearSummary } from '@direct-sales/contract';
-import { countOf, describeDay, describeMiles, formatMoney, NET_PROFIT_LINES } from '@direct-sales/domain';
+import type { SalesTax, YearSummary } from '@direct-sales/contract';
+import {
+  countOf,
+  describeDay,
+  describeMiles,
+  describeTaxRate,
+  formatMoney,
+  NET_PROFIT_LINES,
+} from '@direct-sales/domain';
 import { PROFIT_LABELS, STOCK_LINE_LABELS, stockLineSchema, type ExpenseKind } from '@direct-sales/domain';
 import type { Books } from '../../db/books';
 import type { Download } from '../../download';
 import { toCsv } from '../exports/csv';
+import { salesTaxReport } from '../reports/sales-tax';
 import { yearSummary } from '../reports/year';
 import type { Block } from './blocks';
 import { textBlock } from './paper';
@@ -13,7 +21,27 @@ interface Section {
   rows: { label: string; cents: number; strong?: true }[];
 }
 
-function sectionsOf({ profit, stock }: YearSummary): Section[] {
+function taxSections({ rates, total, paidToCompanyCents, collectedByCompanyCents }: SalesTax): Section[] {
+  const byRate = rates
+    .filter(({ taxPercent }) => taxPercent > 0)
+    .map((rate) => ({
+      heading: `Sales tax: ${describeTaxRate(rate)}`,
+      rows: [
+        { label: 'Taxable sales', cents: rate.taxableCents },
+        { label: 'Tax collected', cents: rate.collectedCents },
+        { label: 'Tax refunded', cents: 0 - rate.refundedCents },
+      ],
+    }));
+  const rows: Section['rows'] = [
+    { label: 'Sales not taxed', cents: total.untaxedCents },
+    { label: 'Collected less refunded', cents: total.netCents, strong: true },
+    { label: 'Paid to the company on wholesale orders', cents: paidToCompanyCents },
+    { label: 'Collected by the company', cents: collectedByCompanyCents },
+  ];
+  return [...byRate, { heading: 'Sales tax in all', rows }];
+}
+
+async function sectionsOf(books: Books, { from, to, profit, stock }: YearSummary): Promise<Section[]> {
   const byCategory = (kind: ExpenseKind): Section => ({
     heading: `${PROFIT_LABELS[kind]} by category`,
     rows: profit.categories
@@ -42,6 +70,7 @@ function sectionsOf({ profit, stock }: YearSummary): Section[] {
         { label: 'Closing stock', cents: stock.closingCents, strong: true },
       ],
     },
+    ...taxSections(await salesTaxReport(books, { from, to })),
   ];
   return sections.filter(({ rows }) => rows.length > 0);
 }
@@ -58,7 +87,7 @@ function filenameOf({ account }: Books, { from }: YearSummary, ending: string): 
 
 export async function yearSummaryCsv(books: Books, year?: number): Promise<Download> {
   const summary = await yearSummary(books, year);
-  const figures = sectionsOf(summary).flatMap(({ heading, rows }) =>
+  const figures = (await sectionsOf(books, summary)).flatMap(({ heading, rows }) =>
     rows.map(({ label, cents }) => [heading, label, { cents }]),
   );
   const cautions = cautionsOf(summary).map((caution) => ['Note', caution, null]);
@@ -72,7 +101,7 @@ export async function yearSummaryPdf(books: Books, year?: number): Promise<Downl
   const summary = await yearSummary(books, year);
   const { drawPdf } = await import('./pdf');
   const { from, to } = summary;
-  const sections = sectionsOf(summary).map(({ heading, rows }): Block => ({
+  const sections = (await sectionsOf(books, summary)).map(({ heading, rows }): Block => ({
     kind: 'figures',
     heading,
     figures: rows.map(({ cents, ...row }) => ({ ...row, value: formatMoney(cents) })),

@@ -22,7 +22,7 @@ export function spanOf({ account }: Books, { from, to }: TakingsQuery): { start:
 const between = (start: number, end: number): RawBuilder<SqlBool> => sql`"at" >= ${start} and "at" < ${end}`;
 
 /** The rows of a ledger that a report covers. */
-export function within(books: Books, query: TakingsQuery): RawBuilder<SqlBool> {
+function within(books: Books, query: TakingsQuery): RawBuilder<SqlBool> {
   const { start, end } = spanOf(books, query);
   // The `+ 0` leaves a party's rows to be found by its own index.
   return query.partyId

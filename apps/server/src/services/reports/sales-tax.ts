@@ -1,20 +1,22 @@
 import type { SalesTax, SalesTaxQuery, TaxFigures } from '@direct-sales/contract';
-import { dayStart, shiftDay, sumOf, type Order } from '@direct-sales/domain';
-import { sql } from 'kysely';
+import { sumOf } from '@direct-sales/domain';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Books } from '../../db/books';
-import { total, within } from './ledger';
+import { slicesOf, total } from './ledger';
+import { sumPlaced } from './wholesale';
 
 const RATE = ['taxName', 'taxThousandths', 'taxByCompany'] as const;
+const FIGURES = ['taxableCents', 'untaxedCents', 'collectedCents', 'refundedCents', 'netCents'] as const;
 
 const TAXED = sql`case when "taxThousandths" > 0 then "goodsCents" + "taxShipping" * "shippingCents" end`;
 
-function byRate(books: Books, query: SalesTaxQuery) {
+function byRate(books: Books, slice: RawBuilder<SqlBool>) {
   // A voided sale is reversed at the very time that it was booked, so it is neither collected nor refunded.
   const moments = books
     .select('sales')
     .select([...RATE, total(TAXED).as('taxed'), total(sql`"goodsCents" + "shippingCents"`).as('sold')])
     .select(total('taxCents').as('tax'))
-    .where(within(books, query))
+    .where(slice)
     .groupBy([...RATE, 'orderId', 'at']);
   return books.db
     .selectFrom(moments.as('moments'))
@@ -26,17 +28,22 @@ function byRate(books: Books, query: SalesTaxQuery) {
     .execute();
 }
 
-async function paidToCompany(books: Books, { from, to }: SalesTaxQuery): Promise<number> {
-  const { timeZone } = books.account.settings;
-  let orders = books.select('orders').select('document').where('kind', '=', 'wholesale');
-  if (from) orders = orders.where('createdAt', '>=', dayStart(from, timeZone));
-  if (to) orders = orders.where('createdAt', '<', dayStart(shiftDay(to, 1), timeZone));
-  const rows = await orders.where('status', '!=', 'cancelled').execute();
-  return sumOf(rows, ({ document }) => (JSON.parse(document) as Pick<Order, 'taxCents'>).taxCents);
+type Group = Awaited<ReturnType<typeof byRate>>[number];
+
+async function groupsOf(books: Books, query: SalesTaxQuery): Promise<Group[]> {
+  const groups = new Map<string, Group>();
+  for await (const slice of slicesOf(books, 'sales', query)) {
+    for (const part of await byRate(books, slice)) {
+      const key = JSON.stringify(RATE.map((column) => part[column]));
+      for (const figure of FIGURES) part[figure] += groups.get(key)?.[figure] ?? 0;
+      groups.set(key, part);
+    }
+  }
+  return [...groups.values()];
 }
 
 export async function salesTaxReport(books: Books, query: SalesTaxQuery): Promise<SalesTax> {
-  const groups = await byRate(books, query);
+  const groups = await groupsOf(books, query);
   const rates = groups
     .filter(({ taxByCompany }) => !taxByCompany)
     .map(({ taxThousandths, taxByCompany, ...rate }) => ({ ...rate, taxPercent: taxThousandths / 1000 }))
@@ -53,6 +60,6 @@ export async function salesTaxReport(books: Books, query: SalesTaxQuery): Promis
       netCents: sum('netCents'),
     },
     collectedByCompanyCents: sumOf(groups, ({ taxByCompany, netCents }) => taxByCompany * netCents),
-    paidToCompanyCents: await paidToCompany(books, query),
+    paidToCompanyCents: await sumPlaced(books, query, (order) => order.taxCents),
   };
 }

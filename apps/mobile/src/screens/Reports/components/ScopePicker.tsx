@@ -67,7 +67,8 @@ export function ScopePicker({
   onChange: (change: Partial<Scope>) => void;
 }): ReactElement {
   const { view } = scope;
-  const views = VIEWS.filter(({ value }) => !periodsOnly || value !== 'party');
+  // A phone is wide enough for six.
+  const views = VIEWS.filter(({ value }) => value !== (periodsOnly ? 'party' : 'quarter'));
   return (
     <>
       <SegmentedFilter label="Report on" options={views} value={view} onChange={(next) => onChange({ view: next })} />
