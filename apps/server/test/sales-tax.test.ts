@@ -68,6 +68,11 @@ test('an order takes its own rate, then that of where the goods go, then her usu
   expect(await rateOf({ contactId, taxRateId: CITY.id })).toEqual(['City', 10]);
   expect(await rateOf({ contactId, taxPercent: 0 })).toEqual([null, 0]);
 
+  await shop.order(one(), { partyId, address: '1 Main St' });
+  const sheet = String(await shop.call('exportSheet', { params: { name: 'orders' } }));
+  expect(sheet).toContain('Tax rate,Tax place,Address,Party');
+  expect(sheet).toContain(',10,City,1 Main St,Party');
+
   await shop.call('updateSettings', { body: { taxRates: [CITY] } });
   expect(await rateOf({ contactId })).toEqual([null, 7]);
   const refusal = await shop.refused('createContact', { body: { name: 'Another', taxRateId: COUNTY.id } });

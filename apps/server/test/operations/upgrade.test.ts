@@ -44,7 +44,12 @@ async function expectSameAnswers(shop: Shop) {
   } as const;
   for (const [kind, route] of Object.entries(lists))
     expect(byId((await shop.call(route, { query })).items), kind).toMatchObject(byId(BEFORE[kind]));
-  expect((await shop.call('getTakings')).takenCents).toBe(BEFORE.takenCents);
+  const takings = await shop.call('getTakings');
+  expect(takings.takenCents).toBe(BEFORE.takenCents);
+  const tax = await shop.call('getSalesTax');
+  expect(tax.total.netCents + tax.collectedByCompanyCents).toBe(takings.sales.taxCents);
+  expect(tax.rates.filter(({ netCents, taxPercent }) => netCents > 0 && taxPercent === 0)).toEqual([]);
+  expect(tax.total.taxableCents).toBeGreaterThan(0);
 
   for (const name of Object.keys(routes) as RouteName[])
     if (routes[name].method === 'GET' && !routes[name].path.includes(':')) await shop.call(name);

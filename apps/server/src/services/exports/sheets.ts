@@ -51,6 +51,7 @@ interface LineOfOrder {
   order: Order;
   line: Order['lines'][number] | undefined;
   isFirst: boolean;
+  party: string | undefined;
   /** Worked out once for all the order's lines, since time zones are slow. */
   times: { created: Cell; paid: Cell };
 }
@@ -58,10 +59,13 @@ interface LineOfOrder {
 async function* linesOfOrders(books: Books): AsyncGenerator<LineOfOrder[]> {
   const orders = books.select('orders').select(['number', ...ORDER]);
   for await (const rows of pagesOf(orders, BY_NUMBER, 100)) {
-    yield rows.map(toOrder).flatMap((order) => {
+    const page = rows.map(toOrder);
+    const parties = await books.find('parties', 'id', [...new Set(page.flatMap(({ partyId }) => partyId ?? []))]);
+    yield page.flatMap((order) => {
+      const party = parties.find(({ id }) => id === order.partyId)?.title;
       const times = { created: localTime(books, order.createdAt), paid: localTime(books, order.paidAt) };
       const lines = order.lines.length > 0 ? order.lines : [undefined];
-      return lines.map((line, at) => ({ order, line, isFirst: at === 0, times }));
+      return lines.map((line, at) => ({ order, line, isFirst: at === 0, times, party }));
     });
   }
 }
@@ -103,6 +107,10 @@ function orders(books: Books): AsyncGenerator<string> {
     Balance: ofOrder('balanceCents'),
     'Coupon codes': ({ order }) => order.coupons.map(({ code }) => code).join(', '),
     Note: ({ order, isFirst }) => (isFirst ? order.note : null),
+    'Tax rate': ({ order }) => order.taxPercent,
+    'Tax place': ({ order }) => order.taxName,
+    Address: ({ order }) => order.address,
+    Party: ({ party }) => party,
   });
 }
 
