@@ -17,6 +17,8 @@ test('each first step stays until it is done or dismissed', async () => {
   expect(await left()).toEqual(['tax']);
   await shop.call('updateSettings', { body: { taxPercent: 7 } });
   expect(await left()).toEqual([]);
+  await shop.call('updateSettings', { body: { taxPercent: 0, taxRates: [{ id: 'a', name: 'Cook', percent: 9 }] } });
+  expect(await left()).toEqual([]);
 });
 
 test('sales are those of her own day and month, less returns', async () => {

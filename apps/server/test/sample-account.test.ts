@@ -50,6 +50,8 @@ test('opened before dawn, it has parties at likely hours, pictures, and somethin
   expect((await sample.call('listOrders')).items.filter(isOnAccount).map((order) => order.contactName)).toContain(
     'June Carver',
   );
+  const taxNames = (await sample.call('listOrders')).items.flatMap(({ taxName }) => taxName ?? []);
+  expect(new Set(taxNames)).toEqual(new Set(['Lakeside', 'Millbrook']));
   const expenses = (await sample.call('listExpenses')).items;
   expect(new Set(expenses.map(({ kind }) => kind))).toEqual(new Set(['expense', 'mileage', 'income']));
   expect(await sample.call('getHome')).toMatchObject({ firstSteps: [], todaysParties: 1 });

@@ -8,7 +8,7 @@ const IS_DONE: Record<FirstStep, (books: Books) => boolean | Promise<boolean>> =
   products: (books) => hasAny(books.selectOwnAndShared('products').select('id')),
   count: (books) => hasAny(books.select('stockMoves').select('id')),
   discount: ({ account }) => account.settings.wholesaleDiscountPercent !== null,
-  tax: ({ account }) => account.settings.taxPercent > 0,
+  tax: ({ account }) => account.settings.taxPercent > 0 || account.settings.taxRates.length > 0,
   waysToPay: ({ account }) => account.settings.waysToPay.length > 0 || account.merchantStatus === 'active',
 };
 

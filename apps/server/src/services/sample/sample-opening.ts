@@ -1,3 +1,4 @@
+import type { Settings } from '@direct-sales/contract';
 import type { Transaction } from '../../db/books';
 import { newSecret } from '../../ids';
 import { updateSettings } from '../accounts/accounts';
@@ -8,13 +9,21 @@ import { createCoupon } from '../coupons/coupons';
 import { count } from '../stock/counts';
 import { setMinimums } from '../stock/inventory';
 import { SAMPLE_BUNDLE, SAMPLE_CATEGORIES, SAMPLE_CUSTOMERS, SAMPLE_PRODUCTS, SAMPLE_SHADES } from './sample-catalog';
+import type { SampleCustomer } from './sample-catalog';
 import { pictureOf } from './sample-pictures';
 import type { SampleShop } from './sample-shop';
+
+/** The made-up places of two customers who live out of town. */
+const TAX_RATES: Partial<Record<SampleCustomer, Settings['taxRates'][number]>> = {
+  'Iris Patel': { id: 'lakeside', name: 'Lakeside', percent: 8.25 },
+  'Hana Novak': { id: 'millbrook', name: 'Millbrook', percent: 6.5 },
+};
 
 async function chooseSettings(tx: Transaction): Promise<void> {
   await tx.updateAccount({ merchantStatus: 'active', merchantAccountId: newSecret() });
   await updateSettings(tx, {
     taxPercent: 7.25,
+    taxRates: Object.values(TAX_RATES),
     minShippingCents: 700,
     wholesaleDiscountPercent: 45,
     wholesaleTarget: { period: 'quarter', amountCents: 60_000 },
@@ -43,7 +52,7 @@ async function addCustomers(tx: Transaction, shop: SampleShop): Promise<void> {
     const email = `${name.toLowerCase().replace(' ', '.')}@example.com`;
     const details = { email, phone: `(202) 555-01${10 + index}`, address: `${12 + 7 * index} Sample Street` };
     const tags = [...(index < 3 ? ['VIP'] : []), ...(index % 4 === 0 ? ['Book club'] : [])];
-    shop.ids.set(name, (await createContact(tx, { name, ...details, tags })).id);
+    shop.ids.set(name, (await createContact(tx, { name, ...details, tags, taxRateId: TAX_RATES[name]?.id })).id);
   }
 }
 
