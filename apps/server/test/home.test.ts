@@ -1,4 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
+import { importSharedCatalog } from '../src/services/imports/operator';
 import { returnUnits } from './support/parties';
 import { useServer } from './support/server';
 import { openShop } from './support/shop';
@@ -31,4 +32,10 @@ test('sales are those of her own day and month, less returns', async () => {
   vi.setSystemTime('2026-02-02T07:00:00Z');
   await returnUnits(shop, await shop.sell([{ productId, qty: 5 }]), 1);
   expect(await shop.call('getHome')).toMatchObject({ salesTodayCents: 8000, salesThisMonthCents: 12_000 });
+});
+
+test('where the operator has a catalog, the other first steps remain', async () => {
+  await importSharedCatalog(server.app, { filename: 'list.csv', bytes: Buffer.from('SKU,Name,Retail\nA,Soap,4') });
+  const shop = await openShop(server);
+  expect((await shop.call('getHome')).firstSteps).toEqual(['count', 'discount', 'tax', 'waysToPay']);
 });
