@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { backUp } from '../src/backups/back-up';
 import { restore } from '../src/backups/restore';
 import { importSharedCatalog, importSharedCoupons } from '../src/services/imports/operator';
-import { partyBody } from './support/parties';
+import { partyBody, planParty } from './support/parties';
 import { useServer } from './support/server';
 import { openShop, PASSWORD, type Shop } from './support/shop';
 
@@ -159,4 +159,28 @@ test('the shared catalog and coupons are in her copy, except while a product of 
   expect(await names()).toEqual(['Her A', 'Her B', 'New A']);
   for (const id of [early, late]) await shop.call('deleteProduct', { params: { id } });
   expect(await names()).toEqual(['New A', 'New B', 'New Z']);
+});
+
+test('a party in the copy follows its bookings, its door prizes and what it owes', async () => {
+  const shop = await openShop(server);
+  const copy = new Copy(shop);
+  const [first, second] = [await planParty(shop), await planParty(shop)];
+  const productId = await shop.product({ qty: 5 });
+  const order = await shop.sell([{ productId, qty: 1 }], { partyId: first.id, handOver: false });
+  await copy.expectToCatchUp();
+  const booked = await planParty(shop, { bookedFromId: first.id });
+  await copy.expectToCatchUp();
+
+  const prize = { kind: 'adjust', productId, delta: -1, cause: 'gift', partyId: first.id } as const;
+  for (const step of [
+    () => shop.call('updateParty', { params: first.params, body: { title: 'Garden Party' } }),
+    () => shop.call('updateContact', { params: { id: booked.hostIds[0]! }, body: { name: 'New Name' } }),
+    () => shop.call('updateParty', { params: booked.params, body: { bookedFromId: second.id } }),
+    () => booked.cancel(),
+    () => shop.call('addStockMove', { body: prize }),
+    () => shop.call('setOrderStatus', { params: { id: order.id }, body: { status: 'completed' } }),
+  ]) {
+    await step();
+    await copy.expectToCatchUp();
+  }
 });

@@ -53,11 +53,14 @@ async function catalogAmong(
   return { products, stock };
 }
 
-/** A party shows its hosts' names and credit, so it changes with them too. */
+/** A party shows its hosts' names and credit, and the title of the one it was booked from, so it changes with them too. */
 async function openPartiesAmong(books: Books, ids: Set<string>, contactIds: Set<string>): Promise<Party[]> {
   if (ids.size + contactIds.size === 0) return [];
   const open = (await books.select('parties').selectAll().where(IS_OPEN).execute()).map(toPartyRecord);
-  const changed = open.filter(({ id, hostIds }) => ids.has(id) || hostIds.some((hostId) => contactIds.has(hostId)));
+  const changed = open.filter(
+    ({ id, hostIds, bookedFromId }) =>
+      ids.has(id) || ids.has(bookedFromId ?? '') || hostIds.some((hostId) => contactIds.has(hostId)),
+  );
   const parties = [];
   for (const party of changed) parties.push(await describeParty(books, party));
   return parties;

@@ -10,6 +10,7 @@ export async function recordOwed(
   orderId: string,
   sold: Order | null,
 ): Promise<void> {
+  tx.markChanged('parties', party.id);
   if (party.completedAt !== null && sold) {
     const rows = tx.update('owedItems').where('partyId', '=', party.id).where('orderId', '=', orderId);
     await rows.set({ fulfilled: 1, contactId: sold.contactId }).execute();

@@ -68,6 +68,9 @@ export async function storeParty(tx: Transaction, party: PartyRecord): Promise<P
   const { hostIds, creditRule, title, location } = party;
   const hostNames = (await tx.find('contacts', 'id', hostIds)).map(({ name }) => nameSearchText(name));
   const json = { hostIds: JSON.stringify(hostIds), creditRule: JSON.stringify(creditRule) };
+  // A party lists its bookings, so the one that this was booked from, and now is, changes with it.
+  const [before] = await tx.find('parties', 'id', [party.id]);
+  for (const id of [before?.bookedFromId, party.bookedFromId]) if (id) tx.markChanged('parties', id);
   await tx.upsert('parties', ['id'], [{ ...party, ...json, search: searchText(title, ...hostNames, location) }]);
   return party;
 }

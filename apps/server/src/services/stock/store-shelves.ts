@@ -44,6 +44,8 @@ export async function storeMoves(tx: Transaction, shelves: Shelf[], order?: Movi
     })),
   );
   await tx.insert('stockMoves', rows);
+  // A party lists what was given away at it.
+  for (const { partyId, cause } of rows) if (partyId && cause) tx.markChanged('parties', partyId);
   return rows;
 }
 
