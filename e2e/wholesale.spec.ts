@@ -189,10 +189,15 @@ test('a coupon from the company’s flyer is entered from the cart, and then app
   await stockProduct(consultant.api, 'Rose balm', { minQty: 2 });
   await consultant.open('wholesale-cart');
   await taps.on('Add a coupon');
+  await field(page, 'Coupon code').fill('spring');
+  await taps.on('Apply');
+  await expect(shown(page, /^There is no coupon/)).toBeVisible();
   await taps.on(/^Enter one from a flyer/);
-  await field(page, 'Code').fill('spring');
+  await expect(field(page, 'Code')).toHaveValue('SPRING');
   await field(page, 'Percent off').fill('25');
   await taps.on('Save');
+  await expect(field(page, 'Coupon code')).toBeVisible();
+  await expect(shown(page, /^There is no coupon/)).toBeHidden();
   await taps.on(/^SPRING 25% off/);
   await expect(button(page, 'Total $15.00')).toBeVisible();
   await taps.on('Remove coupon SPRING');

@@ -1,3 +1,4 @@
+import { ApiError } from '@direct-sales/api-client';
 import type { WholesaleCart } from '@direct-sales/contract';
 import { blankOrder, computeTotals, newLine, type Order } from '@direct-sales/domain';
 import { onePage, sampleProduct } from '@direct-sales/stand-ins';
@@ -43,6 +44,25 @@ test('the cart shows the sum behind a refill, and is placed at the total that sh
   await press('Place order');
   expect(api.callsTo('checkOutWholesaleCart')[0]?.body).toEqual({ leaveOut: [], expectedTotalCents: 2700 });
   expect(await screen.findByText('Wholesale order #7')).toBeTruthy();
+});
+
+test('checkout sends only the charge that she changed, and shows the one that another device did', async () => {
+  const api = await renderScreen('WholesaleCart', {
+    answers: {
+      getWholesaleCart: cart,
+      listCoupons: onePage(),
+      updateOrder: { ...cart, shippingRateCents: 700, taxCents: 300 },
+      checkOutWholesaleCart: () => {
+        throw new ApiError(409, { code: 'totalChanged', message: 'The total is now $30.00.' });
+      },
+    },
+  });
+  await press('Checkout');
+  type('Shipping', '7');
+  await press('Place order');
+  expect(api.callsTo('updateOrder')[0]?.body).toEqual({ shippingRateCents: 700, was: { shippingRateCents: 0 } });
+  expect(api.callsTo('checkOutWholesaleCart')[0]?.body).toMatchObject({ expectedTotalCents: 2700 });
+  expect(screen.getByLabelText('Tax')).toHaveDisplayValue('3.00');
 });
 
 test('a whole delivery is received with one tap, and names who was waiting', async () => {

@@ -1,5 +1,5 @@
 import { amountField, priceField, type WholesaleCart } from '@direct-sales/contract';
-import { countOf, formatMoney, totalSteps, type OrderLine, type Totals } from '@direct-sales/domain';
+import { countOf, formatMoney, totalSteps, type Order, type OrderLine, type Totals } from '@direct-sales/domain';
 import { Card, Grow, Inline, Notice, Text, TotalsFooter, ValueRow } from '@direct-sales/ui-kit';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -19,6 +19,10 @@ function chargesOf(typed: Partial<Charges>): Charges {
     shippingRateCents: priceField.catch(0).parse(typed.shippingRateCents),
     taxCents: amountField.catch(0).parse(typed.taxCents),
   };
+}
+
+function fieldsOf({ shippingRateCents, taxCents }: Order): Partial<Charges> {
+  return { shippingRateCents: shippingRateCents || undefined, taxCents: taxCents || undefined };
 }
 
 interface Props {
@@ -50,11 +54,14 @@ export function Checkout({ cart, unconfirmed, leaveOut, price, onClose }: Props)
   const form = useAppForm({
     schema: chargesSchema,
     guard: false,
-    defaultValues: { shippingRateCents: cart.shippingRateCents || undefined, taxCents: cart.taxCents || undefined },
-    async onSubmit(values) {
+    defaultValues: fieldsOf(cart),
+    record: { shippingRateCents: cart.shippingRateCents, taxCents: cart.taxCents },
+    async onSubmit(values, sendChanges) {
       const charges = chargesOf(values);
       const params = { id: cart.id };
-      await update.send({ params, body: charges });
+      const saved = await sendChanges(charges, (body) => update.send({ params, body }));
+      // Where another device changed the other charge, the order is refused once, with that figure now in view.
+      form.reset(fieldsOf(saved));
       setOrderId(cart.id);
       const order = await checkOut
         .send({ body: { leaveOut, expectedTotalCents: price(charges).totalCents } })

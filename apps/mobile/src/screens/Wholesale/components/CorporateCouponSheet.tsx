@@ -26,6 +26,11 @@ export function CorporateCouponSheet({ cart, onClose }: { cart: WholesaleCart; o
       .then(onClose, (error: unknown) => setRefusal({ text, message: messageOf(error) }));
   }
 
+  function enterFromFlyer(): void {
+    setRefusal(undefined);
+    navigation.push('CouponEditor', { owner: 'corporate', code: typed });
+  }
+
   return (
     <Sheet visible={useIsFocused()} title="Corporate coupon" onClose={onClose}>
       <TextField
@@ -49,7 +54,7 @@ export function CorporateCouponSheet({ cart, onClose }: { cart: WholesaleCart; o
           chevron
           title="Enter one from a flyer"
           subtitle="For a code that is not known here yet"
-          onPress={() => navigation.push('CouponEditor', { owner: 'corporate', code: typed })}
+          onPress={enterFromFlyer}
         />
       </Card>
       <Button label="Apply" loading={update.busy} onPress={() => apply(typed)} />
