@@ -10,6 +10,6 @@ export function RefundNotice({ order, onOpen }: { order: Order; onOpen?: () => v
   return onOpen ? (
     <Notice tone="warning" message={due} action={{ label: 'See the refund', onPress: onOpen }} />
   ) : (
-    <Notice tone="warning" message={`${due} Tick it off under Payments.`} />
+    <Notice tone="warning" message={`${due} Mark it as refunded under Payments.`} />
   );
 }

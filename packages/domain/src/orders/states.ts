@@ -45,10 +45,10 @@ export const ORDER_STATUS_LABELS: Record<OrderStatus, string> = {
 };
 
 const REFUSED: Record<OrderAction, string> = {
-  edit: 'it cannot be changed',
+  edit: 'its items cannot be changed',
   place: 'it cannot be put on account',
-  pay: 'it takes no payment',
-  void: 'its payments cannot be voided',
+  pay: 'there is nothing to pay',
+  void: 'it has no payment to void',
   deliver: 'nothing on it can be delivered',
   return: 'nothing on it can be returned',
   receive: 'nothing on it can be received',
@@ -57,6 +57,9 @@ const REFUSED: Record<OrderAction, string> = {
   writeOff: 'it has no debt to write off',
   reopen: 'it has no write-off to take back',
 };
+
+const isInState = ({ kind, status }: Order, action: OrderAction): boolean =>
+  ORDER_STATES[kind][status].actions.includes(action);
 
 const isUnagreed = (order: Order): boolean => order.status === 'awaitingPayment' && !isOnAccount(order);
 
@@ -84,14 +87,40 @@ const GUARDS: Partial<Record<OrderAction, (order: Order) => string | false>> = {
   reopen: (order) => order.writtenOffCents === 0 && 'Nothing on this order was written off.',
 };
 
-export function describeState({ kind, status }: Pick<Order, 'kind' | 'status'>): string {
-  return `This ${kind} order is ${status === 'draft' ? 'a draft' : ORDER_STATUS_LABELS[status].toLowerCase()}`;
+const STANDINGS: Record<OrderStatus, string> = {
+  draft: 'is still a draft',
+  awaitingPayment: 'is waiting for payment',
+  paid: 'is already paid',
+  fulfilling: 'is paid and being delivered',
+  completed: 'is completed',
+  cancelled: 'was cancelled',
+};
+
+export function describeState({ kind, status, writtenOffAt }: Order): string {
+  if (writtenOffAt !== null) return 'This order is closed';
+  if (kind === 'customer' || status === 'cancelled') return `This order ${STANDINGS[status]}`;
+  if (status === 'draft') return 'This order is still in your wholesale cart';
+  if (status === 'fulfilling') return 'Part of this order has arrived';
+  return status === 'completed' ? 'This order is completed' : 'This order is already placed';
+}
+
+/** What she can do in place of a refused action: the first of these that the order is open to. */
+const WAYS_OUT: Partial<Record<OrderAction, Partial<Record<OrderAction, string>>>> = {
+  edit: { return: 'Take items off with a return, and put new ones on a new sale.' },
+  pay: { reopen: 'Take back the write-off first.' },
+  deliver: { place: 'Take a payment, or put it on account, first.' },
+  cancel: { return: 'Take the items back as a return.', undo: 'Undo what arrived first.' },
+};
+
+function describeRefusal(order: Order, action: OrderAction): string {
+  const ways = Object.entries(WAYS_OUT[action] ?? {}) as [OrderAction, string][];
+  const wayOut = ways.find(([other]) => isInState(order, other) && !GUARDS[other]?.(order))?.[1];
+  return [`${describeState(order)}, so ${REFUSED[action]}.`, wayOut].filter(Boolean).join(' ');
 }
 
 /** Why an action is not open to an order, or null if it is. */
 export function actionObstacle(order: Order, action: OrderAction): string | null {
-  const { actions } = ORDER_STATES[order.kind][order.status];
-  if (!actions.includes(action)) return `${describeState(order)}, so ${REFUSED[action]}.`;
+  if (!isInState(order, action)) return describeRefusal(order, action);
   return GUARDS[action]?.(order) || null;
 }
 

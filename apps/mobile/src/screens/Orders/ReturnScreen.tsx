@@ -66,7 +66,7 @@ function Return({ order }: { order: Order }): ReactElement {
         part.line.fulfillment !== 'dropship' && (
           <CheckboxRow
             label="Put back in stock"
-            hint="Untick if it is opened or damaged."
+            hint="Uncheck if it is opened or damaged."
             value={part.restock}
             onChange={(restock) => choose(part, { restock })}
           />

@@ -66,7 +66,7 @@ test('a return tells delivered units from the others, and says where the money g
 
 test('a screen that the order’s state forbids says why', async () => {
   await renderScreen('Return', { params, answers: { getOrder: { ...paidOrder(), status: 'cancelled' } } });
-  expect(screen.getByText('This customer order is cancelled, so nothing on it can be returned.')).toBeTruthy();
+  expect(screen.getByText('This order was cancelled, so nothing on it can be returned.')).toBeTruthy();
 });
 
 test('Void stays after a return, and says that the refund she still owes goes with it', async () => {

@@ -44,6 +44,8 @@ export interface OrderPageRow {
   shopper: string | null;
   /** The latest payment that the customer made on this page. */
   paymentId: string | null;
+  /** What the customer said she had paid and the consultant did not find, until either has news of a payment. */
+  notReceivedCents: number | null;
 }
 
 export interface InvoiceTables {

@@ -3,6 +3,7 @@ import { isChatOnline } from '@direct-sales/domain';
 import { readPublicFile } from '../../public-files';
 import { chatPagePath, findVisit } from '../../services/chat/entry';
 import { salesPagePath } from '../../services/chat/sales-page';
+import { closingOfParty } from '../../services/links/closing';
 import { Layout } from '../Layout';
 import type { PublicPage } from '../page';
 import { ChatHours } from './ChatHours';
@@ -25,9 +26,11 @@ export const chatPage: PublicPage = {
         </Layout>
       );
     }
+    const partyOff = await closingOfParty(books, conversation.partyId);
     const online = isChatOnline(account.settings, books.now);
     return (
       <Layout title={`Chat with ${name}`} account={account}>
+        {partyOff && <p class="card danger">This party was called off. You can still write to {name} here.</p>}
         <div role="status">
           <p id="online" class="card success" hidden={!online}>
             <strong>Online.</strong> You are chatting as {conversation.visitorName}.

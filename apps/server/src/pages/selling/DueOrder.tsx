@@ -41,6 +41,16 @@ function Reports({ books, reports }: OrderVisit): JSX.Element | null {
   );
 }
 
+function NotReceived({ books, page }: OrderVisit): JSX.Element | null {
+  if (page.notReceivedCents === null) return null;
+  return (
+    <p class="card danger">
+      {books.account.settings.displayName} has not received the {formatMoney(page.notReceivedCents)} that you said you
+      sent. Check whether it left your account before you pay again.
+    </p>
+  );
+}
+
 function HowToPay({ amount, ...seen }: OrderVisit & { amount: Amount }): JSX.Element {
   const { order, terms, books } = seen;
   const { waysToPay, paymentInstructions, displayName } = books.account.settings;
@@ -83,6 +93,7 @@ export function DueOrder({ form, amount, ...seen }: OrderVisit & { form: FormSta
           Thank you! {account.settings.displayName} {news}. Keep this page’s address to come back to it.
         </p>
       )}
+      <NotReceived {...seen} />
       <Reports {...seen} />
       <OrderSummary order={order} />
       <Shortages account={account} terms={terms} />

@@ -17,6 +17,7 @@ import { ClosedOrder, Refunds } from './ClosedOrder';
 import { amountOf, DueOrder } from './DueOrder';
 import { isOpen, visitOrder, type OrderVisit } from './order-visit';
 import { OrderSummary, Problem, Shortages, showClosing } from './parts';
+import { PartyNote } from './PartyNote';
 import { PaymentToConfirm, paymentToConfirm } from './PaymentToConfirm';
 import { OTHER_WAY } from './WaysToPay';
 
@@ -58,6 +59,7 @@ async function showOrder(visit: Visit, typed?: FormState, message?: string): Pro
         message={open && last?.status === 'failed' && `${last.failure ?? 'The payment failed.'} You were not charged.`}
       />
       <PaymentToConfirm {...seen} />
+      {stage !== 'ordering' && <PartyNote {...seen} />}
       {stage === 'ordering' && <Ordering {...seen} form={form} />}
       {stage === 'due' && <DueOrder {...seen} form={form} amount={amountOf(visit, seen)} />}
       {!open && <ClosedOrder {...seen} />}

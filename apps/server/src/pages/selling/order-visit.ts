@@ -5,6 +5,7 @@ import { checkoutTerms, type CheckoutTerms } from '../../services/links/checkout
 import { closingOfCheckout, isAgreed, type Closing } from '../../services/links/closing';
 import { openOrderPage, type OrderPage } from '../../services/links/order-page';
 import { currentOrder } from '../../services/orders/building';
+import { partyTerms, type PartyTerms } from '../../services/parties/order-terms';
 import { loadReports } from '../../services/requests/reports';
 import type { Visit } from '../page';
 
@@ -15,6 +16,7 @@ export interface OrderVisit {
   terms: CheckoutTerms;
   reports: ReportedPaymentRow[];
   closing: Closing | null;
+  party: PartyTerms | null;
   /** `ordering` still asks the customer to place the order. `due` asks her to pay it. */
   stage: 'ended' | 'paid' | 'empty' | 'unsent' | 'pending' | 'ordering' | 'due';
 }
@@ -48,6 +50,7 @@ export async function visitOrder({ app, param, origin }: Visit): Promise<OrderVi
     order,
     terms,
     closing,
+    party: order.partyId ? await partyTerms(books, order.partyId) : null,
     reports: await loadReports(books, order.id),
     stage: stageOf(order, page, terms),
   };

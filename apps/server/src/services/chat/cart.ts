@@ -3,6 +3,7 @@ import { actionObstacle, assertAction, Conflict, type Order } from '@direct-sale
 import type { Books, Transaction } from '../../db/books';
 import type { ConversationRow } from '../../db/tables/chat';
 import { loadContact } from '../contacts/contacts';
+import { closingOfParty } from '../links/closing';
 import { orderPageUrl } from '../links/order-page';
 import { createOrder, currentOrder, updateOrder } from '../orders/building';
 import { announce } from './announce';
@@ -26,7 +27,8 @@ export async function updateCart(tx: Transaction, change: EventPayload<'cart:upd
   }
   if (orderId) return updateOrder(tx, orderId, { ...input, revision });
 
-  const { contactId, partyId } = conversation;
+  const { contactId } = conversation;
+  const partyId = (await closingOfParty(tx, conversation.partyId)) ? null : conversation.partyId;
   // A visitor in a chat is not in the room, even when her party is held in person.
   const order = await createOrder(tx, { handOver: false, ...input, contactId, partyId }, { conversationId });
   await tx.update('conversations').set({ cartOrderId: order.id }).where('id', '=', conversationId).execute();

@@ -26,6 +26,7 @@ export async function addOrderPage(
     placedAt: null,
     shopper: null,
     paymentId: null,
+    notReceivedCents: null,
     ...given,
   };
   await tx.insert('orderPages', [page]);
@@ -35,6 +36,12 @@ export async function addOrderPage(
 /** The private address at which a customer sees and pays an order. It is the same each time. */
 export async function orderPageUrl(tx: Transaction, orderId: string): Promise<string> {
   return urlOfOrderPage(tx, (await findOrderPage(tx, 'orderId', orderId)) ?? (await addOrderPage(tx, orderId)));
+}
+
+/** Gives an order a new page, so that whoever had the last one can no longer see or change it. */
+export async function replaceOrderPage(tx: Transaction, orderId: string): Promise<void> {
+  await tx.delete('orderPages').where('orderId', '=', orderId).execute();
+  await addOrderPage(tx, orderId);
 }
 
 export async function openOrderPage(

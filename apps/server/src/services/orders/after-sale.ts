@@ -74,7 +74,7 @@ export async function setOrderStatus(tx: Transaction, id: string, status: OrderS
   if (status === before.status) return before;
   const label = ORDER_STATUS_LABELS[status].toLowerCase();
   if (!ORDER_STATES[before.kind][before.status].byHand.includes(status)) {
-    throw new Conflict('orderState', `${describeState(before)}, and cannot be marked as ${label} by hand.`);
+    throw new Conflict('orderState', `${describeState(before)}, so it cannot be marked as ${label}.`);
   }
   if (status === 'cancelled') return cancelOrder(tx, id);
   if (status === 'awaitingPayment') return placeOrder(tx, id);

@@ -59,10 +59,11 @@ export async function storeCard(tx: Transaction, contactId: string, details: Car
 export async function readCard(books: Books, input: CardInput): Promise<CardDetails> {
   if (input.cardToken) {
     const card = await requireGateway(books).keepCard(gatewayAccount(books), input.cardToken);
-    if (!card) throw new InvalidInput('cardToken', 'The gateway does not know that card.');
+    if (!card) throw new InvalidInput('cardToken', 'The card processor does not know that card.');
     return card;
   }
-  if (input.contactId !== SELF) throw new InvalidInput('cardToken', 'A customer’s card is saved through the gateway.');
+  if (input.contactId !== SELF)
+    throw new InvalidInput('cardToken', 'A customer’s card is saved through the card processor.');
   return { ...cardLabelSchema.parse(input), providerRef: null };
 }
 

@@ -69,7 +69,8 @@ async function recordPayment(
   const cardRef = card?.providerRef ?? undefined;
   const movesMoney = (method === 'card' || method === 'payLater') && amountCents > 0;
   const viaGateway = movesMoney && (order.kind === 'customer' || Boolean(cardToken ?? cardRef));
-  if (viaGateway && input.receivedAt) throw new InvalidInput('receivedAt', 'Only an outside payment can be dated.');
+  if (viaGateway && input.receivedAt)
+    throw new InvalidInput('receivedAt', 'A payment through the card processor always has today’s date.');
   const payment: Payment = {
     ...newPayment(order, input, iso(input.receivedAt ? pastTime(tx, input.receivedAt, 'receivedAt') : tx.now)),
     ...(card && { label: describeCard(card) }),

@@ -8,7 +8,7 @@ import { findHeads } from '../orders/many-orders';
 import { coverShortages } from '../orders/ways-out';
 import { payOrder } from '../payments/paying';
 import type { PaymentResult } from '../payments/settle';
-import { dropReports } from './reports';
+import { dropReports, noteNotReceived } from './reports';
 
 export async function listReportedPayments(books: Books, query: ReportedPaymentQuery): Promise<Page<ReportedPayment>> {
   let rows = books.select('reportedPayments').selectAll();
@@ -36,5 +36,7 @@ export async function recordReportedPayment(tx: Transaction, id: string): Promis
 }
 
 export async function dismissReportedPayment(tx: Transaction, id: string): Promise<void> {
-  await dropReports(tx, (await loadReport(tx, id)).orderId, id);
+  const { orderId, amountCents } = await loadReport(tx, id);
+  await dropReports(tx, orderId, id);
+  await noteNotReceived(tx, orderId, amountCents);
 }

@@ -25,6 +25,15 @@ async function forgetNotice(tx: Transaction, orderId: string): Promise<void> {
   await tx.delete('notifications').where('refId', '=', orderId).where('kind', '=', 'paymentReported').execute();
 }
 
+/** Has the order's page say that this much did not arrive or, with null, stop saying so. */
+export async function noteNotReceived(
+  tx: Transaction,
+  orderId: string,
+  notReceivedCents: number | null,
+): Promise<void> {
+  await tx.update('orderPages').set({ notReceivedCents }).where('orderId', '=', orderId).execute();
+}
+
 /** `seenCents` is what her page showed as left to send, so that a form that is sent twice is reported once. */
 export async function reportPayment(tx: Transaction, order: Order, report: Report, seenCents: number): Promise<void> {
   const reports = await loadReports(tx, order.id);
@@ -37,6 +46,7 @@ export async function reportPayment(tx: Transaction, order: Order, report: Repor
     throw new Conflict('tooManyReports', 'Wait until your earlier payments are confirmed.');
   }
   await tx.insert('reportedPayments', [{ id: newId(), orderId: order.id, ...report, at: tx.now }]);
+  await noteNotReceived(tx, order.id, null);
   if (order.invoiceId && report.amountCents === leftCents) await withdrawMessages(tx, order.invoiceId);
   const paid = `${formatMoney(report.amountCents)}${report.way ? ` by ${report.way}` : ''}`;
   await forgetNotice(tx, order.id);
@@ -54,6 +64,7 @@ export async function dropReports(tx: Transaction, orderId: string, id?: string)
 /** A report goes when she records a payment of its amount, on whichever screen, or when nothing more is due. */
 export const followReports: OrderFollower = async (tx, before, after) => {
   if (before?.status !== 'awaitingPayment') return;
+  if (after.paidCents > before.paidCents) await noteNotReceived(tx, after.id, null);
   if (after.status !== 'awaitingPayment') return dropReports(tx, after.id);
   for (const { viaGateway, amountCents, label } of after.payments.slice(before.payments.length)) {
     if (viaGateway) continue;

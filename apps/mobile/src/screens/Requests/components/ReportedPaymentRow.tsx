@@ -33,7 +33,7 @@ export function ReportedPaymentRow({
   }
 
   async function dismiss(): Promise<void> {
-    const message = `Your customer’s page asks for the ${amount} again. If it comes later, record it on the order.`;
+    const message = `Your customer’s page says that the ${amount} has not come, and asks for it again. If it comes later, record it on the order.`;
     if (await confirm({ title: 'Not received?', message, confirmLabel: 'Ask again' }))
       dismissing.run({ params: { id } });
   }

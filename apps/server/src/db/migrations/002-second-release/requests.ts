@@ -21,7 +21,7 @@ export async function createRequestTables(schema: SchemaBuilder): Promise<void> 
   });
   await schema.index('reportedPaymentsByOrder', 'reportedPayments', ['accountId', 'orderId']);
 
-  await schema.addColumns('orderPages', { shopper: 'text?', paymentId: 'text?' });
+  await schema.addColumns('orderPages', { shopper: 'text?', paymentId: 'text?', notReceivedCents: 'int?' });
   await schema.index('orderPagesByShopper', 'orderPages', ['accountId', 'shopper', 'orderId']);
 
   // A deal that she put together when no cart could be changed stays whole.

@@ -1,0 +1,138 @@
+import type { Order } from '@direct-sales/domain';
+import { describe, expect, test } from 'vitest';
+import { connect } from './support/chat';
+import { planParty } from './support/parties';
+import { useServer } from './support/server';
+import { openShop } from './support/shop';
+import { Shopper } from './support/shopper';
+import { openStorefront } from './support/storefront';
+
+const server = useServer();
+
+const open = (url: string) => new Shopper(server).open(url);
+
+describe('an invoice that has gone out', () => {
+  async function sentInvoice() {
+    const front = await openStorefront(server);
+    const { shop } = front;
+    const invoice = await front.invoice();
+    const waiting = async () => (await shop.call('listOutbox', { query: { ready: true } })).items;
+    await shop.call('markMessage', { params: { id: (await waiting())[0]!.id }, body: { status: 'sentByHand' } });
+    return { ...front, invoice, waiting, params: { id: invoice.id } };
+  }
+
+  test('goes out again when its total changes, at the same address, and not for a note', async () => {
+    const { shop, productId, invoice, params, waiting } = await sentInvoice();
+    await shop.call('updateOrder', { params: { id: invoice.orderId }, body: { note: 'Gift wrap' } });
+    expect(await waiting()).toEqual([]);
+
+    const changed = await shop.call('updateInvoice', { params, body: { lines: [{ productId, qty: 3 }] } });
+    expect(changed).toMatchObject({ messageState: 'ready', url: invoice.url });
+    expect(await waiting()).toMatchObject([{ text: expect.stringContaining('for $60.00') }]);
+  });
+
+  test('to the wrong person goes to the right one, and the first link shows and changes nothing', async () => {
+    const { shop, invoice, params, waiting } = await sentInvoice();
+    const wrong = new Shopper(server);
+    await wrong.submit(await wrong.open(invoice.url), { address: '9 Private Lane' });
+    expect((await open(invoice.url)).html).toContain('9 Private Lane');
+
+    const { url } = await shop.call('updateInvoice', { params, body: { contactId: await shop.contact('Right One') } });
+    expect(await waiting()).toMatchObject([{ name: 'Right One', text: expect.stringContaining(url) }]);
+    expect((await open(invoice.url)).status).toBe(404);
+    expect(await open(url)).toMatchObject({ status: 200, html: expect.not.stringContaining('9 Private Lane') });
+  });
+
+  test('keeps its link, and is not sent again, when its customer is merged', async () => {
+    const { shop, invoice, waiting } = await sentInvoice();
+    await shop.call('mergeContacts', {
+      params: { id: await shop.contact('Twin') },
+      body: { contactId: invoice.contactId },
+    });
+    expect([(await open(invoice.url)).status, await waiting()]).toEqual([200, []]);
+  });
+});
+
+test('a customer is told that her payment was not received, until there is news of one', async () => {
+  const { shop, request, reports } = await openStorefront(server);
+  const { browser, page, order } = await request();
+  const html = async () => (await open(page.url)).html;
+  const report = async () => browser.submit(await browser.open(page.url), { report: 'paid', paidBy: 'Venmo' });
+  const dismiss = async () => shop.call('dismissReportedPayment', { params: { id: (await reports())[0]!.id } });
+
+  await report();
+  await dismiss();
+  expect(await html()).toContain('has not received the $20.00');
+  expect((await report()).html).not.toContain('has not received');
+  await dismiss();
+  await shop.call('payOrder', { params: { id: order.id }, body: { method: 'cash', amountCents: 500 } });
+  expect(await html()).not.toContain('has not received');
+});
+
+describe('a party that is called off', () => {
+  test('tells a customer who was to pick her order up there, until she has it', async () => {
+    const { shop, request, editLink } = await openStorefront(server);
+    const party = await planParty(shop);
+    await editLink({ partyId: party.id });
+    const { page, order } = await request();
+    expect(page.html).toContain('pick this order up at the party');
+
+    await party.cancel();
+    const { html } = await open(page.url);
+    expect(html).toMatch(/called off, but your order still stands.*how you will get it/);
+    expect(html).not.toContain('pick this order up');
+    await shop.pay(order);
+    await shop.call('setOrderStatus', { params: { id: order.id }, body: { status: 'completed' } });
+    expect((await open(page.url)).html).not.toContain('called off');
+  });
+
+  test('says so in a guest’s chat, whose next cart is not the party’s', async () => {
+    const shop = await openShop(server);
+    const party = await planParty(shop);
+    const guest = new Shopper(server);
+    const answer = { name: 'Gail', email: 'gail@example.com', response: 'yes' };
+    const { url } = await guest.submit(await guest.open(party.rsvpUrl), answer);
+    const chat = await guest.open(`${url}/chat`, { method: 'POST' });
+    expect(chat.html).not.toContain('called off');
+
+    await party.cancel();
+    expect((await open(chat.url)).html).toContain('This party was called off');
+    const conversationId = /data-conversation-id="([^"]+)"/.exec(chat.html)![1]!;
+    const consultant = await connect(server, { token: shop.token });
+    await consultant.send('cart:update', {
+      conversationId,
+      orderId: null,
+      lines: [{ productId: await shop.product(), qty: 1 }],
+    });
+    expect((await shop.call('listOrders')).items).toMatchObject([{ partyId: null }]);
+  });
+});
+
+test('a refusal says how the order stands, and what she can do instead', async () => {
+  const shop = await openShop(server);
+  const lines = [{ productId: await shop.product({ qty: 9 }), qty: 1 }];
+  const at = ({ id }: Order) => ({ params: { id } });
+  const said = async (...call: Parameters<typeof shop.refused>) => (await shop.refused(...call)).message;
+
+  const sold = await shop.sell(lines);
+  expect(await said('updateOrder', { ...at(sold), body: { lines } })).toBe(
+    'This order is already paid, so its items cannot be changed. Take items off with a return, and put new ones on a new sale.',
+  );
+  await shop.call('setOrderStatus', { ...at(sold), body: { status: 'completed' } });
+  expect(await said('cancelOrder', at(sold))).toBe(
+    'This order is completed, so it cannot be cancelled. Take the items back as a return.',
+  );
+
+  const owed = await shop.call('placeOrder', { ...at(await shop.order(lines)), body: { deliver: true } });
+  await shop.call('writeOffOrder', at(owed));
+  expect(await said('payOrder', { ...at(owed), body: { method: 'cash', amountCents: 100 } })).toBe(
+    'This order is closed, so there is nothing to pay. Take back the write-off first.',
+  );
+
+  await shop.call('addToWholesaleCart', { body: { ...lines[0]!, qty: 2 } });
+  const bought = await shop.call('checkOutWholesaleCart', { body: {} });
+  await shop.call('receiveOrder', { ...at(bought), body: { lines } });
+  expect(await said('cancelOrder', at(bought))).toBe(
+    'Part of this order has arrived, so it cannot be cancelled. Undo what arrived first.',
+  );
+});
