@@ -126,6 +126,10 @@ test('she is warned of a twin, merges two, and deletes many', async ({ page, con
 
   await choose(taps, 'Find duplicates');
   await taps.on(row(page, 'Maya Chen and Chen, Maya'));
+  await taps.on('Not the same person');
+  await expect(shown(page, 'No likely duplicates')).toBeVisible();
+  await taps.on('Undo');
+  await taps.on(row(page, 'Maya Chen and Chen, Maya'));
   await expectAccessible(page);
   await taps.on('Merge contacts');
   await expect(shown(page, 'No likely duplicates')).toBeVisible();

@@ -63,6 +63,7 @@ export function sampleContact(changes: Partial<Contact> = {}): Contact {
     phone: null,
     otherEmails: [],
     otherPhones: [],
+    differentFrom: [],
     address: null,
     birthday: null,
     tags: [],

@@ -6,6 +6,7 @@ import { defineRoutes } from '../route';
 
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_CONTACTS_AT_ONCE = 1000;
+const MAX_LOOKALIKES = 100;
 
 export const contactStatusSchema = z.enum(['lead', 'customer', 'host', 'inactive']);
 export type ContactStatus = z.infer<typeof contactStatusSchema>;
@@ -24,6 +25,7 @@ export const contactSchema = z
     note: z.string().nullable(),
     status: contactStatusSchema,
     taxRateId: z.string().nullish().describe('One of the `taxRates` in her settings'),
+    differentFrom: z.array(z.string()).describe('Contacts whom she is said not to be, however alike they look'),
     creditBalanceCents: z.int().describe('Negative when overdrawn'),
     halfPriceItems: z.int(),
     createdAt: z.iso.datetime(),
@@ -71,6 +73,7 @@ export const contactInputSchema = z.object({
   note: optionalText(MAX_NOTE_LENGTH),
   status: contactStatusSchema.optional(),
   taxRateId: idField.nullish(),
+  differentFrom: z.array(idField).max(MAX_LOOKALIKES, `Keep this to ${MAX_LOOKALIKES}.`).optional(),
 });
 export type ContactInput = z.output<typeof contactInputSchema>;
 

@@ -35,11 +35,21 @@ export class Directory<Known extends Person> {
   }
 }
 
-/** Each person who is or may be someone earlier in the list, with the likeliest of those. */
-export function likelyDuplicates<Known extends Person>(people: readonly Known[]): [earlier: Known, later: Known][] {
+interface Listed extends Person {
+  id: string;
+  differentFrom: readonly string[];
+}
+
+/** Whether she has said, of either, that it is not the other. */
+export function areToldApart(a: Listed, b: Listed): boolean {
+  return a.differentFrom.includes(b.id) || b.differentFrom.includes(a.id);
+}
+
+/** Each person who is or may be someone earlier in the list, with the likeliest of those that she has not ruled out. */
+export function likelyDuplicates<Known extends Listed>(people: readonly Known[]): [earlier: Known, later: Known][] {
   const directory = new Directory<Known>();
   return people.flatMap((person): [Known, Known][] => {
-    const [twin] = directory.twinsOf(person);
+    const twin = directory.twinsOf(person).find((other) => !areToldApart(person, other));
     directory.add(person);
     return twin ? [[twin, person]] : [];
   });

@@ -40,8 +40,10 @@ test('likely duplicates leave a couple apart', () => {
     { name: 'Bob Smith', email },
     { name: 'Jennifer', phone },
     { name: 'Jen', phone },
-  ];
+  ].map((person) => ({ ...person, id: person.name, differentFrom: [] as string[] }));
   expect(likelyDuplicates(people)).toEqual([[people[2], people[3]]]);
+  people[2]!.differentFrom.push('Jen');
+  expect(likelyDuplicates(people)).toEqual([]);
 });
 
 test('C2: two cards become one with both sets of details, once', () => {

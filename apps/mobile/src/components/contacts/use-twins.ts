@@ -1,5 +1,5 @@
 import type { Contact, contactInputSchema } from '@direct-sales/contract';
-import { Directory, findSamePerson } from '@direct-sales/domain';
+import { areToldApart, Directory, findSamePerson } from '@direct-sales/domain';
 import { useConfirm } from '@direct-sales/ui-kit';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -26,7 +26,8 @@ export function useTwins(form: ContactForm, editedId?: string): Twins {
   const directory = useMemo(() => new Directory(contacts), [contacts]);
   const [name, email, phone] = useWatch({ control: form.control, name: ['name', 'email', 'phone'] });
   const found = name.trim() ? directory.twinsOf({ name, email, phone }) : [];
-  const twins = found.filter(({ id }) => id !== editedId).slice(0, MOST_SHOWN);
+  const edited = editedId ? contacts.find(({ id }) => id === editedId) : undefined;
+  const twins = found.filter((twin) => twin !== edited && !(edited && areToldApart(edited, twin))).slice(0, MOST_SHOWN);
 
   async function save(): Promise<void> {
     const [twin] = editedId ? [] : twins;

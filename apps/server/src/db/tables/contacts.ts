@@ -1,6 +1,9 @@
 import type { Contact } from '@direct-sales/contract';
 
-export interface ContactRow extends Omit<Contact, 'createdAt' | 'otherEmails' | 'otherPhones' | 'tags'> {
+export interface ContactRow extends Omit<
+  Contact,
+  'createdAt' | 'otherEmails' | 'otherPhones' | 'tags' | 'differentFrom'
+> {
   accountId: string;
   search: string;
   /** The name alone, by which her orders are found. */
@@ -9,6 +12,7 @@ export interface ContactRow extends Omit<Contact, 'createdAt' | 'otherEmails' | 
   nameKey: string;
   otherEmails: string;
   otherPhones: string;
+  differentFrom: string;
   tags: string;
   tagsKey: string;
   createdAt: number;

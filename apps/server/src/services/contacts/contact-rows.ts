@@ -17,6 +17,7 @@ export function toContact(row: ContactRow): Contact {
     taxRateId: row.taxRateId,
     otherEmails: JSON.parse(row.otherEmails) as string[],
     otherPhones: JSON.parse(row.otherPhones) as string[],
+    differentFrom: JSON.parse(row.differentFrom) as string[],
     tags: JSON.parse(row.tags) as string[],
     createdAt: iso(row.createdAt),
   };
@@ -24,10 +25,17 @@ export function toContact(row: ContactRow): Contact {
 
 export function newContact(books: Books, input: ContactInput): Contact {
   const { name, email = null, phone = null, address = null, birthday = null, note = null } = input;
-  const { otherEmails = [], otherPhones = [], tags = [], status = 'lead', taxRateId = null } = input;
+  const {
+    otherEmails = [],
+    otherPhones = [],
+    tags = [],
+    status = 'lead',
+    taxRateId = null,
+    differentFrom = [],
+  } = input;
   return {
     ...{ id: newId(), name, email, phone, otherEmails, otherPhones, address, birthday, tags, note, status },
-    ...{ taxRateId, creditBalanceCents: 0, halfPriceItems: 0, createdAt: iso(books.now) },
+    ...{ taxRateId, differentFrom, creditBalanceCents: 0, halfPriceItems: 0, createdAt: iso(books.now) },
   };
 }
 
@@ -44,6 +52,7 @@ export function storeContacts(
     taxRateId: contact.taxRateId ?? null,
     otherEmails: JSON.stringify(contact.otherEmails),
     otherPhones: JSON.stringify(contact.otherPhones),
+    differentFrom: JSON.stringify(contact.differentFrom),
     tags: JSON.stringify(contact.tags),
     tagsKey: tagsKey(contact.tags),
     search: contactSearchText(contact),

@@ -8,10 +8,12 @@ interface Props {
   /** The first is offered as the one to keep. */
   pair: readonly [Contact, Contact];
   onMerged?: (kept: Contact) => void;
+  /** Offers the other answer, for a pair that the app has suggested. */
+  onDifferent?: () => void;
   onClose: () => void;
 }
 
-export function MergeSheet({ pair, onMerged, onClose }: Props): ReactElement {
+export function MergeSheet({ pair, onMerged, onDifferent, onClose }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const offline = useIsOffline();
@@ -47,6 +49,7 @@ export function MergeSheet({ pair, onMerged, onClose }: Props): ReactElement {
         disabledReason={offline ? 'Merging needs a connection.' : null}
         onPress={merge}
       />
+      {onDifferent && <Button variant="outlined" label="Not the same person" onPress={onDifferent} />}
     </Sheet>
   );
 }

@@ -17,6 +17,7 @@ async function upgradeContacts(schema: SchemaBuilder): Promise<void> {
   await schema.addColumns('contacts', {
     otherEmails: ['text', '[]'],
     otherPhones: ['text', '[]'],
+    differentFrom: ['text', '[]'],
     nameSearch: ['text', ''],
     birthday: 'text?',
     deletedAt: 'int?',
