@@ -69,6 +69,67 @@ test('a customer is told that her payment was not received, until there is news 
   expect(await html()).not.toContain('has not received');
 });
 
+test('an invoice that its customer says is paid is not voided or written off until she has looked', async () => {
+  const { shop, invoice, reports } = await openStorefront(server);
+  const { id, orderId, url } = await invoice();
+  await new Shopper(server).submit(await open(url), { report: 'paid', paidBy: 'Venmo' });
+  expect((await shop.refused('voidInvoice', { params: { id } })).code).toBe('paymentReported');
+  expect((await shop.refused('writeOffOrder', { params: { id: orderId } })).code).toBe('paymentReported');
+  await shop.call('dismissReportedPayment', { params: { id: (await reports())[0]!.id } });
+  expect((await shop.call('voidInvoice', { params: { id } })).status).toBe('void');
+});
+
+describe('a contact who has gone', () => {
+  test('by a merge leaves one waiting message, and another device can still invoice her', async () => {
+    const shop = await openShop(server);
+    const party = await planParty(shop);
+    const guests = [];
+    for (const [name, phone] of [
+      ['Ann', '312 555 0101'],
+      ['Annie', '312 555 0102'],
+      ['Bea', '312 555 0103'],
+    ] as const) {
+      const { id } = await shop.call('createContact', { body: { name, phone } });
+      await shop.call('addGuest', { params: party.params, body: { contactId: id, response: 'yes' } });
+      guests.push(id);
+    }
+    await party.cancel();
+    const contactId = guests[1]!;
+    await shop.call('mergeContacts', { params: { id: guests[0]! }, body: { contactId } });
+    const { items } = await shop.call('listOutbox', { query: { ready: true } });
+    expect(items.map(({ name }) => name).sort()).toEqual(['Ann', 'Bea']);
+
+    const body = { contactId, lines: [{ productId: await shop.product(), qty: 1 }], dueDate: '2099-01-01' };
+    expect((await shop.call('createInvoice', { body })).contactId).toBe(guests[0]);
+  });
+
+  test('by deletion comes back when her check bounces', async () => {
+    const shop = await openShop(server);
+    const contactId = await shop.contact();
+    const { id, payments } = await shop.sell([{ productId: await shop.product({ qty: 1 }), qty: 1 }], { contactId });
+    await shop.call('setOrderStatus', { params: { id }, body: { status: 'completed' } });
+    await shop.call('deleteContact', { params: { id: contactId } });
+    await shop.call('voidPayment', { params: { id, paymentId: payments[0]!.id } });
+    expect((await shop.call('listContacts')).items).toMatchObject([{ id: contactId }]);
+  });
+});
+
+test('a write-off whose credit was spent again can be taken back the way that its refusal says', async () => {
+  const shop = await openShop(server);
+  const [contactId, productId] = [await shop.contact(), await shop.product({ qty: 2 })];
+  const give = () => shop.call('addHostCredit', { body: { contactId, amountCents: 1000, reason: 'Gift' } });
+  const order = () => shop.order([{ productId, qty: 1 }], { contactId, creditCents: 1000 });
+  await give();
+  const params = { id: (await order()).id };
+  await shop.call('placeOrder', { params, body: {} });
+  await shop.call('writeOffOrder', { params });
+  await shop.pay(await order());
+
+  expect((await shop.refused('reopenOrder', { params })).message).toContain('as credit by hand first');
+  await give();
+  expect((await shop.call('reopenOrder', { params })).balanceCents).toBe(1000);
+});
+
 describe('a party that is called off', () => {
   test('tells a customer who was to pick her order up there, until she has it', async () => {
     const { shop, request, editLink } = await openStorefront(server);

@@ -3,6 +3,7 @@ import { combineCards, Conflict, describeCredit, InvalidInput } from '@direct-sa
 import type { Transaction } from '../../db/books';
 import { settleRewards } from '../credits/automatic';
 import { OPEN_STATUSES } from '../orders/order-rows';
+import { withdrawRepeats } from '../parties/notices';
 import { isOpen, loadHostedParties, storeParty } from '../parties/party-rows';
 import { newContact, storeContacts } from './contact-rows';
 import { followRename, loadContact } from './contacts';
@@ -32,6 +33,7 @@ export async function mergeContacts(tx: Transaction, keptId: string, goneId: str
   await storeContacts(tx, [merged]);
   await keepNameAlone(tx, gone, keptId);
   await moveReferences(tx, goneId, keptId);
+  await withdrawRepeats(tx, keptId);
   if (merged.name !== kept.name) await followRename(tx, merged);
   for (const party of await loadHostedParties(tx, goneId)) {
     const hostIds = [...new Set(party.hostIds.map((id) => (id === goneId ? keptId : id)))];

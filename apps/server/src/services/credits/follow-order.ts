@@ -15,6 +15,7 @@ import { postEntry } from './ledger';
 function assertCovered(
   { name, creditBalanceCents, halfPriceItems }: Contact,
   wanted: CreditUse,
+  wayOut: string,
   late?: LateSale,
 ): void {
   const [cents, items] = [Math.max(0, creditBalanceCents), Math.max(0, halfPriceItems)];
@@ -24,7 +25,7 @@ function assertCovered(
     return;
   }
   const refuse = (left: string, used: string): Conflict =>
-    new Conflict('notEnoughCredit', `${name} has ${left} left, and this order uses ${used}. Change the cart first.`);
+    new Conflict('notEnoughCredit', `${name} has ${left} left, and this order uses ${used}. ${wayOut}`);
   if (wanted.amountCents > cents) throw refuse(`${formatMoney(cents)} of credit`, formatMoney(wanted.amountCents));
   if (wanted.halfPriceItems > items) throw refuse(countOf(items, 'half-price item'), String(wanted.halfPriceItems));
 }
@@ -37,7 +38,8 @@ export const followCredit: OrderFollower = async (tx, before, after, { late }) =
     const spent = creditChange(usedBy(after), usedBy(before));
     if (!spent) continue;
     const spending = spent.amountCents > 0 || spent.halfPriceItems > 0;
-    if (spending) assertCovered(await loadContact(tx, contactId, { evenIfGone: true }), spent, late);
+    const wayOut = before?.writtenOffAt ? 'Give her the rest as credit by hand first.' : 'Change the cart first.';
+    if (spending) assertCovered(await loadContact(tx, contactId, { evenIfGone: true }), spent, wayOut, late);
     await postEntry(tx, {
       ...{ kind: 'spend', contactId, orderId: after.id },
       ...{ amountCents: 0 - spent.amountCents, halfPriceItems: 0 - spent.halfPriceItems },

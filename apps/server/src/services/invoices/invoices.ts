@@ -30,7 +30,7 @@ export async function createInvoice(tx: Transaction, input: InvoiceInput): Promi
   assertDueDate(dueDate, tx.today);
   const id = newId();
   const lines = entered.lines.map((line) => ({ ...line, fulfillment }));
-  const { address } = await loadContact(tx, input.contactId);
+  const { address } = await loadContact(tx, input.contactId, { evenIfGone: true });
   const order = await createOrder(tx, { ...entered, lines, address }, { invoiceId: id });
   await addOrderPage(tx, order.id);
   await saveInvoice(tx, { id, orderId: order.id, fulfillment, dueDate, ...NOT_SENT }, order);
@@ -49,7 +49,9 @@ export async function updateInvoice(tx: Transaction, id: string, change: Partial
   if (Object.keys(entered).length > 0) {
     const { fulfillment = before.fulfillment, lines = order.lines.map(toLineInput), ...rest } = entered;
     const { address } =
-      rest.contactId && rest.contactId !== order.contactId ? await loadContact(tx, rest.contactId) : order;
+      rest.contactId && rest.contactId !== order.contactId
+        ? await loadContact(tx, rest.contactId, { evenIfGone: true })
+        : order;
     await updateOrder(tx, order.id, { ...rest, address, lines: lines.map((line) => ({ ...line, fulfillment })) });
   }
   return loadInvoice(tx, id);

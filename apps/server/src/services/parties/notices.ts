@@ -1,6 +1,7 @@
+import { groupBy } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import { DAY } from '../../time';
-import { WAITING, withdrawMessages } from '../messages/queue';
+import { changeMessage, WAITING, WITHDRAWN, withdrawMessages } from '../messages/queue';
 import { isExpected, loadGuests } from './guest-rows';
 import type { PartyLetterKind } from './letters';
 import { strangersBeyondLimit, writeToGuests } from './mailing';
@@ -15,6 +16,16 @@ async function stillWaiting(books: Books, party: PartyRecord, kind: PartyLetterK
 
 export async function hasUntoldChange(books: Books, party: PartyRecord): Promise<boolean> {
   return (await stillWaiting(books, party, 'partyChanged')).length > 0;
+}
+
+/** Two guests who turn out to be one person keep one of each message that waits for them. */
+export async function withdrawRepeats(tx: Transaction, contactId: string): Promise<void> {
+  const answers = await tx.find('rsvps', 'contactId', [contactId]);
+  const partyOf = new Map(answers.map(({ id, partyId }) => [id, partyId]));
+  const messages = await tx.find('outbox', 'refId', [...partyOf.keys()]);
+  const waiting = messages.filter(({ status }) => WAITING.includes(status));
+  for (const [, ...repeats] of groupBy(waiting, ({ refId, kind }) => `${partyOf.get(refId)} ${kind}`).values())
+    for (const { id } of repeats) await changeMessage(tx, id, WITHDRAWN);
 }
 
 /** Takes back every message about a party that has not gone out, and makes its guests due a reminder again. */

@@ -1,4 +1,4 @@
-import { Conflict, formatMoney, payableCents, paymentNoteOf, sumOf, type Order } from '@direct-sales/domain';
+import { Conflict, formatMoney, isGivenUp, payableCents, paymentNoteOf, sumOf, type Order } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import type { ReportedPaymentRow } from '../../db/tables/requests';
 import { newId } from '../../ids';
@@ -61,9 +61,15 @@ export async function dropReports(tx: Transaction, orderId: string, id?: string)
   if ((await loadReports(tx, orderId)).length === 0) await forgetNotice(tx, orderId);
 }
 
-/** A report goes when she records a payment of its amount, on whichever screen, or when nothing more is due. */
+/**
+ * A report goes when she records a payment of its amount, on whichever screen, or when nothing more is due. An order
+ * is not given up over one, since its money may be in her account.
+ */
 export const followReports: OrderFollower = async (tx, before, after) => {
   if (before?.status !== 'awaitingPayment') return;
+  if (isGivenUp(after) && (await loadReports(tx, after.id)).length > 0) {
+    throw new Conflict('paymentReported', 'Your customer says it’s paid. Record that, or tap Not received, first.');
+  }
   if (after.paidCents > before.paidCents) await noteNotReceived(tx, after.id, null);
   if (after.status !== 'awaitingPayment') return dropReports(tx, after.id);
   for (const { viaGateway, amountCents, label } of after.payments.slice(before.payments.length)) {

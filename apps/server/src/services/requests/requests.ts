@@ -28,20 +28,13 @@ export async function listRequests(books: Books, query: PageQuery): Promise<Page
   }));
 }
 
-async function decline(tx: Transaction, id: string): Promise<void> {
-  if ((await loadReports(tx, id)).length > 0) {
-    throw new Conflict('paymentReported', 'Your customer says it’s paid. Record that, or tap Not received, first.');
-  }
-  await cancelOrder(tx, id, 'Request declined');
-}
-
 /** An answer that it already has changes nothing. */
 async function answerRequest(tx: Transaction, id: string, { answer, orderIn }: RequestAnswer): Promise<void> {
   const order = await loadOrder(tx, id);
   const cancelled = order.status === 'cancelled';
   if (answer === 'decline' ? cancelled : !cancelled && order.placedAt !== null) return;
   if (cancelled || !isRequest(order)) throw new Conflict('notARequest', 'This order is no longer a request.');
-  if (answer === 'decline') return decline(tx, id);
+  if (answer === 'decline') return void (await cancelOrder(tx, id, 'Request declined'));
   if (orderIn) await coverShortages(tx, id);
   await placeOrder(tx, id);
 }
