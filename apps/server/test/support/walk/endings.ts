@@ -6,6 +6,8 @@ import { cancelOrder, returnOrder, setOrderStatus } from '../../../src/services/
 import { writeOffOrder } from '../../../src/services/orders/on-account';
 import { loadOrder } from '../../../src/services/orders/order-rows';
 import { settlePayment } from '../../../src/services/payments/settle';
+import { dismissReportedPayment } from '../../../src/services/requests/reported-payments';
+import { loadReports } from '../../../src/services/requests/reports';
 
 const TAKEN_BACK = new Error('Only a trial');
 
@@ -14,6 +16,7 @@ async function end(tx: Transaction, { id, payments }: Order): Promise<Order> {
   for (const payment of payments.filter(({ status }) => status === 'pending')) {
     await settlePayment(tx, id, payment.id, { status: 'failed', providerRef: null });
   }
+  for (const report of await loadReports(tx, id)) await dismissReportedPayment(tx, report.id);
   const order = await loadOrder(tx, id);
   if (order.kind === 'wholesale') {
     return hasDelivered(order) || order.status === 'fulfilling'
