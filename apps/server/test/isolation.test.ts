@@ -25,7 +25,9 @@ async function rowsOf({ user }: Shop): Promise<Record<string, unknown[]>> {
   for (const { name, columns } of await reader.introspection.getTables()) {
     if (!columns.some((column) => column.name === 'accountId')) continue;
     const found = await sql`select * from ${sql.table(name)} where "accountId" = ${user.id}`.execute(reader);
-    if (found.rows.length > 0) rows[name] = found.rows;
+    // PostgreSQL gives them in another order whenever it changes its plan.
+    const sorted = found.rows.sort((a, b) => JSON.stringify(a).localeCompare(JSON.stringify(b)));
+    if (sorted.length > 0) rows[name] = sorted;
   }
   return rows;
 }
