@@ -132,10 +132,12 @@ it('a voided, part-paid invoice shows its refund to both sides', async () => {
   expect((await shopper.open(url)).html).toContain('A refund of $15.00 is due to you from Test Shop');
 });
 
-it('the paid page of a chat’s cart leads back to the chat', async () => {
+it('the paid page of a chat’s cart leads back to the chat, in the browser that had it open alone', async () => {
   const { shop, productId } = await openStorefront(server, { practice: true });
   const { conversationId, secret, consultant } = await openChat(shop);
   await consultant.send('cart:update', { conversationId, orderId: null, lines: [{ productId, qty: 1 }] });
   const { cartUrl } = await consultant.send('cart:link', { conversationId, clientId: 'a' });
+  await shopper.open(`${server.url}/chat/${secret}`);
   expect((await shopper.buy(cartUrl!)).html).toMatch(new RegExp(`is paid.*href="/chat/${secret}"`));
+  expect((await new Shopper(server).open(cartUrl!)).html).not.toContain(secret);
 });

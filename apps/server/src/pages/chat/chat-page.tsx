@@ -7,6 +7,7 @@ import { closingOfParty } from '../../services/links/closing';
 import { Layout } from '../Layout';
 import type { PublicPage } from '../page';
 import { ChatHours } from './ChatHours';
+import { rememberChat } from './way-back';
 
 const script = readPublicFile('chat.js');
 
@@ -14,7 +15,8 @@ const script = readPublicFile('chat.js');
 export const chatPage: PublicPage = {
   path: chatPagePath(':secret'),
   script,
-  async get({ app, ctx, origin, param }) {
+  async get(visit) {
+    const { app, ctx, origin, param } = visit;
     const { books, conversation } = await findVisit(app, param('secret'), origin);
     const { account } = books;
     const name = account.settings.displayName;
@@ -26,6 +28,7 @@ export const chatPage: PublicPage = {
         </Layout>
       );
     }
+    rememberChat(visit, chatPagePath(conversation.secret));
     const partyOff = await closingOfParty(books, conversation.partyId);
     const online = isChatOnline(account.settings, books.now);
     return (

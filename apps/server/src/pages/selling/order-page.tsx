@@ -2,13 +2,13 @@ import { describeDue, InvalidInput, payableCents, paymentNoteOf } from '@direct-
 import type { JSX } from 'preact';
 import { z } from 'zod';
 import { readPublicFile } from '../../public-files';
-import { chatPathOf } from '../../services/chat/entry';
 import { loadInvoiceRow } from '../../services/invoices/standing';
 import { enterDetails } from '../../services/links/checkout';
 import { urlOfOrderPage } from '../../services/links/order-page';
 import { loadOrder } from '../../services/orders/order-rows';
 import { cancelPayment } from '../../services/payments/waiting';
 import { dropReports, reportPayment } from '../../services/requests/reports';
+import { wayBackToChat } from '../chat/way-back';
 import type { FormState } from '../Field';
 import { Layout } from '../Layout';
 import { tryForm, type PageAnswer, type PublicPage, type Visit } from '../page';
@@ -49,7 +49,7 @@ async function showOrder(visit: Visit, typed?: FormState, message?: string): Pro
   const invoice = order.invoiceId && open ? await loadInvoiceRow(books, order.invoiceId) : null;
   const form = { values: { address: page.address ?? undefined, ...typed?.values }, errors: typed?.errors ?? {} };
   const last = order.payments.at(-1);
-  const chat = await chatPathOf(books, order.conversationId);
+  const chat = await wayBackToChat(visit, books, order.conversationId);
   if (stage === 'ended') visit.ctx.status = 410;
   return (
     <Layout title={paymentNoteOf(order)} account={books.account}>
