@@ -28,6 +28,9 @@ test('R5: a sheet that was imported with 0.1.0 is no new count', async () => {
   Object.assign(shop, await shop.call('signIn', { body: { email: 'busy@example.com', password: PASSWORD } }));
   const sheet = (qty: number) => `SKU,Qty\n${move.sku},${qty}`;
   expect(await importFile(shop, 'products', sheet(move.counted))).toMatchObject({ updated: 0, unchanged: 1 });
+  const other = (await shop.call('listInventory')).items.find(({ qty, sku }) => qty > 0 && sku && sku !== move.sku)!;
+  await importFile(shop, 'products', `SKU,Qty\n${other.sku},0`);
+  expect(await shop.item(other.productId)).toMatchObject({ qty: other.qty });
   await importFile(shop, 'products', sheet(move.counted + 1));
   expect(await shop.item(move.productId)).toMatchObject({ qty: move.counted + 1 });
 });

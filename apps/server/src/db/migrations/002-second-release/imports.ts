@@ -17,4 +17,9 @@ export async function createImportMemory(schema: SchemaBuilder): Promise<void> {
         row_number() over (partition by "accountId", "productId" order by at desc, id desc) as place
       from "stockMoves" where note = 'Imported from a file' and counted is not null
     ) as counts where place = 1`.execute(schema.db);
+
+  // An imported 0 made no move, so any other item may have had one. Her old sheet must not empty its shelf.
+  await sql`insert into "importHistories" ("accountId", "productId", history)
+    select "accountId", "productId", '{"cells":{"qty":0}}' from stock where qty > 0
+    on conflict do nothing`.execute(schema.db);
 }
