@@ -75,7 +75,7 @@ export function Shortages({ account, terms }: { account: Account; terms: Checkou
       ))}
       <p>
         {terms.canFollow
-          ? `You can still order. ${displayName} will order in what is missing, so it will come later.`
+          ? `${displayName} will order in what is missing, so it will come later.`
           : `Pay nothing for now. ${displayName} will agree with you on what to do about the missing items.`}
       </p>
     </div>
