@@ -10,9 +10,12 @@ const answers = {
 };
 
 /** Jest's text is large, so the tenders are on the cart and not in the picker. */
-async function sellForCash(taps = 1) {
+async function fillCart() {
   await press(/Rose lip balm/);
   await press('Review cart');
+}
+
+async function sellForCash(taps = 1) {
   const cash = screen.getByRole('button', { name: /^Cash, exactly/ });
   for (let tap = 0; tap < taps; tap += 1) fireEvent.press(cash);
   await wait();
@@ -20,6 +23,7 @@ async function sellForCash(taps = 1) {
 
 test('a one-tap sale is one call, with its time and the price that she saw', async () => {
   const api = await renderScreen('OrderBuilder', { answers });
+  await fillCart();
   await sellForCash(2);
   expect(api.callsTo('recordSale')).toMatchObject([
     {
@@ -35,6 +39,7 @@ test('a one-tap sale is one call, with its time and the price that she saw', asy
 
 test('when the answer is lost she sells on, and that sale is sent again as it was', async () => {
   const api = await renderScreen('OrderBuilder', { answers });
+  await fillCart();
   api.losingAnswers = true;
   await sellForCash();
   expect(screen.getByText(/^No answer yet: \$20.00, Cash/)).toBeTruthy();
