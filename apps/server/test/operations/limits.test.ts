@@ -138,6 +138,18 @@ test('a server with 128 MB of heap takes two of its largest files at once, and r
   expect((await shop.refused('previewProducts', fileOf(20_000, 400))).message).toContain('at most 5 MB');
 });
 
+test('a server with 128 MB of heap imports 12,000 contacts, and refuses to compare more', async ({ site }) => {
+  await site.serve({ NODE_OPTIONS: '--max-old-space-size=128' });
+  const shop = await openShop(site);
+  const fileOf = (length: number) => {
+    const rows = Array.from({ length }, (_, index) => `Ann X${index},x${index}@example.com,`.padEnd(430, 'Soft '));
+    return { query: { filename: 'people.csv' }, body: Buffer.from(['Name,Email,Note', ...rows].join('\n')) };
+  };
+  const { id } = await shop.call('previewContacts', fileOf(12_000));
+  expect((await shop.call('applyImport', { params: { id }, body: {} })).created).toBe(12_000);
+  expect((await shop.refused('previewContacts', fileOf(1))).message).toContain('12,000 people');
+});
+
 test('input past a size limit is refused by a server with 128 MB of heap, which goes on selling', async ({ site }) => {
   const { url } = await site.serve({ NODE_OPTIONS: '--max-old-space-size=128' });
   const shop = await openShop(site);

@@ -98,7 +98,7 @@ async function ownersOfIds(books: Books, sheet: Sheet): Promise<Map<RawRow, stri
 
 export async function planContacts(books: Books, sheet: Sheet): Promise<Plan> {
   const ids = await ownersOfIds(books, sheet);
-  const planner = new Planner(books, sheet, await Roster.load(books, ids.values()));
+  const planner = new Planner(books, sheet, await Roster.load(books, ids.values(), sheet.rows.length));
   const reader = new ContactReader(sheet, books.today);
   const { report, changed, renamed } = planner;
   await report.readRows(

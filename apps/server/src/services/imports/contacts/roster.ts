@@ -1,8 +1,10 @@
 import type { Contact, ContactInput } from '@direct-sales/contract';
 import { Directory, findImportedPerson } from '@direct-sales/domain';
 import type { Books } from '../../../db/books';
+import { TooLarge } from '../../../errors';
 import { toContact } from '../../contacts/contact-rows';
 import { pagesOf } from '../../exports/pages';
+import { LIMITS } from '../limits';
 import { oneLine } from '../values/text';
 
 export interface Match {
@@ -21,13 +23,22 @@ export class Roster {
   /** Those who have a row with an id. Rows with different ids stay apart. */
   private readonly identified = new Set<Contact>();
 
-  static async load(books: Books, idsInFile: Iterable<string>): Promise<Roster> {
+  static async load(books: Books, idsInFile: Iterable<string>, rowsInFile: number): Promise<Roster> {
     const roster = new Roster();
+    const assertRoom = (): void => {
+      if (roster.byId.size + rowsInFile <= LIMITS.people) return;
+      const most = LIMITS.people.toLocaleString('en-US');
+      throw new TooLarge(
+        `This server has memory to compare ${most} people: your contacts and the file’s rows together.`,
+      );
+    };
+    assertRoom();
     for await (const rows of pagesOf(books.select('contacts').selectAll(), { by: { id: 'text' } })) {
       for (const row of rows) {
         if (row.mergedIntoId) roster.mergedInto.set(row.id, row.mergedIntoId);
         if (row.deletedAt === null) roster.file(toContact(row));
       }
+      assertRoom();
     }
     for (const id of idsInFile) {
       const contact = roster.byId.get(id);
