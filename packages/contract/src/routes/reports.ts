@@ -4,13 +4,14 @@ import { dateField, idField } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import { defineRoutes } from '../route';
 
-export const takingsQuery = z
+export const periodQuery = z
   .object({
     from: dateField.optional().describe('The first day, in her time zone'),
     to: dateField.optional().describe('The last day, included'),
-    partyId: idField.optional(),
   })
   .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], error: 'The end cannot be before the start.' });
+
+export const takingsQuery = periodQuery.safeExtend({ partyId: idField.optional() });
 export type TakingsQuery = z.output<typeof takingsQuery>;
 
 const tenderSchema = z.object({ method: paymentMethodSchema, label: z.string().nullable() });

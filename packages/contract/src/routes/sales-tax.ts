@@ -1,13 +1,7 @@
 import { z } from 'zod';
-import { dateField } from '../fields';
 import { defineRoutes } from '../route';
+import { periodQuery } from './reports';
 
-const periodQuery = z
-  .object({
-    from: dateField.optional().describe('The first day, in her time zone'),
-    to: dateField.optional().describe('The last day, included'),
-  })
-  .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], error: 'The end cannot be before the start.' });
 export type SalesTaxQuery = z.output<typeof periodQuery>;
 
 const figuresSchema = z.object({
