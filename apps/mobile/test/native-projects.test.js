@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, beforeAll, expect, test } from 'vitest';
+import { version } from '../../../package.json';
 
 const APP = join(import.meta.dirname, '..');
 const IOS = 'ios/DirectSalesManager';
@@ -34,6 +35,10 @@ describe.skipIf(process.platform === 'win32')('the iOS project', () => {
     );
     [plist, delegate, entitlements] = prebuild('ios', 'https://sales.example.org', files);
   }, 180_000);
+
+  test('has the version of the server', () => {
+    expect(plist).toContain(`<key>CFBundleShortVersionString</key><string>${version}</string>`);
+  });
 
   test('starts from a scene, as iOS 27 demands', () => {
     expect(plist).toContain('<key>UIApplicationSceneManifest</key>');

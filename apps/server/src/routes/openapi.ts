@@ -1,6 +1,7 @@
 import { errorSchema, readerOf, routes, wasSchema, type Route } from '@direct-sales/contract';
 import { z } from 'zod';
 import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
+import { version } from '../../../../package.json';
 
 const FILE = { schema: { type: 'string', format: 'binary' } } as const;
 const json = (schema: z.ZodType) => ({ 'application/json': { schema } });
@@ -37,7 +38,7 @@ export function buildOpenApi(): object {
   }
   return createDocument({
     openapi: '3.1.0',
-    info: { title: 'Direct Sales Manager', version: '1' },
+    info: { title: 'Direct Sales Manager', version },
     components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     paths,
   });
