@@ -40,6 +40,10 @@ async function sell(world: World, soldAt?: string) {
 const DATED: Record<string, (world: World) => Promise<unknown>> = {
   sellLate: (world) => sell(world, earlier(world)),
   countEarlier: (world) => world.shop.count(part(world), world.roll(7), earlier(world)),
+  takeBackCost(world) {
+    const body = { costCents: world.roll(999), costWasWrong: true };
+    return world.shop.call('setMinimum', { params: { productId: part(world) }, body });
+  },
 };
 
 const STEPS: typeof DATED = {

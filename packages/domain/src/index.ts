@@ -51,6 +51,7 @@ export * from './stock/line-costs';
 export * from './stock/loans';
 export * from './stock/moves';
 export * from './stock/receiving';
+export * from './stock/restating';
 export * from './stock/selling';
 export * from './stock/shelf';
 export * from './stock/shelving';

@@ -210,7 +210,14 @@ export const accountRoutes = defineRoutes({
     method: 'PATCH',
     path: '/settings',
     summary: 'Change some settings',
-    body: settingsSchema.partial(),
+    body: settingsSchema.partial().extend({
+      discountWasWrong: z
+        .boolean()
+        .optional()
+        .describe(
+          'The new `wholesaleDiscountPercent` also replaces the costs that the old one gave stock and past sales',
+        ),
+    }),
     response: settingsSchema,
   },
   getHome: {

@@ -108,6 +108,10 @@ export type OwedUnits = z.infer<typeof owedUnitsSchema>;
 const itemChangeSchema = z.object({
   minQty: unitsField.optional(),
   costCents: priceField.optional().describe('Counts from now on. An item’s first cost also fills in for its past'),
+  costWasWrong: z
+    .boolean()
+    .optional()
+    .describe('`costCents` replaces every cost that she gave the item, in its past too. What deliveries cost stands'),
 });
 export type ItemChange = z.output<typeof itemChangeSchema>;
 

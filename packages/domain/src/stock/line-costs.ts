@@ -1,5 +1,5 @@
 import { partsOf } from '../catalog';
-import { scale, shareOfUnits, sumOf } from '../money';
+import { allocate, scale, shareOfUnits, sumOf } from '../money';
 import { stockChange } from '../orders/footprint';
 import type { Order, OrderLine } from '../orders/model';
 import { isSold } from '../orders/progress';
@@ -10,6 +10,9 @@ import { isSold } from '../orders/progress';
  */
 
 type PartCost = number | null;
+
+/** The right cost of a unit in place of a mistaken one, or nothing if that one stands. */
+export type RightCost = (statedCents: number) => number | undefined;
 
 /** Where costs come from. Each gives null for an item whose cost is unknown. */
 export interface CostSource {
@@ -135,18 +138,58 @@ export function uncostedItemsOf({ lines }: Order): number {
   return new Set(parts.map(({ productId }) => productId)).size;
 }
 
-/** S12: an order with a product's first cost put in wherever it was unknown. */
-export function fillInCost(order: Order, productId: string, unitCents: number): Order {
+/** What a line has of one product: the units that its cost covers, and that cost. */
+interface LinePart extends Lot {
+  line: OrderLine;
+  index: number;
+  perUnit: number;
+}
+
+function costedParts(order: Order, productId: string): LinePart[] {
   const taken = takenOn(order.kind === 'customer' ? order : null);
-  const lines = order.lines.map((line) => {
+  return order.lines.flatMap((line) => {
     const parts = partsOf(line);
     const index = parts.findIndex((part) => part.productId === productId);
-    const part = parts[index];
-    if (!part || line.partCosts?.[index] !== null) return line;
+    const [part, cents] = [parts[index], line.partCosts?.[index]];
+    if (!part || cents === undefined) return [];
     const units = line.fulfillment === 'dropship' ? line.qty * part.qty : taken(line, productId);
-    const partCosts = line.partCosts.map((cents, each) => (each === index ? units * unitCents : cents));
-    return costed(line, partCosts, units / part.qty);
+    return [{ line, index, perUnit: part.qty, units, cents }];
   });
+}
+
+/** An order with new costs for some parts. A part that is given none keeps its own. */
+function withPartCosts(order: Order, parts: LinePart[], costs: (number | undefined)[]): Order {
+  const changed = new Map<OrderLine, OrderLine>();
+  parts.forEach(({ line, index, perUnit, units, cents: was }, position) => {
+    const cents = costs[position] ?? was;
+    const partCosts = line.partCosts?.map((each, at) => (at === index ? cents : each)) ?? [];
+    if (cents !== was) changed.set(line, costed(line, partCosts, units / perUnit));
+  });
+  return changed.size === 0 ? order : { ...order, lines: order.lines.map((line) => changed.get(line) ?? line) };
+}
+
+/** S16: an order whose units of a product that are off the shelf cost this much in all. */
+export function withShelfCost(order: Order, productId: string, cents: number): Order {
+  const parts = costedParts(order, productId).filter(({ line }) => line.fulfillment !== 'dropship');
+  const weights = parts.map(({ units }) => units);
+  return withPartCosts(order, parts, allocate(cents, weights));
+}
+
+/** S16: an order with the right cost on those of a product's dropship units that had a mistaken one. */
+export function restateDropship(order: Order, productId: string, rightCost: RightCost): Order {
+  const parts = costedParts(order, productId).filter(({ line }) => line.fulfillment === 'dropship');
+  const costs = parts.map(({ units, cents }) => {
+    const unitCents = rightCost(scale(cents ?? 0, 1, units));
+    return unitCents === undefined ? undefined : units * unitCents;
+  });
+  return withPartCosts(order, parts, costs);
+}
+
+/** S12: an order with a product's first cost put in wherever it was unknown. */
+export function fillInCost(order: Order, productId: string, unitCents: number): Order {
+  const unknown = costedParts(order, productId).filter(({ cents }) => cents === null);
+  const costs = unknown.map(({ units }) => units * unitCents);
+  const { lines } = withPartCosts(order, unknown, costs);
   const lineIds = new Set(lines.filter((line) => line.productId === productId).map(({ id }) => id));
   const arrivals = order.arrivals?.map((arrival) => ({
     ...arrival,

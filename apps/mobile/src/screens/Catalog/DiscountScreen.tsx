@@ -1,7 +1,7 @@
 import { settingsSchema } from '@direct-sales/contract';
 import { formatMoney, wholesaleCostOf } from '@direct-sales/domain';
-import { Card, Text, ValueRow } from '@direct-sales/ui-kit';
-import type { ReactElement } from 'react';
+import { Card, CheckboxRow, Text, ValueRow } from '@direct-sales/ui-kit';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormPercent, FormRefusal, Screen, useAppForm } from '../../components';
 import { useUser } from '../../store';
@@ -12,7 +12,13 @@ const EXAMPLE = { source: 'corporate', priceCents: 2000, wholesaleCents: null } 
 
 export function DiscountScreen(): ReactElement {
   const { wholesaleDiscountPercent } = useUser();
-  const form = useAppForm({ schema, defaultValues: { wholesaleDiscountPercent }, onSubmit: useSaveSettings() });
+  const [discountWasWrong, setDiscountWasWrong] = useState(false);
+  const save = useSaveSettings();
+  const form = useAppForm({
+    schema,
+    defaultValues: { wholesaleDiscountPercent },
+    onSubmit: (values, sendChanges) => save({ ...values, discountWasWrong }, sendChanges),
+  });
   const typed = schema.safeParse(useWatch({ control: form.control })).data?.wholesaleDiscountPercent ?? null;
   const costCents = wholesaleCostOf(EXAMPLE, typed);
 
@@ -36,9 +42,16 @@ export function DiscountScreen(): ReactElement {
           />
         </Card>
       )}
+      {wholesaleDiscountPercent !== null && typed !== null && typed !== wholesaleDiscountPercent && (
+        <CheckboxRow
+          label={`${wholesaleDiscountPercent}% was a mistake`}
+          hint="Corrects the stock and past sales that took their cost from it. Otherwise they keep that cost."
+          value={discountWasWrong}
+          onChange={setDiscountWasWrong}
+        />
+      )}
       <Text tone="secondary">
-        It sets the cost of every company product that has no cost of its own, and follows each new price list. Units
-        that already have a cost keep it.
+        It sets the cost of every company product that has no cost of its own, and follows each new price list.
       </Text>
     </Screen>
   );

@@ -1,11 +1,14 @@
-import type { Settings } from '@direct-sales/contract';
+import type { ApiRequest } from '@direct-sales/api-client';
 import { useToast } from '@direct-sales/ui-kit';
 import type { SendChanges } from '../../components/form/changes';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useWrite } from '../../store';
 
 /** A settings form's `onSubmit`: saves, says so, and goes back. */
-export function useSaveSettings(): (settings: Partial<Settings>, sendChanges: SendChanges) => Promise<void> {
+export function useSaveSettings(): (
+  settings: ApiRequest<'updateSettings'>['body'],
+  sendChanges: SendChanges,
+) => Promise<void> {
   const navigation = useAppNavigation();
   const toast = useToast();
   const update = useWrite('updateSettings');

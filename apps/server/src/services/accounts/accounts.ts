@@ -6,7 +6,7 @@ import { openBooks, type Books, type Transaction } from '../../db/books';
 import type { Tables } from '../../db/tables';
 import { newId } from '../../ids';
 import { iso } from '../../time';
-import { followDiscount } from '../catalog/discount';
+import { followDiscount, takeBackDiscount } from '../catalog/discount';
 import { merchantOf } from '../payments/merchant';
 import { startSession } from './sessions';
 
@@ -87,15 +87,20 @@ export function openSession(books: Books): Promise<Session> {
   return books.transact(async (tx) => ({ token: await startSession(tx), user: userOf(tx) }));
 }
 
-export async function updateSettings(tx: Transaction, change: Partial<Settings>): Promise<Settings> {
+export async function updateSettings(
+  tx: Transaction,
+  { discountWasWrong, ...change }: Partial<Settings> & { discountWasWrong?: boolean },
+): Promise<Settings> {
   const settings = { ...tx.account.settings, ...change };
   settings.fulfillmentOptions = [...new Set(settings.fulfillmentOptions)];
   if (!settings.fulfillmentOptions.includes(settings.defaultOrderMode)) {
     const field = change.defaultOrderMode ? 'defaultOrderMode' : 'fulfillmentOptions';
     throw new InvalidInput(field, 'The default order mode must be one of the ways that you offer.');
   }
-  const isNewDiscount = settings.wholesaleDiscountPercent !== tx.account.settings.wholesaleDiscountPercent;
+  const oldDiscount = tx.account.settings.wholesaleDiscountPercent;
   await tx.updateAccount({ settings });
-  if (isNewDiscount) await followDiscount(tx);
+  if (settings.wholesaleDiscountPercent === oldDiscount) return settings;
+  await followDiscount(tx);
+  if (discountWasWrong) await takeBackDiscount(tx, oldDiscount);
   return settings;
 }

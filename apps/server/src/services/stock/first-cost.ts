@@ -26,8 +26,14 @@ export function awaitFirstCost(tx: Transaction, orderId: string, shelves: readon
   return tx.upsert('uncostedOrders', ['productId', 'orderId'], rows);
 }
 
+/** How much more the units that came back at some time are now worth. */
+interface PutBack {
+  at: number;
+  cents: number;
+}
+
 /** The cost of a sale goes on the sale's day, and that of units which came back later comes off on theirs. */
-async function costSale(tx: Transaction, before: Order, after: Order, putBacks: { at: number; cents: number }[]) {
+async function costSale(tx: Transaction, before: Order, after: Order, putBacks: PutBack[]) {
   const soldAt = after.paidAt ?? after.writtenOffAt;
   if (after.kind !== 'customer' || soldAt === null) return;
   const at = Date.parse(soldAt);
@@ -44,6 +50,15 @@ async function costSale(tx: Transaction, before: Order, after: Order, putBacks: 
       .filter(({ costCents }) => costCents !== 0)
       .map((entry) => ({ id: newId(), ...blank, ...saleTaxOf(after), ...entry })),
   );
+}
+
+/** Stores a past order whose costs alone have changed, and brings the sales ledger in line. */
+export async function storeRecosted(tx: Transaction, before: Order, after: Order, putBacks: PutBack[]): Promise<void> {
+  if (after !== before) {
+    await storeOrder(tx, before, after);
+    await followLines(tx, before, after, {});
+  }
+  await costSale(tx, before, after, putBacks);
 }
 
 /** S12: puts an item's first cost into its past moves, its orders and the sales ledger, where it was unknown. */
@@ -65,9 +80,7 @@ export async function fillInPast(tx: Transaction, { productId, name }: Shelf, co
     for (const before of (await findOrders(tx, ids)).values()) {
       const after = fillInCost(before, productId, costCents);
       const own = (putBacks.get(after.id) ?? []).map(({ at, delta }) => ({ at, cents: delta * costCents }));
-      await storeOrder(tx, before, after);
-      await followLines(tx, before, after, {});
-      await costSale(tx, before, after, own);
+      await storeRecosted(tx, before, after, own);
     }
   }
   await tx.delete('uncostedOrders').where('productId', '=', productId).execute();

@@ -18,6 +18,7 @@ import { found } from '../../errors';
 import { iso } from '../../time';
 import { pageOfProducts } from '../catalog/listing';
 import { findProducts, loadProduct } from '../catalog/product-rows';
+import { restateCosts } from './restate-cost';
 import { changeShelves } from './shelves';
 import { byProduct } from './stock-rows';
 
@@ -107,11 +108,13 @@ export async function setMinimums(tx: Transaction, productIds: string[], minQty:
 }
 
 export async function changeItem(tx: Transaction, productId: string, change: ItemChange): Promise<InventoryItem> {
+  const { minQty, costCents, costWasWrong } = change;
+  const revalued = costWasWrong ? await restateCosts(tx, new Map([[productId, () => costCents]])) : [];
   await changeShelves(tx, [productId], (shelves) => {
     const shelf = shelves.of(productId);
-    if (change.minQty !== undefined) setMinimum(shelf, change.minQty);
-    if (change.costCents === undefined) return;
-    correctCost(shelf, change.costCents);
+    if (minQty !== undefined) setMinimum(shelf, minQty);
+    if (costCents === undefined) return;
+    if (revalued.length === 0) correctCost(shelf, costCents);
     shelf.stock.ownCost = 1;
   });
   return loadInventoryItem(tx, productId);

@@ -10,6 +10,7 @@ export const businessAims: Aims = {
     body: {
       taxPercent: world.pick([0, 8.25]),
       wholesaleDiscountPercent: world.pick([null, 40, 50]),
+      discountWasWrong: world.oneIn(2),
       minShippingCents: world.pick([0, 700]),
     },
   }),
@@ -51,7 +52,9 @@ export const businessAims: Aims = {
   }),
   setMinimum: (world) => ({
     params: { productId: world.pick(world.items) },
-    body: world.oneIn(3) ? { costCents: 100 + world.roll(900) } : { minQty: world.roll(9) },
+    body: world.oneIn(3)
+      ? { costCents: 100 + world.roll(900), costWasWrong: world.oneIn(2) }
+      : { minQty: world.roll(9) },
   }),
   addToWholesaleCart: (world) => ({ body: { productId: world.pick(world.products), qty: 1 + world.roll(6) } }),
   changeWholesaleCartRow: (world) => ({
