@@ -47,7 +47,7 @@ test('she records what she spends, and her profit and year follow', async ({ pag
   await taps.on('Save');
   await taps.on(/^Booth fees.*\$25\.00/);
   await taps.on('See the receipt');
-  await expect(page.getByRole('img', { name: 'The receipt' })).toHaveAttribute('src', /\/uploads\//);
+  await expect(page.getByRole('img', { name: 'The receipt' })).toHaveJSProperty('naturalWidth', 1024);
   await taps.on('Close');
   await taps.on('Back');
   await taps.on('Back');

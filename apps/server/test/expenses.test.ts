@@ -48,14 +48,16 @@ test('a trip is worth its miles at her own rate, and keeps that rate', async () 
   expect(asExpense).toMatchObject({ amountCents: 900, miles: null, centsPerMile: null });
 });
 
-test('a receipt is exported with its expense, and goes when it is replaced or the expense is deleted', async () => {
+test('a receipt is for her eyes only, is exported with its expense, and goes when it is replaced or the expense is deleted', async () => {
   const shop = await openShop(server);
   const { id: partyId, title } = await party(shop);
   const params = { id: (await add(shop, { category: '=Fees', amountCents: 2500, partyId })).id };
   const attach = async () => (await shop.call('setExpenseReceipt', { params, body: await picture() })).receiptUrl;
-  const statusOf = async (url: string | null) => (await fetch(server.url + url)).status;
+  const statusOf = async (url: string | null, token = shop.token) =>
+    (await fetch(server.url + url, { headers: { authorization: `Bearer ${token}` } })).status;
   const [first, second] = [await attach(), await attach()];
   expect([await statusOf(first), await statusOf(second)]).toEqual([404, 200]);
+  expect([await statusOf(second, ''), await statusOf(second, (await openShop(server)).token)]).toEqual([401, 404]);
 
   const files = unzipSync(await shop.call('exportEverything'));
   const [row] = parse<Record<string, string>>(strFromU8(files['expenses.csv']!), { bom: true, columns: true });

@@ -15,7 +15,7 @@ export type { EntryOf } from './outbox/entries';
 export { useOutbox } from './outbox/hooks';
 export { entriesDropped, entriesPut, isUnsent } from './outbox/slice';
 export { holdForTap, release } from './outbox/writes';
-export { useServerUrl, useSignOut, useUser } from './session/hooks';
+export { usePrivateImage, useServerUrl, useSignOut, useUser } from './session/hooks';
 export { useSessionControl } from './session/SessionProvider';
 export { serverNow } from './thunk';
 export { messageOf, useShowError } from './use-show-error';

@@ -16,7 +16,7 @@ const expenseSchema = z
     centsPerMile: z.number().nullable(),
     partyId: z.string().nullable(),
     note: z.string().nullable(),
-    receiptUrl: z.string().nullable(),
+    receiptUrl: z.string().nullable().describe('Relative to the server. Fetching it takes her token'),
   })
   .meta({ id: 'Expense' });
 export type Expense = z.infer<typeof expenseSchema>;

@@ -17,6 +17,15 @@ export function useServerUrl(): string {
   return useAppSelector(selectServerUrl);
 }
 
+/** What an `Image` needs to show a picture that the server gives to her alone. */
+export function usePrivateImage(
+  url: string | null | undefined,
+): { uri: string; headers: Record<string, string> } | null {
+  const serverUrl = useServerUrl();
+  const token = useAppSelector((state) => selectSession(state).token);
+  return url ? { uri: serverUrl + url, headers: { Authorization: `Bearer ${token}` } } : null;
+}
+
 /** Signs out at once, with or without a connection. `useRevocations` tells the server. */
 export function useSignOut(): () => Promise<void> {
   const dispatch = useAppDispatch();

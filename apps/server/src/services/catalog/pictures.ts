@@ -30,5 +30,5 @@ export async function shrinkPicture(original: Buffer, longestSide = LONGEST_SIDE
 }
 
 export async function setProductPicture(tx: Transaction, id: string, picture: Buffer): Promise<Product> {
-  return updateProduct(tx, id, { imageUrl: await storeUpload(tx, 'image/webp', picture) });
+  return updateProduct(tx, id, { imageUrl: await storeUpload(tx, 'image/webp', picture, 'anyone') });
 }

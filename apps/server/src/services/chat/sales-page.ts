@@ -60,5 +60,5 @@ export async function updateSalesPage(tx: Transaction, change: Partial<SalesPage
 export async function setWelcomeVideo(tx: Transaction, content: Buffer): Promise<SalesPage> {
   const mediaType = videoTypeOf(content);
   if (!mediaType) throw new InvalidInput('video', 'That file is not a video. Use an MP4, QuickTime or WebM file.');
-  return updateSalesPage(tx, { videoUrl: await storeUpload(tx, mediaType, content) });
+  return updateSalesPage(tx, { videoUrl: await storeUpload(tx, mediaType, content, 'anyone') });
 }

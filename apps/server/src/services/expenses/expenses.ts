@@ -25,18 +25,28 @@ function figuresOf(tx: Transaction, kind: ExpenseKind, change: Partial<ExpenseIn
   return { amountCents: mileageCents(miles, rate), tenthsOfMiles: toTenths(miles), mileRate: toTenths(rate) };
 }
 
-async function store(tx: Transaction, input: ExpenseInput, change: Partial<ExpenseInput>, before?: Expense) {
+async function store(
+  tx: Transaction,
+  id: string,
+  input: ExpenseInput,
+  change: Partial<ExpenseInput>,
+  before?: Expense,
+) {
   const { on: day, category, partyId = null, note = null } = input;
   if (change.partyId) await loadParty(tx, change.partyId, { evenIfDeleted: true });
   const kind = input.kind ?? (input.miles ? 'mileage' : 'expense');
-  const kept = { id: before?.id ?? newId(), receiptUrl: before?.receiptUrl ?? null };
+  const kept = { id, receiptUrl: before?.receiptUrl ?? null };
   const row = { ...kept, kind, day, category, partyId, note, ...figuresOf(tx, kind, change, before) };
   await tx.upsert('expenses', ['id'], [row]);
   return toExpense(row);
 }
 
+export function insertExpense(tx: Transaction, id: string, input: ExpenseInput): Promise<Expense> {
+  return store(tx, id, input, input);
+}
+
 export async function createExpense(tx: Transaction, input: ExpenseInput): Promise<Expense> {
-  const expense = await store(tx, input, input);
+  const expense = await insertExpense(tx, newId(), input);
   const { centsPerMile } = expense;
   if (centsPerMile) await tx.updateAccount({ settings: { ...tx.account.settings, centsPerMile } });
   return expense;
@@ -45,7 +55,7 @@ export async function createExpense(tx: Transaction, input: ExpenseInput): Promi
 export async function updateExpense(tx: Transaction, id: string, change: Partial<ExpenseInput>): Promise<Expense> {
   const before = await loadExpense(tx, id);
   const { kind, on, category, partyId, note } = before;
-  return store(tx, { kind, on, category, partyId, note, ...change }, change, before);
+  return store(tx, id, { kind, on, category, partyId, note, ...change }, change, before);
 }
 
 export async function deleteExpense(tx: Transaction, id: string): Promise<void> {
@@ -57,7 +67,7 @@ export async function deleteExpense(tx: Transaction, id: string): Promise<void> 
 export async function setReceipt(tx: Transaction, id: string, picture: Buffer | null): Promise<Expense> {
   const before = await loadExpense(tx, id);
   await removeUpload(tx, before.receiptUrl);
-  const receiptUrl = picture && (await storeUpload(tx, 'image/webp', picture));
+  const receiptUrl = picture && (await storeUpload(tx, 'image/webp', picture, 'owner'));
   await tx.update('expenses').set({ receiptUrl }).where('id', '=', id).execute();
   return { ...before, receiptUrl };
 }

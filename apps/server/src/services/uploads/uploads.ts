@@ -8,10 +8,19 @@ import { newSecret } from '../../ids';
 /** Files are kept in pieces, so that serving part of a video never loads all of it. */
 const CHUNK_BYTES = 256 * 1024;
 const PREFIX = '/uploads/';
+/** What the id of a file starts with that only its owner can fetch. */
+const PRIVATE = 'private-';
 
-/** Keeps a file in the database, and gives the address, relative to the server, at which anyone can fetch it. */
-export async function storeUpload(tx: Transaction, mediaType: string, content: Buffer): Promise<string> {
-  const id = newSecret();
+export const isPrivateUpload = (id: string): boolean => id.startsWith(PRIVATE);
+
+/** Keeps a file in the database, and gives its address, relative to the server. */
+export async function storeUpload(
+  tx: Transaction,
+  mediaType: string,
+  content: Buffer,
+  audience: 'anyone' | 'owner',
+): Promise<string> {
+  const id = (audience === 'owner' ? PRIVATE : '') + newSecret();
   await tx.insert('uploads', [{ id, mediaType, size: content.length }]);
   for (let start = 0; start < content.length; start += CHUNK_BYTES) {
     await tx.insert('uploadChunks', [{ uploadId: id, start, bytes: content.subarray(start, start + CHUNK_BYTES) }]);
@@ -29,8 +38,10 @@ export async function removeUpload(tx: Transaction, url: string | null): Promise
 
 type Upload = Tables['uploads'];
 
-export async function findUpload({ database }: App, id: string): Promise<Upload> {
-  return found(await database.reader.selectFrom('uploads').selectAll().where('id', '=', id).executeTakeFirst(), 'file');
+/** A private file is found only for the account that it belongs to. */
+export async function findUpload({ database }: App, id: string, askingAccountId?: string): Promise<Upload> {
+  const upload = await database.reader.selectFrom('uploads').selectAll().where('id', '=', id).executeTakeFirst();
+  return found(isPrivateUpload(id) && upload?.accountId !== askingAccountId ? undefined : upload, 'file');
 }
 
 /** The bytes of an upload from `first` to `last`, both included. */

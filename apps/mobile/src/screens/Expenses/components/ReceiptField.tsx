@@ -1,20 +1,21 @@
 import { MAX_PICTURE_BYTES } from '@direct-sales/contract';
-import { Button, FieldMessage, Inline, Touchable } from '@direct-sales/ui-kit';
+import { Button, FieldMessage, Inline, Touchable, useTheme } from '@direct-sales/ui-kit';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ModalScreen, ProductPicture, useFormField, useShowError } from '../../../components';
+import { ModalScreen, useFormField, useShowError } from '../../../components';
 import { files } from '../../../device/files';
 import type { PickedFile } from '../../../device/types';
-import { useServerUrl } from '../../../store';
+import { usePrivateImage } from '../../../store';
 import type { ExpenseForm } from '../use-expense-form';
 
 export function ReceiptField({ form, storedUrl }: { form: ExpenseForm; storedUrl?: string | null }): ReactElement {
   const showError = useShowError();
-  const serverUrl = useServerUrl();
+  const { colors, radius } = useTheme();
+  const stored = usePrivateImage(storedUrl);
   const [viewing, setViewing] = useState(false);
   const { value, onChange, error } = useFormField(form, 'receipt');
-  const shown = typeof value === 'object' ? value.uri : value === 'kept' && storedUrl ? serverUrl + storedUrl : null;
+  const shown = typeof value === 'object' ? value.uri : value === 'kept' ? stored : null;
 
   function take(file: PickedFile | null): void {
     if (!file) return;
@@ -29,11 +30,22 @@ export function ReceiptField({ form, storedUrl }: { form: ExpenseForm; storedUrl
       {shown ? (
         <Inline wrap>
           <Touchable role="button" aria-label="See the receipt" onPress={() => setViewing(true)}>
-            <ProductPicture product={{ imageUrl: shown }} size={64} />
+            <Image
+              source={shown}
+              cachePolicy="memory"
+              accessibilityLabel=""
+              style={[styles.small, { borderRadius: radius.card, backgroundColor: colors.band }]}
+            />
           </Touchable>
           <Button variant="text" destructive label="Remove receipt" onPress={() => onChange('none')} />
           <ModalScreen visible={viewing} title="Receipt" body="plain" onClose={() => setViewing(false)}>
-            <Image source={shown} accessibilityLabel="The receipt" contentFit="contain" style={styles.whole} />
+            <Image
+              source={shown}
+              cachePolicy="memory"
+              accessibilityLabel="The receipt"
+              contentFit="contain"
+              style={styles.whole}
+            />
           </ModalScreen>
         </Inline>
       ) : (
@@ -56,4 +68,4 @@ export function ReceiptField({ form, storedUrl }: { form: ExpenseForm; storedUrl
   );
 }
 
-const styles = StyleSheet.create({ whole: { flex: 1 } });
+const styles = StyleSheet.create({ small: { width: 64, height: 64 }, whole: { flex: 1 } });
