@@ -4,6 +4,7 @@ import type { App } from '../app';
 import { codeOf } from '../db/faults';
 import { migrate, versionOf } from '../db/migrate';
 import { OperatorError } from '../operator-error';
+import { MAY_HAVE_GONE, WAITING } from '../services/messages/queue';
 import { backUpFor } from './back-up';
 import { copyTables } from './copy-tables';
 import { keepSignIns } from './keep-sign-ins';
@@ -27,6 +28,8 @@ export function restore({ database, config }: App, file: string): Promise<string
       }
       await migrate(backup);
       await backup.writer.updateTable('accounts').set({ restoredAt: Date.now() }).execute();
+      const waiting = backup.writer.updateTable('outbox').where('status', 'in', [...WAITING, 'mailing']);
+      await waiting.set({ status: 'ready', dueAt: null, problem: MAY_HAVE_GONE }).execute();
       const replaced = await backUpFor('before-restore', database, config);
       await copyTables(backup, database, keepSignIns);
       return replaced;

@@ -16,16 +16,17 @@ import { Trade } from '../support/trade';
 
 const NOT_COPIED = ['migrations', 'rateLimits', 'socket_io_attachments'];
 
-/** Every row of every table. The books check bumps an account's revision and a restore dates it, so those are left out. */
+/** The books check bumps an account's revision. A restore dates the account, and puts a note on waiting messages. */
+const LEFT_OUT: Record<string, object> = { accounts: { revision: 0, restoredAt: 0 }, outbox: { problem: null } };
+
+/** Every row of every table. */
 async function everything({ database }: App) {
   const db = database.reader as unknown as Kysely<Record<string, Record<string, unknown>>>;
   const tables: Record<string, string[]> = {};
   for (const { name } of await db.introspection.getTables()) {
     if (NOT_COPIED.includes(name)) continue;
     const rows = await db.selectFrom(name).selectAll().execute();
-    tables[name] = rows
-      .map((row) => JSON.stringify(name === 'accounts' ? { ...row, revision: 0, restoredAt: 0 } : row))
-      .sort();
+    tables[name] = rows.map((row) => JSON.stringify({ ...row, ...LEFT_OUT[name] })).sort();
   }
   return tables;
 }
@@ -39,7 +40,7 @@ async function fill(site: Installation) {
   await trade.shop.call('openSampleAccount', { body: {} });
   await site.inspect(async (app) => {
     const books = await openBooks(app, trade.shop.user.id);
-    await books.transact((tx) => storeUpload(tx, 'video/mp4', randomBytes(300_000)));
+    await books.transact((tx) => storeUpload(tx, 'video/mp4', randomBytes(300_000), 'anyone'));
   });
   await server.stop();
   return trade;

@@ -2,6 +2,7 @@ import { dayOf, nextReminderDay } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import type { App } from '../../app';
 import type { Transaction } from '../../db/books';
+import { MAY_HAVE_GONE } from '../messages/queue';
 import { loadOrder } from '../orders/order-rows';
 import { loadReports, unreportedCents } from '../requests/reports';
 import { loadInvoiceRow, saveInvoice } from './standing';
@@ -26,8 +27,11 @@ export async function followUp(tx: Transaction, id: string): Promise<void> {
   const order = await loadOrder(tx, stored.orderId);
   // While a pending or reported payment covers the balance the reminder waits, and goes out if that comes to nothing.
   const dueCents = unreportedCents(order, await loadReports(tx, order.id));
-  const reminds = stored.nextReminderOn !== null && stored.nextReminderOn <= tx.today && dueCents > 0;
+  const isDueBy = (day: string): boolean => stored.nextReminderOn !== null && stored.nextReminderOn <= day;
+  const reminds = isDueBy(tx.today) && dueCents > 0;
   const reminded = { lastReminderAt: tx.now, nextReminderOn: nextReminderDay(stored.dueDate, tx.today) };
   await saveInvoice(tx, reminds ? { ...stored, ...reminded } : stored, order);
-  if (reminds) await writeToCustomer(tx, id, 'invoiceReminder');
+  const { restoredAt, settings } = tx.account;
+  const mayHaveGone = restoredAt !== null && isDueBy(dayOf(restoredAt, settings.timeZone));
+  if (reminds) await writeToCustomer(tx, id, 'invoiceReminder', mayHaveGone ? MAY_HAVE_GONE : undefined);
 }

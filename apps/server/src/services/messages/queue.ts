@@ -24,6 +24,9 @@ export interface NewMessage extends Letter {
 export const WAITING: StoredMessage['status'][] = ['ready', 'queued'];
 export const WITHDRAWN = { status: 'withdrawn', dueAt: null } as const;
 
+/** Restored books do not know what went out after their backup, so what was due by then is for her to decide. */
+export const MAY_HAVE_GONE = 'Your books were restored from a backup, so this may have been sent already.';
+
 /** The server mails it after the commit where it may. Otherwise it waits in her "Ready to send" list. */
 export async function queueMessage(tx: Transaction, message: NewMessage): Promise<StoredMessage> {
   const { kind, to, subject, text, refId, heldBecause = null } = message;
@@ -31,7 +34,7 @@ export async function queueMessage(tx: Transaction, message: NewMessage): Promis
   const queued = mailable && !heldBecause;
   const row: StoredMessage = {
     ...{ id: newId(), kind, refId, name: to.name, email: to.email, phone: to.phone, subject, text },
-    ...{ status: queued ? 'queued' : 'ready', problem: mailable ? heldBecause : null },
+    ...{ status: queued ? 'queued' : 'ready', problem: heldBecause },
     ...{ attempts: 0, dueAt: queued ? tx.now : null, triedAt: null, createdAt: tx.now, openedAt: null, sentAt: null },
   };
   await tx.insert('outbox', [row]);

@@ -13,6 +13,12 @@ const HELD = 'Many new guests signed up for this party. Send this if you know wh
 
 export type Written = ResponseOf<Routes['remindGuests']>;
 
+/** The messages that wait for her to send them: those to some strangers, or all. */
+export interface Holding {
+  held?: Guest[];
+  allHeldBecause?: string;
+}
+
 /** Where a message to her would go. Empty where there is nowhere. */
 export const addressOf = ({ email, phone }: Guest): string => email ?? phoneKeyOf(phone ?? '');
 
@@ -27,7 +33,7 @@ export async function writeToGuests(
   party: PartyRecord,
   kind: PartyLetterKind,
   guests: Guest[],
-  { told = [], held = [] }: { told?: Guest[]; held?: Guest[] },
+  { told = [], held = [], allHeldBecause }: Holding & { told?: Guest[] },
 ): Promise<Written> {
   const done = new Set(['', ...told.map(addressOf)]);
   const letter = letterOf(tx, party, kind);
@@ -35,7 +41,7 @@ export async function writeToGuests(
   for (const guest of guests) {
     if (done.has(addressOf(guest))) continue;
     done.add(addressOf(guest));
-    const heldBecause = held.includes(guest) ? HELD : undefined;
+    const heldBecause = held.includes(guest) ? HELD : allHeldBecause;
     const { status } = await queueMessage(tx, { kind, to: guest, ...letter, refId: guest.id, heldBecause });
     counts[status === 'queued' ? 'queued' : 'ready'] += 1;
   }

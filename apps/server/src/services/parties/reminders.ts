@@ -4,9 +4,9 @@ import type { App } from '../../app';
 import type { Transaction } from '../../db/books';
 import { DAY, HOUR } from '../../time';
 import { loadContact } from '../contacts/contacts';
-import { WAITING, WITHDRAWN } from '../messages/queue';
+import { MAY_HAVE_GONE, WAITING, WITHDRAWN } from '../messages/queue';
 import { isExpected, loadGuests, type Guest } from './guest-rows';
-import { addressOf, strangersBeyondLimit, writeToGuests, type Written } from './mailing';
+import { addressOf, strangersBeyondLimit, writeToGuests, type Holding, type Written } from './mailing';
 import { assertOpen, IS_OPEN, isOpen, loadParty, type PartyRecord } from './party-rows';
 
 /** One reminder per address, unless it has had one since `since`. */
@@ -14,7 +14,7 @@ async function remind(
   tx: Transaction,
   party: PartyRecord,
   guests: Guest[],
-  { since, held }: { since: number; held?: Guest[] },
+  { since, ...holding }: Holding & { since: number },
 ): Promise<Written> {
   const isReminded = ({ remindedAt }: Guest): boolean => remindedAt !== null && remindedAt >= since;
   const due = guests.filter((guest) => !isReminded(guest) && addressOf(guest));
@@ -29,7 +29,7 @@ async function remind(
       .where('id', 'in', ids)
       .execute();
   }
-  return writeToGuests(tx, party, 'partyReminder', due, { told: guests.filter(isReminded), held });
+  return writeToGuests(tx, party, 'partyReminder', due, { told: guests.filter(isReminded), ...holding });
 }
 
 export async function remindGuests(tx: Transaction, partyId: string, contactId?: string): Promise<Written> {
@@ -64,5 +64,6 @@ export async function remindADayAhead(tx: Transaction, partyId: string): Promise
   const since = party.startsAt - DAY;
   if (!isOpen(party) || party.startedEarly || since > tx.now) return;
   const guests = await loadGuests(tx, partyId);
-  await remind(tx, party, guests.filter(isExpected), { since, held: strangersBeyondLimit(guests) });
+  const allHeldBecause = since <= (tx.account.restoredAt ?? 0) ? MAY_HAVE_GONE : undefined;
+  await remind(tx, party, guests.filter(isExpected), { since, held: strangersBeyondLimit(guests), allHeldBecause });
 }
