@@ -41,6 +41,16 @@ async function returnAll(order: Order) {
   return (await shop.call('returnOrder', { params: order, body: { lines } })).order;
 }
 
+test('B1: the processor’s fee comes off her profit once, also when a later notice brings it', async () => {
+  const order = await charge('approved');
+  const { netCents } = await shop.call('getProfit');
+  processor.endCharge(paymentOf(order).paymentId, 'paid', 88);
+  await processor.deliver();
+  await processor.repeatAll();
+  expect((await shop.call('listExpenses')).items).toMatchObject([{ category: 'Card fees', amountCents: 88 }]);
+  expect((await shop.call('getProfit')).netCents).toBe(netCents - 88);
+});
+
 describe('a charge that waits for the customer', () => {
   test('gives its page, and is paid by the notice, in whatever order and however often notices come', async () => {
     const order = await charge('needsStep');

@@ -37,6 +37,8 @@ export interface ChargeOutcome {
   /** Why it failed, in words fit to show. */
   failure?: string;
   card?: GatewayCard;
+  /** With `succeeded`: what the processor keeps of it. A later notice of the same charge can bring it. */
+  feeCents?: number;
   /** With `pending`: the page on which the customer must confirm it, as for 3-D Secure or pay later. */
   nextStepUrl?: string;
 }

@@ -8,6 +8,7 @@ import type { SaveOptions } from '../orders/follower';
 import { loadOrder } from '../orders/order-rows';
 import { saveOrder, stampOf } from '../orders/save-order';
 import { cardHolderOf, describeCard, storeCard } from './cards';
+import { bookFee } from './fees';
 import { sendRefunds } from './refunds';
 
 export interface PaymentResult {
@@ -70,10 +71,12 @@ export async function settlePayment(
   tx: Transaction,
   orderId: string,
   paymentId: string,
-  { status, providerRef, failure, card, stopped, nextStepUrl: step }: Verdict,
+  verdict: Verdict,
 ): Promise<PaymentResult> {
+  const { status, providerRef, failure, card, stopped, nextStepUrl: step } = verdict;
   const before = await loadOrder(tx, orderId);
   const stored = paymentOf(before, paymentId);
+  await bookFee(tx, before, paymentId, verdict);
   const label = card ? describeCard(card) : stored.label;
   if (stored.status === 'failed' && status === 'succeeded') {
     const order = refundLateMoney(before, { ...stored, providerRef, label }, stampOf(tx));

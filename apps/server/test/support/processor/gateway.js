@@ -19,6 +19,7 @@ function outcomeOf(record) {
     status: STATUSES[record.state] ?? 'pending',
     providerRef: record.id,
     failure: record.state === 'declined' ? 'The bank said no.' : undefined,
+    feeCents: record.fee,
     nextStepUrl: record.state === 'needs_action' ? address(`step/${record.id}`) : undefined,
   };
 }

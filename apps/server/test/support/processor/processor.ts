@@ -9,6 +9,7 @@ import { text } from 'node:stream/consumers';
 interface Intent {
   id: string;
   amount: number;
+  fee?: number;
   metadata: { accountId: string; paymentId: string };
   returnUrl: string;
   state: 'needs_action' | 'processing' | 'paid' | 'declined' | 'canceled';
@@ -113,8 +114,8 @@ export async function startProcessor() {
     faults: {} as Record<string, Fault | undefined>,
     callCounts: {} as Record<string, number>,
 
-    endCharge(ref: string, state: Intent['state']): Intent {
-      const intent = Object.assign(intentOf(ref)!, { state });
+    endCharge(ref: string, state: Intent['state'], fee?: number): Intent {
+      const intent = Object.assign(intentOf(ref)!, { state, fee });
       tell('intent', intent);
       return intent;
     },
