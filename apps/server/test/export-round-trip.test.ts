@@ -6,7 +6,7 @@ import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
-import { contactsOf, exportOf, importFile, inventoryOf, preview, productsOf } from './support/importing';
+import { contactsOf, edited, exportOf, importFile, inventoryOf, preview, productsOf } from './support/importing';
 import { useServer } from './support/server';
 import { openShop, type Shop } from './support/shop';
 
@@ -18,6 +18,13 @@ const booksOf = async (shop: Shop) => ({
   stock: await inventoryOf(shop),
   moves: await shop.call('listStockMoves'),
   contacts: await contactsOf(shop),
+});
+
+const textsOf = async (shop: Shop) => ({
+  products: (await productsOf(shop)).map(({ sku, name, category, barcode }) =>
+    [sku, name, category, barcode].join().replace(/ +/g, ' '),
+  ),
+  contacts: (await contactsOf(shop)).map(({ name, phone, birthday, note }) => [name, phone, birthday, note]),
 });
 
 const AWKWARD = [
@@ -100,6 +107,60 @@ test('R5: exporting and importing changes nothing, whatever happens in between',
   await fc.assert(property, { seed: 19, numRuns: 15, endOnFailure: true });
 });
 
+test('R5: a cell that she edits is not taken for one that a spreadsheet altered', async () => {
+  const [shop, other] = [await openShop(server), await openShop(server)];
+  const saved: Record<string, string> = {
+    '007': '7',
+    '008': '9',
+    '3-4': '4-Mar',
+    '12-34-5': '12-34-6',
+    '611123456789': '6.11123E+11',
+  };
+  for (const sku of Object.keys(saved)) await shop.product({ sku, name: `Item ${sku}` });
+  const file = edited(await exportOf(shop, 'inventory'), (row) => ({ ...row, SKU: saved[row.SKU!] }));
+  for (const account of [other, shop]) {
+    expect(await importFile(account, 'products', file)).toMatchObject({ problems: [] });
+    expect((await productsOf(account)).map(({ sku }) => sku)).toEqual(['007', '9', '12-34-6', '3-4', '611123456789']);
+  }
+});
+
+test('R5: host credit loads into another account once, and never over a ledger or out of practice', async () => {
+  const [shop, other, practice] = [
+    await openShop(server),
+    await openShop(server),
+    await openShop(server, { practice: true }),
+  ];
+  const give = (account: Shop, contactId: string, amountCents: number, halfPriceItems = 0) =>
+    account.call('addHostCredit', { body: { contactId, amountCents, halfPriceItems, reason: 'Thanks' } });
+  const creditOf = async (account: Shop) =>
+    (await contactsOf(account)).map(({ creditBalanceCents, halfPriceItems }) => [creditBalanceCents, halfPriceItems]);
+  const ann = await shop.contact('Ann Lee');
+  await give(shop, ann, 1505, 2);
+  await give(shop, await shop.contact('Bo Kim', { email: 'bo@example.com' }), -300);
+  await other.contact('Bo Kim', { email: 'bo@example.com' });
+  const file = await exportOf(shop, 'contacts');
+
+  const { rows } = await importFile(other, 'contacts', file);
+  expect(rows[0]?.detail).toContain('Host credit $15.05 · Half-price items 2');
+  expect(await importFile(other, 'contacts', file)).toMatchObject(NOTHING);
+  expect(await creditOf(other)).toEqual([
+    [1505, 2],
+    [-300, 0],
+  ]);
+
+  await give(shop, ann, -1505, -2);
+  await shop.call('deleteContact', { params: { id: ann } });
+  await importFile(shop, 'contacts', file);
+  expect(await creditOf(shop)).toEqual([
+    [0, 0],
+    [-300, 0],
+  ]);
+
+  await give(practice, await practice.contact('Cy Day'), 900);
+  await importFile(other, 'contacts', await exportOf(practice, 'contacts'));
+  expect((await creditOf(other))[2]).toEqual([0, 0]);
+});
+
 test('an export goes through LibreOffice and comes back unchanged', { timeout: 180_000 }, async ({ skip }) => {
   const isMissing = spawnSync('soffice', ['--version']).error !== undefined;
   skip(isMissing && process.env.CI !== 'true', 'LibreOffice (soffice) is not installed.');
@@ -124,6 +185,7 @@ test('an export goes through LibreOffice and comes back unchanged', { timeout: 1
   await shop.call('createProduct', { body: { source: 'bundle', name: 'Set', priceCents: 100, components } });
   await shop.contact('Zoë =Park', { phone: '+1 312 555 0142', birthday: '03-04', address: '1 Elm St\nSalem 01970' });
   await shop.contact('Jo Reed', { phone: '3125550100', birthday: '1961-02-03', note: '-5 owed' });
+  await shop.contact('Una Moss', { phone: '07911123456', note: '0042' });
   for (const name of ['inventory', 'contacts'] as const)
     await writeFile(join(folder, `${name}.csv`), await exportOf(shop, name));
   await shop.sell([{ productId: ids[0]!, qty: 4 }]);
@@ -147,7 +209,12 @@ test('an export goes through LibreOffice and comes back unchanged', { timeout: 1
       unchanged: ids.length + 1,
       problems: [],
     });
-    expect(await importFile(shop, 'contacts', people)).toMatchObject({ ...NOTHING, unchanged: 2 });
+    expect(await importFile(shop, 'contacts', people)).toMatchObject({ ...NOTHING, unchanged: 3 });
+
+    const other = await openShop(server);
+    await importFile(other, 'products', stock);
+    await importFile(other, 'contacts', people);
+    expect(await textsOf(other)).toEqual(await textsOf(shop));
   }
   expect(await booksOf(shop)).toEqual(books);
 });

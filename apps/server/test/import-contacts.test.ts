@@ -189,3 +189,19 @@ test('a card that is cut short is named', async () => {
   const body = Buffer.from(`${card('3.0', 'FN:A')}BEGIN:VCARD\r\nVERSION:3.0\r\nFN:B`);
   expect((await (await openShop(server)).refused('previewContacts', { body })).message).toContain('Card 2');
 });
+
+test('HTML is read as its words, and other angle brackets stay', async () => {
+  const shop = await openShop(server);
+  const row =
+    '<b>Zo&euml; O&#39;Neil</b>,Zoe <a@example.com>,1 Elm &amp; Oak,Bed &amp; bath,<p>Ask Al <b.al@example.com></p>,<i>Red</i>';
+  await importFile(shop, 'contacts', `Name,E-mail,Address,Tags,Notes,Color\n${row}`);
+  expect(await contactsOf(shop)).toMatchObject([
+    {
+      name: "Zoë O'Neil",
+      email: 'a@example.com',
+      address: '1 Elm & Oak',
+      tags: ['Bed & bath'],
+      note: 'Ask Al <b.al@example.com>\nColor: Red',
+    },
+  ]);
+});

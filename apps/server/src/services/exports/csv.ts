@@ -40,7 +40,7 @@ export function toCsv(header: string[], rows: Cell[][]): string {
   return BYTE_ORDER_MARK + csvLines([header, ...rows]);
 }
 
-type Columns<Row> = Record<string, (row: Row) => Cell>;
+export type Columns<Row> = Record<string, (row: Row) => Cell>;
 
 /** A CSV file in pieces, with a column for each heading. */
 export async function* write<Row>(pages: AsyncIterable<Row[]>, columns: Columns<Row>): AsyncGenerator<string> {

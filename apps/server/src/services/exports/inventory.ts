@@ -6,7 +6,8 @@ import { findProducts } from '../catalog/product-rows';
 import { describeItems } from '../imports/products/bundles';
 import type { Cells } from '../imports/products/cells';
 import { checkCodeOf, loadHistories } from '../imports/products/history';
-import { money, write, type Cell } from './csv';
+import { withCheckCode } from './check-code';
+import { money, write, type Cell, type Columns } from './csv';
 import { pagesOf } from './pages';
 
 interface Item {
@@ -69,7 +70,7 @@ export function inventory(books: Books): AsyncGenerator<string> {
     (cell: (stock: Stock, product: Product) => Cell) =>
     ({ stock, product }: Item): Cell =>
       stock && cell(stock, product);
-  return write(itemsOf(books), {
+  const columns: Columns<Item> = {
     SKU: ({ cells }) => cells.sku,
     Name: ({ cells }) => cells.name,
     Price: ({ product }) => money(product.priceCents),
@@ -90,6 +91,10 @@ export function inventory(books: Books): AsyncGenerator<string> {
     'Pack size': ({ cells }) => cells.packSize,
     'Bundle items': ({ cells }) => cells.items,
     'Product ID': ({ product }) => product.id,
-    'Check code': ({ checkCode }) => checkCode,
-  });
+  };
+  const texts = ['SKU', 'Name', 'Barcode', 'Description', 'Category', 'Variant'];
+  return write(
+    itemsOf(books),
+    withCheckCode(columns, ({ checkCode }) => checkCode, texts),
+  );
 }

@@ -2,12 +2,14 @@ import type { ExportName } from '@direct-sales/contract';
 import { costOfUnits, describeDay, wallClock, type Order } from '@direct-sales/domain';
 import { OPERATOR_ID } from '../../db/account';
 import type { Books } from '../../db/books';
+import type { ContactRow } from '../../db/tables/contacts';
 import { BY_NUMBER } from '../orders/many-orders';
 import { ORDER, toOrder } from '../orders/order-rows';
 import { expenses } from './expenses';
 import { selectContacts, toContact } from '../contacts/contact-rows';
 import { checkCodeOf } from '../imports/contacts/changes';
-import { money, write, type Cell } from './csv';
+import { withCheckCode } from './check-code';
+import { money, write, type Cell, type Columns } from './csv';
 import { inventory } from './inventory';
 import { pagesOf } from './pages';
 
@@ -166,7 +168,7 @@ function hostCredits(books: Books): AsyncGenerator<string> {
 }
 
 function contacts(books: Books): AsyncGenerator<string> {
-  return write(pagesOf(selectContacts(books).selectAll(), { by: { search: 'text', id: 'text' } }), {
+  const columns: Columns<ContactRow> = {
     Name: (row) => row.name,
     'E-mail': (row) => row.email,
     Phone: (row) => row.phone,
@@ -178,10 +180,16 @@ function contacts(books: Books): AsyncGenerator<string> {
     Tags: (row) => toContact(row).tags.join(', '),
     Note: (row) => row.note,
     'Host credit': (row) => money(row.creditBalanceCents),
+    'Half-price items': (row) => row.halfPriceItems,
     Added: (row) => localTime(books, row.createdAt),
     'Contact ID': (row) => row.id,
-    'Check code': (row) => checkCodeOf(toContact(row)),
-  });
+  };
+  const texts = ['Name', 'Phone', 'Other phones', 'Address', 'Tags', 'Note'];
+  const rows = pagesOf(selectContacts(books).selectAll(), { by: { search: 'text', id: 'text' } });
+  return write(
+    rows,
+    withCheckCode(columns, (row) => checkCodeOf(books, toContact(row)), texts),
+  );
 }
 
 /** Each gives a CSV file in pieces. */

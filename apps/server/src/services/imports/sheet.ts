@@ -9,8 +9,23 @@ import { isBlank, tooManyRows, unreadable } from './reading/table';
 import type { RawCell, RawRow, Table } from './reading/table';
 import { keyOfHeadings, recall, type Remembered } from './remembered';
 import { findTotals } from './totals';
+import { restoreFragile } from './values/exact-text';
+import { withoutMarkup } from './values/markup';
 import { decimalMarkOf, type NumberStyle } from './values/numbers';
 import { cellText, oneLine, quoted, shorten } from './values/text';
+
+/** The fields that people read. The others are codes, numbers and addresses to write to. */
+const WORDS = new Set([
+  'name',
+  'firstName',
+  'lastName',
+  'company',
+  'variant',
+  'category',
+  'description',
+  'note',
+  'tags',
+]);
 
 function usualWidth(rows: RawRow[]): number {
   const widths = rows.slice(0, 200).map(({ cells }) => cells.length);
@@ -57,6 +72,8 @@ export class Sheet {
     this.mapping = correctMapping(kind, known, this.headings, choices.mapping);
     const fields = Object.keys({ ...recalled, ...choices.mapping });
     this.chosen = Object.fromEntries(fields.map((field) => [field, this.mapping[field] ?? []]));
+    if (this.layout.isOurs)
+      for (const row of this.rows) restoreFragile(row, this.headings, this.text(row, 'checkCode'));
     this.totals = findTotals(this.rows.filter((row) => this.cells(row, 'id').length === 0));
     this.notes = [...table.notes, ...this.notesOnRivals(guess)];
     if (Object.keys(recalled).length > 0) this.notes.push('The columns that you chose last time are used again.');
@@ -79,8 +96,15 @@ export class Sheet {
     return cells;
   }
 
+  /** A cell as people read it: without the HTML that another program has left in it. */
+  words(cell: RawCell | undefined): string {
+    return this.layout.isOurs ? cellText(cell) : withoutMarkup(cellText(cell));
+  }
+
   texts(row: RawRow, field: string): string[] {
-    return this.cells(row, field).map(cellText).filter(Boolean);
+    return this.cells(row, field)
+      .map((cell) => (WORDS.has(field) ? this.words(cell) : cellText(cell)))
+      .filter(Boolean);
   }
 
   text(row: RawRow, field: string): string {

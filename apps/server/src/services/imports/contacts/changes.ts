@@ -1,5 +1,6 @@
 import { IMPORT_FIELDS, MAX_NOTE_LENGTH, type Contact, type ContactInput } from '@direct-sales/contract';
 import { combineCards, describeDay, emailsOf, isNameless, phoneKeyOf, phonesOf } from '@direct-sales/domain';
+import type { Books } from '../../../db/books';
 import { digest } from '../../../ids';
 import type { Mapping } from '../columns';
 import { oneLine, shorten } from '../values/text';
@@ -8,6 +9,8 @@ const FIELDS = ['name', 'email', 'phone', 'address', 'birthday', 'status', 'note
 type Field = (typeof FIELDS)[number];
 
 const MARK_LENGTH = 4;
+/** The first letter of a check code tells what kind of account wrote it. */
+const [REAL, PRACTICE] = ['c', 't'];
 
 /** A field as it compares, whatever a spreadsheet does to its spaces or a number's punctuation. */
 function valueOf(card: ContactInput, field: Field): string {
@@ -20,9 +23,11 @@ function valueOf(card: ContactInput, field: Field): string {
 const markOf = (card: ContactInput, field: Field): string => digest(valueOf(card, field)).slice(0, MARK_LENGTH);
 
 /** A mark of each field as it was exported. It starts with a letter, so that a spreadsheet leaves it alone. */
-export function checkCodeOf(contact: Contact): string {
-  return `c${FIELDS.map((field) => markOf(contact, field)).join('')}`;
+export function checkCodeOf({ account }: Books, contact: Contact): string {
+  return (account.practice ? PRACTICE : REAL) + FIELDS.map((field) => markOf(contact, field)).join('');
 }
+
+export const isFromPractice = (checkCode: string): boolean => checkCode.startsWith(PRACTICE);
 
 function exportedMark(checkCode: string, field: Field): string {
   return checkCode.slice(1 + FIELDS.indexOf(field) * MARK_LENGTH).slice(0, MARK_LENGTH);

@@ -131,7 +131,7 @@ export class ContactReader {
     const birthday = this.birthday(row, warnings);
     const noted = birthday ? this.noteColumns : [...(sheet.mapping.birthday ?? []), ...this.noteColumns];
     const extras = noted.map((column) => {
-      const text = cellText(row.cells[column]);
+      const text = sheet.words(row.cells[column]);
       return text === name || NO_VALUE.test(text) ? '' : `${sheet.headings[column]}: ${text}`;
     });
     const addressParts = this.addressColumns.map((column) => this.addressPart(row, column));
@@ -148,7 +148,7 @@ export class ContactReader {
 
   /** A spreadsheet drops a ZIP code's leading zero, unless an apostrophe keeps it text. */
   private addressPart(row: RawRow, column: number): string {
-    const text = cellText(row.cells[column]).replace(/^'(?=\d)/, '');
+    const text = this.sheet.words(row.cells[column]).replace(/^'(?=\d)/, '');
     return /zip/i.test(this.sheet.headings[column] ?? '') && /^\d{4}$/.test(text) ? `0${text}` : text;
   }
 

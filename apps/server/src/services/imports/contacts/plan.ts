@@ -1,5 +1,5 @@
 import type { Contact, ContactInput } from '@direct-sales/contract';
-import { describeDay, givenNameFirst, groupBy, nameKeyOf } from '@direct-sales/domain';
+import { describeDay, givenNameFirst, groupBy, nameKeyOf, type CreditUse } from '@direct-sales/domain';
 import { validate as isUuid } from 'uuid';
 import type { Books, Transaction } from '../../../db/books';
 import { newContact, storeContacts } from '../../contacts/contact-rows';
@@ -8,6 +8,7 @@ import { planOf, Report, type Plan } from '../plan';
 import type { RawRow } from '../reading/table';
 import type { Sheet } from '../sheet';
 import { describeChanges, withAdditions, withEdits } from './changes';
+import { OpeningCredit } from './credit';
 import { ContactReader, contactName } from './entries';
 import { Roster, type Match } from './roster';
 
@@ -15,6 +16,7 @@ interface Entry {
   row: RawRow;
   input: ContactInput;
   id: string;
+  credit?: CreditUse;
   warnings: string[];
 }
 
@@ -31,6 +33,7 @@ class Planner {
     private readonly books: Books,
     private readonly sheet: Sheet,
     private readonly roster: Roster,
+    private readonly credits: OpeningCredit,
   ) {}
 
   take(entry: Entry): void {
@@ -52,23 +55,24 @@ class Planner {
   }
 
   /** A contact of our export keeps her id in another account, so that the same file finds her there again. */
-  private create({ row, input, id, warnings }: Entry, match?: Match): void {
+  private create({ row, input, id, credit, warnings }: Entry, match?: Match): void {
     const contact = newContact(this.books, id ? input : { ...input, name: givenNameFirst(input.name) });
     if (isUuid(id) && !this.roster.isTaken(id)) contact.id = id;
     this.keep(contact, row, id);
     this.changed.add(contact);
     const shown = match && { name: match.contact.name, joined: false };
-    this.report.add(row.number, 'create', input.name, describeDetails(input), warnings, shown);
+    const details = [describeDetails(input), ...this.credits.give(contact, credit, warnings)];
+    this.report.add(row.number, 'create', input.name, details.join(' · '), warnings, shown);
   }
 
-  private join({ row, input, id, warnings }: Entry, { contact, by }: Match): void {
+  private join({ row, input, id, credit, warnings }: Entry, { contact, by }: Match): void {
     const before = { ...contact };
     const firstRow = this.roster.firstRows.get(contact);
     const after =
       by === 'id'
         ? withEdits(contact, input, this.sheet.line(row, 'checkCode'), this.sheet.mapping)
         : withAdditions(contact, firstRow ? { ...input, status: undefined } : input);
-    const changes = describeChanges(before, after);
+    const changes = [...describeChanges(before, after), ...this.credits.give(contact, credit, warnings)];
     if (changes.length > 0) this.changed.add(Object.assign(contact, after));
     if (after.name !== before.name) this.renamed.add(contact);
     this.keep(contact, row, id);
@@ -98,7 +102,8 @@ async function ownersOfIds(books: Books, sheet: Sheet): Promise<Map<RawRow, stri
 
 export async function planContacts(books: Books, sheet: Sheet): Promise<Plan> {
   const ids = await ownersOfIds(books, sheet);
-  const planner = new Planner(books, sheet, await Roster.load(books, ids.values(), sheet.rows.length));
+  const credits = await OpeningCredit.load(books, sheet);
+  const planner = new Planner(books, sheet, await Roster.load(books, ids.values(), sheet.rows.length), credits);
   const reader = new ContactReader(sheet, books.today);
   const { report, changed, renamed } = planner;
   await report.readRows(
@@ -106,7 +111,8 @@ export async function planContacts(books: Books, sheet: Sheet): Promise<Plan> {
     (row) => contactName(sheet, row),
     (row, name) => {
       const warnings: string[] = [];
-      planner.take({ row, input: reader.read(row, name, warnings), id: ids.get(row) ?? '', warnings });
+      const [input, credit] = [reader.read(row, name, warnings), credits.read(row, warnings)];
+      planner.take({ row, input, id: ids.get(row) ?? '', credit, warnings });
     },
   );
   if (reader.asksDateOrder) report.questions.add('dateOrder');
@@ -114,6 +120,9 @@ export async function planContacts(books: Books, sheet: Sheet): Promise<Plan> {
 
   return planOf(report, [...changed], async (tx: Transaction, batch) => {
     await storeContacts(tx, batch);
-    for (const contact of batch) if (renamed.has(contact)) await followRename(tx, contact);
+    for (const contact of batch) {
+      if (renamed.has(contact)) await followRename(tx, contact);
+      await credits.post(tx, contact);
+    }
   });
 }

@@ -84,13 +84,13 @@ const ownSheet: Layout = {
   several: ['email', 'phone', 'address'],
 };
 
-/** Credit is a ledger, which no sheet can set. */
 const ourExport: Layout = {
   ...ownSheet,
   name: 'Direct Sales Manager',
   marks: ['host credit', 'added|contact id'],
-  columns: { ...ownSheet.columns, unused: ['host credit|added'] },
+  columns: { ...ownSheet.columns, credit: ['host credit'], halfPriceItems: ['half price items'], unused: ['added'] },
   several: ['email', 'phone', 'address', 'unused'],
+  isOurs: true,
 };
 
 export const CONTACT_LAYOUTS: Layout[] = [google, outlook, ourExport, ownSheet];

@@ -3,7 +3,7 @@ import type { Books } from '../../../db/books';
 import { findProducts, findProductsByKey, matchKeyOf } from '../../catalog/product-rows';
 import { pagesOf } from '../../exports/pages';
 import { inBatches } from '../batches';
-import { hasLostDigits } from '../values/text';
+import { isMangled } from '../values/mangled';
 import { fullNameOf, type Entry } from './cells';
 
 type Named = Pick<Product, 'id' | 'sku' | 'name' | 'variant'> & { isHers: boolean };
@@ -12,17 +12,6 @@ export interface Matches {
   products: Map<Entry, Product>;
   /** For a row that has no match, a product of hers that the file does not list and that the row may well be. */
   lookAlikes: Map<Entry, Product>;
-}
-
-const DATE_AS_TYPED = /^\d{1,4}([-/]\d{1,4}){1,2}$|^[a-z]{3,5}-?\d{1,4}$/i;
-const DATE_AS_SAVED = /^(\d+-[a-z]{3}(-\d+)?|[a-z]{3}-\d+|\d+([-/])\d+\3\d+)$/i;
-
-/** Whether a cell is what a spreadsheet makes of some text, which it takes for a number or a date: 7 for 007. */
-export function isMangled(cell: string, text: string): boolean {
-  if (hasLostDigits(cell)) return Number.isFinite(Number(text));
-  if (DATE_AS_SAVED.test(cell)) return DATE_AS_TYPED.test(text) && !/^[a-z]{3}-/i.test(text);
-  // It keeps 15 digits.
-  return cell === String(Number(cell)) && Number(cell) === Number(Number(text).toPrecision(15));
 }
 
 /** Where she has copied a row to add a product, the id is that of the row which is still most like the stored one. */

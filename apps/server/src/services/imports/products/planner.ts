@@ -3,13 +3,13 @@ import { EMPTY_STOCK, expectedCount, isMadeSku, type Product, type Stock } from 
 import { changedColumns, type Books } from '../../../db/books';
 import type { Report } from '../plan';
 import type { Sheet } from '../sheet';
+import { isMangled } from '../values/mangled';
 import { hasLostDigits, lostDigits, quoted, RowProblem } from '../values/text';
 import { readComponents } from './bundles';
 import type { Cells, Entry } from './cells';
 import type { Change } from './changes';
 import { compareWithExport, compareWithLastImport, isOwnExport, type Comparison, type History } from './history';
 import { Identities } from './identities';
-import { isMangled } from './matching';
 import { describeNew, newProduct, revise } from './revising';
 
 type Level = Pick<Stock, 'qty' | 'held' | 'minQty'>;

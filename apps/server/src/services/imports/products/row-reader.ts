@@ -3,7 +3,6 @@ import { cleanSku, MAX_PRICE_CENTS, productSourceSchema } from '@direct-sales/do
 import { matchKeyOf } from '../../catalog/product-rows';
 import type { RawRow } from '../reading/table';
 import type { Sheet } from '../sheet';
-import { withoutMarkup } from '../values/markup';
 import { readCents, readSignedCents, type NumberStyle } from '../values/numbers';
 import { cellText, hasLostDigits, isSpreadsheetError, oneLine, quoted, readYesNo } from '../values/text';
 import { lostDigits, RowProblem, shorten } from '../values/text';
@@ -13,6 +12,8 @@ import { readQuantity, readRefill } from './stock-cells';
 
 const { shape } = productInputSchema;
 const LONGEST_DESCRIPTION = 2000;
+/** Some shops write a line break as a backslash and an n. */
+const WRITTEN_BREAKS = /\s?(\\n\s?)+/g;
 /** What stands for no amount, or for no shade or size. */
 const NO_AMOUNT = /^([-–—]+|variable)$/i;
 const NO_VARIANT = /^([-–—]+|n\/a|default title)$/i;
@@ -45,8 +46,8 @@ export class ProductReader {
   naming(row: RawRow): Pick<Cells, 'name' | 'variant'> {
     const { sheet } = this;
     const family = this.families.get(row);
-    const familyName = family ? this.words(sheet.line(family.head, 'name')) : '';
-    const name = this.words(sheet.line(row, 'name')) || familyName || undefined;
+    const familyName = family ? sheet.line(family.head, 'name') : '';
+    const name = sheet.line(row, 'name') || familyName || undefined;
     const options = sheet.texts(row, 'variant').filter((text) => sheet.layout.isOurs || !NO_VARIANT.test(text));
     const variant = oneLine(options.join(' / ')) || undefined;
     if (this.isParent(row) || this.optionLists.has(row)) return { name };
@@ -131,10 +132,6 @@ export class ProductReader {
     return this.sheet.mapping.parent || heirs.length === family.members.length ? heirs : [];
   }
 
-  private words(text: string): string {
-    return oneLine(this.sheet.layout.isOurs ? text : withoutMarkup(text));
-  }
-
   private inherited(row: RawRow, field: string): string {
     const head = this.families.get(row)?.head;
     return this.sheet.text(row, field) || (head ? this.sheet.text(head, field) : '');
@@ -160,7 +157,7 @@ export class ProductReader {
 
   /** Of several categories the first, and of "Clothing > Hats" the last level. */
   private category(row: RawRow): string | undefined {
-    const text = this.words(this.inherited(row, 'category'));
+    const text = oneLine(this.inherited(row, 'category'));
     if (this.sheet.layout.isOurs) return check('Category', 'category', text || undefined);
     const [first = ''] = text.split(text.includes(' > ') ? /[;,]/ : ';');
     const last = first.split(' > ').at(-1)?.trim() ?? '';
@@ -176,9 +173,8 @@ export class ProductReader {
   }
 
   private description(row: RawRow, warnings: string[]): string | undefined {
-    const { isOurs, isShop } = this.sheet.layout;
     const written = this.inherited(row, 'description');
-    const text = isOurs ? written : withoutMarkup(isShop ? written.replaceAll('\\n', '\n') : written);
+    const text = this.sheet.layout.isShop ? written.replace(WRITTEN_BREAKS, '\n').trim() : written;
     if (text.length > LONGEST_DESCRIPTION) warnings.push('The description is shortened.');
     return shorten(text, LONGEST_DESCRIPTION) || undefined;
   }

@@ -1,9 +1,11 @@
 import { compile } from 'html-to-text';
 import { oneLine } from './text';
 
-/** A tag or an entity that web shops write. Other angle brackets, as in "<5 ml>", are her own. */
+/** A tag or an entity that web shops write. Other angle brackets, as in "<5 ml>" or "<a@b.com>", are her own. */
 const MARKUP =
-  /<\/?(p|br|div|span|[biu]|strong|em|[uo]l|li|h[1-6]|a|img|table|meta|style|script)\b[^<>]*>|&(#\d+|#x[\da-f]+|[a-z]{2,8});/i;
+  /<\/?(p|br|div|span|[biu]|strong|em|[uo]l|li|h[1-6]|a|img|table|meta|style|script)([\s/][^<>]*)?>|&(#\d+|#x[\da-f]+|[a-z]{2,8});/i;
+
+const NO_TAG = /<(?!\/?[a-z][a-z\d]*(:[a-z]+)?[\s/>]|!)/gi;
 
 const toText = compile({
   wordwrap: false,
@@ -18,7 +20,9 @@ const toText = compile({
   ],
 });
 
-/** The words of a description, whichever program wrote it. The result is only ever shown as text. */
+/** The words of some text, whichever program wrote it. The result is only ever shown as text. */
 export function withoutMarkup(text: string): string {
-  return MARKUP.test(text) ? toText(text).split('\n').map(oneLine).filter(Boolean).join('\n') : text;
+  return MARKUP.test(text)
+    ? toText(text.replace(NO_TAG, '&lt;')).split('\n').map(oneLine).filter(Boolean).join('\n')
+    : text;
 }
