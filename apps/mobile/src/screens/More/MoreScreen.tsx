@@ -9,7 +9,12 @@ import { MENU } from './menu';
 export function MoreScreen({ navigation }: TabProps<'More'>): ReactElement {
   const { displayName } = useUser();
   return (
-    <Screen title="More" subtitle={displayName} body="scroll">
+    <Screen
+      title="More"
+      subtitle={displayName}
+      actions={[{ icon: 'cog-outline', label: 'Open settings', onPress: () => navigation.navigate('Settings') }]}
+      body="scroll"
+    >
       {Object.entries(MENU).map(([section, items]) => (
         <Fragment key={section}>
           <SectionHeader title={section} />
