@@ -57,12 +57,7 @@ async function recordVideo(page: Page): Promise<Buffer> {
   return Buffer.from(bytes);
 }
 
-test('check 8: she sends a cart link from chat, and it opens the cart', async ({
-  page,
-  consultant,
-  taps,
-  newCustomer,
-}) => {
+test('she sends a cart link from chat, and it opens the cart', async ({ page, consultant, taps, newCustomer }) => {
   await stockProduct(consultant.api, 'Rose soap', { qty: 5 });
   await consultant.open();
   const customer = await newCustomer();
@@ -103,7 +98,7 @@ test('check 8: she sends a cart link from chat, and it opens the cart', async ({
   await expect(cart).toContainText('1 × Rose soap$20.00');
 });
 
-test('check 10: on Monday at 18:00 chat is offline, and takes a message', async ({ page, newCustomer }) => {
+test('on Monday at 18:00 chat is offline, and takes a message', async ({ page, newCustomer }) => {
   const monday = await startServerAt(Date.parse('2030-03-04T18:00:00-06:00'));
   try {
     const consultant = await Consultant.signUp(page, monday.url, false);

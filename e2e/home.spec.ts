@@ -31,7 +31,7 @@ test('“Start here” keeps each step until it is done or dismissed', async ({ 
   await expect(shown(page, 'Start here')).toBeHidden();
 });
 
-test('an expense takes at most 4 taps from Home', async ({ page, consultant, taps }) => {
+test('an expense takes 3 taps from Home', async ({ page, consultant, taps }) => {
   await consultant.open();
   await taps.on('Add an expense');
   await field(page, 'Amount').fill('25');
@@ -41,7 +41,7 @@ test('an expense takes at most 4 taps from Home', async ({ page, consultant, tap
   expect((await consultant.api.call('listExpenses')).items).toMatchObject([
     { category: 'Booth fees', amountCents: 2500 },
   ]);
-  expect(taps.count).toBeLessThanOrEqual(4);
+  expect(taps.count).toBe(3);
 });
 
 test('each tile counts what waits for her, and opens just that', async ({ page, consultant, taps, newCustomer }) => {

@@ -6,11 +6,7 @@ import { keyIn, sellForCash, stockProduct } from './support/stock';
 const row = (page: Page, name: RegExp): Locator => page.getByRole('button', { name });
 const itemOf = (api: ApiClient, productId: string) => api.call('getInventoryItem', { params: { productId } });
 
-test('acceptance check 1: a new account has empty lists, each with a create button', async ({
-  page,
-  consultant,
-  taps,
-}) => {
+test('a new account has empty lists, each with a create button', async ({ page, consultant, taps }) => {
   await consultant.open();
   await taps.on(page.getByRole('tab', { name: 'Inventory' }));
   await expect(shown(page, 'No products yet')).toBeVisible();

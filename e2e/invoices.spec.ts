@@ -55,7 +55,7 @@ test('she writes and sends an invoice, and her customer pays it by card', async 
   await expectAccessible(page);
 });
 
-test('check 7: an invoice due yesterday turns overdue when the job runs, and she is told', async ({
+test('an invoice due yesterday turns overdue when the job runs, and she is told', async ({
   page,
   server,
   newCustomer,

@@ -10,7 +10,7 @@ async function giveDetails(customer: Page): Promise<void> {
   await customer.getByLabel('Delivery address').fill('12 Elm Street\nSpringfield');
 }
 
-test('check 9: a link opened twice in one browser and once in another has 3 clicks, 2 unique', async ({
+test('a link opened twice in one browser and once in another has 3 clicks, 2 unique', async ({
   page,
   consultant,
   newCustomer,

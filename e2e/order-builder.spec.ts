@@ -2,7 +2,7 @@ import { expect, expectAccessible, field, shown, test } from './support';
 import { ordersOf, row, stockUp, total } from './support/selling';
 import { keyIn } from './support/stock';
 
-test('acceptance 2: selling 4 of 5 leaves 1, and the wholesale cart gains 2', async ({ page, consultant, taps }) => {
+test('selling 4 of 5 leaves 1, and the wholesale cart gains 2', async ({ page, consultant, taps }) => {
   const productId = await stockUp(consultant, 'Rose balm', 2000);
   await consultant.api.call('setMinimum', { params: { productId }, body: { minQty: 3 } });
   await consultant.open();
@@ -23,7 +23,7 @@ test('acceptance 2: selling 4 of 5 leaves 1, and the wholesale cart gains 2', as
   await expect(shown(page, 'You keep 3 and have 1, so you need 2.')).toBeVisible();
 });
 
-test('acceptance 3: a line discount, a coupon and minimum shipping make $38.50', async ({ page, consultant, taps }) => {
+test('a line discount, a coupon and minimum shipping make $38.50', async ({ page, consultant, taps }) => {
   await stockUp(consultant, 'Rose balm', 2000);
   await consultant.api.call('updateSettings', { body: { minShippingCents: 700 } });
   await consultant.api.call('createCoupon', { body: { code: 'TEN', scope: 'cart', type: 'percent', value: 10 } });

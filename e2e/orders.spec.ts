@@ -26,7 +26,7 @@ async function qtyOf(api: ApiClient, productId: string): Promise<number> {
 const tab = (page: Page, name: string | RegExp) => page.getByRole('tab', { name, exact: true });
 const orderRows = (page: Page) => page.getByRole('button', { name: /#\d+ ·/ });
 
-test('check 11: the status filter lists only completed orders', async ({ page, consultant, network, taps }) => {
+test('the status filter lists only completed orders', async ({ page, consultant, network, taps }) => {
   const { api } = consultant;
   await consultant.open('orders');
   await expect(shown(page, 'No orders yet')).toBeVisible();

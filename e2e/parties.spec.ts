@@ -31,7 +31,7 @@ async function payCash(page: Page, taps: Taps, dollars?: number) {
   await taps.on('Record payment');
 }
 
-test('acceptance 6: two hosts at 10% of $301 get $15.05 each, in two taps', async ({ page, consultant, taps }) => {
+test('two hosts at 10% of $301 get $15.05 each, in two taps', async ({ page, consultant, taps }) => {
   for (const name of ['Maya Chen', 'Zoë Park']) await consultant.api.call('createContact', { body: { name } });
   await stockUp(consultant, 'Gift set', 30_100);
   await consultant.open('parties');

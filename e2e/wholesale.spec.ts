@@ -4,7 +4,7 @@ import { keyIn, sellForCash, stockProduct } from './support/stock';
 
 const button = (page: Page, name: string | RegExp): Locator => page.getByRole('button', { name, exact: true });
 
-test('a refill goes from cart to shelf: placed within four taps of Home, and received within four', async ({
+test('a refill goes from cart to shelf: placed in three taps from Home, and received in three', async ({
   page,
   consultant,
   taps,

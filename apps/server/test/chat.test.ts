@@ -72,7 +72,7 @@ describe('messages', () => {
 });
 
 describe('the cart', () => {
-  test('check 8: the visitor watches it change, and gets a link that opens it', async () => {
+  test('the visitor watches it change, and gets a link that opens it', async () => {
     const shop = await openShop(server);
     const productId = await shop.product({ name: 'Rose balm', qty: 5 });
     await shop.call('createCoupon', { body: { code: 'TEN', scope: 'cart', type: 'percent', value: 10 } });
@@ -158,7 +158,7 @@ describe('the cart', () => {
   });
 });
 
-test('check 10: outside her hours chat is offline and takes a message, and presence follows the clock', async () => {
+test('outside her hours chat is offline and takes a message, and presence follows the clock', async () => {
   vi.useFakeTimers({ toFake: ['Date', 'setInterval', 'clearInterval'], now: new Date('2030-03-04T18:00:00-06:00') });
   await server.restart();
   const shop = await openShop(server, { timeZone: 'America/Chicago' });

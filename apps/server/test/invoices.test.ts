@@ -154,7 +154,7 @@ describe('R2, R3: due dates and reminders', () => {
     expect((await shop.refused('sendInvoice', { params })).fields).toHaveProperty('dueDate');
   });
 
-  it('check 7: turns overdue at her midnight and tells her once', async () => {
+  it('turns overdue at her midnight and tells her once', async () => {
     const { shop, draft, params, send, current, notices } = await billing();
     await send();
     await runJobsAt('2027-03-11T05:59:00Z');

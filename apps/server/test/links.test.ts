@@ -30,7 +30,7 @@ async function linking({ practice = true, stock = 5, line = {} as Partial<LinkIn
 }
 
 describe('R6: link figures', () => {
-  it('check 9: counts every click, and a unique one per visitor per 24 hours', async () => {
+  it('counts every click, and a unique one per visitor per 24 hours', async () => {
     const { link, url, figures, orders } = await linking();
     const [one, another] = [new Shopper(server), new Shopper(server, 'curl/8.5.0')];
     for (const browser of [one, one, another]) await browser.open(url);

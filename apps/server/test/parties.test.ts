@@ -112,7 +112,7 @@ describe('planning', () => {
 });
 
 describe('automatic credit', () => {
-  it('check 6: $301 at 10% gives two hosts $15.05 each, once, however often it is completed', async () => {
+  it('$301 at 10% gives two hosts $15.05 each, once, however often it is completed', async () => {
     const party = await planParty(shop, { hosts: 2 });
     await party.sell(30_100);
     expect((await party.read()).hosts).toMatchObject(Array(2).fill({ autoCents: 1505, balanceCents: 0 }));
