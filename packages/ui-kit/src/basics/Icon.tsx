@@ -1,7 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
-import { Avatar } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
@@ -31,5 +30,11 @@ export function RoundIcon({ name, size = 36, tone = 'accent' }: Omit<IconProps, 
   const { tones, colors } = useTheme();
   const { mark, onColor } = tones[tone];
   const color = tone === 'accent' ? colors.white : onColor;
-  return <Avatar.Icon icon={name} size={size} color={color} style={{ backgroundColor: mark }} />;
+  return (
+    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: mark }]}>
+      <MaterialCommunityIcons name={name} size={size * 0.6} color={color} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ disc: { alignItems: 'center', justifyContent: 'center', borderRadius: '50%' } });

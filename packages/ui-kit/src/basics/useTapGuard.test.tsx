@@ -51,6 +51,17 @@ describe.each([80, 350])('a second tap after %i ms', (gap) => {
     expect(onDone).toHaveBeenCalledTimes(1);
   });
 
+  test('misses what lies beneath an opening sheet, which is not drawn again for that', () => {
+    const onBeneath = jest.fn();
+    render(<Asking onBeneath={onBeneath} />, { wrapper: KitProvider });
+    const beneath = screen.getByRole('button', { name: 'Beneath' });
+    tap('Open', gap);
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+    expect(beneath).toBeEnabled();
+    fireEvent.press(beneath);
+    expect(onBeneath).not.toHaveBeenCalled();
+  });
+
   test('misses what a closing sheet uncovers', () => {
     const onBeneath = jest.fn();
     render(<Asking onBeneath={onBeneath} />, { wrapper: KitProvider });

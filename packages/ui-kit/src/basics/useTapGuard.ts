@@ -1,5 +1,6 @@
-import { useLayoutEffect, useState, useSyncExternalStore } from 'react';
+import { createContext, use, useLayoutEffect, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 /** The two halves of a double tap are up to 350 ms apart. */
 const DOUBLE_TAP_MS = 400;
@@ -45,6 +46,15 @@ export function noteSceneChange(): void {
   if (lastTap) publish({ ...lastTap, changedScene: true });
 }
 
+/** The modal layers that are open, numbered as they came. */
+const openLayers = new Set<number>();
+let lastLayer = 0;
+const isTopLayer = (layer: number): boolean => layer >= Math.max(0, ...openLayers);
+const nextLayer = (): number => (lastLayer += 1);
+
+/** Says whether the page or layer that a control is in is the one in front. */
+export const SceneContext = createContext(() => isTopLayer(0));
+
 export interface GuardedControl {
   onPress?: () => void;
   disabled?: boolean;
@@ -62,28 +72,48 @@ export function useTapGuard({ onPress, disabled, meaning, instant }: GuardedCont
   style: ViewStyle | undefined;
 } {
   const [control] = useState(() => ({ broughtUpBy: lastTap }));
-  const held = useSyncExternalStore(subscribe, () => {
+  const isInFront = use(SceneContext);
+  function isHeld(): boolean {
     if (!lastTap || instant) return false;
     const changedMeaning = lastTap.control === control && lastTap.meaning !== meaning;
     return lastTap.changedScene || lastTap === control.broughtUpBy || changedMeaning;
-  });
+  }
+  // Only those in front are drawn as disabled. Most controls are on covered pages, and would be drawn twice a tap.
+  const held = useSyncExternalStore(subscribe, () => isHeld() && isInFront());
   return {
     disabled: Boolean(disabled) || held,
     style: held ? styles.held : undefined,
     onPressIn: () => noteTouch(control),
     onPress() {
+      // A phone takes a moment to show a modal, and what lies beneath can be touched until it has.
+      if (isHeld()) return;
       notePress(control, meaning);
       onPress?.();
     },
   };
 }
 
-/** For a page or a layer: tells the guard when it comes, goes, or is covered or uncovered. */
-export function useSceneChange(covered?: boolean): void {
+/** Gives a page's `SceneContext`, and tells the guard when the page comes, goes, or is covered or uncovered. */
+export function usePageScene(covered?: boolean): () => boolean {
+  const isLayerInFront = use(SceneContext);
+  const isInFront = useLatestCallback(() => !covered && isLayerInFront());
+  useLayoutEffect(() => noteSceneChange(), [covered]);
+  useLayoutEffect(() => noteSceneChange, []);
+  return isInFront;
+}
+
+/** Gives a modal layer's `SceneContext`, and tells the guard when the layer comes or goes. */
+export function useLayerScene(): () => boolean {
+  const [layer] = useState(nextLayer);
   useLayoutEffect(() => {
+    openLayers.add(layer);
     noteSceneChange();
-    return noteSceneChange;
-  }, [covered]);
+    return () => {
+      openLayers.delete(layer);
+      noteSceneChange();
+    };
+  }, [layer]);
+  return () => isTopLayer(layer);
 }
 
 const styles = StyleSheet.create({ held: { pointerEvents: 'none' } });

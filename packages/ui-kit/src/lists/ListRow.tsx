@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Badge, type BadgeProps } from '../basics/Badge';
 import { Icon, RoundIcon, type IconName } from '../basics/Icon';
@@ -44,7 +45,14 @@ interface ListRowProps {
 }
 
 /** A dense row: round icon, bold title, subtitle, and a figure at the right, or beneath when text is large. */
-export function ListRow(props: ListRowProps): ReactNode {
+export function ListRow({ onPress, onLongPress, ...shown }: ListRowProps): ReactNode {
+  // A list gives every row new handlers each time that it is drawn, which alone is no reason to draw a row again.
+  const press = useLatestCallback(() => onPress?.());
+  const longPress = useLatestCallback(() => onLongPress?.());
+  return <RowBody {...shown} onPress={onPress && press} onLongPress={onLongPress && longPress} />;
+}
+
+const RowBody = memo(function RowBody(props: ListRowProps): ReactNode {
   const { title, subtitle, icon, badges, figure, caption, trailing, below, selected, disabled, onPress, onLongPress } =
     props;
   const styles = useStyles();
@@ -112,7 +120,7 @@ export function ListRow(props: ListRowProps): ReactNode {
       {below ? <View style={styles.below}>{below}</View> : null}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, tones, spacing }) => ({
   row: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.border },

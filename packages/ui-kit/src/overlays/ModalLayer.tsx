@@ -3,7 +3,7 @@ import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { layout } from '../basics/layout';
-import { useSceneChange, useTapGuard } from '../basics/useTapGuard';
+import { SceneContext, useLayerScene, useTapGuard } from '../basics/useTapGuard';
 import { useTheme } from '../theme/useTheme';
 import { SystemModal } from './SystemModal';
 
@@ -15,11 +15,26 @@ export interface ModalLayerProps {
   children: ReactNode;
 }
 
+function Scrim({ onPress }: { onPress: () => void }): ReactNode {
+  const { colors } = useTheme();
+  const tapOutside = useTapGuard({ onPress });
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      {...tapOutside}
+      style={[
+        StyleSheet.absoluteFill,
+        { backgroundColor: colors.scrim, outlineStyle: 'solid', outlineWidth: 0 },
+        tapOutside.style,
+      ]}
+    />
+  );
+}
+
 /** A dimmed layer over the app, closed by a tap outside, Android's back button or Escape. */
 export function ModalLayer({ label, onClose, covered, children }: ModalLayerProps): ReactNode {
-  const { colors } = useTheme();
-  const tapOutside = useTapGuard({ onPress: onClose });
-  useSceneChange();
+  const scene = useLayerScene();
   return (
     <SystemModal
       transparent
@@ -30,17 +45,10 @@ export function ModalLayer({ label, onClose, covered, children }: ModalLayerProp
       onRequestClose={() => onClose()}
     >
       <GestureHandlerRootView style={layout.fill}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          {...tapOutside}
-          style={[
-            StyleSheet.absoluteFill,
-            { backgroundColor: colors.scrim, outlineStyle: 'solid', outlineWidth: 0 },
-            tapOutside.style,
-          ]}
-        />
-        <View style={layout.column}>{children}</View>
+        <SceneContext value={scene}>
+          <Scrim onPress={onClose} />
+          <View style={layout.column}>{children}</View>
+        </SceneContext>
       </GestureHandlerRootView>
     </SystemModal>
   );

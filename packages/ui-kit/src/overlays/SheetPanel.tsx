@@ -2,12 +2,14 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useRef, type ReactNode } from 'react';
 import { TextInput, View, type ScrollView } from 'react-native';
 import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RevealContext, useReveal } from '../page/reveal';
 import { makeStyles } from '../theme/useTheme';
 
-const SLIDE = { duration: 160 };
+/** Fast at first, so that its keys are in reach well before it has come to rest. */
+const SLIDE = { duration: 160, easing: Easing.out(Easing.exp) };
 
 function Grip(): ReactNode {
   const styles = useStyles();

@@ -8,7 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '../basics/layout';
-import { useSceneChange } from '../basics/useTapGuard';
+import { SceneContext, usePageScene } from '../basics/useTapGuard';
 import { Toast } from '../overlays/Toast';
 import { spacing } from '../theme/themes';
 import { makeStyles } from '../theme/useTheme';
@@ -57,42 +57,46 @@ export function Page({
   const homeBar = aboveTabBar ? 0 : insets.bottom;
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const { reveal, onScroll } = useReveal(scroller);
-  useSceneChange(covered);
+  const scene = usePageScene(covered);
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-homeBar}
-      aria-hidden={covered}
-      style={[styles.page, covered && OUT_OF_REACH]}
-    >
-      {title === undefined ? <View style={{ height: insets.top }} /> : <AppBar title={title} {...bar} />}
-      {notice}
-      {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-      <View style={layout.fill}>
-        {body === 'plain' ? (
-          children
-        ) : (
-          <KeyboardAwareScrollView
-            ref={scroller}
-            onScroll={onScroll}
-            tabIndex={0}
-            style={layout.fill}
-            contentContainerStyle={body === 'form' ? [styles.form, toolbar ? styles.underToolbar : null] : styles.rows}
-            bottomOffset={footerHeight + spacing.xxl}
-            keyboardShouldPersistTaps="handled"
-          >
-            <RevealContext value={reveal}>{children}</RevealContext>
-          </KeyboardAwareScrollView>
-        )}
-        {!covered && <Toast />}
-      </View>
-      {footer ? (
-        <View style={styles.footer} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
-          {footer}
+    <SceneContext value={scene}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-homeBar}
+        aria-hidden={covered}
+        style={[styles.page, covered && OUT_OF_REACH]}
+      >
+        {title === undefined ? <View style={{ height: insets.top }} /> : <AppBar title={title} {...bar} />}
+        {notice}
+        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+        <View style={layout.fill}>
+          {body === 'plain' ? (
+            children
+          ) : (
+            <KeyboardAwareScrollView
+              ref={scroller}
+              onScroll={onScroll}
+              tabIndex={0}
+              style={layout.fill}
+              contentContainerStyle={
+                body === 'form' ? [styles.form, toolbar ? styles.underToolbar : null] : styles.rows
+              }
+              bottomOffset={footerHeight + spacing.xxl}
+              keyboardShouldPersistTaps="handled"
+            >
+              <RevealContext value={reveal}>{children}</RevealContext>
+            </KeyboardAwareScrollView>
+          )}
+          {!covered && <Toast />}
         </View>
-      ) : null}
-      {homeBar > 0 && <View style={[{ height: homeBar }, footer ? styles.underFooter : null]} />}
-    </KeyboardAvoidingView>
+        {footer ? (
+          <View style={styles.footer} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+            {footer}
+          </View>
+        ) : null}
+        {homeBar > 0 && <View style={[{ height: homeBar }, footer ? styles.underFooter : null]} />}
+      </KeyboardAvoidingView>
+    </SceneContext>
   );
 }
 
