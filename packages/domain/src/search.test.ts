@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { hasCode, hasWords, productSearchText, searchWords } from './search';
+import { codeTest, hasCode, hasWords, productSearchText, searchWords } from './search';
 
 test('a search needs every word, in any order, case and accent', () => {
   const text = productSearchText({ name: 'Crème  Brûlée Candle', sku: 'CB-01', barcode: null });
@@ -26,6 +26,11 @@ test.each([
   [null, "'ab-1 ", true],
 ])('with the barcode %s and the SKU AB-1, the code %s matches: %s', (barcode, code, expected) => {
   expect(hasCode({ sku: 'AB-1', barcode }, code)).toBe(expected);
+  // The second name folds to so many letters that its codes are cut from its search text.
+  for (const name of ['Balm', '한'.repeat(200)]) {
+    const product = { name, sku: 'AB-1', barcode };
+    expect(codeTest(code)(product, productSearchText(product))).toBe(expected);
+  }
 });
 
 test('a barcode that lost its zero is found as it is printed, and as it is stored', () => {

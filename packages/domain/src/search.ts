@@ -37,3 +37,10 @@ export function skuKey(sku: string): string {
 export function hasCode({ sku, barcode }: Pick<Product, 'sku' | 'barcode'>, code: string): boolean {
   return (barcode !== null && barcodeKey(barcode) === barcodeKey(code)) || (sku !== '' && skuKey(sku) === skuKey(code));
 }
+
+/** `hasCode` for going through many products. The `productSearchText` of most rules them out, which is far quicker. */
+export function codeTest(code: string): (product: Pick<Product, 'sku' | 'barcode'>, text: string) => boolean {
+  const [asBarcode, asSku] = [fold(barcodeKey(code)), fold(skuKey(code))];
+  return (product, text) =>
+    (text.includes(asBarcode) || text.includes(asSku) || text.length >= SEARCH_LENGTH - 1) && hasCode(product, code);
+}

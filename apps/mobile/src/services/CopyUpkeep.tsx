@@ -13,6 +13,10 @@ export function CopyUpkeep(): null {
   syncCopy.useQuerySubscription(undefined, { pollingInterval: POLL_MS });
   useRead('listRecentProducts');
 
+  // Ahead of her first sale, whose list would otherwise wait for it.
+  const products = useAppSelector(({ copy: { copy } }) => (copy.whole ? copy.tables.products : null));
+  useEffect(() => void products?.sort(), [products]);
+
   useEffect(() => {
     if (unsaved) toast('This phone’s storage is full. Keep the app open to sell with no signal.', { tone: 'danger' });
   }, [toast, unsaved]);

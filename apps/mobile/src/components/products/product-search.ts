@@ -6,16 +6,14 @@ import { findByCode, messageOf, useAppDispatch } from '../../store';
 export function useProductLookup(): (code: string) => Promise<CatalogItem | undefined> {
   const dispatch = useAppDispatch();
   const toast = useToast();
-  return async (code) => {
-    try {
-      const [product, other] = await dispatch(findByCode(code));
-      if (product && !other) return product;
-      const both = `${product?.name} and ${other?.name} both have the code ${code}. Change it on one of them.`;
-      toast(product ? both : `No product has the code ${code}.`, { tone: 'danger' });
-      return undefined;
-    } catch (error) {
-      toast(messageOf(error), { tone: 'danger' });
-      return undefined;
-    }
-  };
+  const refuse = (message: string): undefined => void toast(message, { tone: 'danger' });
+  return (code) =>
+    dispatch(findByCode(code)).then(
+      ([product, other]) => {
+        if (!product) return refuse(`No product has the code ${code}.`);
+        if (!other) return product;
+        return refuse(`${product.name} and ${other.name} both have the code ${code}. Change it on one of them.`);
+      },
+      (error: unknown) => refuse(messageOf(error)),
+    );
 }

@@ -25,7 +25,11 @@ export function useSortedItems(query: ItemQuery, sort: Sort): SortedItems {
   const soldOf = ({ productId }: InventoryItem): number => sold.get(productId) ?? 0;
   const measure = { qty: ({ qty }: InventoryItem) => qty, value: worthOf, pace: soldOf }[sort];
   const items = all ?? byName.data;
-  const sorted = { ...byName, data: items && [...items].sort((a, b) => measure(b) - measure(a)) };
+  // As many as the list by name has reached, so that this one comes page by page too.
+  const sorted = {
+    ...byName,
+    data: items && [...items].sort((a, b) => measure(b) - measure(a)).slice(0, byName.data?.length),
+  };
   const rankOf = (item: InventoryItem): string | undefined =>
     ({
       qty: undefined,

@@ -3,6 +3,7 @@ import { routes, type Page } from '@direct-sales/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useIsOffline } from '../connection/hooks';
 import { useCopySync, useLocalRows } from '../copy/hooks';
 import { useAppDispatch, useServices } from '../hooks';
@@ -63,8 +64,8 @@ function useServerPages<Row>(name: ListName, request: AnyRequest | null, options
   const hasMore = Boolean(loaded?.pages.at(-1)?.nextCursor) && !isOffline;
   const fetchPages = async (how: { forceRefetch: true } | { direction: 'forward' }): Promise<unknown> =>
     arg !== skipToken && dispatch(endpoint.initiate(arg, { subscribe: false, ...how }));
-  const refresh = (): Promise<unknown> => fetchPages({ forceRefetch: true });
-  async function loadMore(): Promise<void> {
+  const refresh = useLatestCallback(() => fetchPages({ forceRefetch: true }));
+  async function fetchNext(): Promise<void> {
     if (!hasMore || state.isFetchingNextPage) return;
     // A page that is asked for during a refetch would only join it.
     if (state.isFetching) await refresh();
@@ -75,15 +76,15 @@ function useServerPages<Row>(name: ListName, request: AnyRequest | null, options
   const pickOffline = isOffline && key !== null && !isWhole ? options?.offline : undefined;
   const saved = pickOffline ? (savedReads.rowsOf(name) as Row[]) : [];
   const picked = saved.length > 0 ? pickOffline?.(saved) : undefined;
-  return {
-    data: picked ?? rows,
-    error: state.error as ApiError | undefined,
-    fetching: awaited || state.isFetchingNextPage,
-    lagging: !picked && !own && pages !== undefined,
-    hasMore,
-    loadMore: () => void loadMore(),
-    refresh,
-  };
+  const data = picked ?? rows;
+  const error = state.error as ApiError | undefined;
+  const fetching = awaited || state.isFetchingNextPage;
+  const lagging = !picked && !own && pages !== undefined;
+  const loadMore = useLatestCallback(() => void fetchNext());
+  return useMemo(
+    () => ({ data, error, fetching, lagging, hasMore, loadMore, refresh }),
+    [data, error, fetching, lagging, hasMore, loadMore, refresh],
+  );
 }
 
 const LOCAL_PAGE = 200;

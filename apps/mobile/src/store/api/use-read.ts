@@ -3,6 +3,7 @@ import { routes } from '@direct-sales/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useIsOffline } from '../connection/hooks';
 import { useCopySync, useLocalRecord, useLocalRows } from '../copy/hooks';
 import { useAppDispatch, useServices } from '../hooks';
@@ -56,13 +57,12 @@ function useServerRead<Answer>(
   const polling = !pollWhile || (data !== undefined && pollWhile(data));
   endpoint.useQuerySubscription(request ?? skipToken, { skip: !useIsFocused(), pollingInterval: polling ? pollMs : 0 });
 
-  return {
-    data,
-    error,
-    fetching: key !== null && awaited && last === undefined,
-    isCurrent: answer !== undefined,
-    refresh: async () => request && dispatch(endpoint.initiate(request, { subscribe: false, forceRefetch: true })),
-  };
+  const fetching = key !== null && awaited && last === undefined;
+  const isCurrent = answer !== undefined;
+  const refresh = useLatestCallback(
+    async () => request && dispatch(endpoint.initiate(request, { subscribe: false, forceRefetch: true })),
+  );
+  return useMemo(() => ({ data, error, fetching, isCurrent, refresh }), [data, error, fetching, isCurrent, refresh]);
 }
 
 const DEFAULT_LIMIT = 50;

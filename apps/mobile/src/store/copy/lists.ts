@@ -1,10 +1,10 @@
 import type { ApiRequest } from '@direct-sales/api-client';
 import type { RouteName, StockLevel } from '@direct-sales/contract';
 import {
+  codeTest,
   contactSearchQuery,
   dayOf,
   fold,
-  hasCode,
   hasTag,
   hasWords,
   nameSearchText,
@@ -55,12 +55,17 @@ const LISTS: { [Name in ListName]: LocalList<Name> } = {
     filters: ['source', 'stocked', 'code', 'ids', 'category', 'uncategorized'],
     rows(shop, { q, source, stocked, code, ids, ...group }, limit) {
       const isInGroup = inCategory(group);
-      const wanted = ids !== undefined && new Set(ids.split(','));
-      return shop.tables.products.search(searchWords(q), limit, (product) => {
-        const isListed = (!source || product.source === source) && !(stocked && product.source === 'bundle');
-        const isNamed = (!wanted || wanted.has(product.id)) && (!code || hasCode(product, code));
-        return isListed && isNamed && isInGroup(product) && shop.catalogItem(product);
-      });
+      const hasTheCode = code ? codeTest(code) : undefined;
+      const { products } = shop.tables;
+      return (ids === undefined ? products : products.only(ids.split(','))).search(
+        searchWords(q),
+        limit,
+        (product, text) => {
+          const isListed = (!source || product.source === source) && !(stocked && product.source === 'bundle');
+          const isNamed = !hasTheCode || hasTheCode(product, text);
+          return isListed && isNamed && isInGroup(product) && shop.catalogItem(product);
+        },
+      );
     },
   },
   listInventory: {

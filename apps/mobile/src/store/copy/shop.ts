@@ -1,5 +1,6 @@
 import type { CatalogItem, InventoryItem, Party, ProductDetail, StockLevel } from '@direct-sales/contract';
 import { afterCounts, costOfParts, freeOf, partsOf, unitsAvailable, type Product } from '@direct-sales/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Tables } from './copy';
 
 /** What the outbox will do to one product's stock: count it, or take units of it. */
@@ -10,6 +11,16 @@ function afterEffect(level: StockLevel, effect: StockEffect): StockLevel {
   if ('counted' in effect) return afterCounts(level, [effect.counted]);
   return { ...level, qty: Math.max(level.qty - effect.qty, Math.min(level.qty, 0)) };
 }
+
+/* An item stays the same object until it changes, so that a sale of one product does not draw every row again. */
+const withLevel = weakMapMemoize((product: Product, level: StockLevel): InventoryItem => ({ ...product, ...level }));
+const withFigures = weakMapMemoize(
+  (product: Product, wholesaleCents: number | null, available: number): CatalogItem => ({
+    ...product,
+    wholesaleCents,
+    available,
+  }),
+);
 
 /** The copy's records as the API gives them, with stock as it will stand once the outbox is empty. */
 export class Shop {
@@ -32,7 +43,7 @@ export class Shop {
   /** Undefined for a bundle. */
   inventoryItem(product: Product): InventoryItem | undefined {
     const level = this.levelOf(product.id);
-    return level && { ...product, ...level };
+    return level && withLevel(product, level);
   }
 
   catalogItem(product: Product): CatalogItem {
@@ -41,11 +52,11 @@ export class Shop {
       qty,
       wholesaleCents: this.tables.products.get(productId)?.wholesaleCents ?? null,
     }));
-    return {
-      ...product,
-      wholesaleCents: components.length > 0 ? costOfParts(costs) : product.wholesaleCents,
-      available: unitsAvailable({ productId: id, components }, (productId) => this.freeOf(productId)),
-    };
+    return withFigures(
+      product,
+      components.length > 0 ? costOfParts(costs) : product.wholesaleCents,
+      unitsAvailable({ productId: id, components }, (productId) => this.freeOf(productId)),
+    );
   }
 
   productDetail(product: Product): ProductDetail {

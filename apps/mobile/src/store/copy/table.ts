@@ -25,6 +25,9 @@ export interface Held<Row> {
   text: string;
 }
 
+const inOrder = (a: Held<unknown>, b: Held<unknown>): number =>
+  a.text < b.text || (a.text === b.text && a.id < b.id) ? -1 : 1;
+
 /** The rows of one kind. It never changes: the next table shares with it the parts that stay the same. */
 export class Table<Row> {
   private sorted?: Held<Row>[];
@@ -59,14 +62,25 @@ export class Table<Row> {
         );
   }
 
+  /** The rows in order. They are sorted once, at the first call. */
+  sort(): readonly Held<Row>[] {
+    return (this.sorted ??= this.parts.flatMap((part) => [...part.values()]).sort(inOrder));
+  }
+
+  /** The rows with these ids, as a table of their own. */
+  only(ids: readonly string[]): Table<Row> {
+    return new Table(this.kind).with(ids.flatMap((id) => this.get(id) ?? []));
+  }
+
   /** The first `limit` results of `pick`, in order, among the rows that have these words. */
-  search<Found>(words: readonly string[], limit: number, pick: (row: Row) => Found | false | undefined): Found[] {
-    this.sorted ??= this.parts
-      .flatMap((part) => [...part.values()])
-      .sort((a, b) => (a.text < b.text || (a.text === b.text && a.id < b.id) ? -1 : 1));
+  search<Found>(
+    words: readonly string[],
+    limit: number,
+    pick: (row: Row, text: string) => Found | false | undefined,
+  ): Found[] {
     const found: Found[] = [];
-    for (const { row, text } of this.sorted) {
-      const result = hasWords(text, words) && pick(row);
+    for (const { row, text } of this.sort()) {
+      const result = hasWords(text, words) && pick(row, text);
       if (result && found.push(result) >= limit) break;
     }
     return found;
