@@ -9,6 +9,7 @@ export { CartPicker } from './CartPicker';
 export { cartFromLines, cartFromOrder } from './conversions';
 export { describeCoupon } from './describe-coupon';
 export { FULFILLMENT_HINTS, FULFILLMENT_LABELS } from './fulfillment';
+export { priceCart } from './price-cart';
 export { useCart, type CartEditor, type CartOptions } from './use-cart';
 export { useCurrentProducts } from './use-pricing';
 export { DraftRow } from './DraftRow';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Loaded } from '../../components';
 import { randomId } from '../../device/random-id';
 import type { ScreenProps } from '../../navigation/types';
-import { useAppSelector } from '../../store';
+import { useAppDispatch, useAppSelector } from '../../store';
 import { selectDrafts } from '../../store/drafts';
 import { Builder } from './builder/Builder';
 import { LockedOrder } from './builder/LockedOrder';
@@ -13,9 +13,16 @@ import { LastSale } from './till/LastSale';
 import { UnlessSold } from './till/UnlessSold';
 
 export function OrderBuilderScreen({ route: { params = {} } }: ScreenProps<'OrderBuilder'>): ReactElement {
-  const drafts = useAppSelector(selectDrafts);
+  const dispatch = useAppDispatch();
   const [{ draftId, lastSaleKey }, setTurn] = useState<{ draftId: string; lastSaleKey?: string }>(() => ({
-    draftId: params.draftId ?? findDraft(drafts, params, Date.now())?.id ?? randomId(),
+    draftId:
+      params.draftId ??
+      findDraft(
+        dispatch((_, getState) => selectDrafts(getState())),
+        params,
+        Date.now(),
+      )?.id ??
+      randomId(),
   }));
   const kept = useAppSelector((state) => state.drafts.byId[draftId]);
   const sources = useSources(params, kept);

@@ -1,6 +1,6 @@
 import { Button, Grow, hasLargeText, Inline, Stack, useToast } from '@direct-sales/ui-kit';
 import type { MenuAction } from '@direct-sales/ui-kit';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { Screen } from '../../../components';
 import { CartFooter, CartPicker } from '../../../components/cart';
 import { useAppNavigation } from '../../../navigation/hooks';
@@ -31,6 +31,12 @@ interface Props extends DraftProps {
   onNextSale: ((saleKey: string) => void) | undefined;
   /** Shown until this sale has begun. */
   lastSale: ReactNode;
+}
+
+/** Draws its children after the tap's own frame, while she cannot see them. */
+function Unhurried({ when, children }: { when: boolean; children: ReactNode }): ReactNode {
+  const later = useDeferredValue(children, when ? null : children);
+  return when ? later : children;
 }
 
 export function Builder({ onNextSale, lastSale, ...props }: Props): ReactElement {
@@ -112,6 +118,7 @@ export function Builder({ onNextSale, lastSale, ...props }: Props): ReactElement
       onSplit={() => setNoting(true)}
     />
   );
+  const covered = picking || noting;
   const large = hasLargeText();
   const review = <Button label="Review cart" variant="outlined" onPress={() => setPicking(false)} />;
   const offer = <RewardsOffer editor={editor} host={host} />;
@@ -122,25 +129,27 @@ export function Builder({ onNextSale, lastSale, ...props }: Props): ReactElement
         title={draft.order ? `Order #${draft.order.number}` : 'New sale'}
         subtitle={kept && !isEmpty ? 'Draft kept on this phone' : undefined}
         body="scroll"
-        covered={picking || noting}
+        covered={covered}
         onSave={() => void save()}
         saving={sending === 'save'}
         menu={menu}
         footer={
-          <>
+          <Unhurried when={covered}>
             <CartFooter totals={editor.totals} />
             {tenders}
             <Button {...pay} />
-          </>
+          </Unhurried>
         }
       >
-        <Stack padding="md">
-          {sources.order && <ChangedElsewhere open={open} latest={sources.order} />}
-          {sources.order?.frozen && <FrozenNotice order={sources.order} totalCents={editor.totals.totalCents} />}
-          <SaleCard open={open} partyTitle={sources.party?.title} />
-          {offer}
-        </Stack>
-        <CartSections editor={editor} host={host} onPick={() => setPicking(true)} />
+        <Unhurried when={covered}>
+          <Stack padding="md">
+            {sources.order && <ChangedElsewhere open={open} latest={sources.order} />}
+            {sources.order?.frozen && <FrozenNotice order={sources.order} totalCents={editor.totals.totalCents} />}
+            <SaleCard open={open} partyTitle={sources.party?.title} />
+            {offer}
+          </Stack>
+          <CartSections editor={editor} host={host} onPick={() => setPicking(true)} />
+        </Unhurried>
       </Screen>
 
       {dating && <PastSale open={open} onClose={() => setDating(false)} />}

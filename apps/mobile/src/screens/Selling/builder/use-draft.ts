@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef } from 'react';
-import { qtyInCart, setProductQty, useCart, type CartEditor, type EditCart } from '../../../components/cart';
+import { priceCart, qtyInCart, setProductQty, useCart, type CartEditor, type EditCart } from '../../../components/cart';
 import type { BuilderParams } from '../../../navigation/params/selling';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useAppDispatch, useAppSelector, useUser } from '../../../store';
@@ -30,23 +30,30 @@ export function useDraft({ draftId, kept, params, sources }: DraftProps): OpenDr
   const user = useUser();
   const { defaultOrderMode } = user;
   const handsOver = useAppSelector(({ till }) => till.handsOver);
+  const { partyId, contactId, contactName } = params;
   const start = useMemo(
-    () => withUsualDelivery(startingDraft(draftId, params, sources), handsOver, user),
-    [draftId, params, sources, handsOver, user],
+    () => withUsualDelivery(startingDraft(draftId, { partyId, contactId, contactName }, sources), handsOver, user),
+    [draftId, partyId, contactId, contactName, sources, handsOver, user],
   );
-  const latestStart = useRef(start);
-  useLayoutEffect(() => {
-    latestStart.current = start;
-  });
+  const latest = useRef<{ start: Draft; pricing?: CartEditor['pricing'] }>({ start });
 
   const change = useCallback<OpenDraft['change']>(
-    (update) => dispatch(changeDraft(latestStart.current, (now) => withUsualDelivery(update(now), handsOver, user))),
+    (update) => {
+      const { start, pricing } = latest.current;
+      // Its total is kept with the change. Keeping it afterwards would draw the screen twice for each tap.
+      const priced = (next: Draft): Draft =>
+        pricing ? { ...next, totalCents: priceCart(next.cart, pricing).totals.totalCents } : next;
+      dispatch(changeDraft(start, (now) => priced(withUsualDelivery(update(now), handsOver, user))));
+    },
     [dispatch, handsOver, user],
   );
   const edit = useCallback<EditCart>((update) => change((now) => ({ ...now, cart: update(now.cart) })), [change]);
   const draft = kept ?? start;
   const whose = { contactId: draft.customer?.contactId, partyId: draft.partyId };
   const editor = useCart(draft.cart, edit, { stored: sources.order, whose });
+  useLayoutEffect(() => {
+    latest.current = { start, pricing: editor.pricing };
+  });
 
   const takeParams = useEffectEvent(() => {
     const { product } = sources;
