@@ -59,6 +59,7 @@ describe.each([80, 350])('a second tap after %i ms', (gap) => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
     expect(beneath).toBeEnabled();
     fireEvent.press(beneath);
+    act(() => jest.advanceTimersByTime(1000));
     expect(onBeneath).not.toHaveBeenCalled();
   });
 
