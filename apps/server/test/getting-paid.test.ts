@@ -73,6 +73,48 @@ describe('“I’ve paid”', () => {
     await report('10');
     expect((await shop.call('getHome')).messagesToSend).toBe(0);
   });
+
+  it.each([
+    { paidCents: 0, reported: '40', refundCents: 2000 },
+    { paidCents: 2000, reported: '20', refundCents: 2000 },
+  ])('P1: outlasts a lower total, and the excess is hers to refund ($paidCents paid)', async (figures) => {
+    const { shop, productId, invoice, reports } = await openStorefront(server);
+    const { url, orderId: id } = await invoice();
+    if (figures.paidCents > 0) await shop.pay(await shop.reload({ id }), { amountCents: figures.paidCents });
+    await shopper.submit(await shopper.open(`${url}?amount=${figures.reported}`), PAID);
+    await shop.call('updateOrder', { params: { id }, body: { lines: [{ productId, qty: 1 }] } });
+    const { order } = await shop.call('recordReportedPayment', { params: { id: (await reports())[0]!.id } });
+    expect(order).toMatchObject({ status: 'paid', refunds: [{ amountCents: figures.refundCents, status: 'due' }] });
+    expect(await reports()).toEqual([]);
+    expect((await shopper.open(url)).html).toContain('A refund of $20.00 is due to you');
+  });
+
+  it.each([
+    { tender: { method: 'other', label: 'Venmo' }, left: 0 },
+    { tender: { method: 'cash' }, left: 1 },
+  ] as const)('P13: a request that she sold with no signal for $tender.method is one order', async (sale) => {
+    const { shop, productId, request, reports, orders } = await openStorefront(server);
+    const { browser, page, order } = await request();
+    await browser.submit(page, PAID);
+    const payments = [{ ...sale.tender, amountCents: 2000 }];
+    const sold = { lines: [{ productId, qty: 1 }], handOver: true, soldAt: new Date().toISOString() };
+    const { notices } = await shop.call('recordSale', { body: { ...sold, orderId: order.id, payments } });
+    expect(await orders()).toMatchObject([{ id: order.id, status: 'completed', contactName: 'Web Buyer' }]);
+    expect(await shop.call('getHome')).toMatchObject({ requests: 0 });
+    expect(await reports()).toHaveLength(sale.left);
+    expect(notices.filter((notice) => notice.includes('reports paying $20.00 by Venmo'))).toHaveLength(sale.left);
+  });
+
+  it('P13: a card payment on the cart stays, and her cash is what goes back', async () => {
+    const { shop, productId, url, orders } = await openStorefront(server, { practice: true });
+    await shopper.buy(url, 'test_succeeded');
+    const sold = { lines: [{ productId, qty: 1 }], handOver: true, soldAt: new Date().toISOString() };
+    const payments = [{ method: 'cash' as const, amountCents: 2000 }];
+    await shop.call('recordSale', { body: { ...sold, orderId: (await orders())[0]!.id, payments } });
+    expect(await orders()).toHaveLength(1);
+    const order = await shop.reload((await orders())[0]!);
+    expect(order.refunds).toMatchObject([{ paymentId: order.payments[1]!.id, amountCents: 2000, status: 'due' }]);
+  });
 });
 
 describe('by card', () => {

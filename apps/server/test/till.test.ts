@@ -30,13 +30,31 @@ test('a sale finishes the stored cart that it names', async () => {
   expect(await shop.item(productId)).toMatchObject({ qty: 3, held: 0 });
 });
 
-test('a cart that was paid meanwhile stays, and only a sale that has happened is recorded beside it', async () => {
+test('P13: a cart that was paid meanwhile is one order, and what she took too much is hers to refund', async () => {
   const cart = await shop.pay(await shop.order([{ productId, qty: 1 }]));
+  const { order, notices } = await sell({ orderId: cart.id, soldAt: now() });
+  expect(order).toMatchObject({ id: cart.id, status: 'completed', totalCents: 4000, paidCents: 6000 });
+  expect(order.refunds).toMatchObject([{ paymentId: order.payments[1]!.id, amountCents: 2000, status: 'due' }]);
+  expect(notices).toEqual([expect.stringContaining('one order'), expect.stringContaining('$20.00 too much')]);
+  expect(await shop.item(productId)).toMatchObject({ qty: 3, held: 0 });
+});
+
+test('P13: the same cart sold on two phones moves its stock once, and voiding one payment ends the refund', async () => {
+  const { id } = await shop.order([{ productId, qty: 2 }]);
+  await sell({ orderId: id, soldAt: now() });
+  const { order } = await sell({ orderId: id, soldAt: now() });
+  const voided = await shop.call('voidPayment', { params: { id, paymentId: order.payments[0]!.id } });
+  expect(voided).toMatchObject({ status: 'completed', paidCents: 4000, refunds: [] });
+  expect(await shop.item(productId)).toMatchObject({ qty: 3, held: 0 });
+});
+
+test('a cart that was paid for more goods meanwhile stays, and only a sale that has happened goes beside it', async () => {
+  const cart = await shop.pay(await shop.order([{ productId, qty: 3 }]));
   await expect(sell({ orderId: cart.id })).rejects.toThrow('no longer a draft');
   const { order, notices } = await sell({ orderId: cart.id, soldAt: now() });
   expect(order.id).not.toBe(cart.id);
   expect(notices).toEqual([expect.stringContaining('not counted twice')]);
-  expect(await shop.call('getOrder', { params: { id: cart.id } })).toMatchObject({ paidCents: 2000 });
+  expect(await shop.call('getOrder', { params: { id: cart.id } })).toMatchObject({ paidCents: 6000 });
 });
 
 test.each([true, false])('a mistaken sale (handed over: %s) is taken back whole, and once', async (handOver) => {

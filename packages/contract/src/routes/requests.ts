@@ -32,7 +32,7 @@ const requestsAnsweredSchema = z.object({
 export type RequestsAnswered = z.infer<typeof requestsAnsweredSchema>;
 
 const reportedPaymentSchema = orderSchema
-  .pick({ number: true, contactName: true, invoiceId: true })
+  .pick({ number: true, contactName: true, invoiceId: true, balanceCents: true })
   .extend({
     id: z.string(),
     orderId: z.string(),
@@ -71,7 +71,8 @@ export const requestRoutes = defineRoutes({
   recordReportedPayment: {
     method: 'POST',
     path: '/reported-payments/:id/record',
-    summary: 'Record it as an outside payment. Units that are no longer in stock become open-order',
+    summary:
+      'Record it as an outside payment. Units that are no longer in stock become open-order, and any excess a refund due',
     response: z.object({ payment: paymentSchema, order: orderSchema }),
   },
   dismissReportedPayment: {

@@ -3,6 +3,7 @@ import { groupBy } from '../group-by';
 import { countOf } from '../text';
 import type { UnpricedLine } from './lines';
 import type { CouponEntry, Order, OrderLine } from './model';
+import { isGivenUp, isLive } from './progress';
 import { computeTotals, type PriceableLine, type Totals } from './totals';
 
 type LineKey = Pick<OrderLine, 'productId' | 'fulfillment'> & { id?: string };
@@ -25,6 +26,19 @@ export function matchLines<Line extends LineKey>(
   };
   const named = entered.map((line) => take(line, ({ id }) => id === line.id));
   return entered.map((line, index) => named[index] ?? take(line, () => true));
+}
+
+/**
+ * Whether a sale that she made of a cart is still that order, though it has been ordered or paid elsewhere since. The
+ * sale cannot take off goods that have money on them or were delivered.
+ */
+export function isSameSale(order: Order, sold: readonly (LineKey & { qty: number })[]): boolean {
+  const { kind, invoiceId, splitWith, lines, payments } = order;
+  if (kind !== 'customer' || invoiceId || splitWith || isGivenUp(order)) return false;
+  if (lines.some((line) => line.returnedQty > 0)) return false;
+  const matches = matchLines(lines, sold);
+  const keeps = (line: OrderLine): boolean => (sold[matches.indexOf(line)]?.qty ?? 0) >= line.qty;
+  return lines.every((line) => keeps(line) || (fixedQty(line) === 0 && !payments.some(isLive)));
 }
 
 /** The fewest units that a change can leave on a line: those that were delivered or returned are history. */

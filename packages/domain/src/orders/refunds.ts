@@ -3,7 +3,7 @@ import { formatMoney, sumOf } from '../money';
 import { ownRefunds, unpaidOf } from './balance';
 import type { Order, Payment, Refund } from './model';
 import { actionObstacle } from './states';
-import { withPayment } from './tenders';
+import { assertRoomForPayment, tenderObstacle, withPayment, type Merchant } from './tenders';
 
 /** The time and the ids that new refunds get. */
 export interface Stamp {
@@ -53,6 +53,18 @@ export function refundExcess(order: Order, { at, newId }: Stamp, givenAs?: Refun
     left -= amountCents;
   }
   return { ...order, refunds };
+}
+
+/** Outside money that has reached her is a fact. What the order does not need of it is a refund due from her. */
+export function addReceivedPayment(order: Order, payment: Payment, merchant: Merchant, { at, newId }: Stamp): Order {
+  assertRoomForPayment(order);
+  const neededCents = Math.max(0, unpaidOf(order));
+  const obstacle = neededCents > 0 && tenderObstacle(order, payment.method, merchant);
+  if (obstacle) throw new Conflict('tenderRefused', obstacle);
+  const amountCents = payment.amountCents - neededCents;
+  const back: Refund[] =
+    amountCents > 0 ? [{ id: newId(), paymentId: payment.id, amountCents, status: 'due', at }] : [];
+  return { ...order, payments: [...order.payments, payment], refunds: [...order.refunds, ...back] };
 }
 
 /** The tender that a refund is booked to. */

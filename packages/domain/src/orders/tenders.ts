@@ -98,11 +98,15 @@ export function isChargedByCompany(order: Order): boolean {
   return order.payments.some((payment) => payment.method === 'company' && isLive(payment));
 }
 
-export function addPayment(order: Order, payment: Payment, merchant: Merchant): Order {
-  assertAction(order, 'pay');
-  if (order.payments.length >= MAX_ORDER_PAYMENTS) {
+export function assertRoomForPayment({ payments }: Order): void {
+  if (payments.length >= MAX_ORDER_PAYMENTS) {
     throw new Conflict('tooManyPayments', `An order takes at most ${MAX_ORDER_PAYMENTS} payment attempts.`);
   }
+}
+
+export function addPayment(order: Order, payment: Payment, merchant: Merchant): Order {
+  assertAction(order, 'pay');
+  assertRoomForPayment(order);
   // The order may have just been priced again, so its stored balance is not used.
   const balanceCents = unpaidOf(order);
   const leftCents = payableCents({ balanceCents, pendingCents: pendingOf(order) });

@@ -50,11 +50,14 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
           status === 'paid' && paidAt ? `Paid ${dates.date(paidAt)}` : `Due ${dates.date(invoice.dueDate)}`,
           paidCents > 0 && balanceCents > 0 && `${formatMoney(paidCents)} paid, ${formatMoney(balanceCents)} to go`,
           unpaid && lastReminderAt && `Last reminder ${dates.date(lastReminderAt)}`,
-          nextReminderOn && `Next reminder ${dates.date(nextReminderOn)}`,
+          nextReminderOn &&
+            (nextReminderOn < dates.today()
+              ? 'Reminders wait for a payment to be confirmed'
+              : `Next reminder ${dates.date(nextReminderOn)}`),
         ]}
       />
       <RefundNotice invoice={invoice} />
-      {unpaid && <ReportedPaymentsCard orderId={invoice.orderId} />}
+      <ReportedPaymentsCard orderId={invoice.orderId} />
       {unpaid && <InvoiceMessage invoice={invoice} />}
       <LinesCard lines={invoice.lines} />
       {(unpaid || status === 'draft') && <DueDateField invoice={invoice} />}

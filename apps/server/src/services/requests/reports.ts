@@ -62,20 +62,24 @@ export async function dropReports(tx: Transaction, orderId: string, id?: string)
 }
 
 /**
- * A report goes when she records a payment of its amount, on whichever screen, or when nothing more is due. An order
- * is not given up over one, since its money may be in her account.
+ * A report goes when she records a payment of its amount, on whichever screen, or settles the order with other money.
+ * With no signal she could not see it, so a sale recorded afterward ends it only with the same amount and way. It
+ * outlasts a lower total, and an order is not given up over one, since its money may be in her account.
  */
-export const followReports: OrderFollower = async (tx, before, after) => {
+export const followReports: OrderFollower = async (tx, before, after, { late }) => {
   if (before?.status !== 'awaitingPayment') return;
   if (isGivenUp(after) && (await loadReports(tx, after.id)).length > 0) {
     throw new Conflict('paymentReported', 'Your customer says it’s paid. Record that, or tap Not received, first.');
   }
-  if (after.paidCents > before.paidCents) await noteNotReceived(tx, after.id, null);
-  if (after.status !== 'awaitingPayment') return dropReports(tx, after.id);
+  if (after.paidCents <= before.paidCents) return;
+  await noteNotReceived(tx, after.id, null);
+  let isAccountedFor = false;
   for (const { viaGateway, amountCents, label } of after.payments.slice(before.payments.length)) {
     if (viaGateway) continue;
     const alike = (await loadReports(tx, after.id)).filter((report) => report.amountCents === amountCents);
-    const report = alike.find(({ way }) => way === label) ?? alike[0];
+    const report = alike.find(({ way }) => way === label) ?? (late ? undefined : alike[0]);
     if (report) await dropReports(tx, after.id, report.id);
+    isAccountedFor ||= report !== undefined;
   }
+  if (after.status !== 'awaitingPayment' && !late && !isAccountedFor) await dropReports(tx, after.id);
 };

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useRead } from '../../../store';
 import { ReportedPaymentRow } from './ReportedPaymentRow';
 
-/** What the customer of one unpaid order says that she has paid, if anything. */
+/** What the customer of one order says that she has paid, if anything. */
 export function ReportedPaymentsCard({ orderId }: { orderId: string }): ReactElement | null {
   const reports = useRead('listReportedPayments', { query: { orderId } }).data?.items ?? [];
   if (reports.length === 0) return null;

@@ -9,11 +9,11 @@ import { ReportedPaymentsCard } from './ReportedPaymentsCard';
 export function VisitorCards({ order }: { order: Order }): ReactElement | null {
   const answers = useAnswers();
   const { request } = order;
-  if (order.kind !== 'customer' || order.status !== 'awaitingPayment') return null;
+  if (order.kind !== 'customer' || order.status === 'draft') return null;
   return (
     <>
       <ReportedPaymentsCard orderId={order.id} />
-      {request && isRequest(order) && (
+      {request && isRequest(order) && order.status === 'awaitingPayment' && (
         <Card title="Requested online">
           <Text selectable>{[request.name, request.email, request.phone].filter(Boolean).join('\n')}</Text>
           <AnswerButtons order={order} answers={answers} />
