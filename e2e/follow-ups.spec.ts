@@ -3,7 +3,7 @@ import { expect, expectAccessible, field, shown, test } from './support';
 import { handedOn } from './support/other-apps';
 import { stockProduct } from './support/stock';
 
-test('she works through today’s follow-ups, and takes a mistake back', async ({ page, consultant, taps }) => {
+test('she works through today’s follow-ups, and takes a mistake back', async ({ page, consultant, taps, network }) => {
   const { api, session } = consultant;
   const today = dayOf(Date.now(), session.user.timeZone);
   await api.call('createContact', { body: { name: 'Ana Ruiz', phone: '202 555 0110', birthday: today.slice(5) } });
@@ -40,7 +40,16 @@ test('she works through today’s follow-ups, and takes a mistake back', async (
   await taps.on(page.getByRole('tab', { name: 'Done' }));
   await taps.on('Put back: Ana Ruiz');
   await taps.on(page.getByRole('tab', { name: 'Today' }));
+  await expect(page.getByRole('button', { name: 'Call: Ana Ruiz' })).toBeVisible();
+  await network.disconnect();
+  await taps.on('Back');
+  await expect(shown(page, 'You are offline')).toBeVisible();
+  await taps.on(/^Follow-ups/);
   expect(await handedOn(page, taps, 'Call: Ana Ruiz')).toBe('tel:2025550110');
+  await expect(shown(page, 'Nobody to follow up with today')).toBeVisible();
+  await network.reconnect();
+  await expect.poll(async () => (await api.call('getHome')).followUpsDue).toBe(0);
+  await expect(shown(page, 'You are offline')).toBeHidden();
 
   await taps.on('Follow-up settings');
   await field(page, 'Say thanks').fill('');

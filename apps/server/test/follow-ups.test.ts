@@ -141,6 +141,26 @@ test('C3: what she asked for is due while it is in stock, once however often she
   expect(await list({ view: 'open' })).toEqual([]);
 });
 
+test('C3: what she asked for goes once she has ordered it, and is back if that is undone or she asks again', async () => {
+  const productId = await shop.product({ qty: 9 });
+  const lines = [{ productId, qty: 1 }];
+  const ask = () => shop.call('createFollowUp', { body: { contactId: ana, productId } });
+  await shop.pay(await shop.order(lines, { contactId: ana }));
+  await on('02-02');
+  await ask();
+  await shop.sell(lines);
+  const cart = await shop.order(lines, { contactId: ana });
+  expect(await due()).toEqual(['backInStock 02-02']);
+  await shop.pay(cart);
+  expect([await due(), (await shop.call('getHome')).followUpsDue]).toEqual([[], 0]);
+  await shop.call('cancelOrder', { params: { id: cart.id } });
+  expect(await due()).toEqual(['backInStock 02-02']);
+  await shop.pay(await shop.order(lines, { contactId: ana }));
+  await on('02-03');
+  await ask();
+  expect(await due()).toEqual(['backInStock 02-03']);
+});
+
 describe('reminders', () => {
   const reminders = async () => (await shop.call('listReminders')).items.map(({ at, text }) => `${at} ${text}`);
 
@@ -153,17 +173,17 @@ describe('reminders', () => {
     const invoice = await shop.call('createInvoice', { body: { contactId: ana, lines, dueDate: '2026-03-10' } });
     await shop.call('sendInvoice', { params: invoice });
     expect((await reminders()).map((line) => line.replace(/\s/g, ' '))).toEqual([
-      '2026-03-01T15:00:00.000Z You have 1 follow-up today.',
-      '2026-03-03T15:00:00.000Z You have 2 follow-ups today.',
-      '2026-03-05T23:00:00.000Z Spring Party starts at 7:00 PM.',
-      '2026-03-10T14:00:00.000Z Invoice #2 for Ana Ruiz is due today: $20.00.',
-      '2026-03-15T14:00:00.000Z You have 2 follow-ups today.',
+      '2026-03-01T15:00:00.000Z As of March 1, you had 1 follow-up for today.',
+      '2026-03-03T15:00:00.000Z As of March 1, you had 2 follow-ups for today.',
+      '2026-03-05T23:00:00.000Z As of March 1, Spring Party was set to start at 7:00 PM.',
+      '2026-03-10T14:00:00.000Z As of March 1, Ana Ruiz had $20.00 to pay by today on invoice #2.',
+      '2026-03-15T14:00:00.000Z As of March 1, you had 2 follow-ups for today.',
     ]);
 
     await shop.call('cancelParty', { params: party, body: {} });
     await shop.call('voidInvoice', { params: invoice });
     await settle({ reminderTime: '06:30', checkInDays: null });
-    expect(await reminders()).toEqual(['2026-03-03T12:30:00.000Z You have 2 follow-ups today.']);
+    expect(await reminders()).toEqual(['2026-03-03T12:30:00.000Z As of March 1, you had 2 follow-ups for today.']);
     await settle({ remindersOn: false });
     expect(await reminders()).toEqual([]);
   });

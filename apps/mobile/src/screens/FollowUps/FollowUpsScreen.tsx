@@ -6,6 +6,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { usePages } from '../../store';
 import { FollowUpRow } from './components/FollowUpRow';
 import { useFollowUpActions } from './use-follow-up-actions';
+import { useWaitingMarks } from './waiting-marks';
 
 const VIEWS = [
   { value: 'due', label: 'Today' },
@@ -22,7 +23,12 @@ export function FollowUpsScreen({ navigation }: ScreenProps<'FollowUps'>): React
   const actions = useFollowUpActions();
   const add = { icon: 'plus', label: 'New follow-up', onPress: () => navigation.navigate('FollowUpEditor') } as const;
 
-  const isDue = ({ status, dueOn }: FollowUp): boolean => status === 'open' && dueOn !== null && dueOn <= dates.today();
+  const { marked, isDue } = useWaitingMarks();
+  const viewOf = (followUp: FollowUp): typeof view => {
+    if (followUp.status !== 'open') return 'closed';
+    return isDue(followUp) ? 'due' : 'later';
+  };
+  const stays = (followUp: FollowUp): boolean => viewOf(marked(followUp)) === viewOf(followUp);
   function sectionOf({ closedAt, dueOn }: FollowUp): string {
     if (closedAt) return dates.dayHeading(closedAt);
     if (!dueOn) return 'Waiting for stock';
@@ -40,7 +46,7 @@ export function FollowUpsScreen({ navigation }: ScreenProps<'FollowUps'>): React
       toolbar={<SegmentedFilter label="Show" options={VIEWS} value={view} onChange={setView} />}
     >
       <PagedList
-        pages={followUps}
+        pages={{ ...followUps, data: followUps.data?.filter(stays).map(marked) }}
         keyOf={({ id }) => id}
         sectionOf={sectionOf}
         renderItem={(followUp) => <FollowUpRow followUp={followUp} actions={actions} isDue={isDue(followUp)} />}

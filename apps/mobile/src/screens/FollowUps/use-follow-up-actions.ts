@@ -3,7 +3,8 @@ import { shiftDay } from '@direct-sales/domain';
 import { useActionSheet, useToast, type Action } from '@direct-sales/ui-kit';
 import { useDates } from '../../components';
 import { openCall, openMail, openText } from '../../device/reach-out';
-import { useIsOffline, useUser, useWrite } from '../../store';
+import { entriesPut, useAppDispatch, useUser, useWrite } from '../../store';
+import { markEntry } from './waiting-marks';
 import { draftOf } from './wording';
 
 export interface FollowUpActions {
@@ -18,22 +19,28 @@ const DELAYS = { 'a day': 1, 'a week': 7, 'a month': 30 };
 
 /** Call it in the screen: a row is gone before its "Undo" is tapped. */
 export function useFollowUpActions(): FollowUpActions {
-  const [toast, showActions, dates, offline] = [useToast(), useActionSheet(), useDates(), useIsOffline()];
+  const [toast, showActions, dates, dispatch] = [useToast(), useActionSheet(), useDates(), useAppDispatch()];
   const { displayName } = useUser();
   const markFollowUp = useWrite('markFollowUp');
   const today = dates.today();
 
-  function mark({ id, name, status, putOffTo }: FollowUp, body: FollowUpOutcome, outcome: string): void {
-    const onUndo = (): void => markFollowUp.run({ params: { id }, body: { status, putOffTo } });
-    markFollowUp.run({ params: { id }, body }, () => toast(`${name}: ${outcome}`, { onUndo }));
+  function send(followUp: FollowUp, body: FollowUpOutcome, onDone?: () => void): void {
+    const offline = dispatch((_, getState) => getState().connection.offline);
+    if (!offline) return markFollowUp.run({ params: { id: followUp.id }, body }, onDone);
+    dispatch(entriesPut([markEntry(followUp, body)]));
+    onDone?.();
+  }
+
+  function mark(followUp: FollowUp, body: FollowUpOutcome, outcome: string): void {
+    const { name, status, putOffTo } = followUp;
+    send(followUp, body, () => toast(`${name}: ${outcome}`, { onUndo: () => send(followUp, { status, putOffTo }) }));
   }
   const finish = (followUp: FollowUp): void => mark(followUp, { status: 'done' }, 'done');
 
   function waysOf(followUp: FollowUp): Action[] {
     const { phone, email } = followUp;
     const { subject, text } = draftOf(followUp, displayName, today);
-    const opened = (): void =>
-      offline ? toast('You are offline, so it stays on your list.', { tone: 'info' }) : finish(followUp);
+    const opened = (): void => finish(followUp);
     const noApp = (): void => toast('This device has no app for that.', { tone: 'danger' });
     const through = (open: () => Promise<void>) => (): void => void open().then(opened, noApp);
 

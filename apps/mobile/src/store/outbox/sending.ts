@@ -23,7 +23,10 @@ function transmit({ name, key, request, timeoutMs }: Entry): AppThunk<Promise<un
 
 /** An answer that tells her nothing need not wait to be dismissed. */
 function isRoutine(entry: Entry, answer: unknown): boolean {
-  return isChat(entry.name) || (entry.group === 'counts' && !noticeOf({ ...entry, state: 'sent', answer }));
+  const { name, group } = entry;
+  return (
+    isChat(name) || group === 'followUps' || (group === 'counts' && !noticeOf({ ...entry, state: 'sent', answer }))
+  );
 }
 
 function tryOnce(entry: Entry): AppThunk<Promise<Outcome>> {
@@ -41,6 +44,8 @@ function tryOnce(entry: Entry): AppThunk<Promise<Outcome>> {
       const tryLater = status === null || TRY_LATER.includes(status);
       const refused = error.isRefusal && !tryLater;
       dispatch(entryFailed({ key, problem: { status, code, message, fields, details }, refused }));
+      // The list itself shows what became of a follow-up.
+      if (refused && entry.group === 'followUps') dispatch(entriesDropped([key]));
       if (!refused) return tryLater && !isChat(name) ? 'stopped' : 'failed';
     }
     if (!isChat(name)) dispatch(markStale());

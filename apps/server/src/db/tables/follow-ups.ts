@@ -6,6 +6,8 @@ export interface FollowUpRow extends Pick<
   'id' | 'contactId' | 'kind' | 'status' | 'about' | 'putOffTo' | 'productId' | 'note'
 > {
   accountId: string;
+  /** When she asked for the product, or last put that back on her list. */
+  askedAt: number | null;
   closedAt: number | null;
 }
 

@@ -59,7 +59,7 @@ export async function createFollowUp(tx: Transaction, input: FollowUpInput): Pro
   const row: StoredFollowUp = {
     ...{ id: waiting?.id ?? newId(), contactId, productId, note: note ?? waiting?.note ?? null },
     ...{ kind: productId ? 'backInStock' : 'date', about: dueOn ?? tx.today },
-    ...{ status: 'open', putOffTo: null, closedAt: null },
+    ...{ status: 'open', putOffTo: null, askedAt: productId ? tx.now : null, closedAt: null },
   };
   await tx.upsert('followUps', ['id'], [row]);
   return found((await describe(tx, await withDueDays(tx, [row])))[0], 'follow-up');
@@ -77,7 +77,8 @@ export async function markFollowUp(tx: Transaction, id: string, outcome: FollowU
   const row = await loadFollowUp(tx, id);
   const { status, putOffTo = row.putOffTo } = outcome;
   const isUntouched = status === 'open' && putOffTo === null && contactIdIn(id) !== undefined;
+  const closedAt = status === 'open' ? null : tx.now;
+  const askedAt = row.productId && row.closedAt !== null ? tx.now : row.askedAt;
   if (isUntouched) await tx.delete('followUps').where('id', '=', id).execute();
-  else
-    await tx.upsert('followUps', ['id'], [{ ...row, status, putOffTo, closedAt: status === 'open' ? null : tx.now }]);
+  else await tx.upsert('followUps', ['id'], [{ ...row, status, putOffTo, askedAt, closedAt }]);
 }

@@ -6,6 +6,7 @@ import type { FollowUpRow } from '../../db/tables/follow-ups';
 import { withAvailability } from '../catalog/browse';
 import { findProducts } from '../catalog/product-rows';
 import { selectContacts } from '../contacts/contact-rows';
+import { hasProduct } from '../orders/line-rows';
 
 /*
  * Follow-ups after a delivery and on a birthday are worked out at each reading, so a change of her settings, a birthday
@@ -96,6 +97,18 @@ async function stillStanding(books: Books, rows: readonly StoredFollowUp[]): Pro
   return rows.filter((row) => !isAfterDelivery(row) || days.get(row.contactId) === row.about);
 }
 
+/** Whether the contact has ordered the product since she asked for it. A cart or a cancelled order does not count. */
+function isBoughtSince(books: Books): RawBuilder<SqlBool> {
+  const orders = books
+    .select('orders')
+    .select('orders.id')
+    .where('orders.contactId', '=', sql.ref<string>('followUps.contactId'))
+    .where('orders.createdAt', '>=', sql.ref<number>('followUps.askedAt'))
+    .where('orders.status', 'not in', ['draft', 'cancelled'])
+    .where(hasProduct(sql.ref<string>('followUps.productId')));
+  return sql`("askedAt" is not null and exists ${orders})`;
+}
+
 /** Every open one that is stored, and those that come by themselves between today and `through`. */
 export async function openFollowUps(books: Books, scope: Scope): Promise<OpenFollowUp[]> {
   const { today } = books;
@@ -110,10 +123,21 @@ export async function openFollowUps(books: Books, scope: Scope): Promise<OpenFol
   const handled = new Set(recent.map(idOf));
   const untouched = occasions.flatMap(({ dueOn, lastOn, ...subject }): OpenFollowUp[] => {
     const id = idOf(subject);
-    const blank = { status: 'open', putOffTo: null, productId: null, note: null, closedAt: null } as const;
+    const blank = {
+      status: 'open',
+      putOffTo: null,
+      productId: null,
+      note: null,
+      askedAt: null,
+      closedAt: null,
+    } as const;
     return handled.has(id) ? [] : [{ row: { ...subject, ...blank, id }, dueOn, lastOn }];
   });
-  const open = await stored.selectAll().where('closedAt', 'is', null).execute();
+  const open = await stored
+    .selectAll()
+    .where('closedAt', 'is', null)
+    .where(({ not }) => not(isBoughtSince(books)))
+    .execute();
   return [...untouched, ...(await withDueDays(books, await stillStanding(books, open)))];
 }
 

@@ -1,5 +1,5 @@
 import type { Reminder } from '@direct-sales/contract';
-import { countOf, formatMoney, momentAt, shiftDay } from '@direct-sales/domain';
+import { countOf, describeDay, formatMoney, momentAt, shiftDay } from '@direct-sales/domain';
 import type { Books } from '../../db/books';
 import { iso, MINUTE } from '../../time';
 import { findHeads } from '../orders/many-orders';
@@ -11,6 +11,7 @@ const MOST = 60;
 const DAYS_AHEAD = 30;
 const BEFORE_PARTY = 120 * MINUTE;
 
+/** `text` goes on from "As of March 1,": the phone rings it whatever has happened since it last asked. */
 type Planned = Omit<Reminder, 'id' | 'at'> & { at: number };
 
 /** One for each day on which a follow-up falls due. It counts those that are left from before, too. */
@@ -20,7 +21,7 @@ async function followUpReminders(books: Books, timeOn: (day: string) => number):
   const open = await openFollowUps(books, { through });
   const days = new Set(open.flatMap(({ dueOn }) => (dueOn && dueOn >= today && dueOn <= through ? dueOn : [])));
   return [...days].map((day) => {
-    const text = `You have ${countOf(open.filter((followUp) => isDue(followUp, day)).length, 'follow-up')} today.`;
+    const text = `you had ${countOf(open.filter((followUp) => isDue(followUp, day)).length, 'follow-up')} for today.`;
     return { kind: 'followUpsDue', refId: day, at: timeOn(day), text };
   });
 }
@@ -37,7 +38,7 @@ async function partyReminders(books: Books): Promise<Planned[]> {
     .execute();
   const clock = new Intl.DateTimeFormat('en-US', { timeStyle: 'short', timeZone: books.account.settings.timeZone });
   return parties.map(({ id, title, startsAt }) => {
-    const text = `${title} starts at ${clock.format(startsAt)}.`;
+    const text = `${title} was set to start at ${clock.format(startsAt)}.`;
     return { kind: 'partySoon', refId: id, at: startsAt - BEFORE_PARTY, text };
   });
 }
@@ -57,7 +58,7 @@ async function invoiceReminders(books: Books, timeOn: (day: string) => number): 
   return invoices.flatMap(({ id, orderId, dueDate }) => {
     const order = orders.get(orderId);
     if (!order) return [];
-    const text = `Invoice #${order.number} for ${order.contactName} is due today: ${formatMoney(order.balanceCents)}.`;
+    const text = `${order.contactName} had ${formatMoney(order.balanceCents)} to pay by today on invoice #${order.number}.`;
     return { kind: 'invoiceDue', refId: id, at: timeOn(dueDate), text };
   });
 }
@@ -71,9 +72,16 @@ export async function listReminders(books: Books): Promise<Reminder[]> {
     ...(await partyReminders(books)),
     ...(await invoiceReminders(books, timeOn)),
   ];
+  const asOf = `As of ${describeDay(books.today.slice('YYYY-'.length))}`;
   return planned
     .filter(({ at }) => at > books.now)
     .sort((a, b) => a.at - b.at)
     .slice(0, MOST)
-    .map((reminder) => ({ ...reminder, id: `${reminder.kind}_${reminder.refId}`, at: iso(reminder.at) }));
+    .map(({ kind, refId, at, text }) => ({
+      id: `${kind}_${refId}`,
+      kind,
+      refId,
+      at: iso(at),
+      text: `${asOf}, ${text}`,
+    }));
 }

@@ -32,7 +32,7 @@ export const followLines: OrderFollower = async (tx, before, after) => {
 };
 
 /** The condition that an order has the product on it, by itself or in a bundle. */
-export function hasProduct(productId: string): RawBuilder<SqlBool> {
+export function hasProduct(productId: string | RawBuilder<string>): RawBuilder<SqlBool> {
   const isIn = (table: 'orderLines' | 'orderParts') => sql`exists (select 1 from ${sql.table(table)}
     where "accountId" = orders."accountId" and "orderId" = orders.id and "productId" = ${productId})`;
   return sql`(${isIn('orderLines')} or ${isIn('orderParts')})`;

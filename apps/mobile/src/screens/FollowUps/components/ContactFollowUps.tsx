@@ -4,6 +4,7 @@ import { useDates } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useRead } from '../../../store';
 import { useFollowUpActions } from '../use-follow-up-actions';
+import { useWaitingMarks } from '../waiting-marks';
 import { describeReason, FOLLOW_UP_ICONS } from '../wording';
 
 /** One contact's open follow-ups, and the way to add one. */
@@ -11,7 +12,9 @@ export function ContactFollowUps({ contactId }: { contactId: string }): ReactEle
   const navigation = useAppNavigation();
   const dates = useDates();
   const { showMenu } = useFollowUpActions();
-  const open = useRead('listFollowUps', { query: { view: 'open', contactId } }).data?.items ?? [];
+  const { marked } = useWaitingMarks();
+  const listed = useRead('listFollowUps', { query: { view: 'open', contactId } }).data?.items ?? [];
+  const open = listed.map(marked).filter(({ status }) => status === 'open');
   const describeDue = (day: string): string => (day <= dates.today() ? 'Due now' : dates.dayHeading(day));
 
   return (

@@ -3,6 +3,7 @@ import { countOf } from '@direct-sales/domain';
 import { Card, ListRow } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { useAppNavigation } from '../../../navigation/hooks';
+import { useWaitingMarks } from '../../FollowUps/waiting-marks';
 import { DeliveriesSheet } from './DeliveriesSheet';
 
 /** The wholesale cart, and whatever else is waiting for her, one tap away. */
@@ -12,12 +13,12 @@ export function HomeShortcuts({ counts }: { counts?: ApiAnswer<'getHome'> }): Re
   const {
     wholesaleCartProducts: toOrder,
     wholesaleOrdersDue: due = 0,
-    followUpsDue,
     requests = 0,
     reportedPayments = 0,
     messagesToSend = 0,
     unreadNotifications = 0,
   } = counts ?? {};
+  const followUpsDue = (counts?.followUpsDue ?? 0) + useWaitingMarks().dueChange;
   const onlyOrderId = due === 1 ? counts?.firstWholesaleOrderDueId : null;
 
   function receive(orderId: string): void {
@@ -45,7 +46,7 @@ export function HomeShortcuts({ counts }: { counts?: ApiAnswer<'getHome'> }): Re
         chevron
         icon="phone-outline"
         title="Follow-ups"
-        subtitle={followUpsDue ? `${followUpsDue} due today` : counts && 'None due today'}
+        subtitle={followUpsDue > 0 ? `${followUpsDue} due today` : counts && 'None due today'}
         onPress={() => navigation.navigate('FollowUps')}
       />
       <ListRow

@@ -39,6 +39,7 @@ export async function createFollowUpTables(schema: SchemaBuilder): Promise<void>
     putOffTo: 'text?',
     productId: 'text?',
     note: 'text?',
+    askedAt: 'int?',
     closedAt: 'int?',
   });
   await schema.index('followUpsByClosing', 'followUps', ['accountId', 'closedAt', 'id']);
