@@ -223,5 +223,10 @@ test('a guest gets a second cart, a doubtful customer is asked about, and a corr
   await taps.on('Correction');
   await taps.on('Take credit away');
   await expect(shown(page, 'and 3 half-price items overdrawn')).toBeVisible();
-  expect((await api.call('listHostCredits')).items).toMatchObject([{ partyId: party.id, halfPriceItems: -3 }]);
+  await taps.on('Correct: Correction');
+  await taps.on('Add credit');
+  await expect(shown(page, 'and 3 half-price items overdrawn')).toBeHidden();
+  expect((await api.call('listHostCredits')).items).toMatchObject(
+    [-3, 3].map((halfPriceItems) => ({ partyId: party.id, halfPriceItems })),
+  );
 });

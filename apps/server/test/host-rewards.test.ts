@@ -134,12 +134,26 @@ describe('H5: credit with a life', () => {
     expect((await statement()).lines[0]).toMatchObject({ kind: 'expiry', amountCents: -1140, halfPriceItems: -1 });
   });
 
+  it('P13: pays for a sale of its last day that is recorded after it has expired', async () => {
+    const { contactId } = await heldParty({ lifeDays: 30, halfPriceItems: 1 });
+    const lines = [{ productId: await shop.product({ qty: 5 }), qty: 2, halfPriceQty: 1 }];
+    await runJobsAt(START + 31 * DAY);
+    const sell = (days: number) => {
+      const soldAt = new Date(START + days * DAY).toISOString();
+      return shop.call('recordSale', { body: { contactId, lines, creditCents: 1500, payments: [], soldAt } });
+    };
+    expect([(await sell(30)).notices, await creditOf(shop, contactId)]).toEqual([[], [0, 0]]);
+    await sell(31);
+    expect(await creditOf(shop, contactId)).toEqual([-1500, -1]);
+  });
+
   it('is not taken twice: a return after it has expired overdraws her only by what she spent', async () => {
     const { party, sale, contactId } = await heldParty({ lifeDays: 30 });
     await party.sell(2000, 1, { contactId, creditCents: 400 });
     await runJobsAt(START + 31 * DAY);
     await returnUnits(shop, sale, 1);
     expect(await creditOf(shop, contactId)).toEqual([-400, 0]);
+    expect(await (await fetch(party.hosts[0]!.pageUrl)).text()).toContain('You have used $4.00 more than');
   });
 });
 

@@ -128,6 +128,27 @@ export function traceCredit(ledger: readonly LedgerEntry[], measure: keyof Credi
 }
 
 /**
+ * A sale that is recorded afterward spends credit as it stood then. This is how much of the expiry of each of the lots
+ * that have `endedSince` must be undone before `amount` is spent.
+ */
+export function expiryToSpend(
+  lots: Map<string, Lot>,
+  endedSince: ReadonlySet<string | null>,
+  amount: number,
+): Map<string, number> {
+  let short = amount;
+  const undone = new Map<string, number>();
+  for (const { entry, left, expired } of lots.values()) {
+    short -= left;
+    const part = endedSince.has(entry.id) ? Math.min(short, expired) : 0;
+    if (part <= 0) continue;
+    undone.set(entry.id, part);
+    short -= part;
+  }
+  return undone;
+}
+
+/**
  * Credit that has expired cannot be taken from her a second time. This is how much of each lot's expiry must be undone
  * before `amount` is taken back, so that only what she spent can overdraw her.
  */

@@ -1,4 +1,4 @@
-import type { CreditStatement } from '@direct-sales/contract';
+import type { CreditStatement, StatementLine } from '@direct-sales/contract';
 import { describeExpiring, describeItemsLeft, formatMoney } from '@direct-sales/domain';
 import { Button, Grow, Inline, List, Stack, StatusCard, Text } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
@@ -48,7 +48,7 @@ function CreditLedger({ statement }: { statement: CreditStatement }): ReactEleme
   const dates = useDates();
   const { displayName } = useUser();
   const { share } = useShare();
-  const [crediting, setCrediting] = useState(false);
+  const [crediting, setCrediting] = useState<{ reversing?: StatementLine }>();
   const shareStatement = (): void => share(statementText(statement, displayName, dates.date));
   const sell = (): void => void navigation.push('OrderBuilder', { contactId: statement.id });
 
@@ -67,7 +67,7 @@ function CreditLedger({ statement }: { statement: CreditStatement }): ReactEleme
       footer={
         <Inline>
           <Grow>
-            <Button variant="outlined" label="Credit by hand" onPress={() => setCrediting(true)} />
+            <Button variant="outlined" label="Credit by hand" onPress={() => setCrediting({})} />
           </Grow>
           <Grow>
             <Button icon="cart-plus" label="New sale" onPress={sell} />
@@ -79,7 +79,7 @@ function CreditLedger({ statement }: { statement: CreditStatement }): ReactEleme
         items={statement.lines}
         keyOf={(line) => line.id}
         sectionOf={(line) => dates.dayHeading(line.at)}
-        renderItem={(line) => <StatementRow line={line} />}
+        renderItem={(line) => <StatementRow line={line} onCorrect={() => setCrediting({ reversing: line })} />}
         header={
           <Stack padding="md">
             <BalanceCard statement={statement} />
@@ -91,7 +91,14 @@ function CreditLedger({ statement }: { statement: CreditStatement }): ReactEleme
           message: 'Hosting a party earns it, or you can give it by hand.',
         }}
       />
-      {crediting && <CreditSheet host={statement} hosted={statement.parties} onClose={() => setCrediting(false)} />}
+      {crediting && (
+        <CreditSheet
+          host={statement}
+          hosted={statement.parties}
+          {...crediting}
+          onClose={() => setCrediting(undefined)}
+        />
+      )}
     </Screen>
   );
 }

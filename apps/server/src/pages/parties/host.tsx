@@ -1,5 +1,5 @@
 import { bookingShares, countOf, creditStanding, describeCredit, describeExpiring } from '@direct-sales/domain';
-import { describeNextTier, describeTier, formatMoney } from '@direct-sales/domain';
+import { describeNextTier, describeTier, formatMoney, isNothing } from '@direct-sales/domain';
 import type { JSX } from 'preact';
 import { openHostPage, type HostView } from '../../services/parties/host-page';
 import { hostPagePath, isOpen, rsvpPath } from '../../services/parties/party-rows';
@@ -61,9 +61,18 @@ function Rewards({ party, host, bookingsToCome }: HostView): JSX.Element {
 
 function ToSpend({ host, expiring }: HostView): JSX.Element {
   const left = { amountCents: Math.max(0, host.balanceCents), halfPriceItems: Math.max(0, host.balanceItems) };
+  const over = {
+    amountCents: left.amountCents - host.balanceCents,
+    halfPriceItems: left.halfPriceItems - host.balanceItems,
+  };
   return (
     <div class="card success">
       <h2>{describeCredit(left)} to spend now</h2>
+      {!isNothing(over) && (
+        <p>
+          You have used {describeCredit(over)} more than your rewards now come to. Your next rewards cover that first.
+        </p>
+      )}
       {expiring.map((credit) => (
         <p>{describeExpiring(credit)}</p>
       ))}

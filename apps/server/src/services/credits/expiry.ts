@@ -1,5 +1,5 @@
 import type { ExpiringCredit } from '@direct-sales/contract';
-import { dayStart, describeCredit, describeDay, expiryToUndo } from '@direct-sales/domain';
+import { dayStart, describeCredit, describeDay, expiryToSpend, expiryToUndo, type Lot } from '@direct-sales/domain';
 import { isNothing, shiftDay, totalCredit, traceCredit, groupBy, type CreditUse } from '@direct-sales/domain';
 import type { App } from '../../app';
 import type { Books, Transaction } from '../../db/books';
@@ -79,18 +79,43 @@ export async function expireCredit(tx: Transaction, contactId: string): Promise<
   }
 }
 
-/** Before credit is taken back, puts back as much of it as had expired, so that she does not lose that twice. */
-export async function undoExpiry(tx: Transaction, taken: Required<NewEntry>): Promise<void> {
-  const { contactId, partyId } = taken;
-  const ledger = await loadLedger(tx, contactId);
-  const undone = (measure: keyof CreditUse): Map<string, number> =>
-    expiryToUndo(traceCredit(ledger, measure), taken, -taken[measure]);
+/** Puts back, by an entry for each lot, the expired credit that `partsOf` picks in each measure. */
+async function putBack(
+  tx: Transaction,
+  ledger: readonly CreditEntryRow[],
+  reason: string,
+  partsOf: (lots: Map<string, Lot>, measure: keyof CreditUse) => Map<string, number>,
+): Promise<void> {
+  const undone = (measure: keyof CreditUse): Map<string, number> => partsOf(traceCredit(ledger, measure), measure);
   const [cents, items] = [undone('amountCents'), undone('halfPriceItems')];
-  for (const sourceId of new Set([...cents.keys(), ...items.keys()])) {
+  for (const { id: sourceId, contactId, partyId } of ledger.filter(({ id }) => cents.has(id) || items.has(id))) {
     await postEntry(tx, {
-      ...{ kind: 'expiry', contactId, partyId, sourceId },
+      ...{ kind: 'expiry', contactId, partyId, sourceId, reason },
       ...{ amountCents: cents.get(sourceId) ?? 0, halfPriceItems: items.get(sourceId) ?? 0 },
-      reason: 'Had already expired, so it is not taken twice',
     });
   }
+}
+
+/** Before credit is taken back, puts back as much of it as had expired, so that she does not lose that twice. */
+export async function undoExpiry(tx: Transaction, taken: Required<NewEntry>): Promise<void> {
+  const ledger = await loadLedger(tx, taken.contactId);
+  await putBack(tx, ledger, 'Had already expired, so it is not taken twice', (lots, measure) =>
+    expiryToUndo(lots, taken, -taken[measure]),
+  );
+}
+
+/** Before a sale is recorded afterward, puts back the credit that it spent and that has expired since. */
+export async function undoExpirySince(
+  tx: Transaction,
+  contactId: string,
+  soldAt: number,
+  spent: CreditUse,
+): Promise<void> {
+  const ledger = await loadLedger(tx, contactId);
+  const ended = new Set(
+    ledger.filter(({ kind, at }) => kind === 'expiry' && at > soldAt).map(({ sourceId }) => sourceId),
+  );
+  await putBack(tx, ledger, 'Was spent before it expired', (lots, measure) =>
+    expiryToSpend(lots, ended, spent[measure]),
+  );
 }

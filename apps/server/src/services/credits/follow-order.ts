@@ -10,6 +10,7 @@ import {
 } from '@direct-sales/domain';
 import { loadContact } from '../contacts/contacts';
 import type { LateSale, OrderFollower } from '../orders/follower';
+import { undoExpirySince } from './expiry';
 import { postEntry } from './ledger';
 
 function assertCovered(
@@ -39,6 +40,7 @@ export const followCredit: OrderFollower = async (tx, before, after, { late }) =
     if (!spent) continue;
     const spending = spent.amountCents > 0 || spent.halfPriceItems > 0;
     const wayOut = before?.writtenOffAt ? 'Give her the rest as credit by hand first.' : 'Change the cart first.';
+    if (spending && late) await undoExpirySince(tx, contactId, late.at, spent);
     if (spending) assertCovered(await loadContact(tx, contactId, { evenIfGone: true }), spent, wayOut, late);
     await postEntry(tx, {
       ...{ kind: 'spend', contactId, orderId: after.id },

@@ -5,6 +5,7 @@ import {
   type CreditBalance,
   type CreditStatement,
   type Party,
+  type StatementLine,
 } from '@direct-sales/contract';
 import { describeCredit, isNothing } from '@direct-sales/domain';
 import { Button, Chip, Grow, Inline, Notice, Sheet, useToast } from '@direct-sales/ui-kit';
@@ -40,22 +41,45 @@ const formSchema = z
   }))
   .pipe(hostCreditInputSchema);
 
+/** It names the entry's own party, so that it comes off that entry and not off older credit. */
+function reversalOf({
+  partyId,
+  amountCents,
+  halfPriceItems,
+}: StatementLine): Omit<z.input<typeof formSchema>, 'contactId'> {
+  return {
+    partyId: partyId ?? NO_PARTY,
+    sign: (amountCents || halfPriceItems) > 0 ? -1 : 1,
+    amountCents: Math.abs(amountCents) || undefined,
+    halfPriceItems: Math.abs(halfPriceItems) || undefined,
+    reason: 'Correction',
+  };
+}
+
 interface CreditSheetProps {
   host: CreditBalance;
   /** Given, the entry is for this party. */
   party?: Party;
   /** Otherwise she can choose one of these. */
   hosted?: CreditStatement['parties'];
+  /** An entry by hand that it starts out reversing. */
+  reversing?: StatementLine;
   onClose: () => void;
 }
 
 /** Adds credit or takes it away by hand, for a party or for none. */
-export function CreditSheet({ host, party, hosted = [], onClose }: CreditSheetProps): ReactElement {
+export function CreditSheet({ host, party, hosted = [], reversing, onClose }: CreditSheetProps): ReactElement {
   const toast = useToast();
   const addHostCredit = useWrite('addHostCredit');
   const form = useAppForm({
     schema: formSchema,
-    defaultValues: { contactId: host.id, partyId: party?.id ?? NO_PARTY, sign: 1, reason: '' },
+    defaultValues: {
+      contactId: host.id,
+      partyId: party?.id ?? NO_PARTY,
+      sign: 1,
+      reason: '',
+      ...(reversing && reversalOf(reversing)),
+    },
     async onSubmit(body) {
       toast(`${host.name}: ${describeCredit(await addHostCredit.send({ body }))} entered.`);
       onClose();
@@ -72,10 +96,9 @@ export function CreditSheet({ host, party, hosted = [], onClose }: CreditSheetPr
     halfPriceItems: beyond(items, host.halfPriceItems),
   };
   const balance = describeCredit({ amountCents: host.balanceCents, halfPriceItems: host.halfPriceItems });
-  const parties = [
-    { value: NO_PARTY, label: 'No party' },
-    ...hosted.map(({ id, title }) => ({ value: id, label: title })),
-  ];
+  const titles = new Map([[NO_PARTY, 'No party'], ...hosted.map(({ id, title }) => [id, title] as const)]);
+  if (reversing?.partyId) titles.set(reversing.partyId, reversing.partyTitle ?? '');
+  const parties = [...titles].map(([value, label]) => ({ value, label }));
   const choose = (reason: string): void => form.setValue('reason', reason, { shouldDirty: true, shouldValidate: true });
 
   return (
@@ -94,7 +117,7 @@ export function CreditSheet({ host, party, hosted = [], onClose }: CreditSheetPr
           <FormWholeNumber form={form} name="halfPriceItems" label="Half-price items" />
         </Grow>
       </Inline>
-      {hosted.length > 0 && (
+      {parties.length > 1 && (
         <FormChoice form={form} name="partyId" as="select" label="For which party" options={parties} />
       )}
       <FormText form={form} name="reason" label="Reason" />

@@ -1,6 +1,6 @@
 import type { StatementLine } from '@direct-sales/contract';
 import { describeCredit, formatMoney } from '@direct-sales/domain';
-import { ListRow, type BadgeProps } from '@direct-sales/ui-kit';
+import { IconButton, ListRow, type BadgeProps } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../../navigation/hooks';
 
@@ -13,7 +13,7 @@ const KINDS = {
 } as const;
 
 /** An entry of the ledger. It opens the order or the party that it came from. */
-export function StatementRow({ line }: { line: StatementLine }): ReactElement {
+export function StatementRow({ line, onCorrect }: { line: StatementLine; onCorrect: () => void }): ReactElement {
   const navigation = useAppNavigation();
   const { kind, orderId, partyId, partyTitle, amountCents, halfPriceItems, redeemedCents } = line;
   const labels = [
@@ -33,6 +33,7 @@ export function StatementRow({ line }: { line: StatementLine }): ReactElement {
       figure={`${amountCents > 0 ? '+' : ''}${formatMoney(amountCents)}`}
       figureTone={amountCents > 0 ? 'success' : undefined}
       caption={`Balance ${formatMoney(line.balanceCents)}`}
+      trailing={kind === 'manual' && <IconButton icon="undo" label={`Correct: ${line.reason}`} onPress={onCorrect} />}
       onPress={openOrder || openParty || undefined}
     />
   );
