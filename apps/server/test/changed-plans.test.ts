@@ -147,6 +147,16 @@ describe('a party that is called off', () => {
     expect((await open(page.url)).html).not.toContain('called off');
   });
 
+  test('shows on her link, which is closed until the party is back', async () => {
+    const { shop, editLink } = await openStorefront(server);
+    const party = await planParty(shop);
+    await editLink({ partyId: party.id });
+    await party.cancel();
+    expect((await shop.call('listLinks')).items).toMatchObject([{ active: true, partyCalledOff: true }]);
+    await shop.call('reopenParty', { params: party.params });
+    expect((await shop.call('listLinks')).items).toMatchObject([{ partyCalledOff: false }]);
+  });
+
   test('says so in a guest’s chat, whose next cart is not the party’s', async () => {
     const shop = await openShop(server);
     const party = await planParty(shop);

@@ -20,6 +20,7 @@ const linkSchema = z
     active: z.boolean(),
     fixed: z.boolean().describe('A customer cannot change its quantities or drop a line'),
     partyId: z.string().nullable(),
+    partyCalledOff: z.boolean().describe('It is then closed to visitors, also while it is `active`'),
     cartLines: orderSchema.shape.lines.describe('At today’s prices, less any product that can no longer be sold'),
     couponCodes: z.array(z.string()).describe('Also those that do not apply today'),
     couponProblems: z.array(z.string()).describe('Why any of them does not'),

@@ -8,7 +8,7 @@ import { ShareCard } from '../../components/links/ShareCard';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useRead, useUser, useWrite } from '../../store';
-import { linkName } from './link-name';
+import { closedLabel, linkName } from './link-name';
 import { useShowLink } from './use-show-link';
 
 export function LinkDetailScreen({ route }: ScreenProps<'LinkDetail'>): ReactElement {
@@ -44,7 +44,8 @@ function useLinkActions({ id, active }: Link): Record<'toggle' | 'remove', MenuA
 }
 
 function LinkDetail({ link }: { link: Link }): ReactElement {
-  const { id, active, cartLines, couponCodes } = link;
+  const { id, active, partyCalledOff, cartLines, couponCodes } = link;
+  const closed = closedLabel(link);
   const navigation = useAppNavigation();
   const { displayName } = useUser();
   const { toggle, remove } = useLinkActions(link);
@@ -54,8 +55,8 @@ function LinkDetail({ link }: { link: Link }): ReactElement {
     <Screen title="Link" actions={[{ icon: 'pencil-outline', label: 'Edit', onPress: edit }]} menu={[toggle, remove]}>
       <StatusCard
         title={linkName(link)}
-        status={active ? 'On' : 'Off'}
-        tone={active ? 'success' : 'neutral'}
+        status={closed ?? 'On'}
+        tone={closed ? 'neutral' : 'success'}
         lines={[
           `Cart total ${formatMoney(link.totalCents)}`,
           link.fixed ? 'Fixed cart' : 'Customers can change quantities',
@@ -63,10 +64,10 @@ function LinkDetail({ link }: { link: Link }): ReactElement {
         ]}
       />
       {link.couponProblems.length > 0 && <Notice tone="warning" message={link.couponProblems.join(' ')} />}
-      {active ? (
-        <ShareCard link={link} subject={`${link.title ?? 'Your cart'}, from ${displayName}`} />
-      ) : (
-        <Notice message="Visitors are told that this link is no longer in use." action={toggle} />
+      {!closed && <ShareCard link={link} subject={`${link.title ?? 'Your cart'}, from ${displayName}`} />}
+      {!active && <Notice message="Visitors are told that this link is no longer in use." action={toggle} />}
+      {active && partyCalledOff && (
+        <Notice message="Visitors are told that its party was called off. Bring the party back, or edit the link and choose another party or none." />
       )}
       <Card>
         <ValueRow label="Clicks" value={link.clicks} />

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { PagedList, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { usePages } from '../../store';
-import { linkName } from './link-name';
+import { closedLabel, linkName } from './link-name';
 import { useShowLink } from './use-show-link';
 
 export function LinksScreen({ navigation }: ScreenProps<'Links'>): ReactElement {
@@ -28,7 +28,7 @@ export function LinksScreen({ navigation }: ScreenProps<'Links'>): ReactElement 
             icon="link-variant"
             title={linkName(link)}
             subtitle={`${countOf(link.clicks, 'click')} · ${link.uniqueClicks} unique`}
-            badges={link.active ? [] : [{ label: 'Off' }]}
+            badges={[closedLabel(link)].flatMap((label) => (label ? [{ label }] : []))}
             figure={formatMoney(link.revenueCents)}
             caption={countOf(link.salesCount, 'sale')}
             onPress={() => open(link)}

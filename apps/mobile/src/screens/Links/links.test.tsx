@@ -9,6 +9,7 @@ const LINK: Link = {
     active: true,
     fixed: false,
     partyId: null,
+    partyCalledOff: false,
     cartLines: [],
     couponCodes: [],
     couponProblems: [],

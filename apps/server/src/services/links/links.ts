@@ -12,6 +12,7 @@ import { carriedCoupons } from '../coupons/applying';
 import { couponProblems, priceOrder } from '../orders/pricing';
 import { partyTerms } from '../parties/order-terms';
 import { priceOpenCart, sellableLines, type OpenCart } from './cart';
+import { closingOfParty } from './closing';
 
 type StoredLink = Omit<LinkRow, 'accountId'>;
 
@@ -34,6 +35,7 @@ async function toLink(books: Books, row: StoredLink): Promise<Link> {
     active: Boolean(row.active),
     fixed: Boolean(row.fixed),
     partyId,
+    partyCalledOff: (await closingOfParty(books, cartOf(row).partyId)) !== null,
     cartLines: lines.map((line, index) => ({ ...line, id: `${id}-${index}` })),
     couponCodes: couponEntries.map(({ code }) => code),
     couponProblems: couponProblems(couponEntries),
