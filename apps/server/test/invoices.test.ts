@@ -166,6 +166,17 @@ describe('R2, R3: due dates and reminders', () => {
 
     const extended = await shop.call('updateInvoice', { params, body: { dueDate: '2027-03-20' } });
     expect(extended).toMatchObject({ status: 'sent', nextReminderOn: '2027-03-17' });
+    expect((await shop.call('getHome')).unreadNotifications).toBe(0);
+  });
+
+  it('does not call an overdue invoice unpaid while its customer says that it is paid', async () => {
+    const { shop, send, current } = await billing();
+    await shop.call('updateSettings', { body: { paymentInstructions: 'Pay me by transfer' } });
+    await send();
+    const customer = new Shopper(server);
+    await customer.submit(await customer.open((await current()).url), { report: 'paid', paidBy: 'other' });
+    await runJobsAt('2027-03-11T06:00:00Z');
+    expect((await shop.call('listNotifications')).items[0]!.text).toMatch(/overdue: .* a reported payment waits/);
   });
 
   it('holds a reminder back while a pending payment covers the balance, and sends it if that fails', async () => {

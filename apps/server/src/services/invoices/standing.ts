@@ -10,7 +10,8 @@ import type { Books, Transaction } from '../../db/books';
 import type { InvoiceRow } from '../../db/tables/invoices';
 import { found } from '../../errors';
 import { withdrawMessages } from '../messages/queue';
-import { notify } from '../notifications/notifications';
+import { notify, readNotifications } from '../notifications/notifications';
+import { loadReports } from '../requests/reports';
 
 export type StoredInvoice = Omit<InvoiceRow, 'accountId'>;
 
@@ -30,7 +31,11 @@ export async function saveInvoice(tx: Transaction, invoice: StoredInvoice, order
 
   const name = `Invoice #${order.number} for ${order.contactName}`;
   if (status === 'overdue' && invoice.status !== 'overdue') {
-    await notify(tx, 'invoiceOverdue', id, `${name} is overdue: ${formatMoney(order.balanceCents)} is unpaid.`);
+    const due = formatMoney(order.balanceCents);
+    const isReported = (await loadReports(tx, order.id)).length > 0;
+    const text = isReported ? `${due} is open, and a reported payment waits for you to record it` : `${due} is unpaid`;
+    await notify(tx, 'invoiceOverdue', id, `${name} is overdue: ${text}.`);
   }
+  if (status !== 'overdue' && invoice.status === 'overdue') await readNotifications(tx, id);
   return saved;
 }
