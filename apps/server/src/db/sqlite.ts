@@ -1,14 +1,13 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import BetterSqlite from 'better-sqlite3';
-import { Kysely, type SqliteStatement } from 'kysely';
+import { Kysely } from 'kysely';
 import type { Database } from './database';
 import { groupCommits } from './group-commit';
 import { PatientSqliteDialect } from './sqlite-dialect';
+import { keepingStatements } from './sqlite-statements';
 import type { Tables } from './tables';
 
-const KEPT_STATEMENTS = 400;
-const LONGEST_KEPT_SQL = 8000;
 const WRITER_CACHE_KB = 2000;
 
 /** On macOS an ordinary fsync leaves the data in the drive's own cache, which `fullfsync` empties too. */
@@ -16,17 +15,7 @@ const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'fullfsync = ON', '
 
 function connect(connection: BetterSqlite.Database, role: 'reader' | 'writer'): Kysely<Tables> {
   for (const pragma of PRAGMAS) connection.pragma(pragma);
-
-  // Kysely prepares every query anew, which adds about a sixth to the processor time of a request.
-  const statements = new Map<string, SqliteStatement>();
-  const prepare = (sql: string): SqliteStatement => {
-    const statement = statements.get(sql) ?? connection.prepare(sql);
-    if (statements.size >= KEPT_STATEMENTS) statements.clear();
-    if (sql.length <= LONGEST_KEPT_SQL) statements.set(sql, statement);
-    return statement;
-  };
-  const database = { prepare, close: () => connection.close() };
-  return new Kysely({ dialect: new PatientSqliteDialect({ database }, role) });
+  return new Kysely({ dialect: new PatientSqliteDialect({ database: keepingStatements(connection) }, role) });
 }
 
 export function openSqlite(dataDir: string): Database {
@@ -35,6 +24,8 @@ export function openSqlite(dataDir: string): Database {
   const connections = [new BetterSqlite(file), new BetterSqlite(file)] as const;
   // Some commits walk the whole page cache, so with a large one a sale costs more as the data grows.
   connections[1].pragma(`cache_size = -${WRITER_CACHE_KB}`);
+  // Otherwise each command of a group writes the pages that it may have to undo to a temporary file.
+  connections[1].pragma('temp_store = MEMORY');
   const [reader, writer] = [connect(connections[0], 'reader'), connect(connections[1], 'writer')];
   return {
     kind: 'sqlite',
