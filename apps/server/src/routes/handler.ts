@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import type { App } from '../app';
 import type { Books, Transaction } from '../db/books';
 import type { Download } from '../download';
+import type { JsonText } from '../json-text';
 
 type Result<R extends Route> = ResponseOf<R, Download>;
 type Answer<R extends Route> = Result<R> extends undefined ? unknown : Result<R>;
@@ -27,5 +28,5 @@ export interface SignedInRequest<R extends Route> extends OpenRequest<R> {
 export type Handlers<Table extends Record<string, Route>> = {
   [Name in keyof Table]: (
     request: Table[Name]['open'] extends true ? OpenRequest<Table[Name]> : SignedInRequest<Table[Name]>,
-  ) => Promise<Answer<Table[Name]>>;
+  ) => Promise<Answer<Table[Name]> | JsonText<Answer<Table[Name]>>>;
 };

@@ -8,6 +8,7 @@ import { originOf, type Transaction } from '../db/books';
 import type { Download } from '../download';
 import { NotFound, TooLarge } from '../errors';
 import { digest } from '../ids';
+import { JsonText } from '../json-text';
 import { admitWrite } from '../services/accounts/room';
 import { authenticate } from '../services/accounts/sessions';
 import { answerOnce } from './idempotency';
@@ -38,9 +39,13 @@ async function readInput(ctx: RouterContext, route: Route): Promise<{ params: ob
   return { params: ctx.params, query, body: await readBody(ctx, route) };
 }
 
+function jsonOf(answer: unknown): string {
+  return answer instanceof JsonText ? answer.text : JSON.stringify(answer);
+}
+
 function respond(ctx: RouterContext, json: string | null): void {
   if (json !== null) ctx.type = 'json';
-  ctx.body = json;
+  ctx.body = json && Buffer.from(json);
 }
 
 /** Reading, exporting, deleting and signing in or out are never held to an account's limits. */
@@ -51,7 +56,7 @@ function addsData({ method, path, download }: Route): boolean {
 async function serve(app: App, ctx: RouterContext, name: RouteName): Promise<void> {
   const route: Route = routes[name];
   const handler = handlers[name] as (request: object) => Promise<unknown>;
-  const toJson = (answer: unknown): string | null => (route.response ? JSON.stringify(answer) : null);
+  const toJson = (answer: unknown): string | null => (route.response ? jsonOf(answer) : null);
   const caller = { app, ip: ctx.ip, origin: originOf(app, `${ctx.protocol}://${ctx.host}`) };
   ctx.set('Cache-Control', 'no-store');
   if (route.open) return respond(ctx, toJson(await handler({ ...caller, ...(await readInput(ctx, route)) })));
@@ -61,7 +66,7 @@ async function serve(app: App, ctx: RouterContext, name: RouteName): Promise<voi
   const input = await readInput(ctx, route);
   const handle = async (commit: unknown): Promise<unknown> => {
     if (addsData(route) && !route.freesRoom) await admitWrite(session.books);
-    return handler({ ...caller, ...session, ...input, commit });
+    return handler({ commit, ...caller, ...session, ...input });
   };
 
   const key = ctx.get('Idempotency-Key');

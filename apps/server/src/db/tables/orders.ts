@@ -19,6 +19,8 @@ export interface CouponRow extends Pick<Coupon, 'id' | 'code' | 'owner' | 'uses'
 /** `document` is the order as the API gives it, less its contact's name. The other columns repeat what queries need. */
 export interface OrderRow extends Pick<Order, 'id' | 'number' | 'kind' | 'status' | 'contactId' | 'partyId'> {
   accountId: string;
+  /** What the visitor who asked for it calls herself. */
+  visitorName: string | null;
   queuePriority: number | null;
   balanceCents: number;
   createdAt: number;

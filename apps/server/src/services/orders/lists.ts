@@ -4,11 +4,12 @@ import { sql } from 'kysely';
 import type { Books } from '../../db/books';
 import { afterCursor, mapPage, readPage, type Sort } from '../../db/paging';
 import { contains, everyWord } from '../../db/search';
+import { JsonText } from '../../json-text';
 import { iso } from '../../time';
 import { findProducts } from '../catalog/product-rows';
 import { byProduct } from '../stock/stock-rows';
 import { ORDER_BYTES } from './many-orders';
-import { loadOrder, OPEN_STATUSES, ORDER, toOrder } from './order-rows';
+import { loadOrder, OPEN_STATUSES, ORDER, toOrder, toOrderJson } from './order-rows';
 
 const NEWEST_FIRST: Sort = { by: { number: 'int' }, descending: true, bytes: ORDER_BYTES };
 
@@ -24,7 +25,7 @@ function selectOrders(books: Books, query: OrderQuery) {
   return rows;
 }
 
-export async function listOrders(books: Books, query: OrderQuery): Promise<Page<Order>> {
+export async function listOrders(books: Books, query: OrderQuery): Promise<Page<Order> | JsonText<Page<Order>>> {
   let rows = selectOrders(books, query);
   if (query.q) {
     // A search may pass over every order. Asking only for numbers keeps it in an index, away from the documents.
@@ -32,7 +33,8 @@ export async function listOrders(books: Books, query: OrderQuery): Promise<Page<
     if (numbers.length === 0) return { items: [], nextCursor: null };
     rows = books.select('orders').select('number').where('number', 'in', numbers);
   }
-  return mapPage(await readPage(rows.select(ORDER), NEWEST_FIRST, query), toOrder);
+  const { items, nextCursor } = await readPage(rows.select(ORDER), NEWEST_FIRST, query);
+  return new JsonText(`{"items":[${items.map(toOrderJson).join()}],"nextCursor":${JSON.stringify(nextCursor)}}`);
 }
 
 /** A look-up of what each of some orders still waits for. */

@@ -9,13 +9,20 @@ export const OPEN_STATUSES: OrderStatus[] = ['draft', 'awaitingPayment', 'paid',
 /** What a query on `orders` selects for `toOrder`. The name is the contact's present one, and is not stored twice. */
 export const ORDER = [
   'orders.document',
-  sql<string | null>`(select name from contacts
-    where contacts."accountId" = orders."accountId" and contacts.id = orders."contactId")`.as('contactName'),
+  sql<string | null>`coalesce((select name from contacts
+    where contacts."accountId" = orders."accountId" and contacts.id = orders."contactId"), orders."visitorName")`.as(
+    'contactName',
+  ),
 ] as const;
 
-export function toOrder({ document, contactName }: Pick<OrderRow, 'document'> & Pick<Order, 'contactName'>): Order {
-  const order = JSON.parse(document) as Order;
-  return Object.assign(order, { contactName: contactName ?? order.request?.name ?? null });
+type Selected = Pick<OrderRow, 'document'> & Pick<Order, 'contactName'>;
+
+export function toOrderJson({ document, contactName }: Selected): string {
+  return `{"contactName":${JSON.stringify(contactName)},${document.slice(1)}`;
+}
+
+export function toOrder(row: Selected): Order {
+  return JSON.parse(toOrderJson(row)) as Order;
 }
 
 function queryColumns(order: Order): Omit<OrderRow, 'accountId' | 'document'> {
@@ -30,6 +37,7 @@ function queryColumns(order: Order): Omit<OrderRow, 'accountId' | 'document'> {
     queuePriority: queued ? order.priority : null,
     contactId,
     partyId,
+    visitorName: order.request?.name ?? null,
     // A request is no debt.
     balanceCents: isRequest(order) ? 0 : order.balanceCents,
     createdAt: Date.parse(order.createdAt),
@@ -42,7 +50,7 @@ export function storeOrder(tx: Transaction, before: Order | null, after: Order):
   const columns = queryColumns(after);
   const changed = [...changedColumns(columns, before && queryColumns(before)), 'document'];
   const document = JSON.stringify({ ...after, contactName: undefined });
-  return tx.upsert('orders', before ? ['id'] : [], [{ ...columns, document }], changed);
+  return tx.upsert('orders', before ? ['id'] : [], [{ document, ...columns }], changed);
 }
 
 /** An order as it was last stored. */

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { SchemaBuilder } from '../schema-builder';
 
 export async function createRequestTables(schema: SchemaBuilder): Promise<void> {
+  await schema.addColumns('orders', { visitorName: 'text?' });
   await schema.accountTable('requests', ['orderId'], { orderId: 'text', at: 'int' });
   await schema.index('requestsByAge', 'requests', ['at']);
   await schema.accountTable('requestedUnits', ['orderId', 'productId'], {
