@@ -8,7 +8,7 @@ import type { Transaction } from '../../db/books';
 import type { LateSale, SaveOptions } from '../orders/follower';
 import { partyTerms } from '../parties/order-terms';
 import { awaitFirstCost } from './first-cost';
-import { firstCountSince, holdingAt } from './history';
+import { firstCountSince, holdingsAt } from './history';
 import { changeShelves, type Shelves } from './shelves';
 
 function outOfStock(before: Order | null, after: Order, shelves: Shelves): Conflict {
@@ -25,9 +25,8 @@ async function lateSalesOf(
 ): Promise<Map<string, PastSale>> {
   const sales = new Map<string, PastSale>();
   if (!late) return sales;
-  for (const { productId, stock } of all) {
-    const then = await holdingAt(tx, productId, stock, late.at);
-    sales.set(productId, { then, count: await firstCountSince(tx, productId, late.at) });
+  for (const [productId, then] of await holdingsAt(tx, all, late.at)) {
+    sales.set(productId, { then, count: then.counted ? await firstCountSince(tx, productId, late.at) : undefined });
   }
   return sales;
 }
@@ -111,5 +110,5 @@ export async function followStock(
   await awaitFirstCost(tx, after.id, shelves);
 
   const kept = after.status === 'awaitingPayment' ? Object.entries(bought).filter(([, units]) => units > 0) : [];
-  return { ...after, lines, alreadyBought: kept.length > 0 ? Object.fromEntries(kept) : undefined };
+  return Object.assign({}, after, { lines, alreadyBought: kept.length > 0 ? Object.fromEntries(kept) : undefined });
 }

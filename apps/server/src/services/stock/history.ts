@@ -1,8 +1,10 @@
-import type { AroundArrival, PastSale, PastHolding, Stock } from '@direct-sales/domain';
+import type { AroundArrival, PastSale, PastHolding, Shelf, Stock } from '@direct-sales/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Books } from '../../db/books';
 import type { Tables } from '../../db/tables';
+import { found } from '../../errors';
 import { total } from '../reports/ledger';
+import { byProduct } from './stock-rows';
 
 /*
  * An item's past is worked back from its present, by sums that the ledger's index answers. A move stamped later than now
@@ -15,8 +17,14 @@ export function selectMoves(books: Books, productId: string): Moves {
   return books.select('stockMoves').where('productId', '=', productId);
 }
 
-function movesSince(books: Books, productId: string, at: number): Moves {
-  return selectMoves(books, productId).where('at', '>', at).where('at', '<=', books.now);
+const IS_COUNT = sql<boolean>`entry in ('opening', 'count')`;
+
+function movesSince(books: Books, productIds: string[], at: number): Moves {
+  return books
+    .select('stockMoves')
+    .where('productId', 'in', productIds)
+    .where('at', '>', at)
+    .where('at', '<=', books.now);
 }
 
 /** The average cost that the item's latest move up to a time left. Null if it had not moved yet. */
@@ -25,18 +33,38 @@ async function costMillsAt(books: Books, productId: string, at: number): Promise
   return (await earlier.orderBy('at', 'desc').orderBy('id', 'desc').limit(1).executeTakeFirst())?.costMills ?? null;
 }
 
-export async function holdingAt(books: Books, productId: string, stock: Stock, at: number): Promise<PastHolding> {
-  const since = await movesSince(books, productId, at)
-    .select([total(sql`1`).as('moves'), total('delta').as('delta'), total('valueCents').as('valueCents')])
+/** `counted` says whether the item has been counted since. */
+type Past = PastHolding & { counted: boolean };
+
+/** Some items as they stood at a past time, by product. */
+export async function holdingsAt(
+  books: Books,
+  items: readonly Pick<Shelf, 'productId' | 'stock'>[],
+  at: number,
+): Promise<Map<string, Past>> {
+  const sums = movesSince(books, [...byProduct(items).keys()], at)
+    .select(['productId', total('delta').as('delta'), total('valueCents').as('valueCents')])
     .select(total(sql`case when entry = 'revaluation' then 1 end`).as('revaluations'))
-    .executeTakeFirstOrThrow();
-  return {
-    at,
-    qty: stock.qty - since.delta,
-    valueCents: stock.valueCents - since.valueCents,
-    costMills: (since.moves > 0 ? await costMillsAt(books, productId, at) : null) ?? stock.costMills,
-    revalued: since.revaluations > 0,
-  };
+    .select(total(sql`case when ${IS_COUNT} then 1 end`).as('counts'))
+    .groupBy('productId');
+  const moved = byProduct(items.length > 0 ? await sums.execute() : []);
+  const holdings = new Map<string, Past>();
+  for (const { productId, stock } of items) {
+    const since = moved.get(productId);
+    holdings.set(productId, {
+      at,
+      qty: stock.qty - (since?.delta ?? 0),
+      valueCents: stock.valueCents - (since?.valueCents ?? 0),
+      costMills: (since && (await costMillsAt(books, productId, at))) ?? stock.costMills,
+      revalued: Boolean(since?.revaluations),
+      counted: Boolean(since?.counts),
+    });
+  }
+  return holdings;
+}
+
+export async function holdingAt(books: Books, productId: string, stock: Stock, at: number): Promise<PastHolding> {
+  return found((await holdingsAt(books, [{ productId, stock }], at)).get(productId), 'product');
 }
 
 export async function heldAt(
@@ -56,9 +84,9 @@ export async function heldAt(
 }
 
 export function firstCountSince(books: Books, productId: string, at: number): Promise<PastSale['count']> {
-  return movesSince(books, productId, at)
+  return movesSince(books, [productId], at)
     .select(['at', 'entry', 'costMills'])
-    .where('entry', 'in', ['opening', 'count'])
+    .where(IS_COUNT)
     .orderBy('at')
     .orderBy('id')
     .limit(1)

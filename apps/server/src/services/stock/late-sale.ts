@@ -5,6 +5,7 @@ import { findProducts } from '../catalog/product-rows';
 import { notify } from '../notifications/notifications';
 import type { LateSale } from '../orders/follower';
 import { firstCountSince } from './history';
+import { loadFreeUnits } from './inventory';
 import { reopenUnits } from './reopen';
 import { readClaims, toShelf } from './stock-rows';
 
@@ -35,10 +36,15 @@ async function tellWhoWaits(tx: Transaction, shelf: Shelf, units: number, late: 
  * ones are taken from the orders that hold them or have them set aside, unless a later count already saw them gone.
  */
 export async function makeRoomForLateSale(tx: Transaction, order: Order, late: LateSale): Promise<void> {
-  const changes = groupBy(stockChange(null, order), (change) => change.productId);
-  for (const product of (await findProducts(tx, changes.keys())).values()) {
+  const handed = stockChange(null, order).filter(({ delivered }) => delivered > 0);
+  const changes = groupBy(handed, (change) => change.productId);
+  const unitsOf = (productId: string): number => sumOf(changes.get(productId) ?? [], (change) => change.delivered);
+  const free = await loadFreeUnits(tx, handed);
+  const shortIds = [...changes.keys()].filter((productId) => unitsOf(productId) > free(productId));
+  for (const product of (await findProducts(tx, shortIds)).values()) {
     const { id: productId, name } = product;
-    const units = sumOf(changes.get(productId) ?? [], (change) => change.delivered);
+    const units = unitsOf(productId);
+    // Making room for one product can free another, where they were held in a bundle.
     const shelf = toShelf(tx, product, (await tx.find('stock', 'productId', [productId]))[0]);
     if (units <= freeOf(shelf.stock) || (await firstCountSince(tx, productId, late.at))) continue;
 
