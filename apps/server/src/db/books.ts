@@ -171,7 +171,7 @@ export class Transaction extends Books {
     for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
       const batch = rows
         .slice(start, start + ROWS_PER_STATEMENT)
-        .map((row) => ({ ...row, accountId: this.account.id }));
+        .map((row) => Object.assign({}, row, { accountId: this.account.id }));
       const query = untyped(this.db)
         .insertInto(table as string)
         .values(batch);
@@ -207,13 +207,21 @@ export class Transaction extends Books {
   /** Stores what the command's writes have added up to. `transact` calls it. */
   async finish(): Promise<void> {
     await this.logChanges();
-    if (this.writtenBytes > 0) await this.updateAccount({ storedBytes: this.account.storedBytes + this.writtenBytes });
+    const { storedBytes, lastOrderNumber } = this.account;
+    if (this.writtenBytes === 0) return;
+    await this.updateAccount({ storedBytes: storedBytes + this.writtenBytes, lastOrderNumber });
+  }
+
+  /** The number of an order that this command goes on to store. */
+  nextOrderNumber(): number {
+    this.account = { ...this.account, lastOrderNumber: this.account.lastOrderNumber + 1 };
+    return this.account.lastOrderNumber;
   }
 
   async updateAccount(change: Partial<Omit<Account, 'id' | 'revision'>>): Promise<void> {
     const { id } = this.account;
     const { settings, cart, ...plain } = change;
-    const row = { ...plain, settings: settings && JSON.stringify(settings), cart: cart && JSON.stringify(cart) };
+    const row = { settings: settings && JSON.stringify(settings), cart: cart && JSON.stringify(cart), ...plain };
     await this.db.updateTable('accounts').set(row).where('id', '=', id).execute();
     this.account = { ...this.account, ...change };
   }

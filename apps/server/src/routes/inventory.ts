@@ -14,5 +14,5 @@ export const inventoryHandlers: Handlers<typeof inventoryRoutes> = {
   listOwedUnits: ({ books, query }) => listOwedUnits(books, query),
   adjustMany: ({ body, commit }) => commit(async (tx) => ({ moves: await adjustMany(tx, body) })),
   addStockMove: ({ body, commit }) =>
-    commit(async (tx) => (body.kind === 'count' ? count(tx, body) : { ...(await adjust(tx, body)), notice: null })),
+    commit(async (tx) => (body.kind === 'count' ? count(tx, body) : { notice: null, ...(await adjust(tx, body)) })),
 };

@@ -64,7 +64,7 @@ export function stockChange(before: Order | null, after: Order): StockFootprint[
       const dropship = line.fulfillment === 'dropship';
       for (const { productId, qty } of partsOf(line)) {
         const key = `${line.id} ${productId} ${dropship}`;
-        const change = changes.get(key) ?? { ...NO_UNITS, productId, lineId: line.id, dropship };
+        const change = changes.get(key) ?? { productId, lineId: line.id, dropship, ...NO_UNITS };
         for (const kind of UNIT_KINDS) change[kind] += sign * qty * units[kind];
         changes.set(key, change);
       }

@@ -54,7 +54,8 @@ function discounted<Line extends PriceableLine>(line: Line): Line & LineAmounts 
   if (line.halfPriceQty) discountCents = Math.min(line.halfPriceQty, line.qty) * percentOf(line.unitCents, 50);
   else if (line.discount) discountCents = reductionOf(grossCents, line.discount);
   const totalCents = grossCents - discountCents;
-  return { ...line, discountCents, totalCents, couponCents: 0, creditCents: 0, netCents: totalCents, taxCents: 0 };
+  const amounts = { discountCents, totalCents, couponCents: 0, creditCents: 0, netCents: totalCents, taxCents: 0 };
+  return Object.assign({}, line, amounts);
 }
 
 /** Takes a reduction or a charge across the lines in proportion to what each still costs. Shipping can bear a share. */

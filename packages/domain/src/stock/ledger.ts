@@ -60,7 +60,7 @@ export function moveStock(shelf: Shelf, move: Omit<Move, 'valueCents'> & Partial
   }
   if (delta !== 0) stock.refillSkip = 0;
   if (delta !== 0 && stock.costMills === null) stock.needsCost = 1;
-  shelf.moves.push({ ...move, valueCents });
+  shelf.moves.push(Object.assign({}, move, { valueCents }));
 }
 
 /** Refuses a value past the limit, unless it was further past it before. */

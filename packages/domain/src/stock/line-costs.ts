@@ -51,20 +51,15 @@ function takenOn(order: Order | null): (line: OrderLine, productId: string) => n
   return (line, productId) => taken.get(`${line.id} ${productId}`) ?? 0;
 }
 
+function withCosts(line: OrderLine, partCosts: PartCost[] | undefined, costCents: number | null): OrderLine {
+  return Object.assign({}, line, { partCosts, costCents });
+}
+
 /** A line with its parts' costs, which cover `units` of its own units. */
 function costed(line: OrderLine, partCosts: PartCost[], units: number): OrderLine {
   const isUnknown = partCosts.every((cents) => cents === null);
-  return {
-    ...line,
-    partCosts,
-    costCents: isUnknown
-      ? null
-      : scale(
-          sumOf(partCosts, (cents) => cents ?? 0),
-          line.qty,
-          units,
-        ),
-  };
+  const known = sumOf(partCosts, (cents) => cents ?? 0);
+  return withCosts(line, partCosts, isUnknown ? null : scale(known, line.qty, units));
 }
 
 /** The dropship lines whose cost is to be frozen now. */
@@ -105,19 +100,19 @@ export function carryCosts(before: Order | null, after: Order, source: CostSourc
     const was = linesBefore.get(line.id);
     const parts = partsOf(line);
     const isPast = isSold(after) || after.status === 'cancelled';
-    const bare = { ...line, partCosts: undefined, costCents: isPast ? (was?.costCents ?? null) : null };
+    const pastCents = isPast ? (was?.costCents ?? null) : null;
     if (toQuote.has(line)) {
       const quotes = parts.map(({ productId, qty }) => source.quote(productId, qty * line.qty));
       return costed(line, quotes, line.qty);
     }
-    if (line.fulfillment === 'dropship') return isPast ? { ...bare, partCosts: was?.partCosts } : bare;
+    if (line.fulfillment === 'dropship') return withCosts(line, isPast ? was?.partCosts : undefined, pastCents);
 
     const [first] = parts;
     const units = first ? takenAfter(line, first.productId) : 0;
-    if (!first || units === 0) return bare;
+    if (!first || units === 0) return withCosts(line, undefined, pastCents);
     const partCosts = parts.map(({ productId }) => lotOf(line, productId).cents);
     const stands = was?.qty === line.qty && units <= takenBefore(line, first.productId);
-    return stands ? { ...line, partCosts, costCents: was.costCents } : costed(line, partCosts, units / first.qty);
+    return stands ? withCosts(line, partCosts, was.costCents) : costed(line, partCosts, units / first.qty);
   });
 }
 

@@ -18,7 +18,7 @@ export async function withAvailability(books: Books, products: Product[]): Promi
     product,
   }));
   const free = await loadFreeUnits(books, items.flatMap(partsOf));
-  return items.map((item) => ({ ...item.product, available: unitsAvailable(item, free) }));
+  return items.map((item) => ({ available: unitsAvailable(item, free), ...item.product }));
 }
 
 export async function listProducts(books: Books, query: ProductQuery): Promise<Page<CatalogItem>> {

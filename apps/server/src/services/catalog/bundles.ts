@@ -24,7 +24,7 @@ export function wholesaleCentsOf(books: Books, product: Product, components: Map
 export function withCost(books: Books, product: Product, components: Map<string, Product>): Product {
   const wholesaleCents = wholesaleCentsOf(books, product, components);
   const costFromDiscount = product.source === 'corporate' && wholesaleCents !== product.wholesaleCents;
-  return { ...product, wholesaleCents, costFromDiscount };
+  return Object.assign({}, product, { wholesaleCents, costFromDiscount });
 }
 
 export async function withCosts(books: Books, products: Product[]): Promise<Product[]> {

@@ -40,8 +40,8 @@ export function toProduct(row: ProductRow): Product {
 export function toProductRow(product: Product): Omit<ProductRow, 'accountId'> {
   const { shared, costFromDiscount, components, discontinued, ...columns } = product;
   return {
-    ...columns,
     matchKey: matchKeyOf(product),
+    ...columns,
     search: productSearchText(product),
     categoryKey: fold(product.category ?? ''),
     barcodeKey: product.barcode && barcodeKey(product.barcode),

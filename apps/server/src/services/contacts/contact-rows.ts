@@ -11,9 +11,10 @@ export function selectContacts(books: Books): ReturnType<typeof books.select<'co
 }
 
 export function toContact(row: ContactRow): Contact {
-  const { id, name, email, phone, address, birthday, note, status, creditBalanceCents, halfPriceItems } = row;
+  const { name, email, phone, address, birthday, note, status, creditBalanceCents, halfPriceItems } = row;
   return {
-    ...{ id, name, email, phone, address, birthday, note, status, creditBalanceCents, halfPriceItems },
+    id: row.id,
+    ...{ name, email, phone, address, birthday, note, status, creditBalanceCents, halfPriceItems },
     taxRateId: row.taxRateId,
     otherEmails: JSON.parse(row.otherEmails) as string[],
     otherPhones: JSON.parse(row.otherPhones) as string[],

@@ -17,10 +17,14 @@ export async function listContacts(books: Books, query: ContactQuery): Promise<P
   return mapPage(await readPage(rows, { by: { search: 'text', id: 'text' } }, query), toContact);
 }
 
-/** `evenIfGone` gives the contact whom she was merged into or, if she was deleted, her name alone. */
-export async function loadContact(books: Books, id: string, { evenIfGone = false } = {}): Promise<Contact> {
+/** `evenIfMerged` gives the contact whom she was merged into. So does `evenIfGone`, or her name alone if she was deleted. */
+export async function loadContact(
+  books: Books,
+  id: string,
+  { evenIfGone = false, evenIfMerged = evenIfGone }: { evenIfGone?: boolean; evenIfMerged?: boolean } = {},
+): Promise<Contact> {
   const [row] = await books.find('contacts', 'id', [id]);
-  if (evenIfGone && row?.mergedIntoId) return loadContact(books, row.mergedIntoId, { evenIfGone });
+  if (evenIfMerged && row?.mergedIntoId) return loadContact(books, row.mergedIntoId, { evenIfGone, evenIfMerged });
   return toContact(found(evenIfGone || row?.deletedAt === null ? row : null, 'contact'));
 }
 

@@ -9,21 +9,21 @@ import { assertRoomForVisitors } from '../accounts/room';
 import { compose, customerOf, withCustomer, withFields } from './composing';
 import { loadOrder } from './order-rows';
 import { priceOrder } from './pricing';
-import { nextOrderNumber, saveOrder, stampOf } from './save-order';
+import { saveOrder, stampOf } from './save-order';
 
 /** The way of selling that an order came from, beside the builder. */
 export type OrderSource = Partial<Pick<Order, 'linkId' | 'conversationId' | 'invoiceId'>>;
 
 /** A numbered customer order that is not stored yet. */
-export async function startOrder(tx: Transaction, splitFrom?: Order): Promise<Order> {
+export function startOrder(tx: Transaction, splitFrom?: Order): Order {
   assertRoomForVisitors(tx);
-  const number = await nextOrderNumber(tx);
+  const number = tx.nextOrderNumber();
   return blankOrder({ id: newId(), number, kind: 'customer', createdAt: iso(tx.now) }, splitFrom);
 }
 
 /** Every way to sell in steps starts its order here. */
 export async function createOrder(tx: Transaction, input: OrderInput, source: OrderSource = {}): Promise<Order> {
-  const { order, products } = await compose(tx, { ...(await startOrder(tx)), ...source }, input);
+  const { order, products } = await compose(tx, { ...startOrder(tx), ...source }, input);
   return saveOrder(tx, null, order, 'Order started', { products });
 }
 

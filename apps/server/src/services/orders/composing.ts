@@ -26,8 +26,7 @@ export async function customerOf(
   if (newContact) return findOrCreateContact(tx, newContact);
   if (!contactId) return null;
   // A cart on her phone may name a contact who has since been merged into another.
-  const contact = await loadContact(tx, contactId, { evenIfGone: true });
-  return late || contactId === order.contactId ? contact : loadContact(tx, contact.id);
+  return loadContact(tx, contactId, { evenIfMerged: true, evenIfGone: Boolean(late) || contactId === order.contactId });
 }
 
 export function withCustomer(order: Order, contact: Contact | null): Order {
@@ -86,14 +85,11 @@ export async function compose(
   late?: LateSale,
 ): Promise<Priced & { contact: Contact | null }> {
   const { contactId, newContact, taxPercent, taxRateId, shippingRateCents, taxCents, ...rest } = change;
-  const { lines, couponCodes, couponTerms, minShippingCents, taxShipping, ...asEntered } = rest;
+  const { lines, couponCodes, couponTerms, minShippingCents, taxShipping, handOver, ...asEntered } = rest;
   const contact = await customerOf(tx, start, { contactId, newContact }, late);
   const joined = change.partyId && change.partyId !== start.partyId ? await partyTerms(tx, change.partyId) : null;
 
-  const entered = withFields(withCustomer(start, contact), {
-    ...asEntered,
-    handOver: change.handOver ?? joined?.inPerson,
-  });
+  const entered = withFields(withCustomer(start, contact), { handOver: handOver ?? joined?.inPerson, ...asEntered });
   const changed = withOverrides(entered, { taxPercent, taxRateId, shippingRateCents });
   const priced = await priceChange(
     tx,
@@ -103,5 +99,5 @@ export async function compose(
     late,
   );
   assertCreditCovers(contact, change.creditCents ?? priced.order.creditCents, priced.order, start, late);
-  return { ...priced, contact };
+  return { contact, ...priced };
 }

@@ -1,6 +1,6 @@
 import type { LineInput } from '@direct-sales/contract';
 import { InvalidInput, matchLines, newLine, PLAIN_AMOUNT, PLAIN_AMOUNT_NAME, saleObstacle } from '@direct-sales/domain';
-import type { Order, OrderLine, Product, UnpricedLine } from '@direct-sales/domain';
+import type { Fulfillment, Order, OrderLine, Product, UnpricedLine } from '@direct-sales/domain';
 import { OPERATOR_ID } from '../../db/account';
 import type { Books } from '../../db/books';
 import { found } from '../../errors';
@@ -41,8 +41,11 @@ async function findDeleted(books: Books, ids: string[], late: LateSale): Promise
   return deleted;
 }
 
-function freshLine(goods: Goods, input: LineInput & Pick<OrderLine, 'id' | 'fulfillment'>): UnpricedLine {
-  const { id, qty, fulfillment } = input;
+function freshLine(
+  goods: Goods,
+  id: string,
+  { qty, fulfillment }: Pick<OrderLine, 'qty' | 'fulfillment'>,
+): UnpricedLine {
   const line = newLine(goods, { id, qty, fulfillment, unitCents: goods.priceCents });
   return goods.stockless ? { ...line, stockless: true } : line;
 }
@@ -52,14 +55,13 @@ function withEntered(line: UnpricedLine, input: LineInput, index: number): Unpri
   if (halfPriceQty > qty) {
     throw new InvalidInput(`lines.${index}.halfPriceQty`, `This line has only ${qty} to put at half price.`);
   }
-  return {
-    ...line,
+  return Object.assign({}, line, {
     qty,
     halfPriceQty,
     discount: halfPriceQty > 0 ? null : (input.discount ?? null),
     ...(typeof unitCents === 'number' && { unitCents, ownPrice: true }),
     ...(line.productId === PLAIN_AMOUNT && input.name && { name: input.name }),
-  };
+  });
 }
 
 export interface Lines {
@@ -77,7 +79,7 @@ export async function currentLines(books: Books, { lines }: Order): Promise<Line
   const current = (line: OrderLine, index: number): UnpricedLine => {
     if (line.stockless) return line;
     const input = toLineInput(line);
-    return withEntered(freshLine(found(products.get(line.productId), 'product'), input), input, index);
+    return withEntered(freshLine(found(products.get(line.productId), 'product'), line.id, line), input, index);
   };
   return { lines: lines.map(current), products };
 }
@@ -92,7 +94,8 @@ export async function enteredLines(books: Books, order: Order, given: LineInput[
 
   const inputs = given.map((input) => {
     const stockless = input.productId === PLAIN_AMOUNT || deleted?.get(input.productId)?.stockless;
-    return { ...input, fulfillment: stockless ? 'inventory' : (input.fulfillment ?? defaultOrderMode) };
+    const fulfillment: Fulfillment = stockless ? 'inventory' : (input.fulfillment ?? defaultOrderMode);
+    return Object.assign({}, input, { fulfillment });
   });
   const staying = matchLines(order.frozen ? order.lines : [], inputs);
   const lines = inputs.map((input, index) => {
@@ -104,7 +107,7 @@ export async function enteredLines(books: Books, order: Order, given: LineInput[
         : found(products.get(input.productId) ?? deleted?.get(input.productId), 'product');
     const obstacle = !late && !goods.stockless && saleObstacle(goods, input.fulfillment, fulfillmentOptions);
     if (obstacle) throw new InvalidInput(`lines.${index}.fulfillment`, obstacle.message);
-    return withEntered(stays ?? freshLine(goods, { ...input, id: newId() }), input, index);
+    return withEntered(stays ?? freshLine(goods, newId(), input), input, index);
   });
   return { lines, products };
 }

@@ -85,7 +85,7 @@ export async function recordSale(tx: Transaction, input: SaleInput): Promise<{ o
     entered.address ??= overtaken.address;
     entered.note ??= overtaken.note;
   }
-  const start = cart ?? { ...(await startOrder(tx)), createdAt: at };
+  const start = cart ?? { ...startOrder(tx), createdAt: at };
   const { order: priced, ...loaded } = await compose(tx, start, entered, late);
   checkTotal(expectedTotalCents, priced, late);
 
@@ -104,7 +104,7 @@ export async function recordSale(tx: Transaction, input: SaleInput): Promise<{ o
   const event = `${late && tx.now - late.at > MINUTE ? 'Sale recorded afterwards' : 'Sold'}: ${steps.join(', ')}`;
   const done = order.handOver ? withHandOver(order, event, at) : { order, event };
   if (late) await makeRoomForLateSale(tx, done.order, late);
-  const saved = await saveOrder(tx, cart, done.order, done.event, { ...loaded, late });
+  const saved = await saveOrder(tx, cart, done.order, done.event, { late, ...loaded });
   if (late && overtaken) await tellOfOverlap(tx, overtaken, saved, late);
   return { order: saved, notices: late?.notices ?? [] };
 }

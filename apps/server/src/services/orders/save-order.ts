@@ -64,8 +64,3 @@ export async function saveOrder(
 export function stampOf({ now }: Books): Stamp {
   return { at: iso(now), newId };
 }
-
-export async function nextOrderNumber(tx: Transaction): Promise<number> {
-  await tx.updateAccount({ lastOrderNumber: tx.account.lastOrderNumber + 1 });
-  return tx.account.lastOrderNumber;
-}

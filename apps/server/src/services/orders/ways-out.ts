@@ -60,7 +60,7 @@ export async function makeDropshipOpenOrder(tx: Transaction, id: string): Promis
 
 export async function splitOffDropship(tx: Transaction, id: string): Promise<{ order: Order; dropshipOrder: Order }> {
   const before = await currentOrder(tx, id);
-  const [kept, moved] = splitDropship(before, await startOrder(tx, before));
+  const [kept, moved] = splitDropship(before, startOrder(tx, before));
   // The first order gives up its share of credit before the second takes it.
   const order = await saveOrder(tx, before, kept, `Dropship items moved to order #${moved.number}`);
   return {

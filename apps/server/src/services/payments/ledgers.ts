@@ -8,8 +8,9 @@ import { saleTaxOf } from '../orders/tax';
 function ledgerRows(order: Order): Omit<PaymentRow, 'accountId'>[] {
   const ofOrder = { orderId: order.id, orderKind: order.kind, partyId: order.partyId };
   const payments = order.payments.map(({ id, method, label, amountCents, status, at }) => ({
+    id,
     ...ofOrder,
-    ...{ id, kind: 'payment' as const, method, label, amountCents, at: Date.parse(at) },
+    ...{ kind: 'payment' as const, method, label, amountCents, at: Date.parse(at) },
     // Late money pays for nothing, but it did come in, as its refund goes out.
     status: status === 'late' ? 'succeeded' : status,
   }));

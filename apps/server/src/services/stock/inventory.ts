@@ -9,11 +9,12 @@ import {
   unitCostCents,
   wholesaleCostOf,
 } from '@direct-sales/domain';
-import type { Product, Stock } from '@direct-sales/domain';
+import type { Product } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import type { Books, Transaction } from '../../db/books';
 import { readPage } from '../../db/paging';
 import { matches } from '../../db/search';
+import type { StockRow } from '../../db/tables/stock';
 import { found } from '../../errors';
 import { iso } from '../../time';
 import { pageOfProducts } from '../catalog/listing';
@@ -32,7 +33,13 @@ export const STOCK_FILTERS = {
   kept: sql<boolean>`(qty <> 0 or "minQty" > 0)`,
 };
 
-function toItem(books: Books, product: Product, stock: Stock & { updatedAt: number }): InventoryItem {
+/** What an item shows of its stock row. Reading a column is most of what a page of them costs. */
+const SHOWN = [
+  ...(['productId', 'qty', 'minQty', 'held', 'incoming', 'waiting', 'refillQty', 'manualQty', 'undelivered'] as const),
+  ...(['handedOver', 'costMills', 'ownCost', 'needsCost', 'updatedAt'] as const),
+];
+
+function toItem(books: Books, product: Product, stock: Pick<StockRow, (typeof SHOWN)[number]>): InventoryItem {
   const owed = owedOf(stock);
   return {
     productId: product.id,
@@ -63,11 +70,14 @@ function toItem(books: Books, product: Product, stock: Stock & { updatedAt: numb
 export async function listInventory(books: Books, query: InventoryQuery): Promise<Page<InventoryItem>> {
   const filters = (Object.keys(STOCK_FILTERS) as (keyof typeof STOCK_FILTERS)[]).filter((filter) => query[filter]);
   if (filters.length === 0) {
-    const page = await pageOfProducts(books, { ...query, stocked: true });
+    const page = await pageOfProducts(books, { stocked: true, ...query });
     return { ...page, items: await inventoryItemsOf(books, page.items) };
   }
 
-  let rows = books.select('stock').selectAll().where(matches('search', query.q));
+  let rows = books
+    .select('stock')
+    .select([...SHOWN, 'search'])
+    .where(matches('search', query.q));
   for (const filter of filters) rows = rows.where(STOCK_FILTERS[filter]);
   if (query.category || query.uncategorized) rows = rows.where('inCategory', '=', fold(query.category ?? ''));
   const page = await readPage(rows, { by: { search: 'text', productId: 'text' } }, query);
@@ -82,8 +92,9 @@ export async function listInventory(books: Books, query: InventoryQuery): Promis
 /** A shared product that she has never stocked is an item too, with nothing on the shelf. */
 export async function inventoryItemsOf(books: Books, products: Product[]): Promise<InventoryItem[]> {
   const ids = products.map(({ id }) => id);
-  const stored = byProduct(await books.find('stock', 'productId', ids));
-  const empty = { ...EMPTY_STOCK, updatedAt: books.account.createdAt };
+  const query = books.select('stock').select(SHOWN).where('productId', 'in', ids);
+  const stored = byProduct(ids.length > 0 ? await query.execute() : []);
+  const empty = { productId: '', updatedAt: books.account.createdAt, ...EMPTY_STOCK };
   return products.map((product) => toItem(books, product, stored.get(product.id) ?? empty));
 }
 

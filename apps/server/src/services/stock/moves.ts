@@ -15,8 +15,9 @@ import type { NewMove } from './store-shelves';
 export function toMove(row: NewMove): StockMove {
   const { id, productId, delta, reason, kind, entry, cause, counted, note, refId, orderNumber, costMills } = row;
   return {
-    ...{ id, productId, delta, reason, entry, cause, counted, note, refId, orderNumber },
+    id,
     kind: kind === 'value' ? 'cost' : kind,
+    ...{ productId, delta, reason, entry, cause, counted, note, refId, orderNumber },
     valueCents: costMills === null ? null : row.valueCents,
     costCents: costMills === null ? null : costOfUnits(costMills, 1),
     loanId: row.loanId,
@@ -63,7 +64,7 @@ export async function adjustMany(tx: Transaction, { lines, ...move }: Adjustment
     tx,
     lines.map(({ productId }) => productId),
     ({ of }) => {
-      for (const { productId, delta } of lines) adjustStock(of(productId), { ...move, delta });
+      for (const { productId, delta } of lines) adjustStock(of(productId), { delta, ...move });
     },
   );
   return moves.filter(({ kind }) => kind === 'adjust').map(toMove);
@@ -73,5 +74,5 @@ export async function adjust(
   tx: Transaction,
   { productId, delta, kind, ...move }: AdjustmentInput,
 ): Promise<StockMove> {
-  return found((await adjustMany(tx, { ...move, lines: [{ productId, delta }] }))[0], 'move');
+  return found((await adjustMany(tx, { lines: [{ productId, delta }], ...move }))[0], 'move');
 }

@@ -77,7 +77,7 @@ export async function storeCounters(
     };
     const own = changedColumns(row, stored.get(row.productId));
     for (const column of own) columns.add(column);
-    return own.length > 0 ? [{ ...row, updatedAt: tx.now }] : [];
+    return own.length > 0 ? [{ updatedAt: tx.now, ...row }] : [];
   });
   await tx.upsert('stock', ['productId'], rows, [...columns]);
 
@@ -92,7 +92,7 @@ export async function storeClaims(tx: Transaction, shelves: Shelf[], stored: Cla
   const keyOf = ({ productId, lineId }: Pick<ClaimRow, 'productId' | 'lineId'>): string => `${productId} ${lineId}`;
   const before = new Map(stored.map((row) => [keyOf(row), row]));
   const rows = shelves.flatMap(({ productId, claims }) =>
-    claims.map((claim) => ({ ...claim, productId, dropship: Number(claim.dropship) })),
+    claims.map((claim) => ({ productId, ...claim, dropship: Number(claim.dropship) })),
   );
   const changed = rows.filter((row) => changedColumns(row, before.get(keyOf(row))).length > 0);
   await tx.upsert('claims', ['productId', 'lineId'], changed);

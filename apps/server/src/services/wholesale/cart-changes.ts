@@ -5,7 +5,7 @@ import type { Transaction } from '../../db/books';
 import { newId } from '../../ids';
 import { loadProduct } from '../catalog/product-rows';
 import { assertCouponsApply, assertWithinLimit } from '../orders/pricing';
-import { nextOrderNumber, saveOrder } from '../orders/save-order';
+import { saveOrder } from '../orders/save-order';
 import { assertTotalIs } from '../payments/paying';
 import { changeShelves } from '../stock/shelves';
 import { loadCart, priceCartLines } from './cart';
@@ -77,6 +77,6 @@ export async function checkOut(tx: Transaction, { leaveOut, expectedTotalCents }
     byProduct.forEach((own, productId) => placeLines(shelves.of(productId), own)),
   );
   await tx.updateAccount({ cart: { id: newId(), couponCodes: [] } });
-  const placed: Order = { ...order, number: await nextOrderNumber(tx), status: 'awaitingPayment' };
+  const placed: Order = { ...order, number: tx.nextOrderNumber(), status: 'awaitingPayment' };
   return saveOrder(tx, null, placed, 'Order placed');
 }
