@@ -141,7 +141,7 @@ test('R5: host credit loads into another account once, and never over a ledger o
   const file = await exportOf(shop, 'contacts');
 
   const { rows } = await importFile(other, 'contacts', file);
-  expect(rows[0]?.detail).toContain('Host credit $15.05 · Half-price items 2');
+  expect(rows[0]?.detail).toContain('Host credit $15.05 · 2 half-price items');
   expect(await importFile(other, 'contacts', file)).toMatchObject(NOTHING);
   expect(await creditOf(other)).toEqual([
     [1505, 2],

@@ -1,5 +1,5 @@
 import { hostCreditInputSchema, type Contact } from '@direct-sales/contract';
-import { formatMoney, type CreditUse } from '@direct-sales/domain';
+import { countOf, formatMoney, type CreditUse } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../../db/books';
 import { postEntry } from '../../credits/ledger';
 import type { RawRow } from '../reading/table';
@@ -11,7 +11,7 @@ import { isFromPractice } from './changes';
 const REASON = 'Brought in from an export';
 
 function describe({ amountCents, halfPriceItems }: CreditUse): string {
-  const items = halfPriceItems !== 0 && `Half-price items ${halfPriceItems}`;
+  const items = halfPriceItems !== 0 && countOf(halfPriceItems, 'half-price item');
   return [amountCents !== 0 && `Host credit ${formatMoney(amountCents)}`, items].filter(Boolean).join(' · ');
 }
 
