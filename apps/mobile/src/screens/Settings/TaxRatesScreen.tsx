@@ -1,26 +1,18 @@
 import { MAX_TAX_RATES } from '@direct-sales/contract';
 import type { TaxRate } from '@direct-sales/domain';
-import { EmptyState, IconButton, ListRow, Notice, useToast } from '@direct-sales/ui-kit';
+import { EmptyState, IconButton, ListRow, Notice } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '../../components';
 import { randomId } from '../../device/random-id';
-import { useUser, useWrite } from '../../store';
+import { useUser } from '../../store';
 import { TaxRateSheet } from './components/TaxRateSheet';
+import { useRemoveSetting } from './use-remove-setting';
 
 export function TaxRatesScreen(): ReactElement {
   const { taxRates } = useUser();
-  const toast = useToast();
-  const update = useWrite('updateSettings');
+  const { remove, busy } = useRemoveSetting('taxRates');
   const [editing, setEditing] = useState<Partial<TaxRate> & Pick<TaxRate, 'id'>>();
   const add = { icon: 'plus', label: 'Add a rate', onPress: () => setEditing({ id: randomId() }) } as const;
-
-  function remove(rate: TaxRate): void {
-    const left = taxRates.filter((each) => each !== rate);
-    const onUndo = (): void => update.run({ body: { taxRates, was: { taxRates: left } } });
-    update.run({ body: { taxRates: left, was: { taxRates } } }, () =>
-      toast(`${rate.name} removed. Whoever had it pays your usual rate.`, { onUndo }),
-    );
-  }
 
   return (
     <Screen
@@ -50,8 +42,8 @@ export function TaxRatesScreen(): ReactElement {
               icon="trash-can-outline"
               tone="neutral"
               label={`Remove ${rate.name}`}
-              disabled={update.busy}
-              onPress={() => remove(rate)}
+              disabled={busy}
+              onPress={() => remove(rate, `${rate.name} removed. Whoever had it pays your usual rate.`)}
             />
           }
         />

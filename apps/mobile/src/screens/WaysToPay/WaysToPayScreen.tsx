@@ -1,10 +1,11 @@
 import { MAX_WAYS_TO_PAY } from '@direct-sales/contract';
 import { payTargetOf, type PayTarget, type WayToPay } from '@direct-sales/domain';
-import { Button, EmptyState, IconButton, ListRow, Notice, useToast } from '@direct-sales/ui-kit';
+import { Button, EmptyState, IconButton, ListRow, Notice } from '@direct-sales/ui-kit';
 import { openURL } from 'expo-linking';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '../../components';
-import { useShowError, useUser, useWrite } from '../../store';
+import { useShowError, useUser } from '../../store';
+import { useRemoveSetting } from '../Settings/use-remove-setting';
 import { WaySheet } from './components/WaySheet';
 
 function describeTarget({ url, hasAmount, hasNote }: PayTarget): string {
@@ -15,18 +16,10 @@ function describeTarget({ url, hasAmount, hasNote }: PayTarget): string {
 
 export function WaysToPayScreen(): ReactElement {
   const { waysToPay } = useUser();
-  const toast = useToast();
   const showError = useShowError();
-  const update = useWrite('updateSettings');
+  const { remove, busy } = useRemoveSetting('waysToPay');
   const [editing, setEditing] = useState<WayToPay | 'new'>();
   const add = { icon: 'plus', label: 'Add a way', onPress: () => setEditing('new') } as const;
-
-  function remove(way: WayToPay): void {
-    const left = waysToPay.filter((each) => each !== way);
-    update.run({ body: { waysToPay: left, was: { waysToPay } } }, () =>
-      toast(`${way.name} removed`, { onUndo: () => update.run({ body: { waysToPay, was: { waysToPay: left } } }) }),
-    );
-  }
 
   return (
     <Screen
@@ -70,8 +63,8 @@ export function WaysToPayScreen(): ReactElement {
                   icon="trash-can-outline"
                   tone="neutral"
                   label={`Remove ${name}`}
-                  disabled={update.busy}
-                  onPress={() => remove(way)}
+                  disabled={busy}
+                  onPress={() => remove(way, `${way.name} removed`)}
                 />
               </>
             }
