@@ -149,8 +149,19 @@ test('a lost answer counts once, and the same amount can then be taken again', a
 
   await network.disconnect();
   await page.reload();
-  await expect(shown(page, 'Payment needs a connection')).toBeVisible();
-  await expect(row(page, 'Cash')).toBeDisabled();
+  await expect(shown(page, 'No payment can be taken offline')).toBeVisible();
+  await taps.on(row(page, 'Check'));
+  await taps.on('Add');
+  await expect(shown(page, 'Noted on this phone')).toBeVisible();
+  await expect(row(page, 'Cash')).toBeHidden();
+
+  await network.reconnect();
+  await consultant.open();
+  await expect(row(page, '1 payment to record')).toContainText('$30.00');
+  expect((await ordersOf(consultant))[0]?.paidCents).toBe(2000);
+  await taps.on('Record 1 payment');
+  await expect(shown(page, 'Recorded on #1')).toBeVisible();
+  expect((await ordersOf(consultant))[0]?.paidCents).toBe(5000);
 });
 
 test('a changed total and too little stock each stop the payment and show the way on', async ({

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { PagedList, Screen, useDates } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { usePages } from '../../store';
+import { WaitingExpenses } from './components/WaitingExpenses';
 import { KINDS } from './kinds';
 
 const FILTERS = [
@@ -47,6 +48,7 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactEl
       title="Expenses"
       body="plain"
       actions={[add]}
+      notice={<WaitingExpenses />}
       toolbar={<SegmentedFilter label="Show" options={FILTERS} value={filter} onChange={setFilter} />}
     >
       <PagedList

@@ -3,6 +3,7 @@ import { List, Stack, type ValueRowProps } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components';
 import { CartFooter } from '../../components/cart';
+import { NotedPayments } from '../../components/sales/NotedPayments';
 import type { ScreenProps } from '../../navigation/types';
 import { useRead } from '../../store';
 import { ProfitCard } from '../Reports/components/ProfitCard';
@@ -54,6 +55,7 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
         header={<OrderHeader order={order} />}
         footer={
           <Stack padding="md">
+            <NotedPayments orderId={order.id} />
             <PaymentsCard order={order} />
             {order.kind === 'wholesale' && order.status !== 'cancelled' && <OrderSheetActions order={order} />}
             {order.kind === 'customer' && (isSold(order) || order.writtenOffAt) && (

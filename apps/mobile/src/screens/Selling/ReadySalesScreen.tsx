@@ -1,22 +1,24 @@
-import { countOf, formatMoney, sumOf } from '@direct-sales/domain';
+import { formatMoney, sumOf } from '@direct-sales/domain';
 import { EmptyState, List, TotalsFooter } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { Screen, useDates } from '../../components';
+import { NotedPaymentRow } from '../../components/sales/NotedPaymentRow';
+import { amountOf, countReady, isSale, remarksOn, timeOf } from '../../components/sales/sale-words';
 import { SaleRow } from '../../components/sales/SaleRow';
 import { useAppNavigation } from '../../navigation/hooks';
 import { entriesDropped, useAppDispatch, useAppSelector, useIsOffline } from '../../store';
-import { recordReadySales, saleTotal, selectSalesToSee } from '../../store/till';
+import { recordReadySales, selectReadyToSee } from '../../store/till';
 
-/** The sales that are only on this phone, and what each did once it was recorded. */
+/** The sales and payments that are only on this phone, and what each did once it was recorded. */
 export function ReadySalesScreen(): ReactElement {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const offline = useIsOffline();
   const dates = useDates();
-  const sales = useAppSelector(selectSalesToSee);
+  const sales = useAppSelector(selectReadyToSee);
   const ready = sales.filter(({ state }) => state === 'ready');
   const recorded = sales.filter(({ state }) => state === 'sent');
-  const toCheck = sales.filter(({ state, answer }) => state === 'refused' || answer?.notices.length).length;
+  const toCheck = sales.filter((entry) => entry.state !== 'waiting' && remarksOn(entry).length > 0).length;
 
   function done(): void {
     dispatch(entriesDropped(recorded.map(({ key }) => key)));
@@ -37,7 +39,7 @@ export function ReadySalesScreen(): ReactElement {
   }
 
   const record = {
-    label: `Record ${countOf(ready.length, 'sale')}`,
+    label: `Record ${countReady(ready)}`,
     disabledReason: offline ? 'Recording needs a connection. They are safe on this phone.' : null,
     onPress: () => void dispatch(recordReadySales()),
   };
@@ -47,18 +49,18 @@ export function ReadySalesScreen(): ReactElement {
       body="plain"
       footer={
         <TotalsFooter
-          label={countOf(sales.length, 'sale')}
+          label={countReady(sales)}
           caption={`${recorded.length} recorded${toCheck > 0 ? ` · ${toCheck} to check` : ''}`}
-          value={formatMoney(sumOf(sales, (sale) => sale.answer?.order.totalCents ?? saleTotal(sale)))}
+          value={formatMoney(sumOf(sales, amountOf))}
           action={ready.length > 0 ? record : { label: 'Done', onPress: done }}
         />
       }
     >
       <List
-        items={[...sales].sort((a, b) => a.request.body.soldAt.localeCompare(b.request.body.soldAt))}
+        items={[...sales].sort((a, b) => timeOf(a).localeCompare(timeOf(b)))}
         keyOf={({ key }) => key}
-        sectionOf={({ request }) => dates.dayHeading(request.body.soldAt)}
-        renderItem={(sale) => <SaleRow sale={sale} />}
+        sectionOf={(entry) => dates.dayHeading(timeOf(entry))}
+        renderItem={(entry) => (isSale(entry) ? <SaleRow sale={entry} /> : <NotedPaymentRow payment={entry} />)}
       />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { routes, type Route, type RouteName } from '@direct-sales/contract';
 import type { AppThunk } from '../thunk';
 import { api } from './api';
 import { readEndpoint, writeEndpoint } from './endpoints';
+import { readKey } from './read-key';
 import type { ReadName, WriteName } from './route-kinds';
 
 /** `callRoute`, for code that handles every route alike. */
@@ -27,12 +28,14 @@ export function callRoute<Name extends RouteName>(
   return callAnyRoute(name, request as AnyRequest, options) as AppThunk<Promise<ApiAnswer<Name>>>;
 }
 
-/** Makes a write's answer the answer of a `useRead`, so that its screen shows the change with no wait. */
+/** Makes a write's answer the answer of a `useRead`, so that its screen shows the change with no wait, offline too. */
 export function putRead<Name extends ReadName>(
   name: Name,
   request: ApiRequest<Name>,
   value: ApiAnswer<Name>,
 ): AppThunk {
-  return (dispatch) =>
-    void dispatch(api.util.upsertQueryEntries([{ endpointName: name, arg: request, value } as never]));
+  return (dispatch, _getState, { savedReads }) => {
+    savedReads.put(readKey(name, 'one', request as AnyRequest), value);
+    dispatch(api.util.upsertQueryEntries([{ endpointName: name, arg: request, value } as never]));
+  };
 }

@@ -1,5 +1,7 @@
 import { ApiError } from '@direct-sales/api-client';
+import type { Order } from '@direct-sales/domain';
 import { markStale } from '../api/api';
+import { putRead } from '../api/call';
 import { writeEndpoint } from '../api/endpoints';
 import type { WriteName } from '../api/route-kinds';
 import { storeNow, type AppThunk } from '../thunk';
@@ -29,6 +31,16 @@ function isRoutine(entry: Entry, answer: unknown): boolean {
   );
 }
 
+/** With no signal she may be handed more money for an order, so the phone must know what is left to pay on it. */
+function keepOrder({ name }: Entry, answer: unknown): AppThunk {
+  return (dispatch) => {
+    if (name !== 'recordSale' && name !== 'payOrder') return;
+    const { order } = answer as { order: Order };
+    if (name === 'payOrder' || order.balanceCents > 0)
+      dispatch(putRead('getOrder', { params: { id: order.id } }, order));
+  };
+}
+
 function tryOnce(entry: Entry): AppThunk<Promise<Outcome>> {
   const { key, name } = entry;
   return async (dispatch) => {
@@ -36,6 +48,7 @@ function tryOnce(entry: Entry): AppThunk<Promise<Outcome>> {
     await dispatch(storeNow());
     try {
       const answer = await dispatch(transmit(entry));
+      dispatch(keepOrder(entry, answer));
       dispatch(entryAnswered({ entry, answer }));
       if (isRoutine(entry, answer)) dispatch(entriesDropped([key]));
     } catch (error) {

@@ -78,3 +78,15 @@ export function release(keys: string[]): AppThunk<Promise<void>> {
     return dispatch(sendWaiting());
   };
 }
+
+/** Keeps a write that goes by itself once there is a connection. Resolves to false where the phone's storage refused it. */
+export function sendWhenOnline<Name extends WriteName>(
+  name: Name,
+  request: ApiRequest<Name>,
+  options: EntryOptions,
+): AppThunk<Promise<boolean>> {
+  return (dispatch) => {
+    dispatch(entriesPut([newEntry(name, request as AnyRequest, options)]));
+    return dispatch(storeNow());
+  };
+}

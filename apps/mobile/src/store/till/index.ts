@@ -1,5 +1,6 @@
-export { saleTotal, selectSales, selectSalesToSee, selectUnrecordedSales, type Sale } from './sales';
+export { notePayment, selectNotedPayments, selectReadyToSee, type NotedPayment } from './noted-payments';
+export { saleTotal, selectSales, selectUnrecordedSales, type Sale } from './sales';
 export { saleWentAhead, tenderUsed } from './slice';
 export type { Habits, Handed } from './stored';
-export { dropUnsentSale, keepSale, makeSale, recordReadySales, type SaleToKeep } from './thunks';
+export { dropUnsent, keepSale, makeSale, recordReadySales, type SaleToKeep } from './thunks';
 export { undoSale } from './undo';

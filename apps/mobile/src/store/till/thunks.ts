@@ -36,16 +36,16 @@ export function makeSale(sale: SaleToKeep): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Her one tap. */
+/** Her one tap, for sales and noted payments alike. */
 export function recordReadySales(): AppThunk<Promise<void>> {
   return (dispatch, getState) =>
-    dispatch(release(selectSales(getState()).flatMap(({ key, state }) => (state === 'ready' ? [key] : []))));
+    dispatch(release(getState().outbox.entries.flatMap(({ key, state }) => (state === 'ready' ? [key] : []))));
 }
 
-/** Drops a sale that has not left the phone. False if it has. */
-export function dropUnsentSale(key: string): AppThunk<boolean> {
+/** Drops a sale or a payment that has not left the phone. False if it has. */
+export function dropUnsent(key: string): AppThunk<boolean> {
   return (dispatch, getState) => {
-    const isThere = selectSales(getState()).some((sale) => sale.key === key && isUnsent(sale));
+    const isThere = getState().outbox.entries.some((entry) => entry.key === key && isUnsent(entry));
     if (isThere) dispatch(entriesDropped([key]));
     return isThere;
   };

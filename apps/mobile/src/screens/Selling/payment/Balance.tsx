@@ -32,22 +32,23 @@ export function Figure({ label, cents, tone, warning, children }: FigureProps): 
   );
 }
 
-export function Balance({ order }: { order: Order }): ReactElement {
+export function Balance({ order, notedCents }: { order: Order; notedCents: number }): ReactElement {
   const { balanceCents, pendingCents, status } = order;
   const totalCents = order.totalCents - order.returnedCents;
   const paidCents = Math.max(0, keptCents(order));
   const pending = pendingCents > 0 ? ` · ${formatMoney(pendingCents)} pending` : '';
+  const noted = notedCents > 0 ? ` · ${formatMoney(notedCents)} noted` : '';
   return (
     <Figure
       label="Left to pay"
       cents={balanceCents}
       warning={status === 'awaitingPayment' ? 'Awaiting payment' : undefined}
     >
-      {paidCents + pendingCents > 0 && (
+      {paidCents + pendingCents + notedCents > 0 && (
         <>
           <ProgressBar label="Paid so far" tone="success" value={paidCents / totalCents} />
           <Text variant="caption" tone="secondary">
-            {`${formatMoney(paidCents)} of ${formatMoney(totalCents)} paid${pending}`}
+            {`${formatMoney(paidCents)} of ${formatMoney(totalCents)} paid${pending}${noted}`}
           </Text>
         </>
       )}

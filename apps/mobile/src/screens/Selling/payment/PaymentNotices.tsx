@@ -2,7 +2,6 @@ import { fateOf, formatMoney, type Order } from '@direct-sales/domain';
 import { Notice } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { LapsedCoupons } from '../../../components/cart';
-import { useIsOffline } from '../../../store';
 import { PendingPayment } from './PendingPayment';
 import { ShortageNotice } from './ShortageNotice';
 import type { Payments } from './use-payments';
@@ -13,6 +12,7 @@ interface Props {
   changeCents: number;
   dropshipOrder: Order | undefined;
   testPaymentsUrl: string | null | undefined;
+  waitsForSignal: boolean;
   onEdit: (() => void) | undefined;
 }
 
@@ -20,13 +20,12 @@ interface Props {
 export function PaymentNotices(props: Props): ReactElement {
   const { order, payments, changeCents, dropshipOrder, testPaymentsUrl } = props;
   const { sending, failure } = payments;
-  const offline = useIsOffline();
   const isShort = failure?.code === 'outOfStock';
   const latest = order.payments.at(-1);
 
   return (
     <>
-      {offline && !sending && (
+      {props.waitsForSignal && !sending && (
         <Notice
           tone="warning"
           icon="wifi-off"

@@ -1,13 +1,24 @@
-import { actionObstacle, isSold, payableCents, shiftDay, type Order } from '@direct-sales/domain';
+import {
+  actionObstacle,
+  isBareCart,
+  isSold,
+  payableCents,
+  shiftDay,
+  sumOf,
+  tenderObstacle,
+  type Order,
+} from '@direct-sales/domain';
 import { Button, CheckboxRow, DateField, Notice, type MenuAction } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { Screen, useDates } from '../../../components';
 import { CartFooter } from '../../../components/cart';
 import { counterpartOf } from '../../../components/order-words';
-import { useAppDispatch, useIsOffline, useRead } from '../../../store';
+import { NotedPayments, useNotedPayments } from '../../../components/sales/NotedPayments';
+import { useAppDispatch, useIsOffline, useRead, useUser } from '../../../store';
 import { tenderUsed } from '../../../store/till';
 import { PayCodes } from '../../WaysToPay/components/PayCodes';
 import { MarkOrderReady } from '../till/MarkOrderReady';
+import { NotePayment } from '../till/NotePayment';
 import { Balance } from './Balance';
 import { handOverLines } from './hand-over';
 import { Paid } from './Paid';
@@ -22,6 +33,8 @@ import { usePayments, type Tendered } from './use-payments';
 export function Till({ order }: { order: Order }): ReactElement {
   const dispatch = useAppDispatch();
   const offline = useIsOffline();
+  const user = useUser();
+  const noted = useNotedPayments(order.id).filter(({ state }) => state === 'ready');
   const merchant = useRead('getMerchant').data;
   const payments = usePayments(order);
   const exits = useExits(order);
@@ -39,6 +52,12 @@ export function Till({ order }: { order: Order }): ReactElement {
 
   const obstacle = actionObstacle(order, 'pay');
   const blocked = offline || payments.sending !== undefined;
+  // What she has noted holds its part of the balance, as a pending payment does.
+  const notedCents = sumOf(noted, ({ request }) => request.body.amountCents);
+  const unnoted = { ...order, balanceCents: Math.max(0, order.balanceCents - notedCents) };
+  const isPayable = !obstacle && payableCents(unnoted) > 0;
+  const isAllNoted = notedCents > 0 && !isPayable;
+  const notes = offline && !payments.sending && !isBareCart(order) && !tenderObstacle(order, 'cash', user);
   const earlier = receivedOn && receivedOn < dates.today() ? dates.at(receivedOn, '12:00') : undefined;
   function take({ input, ...rest }: Tendered): void {
     const movesMoney = input.method === 'payLater' || (input.method === 'card' && merchant?.gatewayConnected);
@@ -66,17 +85,19 @@ export function Till({ order }: { order: Order }): ReactElement {
     <Screen
       {...frame}
       menu={menu}
-      toolbar={<Balance order={order} />}
+      toolbar={<Balance order={unnoted} notedCents={notedCents} />}
       footer={<CartFooter totals={order} action={order.balanceCents === 0 && !obstacle ? confirmFree : undefined} />}
     >
       {obstacle && <Notice tone="warning" message={obstacle} />}
       <PaymentNotices
         {...{ order, payments, changeCents, dropshipOrder }}
+        waitsForSignal={offline && !notes}
         onEdit={exits.edit}
         testPaymentsUrl={merchant?.testPaymentsUrl}
       />
       {offline && <MarkOrderReady order={order} onSold={exits.done} />}
       {order.payments.length > 0 && <PaymentList payments={order.payments} />}
+      <NotedPayments orderId={order.id} />
       {receivedOn && !obstacle && (
         <DateField
           label="Paid on"
@@ -87,7 +108,7 @@ export function Till({ order }: { order: Order }): ReactElement {
           onClear={() => setReceivedOn(undefined)}
         />
       )}
-      {offersHandOver && !obstacle && (
+      {offersHandOver && !obstacle && !isAllNoted && (
         <CheckboxRow
           label="Hand over now"
           hint="Marks the items from your inventory as delivered once it is paid."
@@ -95,16 +116,22 @@ export function Till({ order }: { order: Order }): ReactElement {
           onChange={setHandsOver}
         />
       )}
-      {!obstacle && payableCents(order) > 0 && (
+      {isPayable && notes && <NotePayment order={unnoted} earlier={earlier} deliver={offersHandOver && handsOver} />}
+      {isPayable && !notes && (
         <Tenders
-          {...{ order, merchant, blocked }}
+          {...{ merchant, blocked }}
+          order={unnoted}
           shares={payments.taken?.sharesLeft || 1}
           onTake={take}
           onSplitOff={setDropshipOrder}
         />
       )}
-      {!obstacle && <PayCodes order={order} disabled={blocked} onRecord={(input) => take({ input })} />}
-      <Button label="Finish later" variant="text" loading={later.busy} onPress={later.finish} />
+      {!obstacle && <PayCodes order={unnoted} disabled={blocked} onRecord={(input) => take({ input })} />}
+      {isAllNoted ? (
+        <Button label="Done" onPress={exits.done} />
+      ) : (
+        <Button label="Finish later" variant="text" loading={later.busy} onPress={later.finish} />
+      )}
     </Screen>
   );
 }

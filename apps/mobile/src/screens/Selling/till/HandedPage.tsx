@@ -1,4 +1,4 @@
-import { describeTender, formatMoney, outsideMethodSchema } from '@direct-sales/domain';
+import { describeTender, formatMoney } from '@direct-sales/domain';
 import { Button, Card, IconButton, ListRow, Notice, useConfirm } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { ModalScreen } from '../../../components';
@@ -9,9 +9,8 @@ import { changeOf, keptOf } from '../../../components/sales/sale-words';
 import { useIsOffline } from '../../../store';
 import type { Handed } from '../../../store/till';
 import type { OpenDraft } from '../builder/use-draft';
-import { AmountSheet } from '../payment/AmountSheet';
 import { Figure } from '../payment/Balance';
-import { TENDER_ROWS } from '../payment/tender-rows';
+import { OutsideTenders } from './OutsideTenders';
 
 const MOST_TENDERS = 20;
 const NONE: Handed[] = [];
@@ -32,8 +31,6 @@ export function HandedPage({ open, start = NONE, submitLabel, obstacle, onSubmit
   const confirm = useConfirm();
   const mayLeave = useMayLeave();
   const [handed, setHanded] = useState(start);
-  const [method, setMethod] = useState<Handed['method']>();
-  const [shares, setShares] = useState(1);
   const { totals } = open.editor;
   const leftCents = totals.totalCents - keptOf(handed);
   const changeCents = changeOf(handed);
@@ -111,25 +108,7 @@ export function HandedPage({ open, start = NONE, submitLabel, obstacle, onSubmit
         </Card>
       )}
       {leftCents > 0 && handed.length < MOST_TENDERS && !obstacle && (
-        <Card flush>
-          {outsideMethodSchema.options.map((each) => (
-            <ListRow key={each} {...TENDER_ROWS[each]} iconTone="primary" chevron onPress={() => setMethod(each)} />
-          ))}
-        </Card>
-      )}
-      {method && (
-        <AmountSheet
-          {...{ method, leftCents, shares }}
-          card={undefined}
-          cardHolder={null}
-          submitLabel="Add"
-          onSubmit={({ input: { amountCents, label }, changeCents = 0, sharesLeft }) => {
-            setHanded([...handed, { method, label: label?.trim() || null, amountCents, changeCents }]);
-            setShares(sharesLeft || 1);
-            setMethod(undefined);
-          }}
-          onClose={() => setMethod(undefined)}
-        />
+        <OutsideTenders leftCents={leftCents} onAdd={(added) => setHanded([...handed, added])} />
       )}
     </ModalScreen>
   );

@@ -1,7 +1,7 @@
 import { formatMoney } from '@direct-sales/domain';
 import { Notice } from '@direct-sales/ui-kit';
 import { useRef, type ReactElement } from 'react';
-import { changeOf, describeHanded, remarksOn, standingOfSale } from '../../../components/sales/sale-words';
+import { changeOf, describeHanded, remarksOn, standingOf } from '../../../components/sales/sale-words';
 import { useAppDispatch, useAppSelector, useShowError } from '../../../store';
 import { saleTotal, selectSales, undoSale } from '../../../store/till';
 
@@ -27,7 +27,7 @@ export function LastSale({ saleKey, onUndone }: Props): ReactElement | null {
       .finally(() => (isUndoing.current = false));
   }
 
-  const { label, tone } = standingOfSale(sale);
+  const { label, tone } = standingOf(sale);
   const changeCents = changeOf(sale.memo.handed);
   const change = changeCents > 0 ? [`Change due ${formatMoney(changeCents)}.`] : [];
   const summary = `${label}: ${formatMoney(saleTotal(sale))}, ${describeHanded(sale)}.`;

@@ -37,6 +37,17 @@ test('a one-tap sale is one call, with its time and the price that she saw', asy
   ]);
 });
 
+test('a sale that leaves money owing can be opened after a restart with no signal', async () => {
+  const order = { ...answers.recordSale.order, status: 'awaitingPayment' as const, frozen: true, balanceCents: 500 };
+  const api = await renderScreen('OrderBuilder', { answers: { ...answers, recordSale: { order, notices: [] } } });
+  await fillCart();
+  await sellForCash();
+  screen.unmount();
+  api.offline = true;
+  await renderScreen('OrderDetail', { api, params: { orderId: order.id } });
+  expect(screen.getByRole('button', { name: 'Take payment · $5.00' })).toBeTruthy();
+});
+
 test('when the answer is lost she sells on, and that sale is sent again as it was', async () => {
   const api = await renderScreen('OrderBuilder', { answers });
   await fillCart();

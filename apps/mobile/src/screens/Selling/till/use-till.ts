@@ -9,7 +9,7 @@ import { makeSale, type Handed } from '../../../store/till';
 import type { OpenDraft } from '../builder/use-draft';
 import { saleOf } from './sale-of';
 
-export const NOT_STORED = 'Your phone has no room to keep this sale. Leave the app open until it is recorded.';
+export const NOT_STORED = 'Your phone has no room to keep this. Leave the app open until it is recorded.';
 
 /** Why cash, a check or an app cannot pay for this cart. */
 export function outsideObstacle({ totals }: CartEditor, user: User): string | null {
