@@ -14,7 +14,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { messageOf } from '../../store';
+import { isLeftToOutbox, messageOf } from '../../store/use-show-error';
 import { Baseline, changedElsewhere, type SendChanges } from './changes';
 import { settle } from './settle';
 import { useLeaveGuard, useMayLeave } from './use-leave-guard';
@@ -99,6 +99,7 @@ export function useAppForm<Input extends FieldValues, Output>(options: FormOptio
   }
 
   function showFailure(error: unknown): void {
+    if (isLeftToOutbox(error)) return;
     const theirs = changedElsewhere(error);
     if (!theirs)
       return showAtFields(Object.entries((error instanceof ApiError && error.fields) || {}), messageOf(error));

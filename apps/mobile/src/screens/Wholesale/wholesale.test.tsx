@@ -46,6 +46,26 @@ test('the cart shows the sum behind a refill, and is placed at the total that sh
   expect(await screen.findByText('Wholesale order #7')).toBeTruthy();
 });
 
+test('a checkout whose answer was lost leaves no word of that once it is known to be placed', async () => {
+  const answers = { getWholesaleCart: cart, listCoupons: onePage<never>(), updateOrder: cart, getOrder: placed };
+  const api = await renderScreen('WholesaleCart', { answers });
+  api.answer({
+    updateOrder: cart,
+    checkOutWholesaleCart() {
+      api.losingAnswers = api.callsTo('checkOutWholesaleCart').length === 1;
+      api.answer({ getWholesaleCart: { ...cart, id: 'order-2' } });
+      return placed;
+    },
+  });
+  await press('Checkout');
+  await press('Place order');
+  api.losingAnswers = false;
+  await wait(2500);
+  await wait();
+  expect(screen.getByText('Wholesale order #7')).toBeTruthy();
+  expect(screen.queryByText(/No answer yet/)).toBeNull();
+});
+
 test('checkout sends only the charge that she changed, and shows the one that another device did', async () => {
   const api = await renderScreen('WholesaleCart', {
     answers: {
