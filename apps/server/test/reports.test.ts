@@ -142,4 +142,10 @@ test('balances list who owes her, the largest first, and the refunds that she ow
   expect((await shop.call('listRefundsDue')).items).toMatchObject([
     { id: order.refunds[0]!.id, orderNumber: 5, name: 'Ana', method: 'cash', amountCents: 2000 },
   ]);
+
+  await shop.call('addToWholesaleCart', { body: { ...units(1)[0]!, qty: 3 } });
+  await shop.call('cancelOrder', { params: await shop.pay(await shop.checkOut()) });
+  const fromCompany = await shop.call('listRefundsDue', { query: { kind: 'wholesale' } });
+  expect(fromCompany.items).toMatchObject([{ orderNumber: 6, amountCents: 3000 }]);
+  expect((await shop.call('listRefundsDue')).items).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { paymentMethodSchema } from '@direct-sales/domain';
+import { orderKindSchema, paymentMethodSchema } from '@direct-sales/domain';
 import { z } from 'zod';
 import { dateField, idField } from '../fields';
 import { pageOf, pageQuery } from '../paging';
@@ -66,6 +66,11 @@ const refundDueSchema = tenderSchema.extend({
 });
 export type RefundDue = z.infer<typeof refundDueSchema>;
 
+const refundsDueQuery = pageQuery.extend({
+  kind: orderKindSchema.default('customer').describe('`wholesale` for those that the company owes her'),
+});
+export type RefundsDueQuery = z.output<typeof refundsDueQuery>;
+
 const balancesSchema = z.object({ owedCents: z.int(), refundsDueCents: z.int() });
 export type Balances = z.infer<typeof balancesSchema>;
 
@@ -101,8 +106,8 @@ export const reportRoutes = defineRoutes({
   listRefundsDue: {
     method: 'GET',
     path: '/reports/refunds-due',
-    summary: 'Refunds that she has still to hand back to customers, oldest first',
-    query: pageQuery,
+    summary: 'Refunds that she has still to hand back to customers, or to get from the company, oldest first',
+    query: refundsDueQuery,
     response: pageOf(refundDueSchema),
   },
   getReceiptPdf: {

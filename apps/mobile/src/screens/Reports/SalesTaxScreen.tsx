@@ -30,7 +30,11 @@ function Rates({ report }: { report: SalesTax }): ReactElement {
         </Card>
       ))}
       <Card title="With the company">
-        <ValueRow label="Tax you paid it" caption="On wholesale orders" value={formatMoney(paidToCompanyCents)} />
+        <ValueRow
+          label="Tax you paid it"
+          caption="On wholesale orders, less what came off them"
+          value={formatMoney(paidToCompanyCents)}
+        />
         {collectedByCompanyCents !== 0 && (
           <ValueRow
             label="Tax it collected"

@@ -1,5 +1,5 @@
-import type { Balances, Debtor, Page, PageQuery, RefundDue } from '@direct-sales/contract';
-import { sumOf } from '@direct-sales/domain';
+import type { Balances, Debtor, Page, PageQuery, RefundDue, RefundsDueQuery } from '@direct-sales/contract';
+import { sumOf, type Order } from '@direct-sales/domain';
 import { sql } from 'kysely';
 import type { Books } from '../../db/books';
 import { mapPage, readPage } from '../../db/paging';
@@ -20,18 +20,18 @@ function unpaidOrders(books: Books) {
 }
 
 /** What the company charged for, the company refunds. */
-function refundsDue(books: Books) {
+function refundsDue(books: Books, kind: Order['kind']) {
   return books
     .select('payments')
     .where('status', '=', sql.lit('due'))
-    .where('orderKind', '=', 'customer')
+    .where('orderKind', '=', kind)
     .where('method', '!=', 'company');
 }
 
 export async function balances(books: Books): Promise<Balances> {
   return {
     ...(await unpaidOrders(books).select(total('balanceCents').as('owedCents')).executeTakeFirstOrThrow()),
-    ...(await refundsDue(books)
+    ...(await refundsDue(books, 'customer')
       .select(total(sql`-"amountCents"`).as('refundsDueCents'))
       .executeTakeFirstOrThrow()),
   };
@@ -58,8 +58,8 @@ export async function listDebtors(books: Books, query: PageQuery): Promise<Page<
   });
 }
 
-export async function listRefundsDue(books: Books, query: PageQuery): Promise<Page<RefundDue>> {
-  const page = await readPage(refundsDue(books).selectAll(), { by: { id: 'text' } }, query);
+export async function listRefundsDue(books: Books, query: RefundsDueQuery): Promise<Page<RefundDue>> {
+  const page = await readPage(refundsDue(books, query.kind).selectAll(), { by: { id: 'text' } }, query);
   const orders = await findHeads(
     books,
     page.items.map(({ orderId }) => orderId),

@@ -15,7 +15,9 @@ export function MoneyTakenCard({ takings }: { takings: Takings }): ReactElement 
     refundsOpenCents > 0 && `Already taken off: ${formatMoney(refundsOpenCents)} of refunds still to go back.`,
     pendingCents > 0 && `Not counted yet: ${formatMoney(pendingCents)} of pending payments.`,
     wholesalePaidCents > 0 &&
-      `Not taken off: ${formatMoney(wholesalePaidCents)} that you paid for wholesale orders, less refunds.`,
+      `Not taken off: ${formatMoney(wholesalePaidCents)} that you paid for wholesale orders, less what the company refunded or owes you.`,
+    wholesalePaidCents < 0 &&
+      `Not counted: ${formatMoney(-wholesalePaidCents)} that the company refunded or owes you on wholesale orders, less what you paid it.`,
   ];
   return (
     <Card title="Money taken">
