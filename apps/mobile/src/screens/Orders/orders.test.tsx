@@ -78,4 +78,5 @@ test('Void stays after a return, and says that the refund she still owes goes wi
   });
   await press('Void Cash $30.00');
   expect(screen.getByText(/\$20\.00 becomes due again\. The refund of \$10\.00 is no longer due\./)).toBeTruthy();
+  expect(screen.getByText(/leaves your sales and sales tax of Mar 2, 2026/)).toBeTruthy();
 });

@@ -27,7 +27,7 @@ function badgesOf({ status, stopped, dispute }: Payment): BadgeProps[] {
   return status === 'failed' && stopped ? [{ label: 'Cancelled' }] : PAYMENT_BADGES[status];
 }
 
-function voidingMeans(order: Order, payment: Payment): string {
+function voidingMeans(order: Order, payment: Payment, dayOf: (time: string) => string): string {
   const after = withProgress(voidPayment(order, payment), payment.at);
   const dueCents = after.balanceCents - order.balanceCents;
   const lostCents = after.writtenOffCents - order.writtenOffCents;
@@ -37,6 +37,10 @@ function voidingMeans(order: Order, payment: Payment): string {
     dueCents > 0 && `${formatMoney(dueCents)} becomes due again.`,
     lostCents > 0 && `${formatMoney(lostCents)} is written off.`,
     withdrawnCents > 0 && `The refund of ${formatMoney(withdrawnCents)} is no longer due.`,
+    order.kind === 'customer' &&
+      order.paidAt &&
+      !after.paidAt &&
+      `The order leaves your sales and sales tax of ${dayOf(order.paidAt)}, and counts again on the day that it is paid.`,
   ];
   return effects.filter(Boolean).join(' ');
 }
@@ -52,7 +56,7 @@ function PaymentRow({ order, payment }: { order: Order; payment: Payment }): Rea
   const obstacle = isHersToVoid && voidObstacle(order, payment);
 
   async function askAndVoid(): Promise<void> {
-    const message = voidingMeans(order, payment);
+    const message = voidingMeans(order, payment, dates.date);
     if (await confirm({ title: `Void ${name}?`, message, confirmLabel: 'Void payment', destructive: true })) {
       voiding.run({ params: { id: order.id, paymentId: payment.id } }, showChange('Payment voided'));
     }
