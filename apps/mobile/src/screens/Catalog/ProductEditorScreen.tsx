@@ -42,8 +42,12 @@ function ProductEditor({ product, like, bundle }: EditorProps): ReactElement {
   const { wholesaleDiscountPercent } = useUser();
   const deletion = useDeleteProduct();
   const form = useProductForm({ product, like, bundle, guard: !deletion.done });
-  const source = useWatch({ control: form.control, name: 'source' });
+  const [source, priceCents, costCents] = useWatch({
+    control: form.control,
+    name: ['source', 'priceCents', 'wholesaleCents'],
+  });
   const isDiscounted = source === 'corporate' && wholesaleDiscountPercent !== null;
+  const discountHint = isDiscounted ? `Leave empty for ${wholesaleDiscountPercent}% off.` : undefined;
   const noun = bundle ? 'bundle' : 'product';
 
   return (
@@ -82,7 +86,7 @@ function ProductEditor({ product, like, bundle }: EditorProps): ReactElement {
               form={form}
               name="wholesaleCents"
               label="Wholesale cost"
-              hint={isDiscounted ? `Leave empty for ${wholesaleDiscountPercent}% off.` : undefined}
+              hint={priceCents && costCents && costCents > priceCents ? 'That is more than its price.' : discountHint}
             />
           </Grow>
         )}

@@ -28,9 +28,11 @@ export function AdjustSheet({ item, onClose }: { item: InventoryItem; onClose: (
   async function save(units: number): Promise<void> {
     if (!cause) return setAskCause(true);
     const delta = sign * units;
+    const body = { kind: 'adjust', productId: item.productId, delta, cause, ...(isGiven && tiedTo) } as const;
     try {
-      await move.send({ body: { kind: 'adjust', productId: item.productId, delta, cause, ...(isGiven && tiedTo) } });
-      toast(`${CAUSE_LABELS[cause]}: ${signed(delta)}`, { tone: 'success' });
+      await move.send({ body });
+      const onUndo = (): void => move.run({ body: { ...body, delta: -delta, note: 'Undone' } });
+      toast(`${CAUSE_LABELS[cause]}: ${signed(delta)}`, { tone: 'success', onUndo });
       onClose();
     } catch (error) {
       setRefusal({ direction, message: messageOf(error) });
