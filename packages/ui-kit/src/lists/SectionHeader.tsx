@@ -20,7 +20,12 @@ export function SectionHeader({ title, figure, action, plain }: SectionHeaderPro
   const variant = plain ? 'strong' : 'label';
   return (
     <View style={[styles.header, !plain && styles.band]}>
-      <Text variant={variant} role="heading" aria-level={2} style={styles.title}>
+      <Text
+        variant={variant}
+        role="heading"
+        aria-level={2}
+        style={[styles.title, !plain && !figure && !action && styles.alone]}
+      >
         {title}
       </Text>
       {figure ? <Text variant={variant}>{figure}</Text> : null}
@@ -33,5 +38,6 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   band: { paddingHorizontal: spacing.md, backgroundColor: colors.band },
   title: { flex: 1, paddingVertical: 6 },
+  alone: { textAlign: 'center' },
   action: { marginRight: -spacing.md },
 }));
