@@ -70,7 +70,7 @@ export async function fillInPast(tx: Transaction, { productId, name }: Shelf, co
   const putBacks = groupBy(moves, ({ refId }) => refId ?? '');
   await tx
     .update('stockMoves')
-    .set({ valueCents: sql`delta * ${costCents}`, costMills: costCents * MILLS_PER_CENT })
+    .set({ valueCents: sql`"valueCents" + delta * ${costCents}`, costMills: costCents * MILLS_PER_CENT })
     .where('productId', '=', productId)
     .where('costMills', 'is', null)
     .execute();
