@@ -96,6 +96,16 @@ describe('S16: a mistaken cost', () => {
     expect(await ledgerOf(shop)).toEqual({ purchase: 3800, sale: -950 });
   });
 
+  test('that came from a delivery’s bill does not come back with the undone delivery', async () => {
+    const productId = await shop.product({ wholesaleCents: undefined });
+    await shop.sell([{ productId, qty: 1, fulfillment: 'openOrder' }]);
+    const params = await shop.checkOut();
+    await shop.call('receiveOrder', { params, body: { lines: [{ productId, qty: 1, unitCents: 9500 }] } });
+    await shop.call('undoOrderStep', { params });
+    expect((await setCost(productId, 950, true)).costCents).toBe(950);
+    expect(await ledgerOf(shop)).toEqual({ sale: -950 });
+  });
+
   test('counts from now on where deliveries alone have set the cost', async () => {
     const productId = await shop.product();
     await buy(shop, productId, 2, 1100);

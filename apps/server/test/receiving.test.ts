@@ -127,6 +127,26 @@ describe('P14: undoing an arrival', () => {
     expect((await undo(received)).status).toBe('awaitingPayment');
   });
 
+  test('units that a customer was waiting for are owed again, until they have been handed over', async () => {
+    const productId = await shop.product({ qty: 1, minQty: 1 });
+    const sale = await shop.sell([{ productId, qty: 3, fulfillment: 'openOrder' }]);
+    const params = await shop.checkOut();
+    const books = async () => [
+      { ...(await shop.item(productId)), updatedAt: null },
+      await shop.cart(productId),
+      await ledgerOf(shop),
+      (await shop.call('getOrderProgress', { params: sale })).waitingFor,
+    ];
+    const before = await books();
+    await shop.call('receiveOrder', { params, body: { lines: [{ productId, qty: 3, unitCents: 9900 }] } });
+    await undo(params);
+    expect(await books()).toEqual(before);
+
+    await shop.receive(params, productId, 3);
+    await shop.call('deliverOrder', { params: sale, body: { lines: [{ lineId: sale.lines[0]!.id, qty: 3 }] } });
+    expect((await shop.refused('undoOrderStep', { params })).message).toMatch(/3 units .* only 1 /);
+  });
+
   test('customers’ units are on their way again, and return to the cart once if the order is cancelled', async () => {
     const productId = await shop.product({ qty: 1 });
     await shop.sell([{ productId, qty: 3, fulfillment: 'openOrder' }]);
@@ -139,6 +159,15 @@ describe('P14: undoing an arrival', () => {
     await shop.call('cancelOrder', { params: placed });
     expect(await shop.cart(productId)).toEqual({ customerOrder: 3, dropship: 4 });
   });
+});
+
+test('S12: a first cost leaves what she was billed for damaged units', async () => {
+  const productId = await shop.product({ wholesaleCents: undefined });
+  const lines = [{ productId, qty: 0, damagedQty: 1, unitCents: 400 }];
+  await shop.call('receiveOrder', { params: await place(shop, productId, 1), body: { lines } });
+  await shop.count(productId, 1);
+  await shop.call('setMinimum', { params: { productId }, body: { costCents: 900 } });
+  expect(await ledgerOf(shop)).toEqual({ opening: 900, purchase: 400, used: -400 });
 });
 
 describe('the cart', () => {

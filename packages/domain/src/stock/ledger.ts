@@ -108,7 +108,11 @@ export function correctCost(shelf: Shelf, costCents: number): void {
 
 /** What the units left by a change should stand at. Where it ended a shortage, the cost of the new units stands alone. */
 function settledValue({ stock, moves }: Shelf, qtyBefore: number): number {
-  if (stock.qty <= 0) return stock.qty === 0 ? 0 : stock.valueCents;
+  if (stock.qty === 0) return 0;
+  if (stock.qty < 0) {
+    const isOwedAgain = moves.some(({ kind, delta }) => kind === 'arrival' && delta < 0);
+    return isOwedAgain ? 0 - costOfUnits(stock.costMills ?? 0, -stock.qty) : stock.valueCents;
+  }
   const came = qtyBefore < 0 ? moves.find((move) => move.delta > 0) : undefined;
   if (came) return scale(Math.max(0, came.valueCents), stock.qty, came.delta);
   return stock.valueCents < 0 ? costOfUnits(stock.costMills ?? 0, stock.qty) : stock.valueCents;
@@ -119,7 +123,7 @@ export function settleValue(shelf: Shelf, qtyBefore: number): void {
   const { stock } = shelf;
   if (stock.costMills === null || shelf.moves.length === 0) return;
   const valueCents = settledValue(shelf, qtyBefore) - stock.valueCents;
-  const entry = qtyBefore < 0 ? 'owed' : 'revaluation';
+  const entry = qtyBefore < 0 || stock.qty < 0 ? 'owed' : 'revaluation';
   if (valueCents !== 0) moveStock(shelf, { kind: 'value', entry, delta: 0, valueCents });
   if (stock.qty > 0) stock.costMills = scale(stock.valueCents, MILLS_PER_CENT, stock.qty);
 }

@@ -63,11 +63,21 @@ export function replayMoves<Row extends PastMove>(
   const stock = { ...EMPTY_STOCK, costMills: 0 };
   const replay: Replay<Row> = { steps: [], lots: new Map(), stock };
   const replaced: number[] = [];
+  const beforeDeliveries = new Map<string | null, { costMills: number; ownCost: number }[]>();
 
   function takeStatedCost({ costMills }: PastMove): void {
     const cents = rightCost(costOfUnits(costMills ?? 0, 1));
     if (cents !== undefined) replaced.push(cents);
     stock.costMills = cents === undefined ? (costMills ?? 0) : cents * MILLS_PER_CENT;
+  }
+
+  /** A delivery that is undone leaves the cost as it found it. */
+  function followDelivery({ delta, valueCents, refId }: PastMove): void {
+    const earlier = beforeDeliveries.get(refId) ?? [];
+    if (delta < 0) return void Object.assign(stock, earlier.pop());
+    beforeDeliveries.set(refId, [...earlier, { costMills: stock.costMills, ownCost: stock.ownCost }]);
+    if (stock.qty <= 0) stock.costMills = scale(valueCents, MILLS_PER_CENT, delta);
+    stock.ownCost = 1;
   }
 
   function valueOf(move: PastMove): number {
@@ -79,8 +89,7 @@ export function replayMoves<Row extends PastMove>(
       return stock.qty > 0 ? costOfUnits(stock.costMills, stock.qty) - stock.valueCents : 0;
     }
     if (kind === 'arrival' && !unpriced.has(refId ?? '')) {
-      if (delta > 0 && stock.qty <= 0) stock.costMills = scale(valueCents, MILLS_PER_CENT, delta);
-      stock.ownCost = 1;
+      followDelivery(move);
       return valueCents;
     }
 

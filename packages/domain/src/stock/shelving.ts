@@ -9,8 +9,8 @@ import { countOf } from '../text';
 import { moveBuyers } from './buying';
 import { giveFirstCost, MILLS_PER_CENT, moveStock, valueOfUnits } from './ledger';
 import type { Move } from './moves';
-import { newClaim } from './selling';
-import { freeOf, type Shelf } from './shelf';
+import { newClaim, takeableOf } from './selling';
+import type { Shelf } from './shelf';
 
 /** A part of an arrival, with its line as that arrival left it. */
 export interface LineArrival {
@@ -125,8 +125,8 @@ function reverseCountedLoss(shelf: Shelf, arrived: number, { counted }: AroundAr
 }
 
 /**
- * P14: takes one product's part of an arrival off its shelf again, with what it cost. `dropshipOrders` are the customer
- * orders that its dropship lines were for.
+ * P14: takes one product's part of an arrival off its shelf again, with what it cost. Open-order units that are not
+ * handed over yet are owed again. `dropshipOrders` are the customer orders that its dropship lines were for.
  */
 export function unshelveArrival(
   shelf: Shelf,
@@ -138,8 +138,9 @@ export function unshelveArrival(
   const { stock } = shelf;
   const { good, missing, missingByHand, costCents, lostCents } = totalsOf(parts);
   reverseCountedLoss(shelf, good, around);
-  if (good > freeOf(stock)) {
-    const state = `${countOf(good, 'unit')} of ${shelf.name} came, and only ${freeOf(stock)} can be taken back`;
+  const takeable = Math.max(0, takeableOf(stock));
+  if (good > takeable) {
+    const state = `${countOf(good, 'unit')} of ${shelf.name} came, and only ${takeable} can be taken back`;
     const wayOut = 'Cancel or return the orders that have the rest, or leave this delivery and count what you have.';
     throw new Conflict('notEnoughStock', `${state}. ${wayOut}`);
   }
