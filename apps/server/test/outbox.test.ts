@@ -15,7 +15,7 @@ const server = useServer(smtp.settings);
 
 afterEach(() => {
   vi.useRealTimers();
-  Object.assign(smtp.trouble, { wrongPassword: false, drops: false, beforeAnswer: undefined });
+  Object.assign(smtp.trouble, { wrongPassword: false, drops: false, dropsAtEnd: false, beforeAnswer: undefined });
 });
 
 async function sender({ practice = false, confirmed = true } = {}) {
@@ -167,6 +167,16 @@ describe('a mail server in trouble', () => {
     smtp.trouble[trouble] = false;
     await later(2 * MINUTE);
     expect(smtp.mailTo(mended.email)).toHaveLength(1);
+  });
+
+  it('does not mail again what the mail server took and never answered', async () => {
+    const { email, queue, latest } = await sender();
+    smtp.trouble.dropsAtEnd = true;
+    await queue();
+    smtp.trouble.dropsAtEnd = false;
+    await later(2 * MINUTE);
+    expect(smtp.mailTo(email)).toHaveLength(1);
+    expect(await latest()).toMatchObject({ status: 'ready', problem: expect.stringContaining('cut short') });
   });
 
   it('takes "authentication required" at the recipient as its own fault', async () => {

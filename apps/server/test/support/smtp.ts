@@ -20,7 +20,7 @@ interface TestSmtp {
   /** Recipients to turn away, each with its SMTP code. */
   refusals: Map<string, number>;
   /** How it behaves to everyone. `beforeAnswer` runs once a recipient is named, and holds the answer up. */
-  trouble: { wrongPassword?: boolean; drops?: boolean; beforeAnswer?: () => Promise<unknown> };
+  trouble: { wrongPassword?: boolean; drops?: boolean; dropsAtEnd?: boolean; beforeAnswer?: () => Promise<unknown> };
 }
 
 /** A real SMTP server on the loopback address, for one test file. */
@@ -45,7 +45,8 @@ export function useSmtp(): TestSmtp {
       simpleParser(stream).then((parsed) => {
         const to = envelope.rcptTo.map(({ address }) => address);
         received.push({ to, subject: parsed.subject ?? '', text: parsed.text ?? '', parsed });
-        done();
+        if (trouble.dropsAtEnd) sockets.forEach((socket) => socket.destroy());
+        else done();
       }, done);
     },
   });

@@ -3,7 +3,7 @@ import { openBooks, type Books, type Transaction } from '../../db/books';
 import { countRows } from '../../db/count';
 import { describeError } from '../../log';
 import { DAY, MINUTE } from '../../time';
-import { faultOf, type MailError } from './mail-faults';
+import { CUT_SHORT, faultOf, type MailError } from './mail-faults';
 import { canMailFor, sendMail } from './mailer';
 import { changeMessage, WITHDRAWN, type StoredMessage } from './queue';
 import { wordingOf } from './writers';
@@ -21,7 +21,7 @@ type Change = Partial<StoredMessage>;
 const handOver = (problem: string | null): Change => ({ status: 'ready', dueAt: null, problem });
 
 async function obstacle(tx: Transaction, row: StoredMessage): Promise<Change | null> {
-  if (row.status === 'mailing') return handOver('Sending this e-mail was cut short. It may not have arrived.');
+  if (row.status === 'mailing') return handOver(CUT_SHORT);
   if (!row.email || !canMailFor(tx.app, tx.account)) return handOver(null);
   const others = tx.select('outbox').where('id', '!=', row.id);
   const tried = await countRows(others.where('triedAt', '>', tx.now - DAY));

@@ -4,10 +4,12 @@ export interface MailError {
   command?: string;
   responseCode?: number;
   response?: string;
+  /** The whole message had gone to the mail server. */
+  transmitted?: boolean;
 }
 
 interface MailFault {
-  /** Trying this message again cannot help. */
+  /** This message is not tried again. */
   final: boolean;
   /** Every other message would meet it too. */
   general: boolean;
@@ -18,7 +20,11 @@ interface MailFault {
 /** "Authentication required" and "relaying denied" come at the recipient, but are about the sender. */
 const ABOUT_THE_SENDER = /^530|^5\d\d[ -]5\.7\./;
 
-export function faultOf({ code, command, responseCode = 0, response = '' }: MailError): MailFault {
+export const CUT_SHORT = 'Sending this e-mail was cut short. It may not have arrived.';
+
+export function faultOf({ code, command, responseCode = 0, response = '', transmitted }: MailError): MailFault {
+  // With no answer it may have been accepted, and another try would deliver it twice.
+  if (transmitted && responseCode === 0) return { final: true, general: true, problem: CUT_SHORT };
   const atRecipient = code === 'EENVELOPE' && command === 'RCPT TO' && !ABOUT_THE_SENDER.test(response);
   if (atRecipient || command === 'DATA') {
     if (responseCode < 500) {

@@ -26,7 +26,13 @@ export function canMailFor(app: App, account: Account): boolean {
 export async function sendMail({ config }: App, { to, subject, text, sender }: Mail): Promise<void> {
   if (!config.smtpUrl || !config.publicUrl) throw new Error('Mail needs SMTP_URL and PUBLIC_URL.');
   const { createTransport } = await import('nodemailer');
-  await createTransport({ url: config.smtpUrl, ...TIMEOUTS }).sendMail({
+  const transport = createTransport({ url: config.smtpUrl, ...TIMEOUTS });
+  let transmitted = false;
+  transport.use('stream', ({ message }, done) => {
+    message.processFunc((content) => content.once('end', () => (transmitted = true)));
+    done();
+  });
+  const sending = transport.sendMail({
     from: {
       name: sender?.settings.displayName ?? 'Direct Sales Manager',
       address: config.mailFrom ?? `no-reply@${new URL(config.publicUrl).hostname}`,
@@ -36,4 +42,5 @@ export async function sendMail({ config }: App, { to, subject, text, sender }: M
     subject,
     text,
   });
+  await sending.catch((error: Error) => Promise.reject(Object.assign(error, { transmitted })));
 }
