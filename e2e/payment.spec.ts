@@ -2,11 +2,7 @@ import { expect, expectAccessible, field, shown, test } from './support';
 import { approveMerchant, enterCard, openPayment, ordersOf, row, stockUp, total } from './support/selling';
 import { keyIn } from './support/stock';
 
-test('acceptance 4: $30 by card awaits payment, and $20 in cash pays it', async ({
-  page,
-  practiceConsultant: her,
-  taps,
-}) => {
+test('$30 by card awaits payment, and $20 in cash pays it', async ({ page, practiceConsultant: her, taps }) => {
   await openPayment(her, [{ productId: await stockUp(her, 'Gift set', 5000), qty: 1 }]);
   await expect(row(page, 'New card')).toBeDisabled();
   await expectAccessible(page);
@@ -42,11 +38,7 @@ test('acceptance 4: $30 by card awaits payment, and $20 in cash pays it', async 
   expect((await download).suggestedFilename()).toMatch(/\.pdf$/);
 });
 
-test('acceptance 5: a dropship line disables cash, says why and offers the way out', async ({
-  page,
-  consultant,
-  taps,
-}) => {
+test('a dropship line disables cash, says why and offers the way out', async ({ page, consultant, taps }) => {
   await stockUp(consultant, 'Rose balm', 2000);
   await stockUp(consultant, 'Night cream', 3000);
   await consultant.open('sale');
