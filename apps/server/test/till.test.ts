@@ -39,6 +39,16 @@ test('P13: a cart that was paid meanwhile is one order, and what she took too mu
   expect(await shop.item(productId)).toMatchObject({ qty: 3, held: 0 });
 });
 
+test.each([true, false])('P13: units that the cart holds by now are its own (handed over: %s)', async (handOver) => {
+  const cart = await shop.pay(await shop.order([{ productId, qty: 2 }]), { amountCents: 1000 });
+  const other = await shop.pay(await shop.order([{ productId, qty: 3 }]), { amountCents: 1000 });
+  const { order, notices } = await sell({ orderId: cart.id, soldAt: now(), handOver });
+  expect(notices).toHaveLength(2);
+  for (const { lines } of [order, await shop.reload(other)])
+    expect(lines).toMatchObject([{ fulfillment: 'inventory' }]);
+  expect(await shop.item(productId)).toMatchObject({ qty: 3, held: 3 });
+});
+
 test('P13: the same cart sold on two phones moves its stock once, and voiding one payment ends the refund', async () => {
   const { id } = await shop.order([{ productId, qty: 2 }]);
   await sell({ orderId: id, soldAt: now() });

@@ -103,7 +103,7 @@ export async function recordSale(tx: Transaction, input: SaleInput): Promise<{ o
   if (order.balanceCents > 0) steps.push(`${formatMoney(order.balanceCents)} on account`);
   const event = `${late && tx.now - late.at > MINUTE ? 'Sale recorded afterwards' : 'Sold'}: ${steps.join(', ')}`;
   const done = order.handOver ? withHandOver(order, event, at) : { order, event };
-  if (late) await makeRoomForLateSale(tx, done.order, late);
+  if (late) await makeRoomForLateSale(tx, cart, done.order, late);
   const saved = await saveOrder(tx, cart, done.order, done.event, { late, ...loaded });
   if (late && overtaken) await tellOfOverlap(tx, overtaken, saved, late);
   return { order: saved, notices: late?.notices ?? [] };

@@ -35,8 +35,16 @@ async function tellWhoWaits(tx: Transaction, shelf: Shelf, units: number, late: 
  * P13: goods that she has handed over are a fact. Before such a sale is saved, the units that it needs beyond the free
  * ones are taken from the orders that hold them or have them set aside, unless a later count already saw them gone.
  */
-export async function makeRoomForLateSale(tx: Transaction, order: Order, late: LateSale): Promise<void> {
-  const handed = stockChange(null, order).filter(({ delivered }) => delivered > 0);
+export async function makeRoomForLateSale(
+  tx: Transaction,
+  before: Order | null,
+  order: Order,
+  late: LateSale,
+): Promise<void> {
+  // What its cart has come to hold or take meanwhile is its own already.
+  const handed = stockChange(before, order)
+    .map((change) => ({ ...change, delivered: Math.min(change.delivered, change.taken + change.held) }))
+    .filter(({ delivered }) => delivered > 0);
   const changes = groupBy(handed, (change) => change.productId);
   const unitsOf = (productId: string): number => sumOf(changes.get(productId) ?? [], (change) => change.delivered);
   const free = await loadFreeUnits(tx, handed);
