@@ -100,6 +100,26 @@ describe('H9: calling off and reopening', () => {
   });
 });
 
+it('H1: a paid sale moves to another party or to none, with its credit, owed items and profit', async () => {
+  const { party, sale, contactId } = await heldParty();
+  const other = await planParty(shop);
+  const moveTo = (partyId: string | null) => shop.call('updateOrder', { params: { id: sale.id }, body: { partyId } });
+  const profitOf = async (partyId: string) => (await shop.call('getProfit', { query: { partyId } })).netCents;
+  const { productId } = sale.lines[0]!;
+  const netCents = await profitOf(party.id);
+
+  expect(await moveTo(other.id)).toMatchObject({ totalCents: sale.totalCents, status: 'paid' });
+  expect(await party.read()).toMatchObject({ salesCents: 0, owedItems: [] });
+  expect(await other.read()).toMatchObject({ salesCents: 21_400, owedItems: [{ qty: 2 }] });
+  expect([await profitOf(party.id), await profitOf(other.id)]).toEqual([0, netCents]);
+  expect([await creditOf(shop, contactId), await shop.cart(productId)]).toEqual([[0, 0], { customerOrder: 2 }]);
+
+  await moveTo(null);
+  expect([(await other.read()).salesCents, await profitOf(other.id)]).toEqual([0, 0]);
+  await moveTo(party.id);
+  expect([await creditOf(shop, contactId), await shop.cart(productId)]).toEqual([[2140, 0], { partyOwed: 2 }]);
+});
+
 describe('H5: credit with a life', () => {
   const START = Date.parse('2031-03-01T18:00:00Z');
 

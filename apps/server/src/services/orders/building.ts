@@ -1,11 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { orderNotesSchema, type OrderChange, type OrderInput } from '@direct-sales/contract';
-import { actionObstacle, assertAction, assertPaymentsFit, blankOrder, Conflict } from '@direct-sales/domain';
+import { assertAction, assertPaymentsFit, blankOrder, Conflict } from '@direct-sales/domain';
 import { formatMoney, refundExcess, type Order } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import { newId } from '../../ids';
 import { iso } from '../../time';
 import { assertRoomForVisitors } from '../accounts/room';
+import { loadParty } from '../parties/party-rows';
 import { compose, customerOf, withCustomer, withFields } from './composing';
 import { loadOrder } from './order-rows';
 import { priceOrder } from './pricing';
@@ -29,6 +30,7 @@ export async function createOrder(tx: Transaction, input: OrderInput, source: Or
 
 function describeChange(before: Order, after: Order): string {
   if (after.totalCents !== before.totalCents) return `Order changed, now ${formatMoney(after.totalCents)}`;
+  if (after.partyId !== before.partyId) return after.partyId ? 'Moved to a party' : 'Taken off its party';
   if (after.contactId === before.contactId) return 'Order changed';
   return after.contactName ? `Customer set to ${after.contactName}` : 'Customer taken off';
 }
@@ -48,13 +50,14 @@ export async function updateOrder(tx: Transaction, id: string, change: OrderChan
   if (revision !== before.revision) {
     throw new Conflict('staleOrder', 'This order was changed somewhere else. Look at it again before you save.');
   }
-  const { contactId, newContact, ...rest } = entered;
+  const { contactId, newContact, partyId, ...rest } = entered;
   const notes = orderNotesSchema.strict().safeParse(rest);
-  if (notes.success && contactId === undefined && !newContact) {
+  if (notes.success && contactId === undefined && !newContact && partyId === undefined) {
     return saveOrder(tx, before, withFields(before, notes.data), 'Details changed');
   }
-  if (notes.success && before.kind === 'customer' && actionObstacle(before, 'edit')) {
-    const order = withCustomer(withFields(before, notes.data), await customerOf(tx, before, entered));
+  if (notes.success && before.kind === 'customer' && before.frozen) {
+    if (partyId && partyId !== before.partyId) await loadParty(tx, partyId);
+    const order = withCustomer(withFields(before, { ...notes.data, partyId }), await customerOf(tx, before, entered));
     return saveOrder(tx, before, order, describeChange(before, order));
   }
   assertAction(before, 'edit');

@@ -2,6 +2,7 @@ import { creditInUse, isNothing, isSold, saleFigures, type Order } from '@direct
 import type { Transaction } from '../../db/books';
 import { settleCredit } from '../credits/automatic';
 import type { OrderFollower } from '../orders/follower';
+import { partyTerms } from './order-terms';
 import { recordOwed } from './owed-items';
 import { loadParty, type PartyRecord } from './party-rows';
 
@@ -55,4 +56,8 @@ async function follow(tx: Transaction, partyId: string, before: Order | null, af
 export const followParty: OrderFollower = async (tx, before, after) => {
   for (const partyId of new Set([before?.partyId, after.partyId]))
     if (partyId) await follow(tx, partyId, before, after);
+  if (!before || before.partyId === after.partyId) return;
+  const completed = after.partyId !== null && (await partyTerms(tx, after.partyId)).completed;
+  const claims = tx.update('claims').where('orderId', '=', after.id).where('dropship', '=', 0);
+  await claims.set({ tag: completed ? 'partyOwed' : 'customerOrder' }).execute();
 };

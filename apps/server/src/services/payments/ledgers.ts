@@ -66,6 +66,10 @@ export const followSales: OrderFollower = async (tx, before, after) => {
     ]);
   }
   const [since, figures] = [bookedAt(before), ledgerFigures(after)];
+  if (since !== null && after.partyId !== before?.partyId) {
+    const entries = tx.update('sales').where('at', '>=', since).where('orderId', '=', after.id);
+    await entries.set({ partyId: after.partyId }).execute();
+  }
   if (since !== null && bookedAt(after) !== null && countVoided(after) === countVoided(before)) {
     return book(null, figuresChange(ledgerFigures(before), figures));
   }

@@ -50,6 +50,14 @@ function invoiceOf(world: World, action: OrderAction) {
   return id ? { params: { id } } : undefined;
 }
 
+/** A sale, made with no signal, of a cart that may have come to be anything since. */
+function saleOfStored(world: World) {
+  const order = world.pick(world.orders.filter((each) => each.kind === 'customer' && !hasDropship(each)));
+  if (!order) return undefined;
+  const more = world.oneIn(3) ? [{ ...line(world), fulfillment: 'inventory' as const }] : [];
+  return { orderId: order.id, lines: [...order.lines.map(toLineInput), ...more], soldAt: world.earlier() };
+}
+
 export const orderAims: Aims = {
   createOrder: (world) => ({ body: { ...terms(world), lines: lines(world) } }),
   recordSale: (world) => ({
@@ -58,10 +66,12 @@ export const orderAims: Aims = {
       lines: lines(world),
       payments: world.rarely(2, [{ method: 'check', amountCents: 150 }]),
       soldAt: world.rarely(2, world.earlier()),
+      ...(world.oneIn(4) && saleOfStored(world)),
     },
   }),
   updateOrder: (world) =>
-    about(world.orderFor('edit', 'customer'), (order) => {
+    about(world.orderFor(world.oneIn(4) ? 'return' : 'edit', 'customer'), (order) => {
+      if (order.paidAt) return { body: { partyId: world.pick([null, ...world.parties]) } };
       const kept = order.lines.filter(() => !world.oneIn(4)).map(toLineInput);
       const changed = kept.map((each) => ({ ...each, qty: Math.max(1, each.qty + world.roll(3) - 1) }));
       const more = world.oneIn(2) ? [line(world)] : [];

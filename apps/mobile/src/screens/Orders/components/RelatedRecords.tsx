@@ -1,14 +1,15 @@
-import type { Contact } from '@direct-sales/contract';
+import type { Contact, PartySummary } from '@direct-sales/contract';
 import { isRequest, type Order } from '@direct-sales/domain';
 import { Chip, Inline } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { ContactPicker } from '../../../components';
 import { WALK_UP } from '../../../components/order-words';
+import { PartyPicker } from '../../../components/parties/PartyField';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useWrite } from '../../../store';
 import { useShowChange } from '../use-show-change';
 
-/** Its customer, who can be named or changed at any time, and the records that it belongs with. */
+/** Its customer and its party, which can be named or changed at any time, and the records that it belongs with. */
 export function RelatedRecords({ order }: { order: Order }): ReactElement {
   const { id, contactId, partyId, invoiceId, splitWith } = order;
   const { push } = useAppNavigation();
@@ -20,6 +21,14 @@ export function RelatedRecords({ order }: { order: Order }): ReactElement {
       { params: { id }, body: { contactId: contact?.id ?? null } },
       showChange(contact ? `It is ${contact.name}’s order now` : 'It is a walk-up sale now'),
     );
+  const [moving, setMoving] = useState(false);
+  function moveTo(party: PartySummary | null): void {
+    setMoving(false);
+    update.run(
+      { params: { id }, body: { partyId: party?.id ?? null } },
+      showChange(party ? `It is an order of ${party.title} now` : 'It is no party’s order now'),
+    );
+  }
 
   return (
     <Inline wrap>
@@ -40,6 +49,14 @@ export function RelatedRecords({ order }: { order: Order }): ReactElement {
           onPress={() => setPicking(true)}
         />
       )}
+      {order.frozen && order.status !== 'cancelled' && (
+        <Chip
+          icon="swap-horizontal"
+          label={partyId ? 'Change party' : 'Add to a party'}
+          onPress={() => setMoving(true)}
+        />
+      )}
+      {moving && <PartyPicker onPick={moveTo} onClose={() => setMoving(false)} />}
       <ContactPicker
         visible={picking}
         title="Choose the customer"
