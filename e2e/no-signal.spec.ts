@@ -273,7 +273,6 @@ test('at a party that she never opened, a new guest and the host buy with a coup
   await taps.on('Review cart');
   await taps.on('New customer');
   await field(page, 'Name').fill('Lena Novak');
-  await field(page, 'Phone').fill('312 555 0142');
   await taps.on('Add customer');
   await taps.on(row(page, 'Add a coupon'));
   await field(page, 'Coupon code').fill('ten');
@@ -281,6 +280,10 @@ test('at a party that she never opened, a new guest and the host buy with a coup
   await taps.on(CASH);
   await taps.on(page.getByRole('button', { name: /^Lena Novak/ }));
   await taps.on(row(page, 'Rose balm'));
+  await taps.on('Review cart');
+  await taps.on('New customer');
+  await field(page, 'Name').fill('lena novak');
+  await taps.on('Use Lena Novak');
   await taps.on(CASH);
   await expect(row(page, 'Lena Novak')).toContainText(/\$38\.00\s*to record/);
   await taps.on(row(page, 'Maya Chen'));

@@ -1,3 +1,4 @@
+import type { GoneDetails } from '@direct-sales/contract';
 import { Refusal } from '@direct-sales/domain';
 
 export class Unauthorized extends Refusal {
@@ -10,6 +11,13 @@ export class Unauthorized extends Refusal {
 export class NotFound extends Refusal {
   constructor(what: string) {
     super('notFound', `That ${what} was not found.`);
+  }
+}
+
+/** A record of hers that was deleted or merged, and that older records may still lead to. It answers as `NotFound`. */
+export class Gone extends Refusal {
+  constructor(message: string, details: GoneDetails = { mergedInto: null }) {
+    super('notFound', message, undefined, details);
   }
 }
 

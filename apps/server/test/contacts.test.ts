@@ -90,13 +90,17 @@ describe('C2: merging', () => {
     expect((await shop.call('getGuestList', { params: visited.params })).rsvps).toMatchObject([
       { contactId: kept, response: 'maybe' },
     ]);
-    expect((await shop.refused('getContact', { params: { id: gone } })).status).toBe(404);
+    expect(await shop.refused('getContact', { params: { id: gone } })).toMatchObject({
+      ...{ status: 404, message: 'Jen was merged into Jennifer Cole.' },
+      details: { mergedInto: { id: kept, name: 'Jennifer Cole' } },
+    });
     expect((await shop.refused('mergeContacts', { params: { id: kept }, body: { contactId: kept } })).status).toBe(422);
     expect(await (await fetch(hosted.hosts[0]!.pageUrl)).text()).toContain('$15.00 to spend now');
     expect((await shop.order([], { contactId: gone })).contactId).toBe(kept);
     expect(await shop.call('getInvoice', { params: invoice })).toMatchObject({ contactId: kept });
     await returnUnits(shop, order, 1);
     expect(await creditOf(shop, kept)).toEqual([1700, 0]);
+    expect(await give(gone, 100)).toMatchObject({ contactId: kept });
   });
 
   it('makes one host of two', async () => {
@@ -142,4 +146,30 @@ describe('C2: deleting', () => {
     await returnUnits(shop, order, 1);
     expect(await shop.call('getContact', { params: { id } })).toMatchObject({ email: null, creditBalanceCents: 500 });
   });
+});
+
+it('a link to a deleted contact, party or product says what became of it', async () => {
+  const [contactId, productId] = [await shop.contact('Eve Stone'), await shop.product({ name: 'Fig Candle' })];
+  const { params } = await planParty(shop);
+  await shop.call('deleteContact', { params: { id: contactId } });
+  await shop.call('deleteProduct', { params: { id: productId } });
+  await shop.call('deleteParty', { params });
+  const gone = (name: string) => ({
+    ...{ status: 404, code: 'notFound', details: { mergedInto: null } },
+    message: expect.stringContaining(`${name} was deleted`) as string,
+  });
+  expect(await shop.refused('getContact', { params: { id: contactId } })).toMatchObject(gone('Eve Stone'));
+  expect(await shop.refused('getCreditStatement', { params: { id: contactId } })).toMatchObject(gone('Eve Stone'));
+  expect(await shop.refused('getInventoryItem', { params: { productId } })).toMatchObject(gone('Fig Candle'));
+  expect(await shop.refused('getParty', { params })).toMatchObject(gone('Spring Party'));
+});
+
+it('C1: sales that give a new customer the same id make one contact, also once she is merged', async () => {
+  const lines = [{ productId: await shop.product({ qty: 5 }), qty: 1 }];
+  const sell = async (id: string) =>
+    (await shop.call('recordSale', { body: { lines, payments: [], newContact: { id, name: 'Eve' } } })).order.contactId;
+  const [eve, otherEve] = [crypto.randomUUID(), crypto.randomUUID()];
+  expect([await sell(eve), await sell(eve), await sell(otherEve)]).toEqual([eve, eve, otherEve]);
+  await merge(eve, otherEve);
+  expect([await sell(otherEve), await found()]).toEqual([eve, ['Eve']]);
 });

@@ -9,3 +9,7 @@ export const errorSchema = z
   })
   .meta({ id: 'Error' });
 export type ErrorBody = z.infer<typeof errorSchema>;
+
+/** The `details` of a 404 for a record of hers that was deleted, or for a contact who was merged into another. */
+export const goneDetailsSchema = z.object({ mergedInto: z.object({ id: z.string(), name: z.string() }).nullable() });
+export type GoneDetails = z.infer<typeof goneDetailsSchema>;

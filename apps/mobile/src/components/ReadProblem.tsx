@@ -1,11 +1,33 @@
+import type { ApiError } from '@direct-sales/api-client';
+import { goneDetailsSchema } from '@direct-sales/contract';
 import { EmptyState, ErrorState, Notice } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
+import { useAppNavigation } from '../navigation/hooks';
 import { useIsOffline, type Read } from '../store';
+
+/** Says what became of a record, and leads on to the contact whom one was merged into. */
+function Missing({ error: { message, details } }: { error: ApiError }): ReactElement {
+  const navigation = useAppNavigation();
+  const gone = goneDetailsSchema.safeParse(details).data;
+  if (!gone) return <EmptyState icon="file-search-outline" title="Not found" message={message} />;
+  const kept = gone.mergedInto;
+  if (!kept)
+    return <EmptyState icon="delete-outline" title="Deleted" message={`${message} Past records keep the name.`} />;
+  const open = (): void => navigation.replace('ContactDetail', { contactId: kept.id });
+  return (
+    <EmptyState
+      icon="call-merge"
+      title="Merged"
+      message={message}
+      action={{ label: `Open ${kept.name}`, onPress: open }}
+    />
+  );
+}
 
 /** In place of a read that has failed and has no saved copy. */
 export function ReadFailure({ read: { error, refresh } }: { read: Read<unknown> }): ReactElement {
   const retry = (): void => void refresh();
-  if (error?.status === 404) return <EmptyState icon="file-search-outline" title="Not found" message={error.message} />;
+  if (error?.status === 404) return <Missing error={error} />;
   if (error && !error.isOffline) return <ErrorState message={error.message} onRetry={retry} />;
   return (
     <EmptyState

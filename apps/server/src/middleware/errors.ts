@@ -4,12 +4,13 @@ import type { Middleware } from 'koa';
 import { ZodError } from 'zod';
 import type { App } from '../app';
 import { faultOf, type Fault } from '../db/faults';
-import { NotFound, TooLarge, TooManyRequests, Unauthorized } from '../errors';
+import { Gone, NotFound, TooLarge, TooManyRequests, Unauthorized } from '../errors';
 import { describeError } from '../log';
 
 const STATUSES = [
   [Unauthorized, 401],
   [NotFound, 404],
+  [Gone, 404],
   [TooLarge, 413],
   [InvalidInput, 422],
   [TooManyRequests, 429],

@@ -77,6 +77,17 @@ export const contactInputSchema = z.object({
 });
 export type ContactInput = z.output<typeof contactInputSchema>;
 
+export const newContactSchema = contactInputSchema
+  .extend({
+    id: z
+      .string()
+      .regex(/^[\da-f-]{32,36}$/, 'Use a UUID.')
+      .optional()
+      .describe('A UUID of your own for her, so that several requests add her once'),
+  })
+  .describe('In place of `contactId`: found among her contacts, or added');
+export type NewContact = z.output<typeof newContactSchema>;
+
 const contactQuery = searchQuery.extend({ status: contactStatusSchema.optional(), tag: tagField.optional() });
 export type ContactQuery = z.output<typeof contactQuery>;
 

@@ -2,7 +2,7 @@ import { orderStatusSchema } from '@direct-sales/domain';
 import { z } from 'zod';
 import { emailField, idField, phoneField, requiredText } from '../fields';
 import { defineRoutes } from '../route';
-import { contactIdsField, contactInputSchema } from './contacts';
+import { contactIdsField, newContactSchema } from './contacts';
 
 export const rsvpResponseField = z.enum(['yes', 'no', 'maybe'], 'Choose yes, maybe or no.');
 export type RsvpResponse = z.infer<typeof rsvpResponseField>;
@@ -39,7 +39,7 @@ export type RsvpForm = z.output<typeof rsvpFormSchema>;
 const guestInputSchema = z
   .object({
     contactId: idField.optional(),
-    newContact: contactInputSchema.optional().describe('In place of `contactId`: found among her contacts, or added'),
+    newContact: newContactSchema.optional(),
     response: rsvpResponseField.default('yes'),
   })
   .refine(({ contactId, newContact }) => contactId ?? newContact, { path: ['contactId'], error: 'Choose a guest.' });

@@ -25,7 +25,7 @@ import {
 } from '../fields';
 import { pageOf, searchQuery } from '../paging';
 import { defineRoutes } from '../route';
-import { contactInputSchema } from './contacts';
+import { newContactSchema } from './contacts';
 
 export const discountInputSchema = z
   .object({ type: reductionTypeSchema, value: z.number('Enter the discount.') })
@@ -58,7 +58,7 @@ export const orderNotesSchema = z.object({
 
 export const orderInputSchema = z.object({
   contactId: idField.nullish(),
-  newContact: contactInputSchema.optional().describe('In place of `contactId`: found among her contacts, or added'),
+  newContact: newContactSchema.optional(),
   partyId: idField.nullish(),
   lines: linesOf(lineInputSchema),
   couponCodes: couponCodesField.optional(),
@@ -200,7 +200,7 @@ export const orderRoutes = defineRoutes({
     method: 'PATCH',
     path: '/orders/:id',
     summary:
-      'Change an order or the wholesale cart. Once paid, it takes only a customer, address, note or confirmation number',
+      'Change an order or the wholesale cart. Once paid, it takes only a customer, party, address, note or confirmation number',
     body: orderChangeSchema,
     response: orderSchema,
   },

@@ -1,22 +1,22 @@
-import type { Contact } from '@direct-sales/contract';
+import type { Person } from '@direct-sales/domain';
 import { Button, Card, ListRow } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { describeDetails } from './ContactRow';
 
-interface Props {
-  twins: Contact[];
+interface Props<Twin> {
+  twins: Twin[];
   /** The word on each one's button, such as "Use". */
   verb: string;
-  onChoose: (twin: Contact) => void;
+  onChoose: (twin: Twin) => void;
 }
 
-export function TwinsCard({ twins, verb, onChoose }: Props): ReactElement | null {
+export function TwinsCard<Twin extends Person>({ twins, verb, onChoose }: Props<Twin>): ReactElement | null {
   if (twins.length === 0) return null;
   return (
     <Card flush title="Already in your contacts?">
-      {twins.map((twin) => (
+      {twins.map((twin, index) => (
         <ListRow
-          key={twin.id}
+          key={index}
           icon="account-alert"
           iconTone="warning"
           title={twin.name}

@@ -1,5 +1,5 @@
 import type { Contact, contactInputSchema } from '@direct-sales/contract';
-import { areToldApart, Directory, findSamePerson } from '@direct-sales/domain';
+import { areToldApart, Directory, findSamePerson, likenessOf, type Person } from '@direct-sales/domain';
 import { useConfirm } from '@direct-sales/ui-kit';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -11,23 +11,31 @@ export type ContactForm = AppForm<z.input<typeof contactInputSchema>>;
 
 const MOST_SHOWN = 3;
 
-interface Twins {
+interface Twins<Twin> {
   /** The contacts whom the person being typed is or may be. */
-  twins: Contact[];
+  twins: Twin[];
   /** The one of them who surely is that person. */
-  same: Contact | undefined;
+  same: Twin | undefined;
   /** Submits the form. Where that may add someone twice, it asks first. */
   save: () => void;
 }
 
-export function useTwins(form: ContactForm, editedId?: string): Twins {
+/** `waiting` are people whom she has entered, and who are not contacts yet. */
+export function useTwins<Waiting extends Person = never>(
+  form: ContactForm,
+  editedId?: string,
+  waiting: readonly Waiting[] = [],
+): Twins<Contact | Waiting> {
   const confirm = useConfirm();
   const contacts = useAllContacts();
   const directory = useMemo(() => new Directory(contacts), [contacts]);
   const [name, email, phone] = useWatch({ control: form.control, name: ['name', 'email', 'phone'] });
   const found = name.trim() ? directory.twinsOf({ name, email, phone }) : [];
   const edited = editedId ? contacts.find(({ id }) => id === editedId) : undefined;
-  const twins = found.filter((twin) => twin !== edited && !(edited && areToldApart(edited, twin))).slice(0, MOST_SHOWN);
+  const twins = [
+    ...found.filter((twin) => twin !== edited && !(edited && areToldApart(edited, twin))),
+    ...waiting.filter((person) => likenessOf({ name, email, phone }, person) !== 'different'),
+  ].slice(0, MOST_SHOWN);
 
   async function save(): Promise<void> {
     const [twin] = editedId ? [] : twins;

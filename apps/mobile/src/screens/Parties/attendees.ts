@@ -40,6 +40,8 @@ export function attendeesOf(
     people.set(key, attendee);
     return attendee;
   }
+  const buyer = ({ name, contactId, guestId }: NonNullable<Draft['customer']>, draftId: string): Attendee =>
+    person(name, contactId ?? null, contactId ?? guestId ?? draftId);
 
   for (const [place, id] of party.hostIds.entries()) person(party.hostNames[place] ?? '', id).isHost = true;
   for (const cart of carts.filter(({ isRequest, status }) => !isRequest && status !== 'cancelled')) {
@@ -48,13 +50,11 @@ export function attendeesOf(
   for (const rsvp of rsvps) person(rsvp.name, rsvp.contactId).rsvp = rsvp;
   for (const draft of drafts) {
     const { customer, id } = draft;
-    if (customer) person(customer.name, customer.contactId ?? null, customer.contactId ?? id).drafts.push(draft);
+    if (customer) buyer(customer, id).drafts.push(draft);
   }
   for (const sale of sales) {
-    // A new guest has no id until her first sale is recorded.
-    const { customer } = sale.memo.draft;
-    if (customer)
-      person(customer.name, customer.contactId ?? null, customer.contactId ?? `new/${customer.name}`).sales.push(sale);
+    const { customer, id } = sale.memo.draft;
+    if (customer) buyer(customer, id).sales.push(sale);
   }
   const rank = (attendee: Attendee): number => GROUPS.indexOf(guestGroupOf(attendee));
   return [...people.values()].sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name));

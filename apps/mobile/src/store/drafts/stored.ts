@@ -50,6 +50,8 @@ export interface Cart {
 
 /** A customer who is not a contact yet. She becomes one when the order reaches the server. */
 export interface Guest {
+  /** The id that her contact will have, so that all her carts and sales on this phone go to one. */
+  guestId?: string;
   name: string;
   email?: string | null;
   phone?: string | null;

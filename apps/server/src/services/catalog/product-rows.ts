@@ -10,7 +10,7 @@ import {
 import { OPERATOR_ID } from '../../db/account';
 import type { Books } from '../../db/books';
 import type { ProductRow } from '../../db/tables/stock';
-import { found } from '../../errors';
+import { found, Gone } from '../../errors';
 
 /** Products are the same one by SKU, whatever its letter case, or by name where they have none. */
 export function matchKeyOf({ sku, name }: Pick<Product, 'sku' | 'name'>): string {
@@ -99,7 +99,10 @@ export async function findProductsByKey(books: Books, matchKeys: Iterable<string
 }
 
 export async function loadProduct(books: Books, id: string): Promise<Product> {
-  return found((await findProducts(books, [id])).get(id), 'product');
+  const product = (await findProducts(books, [id])).get(id);
+  if (product) return product;
+  const [deleted] = await books.find('products', 'id', [id], [books.account.id, OPERATOR_ID]);
+  throw new Gone(`${found(deleted, 'product').name} was deleted from your catalog.`);
 }
 
 /** Those of some products that her catalog lists: a shared one is hidden by one of hers with the same SKU. */

@@ -1,9 +1,9 @@
-import type { Contact, ContactInput, ContactQuery, Page } from '@direct-sales/contract';
+import type { Contact, ContactInput, ContactQuery, NewContact, Page } from '@direct-sales/contract';
 import { contactSearchQuery, findSamePerson, nameKeyOf, tagsKey } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import { mapPage, readPage } from '../../db/paging';
 import { contains, matches } from '../../db/search';
-import { found } from '../../errors';
+import { found, Gone } from '../../errors';
 import { loadHostedParties, storeParty } from '../parties/party-rows';
 import { assertTaxRate } from '../orders/tax';
 import { newContact, selectContacts, storeContacts, toContact } from './contact-rows';
@@ -23,14 +23,19 @@ export async function loadContact(
   id: string,
   { evenIfGone = false, evenIfMerged = evenIfGone }: { evenIfGone?: boolean; evenIfMerged?: boolean } = {},
 ): Promise<Contact> {
-  const [row] = await books.find('contacts', 'id', [id]);
-  if (evenIfMerged && row?.mergedIntoId) return loadContact(books, row.mergedIntoId, { evenIfGone, evenIfMerged });
-  return toContact(found(evenIfGone || row?.deletedAt === null ? row : null, 'contact'));
+  const row = found((await books.find('contacts', 'id', [id]))[0], 'contact');
+  if (row.mergedIntoId) {
+    const kept = await loadContact(books, row.mergedIntoId, { evenIfGone, evenIfMerged: true });
+    if (evenIfMerged) return kept;
+    throw new Gone(`${row.name} was merged into ${kept.name}.`, { mergedInto: { id: kept.id, name: kept.name } });
+  }
+  if (row.deletedAt !== null && !evenIfGone) throw new Gone(`${row.name} was deleted from your contacts.`);
+  return toContact(row);
 }
 
-export async function createContact(tx: Transaction, input: ContactInput): Promise<Contact> {
+export async function createContact(tx: Transaction, input: NewContact): Promise<Contact> {
   assertTaxRate(tx, input.taxRateId);
-  const contact = newContact(tx, input);
+  const contact = { ...newContact(tx, input), ...(input.id && { id: input.id }) };
   await storeContacts(tx, [contact]);
   return contact;
 }
@@ -39,7 +44,9 @@ export async function createContact(tx: Transaction, input: ContactInput): Promi
  * The contact who is this person, or a new one. Where that is unclear, both are kept. It never changes a contact that
  * it finds: whoever typed these details has proved nothing.
  */
-export async function findOrCreateContact(tx: Transaction, input: ContactInput): Promise<Contact> {
+export async function findOrCreateContact(tx: Transaction, input: NewContact): Promise<Contact> {
+  const [added] = input.id ? await tx.find('contacts', 'id', [input.id]) : [];
+  if (added) return loadContact(tx, added.id, { evenIfGone: true });
   const named = selectContacts(tx).selectAll().where('nameKey', '=', nameKeyOf(input.name));
   const candidates = (await named.execute()).map(toContact).sort((a, b) => a.id.localeCompare(b.id));
   return findSamePerson(input, candidates) ?? createContact(tx, input);

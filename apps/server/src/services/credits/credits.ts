@@ -23,9 +23,9 @@ function toEntry(row: CreditEntryRow, lots?: Map<string, Lot>): Omit<HostCredit,
 
 export async function addHostCredit(tx: Transaction, input: HostCreditInput): Promise<HostCredit> {
   const { partyId = null, ...given } = input;
-  await loadContact(tx, input.contactId);
+  const { id: contactId } = await loadContact(tx, input.contactId, { evenIfMerged: true });
   if (partyId) await loadParty(tx, partyId);
-  return { ...toEntry(await postEntry(tx, { ...given, kind: 'manual', partyId })), auto: false };
+  return { ...toEntry(await postEntry(tx, { ...given, contactId, kind: 'manual', partyId })), auto: false };
 }
 
 export async function listHostCredits(books: Books, query: HostCreditQuery): Promise<Page<HostCredit>> {

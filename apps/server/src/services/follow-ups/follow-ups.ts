@@ -50,8 +50,8 @@ export async function listFollowUps(books: Books, query: FollowUpQuery): Promise
 
 /** Asking for a product again changes the note of the one that waits. */
 export async function createFollowUp(tx: Transaction, input: FollowUpInput): Promise<FollowUp> {
-  const { contactId, dueOn, productId = null, note = null } = input;
-  await loadContact(tx, contactId);
+  const { dueOn, productId = null, note = null } = input;
+  const { id: contactId } = await loadContact(tx, input.contactId, { evenIfMerged: true });
   if (productId) await loadProduct(tx, productId);
   if (dueOn && dueOn < tx.today) throw new InvalidInput('dueOn', 'Choose today or a later day.');
   const hers = tx.select('followUps').selectAll().where('contactId', '=', contactId).where('status', '=', 'open');

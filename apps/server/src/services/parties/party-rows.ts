@@ -3,7 +3,7 @@ import { Conflict, dayStart, nameSearchText, searchText, shiftDay, type CreditRu
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Books, Transaction } from '../../db/books';
 import type { PartyRow } from '../../db/tables/parties';
-import { found } from '../../errors';
+import { found, Gone } from '../../errors';
 import { digest } from '../../ids';
 
 export interface PartyRecord extends Omit<PartyRow, 'accountId' | 'search' | 'hostIds' | 'creditRule'> {
@@ -49,8 +49,9 @@ export function hostKeyOf({ hostSecret }: PartyRecord, contactId: string): strin
 export const hostPagePath = (token: string, key: string): string => `/host/${token}/${key}`;
 
 export async function loadParty(books: Books, id: string, { evenIfDeleted = false } = {}): Promise<PartyRecord> {
-  const [row] = await books.find('parties', 'id', [id]);
-  return toPartyRecord(found(row?.deleted && !evenIfDeleted ? null : row, 'party'));
+  const row = found((await books.find('parties', 'id', [id]))[0], 'party');
+  if (row.deleted && !evenIfDeleted) throw new Gone(`The party ${row.title} was deleted.`);
+  return toPartyRecord(row);
 }
 
 export async function loadHostedParties(books: Books, contactId: string): Promise<PartyRecord[]> {

@@ -6,10 +6,12 @@ import { ContactBasics } from '../../../components/contacts/ContactBasics';
 import { TwinsCard } from '../../../components/contacts/TwinsCard';
 import { useTwins } from '../../../components/contacts/use-twins';
 import { WALK_UP } from '../../../components/order-words';
+import { randomId } from '../../../device/random-id';
 import type { Guest } from '../../../store/drafts';
 import { DeliveryChoice } from './DeliveryChoice';
 import { withCustomer } from './starting';
 import type { OpenDraft } from './use-draft';
+import { useWaitingGuests } from './use-waiting-guests';
 
 /** Who the sale is for, and how the goods reach her. */
 export function SaleCard({ open, partyTitle }: { open: OpenDraft; partyTitle?: string }): ReactElement {
@@ -55,9 +57,9 @@ function GuestSheet(props: { onAdd: (chosen: Contact | Guest) => void; onClose: 
   const form = useAppForm({
     schema: contactInputSchema,
     defaultValues: { name: '', phone: '', email: '' },
-    onSubmit: choose,
+    onSubmit: (details) => choose({ ...details, guestId: randomId() }),
   });
-  const { twins, same, save } = useTwins(form);
+  const { twins, same, save } = useTwins(form, undefined, useWaitingGuests());
   return (
     <Sheet visible title="New customer" onClose={form.guarded(props.onClose)}>
       <ContactBasics form={form} autoFocus />

@@ -21,8 +21,9 @@ export function orderInputOf({
   draft: { customer, partyId },
   editor,
 }: Pick<OpenDraft, 'draft' | 'editor'>): OrderInput {
-  const contactId = customer?.contactId ?? null;
-  return { ...editor.input, partyId, contactId, newContact: customer && !contactId ? customer : undefined };
+  if (!customer || customer.contactId) return { ...editor.input, partyId, contactId: customer?.contactId ?? null };
+  const { guestId: id, ...details } = customer;
+  return { ...editor.input, partyId, contactId: null, newContact: { ...details, id } };
 }
 
 /** `unchanged` is the stored order, while the draft does not differ from it. */
