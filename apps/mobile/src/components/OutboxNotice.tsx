@@ -1,12 +1,12 @@
 import { Notice, useConfirm } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { entriesDropped, useAppDispatch, useAppSelector } from '../store';
-import { noticeOf } from '../store/outbox/entries';
+import { MARKS_GROUP, noticeOf } from '../store/outbox/entries';
 import type { Entry } from '../store/outbox/stored';
 
 /** A first try that is on its way needs no word. */
 const needsWord = ({ group, state, problem }: Entry): boolean =>
-  !group && (state !== 'waiting' || problem !== undefined);
+  group ? group === MARKS_GROUP && state === 'refused' : state !== 'waiting' || problem !== undefined;
 
 /** The oldest write that has no answer yet, or whose answer came after she had left its screen. */
 export function OutboxNotice(): ReactElement | null {

@@ -3,8 +3,8 @@ import { shiftDay } from '@direct-sales/domain';
 import { useActionSheet, useToast, type Action } from '@direct-sales/ui-kit';
 import { useDates } from '../../components';
 import { openCall, openMail, openText } from '../../device/reach-out';
-import { entriesPut, useAppDispatch, useUser, useWrite } from '../../store';
-import { markEntry } from './waiting-marks';
+import { useAppDispatch, useUser } from '../../store';
+import { markFollowUp } from './waiting-marks';
 import { draftOf } from './wording';
 
 export interface FollowUpActions {
@@ -21,19 +21,12 @@ const DELAYS = { 'a day': 1, 'a week': 7, 'a month': 30 };
 export function useFollowUpActions(): FollowUpActions {
   const [toast, showActions, dates, dispatch] = [useToast(), useActionSheet(), useDates(), useAppDispatch()];
   const { displayName } = useUser();
-  const markFollowUp = useWrite('markFollowUp');
   const today = dates.today();
-
-  function send(followUp: FollowUp, body: FollowUpOutcome, onDone?: () => void): void {
-    const offline = dispatch((_, getState) => getState().connection.offline);
-    if (!offline) return markFollowUp.run({ params: { id: followUp.id }, body }, onDone);
-    dispatch(entriesPut([markEntry(followUp, body)]));
-    onDone?.();
-  }
 
   function mark(followUp: FollowUp, body: FollowUpOutcome, outcome: string): void {
     const { name, status, putOffTo } = followUp;
-    send(followUp, body, () => toast(`${name}: ${outcome}`, { onUndo: () => send(followUp, { status, putOffTo }) }));
+    dispatch(markFollowUp(followUp, body));
+    toast(`${name}: ${outcome}`, { onUndo: () => dispatch(markFollowUp(followUp, { status, putOffTo })) });
   }
   const finish = (followUp: FollowUp): void => mark(followUp, { status: 'done' }, 'done');
 

@@ -1,15 +1,17 @@
 import type { FollowUp, FollowUpOutcome } from '@direct-sales/contract';
 import { useDates } from '../../components';
-import { useOutbox } from '../../store';
-import { newEntry } from '../../store/outbox/entries';
-import type { Entry } from '../../store/outbox/stored';
+import { entriesPut, useOutbox } from '../../store';
+import { MARKS_GROUP, newEntry } from '../../store/outbox/entries';
+import { sendWaiting } from '../../store/outbox/sending';
+import type { AppThunk } from '../../store/thunk';
 
-const GROUP = 'followUps';
-
-/** What she did with a follow-up while she had no signal. It is sent by itself. */
-export function markEntry(followUp: FollowUp, body: FollowUpOutcome): Entry {
-  const { id, status, dueOn } = followUp;
-  return newEntry('markFollowUp', { params: { id }, body }, { group: GROUP, memo: { status, dueOn } });
+/** Puts what she did with a follow-up in the outbox, which sends it now or when there is a connection. */
+export function markFollowUp({ id, name, status, dueOn }: FollowUp, body: FollowUpOutcome): AppThunk {
+  return (dispatch) => {
+    const options = { group: MARKS_GROUP, title: `Follow-up with ${name}`, memo: { status, dueOn } };
+    dispatch(entriesPut([newEntry('markFollowUp', { params: { id }, body }, options)]));
+    void dispatch(sendWaiting());
+  };
 }
 
 type Standing = Pick<FollowUp, 'status' | 'dueOn'>;
@@ -24,7 +26,7 @@ interface WaitingMarks {
 
 export function useWaitingMarks(): WaitingMarks {
   const today = useDates().today();
-  const entries = useOutbox<'markFollowUp', Standing>('markFollowUp').filter(({ group }) => group === GROUP);
+  const entries = useOutbox<'markFollowUp', Standing>('markFollowUp').filter(({ state }) => state === 'waiting');
   const isDue = ({ status, dueOn }: Standing): boolean => status === 'open' && dueOn !== null && dueOn <= today;
 
   const marks = new Map<string, { was: Standing; now: Standing }>();

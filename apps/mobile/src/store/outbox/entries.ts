@@ -20,6 +20,9 @@ export function needsOutbox(name: WriteName): boolean {
   );
 }
 
+/** The group of what she does with follow-ups, which their lists show before it is answered. */
+export const MARKS_GROUP = 'followUps';
+
 export type EntryOptions = Partial<Pick<Entry, 'key' | 'title' | 'subject' | 'group' | 'takes' | 'memo' | 'timeoutMs'>>;
 
 /** An entry of a known route. */

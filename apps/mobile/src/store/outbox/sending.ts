@@ -1,11 +1,11 @@
 import { ApiError } from '@direct-sales/api-client';
 import type { Order } from '@direct-sales/domain';
-import { markStale } from '../api/api';
+import { api, markStale } from '../api/api';
 import { putRead } from '../api/call';
 import { writeEndpoint } from '../api/endpoints';
 import type { WriteName } from '../api/route-kinds';
 import { storeNow, type AppThunk } from '../thunk';
-import { isChat, noticeOf } from './entries';
+import { isChat, MARKS_GROUP, noticeOf } from './entries';
 import { entriesDropped, entryAnswered, entryFailed } from './slice';
 import type { Entry } from './stored';
 
@@ -27,7 +27,7 @@ function transmit({ name, key, request, timeoutMs }: Entry): AppThunk<Promise<un
 function isRoutine(entry: Entry, answer: unknown): boolean {
   const { name, group } = entry;
   return (
-    isChat(name) || group === 'followUps' || (group === 'counts' && !noticeOf({ ...entry, state: 'sent', answer }))
+    isChat(name) || group === MARKS_GROUP || (group === 'counts' && !noticeOf({ ...entry, state: 'sent', answer }))
   );
 }
 
@@ -41,6 +41,14 @@ function keepOrder({ name }: Entry, answer: unknown): AppThunk {
   };
 }
 
+/** For an entry that screens show ahead of its answer: it stays until their reads have caught up. */
+function readAgain(): AppThunk<Promise<unknown>> {
+  return (dispatch) => {
+    dispatch(markStale());
+    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  };
+}
+
 function tryOnce(entry: Entry): AppThunk<Promise<Outcome>> {
   const { key, name } = entry;
   return async (dispatch) => {
@@ -49,6 +57,7 @@ function tryOnce(entry: Entry): AppThunk<Promise<Outcome>> {
     try {
       const answer = await dispatch(transmit(entry));
       dispatch(keepOrder(entry, answer));
+      if (entry.group === MARKS_GROUP) await dispatch(readAgain());
       dispatch(entryAnswered({ entry, answer }));
       if (isRoutine(entry, answer)) dispatch(entriesDropped([key]));
     } catch (error) {
@@ -57,11 +66,9 @@ function tryOnce(entry: Entry): AppThunk<Promise<Outcome>> {
       const tryLater = status === null || TRY_LATER.includes(status);
       const refused = error.isRefusal && !tryLater;
       dispatch(entryFailed({ key, problem: { status, code, message, fields, details }, refused }));
-      // The list itself shows what became of a follow-up.
-      if (refused && entry.group === 'followUps') dispatch(entriesDropped([key]));
       if (!refused) return tryLater && !isChat(name) ? 'stopped' : 'failed';
     }
-    if (!isChat(name)) dispatch(markStale());
+    if (!isChat(name) && entry.group !== MARKS_GROUP) dispatch(markStale());
     return 'answered';
   };
 }
