@@ -20,8 +20,8 @@ interface ContactFieldProps {
 /** Shows the chosen contact's name, and opens the picker. */
 export function ContactField({ value, onChange, noneLabel, ...field }: ContactFieldProps): ReactElement {
   const [picking, setPicking] = useState(false);
-  const { data } = useRead('getContact', value ? { params: { id: value } } : null);
-  const name = value && (data?.name ?? '…');
+  const { data, error } = useRead('getContact', value ? { params: { id: value } } : null);
+  const name = value && (data?.name ?? (error?.status === 404 ? 'A deleted or merged contact' : '…'));
   const none = noneLabel ? { label: noneLabel, onPick: () => onChange(null) } : undefined;
 
   return (

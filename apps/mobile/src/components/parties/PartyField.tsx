@@ -24,8 +24,8 @@ interface PartyFieldProps {
 /** Shows the chosen party's name, and opens a list to choose another, or none. */
 export function PartyField({ label = 'Party', value, onChange, required, ...field }: PartyFieldProps): ReactElement {
   const [picking, setPicking] = useState(false);
-  const { data } = useRead('getParty', value ? { params: { id: value } } : null);
-  const title = value && (data?.title ?? '…');
+  const { data, error } = useRead('getParty', value ? { params: { id: value } } : null);
+  const title = value && (data?.title ?? (error?.status === 404 ? 'A deleted party' : '…'));
 
   function pick(party: PartySummary | null): void {
     onChange(party);

@@ -67,7 +67,7 @@ function LinkDetail({ link }: { link: Link }): ReactElement {
       {!closed && <ShareCard link={link} subject={`${link.title ?? 'Your cart'}, from ${displayName}`} />}
       {!active && <Notice message="Visitors are told that this link is no longer in use." action={toggle} />}
       {active && partyCalledOff && (
-        <Notice message="Visitors are told that its party was called off. Bring the party back, or edit the link and choose another party or none." />
+        <Notice message="Visitors are told that its party was called off. To go on using it, edit the link and choose another party or none." />
       )}
       <Card>
         <ValueRow label="Clicks" value={link.clicks} />
