@@ -126,8 +126,9 @@ test('a draft for a new customer is built offline and outlives a reload', async 
   await taps.on(row(page, 'Add products'));
   await taps.on('Increase Rose balm');
   await taps.on('Review cart');
-  await taps.on('New customer');
-  await field(page, 'Name').fill('Maya Chen');
+  await taps.on(/^Customer/);
+  await page.getByRole('searchbox', { name: 'Search contacts' }).fill('Maya Chen');
+  await taps.on(/^New contact/);
   await taps.on('Add customer');
   await expect(page.getByRole('button', { name: 'Customer, Maya Chen' })).toBeVisible();
 

@@ -15,6 +15,8 @@ interface ContactPickerProps {
   onPick: (contact: Contact) => void;
   /** Offers a row for no contact, such as "Walk-up sale". */
   none?: { label: string; onPick: () => void };
+  /** Takes over "New contact", with what she searched for. */
+  onNew?: (searched: string) => void;
   /** Also called after a pick. */
   onClose: () => void;
 }
@@ -24,10 +26,17 @@ export function ContactPicker(props: ContactPickerProps): ReactElement | null {
   return props.visible ? <OpenContactPicker {...props} /> : null;
 }
 
-function OpenContactPicker({ title = 'Choose a contact', onPick, none, onClose }: ContactPickerProps): ReactElement {
+function OpenContactPicker({
+  title = 'Choose a contact',
+  onPick,
+  none,
+  onNew,
+  onClose,
+}: ContactPickerProps): ReactElement {
   const dispatch = useAppDispatch();
   const search = useSearch();
   const contacts = useContacts(search.q);
+  const searched = search.field.value.trim();
 
   function pick(contact: Contact): void {
     dispatch(putRead('getContact', { params: { id: contact.id } }, contact));
@@ -55,7 +64,7 @@ function OpenContactPicker({ title = 'Choose a contact', onPick, none, onClose }
         empty={{ icon: 'account-multiple-outline', title: 'No contacts yet', message: 'Add the first one above.' }}
         header={
           <>
-            <NewContactRow searched={search.field.value.trim()} onChosen={pick} />
+            <NewContactRow searched={searched} onChosen={pick} onPress={onNew && (() => onNew(searched))} />
             {none && <ListRow icon="account-off" iconTone="neutral" title={none.label} onPress={pickNone} />}
           </>
         }

@@ -7,9 +7,12 @@ import { NewContactSheet } from './NewContactSheet';
 export function NewContactRow({
   searched,
   onChosen,
+  onPress,
 }: {
   searched: string;
   onChosen: (contact: Contact) => void;
+  /** In place of its own form. */
+  onPress?: () => void;
 }): ReactElement {
   const [adding, setAdding] = useState(false);
 
@@ -25,7 +28,7 @@ export function NewContactRow({
         iconTone="primary"
         title="New contact"
         subtitle={searched}
-        onPress={() => setAdding(true)}
+        onPress={onPress ?? (() => setAdding(true))}
       />
       {adding && <NewContactSheet searched={searched} onChosen={choose} onClose={() => setAdding(false)} />}
     </>

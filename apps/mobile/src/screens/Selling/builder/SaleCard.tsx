@@ -1,4 +1,5 @@
 import { contactInputSchema, type Contact } from '@direct-sales/contract';
+import { fieldOfSearch } from '@direct-sales/domain';
 import { Badge, Button, Card, Grow, IconButton, Inline, PickerField, Sheet } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { ContactPicker, useAppForm } from '../../../components';
@@ -7,6 +8,7 @@ import { TwinsCard } from '../../../components/contacts/TwinsCard';
 import { useTwins } from '../../../components/contacts/use-twins';
 import { WALK_UP } from '../../../components/order-words';
 import { randomId } from '../../../device/random-id';
+import { useIsOffline } from '../../../store';
 import type { Guest } from '../../../store/drafts';
 import { DeliveryChoice } from './DeliveryChoice';
 import { withCustomer } from './starting';
@@ -17,8 +19,14 @@ import { useWaitingGuests } from './use-waiting-guests';
 export function SaleCard({ open, partyTitle }: { open: OpenDraft; partyTitle?: string }): ReactElement {
   const { customer, partyId } = open.draft;
   const [picking, setPicking] = useState(false);
-  const [adding, setAdding] = useState(false);
+  const [adding, setAdding] = useState<{ searched: string }>();
+  const offline = useIsOffline();
   const choose = (chosen: Contact | Guest | null): void => open.change((draft) => withCustomer(draft, chosen));
+
+  function add(searched: string): void {
+    setPicking(false);
+    setAdding({ searched });
+  }
 
   return (
     <Card>
@@ -32,7 +40,7 @@ export function SaleCard({ open, partyTitle }: { open: OpenDraft; partyTitle?: s
             onPress={() => setPicking(true)}
           />
         </Grow>
-        <IconButton icon="account-plus-outline" label="New customer" onPress={() => setAdding(true)} />
+        <IconButton icon="account-plus-outline" label="New customer" onPress={() => add('')} />
       </Inline>
       <DeliveryChoice open={open} />
       <ContactPicker
@@ -40,15 +48,20 @@ export function SaleCard({ open, partyTitle }: { open: OpenDraft; partyTitle?: s
         title="Choose the customer"
         none={{ label: WALK_UP, onPick: () => choose(null) }}
         onPick={choose}
+        onNew={offline ? add : undefined}
         onClose={() => setPicking(false)}
       />
-      {adding && <GuestSheet onAdd={choose} onClose={() => setAdding(false)} />}
+      {adding && <GuestSheet {...adding} onAdd={choose} onClose={() => setAdding(undefined)} />}
     </Card>
   );
 }
 
 /** A new customer waits in the draft until the order is sent, so this needs no connection. */
-function GuestSheet(props: { onAdd: (chosen: Contact | Guest) => void; onClose: () => void }): ReactElement {
+function GuestSheet(props: {
+  searched: string;
+  onAdd: (chosen: Contact | Guest) => void;
+  onClose: () => void;
+}): ReactElement {
   function choose(chosen: Contact | Guest): void {
     props.onAdd(chosen);
     props.onClose();
@@ -56,7 +69,7 @@ function GuestSheet(props: { onAdd: (chosen: Contact | Guest) => void; onClose: 
 
   const form = useAppForm({
     schema: contactInputSchema,
-    defaultValues: { name: '', phone: '', email: '' },
+    defaultValues: { name: '', phone: '', email: '', [fieldOfSearch(props.searched)]: props.searched },
     onSubmit: (details) => choose({ ...details, guestId: randomId() }),
   });
   const { twins, same, save } = useTwins(form, undefined, useWaitingGuests());
