@@ -23,7 +23,7 @@ export interface OpenFollowUp {
 }
 
 type Scope = { through: string; contactId?: string };
-type ContactOccasion = Occasion & { contactId: string };
+type ContactOccasion = { contactId: string; occasion: Occasion };
 
 /** The id of one that comes by itself. */
 function idOf({ kind, about, contactId }: Pick<StoredFollowUp, 'kind' | 'about' | 'contactId'>): string {
@@ -52,7 +52,7 @@ async function deliveryOccasions(books: Books, since: string, contactId?: string
     .execute();
   const days = [...new Set(latest.map(({ day }) => day))];
   const byDay = new Map(days.map((day) => [day, afterDelivery(day, books.account.settings)]));
-  return latest.flatMap(({ contactId, day }) => byDay.get(day)?.map((occasion) => ({ ...occasion, contactId })) ?? []);
+  return latest.flatMap(({ contactId, day }) => byDay.get(day)?.map((occasion) => ({ contactId, occasion })) ?? []);
 }
 
 async function birthdayOccasions(books: Books, { through, contactId }: Scope): Promise<ContactOccasion[]> {
@@ -66,8 +66,24 @@ async function birthdayOccasions(books: Books, { through, contactId }: Scope): P
     .execute();
   return rows.flatMap(({ id, day }) => {
     const occasion = birthdays.get(day);
-    return occasion ? [{ ...occasion, contactId: id }] : [];
+    return occasion ? [{ contactId: id, occasion }] : [];
   });
+}
+
+function toUntouched({ contactId, occasion: { kind, about, dueOn, lastOn } }: ContactOccasion): OpenFollowUp {
+  const row: StoredFollowUp = {
+    id: idOf({ kind, about, contactId }),
+    contactId,
+    kind,
+    about,
+    status: 'open',
+    putOffTo: null,
+    productId: null,
+    note: null,
+    askedAt: null,
+    closedAt: null,
+  };
+  return { row, dueOn, lastOn };
 }
 
 /** When each stored one is due. One for a product that has been deleted is left out. */
@@ -116,23 +132,12 @@ export async function openFollowUps(books: Books, scope: Scope): Promise<OpenFol
   const occasions = [
     ...(await deliveryOccasions(books, since, scope.contactId)),
     ...(await birthdayOccasions(books, scope)),
-  ].filter(({ dueOn, lastOn }) => dueOn <= scope.through && lastOn >= today);
+  ].filter(({ occasion: { dueOn, lastOn } }) => dueOn <= scope.through && lastOn >= today);
 
   const stored = books.select('followUps').where(isOf('contactId', scope.contactId));
   const recent = await stored.select(['kind', 'about', 'contactId']).where('about', '>=', since).execute();
   const handled = new Set(recent.map(idOf));
-  const untouched = occasions.flatMap(({ dueOn, lastOn, ...subject }): OpenFollowUp[] => {
-    const id = idOf(subject);
-    const blank = {
-      status: 'open',
-      putOffTo: null,
-      productId: null,
-      note: null,
-      askedAt: null,
-      closedAt: null,
-    } as const;
-    return handled.has(id) ? [] : [{ row: { ...subject, ...blank, id }, dueOn, lastOn }];
-  });
+  const untouched = occasions.map(toUntouched).filter(({ row }) => !handled.has(row.id));
   const open = await stored
     .selectAll()
     .where('closedAt', 'is', null)
