@@ -1,6 +1,6 @@
 import { useToast } from '@direct-sales/ui-kit';
 import { useEffect } from 'react';
-import { useAppSelector, useRead } from '../store';
+import { useAppSelector, useCategories, useRead } from '../store';
 import { syncCopy } from '../store/copy/sync';
 
 /** For what changes elsewhere with no event to say so. */
@@ -13,9 +13,10 @@ export function CopyUpkeep(): null {
   syncCopy.useQuerySubscription(undefined, { pollingInterval: POLL_MS });
   useRead('listRecentProducts');
 
-  // Ahead of her first sale, whose list would otherwise wait for it.
+  // Ahead of her first sale, whose list would otherwise wait for the products to be sorted and their categories found.
   const products = useAppSelector(({ copy: { copy } }) => (copy.whole ? copy.tables.products : null));
   useEffect(() => void products?.sort(), [products]);
+  useCategories();
 
   useEffect(() => {
     if (unsaved) toast('This phone’s storage is full. Keep the app open to sell with no signal.', { tone: 'danger' });

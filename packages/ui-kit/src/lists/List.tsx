@@ -24,6 +24,8 @@ export interface ListProps<Item> {
 
 /** The next page is asked for this far from the end, so that it is there before a fast scroll is. */
 const SCREENS_AHEAD = 2;
+/** Rows are drawn this far past each edge. It is the library's figure for a phone; in a browser it would draw twice as far. */
+const DRAW_DISTANCE = 250;
 
 /** A recycling list of any length, with its loading and empty states. It fills a `plain` page. */
 export function List<Item>(props: ListProps<Item>): ReactNode {
@@ -31,6 +33,7 @@ export function List<Item>(props: ListProps<Item>): ReactNode {
   return (
     <FlashList
       tabIndex={0}
+      drawDistance={DRAW_DISTANCE}
       data={toEntries(items ?? [], keyOf, sectionOf)}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.kind}
