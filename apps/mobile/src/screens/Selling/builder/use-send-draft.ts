@@ -1,4 +1,3 @@
-import { ApiError } from '@direct-sales/api-client';
 import type { OrderInput } from '@direct-sales/contract';
 import type { Order } from '@direct-sales/domain';
 import { useToast } from '@direct-sales/ui-kit';
@@ -60,17 +59,12 @@ export function useSendDraft({ draft, change, editor }: OpenDraft, unchanged: Or
     return order;
   }
 
-  /** An order that is still on its way when she leaves is named by the outbox's own banner. */
-  function fail(error: unknown): void {
-    if (!(error instanceof ApiError && error.code === 'waiting')) showError(error);
-  }
-
   async function send(purpose: Purpose): Promise<Order | null> {
     if (unchanged) return unchanged;
     if (isSending.current) return null;
     isSending.current = true;
     setSending(purpose);
-    const order = await store().then(goOn, fail);
+    const order = await store().then(goOn, showError);
     isSending.current = false;
     setSending(null);
     return order ?? null;
