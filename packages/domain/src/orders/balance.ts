@@ -23,6 +23,11 @@ export function keptCents(order: Pick<Order, 'payments' | 'refunds'>): number {
   return paymentsOf(order, 'succeeded') - sumOf(ownRefunds(order), (refund) => refund.amountCents);
 }
 
+/** The refunds that are still to be handed back. */
+export function refundsDueOf({ refunds }: Pick<Order, 'refunds'>): number {
+  return sumOf(refunds, ({ status, amountCents }) => (status === 'due' ? amountCents : 0));
+}
+
 /** What returns have taken off the total. */
 export function returnedOf(order: Order): number {
   const { lines, shippingReturned, shippingCents } = order;

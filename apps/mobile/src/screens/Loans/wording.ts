@@ -17,7 +17,8 @@ export function loanStatus({ status, direction, isTrade }: Loan): { label: strin
   return { label: status === 'returned' ? 'Returned' : isTrade ? 'Traded' : 'Settled', tone: 'success' };
 }
 
-export function stepTitle({ direction, isTrade }: Loan, { kind }: LoanStep): string {
+export function stepTitle({ direction, isTrade }: Loan, { kind, lines }: LoanStep): string {
+  if (kind === 'settled' && lines.length === 0) return 'Settled';
   if (isTrade) return (kind === 'handedOver') === (direction === 'lent') ? 'You gave' : 'You got';
   if (kind === 'settled') return direction === 'lent' ? 'Settled: you got' : 'Settled: you gave';
   const titles = { lent: ['Lent', 'Came back'], borrowed: ['Borrowed', 'Given back'] } as const;

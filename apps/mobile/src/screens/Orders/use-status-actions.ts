@@ -2,10 +2,12 @@ import {
   actionObstacle,
   countOf,
   dueQty,
+  formatMoney,
   incomingOf,
   isHolding,
   ORDER_STATES,
   ORDER_STATUS_LABELS,
+  refundsDueOf,
   sumOf,
 } from '@direct-sales/domain';
 import type { Order, OrderStatus } from '@direct-sales/domain';
@@ -15,10 +17,12 @@ import { previewRefund } from './refunds';
 import { useShowChange } from './use-show-change';
 
 function cancellingMeans(order: Order): string {
+  const dueCents = refundsDueOf(order);
   const effects = [
     order.kind === 'wholesale' && 'Its items go back to your wholesale cart. Cancel it with the company too.',
     order.kind === 'customer' && isHolding(order) && 'Its items are free to sell again.',
     ...previewRefund({ ...order, status: 'cancelled' }),
+    dueCents > 0 && `${formatMoney(dueCents)} from before is still to be refunded too.`,
     order.pendingCents > 0 && 'A pending payment is refunded if it goes through.',
     order.frozen && order.creditCents > 0 && 'The host gets the credit back.',
     'This cannot be undone.',
