@@ -1,3 +1,4 @@
+import { ApiError } from '@direct-sales/api-client';
 import { blankOrder, type Coupon, type Order, type Payment } from '@direct-sales/domain';
 import { computeTotals, newLine, withProgress } from '@direct-sales/domain';
 import { onePage, sampleProduct } from '@direct-sales/stand-ins';
@@ -63,6 +64,20 @@ test('a payment with no answer is asked about under the same key, and keeps its 
   expect(await screen.findByText('$30.00')).toBeTruthy();
   const [first, second] = api.callsTo('payOrder');
   expect(second).toEqual(first);
+});
+
+test('cash for an order that another device has just settled is said not to be recorded', async () => {
+  const api = await renderScreen('Payment', { params: { orderId: unpaid.id }, answers });
+  api.answer({
+    getOrder: paid,
+    payOrder() {
+      throw new ApiError(409, { code: 'orderState', message: 'This order is already paid.' });
+    },
+  });
+  await press('Cash');
+  await press('Record payment');
+  expect(await screen.findByText('Paid in full: $20.00')).toBeTruthy();
+  expect(screen.getByText('Not recorded: Cash, $20.00')).toBeTruthy();
 });
 
 test('with no card processor, the merchant screen says so and offers no application', async () => {

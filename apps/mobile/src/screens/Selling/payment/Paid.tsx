@@ -1,5 +1,17 @@
-import { formatMoney, type Order } from '@direct-sales/domain';
-import { Button, Card, Grow, Inline, ListRow, RoundIcon, Stack, Text, type PageProps } from '@direct-sales/ui-kit';
+import type { PaymentInput } from '@direct-sales/contract';
+import { describeTender, formatMoney, type Order } from '@direct-sales/domain';
+import {
+  Button,
+  Card,
+  Grow,
+  Inline,
+  ListRow,
+  Notice,
+  RoundIcon,
+  Stack,
+  Text,
+  type PageProps,
+} from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { Screen } from '../../../components';
 import { RefundNotice } from '../../../components/RefundNotice';
@@ -13,6 +25,8 @@ interface Props {
   order: Order;
   frame: PageProps;
   changeCents: number;
+  /** A tender that was refused, as when another device had just taken the rest. */
+  refused: PaymentInput | undefined;
   /** Was split off this order, and is still to be paid. */
   dropshipOrder: Order | undefined;
   exits: Exits;
@@ -23,7 +37,7 @@ function whatIsNext({ kind, status }: Order): string {
   return kind === 'wholesale' ? 'Your stock goes up when you receive it.' : 'It waits in your fulfillment queue.';
 }
 
-export function Paid({ order, frame, changeCents, dropshipOrder, exits }: Props): ReactElement {
+export function Paid({ order, frame, changeCents, refused, dropshipOrder, exits }: Props): ReactElement {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const receipt = useDownload('getReceiptPdf');
@@ -61,6 +75,13 @@ export function Paid({ order, frame, changeCents, dropshipOrder, exits }: Props)
           {whatIsNext(order)}
         </Text>
       </Stack>
+      {refused && (
+        <Notice
+          tone="warning"
+          title={`Not recorded: ${describeTender(refused)}, ${formatMoney(refused.amountCents)}`}
+          message="This order was settled meanwhile by the payments below. If this is other money, hand it back."
+        />
+      )}
       {changeCents > 0 && (
         <Card>
           <Inline wrap justify="space-between">

@@ -48,7 +48,8 @@ export function Till({ order }: { order: Order }): ReactElement {
 
   const frame = { title: 'Payment', subtitle: `Order #${order.number} · ${counterpartOf(order)}`, onBack: exits.back };
   const changeCents = payments.taken?.changeCents ?? 0;
-  if (isSold(order)) return <Paid {...{ order, frame, changeCents, dropshipOrder, exits }} />;
+  if (isSold(order))
+    return <Paid {...{ order, frame, changeCents, dropshipOrder, exits }} refused={payments.failure?.tendered.input} />;
 
   const obstacle = actionObstacle(order, 'pay');
   const blocked = offline || payments.sending !== undefined;
