@@ -86,6 +86,12 @@ describe('S16: a mistaken cost', () => {
     expect(corrected).toEqual(await weekFrom(950));
   });
 
+  test('that her product gave is gone from the wholesale cart too', async () => {
+    const productId = await shop.product({ qty: 2, minQty: 3, wholesaleCents: 4500 });
+    await setCost(productId, 450, true);
+    expect((await shop.call('getWholesaleCart')).totalCents).toBe(450);
+  });
+
   test('replaces a correction too, and the cost of units that came with no price', async () => {
     const productId = await shop.product({ wholesaleCents: undefined });
     await shop.receive(await place(shop, productId, 4), productId, 4);

@@ -19,6 +19,7 @@ import { found } from '../../errors';
 import { iso } from '../../time';
 import { pageOfProducts } from '../catalog/listing';
 import { findProducts, loadProduct } from '../catalog/product-rows';
+import { storeProducts } from '../catalog/products';
 import { restateCosts } from './restate-cost';
 import { changeShelves } from './shelves';
 import { byProduct } from './stock-rows';
@@ -118,14 +119,28 @@ export async function setMinimums(tx: Transaction, productIds: string[], minQty:
   await changeShelves(tx, productIds, ({ all }) => all.forEach((shelf) => setMinimum(shelf, minQty)));
 }
 
+/** S16: her product's own cost goes too if it is among the mistaken ones. False if the item's past had none of hers. */
+async function takeBackCosts(tx: Transaction, productId: string, costCents: number): Promise<boolean> {
+  const mistaken = new Set<number | null>();
+  const rightCost = (statedCents: number): number => {
+    mistaken.add(statedCents);
+    return costCents;
+  };
+  const revalued = await restateCosts(tx, new Map([[productId, rightCost]]));
+  const before = await loadProduct(tx, productId);
+  if (!before.shared && mistaken.has(before.wholesaleCents))
+    await storeProducts(tx, [{ before, after: { ...before, wholesaleCents: costCents } }]);
+  return revalued.length > 0;
+}
+
 export async function changeItem(tx: Transaction, productId: string, change: ItemChange): Promise<InventoryItem> {
   const { minQty, costCents, costWasWrong } = change;
-  const revalued = costWasWrong ? await restateCosts(tx, new Map([[productId, () => costCents]])) : [];
+  const revalued = costWasWrong && costCents !== undefined && (await takeBackCosts(tx, productId, costCents));
   await changeShelves(tx, [productId], (shelves) => {
     const shelf = shelves.of(productId);
     if (minQty !== undefined) setMinimum(shelf, minQty);
     if (costCents === undefined) return;
-    if (revalued.length === 0) correctCost(shelf, costCents);
+    if (!revalued) correctCost(shelf, costCents);
     shelf.stock.ownCost = 1;
   });
   return loadInventoryItem(tx, productId);
