@@ -120,3 +120,22 @@ describe('S16: a mistaken cost', () => {
     expect([await profit('03-01'), await worth()]).toEqual([900, 950]);
   });
 });
+
+test('S16: a count that puts a first count of 50 right to 5 is no loss, once she says so', async () => {
+  const productId = await shop.product({ qty: 50 });
+  const params = await shop.count(productId, 5);
+  expect(await profit('03-01')).toBe(-45_000);
+  await shop.call('setCountEntry', { params, body: { entry: 'opening' } });
+  expect([await profit('03-01'), await ledgerOf(shop)]).toEqual([0, { opening: 5000 }]);
+});
+
+test('S16: a count takes along to opening stock what a late sale has reversed of it', async () => {
+  const productId = await shop.product({ qty: 50 });
+  on('03-03');
+  const params = await shop.count(productId, 4);
+  const payments = [{ method: 'cash', amountCents: 2000 } as const];
+  const sale = { lines: [{ productId, qty: 1 }], handOver: true, soldAt: '2026-03-02T12:00:00Z', payments };
+  await shop.call('recordSale', { body: sale });
+  await shop.call('setCountEntry', { params, body: { entry: 'opening' } });
+  expect(await ledgerOf(shop)).toEqual({ opening: 5000, sale: -1000 });
+});

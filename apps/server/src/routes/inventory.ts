@@ -1,5 +1,5 @@
 import type { inventoryRoutes } from '@direct-sales/contract';
-import { count } from '../services/stock/counts';
+import { count, setCountEntry } from '../services/stock/counts';
 import { changeItem, listInventory, loadInventoryItem, setMinimums } from '../services/stock/inventory';
 import { adjust, adjustMany, listMoves } from '../services/stock/moves';
 import { listOwedUnits } from '../services/stock/owed-units';
@@ -12,6 +12,7 @@ export const inventoryHandlers: Handlers<typeof inventoryRoutes> = {
   setMinimums: ({ body, commit }) => commit((tx) => setMinimums(tx, body.productIds, body.minQty)),
   listStockMoves: ({ books, query }) => listMoves(books, query),
   listOwedUnits: ({ books, query }) => listOwedUnits(books, query),
+  setCountEntry: ({ params, body, commit }) => commit((tx) => setCountEntry(tx, params, body.entry)),
   adjustMany: ({ body, commit }) => commit(async (tx) => ({ moves: await adjustMany(tx, body) })),
   addStockMove: ({ body, commit }) =>
     commit(async (tx) => (body.kind === 'count' ? count(tx, body) : { notice: null, ...(await adjust(tx, body)) })),

@@ -174,6 +174,13 @@ export const inventoryRoutes = defineRoutes({
     query: moveQuery,
     response: pageOf(owedUnitsSchema),
   },
+  setCountEntry: {
+    method: 'PUT',
+    path: '/inventory/:productId/counts/:id',
+    summary: 'Say whether a count’s difference is opening stock, or a gain or loss',
+    body: z.object({ entry: stockEntrySchema.extract(['opening', 'count']) }),
+    response: stockMoveSchema,
+  },
   adjustMany: {
     method: 'POST',
     path: '/stock-moves/batch',

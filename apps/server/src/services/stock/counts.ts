@@ -3,7 +3,7 @@ import { Conflict, EMPTY_STOCK, moveInThePast, owedOf, qtyAfterCount } from '@di
 import { recordCount, valueOfUnits } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
 import { found } from '../../errors';
-import { heldAt, holdingAt } from './history';
+import { heldAt, holdingAt, IS_COUNT, selectMoves } from './history';
 import { toMove } from './moves';
 import { reopenUnits } from './reopen';
 import { changeShelves } from './shelves';
@@ -45,4 +45,21 @@ export async function count(tx: Transaction, input: CountInput): Promise<StockMo
     moveInThePast(shelf, then, () => recordCount(shelf, at, move));
   });
   return { ...toMove(found(moves[0], 'move')), notice: notices.join(' ') || null };
+}
+
+/** S16: a count that puts a mistaken first one right has lost and found nothing. */
+export async function setCountEntry(
+  tx: Transaction,
+  { productId, id }: { productId: string; id: string },
+  entry: 'opening' | 'count',
+): Promise<StockMove> {
+  const counts = selectMoves(tx, productId).selectAll().where('kind', '=', 'count');
+  const move = found(await counts.where('id', '=', id).executeTakeFirst(), 'count');
+  // What a sale recorded later has reversed of it (P11) is dated with it, and goes with it.
+  const own = tx.update('stockMoves').where('productId', '=', productId).where('at', '=', move.at).where(IS_COUNT);
+  await own
+    .where((row) => row.or([row('id', '=', id), row('kind', '=', 'adjust')]))
+    .set({ entry })
+    .execute();
+  return toMove({ ...move, entry });
 }

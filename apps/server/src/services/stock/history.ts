@@ -17,7 +17,7 @@ export function selectMoves(books: Books, productId: string): Moves {
   return books.select('stockMoves').where('productId', '=', productId);
 }
 
-const IS_COUNT = sql<boolean>`entry in ('opening', 'count')`;
+export const IS_COUNT = sql<boolean>`entry in ('opening', 'count')`;
 
 function movesSince(books: Books, productIds: string[], at: number): Moves {
   return books

@@ -8,6 +8,10 @@ export const inventorySamples: Samples = {
   setMinimums: async (shop) => ({ body: { productIds: [await stocked(shop)], minQty: 4 } }),
   listStockMoves: async (shop) => ({ query: { productId: await stocked(shop) } }),
   listOwedUnits: async (shop) => ({ query: { productId: await stocked(shop) } }),
+  async setCountEntry(shop) {
+    const { productId, id } = await shop.count(await stocked(shop), 3);
+    return { params: { productId, id }, body: { entry: 'opening' } };
+  },
   adjustMany: async (shop) => ({ body: { cause: 'sample', lines: [{ productId: await stocked(shop), delta: -2 }] } }),
   addStockMove: async (shop) => ({
     body: {
