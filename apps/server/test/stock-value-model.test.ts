@@ -40,6 +40,10 @@ async function sell(world: World, soldAt?: string) {
 const DATED: Record<string, (world: World) => Promise<unknown>> = {
   sellLate: (world) => sell(world, earlier(world)),
   countEarlier: (world) => world.shop.count(part(world), world.roll(7), earlier(world)),
+  async undoReturn(world) {
+    const params = world.pick(world.orders.filter(({ returns }) => returns?.length));
+    if (params) await world.shop.call('undoReturn', { params });
+  },
   takeBackCost(world) {
     const body = { costCents: world.roll(999), costWasWrong: true };
     return world.shop.call('setMinimum', { params: { productId: part(world) }, body });

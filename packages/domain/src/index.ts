@@ -16,6 +16,7 @@ export * from './orders/coupon-savings';
 export * from './orders/deliveries';
 export * from './orders/footprint';
 export * from './orders/lines';
+export * from './orders/mistaken-return';
 export * from './orders/mistaken-sale';
 export * from './orders/model';
 export * from './orders/order-sheet';

@@ -1,5 +1,12 @@
 import type { orderRoutes } from '@direct-sales/contract';
-import { cancelOrder, deliverOrder, returnOrder, setOrderStatus, undoLatest } from '../services/orders/after-sale';
+import {
+  cancelOrder,
+  deliverOrder,
+  returnOrder,
+  setOrderStatus,
+  undoLatest,
+  undoLatestReturn,
+} from '../services/orders/after-sale';
 import { createOrder, currentOrder, updateOrder } from '../services/orders/building';
 import { listFulfillmentQueue, listOrders, orderProgress } from '../services/orders/lists';
 import { placeOrder, reopenOrder, writeOffOrder } from '../services/orders/on-account';
@@ -37,6 +44,8 @@ export const orderHandlers: Handlers<typeof orderRoutes> = {
     const { refundCents, order } = await commit((tx) => returnOrder(tx, params.id, body));
     return { refundCents, order: await sendRefunds(books, order) };
   },
+  undoReturn: async ({ books, params, commit }) =>
+    sendRefunds(books, await commit((tx) => undoLatestReturn(tx, params.id))),
   coverShortages: ({ params, commit }) => commit((tx) => coverShortages(tx, params.id)),
   splitOffDropship: ({ params, commit }) => commit((tx) => splitOffDropship(tx, params.id)),
   makeDropshipOpenOrder: async ({ books, params, commit }) =>

@@ -245,6 +245,12 @@ export const orderRoutes = defineRoutes({
     summary: 'Take a write-off back',
     response: orderSchema,
   },
+  undoReturn: {
+    method: 'POST',
+    path: '/orders/:id/undo-return',
+    summary: 'Undo an order’s latest return, with its refund',
+    response: orderSchema,
+  },
   undoOrderStep: {
     method: 'POST',
     path: '/orders/:id/undo',

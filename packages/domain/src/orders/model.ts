@@ -145,6 +145,16 @@ const deliverySchema = z.object({
   lines: z.array(z.object({ lineId: z.string(), qty: z.int() })),
 });
 
+const returnRecordSchema = z.object({
+  at: z.iso.datetime(),
+  lines: z
+    .array(z.object({ lineId: z.string(), returnedQty: z.int(), withdrawnQty: z.int(), restockedQty: z.int() }))
+    .describe('What it added to each line'),
+  shipping: z.boolean(),
+  refundIds: z.array(z.string()),
+});
+export type ReturnRecord = z.infer<typeof returnRecordSchema>;
+
 const arrivedLineSchema = z.object({
   lineId: z.string(),
   qty: z.int().describe('In good condition'),
@@ -223,6 +233,7 @@ export const orderSchema = z
     payments: z.array(paymentSchema),
     refunds: z.array(refundSchema),
     deliveries: z.array(deliverySchema).describe('To the customer, oldest first'),
+    returns: z.array(returnRecordSchema).optional().describe('Oldest first'),
     arrivals: z.array(arrivalSchema).optional().describe('Wholesale only, oldest first'),
     alreadyBought: z
       .record(z.string(), z.int())

@@ -6,14 +6,19 @@ import {
   isRequest,
   keptCents,
   latestArrival,
+  latestReturn,
+  refundsOfReturn,
+  sumOf,
 } from '@direct-sales/domain';
 import {
   lineById,
   ORDER_STATES,
   undoDeliveryObstacle,
+  undoReturnObstacle,
   voidSaleObstacle,
   type Order,
   type OrderAction,
+  type ReturnRecord,
 } from '@direct-sales/domain';
 import { useConfirm, type MenuAction } from '@direct-sales/ui-kit';
 import { useWrite } from '../../store';
@@ -44,17 +49,28 @@ function latestStep(order: Order): { name: string; message: string; obstacle: st
   return { name: 'delivery', message, obstacle: undoDeliveryObstacle(order) };
 }
 
+function undoingMeans(order: Order, returned: ReturnRecord): string {
+  const names = new Map(order.lines.map(({ id, name }) => [id, name]));
+  const units = returned.lines.map(({ lineId, returnedQty }) => `${returnedQty} × ${names.get(lineId)}`);
+  const refundCents = sumOf(refundsOfReturn(order, returned), ({ amountCents }) => amountCents);
+  const effects = [
+    `For a return entered by mistake. Back on the order: ${[...units, ...(returned.shipping ? ['shipping'] : [])].join(', ')}.`,
+    refundCents > 0 && `Its refund of ${formatMoney(refundCents)} leaves your books. No money moves.`,
+  ];
+  return effects.filter(Boolean).join(' ');
+}
+
 /** The menu's ways to put an order on account, to take a step back, and to end a debt that will never be paid. */
 export function useCorrections(order: Order): MenuAction[] {
   const confirm = useConfirm();
   const showChange = useShowChange();
   const [place, undo] = [useWrite('placeOrder'), useWrite('undoOrderStep')];
   const [writeOff, reopen] = [useWrite('writeOffOrder'), useWrite('reopenOrder')];
-  const voidSale = useWrite('voidSale');
+  const [voidSale, undoReturn] = [useWrite('voidSale'), useWrite('undoReturn')];
   const params = { id: order.id };
   const owed = formatMoney(order.balanceCents);
   const isOpenTo = (action: OrderAction): boolean => !actionObstacle(order, action);
-  const step = latestStep(order);
+  const [step, returned] = [latestStep(order), latestReturn(order)];
   const offered: MenuAction[] = [];
 
   // A request is accepted on a card of its own, and an invoice becomes a debt by being sent.
@@ -62,6 +78,19 @@ export function useCorrections(order: Order): MenuAction[] {
     const body = { expectedTotalCents: order.totalCents };
     const onPress = (): void => place.run({ params, body }, showChange(`${owed} is on account`));
     offered.push({ icon: 'account-clock-outline', label: 'Put on account', onPress });
+  }
+  if (returned) {
+    const onPress = async (): Promise<void> => {
+      const message = undoingMeans(order, returned);
+      if (await confirm({ title: 'Undo the last return?', message, confirmLabel: 'Undo return' }))
+        undoReturn.run({ params }, showChange('The return is undone'));
+    };
+    offered.push({
+      icon: 'undo-variant',
+      label: 'Undo last return',
+      disabledReason: undoReturnObstacle(order),
+      onPress,
+    });
   }
   if (step) {
     const { name, message, obstacle } = step;

@@ -11,6 +11,7 @@ import {
   lineById,
 } from '@direct-sales/domain';
 import { ORDER_STATES, ORDER_STATUS_LABELS, refundExcess, takeBack, undoDelivery } from '@direct-sales/domain';
+import { latestReturn, returnedOf, undoReturn, withReturnNoted } from '@direct-sales/domain';
 import type { LineUnits, Order, OrderStatus } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
 import { iso } from '../../time';
@@ -24,7 +25,7 @@ function describeUnits(order: Order, units: readonly LineUnits[]): string[] {
   return units.map(({ lineId, qty }) => `${qty} × ${lineById(order, lineId, 'lines').name}`);
 }
 
-function linesOf(order: Order, units: readonly LineUnits[]): Order['lines'] {
+function linesOf(order: Order, units: readonly { lineId: string }[]): Order['lines'] {
   return units.map(({ lineId }) => lineById(order, lineId, 'lines'));
 }
 
@@ -59,7 +60,15 @@ export async function returnOrder(
   const shipping = order.shippingReturned && !before.shippingReturned && order.shippingCents > 0 ? ['shipping'] : [];
   const event = `Returned ${[...describeUnits(before, units), ...shipping].join(', ')}, for ${formatMoney(valueCents)}`;
   const refunded = refundExcess(order, stampOf(tx), refundMethod && { method: refundMethod, label: refundLabel });
-  return { refundCents, order: await saveOrder(tx, before, refunded, event) };
+  return { refundCents, order: await saveOrder(tx, before, withReturnNoted(before, refunded, iso(tx.now)), event) };
+}
+
+export async function undoLatestReturn(tx: Transaction, id: string): Promise<Order> {
+  const before = await loadOrder(tx, id);
+  const order = refundExcess(undoReturn(before), stampOf(tx));
+  const restocked = latestReturn(before)?.lines.filter(({ restockedQty }) => restockedQty > 0) ?? [];
+  await assertStillStocked(tx, linesOf(before, restocked), 'so its return cannot be undone');
+  return saveOrder(tx, before, order, `Return of ${formatMoney(returnedOf(before) - returnedOf(order))} undone`);
 }
 
 export async function cancelOrder(tx: Transaction, id: string, event = 'Cancelled'): Promise<Order> {

@@ -71,7 +71,9 @@ export const followSales: OrderFollower = async (tx, before, after) => {
     await entries.set({ partyId: after.partyId }).execute();
   }
   if (since !== null && bookedAt(after) !== null && countVoided(after) === countVoided(before)) {
-    return book(null, figuresChange(ledgerFigures(before), figures));
+    // A return that is undone never happened either, so it comes off its own day.
+    const undone = before?.returns?.[after.returns?.length ?? 0];
+    return book(undone ? Math.max(since, Date.parse(undone.at)) : null, figuresChange(ledgerFigures(before), figures));
   }
   // A voided payment or a write-off that is taken back never happened, and so neither did the sale that it made.
   if (since !== null) await unbook(tx, after.id, since);

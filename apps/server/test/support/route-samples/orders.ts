@@ -39,6 +39,12 @@ export const orderSamples: Samples = {
     const order = await paid(shop);
     return { ...byId(order), body: { lines: [{ lineId: order.lines[0]!.id, qty: 1 }] } };
   },
+  async undoReturn(shop) {
+    const order = await paid(shop);
+    const lines = [{ lineId: order.lines[0]!.id, qty: 1, restock: true }];
+    await shop.call('returnOrder', { ...byId(order), body: { lines, refundMethod: 'cash' } });
+    return byId(order);
+  },
   async returnOrder(shop) {
     const order = await paid(shop);
     return { ...byId(order), body: { lines: [{ lineId: order.lines[0]!.id, qty: 1, restock: true }] } };

@@ -1,5 +1,5 @@
 import type { LineInput } from '@direct-sales/contract';
-import { dueQty, payableCents, PLAIN_AMOUNT, type Order, type OrderAction } from '@direct-sales/domain';
+import { dueQty, latestReturn, payableCents, PLAIN_AMOUNT, type Order, type OrderAction } from '@direct-sales/domain';
 import { toLineInput } from '../../../src/services/orders/entered-lines';
 import { inDays } from '../route-samples/records';
 import type { Aims, World } from './world';
@@ -135,6 +135,7 @@ export const orderAims: Aims = {
   reopenOrder: plain('reopen'),
   voidSale: plain('void'),
   undoOrderStep: plain('undo'),
+  undoReturn: plain('void', (order) => latestReturn(order) !== undefined),
   coverShortages: plain('pay'),
   splitOffDropship: plain('edit', hasDropship),
   makeDropshipOpenOrder: plain('edit', hasDropship),
