@@ -1,10 +1,9 @@
-import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'winston';
 import { describeError } from '../log';
 import type { Database } from './database';
 import { groupCommits } from './group-commit';
-import { keepingStatements } from './postgres-statements';
 import type { Tables } from './tables';
 
 function createPool(url: string, log: Logger): pg.Pool {
@@ -18,17 +17,17 @@ function createPool(url: string, log: Logger): pg.Pool {
   return pool.on('error', () => undefined).on('connect', (client) => client.on('error', report));
 }
 
-const over = (pool: PostgresPool): Kysely<Tables> => new Kysely({ dialect: new PostgresDialect({ pool }) });
+const over = (pool: pg.Pool): Kysely<Tables> => new Kysely({ dialect: new PostgresDialect({ pool }) });
 
 /** Readers have a pool of their own, so that writers who queue for an account's lock cannot starve them. */
 export function openPostgres(url: string, log: Logger): Database {
   const [readPool, writePool] = [createPool(url, log), createPool(url, log)];
+  const writer = over(writePool);
   return {
     kind: 'postgres',
-    reader: over(keepingStatements(readPool)),
-    // Migrations write through this one, and would change what a kept statement means.
-    writer: over(writePool),
-    transact: groupCommits(over(keepingStatements(writePool)), (accountId) => accountId),
+    reader: over(readPool),
+    writer,
+    transact: groupCommits(writer, (accountId) => accountId),
     async snapshot(read) {
       const own = createPool(url, log);
       try {
