@@ -121,7 +121,7 @@ function isBoughtSince(books: Books): RawBuilder<SqlBool> {
     .where('orders.contactId', '=', sql.ref<string>('followUps.contactId'))
     .where('orders.createdAt', '>=', sql.ref<number>('followUps.askedAt'))
     .where('orders.status', 'not in', ['draft', 'cancelled'])
-    .where(hasProduct(sql.ref<string>('followUps.productId')));
+    .where(hasProduct(books, sql.ref<string>('followUps.productId')));
   return sql`("askedAt" is not null and exists ${orders})`;
 }
 

@@ -32,15 +32,15 @@ export const followLines: OrderFollower = async (tx, before, after) => {
 };
 
 /** The condition that an order has the product on it, by itself or in a bundle. */
-export function hasProduct(productId: string | RawBuilder<string>): RawBuilder<SqlBool> {
+export function hasProduct({ account }: Books, productId: string | RawBuilder<string>): RawBuilder<SqlBool> {
   const isIn = (table: 'orderLines' | 'orderParts') => sql`exists (select 1 from ${sql.table(table)}
-    where "accountId" = orders."accountId" and "orderId" = orders.id and "productId" = ${productId})`;
+    where "accountId" = ${account.id} and "orderId" = orders.id and "productId" = ${productId})`;
   return sql`(${isIn('orderLines')} or ${isIn('orderParts')})`;
 }
 
 export function openOrderWith(books: Books, productId: string): Promise<{ number: number } | undefined> {
   const open = books.select('orders').select('number').where('status', 'in', OPEN_STATUSES);
-  return open.where(hasProduct(productId)).limit(1).executeTakeFirst();
+  return open.where(hasProduct(books, productId)).limit(1).executeTakeFirst();
 }
 
 export const auditLines: Audit = (books, compare) => {

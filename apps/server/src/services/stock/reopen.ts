@@ -36,7 +36,7 @@ async function* ordersCountingOn(tx: Transaction, { productId, paidAfter }: Loss
   for (const id of new Set(holders)) yield loadOrder(tx, id);
 
   const queued = tx.select('orders').select(['id', 'number']).where('queuePriority', 'is not', null);
-  const rows = queued.where(hasProduct(productId));
+  const rows = queued.where(hasProduct(tx, productId));
   for await (const page of pagesOf(rows, { by: { number: 'int' }, descending: true })) {
     for (const { id } of page) {
       const order = await loadOrder(tx, id);
