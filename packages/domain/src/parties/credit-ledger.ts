@@ -46,15 +46,23 @@ export interface Lot {
 
 type Origin = Pick<LedgerEntry, 'kind' | 'partyId' | 'sourceId'>;
 
+const originOf = ({ kind, partyId, sourceId }: Origin): string => `${kind} ${partyId} ${sourceId}`;
+
 interface Draw {
   lot: Lot;
   amount: number;
 }
 
-/** What has left the balance and is not covered by any lot yet. A spend's has the list of its order's draws. */
+/** An order that spends credit, or a reward that is taken back, with what it has drawn on, latest first. */
+interface Taker {
+  spends: boolean;
+  draws: Draw[];
+}
+
+/** What has left the balance and is not covered by any lot yet. */
 interface Debt {
   amount: number;
-  draws?: Draw[];
+  taker?: Taker;
 }
 
 /** Empties the lots in the order given until a debt is covered. */
@@ -64,14 +72,14 @@ function cover(debt: Debt, lots: readonly Lot[]): void {
     const amount = Math.min(debt.amount, lot.left);
     lot.left -= amount;
     debt.amount -= amount;
-    if (!debt.draws || amount === 0) continue;
-    lot.redeemed += amount;
-    debt.draws.unshift({ lot, amount });
+    if (!debt.taker || amount === 0) continue;
+    if (debt.taker.spends) lot.redeemed += amount;
+    debt.taker.draws.unshift({ lot, amount });
   }
 }
 
-/** Undoes an order's spending: first what overdrew the balance, and then its latest draws. */
-function giveBack(amount: number, draws: Draw[], debts: Debt[]): void {
+/** Undoes a taking: first what overdrew the balance, and then its latest draws. Gives what is left over. */
+function giveBack(amount: number, taker: Taker, debts: Debt[]): number {
   let owed = amount;
   const take = (from: { amount: number }): number => {
     const back = Math.min(owed, from.amount);
@@ -79,47 +87,53 @@ function giveBack(amount: number, draws: Draw[], debts: Debt[]): void {
     owed -= back;
     return back;
   };
-  debts.filter((debt) => debt.draws === draws).forEach(take);
-  for (const draw of draws) {
+  debts.filter((debt) => debt.taker === taker).forEach(take);
+  for (const draw of taker.draws) {
     const back = take(draw);
-    draw.lot.redeemed -= back;
+    if (taker.spends) draw.lot.redeemed -= back;
     draw.lot.left += back;
   }
+  return owed;
 }
 
 /** The lots that were given for the same thing, newest first. */
-function lotsFrom(lots: Iterable<Lot>, { kind, partyId, sourceId }: Origin): Lot[] {
-  return [...lots]
-    .filter(({ entry }) => entry.kind === kind && entry.partyId === partyId && entry.sourceId === sourceId)
-    .reverse();
+function lotsFrom(lots: Iterable<Lot>, origin: Origin): Lot[] {
+  return [...lots].filter(({ entry }) => originOf(entry) === originOf(origin)).reverse();
 }
 
 /**
  * The lots of one host's whole ledger, given oldest first, by entry id. Spending draws on the oldest credit; an order
  * gives back to the credit that it drew on; and what is taken back comes off the same party's credit first, so that it
- * is never counted as spent.
+ * is never counted as spent. A reward that is given again first makes good the other credit that had covered for it.
  */
 export function traceCredit(ledger: readonly LedgerEntry[], measure: keyof CreditUse): Map<string, Lot> {
   const lots = new Map<string, Lot>();
-  const drawsOf = new Map<string | null, Draw[]>();
+  const takers = new Map<string | null, Taker>();
   let debts: Debt[] = [];
+
+  function takerOf(key: string | null, spends: boolean): Taker {
+    const taker = takers.get(key) ?? { spends, draws: [] };
+    takers.set(key, taker);
+    return taker;
+  }
 
   for (const entry of ledger) {
     const amount = entry[measure];
     const debt: Debt = { amount: Math.max(0, -amount) };
     const ended = entry.kind === 'expiry' ? lots.get(entry.sourceId ?? '') : undefined;
     if (entry.kind === 'spend') {
-      debt.draws = drawsOf.get(entry.orderId) ?? [];
-      drawsOf.set(entry.orderId, debt.draws);
-      if (amount > 0) giveBack(amount, debt.draws, debts);
+      debt.taker = takerOf(entry.orderId, true);
+      if (amount > 0) giveBack(amount, debt.taker, debts);
     } else if (ended) {
       ended.expired -= amount;
       ended.left += Math.max(0, amount);
       cover(debt, [ended]);
     } else if (amount > 0) {
-      lots.set(entry.id, { entry, left: amount, redeemed: 0, expired: 0 });
+      const left = giveBack(amount, takerOf(originOf(entry), false), debts);
+      lots.set(entry.id, { entry, left, redeemed: 0, expired: 0 });
     } else {
       cover(debt, lotsFrom(lots.values(), entry));
+      if (entry.kind !== 'manual') debt.taker = takerOf(originOf(entry), false);
     }
     debts = [...debts, debt].filter((open) => open.amount > 0);
     for (const open of debts) cover(open, [...lots.values()]);
@@ -163,4 +177,29 @@ export function expiryToUndo(lots: Map<string, Lot>, origin: Origin, amount: num
     short -= part;
   }
   return undone;
+}
+
+/**
+ * Credit that had expired when it was taken back does not come alive when that step is undone. This is how much of
+ * `given`, the ledger's last entry, expires at once: the expiry that was undone for its order, or for the party itself.
+ */
+export function expiryToRedo(ledger: readonly LedgerEntry[], given: LedgerEntry, measure: keyof CreditUse): number {
+  let [justUndone, lapsed] = [0, 0];
+  for (const entry of ledger.filter(({ id }) => id !== given.id)) {
+    const amount = entry[measure];
+    if (originOf(entry) === originOf(given) && entry.orderId === given.orderId)
+      lapsed = amount < 0 ? lapsed + justUndone : Math.max(0, lapsed - amount);
+    justUndone = entry.kind === 'expiry' ? justUndone + Math.max(0, amount) : 0;
+  }
+  return lapsed && Math.min(lapsed, traceCredit(ledger, measure).get(given.id)?.left ?? 0);
+}
+
+/** The older entries that have more left because of `given`, the ledger's last entry. */
+export function madeGoodBy<Entry extends LedgerEntry>(ledger: readonly Entry[], given: Entry): Entry[] {
+  const older = ledger.filter(({ id }) => id !== given.id);
+  const measures = (['amountCents', 'halfPriceItems'] as const).map((measure) => ({
+    was: traceCredit(older, measure),
+    now: traceCredit(ledger, measure),
+  }));
+  return older.filter(({ id }) => measures.some(({ was, now }) => (now.get(id)?.left ?? 0) > (was.get(id)?.left ?? 0)));
 }

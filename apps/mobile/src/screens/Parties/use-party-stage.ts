@@ -44,6 +44,7 @@ export function usePartyStage(party: Party): PartyStage {
   ]
     .filter(Boolean)
     .join(' ');
+  const postedAgain = `Completing it again posts it afresh${party.creditRule.lifeDays === null ? '' : ', but what has expired stays expired'}.`;
   const closing = 'Its links close, and guests who said yes or maybe get a message.';
 
   async function callOff(): Promise<void> {
@@ -67,7 +68,7 @@ export function usePartyStage(party: Party): PartyStage {
   async function reopen(): Promise<void> {
     const [question, message, confirmLabel] =
       status === 'completed'
-        ? [`Reopen ${title}?`, `${takenBack} Completing it again posts it afresh.`, 'Reopen']
+        ? [`Reopen ${title}?`, `${takenBack} ${postedAgain}`, 'Reopen']
         : [
             `Bring ${title} back?`,
             'Its links open again, and guests who heard that it was off are told.',

@@ -3,7 +3,7 @@ import { NO_CREDIT, totalCredit, type CreditUse } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
 import type { CreditEntryRow } from '../../db/tables/parties';
 import { loadBookings, type PartyRecord } from '../parties/party-rows';
-import { startLife, undoExpiry } from './expiry';
+import { planExpiry, undoExpiry } from './expiry';
 import { loadPartyEntries, postEntry } from './ledger';
 
 /** One thing that a party's rule pays its hosts for: its sales, or a party booked from it. */
@@ -31,8 +31,7 @@ async function settle(tx: Transaction, party: PartyRecord, entries: CreditEntryR
     const amounts = [change.amountCents, change.halfPriceItems];
     if (amounts.some((amount) => amount < 0)) await undoExpiry(tx, entry);
     const row = await postEntry(tx, entry);
-    const { lifeDays } = party.creditRule;
-    if (lifeDays !== null && amounts.some((amount) => amount > 0)) await startLife(tx, row, lifeDays);
+    if (amounts.some((amount) => amount > 0)) await planExpiry(tx, row);
   }
 }
 

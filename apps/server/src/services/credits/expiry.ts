@@ -1,11 +1,13 @@
 import type { ExpiringCredit } from '@direct-sales/contract';
 import { dayStart, describeCredit, describeDay, expiryToSpend, expiryToUndo, type Lot } from '@direct-sales/domain';
-import { isNothing, shiftDay, totalCredit, traceCredit, groupBy, type CreditUse } from '@direct-sales/domain';
+import { expiryToRedo, isNothing, shiftDay, totalCredit, traceCredit, groupBy } from '@direct-sales/domain';
+import { madeGoodBy, type CreditUse } from '@direct-sales/domain';
 import type { App } from '../../app';
 import type { Books, Transaction } from '../../db/books';
 import type { CreditEntryRow } from '../../db/tables/parties';
 import { loadContact } from '../contacts/contacts';
 import { notify } from '../notifications/notifications';
+import { loadParty } from '../parties/party-rows';
 import { loadLedger, postEntry, type NewEntry } from './ledger';
 
 const WARNING_DAYS = 7;
@@ -18,7 +20,7 @@ interface Deadline extends ExpiringCredit {
 const startOf = ({ account }: Books, day: string): number => dayStart(day, account.settings.timeZone);
 
 /** Credit that is posted today can be spent through the day on which it is `lifeDays` old. */
-export async function startLife(tx: Transaction, { id, contactId }: CreditEntryRow, lifeDays: number): Promise<void> {
+async function startLife(tx: Transaction, { id, contactId }: CreditEntryRow, lifeDays: number): Promise<void> {
   const lastDay = shiftDay(tx.today, lifeDays);
   const dueAt = startOf(tx, shiftDay(lastDay, -WARNING_DAYS));
   await tx.insert('creditDeadlines', [{ entryId: id, contactId, lastDay, dueAt }]);
@@ -102,6 +104,28 @@ export async function undoExpiry(tx: Transaction, taken: Required<NewEntry>): Pr
   await putBack(tx, ledger, 'Had already expired, so it is not taken twice', (lots, measure) =>
     expiryToUndo(lots, taken, -taken[measure]),
   );
+}
+
+/** Takes as much of the credit just given as had expired before it was taken back. */
+async function redoExpiry(tx: Transaction, ledger: CreditEntryRow[], given: CreditEntryRow): Promise<void> {
+  const { id: sourceId, contactId, partyId } = given;
+  const lost = (measure: keyof CreditUse): number => 0 - expiryToRedo(ledger, given, measure);
+  const change = { amountCents: lost('amountCents'), halfPriceItems: lost('halfPriceItems') };
+  if (isNothing(change)) return;
+  const reason = 'Had expired before it was taken back';
+  await postEntry(tx, { kind: 'expiry', contactId, partyId, sourceId, reason, ...change });
+}
+
+/** Settles when a reward that was just given ends, and any older one that it makes good after that one's last day. */
+export async function planExpiry(tx: Transaction, given: CreditEntryRow): Promise<void> {
+  const ledger = await loadLedger(tx, given.contactId);
+  await redoExpiry(tx, ledger, given);
+  const running = await tx.find('creditDeadlines', 'contactId', [given.contactId]);
+  for (const entry of [given, ...madeGoodBy(ledger, given)]) {
+    if (entry.kind === 'manual' || !entry.partyId || running.some(({ entryId }) => entryId === entry.id)) continue;
+    const { lifeDays } = (await loadParty(tx, entry.partyId, { evenIfDeleted: true })).creditRule;
+    if (lifeDays !== null) await startLife(tx, entry, lifeDays);
+  }
 }
 
 /** Before a sale is recorded afterward, puts back the credit that it spent and that has expired since. */
