@@ -157,24 +157,36 @@ describe('a party that is called off', () => {
     expect((await shop.call('listLinks')).items).toMatchObject([{ partyCalledOff: false }]);
   });
 
-  test('says so in a guest’s chat, whose next cart is not the party’s', async () => {
+  async function openGuestChat() {
     const shop = await openShop(server);
     const party = await planParty(shop);
     const guest = new Shopper(server);
     const answer = { name: 'Gail', email: 'gail@example.com', response: 'yes' };
     const { url } = await guest.submit(await guest.open(party.rsvpUrl), answer);
     const chat = await guest.open(`${url}/chat`, { method: 'POST' });
+    const conversationId = /data-conversation-id="([^"]+)"/.exec(chat.html)![1]!;
+    const consultant = await connect(server, { token: shop.token });
+    const lines = [{ productId: await shop.product(), qty: 1 }];
+    const fillCart = () => consultant.send('cart:update', { conversationId, orderId: null, lines });
+    const sendLink = () => consultant.send('cart:link', { conversationId, clientId: 'a' });
+    return { shop, party, chat, fillCart, sendLink };
+  }
+
+  test('says so on a cart that a guest was sent and has not ordered yet', async () => {
+    const { party, fillCart, sendLink } = await openGuestChat();
+    await fillCart();
+    const { cartUrl } = await sendLink();
+    await party.cancel();
+    expect((await open(cartUrl!)).html).toContain('called off, but you can still order this');
+  });
+
+  test('says so in a guest’s chat, whose next cart is not the party’s', async () => {
+    const { shop, party, chat, fillCart } = await openGuestChat();
     expect(chat.html).not.toContain('called off');
 
     await party.cancel();
     expect((await open(chat.url)).html).toContain('This party was called off');
-    const conversationId = /data-conversation-id="([^"]+)"/.exec(chat.html)![1]!;
-    const consultant = await connect(server, { token: shop.token });
-    await consultant.send('cart:update', {
-      conversationId,
-      orderId: null,
-      lines: [{ productId: await shop.product(), qty: 1 }],
-    });
+    await fillCart();
     expect((await shop.call('listOrders')).items).toMatchObject([{ partyId: null }]);
   });
 });

@@ -58,6 +58,7 @@ export async function showOffer(visit: Visit, offer: Offer, form = BLANK_FORM, m
         {!fixed && <Quantities offered={offered} lines={whole.lines} quantities={quantities} />}
         <OrderSummary order={order} />
         <Shortages account={account} terms={terms} />
+        {terms.address === 'none' && order.partyId && <p>You pick this order up at the party.</p>}
         <input type="hidden" name="purchaseKey" value={form.values.purchaseKey ?? newSecret()} />
         <CheckoutFields account={account} order={order} terms={terms} form={form} />
       </form>

@@ -68,7 +68,6 @@ export function CheckoutFields({ account, order, terms, form }: Props & { accoun
   return (
     <>
       {(terms.asksWho || terms.address !== 'none') && <h2>Delivery details</h2>}
-      {terms.address === 'none' && order.partyId && <p>You pick this order up at the party.</p>}
       {terms.asksWho && (
         <>
           <Field form={form} name="name" label="Your name" autocomplete="name" required />

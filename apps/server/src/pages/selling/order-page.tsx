@@ -59,7 +59,7 @@ async function showOrder(visit: Visit, typed?: FormState, message?: string): Pro
         message={open && last?.status === 'failed' && `${last.failure ?? 'The payment failed.'} You were not charged.`}
       />
       <PaymentToConfirm {...seen} />
-      {stage !== 'ordering' && <PartyNote {...seen} />}
+      <PartyNote {...seen} />
       {stage === 'ordering' && <Ordering {...seen} form={form} />}
       {stage === 'due' && <DueOrder {...seen} form={form} amount={amountOf(visit, seen)} />}
       {!open && <ClosedOrder {...seen} />}
