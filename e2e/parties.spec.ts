@@ -146,6 +146,10 @@ test('a whole party, from the invitation to a return that takes credit back', as
   await taps.on(page.getByRole('radio', { name: 'By product' }));
   await expect(shown(page, 'Gift set · 1 owed')).toBeVisible();
   await taps.on('Deliver 1 × Gift set to Bea Ortiz');
+  await expect(tab(page, /Owed \(0\)/)).toBeVisible();
+  await taps.on('Undo');
+  await expect(tab(page, /Owed \(1\)/)).toBeVisible();
+  await taps.on('Deliver 1 × Gift set to Bea Ortiz');
   await expect(shown(page, 'Delivered or returned')).toBeVisible();
 
   await taps.on(row(page, 'credited'));

@@ -12,14 +12,16 @@ const GROUPINGS = [
   { value: 'product', label: 'By product' },
 ] as const;
 
-function OwedRow({ item, title }: { item: OwedItem; title: string }): ReactElement {
+function OwedRow({ item, title, onUndo }: { item: OwedItem; title: string; onUndo: () => void }): ReactElement {
   const navigation = useAppNavigation();
   const toast = useToast();
   const deliverOrder = useWrite('deliverOrder');
   const { orderId, lineId, qty, name, fulfilled } = item;
   const what = `${qty} × ${name} to ${ownerOf(item)}`;
   const deliver = (): void =>
-    deliverOrder.run({ params: { id: orderId }, body: { lines: [{ lineId, qty }] } }, () => toast(`Delivered ${what}`));
+    deliverOrder.run({ params: { id: orderId }, body: { lines: [{ lineId, qty }] } }, () =>
+      toast(`Delivered ${what}`, { onUndo }),
+    );
 
   return (
     <ListRow
@@ -47,10 +49,14 @@ function OwedRow({ item, title }: { item: OwedItem; title: string }): ReactEleme
 
 export function useOwedView({ party, owedUnits }: PartyBoard): BoardView {
   const [by, setBy] = useState<'guest' | 'product'>('guest');
+  // A delivered row can leave the list, so it cannot undo itself.
+  const undo = useWrite('undoOrderStep');
   const toRow = (item: OwedItem, section: string, title: string): BoardView['rows'][number] => ({
     key: item.lineId,
     section,
-    render: () => <OwedRow key={item.lineId} item={item} title={title} />,
+    render: () => (
+      <OwedRow key={item.lineId} item={item} title={title} onUndo={() => undo.run({ params: { id: item.orderId } })} />
+    ),
   });
   const owed = groupOwed(party.owedItems, by).flatMap(({ name, qty, items }) =>
     items.map((item) => toRow(item, `${name} · ${qty} owed`, by === 'guest' ? item.name : ownerOf(item))),
