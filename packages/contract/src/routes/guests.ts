@@ -58,6 +58,8 @@ const cartSchema = z.object({
   balanceCents: z.int(),
   refundedCents: z.int(),
   refundDueCents: z.int().describe('The part of `refundedCents` that she has yet to hand back'),
+  keptCents: z.int().describe('What was paid and not refunded'),
+  writtenOffCents: z.int(),
   isRequest: z.boolean().describe('A visitor’s order that is neither paid nor accepted'),
   isReward: z.boolean().describe('A host spent her rewards on it, so it is not among the party’s sales'),
 });

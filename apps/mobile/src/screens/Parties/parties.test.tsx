@@ -1,5 +1,5 @@
 import { ApiError } from '@direct-sales/api-client';
-import type { GuestList, OutgoingMessage, Party } from '@direct-sales/contract';
+import type { GuestList, OutgoingMessage, Party, PartyCart } from '@direct-sales/contract';
 import { onePage, sampleChanges } from '@direct-sales/stand-ins';
 import { screen } from '@testing-library/react-native';
 import { press, renderScreen, type } from '../../test/render-app';
@@ -47,7 +47,7 @@ const guests: GuestList = {
     {
       ...{ id: 'order', number: 3, status: 'awaitingPayment', contactId: 'ann', contactName: 'Ann Lee' },
       ...{ frozen: true, invoiceId: null, units: 1, totalCents: 5000, balanceCents: 2000, refundedCents: 0 },
-      ...{ refundDueCents: 0, isRequest: false, isReward: false },
+      ...{ refundDueCents: 0, keptCents: 3000, writtenOffCents: 0, isRequest: false, isReward: false },
     },
   ],
 };
@@ -69,6 +69,17 @@ test('the board shows the next tier, and keeps two guests of one name apart', as
   expect(screen.getAllByText('Ann Lee')).toHaveLength(2);
   expect(screen.getAllByText('$20.00')).toHaveLength(1);
   expect(screen.getByText('Not coming')).toBeTruthy();
+});
+
+test.each<[string, Partial<PartyCart>[], RegExp]>([
+  ['all that she owes', [{}, { id: 'other', balanceCents: 500 }], /\$25\.00.*due/],
+  ['a stored cart as no debt', [{ status: 'draft', balanceCents: 5000 }], /\$50\.00.*in the cart/],
+  ['what she paid before a write-off', [{ status: 'completed', writtenOffCents: 2000 }], /\$30\.00.*paid/],
+])('a guest’s row shows %s', async (_name, changes, figure) => {
+  const carts = changes.map((change) => ({ ...guests.carts[0]!, ...change }));
+  const answers = { getParty: party, getGuestList: { rsvps: [], carts } };
+  await renderScreen('PartyDetail', { params: { partyId: 'party' }, answers });
+  expect(screen.getByRole('button', { name: /^Ann Lee/ })).toHaveTextContent(figure);
 });
 
 test('completing shows the sum and the unpaid carts first', async () => {

@@ -12,7 +12,7 @@ interface GuestRowProps {
   onMenu: (attendee: Attendee, contactId: string) => void;
 }
 
-/** The figure that matters now: the cart that a tap opens or, with none open, what she has bought. */
+/** The figure that matters now: the cart that a tap opens or, with none open, what she owes or else has paid. */
 function cartFigure({
   drafts: [draft],
   carts,
@@ -20,11 +20,11 @@ function cartFigure({
 }: Attendee): { cents: number; caption: string; tone?: Tone } | null {
   const unpaid = carts.filter(isUnpaid).at(-1);
   if (draft) return { cents: draft.totalCents, caption: 'in the cart', tone: 'warning' };
-  if (unpaid) return { cents: unpaid.balanceCents, caption: 'due', tone: 'warning' };
+  if (unpaid?.status === 'draft') return { cents: unpaid.totalCents, caption: 'in the cart', tone: 'warning' };
+  const debts = carts.filter(({ status }) => status === 'awaitingPayment');
+  if (unpaid) return { cents: sumOf(debts, (cart) => cart.balanceCents), caption: 'due', tone: 'warning' };
   if (sales.length > 0) return { cents: sumOf(sales, saleTotal), caption: 'to record', tone: 'info' };
-  return carts.length > 0
-    ? { cents: sumOf(carts, (cart) => cart.totalCents - cart.refundedCents), caption: 'paid', tone: 'success' }
-    : null;
+  return carts.length > 0 ? { cents: sumOf(carts, (cart) => cart.keptCents), caption: 'paid', tone: 'success' } : null;
 }
 
 export function GuestRow({ attendee, booked, onPress, onMenu }: GuestRowProps): ReactElement {

@@ -10,15 +10,18 @@ import { useOpenCart } from '../use-open-cart';
 import type { PartyBoard } from '../use-party-board';
 import type { BoardView } from './view';
 
-const SECTIONS = ['Not paid yet', 'Requests', 'Paid', 'Cancelled'] as const;
+const SECTIONS = ['Not paid yet', 'Requests', 'Paid', 'Written off', 'Cancelled'] as const;
 
 function sectionOf(cart: PartyCart): (typeof SECTIONS)[number] {
   if (cart.status === 'cancelled') return 'Cancelled';
+  if (cart.writtenOffCents > 0) return 'Written off';
   return cart.isRequest ? 'Requests' : isUnpaid(cart) ? 'Not paid yet' : 'Paid';
 }
 
-function captionOf({ status, isRequest, balanceCents, refundedCents, refundDueCents }: PartyCart): string | null {
+function captionOf(cart: PartyCart): string | null {
+  const { status, isRequest, balanceCents, refundedCents, refundDueCents, writtenOffCents } = cart;
   if (refundDueCents > 0) return `${formatMoney(refundDueCents)} refund due`;
+  if (writtenOffCents > 0) return `${formatMoney(writtenOffCents)} never paid`;
   if (status === 'awaitingPayment') return isRequest ? null : `${formatMoney(balanceCents)} due`;
   return refundedCents > 0 ? `${formatMoney(refundedCents)} refunded` : null;
 }
