@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, expectAccessible, field, shown, test } from './support';
 import { keyIn, sellForCash, stockProduct } from './support/stock';
+import { storedOutbox } from './support/till';
 
 const button = (page: Page, name: string | RegExp): Locator => page.getByRole('button', { name, exact: true });
 
@@ -106,6 +107,7 @@ test('a checkout whose answer is lost places one order, and says so', async ({ p
   await taps.on('Place order');
   await expect(page.getByRole('heading', { name: 'Order placed' })).toBeVisible();
   expect((await consultant.api.call('listOrders')).items).toHaveLength(1);
+  await expect.poll(() => storedOutbox(page, consultant)).toEqual([]);
 });
 
 test('S10: a delivery is received in part with a damaged unit, and then closed short', async ({

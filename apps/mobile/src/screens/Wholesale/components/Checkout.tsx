@@ -43,8 +43,8 @@ export function Checkout({ cart, unconfirmed, leaveOut, price, onClose }: Props)
   const [orderId, setOrderId] = useState<string>();
   const [answered, setAnswered] = useState(false);
 
-  // The order takes the cart's id, so a cart with a new id means that it was placed, even if the answer was lost.
-  const placed = orderId !== undefined && (answered || cart.id !== orderId);
+  // The order takes the cart's id, so a cart with a new id means that it was placed, if only by another device.
+  const placed = orderId !== undefined && !checkOut.busy && (answered || cart.id !== orderId);
   useEffect(() => {
     if (!placed) return;
     onClose();
