@@ -1,7 +1,8 @@
 import { Conflict } from '../errors';
+import { scale } from '../money';
 import { moveStock } from './ledger';
 import type { AdjustmentCause, Move } from './moves';
-import { freeOf, owedOf, type Shelf, type Stock } from './shelf';
+import { freeOf, handOut, owedOf, type Shelf, type Stock } from './shelf';
 
 type Level = Pick<Stock, 'qty' | 'held'>;
 
@@ -39,6 +40,28 @@ export function recordCount(
   const isOpening = shelf.stock.countedAt === null && move.delta >= 0;
   moveStock(shelf, { kind: 'count', entry: isOpening ? 'opening' : 'count', ...move });
   shelf.stock.countedAt = at;
+}
+
+/** What has been found or lost under one entry since a mistake was made, and so may have put it right already. */
+export type Mended = Pick<Move, 'entry' | 'delta' | 'valueCents'>;
+
+/** P14: undoing a mistake adds these units to what she has, or takes them off. As far as that is done, it is reversed. */
+export function reverseMended(shelf: Shelf, units: number, mended: readonly Mended[]): void {
+  const sign = Math.sign(units);
+  handOut(
+    units > 0 ? Math.min(units, freeOf(shelf.stock)) : -units,
+    mended.filter(({ delta }) => sign * delta > 0),
+    ({ delta }) => sign * delta,
+    ({ entry, delta, valueCents }, share) =>
+      moveStock(shelf, {
+        kind: 'adjust',
+        entry,
+        cause: 'correction',
+        delta: -sign * share,
+        valueCents: 0 - sign * scale(Math.max(0, sign * valueCents), share, sign * delta),
+        note: 'Your stock had already been put right for the mistake that was undone',
+      }),
+  );
 }
 
 export function assertFree({ name, stock }: Shelf, units: number): void {

@@ -7,8 +7,8 @@ import type { Arrival, ArrivedLine, Order, OrderLine } from '../orders/model';
 import { isSold } from '../orders/progress';
 import { countOf } from '../text';
 import { moveBuyers } from './buying';
+import { reverseMended, type Mended } from './counting';
 import { giveFirstCost, MILLS_PER_CENT, moveStock, valueOfUnits } from './ledger';
-import type { Move } from './moves';
 import { newClaim, takeableOf } from './selling';
 import type { Shelf } from './shelf';
 
@@ -111,17 +111,7 @@ function restoreBuyers(shelf: Shelf, parts: readonly LineArrival[], orders: Map<
 export interface AroundArrival {
   /** The cost that an emptied shelf goes back to. */
   costMillsBefore: number | null;
-  /** What the counts since then have found or lost, in all. */
-  counted: Pick<Move, 'delta' | 'valueCents'>;
-}
-
-/** Units that a count has since missed are off the shelf already, so that much of its loss is reversed. */
-function reverseCountedLoss(shelf: Shelf, arrived: number, { counted }: AroundArrival): void {
-  const delta = Math.min(arrived, -counted.delta);
-  if (delta <= 0) return;
-  const valueCents = scale(Math.max(0, -counted.valueCents), delta, -counted.delta);
-  const note = 'A count missed these, and their arrival was undone';
-  moveStock(shelf, { kind: 'adjust', entry: 'count', cause: 'correction', delta, valueCents, note });
+  mended: Mended[];
 }
 
 /**
@@ -132,12 +122,11 @@ export function unshelveArrival(
   shelf: Shelf,
   parts: readonly LineArrival[],
   dropshipOrders: Map<string, Order>,
-  around: AroundArrival,
+  { costMillsBefore, mended }: AroundArrival,
 ): void {
-  const { costMillsBefore } = around;
   const { stock } = shelf;
   const { good, missing, missingByHand, costCents, lostCents } = totalsOf(parts);
-  reverseCountedLoss(shelf, good, around);
+  reverseMended(shelf, -good, mended);
   const takeable = Math.max(0, takeableOf(stock));
   if (good > takeable) {
     const state = `${countOf(good, 'unit')} of ${shelf.name} came, and only ${takeable} can be taken back`;

@@ -115,7 +115,7 @@ export function useCorrections(order: Order): MenuAction[] {
   }
   if (order.paidCents > 0 && !voidSaleObstacle(order)) {
     const onPress = async (): Promise<void> => {
-      const message = `For a sale that never happened. Its ${formatMoney(order.paidCents)} leaves your sales, its items go back to stock, and it is cancelled. If money changed hands, use a return.`;
+      const message = `For a sale that never happened. Its ${formatMoney(order.paidCents)} leaves your sales, and it is cancelled. Its items go back to stock, unless a count has already found them. If money changed hands, use a return.`;
       const question = { title: `Take back sale #${order.number}?`, message, confirmLabel: 'Take it back' };
       if (await confirm({ ...question, destructive: true })) voidSale.run({ params }, showChange('Sale taken back'));
     };

@@ -11,10 +11,12 @@ import {
   lineById,
 } from '@direct-sales/domain';
 import { ORDER_STATES, ORDER_STATUS_LABELS, refundExcess, takeBack, undoDelivery } from '@direct-sales/domain';
-import { latestReturn, returnedOf, undoReturn, withReturnNoted } from '@direct-sales/domain';
+import { latestReturn, returnedOf, undoReturn, withProgress, withReturnNoted } from '@direct-sales/domain';
 import type { LineUnits, Order, OrderStatus } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
+import { found } from '../../errors';
 import { iso } from '../../time';
+import { reverseMendedSince } from '../stock/undoing';
 import { closeShort, undoArrival, unplace } from '../wholesale/receiving';
 import { assertStillStocked } from './deleted-goods';
 import { placeOrder } from './on-account';
@@ -35,14 +37,21 @@ export async function deliverOrder(tx: Transaction, id: string, units: readonly 
   return saveOrder(tx, before, order, `Delivered ${describeUnits(before, units).join(', ')}`);
 }
 
-/** Takes back an order's latest delivery or, on a wholesale order, its latest arrival. */
-export async function undoLatest(tx: Transaction, id: string): Promise<Order> {
-  const before = await loadOrder(tx, id);
-  if (before.kind === 'wholesale') return undoArrival(tx, before);
+/** Leaves it to the caller to allow for a count since, once the units are where they will stay. */
+export async function takeBackDelivery(tx: Transaction, before: Order): Promise<Order> {
   const order = undoDelivery(before);
   const units = before.deliveries.at(-1)?.lines ?? [];
   await assertStillStocked(tx, linesOf(before, units), 'so its delivery cannot be undone');
   return saveOrder(tx, before, order, `Delivery undone: ${describeUnits(before, units).join(', ')}`);
+}
+
+/** Takes back an order's latest delivery or, on a wholesale order, its latest arrival. */
+export async function undoLatest(tx: Transaction, id: string): Promise<Order> {
+  const before = await loadOrder(tx, id);
+  if (before.kind === 'wholesale') return undoArrival(tx, before);
+  const [order, latest] = [await takeBackDelivery(tx, before), before.deliveries.at(-1)];
+  if (latest) await reverseMendedSince(tx, before, order, latest.at);
+  return order;
 }
 
 export async function returnOrder(
@@ -65,9 +74,11 @@ export async function returnOrder(
 
 export async function undoLatestReturn(tx: Transaction, id: string): Promise<Order> {
   const before = await loadOrder(tx, id);
-  const order = refundExcess(undoReturn(before), stampOf(tx));
-  const restocked = latestReturn(before)?.lines.filter(({ restockedQty }) => restockedQty > 0) ?? [];
+  const order = withProgress(refundExcess(undoReturn(before), stampOf(tx)), iso(tx.now));
+  const { at, lines } = found(latestReturn(before), 'return');
+  const restocked = lines.filter(({ restockedQty }) => restockedQty > 0);
   await assertStillStocked(tx, linesOf(before, restocked), 'so its return cannot be undone');
+  await reverseMendedSince(tx, before, order, at);
   return saveOrder(tx, before, order, `Return of ${formatMoney(returnedOf(before) - returnedOf(order))} undone`);
 }
 

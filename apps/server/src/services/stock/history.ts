@@ -1,4 +1,4 @@
-import type { AroundArrival, PastSale, PastHolding, Shelf, Stock } from '@direct-sales/domain';
+import type { AroundArrival, Mended, PastSale, PastHolding, Shelf, Stock } from '@direct-sales/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Books } from '../../db/books';
 import type { Tables } from '../../db/tables';
@@ -93,17 +93,30 @@ export function firstCountSince(books: Books, productId: string, at: number): Pr
     .executeTakeFirst();
 }
 
+/** Since a step of an order: that order's own correction (P13), then what counts have changed, opening stock last. */
+export function mendedSince(books: Books, productId: string, orderId: string, at: number): Promise<Mended[]> {
+  const moves = selectMoves(books, productId).where('at', '>=', at);
+  const step = moves.where('at', '=', at).where('refId', '=', orderId);
+  const firstCount = moves
+    .select(sql<number>`min(at)`.as('at'))
+    .where('kind', '=', 'count')
+    .where(sql<boolean>`(at, id) > (${at}, ${step.select(sql<string>`coalesce(max(id), '')`.as('id'))})`);
+  return moves
+    .select(['entry', total('delta').as('delta'), total('valueCents').as('valueCents')])
+    .where(({ and, eb, or }) =>
+      or([and({ entry: 'correction', refId: orderId }), and([IS_COUNT, eb('at', '>=', firstCount)])]),
+    )
+    .groupBy('entry')
+    .orderBy('entry')
+    .execute();
+}
+
 export async function aroundArrival(
   books: Books,
   productId: string,
   orderId: string,
   at: number,
 ): Promise<AroundArrival> {
-  const arrivals = selectMoves(books, productId).where('at', '=', at).where('refId', '=', orderId);
-  const counted = await selectMoves(books, productId)
-    .select([total('delta').as('delta'), total('valueCents').as('valueCents')])
-    .where('entry', '=', 'count')
-    .where(sql<boolean>`(at, id) > (${at}, ${arrivals.select(sql<string>`coalesce(max(id), '')`.as('id'))})`)
-    .executeTakeFirstOrThrow();
-  return { costMillsBefore: await costMillsAt(books, productId, at - 1), counted };
+  const costMillsBefore = await costMillsAt(books, productId, at - 1);
+  return { costMillsBefore, mended: await mendedSince(books, productId, orderId, at) };
 }
