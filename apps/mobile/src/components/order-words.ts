@@ -11,6 +11,9 @@ export const CART_TAG_LABELS: Record<CartTag, string> = {
   manual: 'By hand',
 };
 
+/** Only the phone knows of it so far. */
+export const isUnstored = ({ kind, number }: Order): boolean => kind === 'customer' && number === 0;
+
 /** Whom an order is with. */
 export function counterpartOf({ kind, contactName }: Order): string {
   return kind === 'wholesale' ? 'Wholesale order' : (contactName ?? WALK_UP);

@@ -15,7 +15,8 @@ export interface BuilderParams {
 
 export type SellingParams = {
   OrderBuilder: BuilderParams | undefined;
-  Payment: { orderId: string };
+  /** While a new sale's order is being stored, `orderId` is its draft's id. After that, `draftId` is. */
+  Payment: { orderId: string; draftId?: string };
   ReadySales: undefined;
   CorrectSale: { saleKey: string };
   Coupons: { owner?: 'consultant' | 'corporate' } | undefined;

@@ -6,11 +6,16 @@ import type { Draft, Guest } from './stored';
 export interface DraftMemo {
   draftId: string;
   sent?: Draft;
+  /** What Payment shows until the answer comes. */
+  expected?: Order;
 }
 
-export function draftEntryOptions(draftId: string, sent?: Draft): EntryOptions {
+/** A draft's id stands in for its order's, so a write to that order waits behind the one that makes it. */
+export const draftSubject = (draftId: string): string => `/orders/${draftId}`;
+
+export function draftEntryOptions(draftId: string, sent?: Draft, expected?: Order): EntryOptions {
   const title = sent?.customer ? `Save the sale for ${sent.customer.name}` : 'Save the sale';
-  return { title, subject: `draft/${draftId}`, memo: { draftId, sent } satisfies DraftMemo };
+  return { title, subject: draftSubject(draftId), memo: { draftId, sent, expected } satisfies DraftMemo };
 }
 
 const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);

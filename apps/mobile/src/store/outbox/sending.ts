@@ -34,9 +34,9 @@ function isRoutine(entry: Entry, answer: unknown): boolean {
 /** With no signal she may be handed more money for an order, so the phone must know what is left to pay on it. */
 function keepOrder({ name }: Entry, answer: unknown): AppThunk {
   return (dispatch) => {
-    if (name !== 'recordSale' && name !== 'payOrder') return;
-    const { order } = answer as { order: Order };
-    if (name === 'payOrder' || order.balanceCents > 0)
+    if (name !== 'createOrder' && name !== 'recordSale' && name !== 'payOrder') return;
+    const order = name === 'createOrder' ? (answer as Order) : (answer as { order: Order }).order;
+    if (name !== 'recordSale' || order.balanceCents > 0)
       dispatch(putRead('getOrder', { params: { id: order.id } }, order));
   };
 }

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { followAnswer } from '../till/follow';
+import { followAnswer, writesBehind } from '../till/follow';
 import type { Entry, Outbox, Problem } from './stored';
 
 const initialState: Outbox = { entries: [] };
@@ -33,7 +33,9 @@ export const outboxSlice = createSlice({
       outbox.entries = followAnswer(outbox.entries, entry, answer);
     },
     entryFailed(outbox, { payload }: PayloadAction<{ key: string; problem: Problem; refused: boolean }>) {
-      change(outbox, payload.key, { problem: payload.problem, ...(payload.refused && { state: 'refused' }) });
+      const failed = outbox.entries.find(({ key }) => key === payload.key);
+      for (const { key } of [payload, ...writesBehind(outbox.entries, failed)])
+        change(outbox, key, { problem: payload.problem, ...(payload.refused && { state: 'refused' }) });
     },
     entriesDropped(outbox, { payload: keys }: PayloadAction<string[]>) {
       outbox.entries = outbox.entries.filter(({ key }) => !keys.includes(key));

@@ -37,14 +37,15 @@ function outcomeOf(key: string, closed: AbortSignal): AppThunk<Promise<Entry | u
  */
 export function sendAndAwait(entry: Entry, closed: AbortSignal): AppThunk<Promise<unknown>> {
   return async (dispatch, getState) => {
-    const isInDoubt = ({ subject, state, problem }: Entry): boolean =>
-      subject === entry.subject && state === 'waiting' && problem !== undefined;
-    const earlier = getState().outbox.entries.find(isInDoubt);
-    if (earlier) throw unanswered('heldBack', `“${earlier.title}” has no answer yet, so this was not sent.`);
+    const ahead = getState().outbox.entries.filter(
+      ({ subject, state }) => subject === entry.subject && state === 'waiting',
+    );
+    const inDoubt = ahead.find(({ problem }) => problem);
+    if (inDoubt) throw unanswered('heldBack', `“${inDoubt.title}” has no answer yet, so this was not sent.`);
 
     dispatch(entriesPut([entry]));
     const outcome = dispatch(outcomeOf(entry.key, closed));
-    void dispatch(sendEntry(entry));
+    void (ahead.length > 0 ? dispatch(sendWaiting()) : dispatch(sendEntry(entry)));
     const { state, problem, answer } = (await outcome) ?? {};
     if (state === 'sent') return answer;
     if (state === 'refused' && problem) throw new ApiError(problem.status, problem);

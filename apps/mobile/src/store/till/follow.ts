@@ -8,9 +8,27 @@ interface SaleBody {
 
 const draftIdOf = ({ memo }: Entry): string | undefined => (memo as { draftId?: string } | undefined)?.draftId;
 
-/** Brings the sales that still wait into line with another entry's answer. Gives the entries that stay. */
+/** The writes that she made to an order while this entry was still making it. They name it by its draft's id. */
+export function writesBehind(entries: Entry[], making: Entry | undefined): Entry[] {
+  const draftId = making?.name === 'createOrder' && draftIdOf(making);
+  return draftId ? entries.filter(({ request, state }) => state === 'waiting' && request.params?.id === draftId) : [];
+}
+
+/** Brings what still waits into line with another entry's answer. Gives the entries that stay. */
 export function followAnswer(entries: Entry[], answered: Entry, answer: unknown): Entry[] {
   const waits = ({ name, state }: Entry): boolean => name === 'recordSale' && state !== 'sent';
+
+  for (const write of writesBehind(entries, answered)) {
+    const { id } = answer as Order;
+    write.request.params = { ...write.request.params, id };
+    write.subject = `/orders/${id}`;
+  }
+
+  // The word that an order was saved with nothing paid is out of date.
+  if (answered.name === 'payOrder') {
+    const { id } = (answer as { order: Order }).order;
+    return entries.filter((entry) => entry.name !== 'createOrder' || (entry.answer as Order | undefined)?.id !== id);
+  }
 
   // The signal went as the cart was being stored, and she sold it meanwhile: that sale finishes this order.
   if (answered.name === 'createOrder' && draftIdOf(answered)) {

@@ -1,3 +1,4 @@
+import { draftSubject } from '../drafts/sent';
 import { draftDropped } from '../drafts/slice';
 import type { EntryOptions } from '../outbox/entries';
 import { entriesDropped, isUnsent } from '../outbox/slice';
@@ -15,7 +16,7 @@ export interface SaleToKeep extends Pick<EntryOptions, 'takes'> {
 /** Puts a sale in the outbox as ready, or corrects the one of its key. Resolves to false where storage refused it. */
 export function keepSale({ key, body, memo, takes }: SaleToKeep): AppThunk<Promise<boolean>> {
   // Its subject is its draft's, so that it never overtakes that draft on its way to becoming an order.
-  const options = { key, group: TILL_GROUP, title: 'A sale', subject: `draft/${memo.draftId}`, takes, memo };
+  const options = { key, group: TILL_GROUP, title: 'A sale', subject: draftSubject(memo.draftId), takes, memo };
   return holdForTap('recordSale', { body }, options);
 }
 

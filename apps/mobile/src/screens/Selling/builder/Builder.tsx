@@ -47,7 +47,7 @@ export function Builder({ onNextSale, lastSale, ...props }: Props): ReactElement
   const offline = useIsOffline();
   const open = useDraft(props);
   const { draft, editor } = open;
-  const { send, sending } = useSendDraft(open, kept ? undefined : sources.order);
+  const { sending, isOnItsWay, ...sender } = useSendDraft(open, kept ? undefined : sources.order);
   const isEmpty = draft.cart.lines.length === 0;
   const [picking, setPicking] = useState(isEmpty && !sources.product);
   const [dating, setDating] = useState(false);
@@ -66,10 +66,9 @@ export function Builder({ onNextSale, lastSale, ...props }: Props): ReactElement
 
   async function takePayment(): Promise<void> {
     if (offline) return setNoting(true);
-    const order = await send('pay');
+    await sender.pay();
     setNoting(false);
     setPicking(false);
-    if (order) navigation.navigate('Payment', { orderId: order.id });
   }
 
   async function save(): Promise<void> {
@@ -79,7 +78,7 @@ export function Builder({ onNextSale, lastSale, ...props }: Props): ReactElement
       toast('Kept as a draft on this phone');
       return navigation.goBack();
     }
-    const order = await send('save');
+    const order = await sender.save();
     if (!order) return;
     toast(`Order #${order.number} saved`);
     navigation.goBack();
@@ -97,7 +96,7 @@ export function Builder({ onNextSale, lastSale, ...props }: Props): ReactElement
     const onPress = (): void => open.change((now) => ({ ...now, partyId: null }));
     menu.unshift({ label: 'Take it off the party', icon: 'party-popper', onPress });
   }
-  if (!draft.order && !isEmpty) {
+  if (!draft.order && !isEmpty && !isOnItsWay) {
     const disabledReason = editor.obstacle ?? (offline ? 'This needs a connection.' : null);
     menu.unshift({ label: 'Record as a past sale', icon: 'history', disabledReason, onPress: () => setDating(true) });
   }
@@ -108,7 +107,7 @@ export function Builder({ onNextSale, lastSale, ...props }: Props): ReactElement
     disabledReason: isEmpty ? null : (editor.obstacle ?? (offline && !till.offered ? OFFLINE_REASON : null)),
     onPress: () => void takePayment(),
   };
-  const isHeldUp = isEmpty || open.asksDelivery || (sending !== null && !offline);
+  const isHeldUp = isEmpty || open.asksDelivery || (isOnItsWay && !offline);
   const tenders = till.offered && (!draft.order || offline) && (
     <QuickTenders
       totalCents={editor.totals.totalCents}

@@ -16,7 +16,7 @@ export function DropshipWays({ order, blocked, onSplitOff }: Props): ReactElemen
   const makeOpenOrder = useWrite('makeDropshipOpenOrder');
   const splitOff = useWrite('splitOffDropship');
   const request = { params: { id: order.id } };
-  const show = (changed: Order): unknown => dispatch(putRead('getOrder', request, changed));
+  const show = (changed: Order): unknown => dispatch(putRead('getOrder', { params: { id: changed.id } }, changed));
   const row = { iconTone: 'primary', chevron: true, disabled: blocked || makeOpenOrder.busy || splitOff.busy } as const;
 
   return (

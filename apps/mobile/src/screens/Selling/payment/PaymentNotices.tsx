@@ -1,7 +1,8 @@
 import { fateOf, formatMoney, type Order } from '@direct-sales/domain';
 import { Notice } from '@direct-sales/ui-kit';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { LapsedCoupons } from '../../../components/cart';
+import { isUnstored } from '../../../components/order-words';
 import { PendingPayment } from './PendingPayment';
 import { ShortageNotice } from './ShortageNotice';
 import type { Payments } from './use-payments';
@@ -22,6 +23,8 @@ export function PaymentNotices(props: Props): ReactElement {
   const { sending, failure } = payments;
   const isShort = failure?.code === 'outOfStock';
   const latest = order.payments.at(-1);
+  const [cartCents] = useState(isUnstored(order) ? order.totalCents : undefined);
+  const isRepriced = cartCents !== undefined && cartCents !== order.totalCents && !order.splitWith;
 
   return (
     <>
@@ -29,11 +32,18 @@ export function PaymentNotices(props: Props): ReactElement {
         <Notice
           tone="warning"
           icon="wifi-off"
-          message="Payment needs a connection. The order is saved, and can be paid when you are back online."
+          message="Payment needs a connection. The order is kept, and can be paid when you are back online."
         />
       )}
       {sending && !sending.inDoubt && <Notice icon="timer-sand" title="Taking the payment" message={sending.title} />}
       {failure && !isShort && <Notice tone="danger" title="Nothing was taken" message={failure.message} />}
+      {isRepriced && !latest && !failure && (
+        <Notice
+          tone="warning"
+          title={`The total is now ${formatMoney(order.totalCents)}`}
+          message={`The cart showed ${formatMoney(cartCents)}, but a price, coupon or rate has changed.`}
+        />
+      )}
       {!sending && (
         <ShortageNotice
           order={order}

@@ -24,9 +24,8 @@ export function ShortageNotice({ order, refusal, onCovered, onEdit }: Props): Re
   if (!refusal && shortages.length === 0) return null;
 
   function cover(): void {
-    const request = { params: { id: order.id } };
-    coverShortages.run(request, (covered) => {
-      dispatch(putRead('getOrder', request, covered));
+    coverShortages.run({ params: { id: order.id } }, (covered) => {
+      dispatch(putRead('getOrder', { params: { id: covered.id } }, covered));
       onCovered();
     });
   }

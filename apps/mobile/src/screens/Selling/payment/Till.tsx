@@ -12,7 +12,7 @@ import { Button, CheckboxRow, DateField, Notice, type MenuAction } from '@direct
 import { useState, type ReactElement } from 'react';
 import { Screen, useDates } from '../../../components';
 import { CartFooter } from '../../../components/cart';
-import { counterpartOf } from '../../../components/order-words';
+import { counterpartOf, isUnstored } from '../../../components/order-words';
 import { NotedPayments, useNotedPayments } from '../../../components/sales/NotedPayments';
 import { useAppDispatch, useIsOffline, useRead, useUser } from '../../../store';
 import { tenderUsed } from '../../../store/till';
@@ -46,7 +46,8 @@ export function Till({ order }: { order: Order }): ReactElement {
   const offersHandOver = order.handOver && handOverLines(order).length > 0;
   const later = useFinishLater(order, offersHandOver && handsOver, exits.done);
 
-  const frame = { title: 'Payment', subtitle: `Order #${order.number} · ${counterpartOf(order)}`, onBack: exits.back };
+  const name = isUnstored(order) ? 'New sale' : `Order #${order.number}`;
+  const frame = { title: 'Payment', subtitle: `${name} · ${counterpartOf(order)}`, onBack: exits.back };
   const changeCents = payments.taken?.changeCents ?? 0;
   if (isSold(order))
     return <Paid {...{ order, frame, changeCents, dropshipOrder, exits }} refused={payments.failure?.tendered.input} />;
@@ -73,7 +74,12 @@ export function Till({ order }: { order: Order }): ReactElement {
     onPress: () => take({ input: { method: 'other', label: 'No charge', amountCents: 0 } }),
   };
   const menu: MenuAction[] = [
-    { label: 'Open the order', icon: 'clipboard-text-outline', onPress: exits.openOrder },
+    {
+      label: 'Open the order',
+      icon: 'clipboard-text-outline',
+      disabledReason: isUnstored(order) ? 'It is still being saved.' : null,
+      onPress: exits.openOrder,
+    },
     ...(exits.edit ? [{ label: 'Change the order', icon: 'pencil-outline', onPress: exits.edit } as const] : []),
     {
       label: 'Paid on an earlier day',
@@ -120,6 +126,8 @@ export function Till({ order }: { order: Order }): ReactElement {
       {isPayable && notes && <NotePayment order={unnoted} earlier={earlier} deliver={offersHandOver && handsOver} />}
       {isPayable && !notes && (
         <Tenders
+          // An amount that she began to enter was for the total that she saw.
+          key={order.totalCents}
           {...{ merchant, blocked }}
           order={unnoted}
           shares={payments.taken?.sharesLeft || 1}

@@ -1,5 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { actionObstacle, type Order } from '@direct-sales/domain';
+import { isUnstored } from '../../../components/order-words';
 import type { BuilderParams } from '../../../navigation/params/selling';
 import { useAppNavigation } from '../../../navigation/hooks';
 
@@ -30,11 +31,16 @@ export function useExits(order: Order): Exits {
     navigation.reset({ index: routes.length - 1, routes: routes as never });
   }
 
+  function edit(): void {
+    if (isUnstored(order)) navigation.popTo('OrderBuilder', { draftId: orderId }, { merge: true });
+    else leaveFor('OrderBuilder', { orderId });
+  }
+
   return {
     back: () => (isEditable ? navigation.goBack() : popPast('OrderBuilder')),
     done: () => popPast('OrderBuilder', 'OrderPlaced'),
     openOrder: () => leaveFor('OrderDetail', { orderId }),
     newSale: () => leaveFor('OrderBuilder', {}),
-    edit: isEditable ? () => leaveFor('OrderBuilder', { orderId }) : undefined,
+    edit: isEditable ? edit : undefined,
   };
 }

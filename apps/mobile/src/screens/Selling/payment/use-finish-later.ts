@@ -1,5 +1,6 @@
 import { actionObstacle, formatMoney, isRequest, type Order } from '@direct-sales/domain';
 import { useActionSheet, useToast } from '@direct-sales/ui-kit';
+import useLatestCallback from 'use-latest-callback';
 import { putRead, useAppDispatch, useIsOffline, useWrite } from '../../../store';
 import { handOverLines } from './hand-over';
 
@@ -21,16 +22,18 @@ export function useFinishLater(
   const showActions = useActionSheet();
   const place = useWrite('placeOrder');
   const deliver = useWrite('deliverOrder');
-  const params = { id: order.id };
+  // The order may get its id while she is choosing.
+  const idNow = useLatestCallback(() => order.id);
   const owed = `${formatMoney(order.balanceCents)} is on account`;
 
   function done(changed: Order): void {
-    dispatch(putRead('getOrder', { params }, changed));
+    dispatch(putRead('getOrder', { params: { id: changed.id } }, changed));
     toast(owed);
     leave();
   }
 
   function putOnAccount(withGoods: boolean): void {
+    const params = { id: idNow() };
     if (!order.placedAt)
       place.run({ params, body: { deliver: withGoods, expectedTotalCents: order.totalCents } }, done);
     else if (withGoods) deliver.run({ params, body: { lines: handOverLines(order) } }, done);
@@ -41,7 +44,7 @@ export function useFinishLater(
     if (!goesOnAccount(order)) return leave();
     if (offline) {
       if (!order.placedAt)
-        toast('The order is saved, but is not on account yet. That needs a connection.', { tone: 'info' });
+        toast('The order is kept, but is not on account yet. That needs a connection.', { tone: 'info' });
       return leave();
     }
     if (!handsOver) return putOnAccount(false);

@@ -1,8 +1,11 @@
 import { ApiError } from '@direct-sales/api-client';
 import type { PaymentInput } from '@direct-sales/contract';
 import { describeTender, formatMoney, type Order } from '@direct-sales/domain';
+import { useToast } from '@direct-sales/ui-kit';
 import { useState } from 'react';
-import { messageOf, putRead, useAppDispatch, useOutbox, useWrite } from '../../../store';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { messageOf, useAppDispatch, useOutbox, useWrite } from '../../../store';
+import { keptDraft } from '../../../store/drafts';
 
 /** One tender, and what follows from it if it is taken. */
 export interface Tendered {
@@ -33,6 +36,8 @@ export interface Payments {
 /** Takes an order's tenders, one at a time, each against the total that she saw. */
 export function usePayments(order: Order): Payments {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const toast = useToast();
   const payOrder = useWrite('payOrder');
   const entry = useOutbox('payOrder').find(
     ({ request, state }) => request.params.id === order.id && state === 'waiting',
@@ -49,12 +54,15 @@ export function usePayments(order: Order): Payments {
     const title = `${describeTender(body)}, ${formatMoney(body.amountCents)}`;
     payOrder.send({ params, body }, { title }).then(
       (answer) => {
-        dispatch(putRead('getOrder', { params }, answer.order));
         if (answer.payment.status !== 'failed') setTaken(tendered);
       },
       (error: unknown) => {
         const code = error instanceof ApiError ? error.code : 'unknown';
-        if (code !== 'givenUp') setFailure({ tendered, code, message: messageOf(error) });
+        if (code === 'givenUp' || code === 'waiting') return;
+        setFailure({ tendered, code, message: messageOf(error) });
+        // She has left, or the order itself was refused, which takes her back to its cart.
+        if (!navigation.isFocused() || dispatch(keptDraft(order.id))?.order === null)
+          toast(`Not recorded: ${title}. ${messageOf(error)}`, { tone: 'danger' });
       },
     );
   }

@@ -3,6 +3,7 @@ import { Button } from '@direct-sales/ui-kit';
 import { useState, type ReactElement } from 'react';
 import { useCart } from '../../../components/cart';
 import { randomId } from '../../../device/random-id';
+import { useAppSelector } from '../../../store';
 import { startingDraft } from '../builder/starting';
 import { HandedPage } from './HandedPage';
 import { useSoldToast } from './use-sold-toast';
@@ -17,7 +18,8 @@ const unchanged = (): void => undefined;
 
 /** For a cart that had reached Payment when the signal went. */
 export function MarkOrderReady({ order, onSold }: Props): ReactElement | null {
-  const [draft] = useState(() => startingDraft(randomId(), {}, { order }));
+  const unstored = useAppSelector(({ drafts }) => drafts.byId[order.id]);
+  const [draft] = useState(() => unstored ?? startingDraft(randomId(), {}, { order }));
   const [noting, setNoting] = useState(false);
   const open = { draft, editor: useCart(draft.cart, unchanged, { stored: order }) };
   const till = useTill(open, order);

@@ -33,7 +33,7 @@ export function useTill(open: Pick<OpenDraft, 'draft' | 'editor'>, stored: Order
   const offline = useIsOffline();
   const user = useUser();
   const { draft, editor } = open;
-  const isBeingPaid = useOutbox('payOrder').some(({ request }) => request.params.id === draft.order?.id);
+  const isBeingPaid = useOutbox('payOrder').some(({ request }) => request.params.id === (draft.order ?? draft).id);
 
   function sell(handed: Handed[]): ReturnType<TillOfCart['sell']> {
     const key = randomId();

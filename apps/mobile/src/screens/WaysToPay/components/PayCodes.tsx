@@ -11,6 +11,7 @@ import { Button, Card, Chip, Inline, ListRow, Sheet, Text } from '@direct-sales/
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
+import { isUnstored } from '../../../components/order-words';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useUser } from '../../../store';
 
@@ -28,7 +29,9 @@ export function PayCodes({ order, disabled, onRecord }: Props): ReactElement | n
   const [shown, setShown] = useState<number>();
   const way = shown === undefined ? undefined : waysToPay[shown];
   const amountCents = payableCents(order);
-  const target = way && payTargetOf(way, amountCents, paymentNoteOf(order));
+  // A code names the order's number, and asks for money that only a stored order can take.
+  const target = way && !isUnstored(order) && payTargetOf(way, amountCents, paymentNoteOf(order));
+  const names = waysToPay.map(({ name }) => name).join(', ');
   const close = (): void => setShown(undefined);
 
   function record(label: string): void {
@@ -44,7 +47,7 @@ export function PayCodes({ order, disabled, onRecord }: Props): ReactElement | n
         icon="qrcode"
         iconTone="primary"
         title="Show a QR code"
-        subtitle={waysToPay.map(({ name }) => name).join(', ') || 'Add a way to be paid first'}
+        subtitle={way && !target ? 'Waiting for the order’s number' : names || 'Add a way to be paid first'}
         onPress={() => (waysToPay.length > 0 ? setShown(0) : navigation.navigate('WaysToPay'))}
       />
       {target && (
