@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, shown, test } from './support';
 import type { Consultant } from './support/consultant';
+import type { Network } from './support/network';
 import { ordersOf, row, stockUp, total } from './support/selling';
 import type { Taps } from './support/taps';
 import { storedOutbox, untilCopied } from './support/till';
@@ -19,6 +20,18 @@ async function takePayment(page: Page, consultant: Consultant, taps: Taps) {
   await expect(shown(page, 'New sale · Walk-up sale')).toBeVisible();
   await expect(shown(page, 'Left to pay').locator('../..')).toContainText('$20.00');
   return { product: { params: { id: productId } }, letThrough };
+}
+
+async function loseSignalAtAnswer(page: Page, network: Network): Promise<void> {
+  await page.route(
+    /\/orders$/,
+    async (route) => {
+      await route.fetch();
+      await network.disconnect();
+      await route.abort('connectionreset');
+    },
+    { times: 1 },
+  );
 }
 
 async function recordCash(page: Page, taps: Taps): Promise<void> {
@@ -90,15 +103,7 @@ test('an order and its payment count once after a lost answer and a restart', as
   network,
   taps,
 }) => {
-  await page.route(
-    /\/orders$/,
-    async (route) => {
-      await route.fetch();
-      await network.disconnect();
-      await route.abort('connectionreset');
-    },
-    { times: 1 },
-  );
+  await loseSignalAtAnswer(page, network);
   const { letThrough } = await takePayment(page, consultant, taps);
   await recordCash(page, taps);
   letThrough();
@@ -111,6 +116,30 @@ test('an order and its payment count once after a lost answer and a restart', as
   await expect(shown(page, 'Paid in full: $20.00')).toBeVisible();
   await expect(shown(page, 'It is on order #1.')).toBeVisible();
   expect(await ordersOf(consultant)).toMatchObject([{ payments: [{ amountCents: 2000 }] }]);
+});
+
+test('a late answer for a cart that she has sold meanwhile leaves the next sale alone', async ({
+  page,
+  consultant,
+  network,
+  taps,
+}) => {
+  await loseSignalAtAnswer(page, network);
+  const { letThrough } = await takePayment(page, consultant, taps);
+  letThrough();
+  await expect(shown(page, 'No answer yet: Save the sale')).toBeVisible();
+  await taps.on('Back');
+  await taps.on('Cash, exactly $20.00');
+  await taps.on(row(page, 'Rose balm'));
+  await taps.on('Increase Rose balm');
+
+  await network.reconnect();
+  await expect(shown(page, 'No answer yet: Save the sale')).toBeHidden();
+  await taps.on('Cash, exactly $40.00');
+  await expect(shown(page, 'Recorded as #2: $40.00')).toBeVisible();
+  await consultant.open();
+  await taps.on('Record 1 sale');
+  await expect.poll(() => ordersOf(consultant)).toMatchObject([{ paidCents: 4000 }, { paidCents: 2000 }]);
 });
 
 test('going back and on again makes one order, which she can then change', async ({ page, consultant, taps }) => {

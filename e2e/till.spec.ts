@@ -51,6 +51,19 @@ test('from Home an exact sale is at most 4 taps and the next 2, and none waits f
   expect((await consultant.api.call('listFulfillmentQueue')).items).toEqual([]);
 });
 
+test('the next sale starts at the top of the list, with no search', async ({ page, consultant, taps }) => {
+  for (let shade = 10; shade < 40; shade += 1) await stockUp(consultant, `Balm ${shade}`, 2000);
+  await consultant.open('sale');
+  await page.getByRole('searchbox').fill('Balm');
+  await row(page, 'Balm 10').hover();
+  await page.mouse.wheel(0, 3000);
+  await taps.on(/^Balm 39/);
+  await taps.on(CASH);
+  await expect(shown(page, 'Recorded as #1')).toBeVisible();
+  await expect(page.getByRole('searchbox')).toHaveValue('');
+  await expect(row(page, 'Balm 10')).toBeInViewport();
+});
+
 test('a mistaken sale is undone at the till or taken back later, and a new app gets its button', async ({
   page,
   consultant,

@@ -3,7 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useIsOffline, type Pages } from '../store';
 import { ReadFailure, StaleNotice } from './ReadProblem';
 
-interface PagedListProps<Row> extends Pick<ListProps<Row>, 'keyOf' | 'renderItem' | 'sectionOf' | 'header' | 'footer'> {
+interface PagedListProps<Row> extends Pick<
+  ListProps<Row>,
+  'keyOf' | 'renderItem' | 'sectionOf' | 'header' | 'footer' | 'round'
+> {
   pages: Pages<Row>;
   /** For a list that has no rows at all: what it is for, and the button that creates the first. */
   empty: EmptyStateProps;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRoundState } from './use-round-state';
 
 interface Search {
   /** Spread on a `SearchField`. */
@@ -7,7 +7,7 @@ interface Search {
   q: string | undefined;
 }
 
-export function useSearch(): Search {
-  const [text, setText] = useState('');
+export function useSearch(round?: string): Search {
+  const [text, setText] = useRoundState('', round);
   return { field: { value: text, onChange: setText }, q: text.trim() || undefined };
 }

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 
 import { EmptyState, LoadingState, type EmptyStateProps } from '../page/states';
-import { toEntries } from './entries';
+import { toEntries, type Entry } from './entries';
 import { SectionHeader } from './SectionHeader';
 
 export interface ListProps<Item> {
@@ -20,6 +20,8 @@ export interface ListProps<Item> {
   loadingMore?: boolean;
   header?: ReactElement | null;
   footer?: ReactElement | null;
+  /** The list goes back to its top when this changes. */
+  round?: string;
 }
 
 /** The next page is asked for this far from the end, so that it is there before a fast scroll is. */
@@ -29,9 +31,14 @@ const DRAW_DISTANCE = 250;
 
 /** A recycling list of any length, with its loading and empty states. It fills a `plain` page. */
 export function List<Item>(props: ListProps<Item>): ReactNode {
-  const { items, keyOf, sectionOf, renderItem, empty, loading } = props;
+  const { items, keyOf, sectionOf, renderItem, empty, loading, round } = props;
+  const list = useRef<FlashListRef<Entry<Item>>>(null);
+  useEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop();
+  }, [round]);
   return (
     <FlashList
+      ref={list}
       tabIndex={0}
       drawDistance={DRAW_DISTANCE}
       data={toEntries(items ?? [], keyOf, sectionOf)}

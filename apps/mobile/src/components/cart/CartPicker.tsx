@@ -15,6 +15,8 @@ interface Props {
   onClose: () => void;
   /** In place of the running total with "Done". */
   footer?: ReactNode;
+  /** Changes where one cart follows another. */
+  round?: string;
 }
 
 /** The product picker over a cart: each tap or scan adds a unit, in her default order mode. */

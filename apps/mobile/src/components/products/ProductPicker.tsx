@@ -24,6 +24,8 @@ interface Shared {
   wholesale?: boolean;
   /** Pinned at the bottom, such as the running total and the way on. */
   footer?: ReactNode;
+  /** When this changes, the picker is as if newly opened. */
+  round?: string;
 }
 
 /** One tap picks a product and closes the picker. */
@@ -48,12 +50,12 @@ export function ProductPicker(props: ProductPickerProps): ReactElement | null {
 }
 
 function OpenProductPicker(props: ProductPickerProps): ReactElement {
-  const { onClose, onPick, qtyOf, onChangeQty, stocked = false } = props;
+  const { onClose, onPick, qtyOf, onChangeQty, stocked = false, round } = props;
   const navigation = useAppNavigation();
   const toast = useToast();
-  const search = useSearch();
-  const categories = useCategoryFilter(search.q);
-  const rows = usePickerRows(search.q, stocked, categories.query);
+  const search = useSearch(round);
+  const categories = useCategoryFilter(search.q, round);
+  const rows = usePickerRows(search.q, stocked, categories.query, round);
   const lookUp = useProductLookup();
   const [scanning, setScanning] = useState(false);
   const [typingFor, setTypingFor] = useState<CatalogItem>();
@@ -96,11 +98,12 @@ function OpenProductPicker(props: ProductPickerProps): ReactElement {
       visible
       title={props.title ?? (onPick ? 'Choose a product' : 'Add products')}
       onClose={onClose}
-      toolbar={<SearchField label="Search products" {...search.field} action={scanAction} />}
+      toolbar={<SearchField key={round} label="Search products" {...search.field} action={scanAction} />}
       footer={props.footer}
     >
       <PagedList
         pages={rows}
+        round={round}
         header={categories.tiles}
         keyOf={(row) => row.key}
         sectionOf={(row) => row.section}

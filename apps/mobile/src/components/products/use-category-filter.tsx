@@ -1,6 +1,7 @@
 import { GroupTiles } from '@direct-sales/ui-kit';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useCategories } from '../../store';
+import { useRoundState } from '../use-round-state';
 
 export interface CategoryQuery {
   category?: string;
@@ -20,9 +21,9 @@ const ALL = { value: '', label: 'All categories' };
 const NONE = { value: ' ', label: 'No category' };
 
 /** Tiles that narrow a list to one category. A search looks through all of them, so the tiles step aside for it. */
-export function useCategoryFilter(q: string | undefined): CategoryFilter {
+export function useCategoryFilter(q: string | undefined, round?: string): CategoryFilter {
   const { names, someHaveNone } = useCategories();
-  const [chosen, setChosen] = useState(ALL.value);
+  const [chosen, setChosen] = useRoundState(ALL.value, round);
   if (names.length === 0 || q) return { query: {}, isOn: false, tiles: null };
 
   const options = [ALL, ...names.map((name) => ({ value: name, label: name })), ...(someHaveNone ? [NONE] : [])];

@@ -1,18 +1,24 @@
 import type { CatalogItem } from '@direct-sales/contract';
 import { useState } from 'react';
 import { useCopiedRows, usePages, useRead, type Pages } from '../../store';
+import { useRoundState } from '../use-round-state';
 import type { CategoryQuery } from './use-category-filter';
 import { useFamilies, type FamilyEntry } from './use-families';
 
 type PickerRow = FamilyEntry<CatalogItem> & { section: string };
 
 /** What she sold lately, and then the whole catalog; or what matches her search or category. */
-export function usePickerRows(q: string | undefined, stocked: boolean, group: CategoryQuery): Pages<PickerRow> {
+export function usePickerRows(
+  q: string | undefined,
+  stocked: boolean,
+  group: CategoryQuery,
+  round?: string,
+): Pages<PickerRow> {
   const products = usePages('listProducts', { query: { q, stocked: stocked || undefined, ...group } });
   const recent = useRead('listRecentProducts');
 
   // The recent list is settled before any row shows, so that none moves from under her thumb. The copy waits for nothing.
-  const [recentIds, setRecentIds] = useState<string[]>();
+  const [recentIds, setRecentIds] = useRoundState<string[] | undefined>(undefined, round);
   const copied = useCopiedRows('listProducts', { ids: recentIds?.join() ?? '' });
   if (!recentIds && (recent.data || copied)) setRecentIds(recent.data?.items.map(({ id }) => id) ?? []);
 

@@ -39,7 +39,6 @@ export function OrderBuilderScreen({ route: { params = {} } }: ScreenProps<'Orde
             <LockedOrder order={data.order} unsentDraftId={kept?.id} />
           ) : (
             <Builder
-              key={draftId}
               {...{ draftId, kept, params }}
               sources={data}
               onNextSale={isForOne ? undefined : next}

@@ -1,5 +1,6 @@
 import type { Order } from '@direct-sales/domain';
 import type { Action } from '@direct-sales/ui-kit';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { OrderRow, PagedList, useDates } from '../../../components';
 import { DraftRow } from '../../../components/cart';
@@ -41,7 +42,10 @@ function draftsFor({ q, status = 'draft', kind }: Query, drafts: Draft[]): Draft
 export function OrderHistory({ query, create }: { query: Query; create: Action }): ReactElement {
   const dates = useDates();
   const orders = usePages('listOrders', { query }, { offline: (saved) => savedOrdersFor(query, saved) });
-  const drafts = draftsFor(query, useAppSelector(selectDrafts));
+  // Each tap in the builder changes a draft, which need not draw this list behind it.
+  const inView = useIsFocused();
+  const kept = useAppSelector(selectDrafts, (shown, now) => !inView || shown === now);
+  const drafts = draftsFor(query, kept);
   const rows = drafts.length > 0 ? [...drafts, ...(orders.data ?? [])] : orders.data;
 
   return (

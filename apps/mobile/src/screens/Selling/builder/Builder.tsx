@@ -1,8 +1,10 @@
 import { Button, Grow, hasLargeText, Inline, Stack, useToast } from '@direct-sales/ui-kit';
 import type { MenuAction } from '@direct-sales/ui-kit';
+import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { Screen } from '../../../components';
 import { CartFooter, CartPicker } from '../../../components/cart';
+import { useRoundState } from '../../../components/use-round-state';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useAppDispatch, useAppSelector, useIsOffline } from '../../../store';
 import { draftDropped, draftKept } from '../../../store/drafts';
@@ -49,10 +51,11 @@ export function Builder({ onNextSale, lastSale, ...props }: Props): ReactElement
   const { draft, editor } = open;
   const { sending, isOnItsWay, ...sender } = useSendDraft(open, kept ? undefined : sources.order);
   const isEmpty = draft.cart.lines.length === 0;
-  const [picking, setPicking] = useState(isEmpty && !sources.product);
+  // The next sale, or one taken back, comes into this same builder, so that the picker need not be built again.
+  const [picking, setPicking] = useRoundState(isEmpty && !sources.product, draft.id);
   const [dating, setDating] = useState(false);
   const host = lessUnrecorded(withOwnRewards(sources.contact, sources.order), useAppSelector(selectUnrecordedSales));
-  const [noting, setNoting] = useState(false);
+  const [noting, setNoting] = useRoundState(false, draft.id);
   const till = useTill(open, sources.order);
   const tellSold = useSoldToast();
 
@@ -117,7 +120,7 @@ export function Builder({ onNextSale, lastSale, ...props }: Props): ReactElement
       onSplit={() => setNoting(true)}
     />
   );
-  const covered = picking || noting;
+  const covered = !useIsFocused() || picking || noting;
   const large = hasLargeText();
   const review = <Button label="Review cart" variant="outlined" onPress={() => setPicking(false)} />;
   const offer = <RewardsOffer editor={editor} host={host} />;
@@ -133,14 +136,14 @@ export function Builder({ onNextSale, lastSale, ...props }: Props): ReactElement
         saving={sending === 'save'}
         menu={menu}
         footer={
-          <Unhurried when={covered}>
+          <Unhurried key={draft.id} when={covered}>
             <CartFooter totals={editor.totals} />
             {tenders}
             <Button {...pay} />
           </Unhurried>
         }
       >
-        <Unhurried when={covered}>
+        <Unhurried key={draft.id} when={covered}>
           <Stack padding="md">
             {sources.order && <ChangedElsewhere open={open} latest={sources.order} />}
             {sources.order?.frozen && <FrozenNotice order={sources.order} totalCents={editor.totals.totalCents} />}
@@ -155,6 +158,7 @@ export function Builder({ onNextSale, lastSale, ...props }: Props): ReactElement
       {noting && <HandedPage open={open} obstacle={till.obstacle} onSubmit={sell} onClose={() => setNoting(false)} />}
       <CartPicker
         editor={editor}
+        round={draft.id}
         visible={picking && !noting}
         title={draft.customer ? `Add for ${draft.customer.name}` : undefined}
         onClose={() => setPicking(false)}

@@ -1,7 +1,9 @@
 import type { OrderInput } from '@direct-sales/contract';
 import type { Order } from '@direct-sales/domain';
 import { useToast } from '@direct-sales/ui-kit';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import { useRoundState } from '../../../components/use-round-state';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { putRead, useAppDispatch, useShowError, useWrite } from '../../../store';
 import { draftDropped, draftEntryOptions, draftSent, keptDraft } from '../../../store/drafts';
@@ -39,8 +41,10 @@ export function useSendDraft(open: OpenDraft, unchanged: Order | undefined): Sen
   const showError = useShowError();
   const create = useWrite('createOrder');
   const update = useWrite('updateOrder');
-  const [sending, setSending] = useState<Purpose | null>(null);
-  const isSending = useRef(false);
+  const [sending, setSending] = useRoundState<Purpose | null>(null, draft.id);
+  const beingSent = useRef(new Set<string>());
+  // If the signal goes she can sell this draft and begin the next, long before the answer comes.
+  const isOpen = useLatestCallback((id: string) => id === draft.id);
   const onItsWay = useOrderOnItsWay(draft.id);
 
   async function store(): Promise<Order> {
@@ -70,13 +74,16 @@ export function useSendDraft(open: OpenDraft, unchanged: Order | undefined): Sen
   async function send(purpose: Purpose | null): Promise<Order | null> {
     if (unchanged) return unchanged;
     if (onItsWay) toast('This sale is still being saved. Try again in a moment.', { tone: 'info' });
-    if (onItsWay || isSending.current) return null;
-    isSending.current = true;
+    if (onItsWay || beingSent.current.has(draft.id)) return null;
+    beingSent.current.add(draft.id);
     setSending(purpose);
-    const order = await store().then(goOn, showError);
-    isSending.current = false;
-    setSending(null);
-    return order ?? null;
+    const order = await store().then(
+      (stored) => isOpen(draft.id) && goOn(stored),
+      (error: unknown) => isOpen(draft.id) && showError(error),
+    );
+    beingSent.current.delete(draft.id);
+    if (isOpen(draft.id)) setSending(null);
+    return order || null;
   }
 
   async function pay(): Promise<void> {
