@@ -71,7 +71,7 @@ test('a refused order takes nothing, and gives the cart back', async ({ page, co
     body: { fulfillmentOptions: ['openOrder'], defaultOrderMode: 'openOrder' },
   });
   letThrough();
-  await expect(shown(page, 'Not recorded: Cash, $20.00.')).toBeVisible();
+  await expect(shown(page, 'Nothing was taken. Selling from inventory is not among')).toBeVisible();
   await expect(row(page, '1 × $20.00')).toBeVisible();
   await expect.poll(() => storedOutbox(page, consultant)).toEqual([]);
   expect(await ordersOf(consultant)).toEqual([]);

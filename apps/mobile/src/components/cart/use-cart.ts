@@ -43,7 +43,7 @@ export function useCart(cart: Cart, edit: EditCart, options: CartOptions = {}): 
       creditCents,
     });
     const faulty = lines.find(({ problem }) => problem);
-    const fault = faulty ? `${faulty.product.name}. ${faulty.problem}.` : null;
+    const fault = faulty ? `${faulty.product.name}. ${faulty.problem}`.replace(/\.?$/, '.') : null;
     return { ...priced, cart, edit, pricing, input, obstacle: lines.length === 0 ? 'Add a product first.' : fault };
   }, [cart, edit, current, stored, savedCodes, asSold]);
 }

@@ -5,9 +5,10 @@ import { useRef } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useRoundState } from '../../../components/use-round-state';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { putRead, useAppDispatch, useShowError, useWrite } from '../../../store';
+import { messageOf, putRead, useAppDispatch, useWrite } from '../../../store';
 import { draftDropped, draftEntryOptions, draftSent, keptDraft } from '../../../store/drafts';
 import { saleWentAhead } from '../../../store/till';
+import { isLeftToOutbox } from '../../../store/use-show-error';
 import { expectedOrder, useOrderOnItsWay } from './expected-order';
 import type { OpenDraft } from './use-draft';
 
@@ -38,7 +39,6 @@ export function useSendDraft(open: OpenDraft, unchanged: Order | undefined): Sen
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const toast = useToast();
-  const showError = useShowError();
   const create = useWrite('createOrder');
   const update = useWrite('updateOrder');
   const [sending, setSending] = useRoundState<Purpose | null>(null, draft.id);
@@ -71,6 +71,11 @@ export function useSendDraft(open: OpenDraft, unchanged: Order | undefined): Sen
     return order;
   }
 
+  function fail(error: unknown, purpose: Purpose | null): void {
+    if (!isLeftToOutbox(error)) toast(`${purpose ? '' : 'Nothing was taken. '}${messageOf(error)}`, { tone: 'danger' });
+  }
+
+  /** With no `purpose` she does not wait for it, and may have entered a payment by the time that it is answered. */
   async function send(purpose: Purpose | null): Promise<Order | null> {
     if (unchanged) return unchanged;
     if (onItsWay) toast('This sale is still being saved. Try again in a moment.', { tone: 'info' });
@@ -79,7 +84,7 @@ export function useSendDraft(open: OpenDraft, unchanged: Order | undefined): Sen
     setSending(purpose);
     const order = await store().then(
       (stored) => isOpen(draft.id) && goOn(stored),
-      (error: unknown) => isOpen(draft.id) && showError(error),
+      (error: unknown) => isOpen(draft.id) && fail(error, purpose),
     );
     beingSent.current.delete(draft.id);
     if (isOpen(draft.id)) setSending(null);

@@ -4,8 +4,7 @@ import { describeTender, formatMoney, type Order } from '@direct-sales/domain';
 import { useToast } from '@direct-sales/ui-kit';
 import { useState } from 'react';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { messageOf, useAppDispatch, useOutbox, useWrite } from '../../../store';
-import { keptDraft } from '../../../store/drafts';
+import { messageOf, useOutbox, useWrite } from '../../../store';
 
 /** One tender, and what follows from it if it is taken. */
 export interface Tendered {
@@ -35,7 +34,6 @@ export interface Payments {
 
 /** Takes an order's tenders, one at a time, each against the total that she saw. */
 export function usePayments(order: Order): Payments {
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const toast = useToast();
   const payOrder = useWrite('payOrder');
@@ -60,9 +58,7 @@ export function usePayments(order: Order): Payments {
         const code = error instanceof ApiError ? error.code : 'unknown';
         if (code === 'givenUp' || code === 'waiting') return;
         setFailure({ tendered, code, message: messageOf(error) });
-        // She has left, or the order itself was refused, which takes her back to its cart.
-        if (!navigation.isFocused() || dispatch(keptDraft(order.id))?.order === null)
-          toast(`Not recorded: ${title}. ${messageOf(error)}`, { tone: 'danger' });
+        if (!navigation.isFocused()) toast(`Not recorded: ${title}. ${messageOf(error)}`, { tone: 'danger' });
       },
     );
   }
