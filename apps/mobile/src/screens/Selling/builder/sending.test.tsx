@@ -25,14 +25,20 @@ async function takePayment() {
   await wait();
 }
 
+async function goBackAndAddOne() {
+  await press('Back');
+  await press(/Add products/);
+  await press('Increase Rose lip balm');
+}
+
 test('a unit that is added while the order is on its way is not lost', async () => {
   const api = await renderScreen('OrderBuilder', { params, answers });
   await press(/Rose lip balm/);
-  api.delayMs = 1000;
+  api.delayMs = 8000;
   await takePayment();
-  await press('Increase Rose lip balm');
+  await goBackAndAddOne();
   api.delayMs = 0;
-  await wait(1500);
+  await wait(8000);
   expect(screen.queryByText('Left to pay')).toBeNull();
 
   await takePayment();
@@ -45,7 +51,7 @@ test('a draft whose answer was lost becomes one order, even after a restart and 
   await press(/Rose lip balm/);
   api.losingAnswers = true;
   await takePayment();
-  await press('Increase Rose lip balm');
+  await goBackAndAddOne();
   screen.unmount();
 
   api.losingAnswers = false;
