@@ -51,7 +51,10 @@ describe('“I’ve paid”', () => {
       lines: [{ fulfillment: 'openOrder' }],
       payments: [{ method: 'other', label: 'Venmo', amountCents: 2000 }],
     });
-    expect((await shop.refused('recordReportedPayment', { params })).status).toBe(404);
+    expect(await shop.refused('recordReportedPayment', { params })).toMatchObject({
+      status: 404,
+      message: expect.stringContaining('already answered'),
+    });
     expect(await shop.call('getHome')).toMatchObject({ requests: 0, reportedPayments: 0, unreadNotifications: 0 });
   });
 

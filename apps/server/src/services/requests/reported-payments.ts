@@ -3,7 +3,7 @@ import { addReceivedPayment } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import { mapPage, readPage } from '../../db/paging';
 import type { ReportedPaymentRow } from '../../db/tables/requests';
-import { found } from '../../errors';
+import { found, Gone } from '../../errors';
 import { iso } from '../../time';
 import { findHeads } from '../orders/many-orders';
 import { loadOrder } from '../orders/order-rows';
@@ -29,7 +29,9 @@ export async function listReportedPayments(books: Books, query: ReportedPaymentQ
 }
 
 async function loadReport(books: Books, id: string): Promise<ReportedPaymentRow> {
-  return found((await books.find('reportedPayments', 'id', [id]))[0], 'payment');
+  const [report] = await books.find('reportedPayments', 'id', [id]);
+  if (!report) throw new Gone('That payment was already answered or taken back. Its order shows what is paid.');
+  return report;
 }
 
 /** The money has come, so units that were sold meanwhile become open-order, and what is too much is hers to refund. */
