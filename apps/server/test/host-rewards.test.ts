@@ -46,6 +46,31 @@ describe('H7: rewards earn no rewards', () => {
   });
 });
 
+describe('a return that is undone', () => {
+  it('gives the hosts their credit again, and their ledger says why', async () => {
+    const { sale, contactId } = await heldParty();
+    await returnUnits(shop, sale, 1);
+    await shop.call('undoReturn', { params: { id: sale.id } });
+    const { lines } = await shop.call('getCreditStatement', { params: { id: contactId } });
+    expect(lines[0]).toMatchObject({ balanceCents: 2140, reason: 'Return on order #1 undone: $214.00 × 10% = $21.40' });
+  });
+
+  it('spends the same host’s credit again, and names the way out if she has too little', async () => {
+    const { party, contactId } = await heldParty();
+    const hers = await party.sell(3000, 1, { contactId, creditCents: 2140 });
+    const params = { id: hers.id };
+    const give = (amountCents: number) =>
+      shop.call('addHostCredit', { body: { contactId, amountCents, reason: 'Correction' } });
+    await returnUnits(shop, hers, 1);
+    expect((await shop.refused('updateOrder', { params, body: { contactId: null } })).code).toBe('creditSpent');
+    await give(-500);
+    expect((await shop.refused('undoReturn', { params })).message).toContain('as credit by hand first');
+    await give(500);
+    await shop.call('undoReturn', { params });
+    expect([await creditOf(shop, contactId), (await party.read()).salesCents]).toEqual([[0, 0], 21_400]);
+  });
+});
+
 describe('H8: bookings', () => {
   it('$15 and two hosts is $7.50 each once the booked party is completed, with automatic credit off', async () => {
     const first = await planParty(shop, { hosts: 2, creditRule: { ...RULE, auto: false, bookingCents: 1500 } });

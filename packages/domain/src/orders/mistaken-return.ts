@@ -30,6 +30,10 @@ export function latestReturn(order: Order): ReturnRecord | undefined {
   return order.returns?.at(-1);
 }
 
+export function undoesReturn(before: Order, after: Order): boolean {
+  return (after.returns?.length ?? 0) < (before.returns?.length ?? 0);
+}
+
 export function refundsOfReturn({ refunds }: Order, { refundIds }: ReturnRecord): Refund[] {
   return refunds.filter(({ id }) => refundIds.includes(id));
 }

@@ -5,6 +5,7 @@ import {
   creditChange,
   creditInUse,
   formatMoney,
+  undoesReturn,
   type CreditUse,
   type Order,
 } from '@direct-sales/domain';
@@ -39,7 +40,8 @@ export const followCredit: OrderFollower = async (tx, before, after, { late }) =
     const spent = creditChange(usedBy(after), usedBy(before));
     if (!spent) continue;
     const spending = spent.amountCents > 0 || spent.halfPriceItems > 0;
-    const wayOut = before?.writtenOffAt ? 'Give her the rest as credit by hand first.' : 'Change the cart first.';
+    const undoing = before && (before.writtenOffAt !== null || undoesReturn(before, after));
+    const wayOut = undoing ? 'Give her the rest as credit by hand first.' : 'Change the cart first.';
     if (spending && late) await undoExpirySince(tx, contactId, late.at, spent);
     if (spending) assertCovered(await loadContact(tx, contactId, { evenIfGone: true }), spent, wayOut, late);
     await postEntry(tx, {

@@ -1,5 +1,5 @@
 import type { Contact, OrderChange, SaleInput } from '@direct-sales/contract';
-import { Conflict, countOf, creditInUse, formatMoney, InvalidInput, sumOf, type Order } from '@direct-sales/domain';
+import { Conflict, countOf, formatMoney, InvalidInput, sumOf, type Order } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
 import { findOrCreateContact, loadContact } from '../contacts/contacts';
 import { partyTerms } from '../parties/order-terms';
@@ -31,8 +31,9 @@ export async function customerOf(
 
 export function withCustomer(order: Order, contact: Contact | null): Order {
   const contactId = contact?.id ?? null;
-  const spent = creditInUse(order);
-  if (contactId !== order.contactId && spent.amountCents + spent.halfPriceItems > 0) {
+  // Credit that a return or a write-off gave back is spent again if that is undone.
+  const usesCredit = order.creditCents > 0 || order.lines.some((line) => line.halfPriceQty > 0);
+  if (contactId !== order.contactId && usesCredit && order.frozen && order.status !== 'cancelled') {
     const message = `This order spent ${order.contactName}’s host credit, so it cannot go to another customer.`;
     throw new Conflict('creditSpent', message);
   }

@@ -1,4 +1,4 @@
-import { creditInUse, isNothing, isSold, saleFigures, type Order } from '@direct-sales/domain';
+import { creditInUse, isNothing, isSold, saleFigures, undoesReturn, type Order } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
 import { settleCredit } from '../credits/automatic';
 import type { OrderFollower } from '../orders/follower';
@@ -9,6 +9,7 @@ import { loadParty, type PartyRecord } from './party-rows';
 function causeOf(before: Order | null, after: Order, orders: number): string {
   const order = `#${after.number}`;
   if (before && before.partyId !== after.partyId) return `Order ${order} moved`;
+  if (before && undoesReturn(before, after)) return `Return on order ${order} undone`;
   if (orders === 0) return `Return on order ${order}`;
   if (orders > 0) return `Order ${order} paid`;
   return after.status === 'cancelled' ? `Order ${order} cancelled` : `Payment on order ${order} voided`;
