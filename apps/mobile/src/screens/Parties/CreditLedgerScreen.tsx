@@ -25,12 +25,17 @@ function BalanceCard({
   statement: CreditStatement;
 }): ReactElement {
   const overdrawn = balanceCents < 0 || halfPriceItems < 0;
+  const joint = balanceCents > 0 && overdrawn ? 'to spend, but' : 'and';
   return (
     <StatusCard title={name} tone={overdrawn ? 'danger' : 'success'} status={overdrawn ? 'Overdrawn' : undefined}>
       <Text variant="display" tone={balanceCents < 0 ? 'danger' : undefined}>
         {formatMoney(balanceCents)}
       </Text>
-      {halfPriceItems !== 0 && <Text>and {describeItemsLeft(halfPriceItems)}</Text>}
+      {halfPriceItems !== 0 && (
+        <Text>
+          {joint} {describeItemsLeft(halfPriceItems)}
+        </Text>
+      )}
       {expiring.map((credit) => (
         <Text key={credit.lastDay} tone="warning">
           {describeExpiring(credit)}

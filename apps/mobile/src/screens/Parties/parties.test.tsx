@@ -140,3 +140,10 @@ test('today’s party is there with no signal, though she never opened it', asyn
   await press(/Spring Night/);
   expect(screen.getByRole('heading', { name: 'Spring Night' })).toBeTruthy();
 });
+
+test('a ledger does not call her money overdrawn when only a half-price item is', async () => {
+  const balance = { id: 'zoe', name: 'Zoë Park', balanceCents: 1500, halfPriceItems: -1 };
+  const getCreditStatement = { ...balance, expiring: [], lines: [], parties: [] };
+  await renderScreen('CreditLedger', { params: { contactId: 'zoe' }, answers: { getCreditStatement } });
+  expect(screen.getByText('to spend, but 1 half-price item overdrawn')).toBeTruthy();
+});
