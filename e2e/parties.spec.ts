@@ -125,7 +125,7 @@ test('a whole party, from the invitation to a return that takes credit back', as
   await taps.on('Review cart');
   await taps.on('Save');
   await expect(shown(page, '$250.00 more unlocks 15% and 1 half-price item')).toBeVisible();
-  await expect(row(page, 'Cleo Diaz')).toContainText(/\$50\.00\s*due/);
+  await expect(row(page, 'Cleo Diaz')).toContainText(/\$50\.00\s*in the cart/);
   await expectAccessible(page);
 
   await taps.on('Complete party');
