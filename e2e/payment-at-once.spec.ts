@@ -64,6 +64,16 @@ test('what she has keyed in stays when the order’s number comes', async ({ pag
   await expect(shown(page, 'Change due').locator('..')).toContainText('$30.00');
 });
 
+test('a QR code waits for the number that it names', async ({ page, consultant, taps }) => {
+  await consultant.api.call('updateSettings', { body: { waysToPay: [{ name: 'Venmo', address: '@rose' }] } });
+  const { letThrough } = await takePayment(page, consultant, taps);
+  await taps.on(/Show a QR code/);
+  await expect(shown(page, 'Waiting for the order’s number')).toBeVisible();
+  letThrough();
+  await taps.on('Record $20.00 by Venmo');
+  await expect(shown(page, 'Paid in full: $20.00')).toBeVisible();
+});
+
 test('a refused order takes nothing, and gives the cart back', async ({ page, consultant, taps }) => {
   const { letThrough } = await takePayment(page, consultant, taps);
   await recordCash(page, taps);
@@ -109,7 +119,7 @@ test('an order and its payment count once after a lost answer and a restart', as
   letThrough();
   await expect(shown(page, 'No answer yet: Save the sale')).toBeVisible();
   await page.reload();
-  await expect(shown(page, 'Left to pay')).toBeVisible();
+  await expect(shown(page, 'Cash, $20.00')).toBeVisible();
   await expect(row(page, 'Note what you were handed')).toBeHidden();
 
   await network.reconnect();

@@ -35,7 +35,9 @@ export function PaymentNotices(props: Props): ReactElement {
           message="Payment needs a connection. The order is kept, and can be paid when you are back online."
         />
       )}
-      {sending && !sending.inDoubt && <Notice icon="timer-sand" title="Taking the payment" message={sending.title} />}
+      {sending && (!sending.inDoubt || isUnstored(order)) && (
+        <Notice icon="timer-sand" title="Taking the payment" message={sending.title} />
+      )}
       {failure && !isShort && <Notice tone="danger" title="Nothing was taken" message={failure.message} />}
       {isRepriced && !latest && !failure && (
         <Notice

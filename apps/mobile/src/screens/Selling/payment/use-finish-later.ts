@@ -24,11 +24,10 @@ export function useFinishLater(
   const deliver = useWrite('deliverOrder');
   // The order may get its id while she is choosing.
   const idNow = useLatestCallback(() => order.id);
-  const owed = `${formatMoney(order.balanceCents)} is on account`;
 
   function done(changed: Order): void {
     dispatch(putRead('getOrder', { params: { id: changed.id } }, changed));
-    toast(owed);
+    toast(`${formatMoney(changed.balanceCents)} is on account`);
     leave();
   }
 
