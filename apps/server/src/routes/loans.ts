@@ -7,7 +7,7 @@ export const loanHandlers: Handlers<typeof loanRoutes> = {
   listLoans: ({ books, query }) => listLoans(books, query),
   getLoan: ({ books, params }) => loadLoan(books, params.id),
   createLoan: ({ body, commit }) => commit((tx) => createLoan(tx, body)),
-  returnLoan: ({ params, body, commit }) => commit((tx) => returnLoan(tx, params.id, body.lines)),
-  settleLoan: ({ params, body, commit }) => commit((tx) => settleLoan(tx, params.id, body)),
-  undoLoanStep: ({ params, commit }) => commit((tx) => undoLoanStep(tx, params.id)),
+  returnLoan: ({ params, query, body, commit }) => commit((tx) => returnLoan(tx, { ...params, ...query }, body.lines)),
+  settleLoan: ({ params, query, body, commit }) => commit((tx) => settleLoan(tx, { ...params, ...query }, body)),
+  undoLoanStep: ({ params, query, commit }) => commit((tx) => undoLoanStep(tx, { ...params, ...query })),
 };

@@ -7,6 +7,7 @@ import {
   undoLatest,
   undoLatestReturn,
 } from '../services/orders/after-sale';
+import { asSeen } from '../services/orders/as-seen';
 import { createOrder, currentOrder, updateOrder } from '../services/orders/building';
 import { listFulfillmentQueue, listOrders, orderProgress } from '../services/orders/lists';
 import { placeOrder, reopenOrder, writeOffOrder } from '../services/orders/on-account';
@@ -30,22 +31,27 @@ export const orderHandlers: Handlers<typeof orderRoutes> = {
       books,
       await commit((tx) => (id === tx.account.cart.id ? changeCart(tx, body) : updateOrder(tx, id, body))),
     ),
-  setOrderStatus: async ({ books, params, body, commit }) =>
-    sendRefunds(books, await commit((tx) => setOrderStatus(tx, params.id, body.status))),
-  cancelOrder: async ({ books, params, commit }) =>
-    sendRefunds(books, await commit((tx) => cancelOrder(tx, params.id))),
+  setOrderStatus: async ({ books, params, query, body, commit }) =>
+    sendRefunds(books, await commit(async (tx) => setOrderStatus(tx, await asSeen(tx, params.id, query), body.status))),
+  cancelOrder: async ({ books, params, query, commit }) =>
+    sendRefunds(books, await commit(async (tx) => cancelOrder(tx, await asSeen(tx, params.id, query)))),
   placeOrder: ({ params, body, commit }) => commit((tx) => placeOrder(tx, params.id, body)),
-  writeOffOrder: ({ params, commit }) => commit((tx) => writeOffOrder(tx, params.id)),
-  voidSale: ({ params, commit }) => commit((tx) => voidSale(tx, params.id)),
+  writeOffOrder: ({ params, query, commit }) =>
+    commit(async (tx) => writeOffOrder(tx, await asSeen(tx, params.id, query))),
+  voidSale: ({ params, query, commit }) => commit(async (tx) => voidSale(tx, await asSeen(tx, params.id, query))),
   reopenOrder: ({ params, commit }) => commit((tx) => reopenOrder(tx, params.id)),
-  undoOrderStep: ({ params, commit }) => commit((tx) => undoLatest(tx, params.id)),
-  deliverOrder: ({ params, body, commit }) => commit((tx) => deliverOrder(tx, params.id, body.lines)),
-  async returnOrder({ books, params, body, commit }) {
-    const { refundCents, order } = await commit((tx) => returnOrder(tx, params.id, body));
+  undoOrderStep: ({ params, query, commit }) =>
+    commit(async (tx) => undoLatest(tx, await asSeen(tx, params.id, query))),
+  deliverOrder: ({ params, query, body, commit }) =>
+    commit(async (tx) => deliverOrder(tx, await asSeen(tx, params.id, query), body.lines)),
+  async returnOrder({ books, params, query, body, commit }) {
+    const { refundCents, order } = await commit(async (tx) =>
+      returnOrder(tx, await asSeen(tx, params.id, query), body),
+    );
     return { refundCents, order: await sendRefunds(books, order) };
   },
-  undoReturn: async ({ books, params, commit }) =>
-    sendRefunds(books, await commit((tx) => undoLatestReturn(tx, params.id))),
+  undoReturn: async ({ books, params, query, commit }) =>
+    sendRefunds(books, await commit(async (tx) => undoLatestReturn(tx, await asSeen(tx, params.id, query)))),
   coverShortages: ({ params, commit }) => commit((tx) => coverShortages(tx, params.id)),
   splitOffDropship: ({ params, commit }) => commit((tx) => splitOffDropship(tx, params.id)),
   makeDropshipOpenOrder: async ({ books, params, commit }) =>

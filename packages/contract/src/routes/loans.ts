@@ -46,6 +46,14 @@ export type LoanInput = z.output<typeof loanInputSchema>;
 const loanQuery = pageQuery.extend({ open: flagField.optional(), productId: idField.optional() });
 export type LoanQuery = z.output<typeof loanQuery>;
 
+const seenLoanQuery = z.object({
+  steps: z.coerce
+    .number<number>()
+    .int()
+    .optional()
+    .describe('How many steps she saw; any other number is a 409 `staleLoan`'),
+});
+
 export const loanRoutes = defineRoutes({
   listLoans: {
     method: 'GET',
@@ -66,6 +74,7 @@ export const loanRoutes = defineRoutes({
     method: 'POST',
     path: '/loans/:id/returns',
     summary: 'Record that some or all of a loan’s units went back',
+    query: seenLoanQuery,
     body: z.object({ lines: someGoodsField }),
     response: loanSchema,
   },
@@ -73,6 +82,7 @@ export const loanRoutes = defineRoutes({
     method: 'POST',
     path: '/loans/:id/settle',
     summary: 'Close a loan for other products, money, both or nothing',
+    query: seenLoanQuery,
     body: settlementSchema,
     response: loanSchema,
   },
@@ -80,6 +90,7 @@ export const loanRoutes = defineRoutes({
     method: 'POST',
     path: '/loans/:id/undo',
     summary: 'Reverse a loan’s latest step, by new moves. A trade is undone whole',
+    query: seenLoanQuery,
     response: loanSchema,
   },
 });

@@ -76,8 +76,12 @@ export const orderInputSchema = z.object({
 });
 export type OrderInput = z.output<typeof orderInputSchema>;
 
+const ON_REVISION = 'The revision that the change was made on; a later one is a 409 `staleOrder`';
+
+export const seenOrderQuery = z.object({ revision: z.coerce.number<number>().int().optional().describe(ON_REVISION) });
+
 const orderChangeSchema = orderInputSchema.partial().extend({
-  revision: z.int().optional().describe('The revision that the change was made on; a later one is a 409 `staleOrder`'),
+  revision: z.int().optional().describe(ON_REVISION),
   ...orderNotesSchema.shape,
   taxCents: amountField.nullish().describe('Wholesale cart only: the tax that the company charges'),
 });
@@ -208,6 +212,7 @@ export const orderRoutes = defineRoutes({
     method: 'POST',
     path: '/orders/:id/status',
     summary: 'Set the status by hand. `completed` delivers what is left, or closes a wholesale order short',
+    query: seenOrderQuery,
     body: z.object({ status: orderStatusSchema }),
     response: orderSchema,
   },
@@ -215,6 +220,7 @@ export const orderRoutes = defineRoutes({
     method: 'POST',
     path: '/orders/:id/cancel',
     summary: 'Cancel an order, refunding its payments and putting back its stock and credit',
+    query: seenOrderQuery,
     response: orderSchema,
   },
   placeOrder: {
@@ -231,12 +237,14 @@ export const orderRoutes = defineRoutes({
     method: 'POST',
     path: '/orders/:id/write-off',
     summary: 'Give up on what an order still owes. Undelivered units go back, and what was paid is the sale',
+    query: seenOrderQuery,
     response: orderSchema,
   },
   voidSale: {
     method: 'POST',
     path: '/orders/:id/void',
     summary: 'Take back a sale that never happened: undo its deliveries, void its outside payments and cancel it',
+    query: seenOrderQuery,
     response: orderSchema,
   },
   reopenOrder: {
@@ -249,18 +257,21 @@ export const orderRoutes = defineRoutes({
     method: 'POST',
     path: '/orders/:id/undo-return',
     summary: 'Undo an order’s latest return, with its refund',
+    query: seenOrderQuery,
     response: orderSchema,
   },
   undoOrderStep: {
     method: 'POST',
     path: '/orders/:id/undo',
     summary: 'Undo an order’s latest delivery, or a wholesale order’s latest arrival',
+    query: seenOrderQuery,
     response: orderSchema,
   },
   deliverOrder: {
     method: 'POST',
     path: '/orders/:id/deliveries',
     summary: 'Mark units as delivered',
+    query: seenOrderQuery,
     body: z.object({ lines: linesOf(lineUnits).min(1, 'Choose what was delivered.') }),
     response: orderSchema,
   },
@@ -269,6 +280,7 @@ export const orderRoutes = defineRoutes({
     path: '/orders/:id/returns',
     summary:
       'Take units back: off the balance, and the rest as a refund. Undelivered units go first, unless `delivered` is set',
+    query: seenOrderQuery,
     body: returnInputSchema,
     response: z.object({ refundCents: z.int(), order: orderSchema }),
   },

@@ -2,7 +2,7 @@ import { MAX_ORDER_LINES, orderSchema } from '@direct-sales/domain';
 import { z } from 'zod';
 import { idField, priceField, qtyField, unitsField } from '../fields';
 import { defineRoutes } from '../route';
-import { linesOf } from './orders';
+import { linesOf, seenOrderQuery } from './orders';
 
 const cartRowSchema = z
   .object({
@@ -107,6 +107,7 @@ export const wholesaleRoutes = defineRoutes({
     method: 'POST',
     path: '/orders/:id/arrivals',
     summary: 'Receive some or all of a wholesale order',
+    query: seenOrderQuery,
     body: arrivalInputSchema,
     response: orderSchema.extend({ covered: z.array(coveredSchema).describe('Who was waiting for what arrived') }),
   },

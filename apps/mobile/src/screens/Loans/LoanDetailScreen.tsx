@@ -40,7 +40,7 @@ function LoanDetail({ loan }: { loan: Loan }): ReactElement {
       message: 'Your stock goes back to what it would be without it.',
       confirmLabel: 'Undo',
     };
-    if (await confirm(question)) undo.run({ params: { id } });
+    if (await confirm(question)) undo.run({ params: { id }, query: { steps: steps.length } });
   }
 
   return (

@@ -28,7 +28,7 @@ function SettleForm({ loan }: { loan: Loan }): ReactElement {
     defaultValues: { others: [], payer: isLent ? 'her' : 'me' },
     async onSubmit(values) {
       await settle.send(
-        { params: { id: loan.id }, body: toSettlement(values) },
+        { params: { id: loan.id }, query: { steps: loan.steps.length }, body: toSettlement(values) },
         { title: `Settling up with ${loan.consultant}` },
       );
       toast('Loan settled', { tone: 'success' });

@@ -49,7 +49,7 @@ function Delivery({ order, onlyLineId }: { order: Order; onlyLineId?: string }):
   }
 
   function save(): void {
-    deliver.run({ params, body: { lines } }, (saved) => {
+    deliver.run({ params, query: { revision: order.revision }, body: { lines } }, (saved) => {
       navigation.goBack();
       showChange(saved.status === 'completed' ? `Order #${order.number} is completed` : `${units} delivered`)(saved);
     });

@@ -47,7 +47,7 @@ function Return({ order }: { order: Order }): ReactElement {
       refundMethod: givenAs?.method,
       refundLabel: givenAs?.label,
     };
-    returnOrder.run({ params: { id: order.id }, body }, (saved) => {
+    returnOrder.run({ params: { id: order.id }, query: { revision: order.revision }, body }, (saved) => {
       navigation.goBack();
       showChange(`Returned, for ${formatMoney(saved.order.returnedCents - order.returnedCents)}`)(saved.order);
     });

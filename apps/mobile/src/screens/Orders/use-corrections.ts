@@ -67,7 +67,7 @@ export function useCorrections(order: Order): MenuAction[] {
   const [place, undo] = [useWrite('placeOrder'), useWrite('undoOrderStep')];
   const [writeOff, reopen] = [useWrite('writeOffOrder'), useWrite('reopenOrder')];
   const [voidSale, undoReturn] = [useWrite('voidSale'), useWrite('undoReturn')];
-  const params = { id: order.id };
+  const [params, query] = [{ id: order.id }, { revision: order.revision }];
   const owed = formatMoney(order.balanceCents);
   const isOpenTo = (action: OrderAction): boolean => !actionObstacle(order, action);
   const [step, returned] = [latestStep(order), latestReturn(order)];
@@ -83,7 +83,7 @@ export function useCorrections(order: Order): MenuAction[] {
     const onPress = async (): Promise<void> => {
       const message = undoingMeans(order, returned);
       if (await confirm({ title: 'Undo the last return?', message, confirmLabel: 'Undo return' }))
-        undoReturn.run({ params }, showChange('The return is undone'));
+        undoReturn.run({ params, query }, showChange('The return is undone'));
     };
     offered.push({
       icon: 'undo-variant',
@@ -96,7 +96,7 @@ export function useCorrections(order: Order): MenuAction[] {
     const { name, message, obstacle } = step;
     const onPress = async (): Promise<void> => {
       if (!(await confirm({ title: `Undo the last ${name}?`, message, confirmLabel: `Undo ${name}` }))) return;
-      undo.run({ params }, showChange(`The ${name} is undone`));
+      undo.run({ params, query }, showChange(`The ${name} is undone`));
     };
     offered.push({ icon: 'undo-variant', label: `Undo last ${name}`, disabledReason: obstacle, onPress });
   }
@@ -104,7 +104,7 @@ export function useCorrections(order: Order): MenuAction[] {
     const onPress = async (): Promise<void> => {
       const question = { title: `Write off ${owed}?`, message: writingOffMeans(order), confirmLabel: 'Write it off' };
       if (await confirm({ ...question, destructive: true }))
-        writeOff.run({ params }, showChange(`${owed} written off`));
+        writeOff.run({ params, query }, showChange(`${owed} written off`));
     };
     offered.push({
       icon: 'cash-remove',
@@ -117,7 +117,8 @@ export function useCorrections(order: Order): MenuAction[] {
     const onPress = async (): Promise<void> => {
       const message = `For a sale that never happened. Its ${formatMoney(order.paidCents)} leaves your sales, and it is cancelled. Its items go back to stock, unless a count has already found them. If money changed hands, use a return.`;
       const question = { title: `Take back sale #${order.number}?`, message, confirmLabel: 'Take it back' };
-      if (await confirm({ ...question, destructive: true })) voidSale.run({ params }, showChange('Sale taken back'));
+      if (await confirm({ ...question, destructive: true }))
+        voidSale.run({ params, query }, showChange('Sale taken back'));
     };
     offered.push({ icon: 'backspace-outline', label: 'Rung up by mistake', onPress });
   }

@@ -59,7 +59,10 @@ export function useStatusActions(order: Order): MenuAction[] {
   async function change(status: OrderStatus): Promise<void> {
     if (!(await agreesTo(status))) return;
     const done = `Order #${order.number} is ${ORDER_STATUS_LABELS[status].toLowerCase()}`;
-    setStatus.run({ params: { id: order.id }, body: { status } }, showChange(done));
+    setStatus.run(
+      { params: { id: order.id }, query: { revision: order.revision }, body: { status } },
+      showChange(done),
+    );
   }
 
   const choiceOf = (status: OrderStatus): MenuAction => ({

@@ -20,6 +20,8 @@ export interface Receipt {
   damaged: number;
   covered: Covered[];
   totalBefore: number;
+  /** Of the order as this delivery left it. */
+  revision: number;
 }
 
 interface Delivery {
@@ -84,13 +86,19 @@ export function useDelivery(order: Order): Delivery {
   }
 
   function save(): void {
-    const params = { id: order.id };
+    const [params, query] = [{ id: order.id }, { revision: order.revision }];
     const show = (after: Order & { covered?: Covered[] }): void => {
       dispatch(putRead('getOrder', { params }, after));
-      setReceipt({ good, damaged, covered: after.covered ?? [], totalBefore: order.totalCents });
+      setReceipt({
+        good,
+        damaged,
+        covered: after.covered ?? [],
+        totalBefore: order.totalCents,
+        revision: after.revision,
+      });
     };
-    if (arrivals.length === 0) setStatus.run({ params, body: { status: 'completed' } }, show);
-    else receiveOrder.run({ params, body: { lines: arrivals, closeShort: closing || undefined } }, show);
+    if (arrivals.length === 0) setStatus.run({ params, query, body: { status: 'completed' } }, show);
+    else receiveOrder.run({ params, query, body: { lines: arrivals, closeShort: closing || undefined } }, show);
   }
 
   return {

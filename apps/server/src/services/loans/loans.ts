@@ -14,9 +14,18 @@ import { loadLoan, stepsOf, type StoredStep } from './loan-rows';
 
 type Draft = Omit<LoanRow, 'accountId' | 'steps' | 'closedAt' | 'moneyCents'> & { steps: StoredStep[] };
 
-async function loadDraft(tx: Transaction, id: string): Promise<Draft> {
-  const row = found((await tx.find('loans', 'id', [id]))[0], 'loan');
-  return { ...row, steps: stepsOf(row) };
+/** A loan, with the number of its steps when she saw it. */
+interface Seen {
+  id: string;
+  steps?: number;
+}
+
+async function loadDraft(tx: Transaction, seen: Seen): Promise<Draft> {
+  const row = found((await tx.find('loans', 'id', [seen.id]))[0], 'loan');
+  const steps = stepsOf(row);
+  if (seen.steps !== undefined && seen.steps !== steps.length)
+    throw new Conflict('staleLoan', 'This loan was changed somewhere else, so this was not saved. Look at it again.');
+  return { ...row, steps };
 }
 
 async function store(tx: Transaction, loan: Draft): Promise<Loan> {
@@ -79,24 +88,29 @@ export async function createLoan(tx: Transaction, input: LoanInput): Promise<Loa
   return store(tx, settlement ? await withStep(tx, loan, 'settled', settlement.lines, settlement.moneyCents) : loan);
 }
 
-export async function returnLoan(tx: Transaction, id: string, lines: Component[]): Promise<Loan> {
-  return store(tx, await withStep(tx, await loadDraft(tx, id), 'returned', lines));
+export async function returnLoan(tx: Transaction, seen: Seen, lines: Component[]): Promise<Loan> {
+  return store(tx, await withStep(tx, await loadDraft(tx, seen), 'returned', lines));
 }
 
-export async function settleLoan(tx: Transaction, id: string, { lines, moneyCents }: Settlement): Promise<Loan> {
-  return store(tx, await withStep(tx, await loadDraft(tx, id), 'settled', lines, moneyCents));
+export async function settleLoan(tx: Transaction, seen: Seen, { lines, moneyCents }: Settlement): Promise<Loan> {
+  return store(tx, await withStep(tx, await loadDraft(tx, seen), 'settled', lines, moneyCents));
 }
 
-export async function undoLoanStep(tx: Transaction, id: string): Promise<Loan> {
-  const loan = await loadDraft(tx, id);
+export async function undoLoanStep(tx: Transaction, seen: Seen): Promise<Loan> {
+  const loan = await loadDraft(tx, seen);
   const undone = loan.steps.splice(loan.isTrade ? 0 : -1).reverse();
   if (undone.length === 0) throw new Conflict('nothingToUndo', 'This loan is already undone.');
-  const all = new Map((await tx.find('stockMoves', 'loanId', [id])).map((move) => [move.id, move]));
+  const all = new Map((await tx.find('stockMoves', 'loanId', [loan.id])).map((move) => [move.id, move]));
   for (const { moveIds } of undone) {
     const moves = moveIds.flatMap((moveId) => all.get(moveId) ?? []);
     await changeShelves(tx, byProduct(moves).keys(), ({ of }) => {
       for (const { productId, delta, valueCents, note } of moves) {
-        moveOnLoan(of(productId), { loanId: id, delta: -delta, valueCents: 0 - valueCents, note: `Undone: ${note}` });
+        moveOnLoan(of(productId), {
+          loanId: loan.id,
+          delta: -delta,
+          valueCents: 0 - valueCents,
+          note: `Undone: ${note}`,
+        });
       }
     });
   }

@@ -7,6 +7,7 @@ import { newId } from '../../ids';
 import { iso } from '../../time';
 import { assertRoomForVisitors } from '../accounts/room';
 import { loadParty } from '../parties/party-rows';
+import { assertRevision } from './as-seen';
 import { compose, customerOf, withCustomer, withFields } from './composing';
 import { loadOrder } from './order-rows';
 import { priceOrder } from './pricing';
@@ -46,10 +47,8 @@ export function saveChange(tx: Transaction, before: Order, order: Order, event: 
 
 export async function updateOrder(tx: Transaction, id: string, change: OrderChange): Promise<Order> {
   const before = await loadOrder(tx, id);
-  const { revision = before.revision, ...entered } = change;
-  if (revision !== before.revision) {
-    throw new Conflict('staleOrder', 'This order was changed somewhere else. Look at it again before you save.');
-  }
+  const { revision, ...entered } = change;
+  assertRevision(before, revision);
   const { contactId, newContact, partyId, ...rest } = entered;
   const notes = orderNotesSchema.strict().safeParse(rest);
   if (notes.success && contactId === undefined && !newContact && partyId === undefined) {

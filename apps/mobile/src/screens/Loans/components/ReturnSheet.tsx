@@ -36,7 +36,9 @@ export function ReturnSheet({
         label="Save"
         disabled={lines.length === 0}
         loading={giveBack.busy}
-        onPress={() => giveBack.run({ params: { id: loan.id }, body: { lines } }, onClose)}
+        onPress={() =>
+          giveBack.run({ params: { id: loan.id }, query: { steps: loan.steps.length }, body: { lines } }, onClose)
+        }
       />
     </Sheet>
   );

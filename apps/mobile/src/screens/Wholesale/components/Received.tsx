@@ -25,7 +25,7 @@ function moneyAfter({ totalCents, balanceCents, refunds }: Order, totalBefore: n
 
 /** What a delivery did, and who was waiting for it. */
 export function Received({ order, receipt, onUndone }: Props): ReactElement {
-  const { good, damaged, covered, totalBefore } = receipt;
+  const { good, damaged, covered, totalBefore, revision } = receipt;
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const toast = useToast();
@@ -37,7 +37,7 @@ export function Received({ order, receipt, onUndone }: Props): ReactElement {
     covered.flatMap((wait) => (wait.orderId === orderId ? `${wait.qty} × ${wait.name}` : [])).join(', ');
 
   function takeBack(): void {
-    undo.run({ params }, (undone) => {
+    undo.run({ params, query: { revision } }, (undone) => {
       dispatch(putRead('getOrder', { params }, undone));
       toast('Delivery undone');
       onUndone();
