@@ -122,3 +122,21 @@ test('T2, T9, P11, P13: her own prices on a past sale of more than the books hav
     { status: 'completed', totalCents: 1800, orderDiscountCents: 200 },
   ]);
 });
+
+test('a sale that is undone at the till gives its cart back, also when the answer is lost', async ({
+  page,
+  consultant,
+  network,
+  taps,
+}) => {
+  await stockUp(consultant, 'Rose balm', 2000);
+  await consultant.open('sale');
+  await taps.on(/^Rose balm/);
+  await taps.on('Cash, exactly $20.00');
+  await expect(shown(page, 'Recorded as #1')).toBeVisible();
+  await network.loseNextAnswer(/\/void$/);
+  await taps.on('Undo');
+  await expect(row(page, '1 × $20.00')).toBeVisible();
+  await expect(shown(page, 'Recorded as #1')).toBeHidden();
+  expect(await ordersOf(consultant)).toMatchObject([{ status: 'cancelled', paidCents: 0 }]);
+});

@@ -6,6 +6,7 @@ import { sendEntry } from '../outbox/sending';
 import { entriesDropped, isUnsent } from '../outbox/slice';
 import { sendAndAwait } from '../outbox/writes';
 import type { AppThunk } from '../thunk';
+import { isLeftToOutbox } from '../use-show-error';
 import { selectSales, type Sale } from './sales';
 
 const refusal = (message: string): ApiError => new ApiError(null, { code: 'notUndone', message });
@@ -27,10 +28,12 @@ export function undoSale(key: string): AppThunk<Promise<Draft>> {
     if (sale.answer) {
       const { id, number } = sale.answer.order;
       const entry = newEntry('voidSale', { params: { id } }, { title: `Take back sale #${number}` });
-      // No screen waits out a lost answer: the outbox's banner takes over.
+      // No screen waits out a lost answer: the outbox sees it through, and she has her cart back meanwhile.
       const unwatched = new AbortController();
       unwatched.abort();
-      await dispatch(sendAndAwait(entry, unwatched.signal));
+      await dispatch(sendAndAwait(entry, unwatched.signal)).catch((error: unknown) => {
+        if (!isLeftToOutbox(error)) throw error;
+      });
     }
     dispatch(entriesDropped([key]));
     // A stored cart that was never sent is still there, and a recorded one is cancelled by now.
