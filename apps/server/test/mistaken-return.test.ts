@@ -3,6 +3,7 @@ import type { Order } from '@direct-sales/domain';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { useServer } from './support/server';
 import { openShop, type Shop } from './support/shop';
+import { buy } from './support/stock';
 
 const server = useServer();
 let shop: Shop;
@@ -38,6 +39,15 @@ describe('P14: undoing a return', () => {
     expect(await undo(order)).toEqual({ ...order, revision: order.revision + 2 });
     expect([await booksOf('03-02'), await booksOf('03-03')]).toEqual([quietDay, quietDay]);
     expect((await shop.item(productId)).qty).toBe(1);
+  });
+
+  test('leaves the sale at the cost that it had, whatever she has paid since', async () => {
+    const order = await shop.pay(await shop.order([{ productId, qty: 3 }]), { deliver: true });
+    await buy(shop, productId, 1, 1600);
+    await giveBack(order, 1);
+    on('03-02');
+    expect((await undo(order)).lines).toEqual(order.lines);
+    expect((await shop.call('getShelfValue')).costCents).toBe(1600);
   });
 
   test('opens the debt that it had closed', async () => {

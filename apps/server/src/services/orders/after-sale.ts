@@ -16,7 +16,7 @@ import type { LineUnits, Order, OrderStatus } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
 import { found } from '../../errors';
 import { iso } from '../../time';
-import { reverseMendedSince } from '../stock/undoing';
+import { putBackAt, reverseMendedSince } from '../stock/undoing';
 import { closeShort, undoArrival, unplace } from '../wholesale/receiving';
 import { assertStillStocked } from './deleted-goods';
 import { placeOrder } from './on-account';
@@ -79,7 +79,8 @@ export async function undoLatestReturn(tx: Transaction, id: string): Promise<Ord
   const restocked = lines.filter(({ restockedQty }) => restockedQty > 0);
   await assertStillStocked(tx, linesOf(before, restocked), 'so its return cannot be undone');
   await reverseMendedSince(tx, before, order, at);
-  return saveOrder(tx, before, order, `Return of ${formatMoney(returnedOf(before) - returnedOf(order))} undone`);
+  const event = `Return of ${formatMoney(returnedOf(before) - returnedOf(order))} undone`;
+  return saveOrder(tx, before, order, event, { retaken: await putBackAt(tx, id, at) });
 }
 
 export async function cancelOrder(tx: Transaction, id: string, event = 'Cancelled'): Promise<Order> {

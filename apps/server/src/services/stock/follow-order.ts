@@ -32,8 +32,8 @@ async function lateSalesOf(
 }
 
 /** A dropship unit costs what the company asks today; any other costs what she had paid on average when it was sold. */
-function costSource(shelves: Shelves, lateSales: Map<string, PastSale>): CostSource {
-  const left = new Map<string, Holding>();
+function costSource(shelves: Shelves, lateSales: Map<string, PastSale>, retaken?: Map<string, Holding>): CostSource {
+  const left = new Map(retaken);
   return {
     take(productId, units) {
       const holding = left.get(productId) ?? lateSales.get(productId)?.then ?? shelves.of(productId).stock;
@@ -80,7 +80,7 @@ export async function followStock(
   tx: Transaction,
   before: Order | null,
   after: Order,
-  { products, late }: SaveOptions,
+  { products, late, retaken }: SaveOptions,
 ): Promise<Order> {
   const changes = stockChange(before, after);
   const committed = linesToBound(before, after);
@@ -96,7 +96,7 @@ export async function followStock(
     const isShort = !late && shelves.all.some((shelf) => isOversold(shelf, changesOf(shelf)));
     if (isShort) throw outOfStock(before, after, shelves);
     const lateSales = await lateSalesOf(tx, shelves, late);
-    lines = carryCosts(before, after, costSource(shelves, lateSales));
+    lines = carryCosts(before, after, costSource(shelves, lateSales, retaken));
     const [costBefore, costAfter] = [costByProduct(before?.lines ?? []), costByProduct(lines)];
     for (const shelf of shelves.all) {
       const { productId } = shelf;
