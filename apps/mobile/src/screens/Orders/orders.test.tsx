@@ -5,6 +5,7 @@ import {
   refundExcess,
   takeBack,
   withProgress,
+  withReturnNoted,
   type Order,
   type Payment,
 } from '@direct-sales/domain';
@@ -77,6 +78,20 @@ test('Void stays after a return, and says that the refund she still owes goes wi
     answers: { getOrder, getOrderProgress: { waitingFor: [], timeline: [] } },
   });
   await press('Void Cash $30.00');
-  expect(screen.getByText(/\$20\.00 becomes due again\. The refund of \$10\.00 is no longer due\./)).toBeTruthy();
+  expect(screen.getByText(/The refund of \$10\.00 is no longer due\. \$20\.00 becomes due again\./)).toBeTruthy();
   expect(screen.getByText(/leaves your sales and sales tax of Mar 2, 2026/)).toBeTruthy();
+});
+
+test('undoing a return that came off a debt since paid says that the order is unpaid again', async () => {
+  const payments = paidOrder().payments.map((payment) => ({ ...payment, amountCents: 2000 }));
+  const owing = withProgress({ ...paidOrder(), payments }, AT);
+  const { order } = takeBack(owing, [{ lineId: 'line-1', qty: 1, restock: true }]);
+  const getOrder = withProgress(withReturnNoted(owing, order, AT), AT);
+  await renderScreen('OrderDetail', {
+    params,
+    answers: { getOrder, getOrderProgress: { waitingFor: [], timeline: [] } },
+  });
+  await press('More actions');
+  await press('Undo last return');
+  expect(await screen.findByText(/\$20\.00 becomes due again\. The order leaves your sales/)).toBeTruthy();
 });

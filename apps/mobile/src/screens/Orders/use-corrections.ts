@@ -14,14 +14,18 @@ import {
   lineById,
   ORDER_STATES,
   undoDeliveryObstacle,
+  undoReturn,
   undoReturnObstacle,
   voidSaleObstacle,
+  withProgress,
   type Order,
   type OrderAction,
   type ReturnRecord,
 } from '@direct-sales/domain';
 import { useConfirm, type MenuAction } from '@direct-sales/ui-kit';
+import { useDates } from '../../components';
 import { useWrite } from '../../store';
+import { describeNewDebt } from './debt-words';
 import { useShowChange } from './use-show-change';
 
 function writingOffMeans(order: Order): string {
@@ -49,24 +53,26 @@ function latestStep(order: Order): { name: string; message: string; obstacle: st
   return { name: 'delivery', message, obstacle: undoDeliveryObstacle(order) };
 }
 
-function undoingMeans(order: Order, returned: ReturnRecord): string {
+function undoingMeans(order: Order, returned: ReturnRecord, dayOf: (time: string) => string): string {
   const names = new Map(order.lines.map(({ id, name }) => [id, name]));
   const units = returned.lines.map(({ lineId, returnedQty }) => `${returnedQty} × ${names.get(lineId)}`);
   const refundCents = sumOf(refundsOfReturn(order, returned), ({ amountCents }) => amountCents);
   const effects = [
     `For a return entered by mistake. Back on the order: ${[...units, ...(returned.shipping ? ['shipping'] : [])].join(', ')}.`,
     refundCents > 0 && `Its refund of ${formatMoney(refundCents)} leaves your books. No money moves.`,
+    ...describeNewDebt(order, withProgress(undoReturn(order), returned.at), dayOf),
   ];
   return effects.filter(Boolean).join(' ');
 }
 
 /** The menu's ways to put an order on account, to take a step back, and to end a debt that will never be paid. */
 export function useCorrections(order: Order): MenuAction[] {
+  const dates = useDates();
   const confirm = useConfirm();
   const showChange = useShowChange();
   const [place, undo] = [useWrite('placeOrder'), useWrite('undoOrderStep')];
   const [writeOff, reopen] = [useWrite('writeOffOrder'), useWrite('reopenOrder')];
-  const [voidSale, undoReturn] = [useWrite('voidSale'), useWrite('undoReturn')];
+  const [voidSale, takeBackReturn] = [useWrite('voidSale'), useWrite('undoReturn')];
   const [params, query] = [{ id: order.id }, { revision: order.revision }];
   const owed = formatMoney(order.balanceCents);
   const isOpenTo = (action: OrderAction): boolean => !actionObstacle(order, action);
@@ -81,9 +87,9 @@ export function useCorrections(order: Order): MenuAction[] {
   }
   if (returned) {
     const onPress = async (): Promise<void> => {
-      const message = undoingMeans(order, returned);
+      const message = undoingMeans(order, returned, dates.date);
       if (await confirm({ title: 'Undo the last return?', message, confirmLabel: 'Undo return' }))
-        undoReturn.run({ params, query }, showChange('The return is undone'));
+        takeBackReturn.run({ params, query }, showChange('The return is undone'));
     };
     offered.push({
       icon: 'undo-variant',

@@ -5,6 +5,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useDates } from '../../../components';
 import { useWrite } from '../../../store';
 import { CancelPaymentButton } from '../../Selling/payment/CancelPaymentButton';
+import { describeNewDebt } from '../debt-words';
 import { useShowChange } from '../use-show-change';
 import { RefundRow } from './RefundRow';
 
@@ -29,18 +30,11 @@ function badgesOf({ status, stopped, dispute }: Payment): BadgeProps[] {
 
 function voidingMeans(order: Order, payment: Payment, dayOf: (time: string) => string): string {
   const after = withProgress(voidPayment(order, payment), payment.at);
-  const dueCents = after.balanceCents - order.balanceCents;
-  const lostCents = after.writtenOffCents - order.writtenOffCents;
   const withdrawnCents = order.refundedCents - after.refundedCents;
   const effects = [
     'For a payment that you recorded by mistake, or that bounced. No money moves.',
-    dueCents > 0 && `${formatMoney(dueCents)} becomes due again.`,
-    lostCents > 0 && `${formatMoney(lostCents)} is written off.`,
     withdrawnCents > 0 && `The refund of ${formatMoney(withdrawnCents)} is no longer due.`,
-    order.kind === 'customer' &&
-      order.paidAt &&
-      !after.paidAt &&
-      `The order leaves your sales and sales tax of ${dayOf(order.paidAt)}, and counts again on the day that it is paid.`,
+    ...describeNewDebt(order, after, dayOf),
   ];
   return effects.filter(Boolean).join(' ');
 }
