@@ -95,3 +95,19 @@ test('a mistaken sale is undone at the till or taken back later, and a new app g
   expect(await api.call('getInventoryItem', { params: { productId } })).toMatchObject({ qty: 5, held: 0 });
   expect(await api.call('getTakings')).toMatchObject({ takenCents: 0, sales: { orders: 0, costCents: 0 } });
 });
+
+test('a small phone asks once how she delivers, and then gives that room to the products', async ({
+  page,
+  consultant,
+  taps,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  for (const shade of 'ABCDE') await stockUp(consultant, `Shade ${shade}`, 700);
+  await consultant.api.call('updateSettings', { body: { minShippingCents: 700 } });
+  await consultant.open('sale');
+  await taps.on(/^Shade A/);
+  await taps.on(page.getByRole('radio', { name: 'Hand over' }).last());
+  await expect(row(page, 'Shade E')).toBeInViewport({ ratio: 1 });
+  await taps.on('Review cart');
+  await expect(page.getByRole('radio', { name: 'Hand over' })).toBeChecked();
+});

@@ -2,6 +2,7 @@ import { Button, Grow, hasLargeText, Inline, Stack, useToast } from '@direct-sal
 import type { MenuAction } from '@direct-sales/ui-kit';
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Screen } from '../../../components';
 import { CartFooter, CartPicker } from '../../../components/cart';
 import { useRoundState } from '../../../components/use-round-state';
@@ -27,6 +28,8 @@ import { useSendDraft } from './use-send-draft';
 
 const OFFLINE_REASON = 'Payment needs a connection. Your changes are kept on this phone.';
 const DELIVERY_REASON = 'Choose Ship or Hand over first.';
+/** Below this height the products need the room, so a delivery that she has chosen is changed in the cart. */
+const SHORT_SCREEN = 700;
 
 interface Props extends DraftProps {
   /** Gets the key of a sale that the cart has become. Without it, the builder closes. */
@@ -122,6 +125,7 @@ export function Builder({ onNextSale, lastSale, ...props }: Props): ReactElement
   );
   const covered = !useIsFocused() || picking || noting;
   const large = hasLargeText();
+  const cramped = useWindowDimensions().height < SHORT_SCREEN || large;
   const review = <Button label="Review cart" variant="outlined" onPress={() => setPicking(false)} />;
   const offer = <RewardsOffer editor={editor} host={host} />;
 
@@ -167,7 +171,7 @@ export function Builder({ onNextSale, lastSale, ...props }: Props): ReactElement
             <CartFooter totals={editor.totals} />
             {!large && offer}
             {isEmpty && (lastSale || (!draft.customer && <OtherDrafts />))}
-            {!isEmpty && (!large || open.asksDelivery) && <DeliveryChoice open={open} onlyIfCharged />}
+            {!isEmpty && (!cramped || open.asksDelivery) && <DeliveryChoice open={open} onlyIfCharged />}
             {!large && tenders}
             <Inline align="flex-start">
               {large ? <Grow>{review}</Grow> : review}
