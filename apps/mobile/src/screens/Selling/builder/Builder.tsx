@@ -97,7 +97,8 @@ export function Builder({ onNextSale, lastSale, ...props }: Props): ReactElement
   }
 
   const label = draft.order ? 'Discard changes' : 'Discard draft';
-  const menu: MenuAction[] = kept ? [{ label, icon: 'trash-can-outline', destructive: true, onPress: discard }] : [];
+  const menu: MenuAction[] =
+    kept && !isOnItsWay ? [{ label, icon: 'trash-can-outline', destructive: true, onPress: discard }] : [];
   if (draft.partyId) {
     const onPress = (): void => open.change((now) => ({ ...now, partyId: null }));
     menu.unshift({ label: 'Take it off the party', icon: 'party-popper', onPress });
