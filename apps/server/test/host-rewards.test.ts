@@ -201,6 +201,31 @@ describe('H5: credit with a life', () => {
     expect(await (await fetch(party.hosts[0]!.pageUrl)).text()).toContain('You have used $4.00 more than');
   });
 
+  it('says beforehand what completing a reopened party will leave expired', async () => {
+    const { party, contactId } = await heldParty({ lifeDays: 30, halfPriceItems: 1 });
+    await party.sell(2000, 1, { contactId, creditCents: 400 });
+    await runJobsAt(START + 31 * DAY);
+    await party.reopen();
+    await party.sell(5000, 1);
+    expect(await shop.call('getParty', { params: party.params })).toMatchObject({
+      hosts: [{ autoCents: 2640, balanceCents: -400 }],
+      staysExpired: [{ contactId, amountCents: 1740, halfPriceItems: 1 }],
+    });
+    expect(await (await fetch(party.hosts[0]!.pageUrl)).text()).toMatch(/Less what has expired.*\$17\.40 and 1 half/s);
+    expect((await party.complete()).staysExpired).toEqual([]);
+    expect(await creditOf(shop, contactId)).toEqual([500, 0]);
+  });
+
+  it('says so of the reward for booking it, too', async () => {
+    const { party, contactId } = await heldParty({ lifeDays: 30, bookingCents: 1500 });
+    const booked = await planParty(shop, { hostIds: [await shop.contact('Next Host')], bookedFromId: party.id });
+    await booked.complete();
+    await runJobsAt(START + 31 * DAY);
+    expect((await booked.reopen()).staysExpired).toMatchObject([{ contactId, amountCents: 1500 }]);
+    await booked.complete();
+    expect(await creditOf(shop, contactId)).toEqual([0, 0]);
+  });
+
   type Held = Awaited<ReturnType<typeof heldParty>>;
   const SLIPS: Record<string, (held: Held) => Promise<void>> = {
     async 'the party is reopened and completed'({ party }) {

@@ -92,6 +92,12 @@ export const partySchema = partySummarySchema
     hosts: z.array(hostSchema),
     owedItems: z.array(owedItemSchema),
     giveaways: z.array(giveawaySchema).describe('The stock adjustments that name this party, less what was put back'),
+    staysExpired: z
+      .array(z.object({ contactId: z.string(), name: z.string(), amountCents: z.int(), halfPriceItems: z.int() }))
+      .optional()
+      .describe(
+        'Of what completing it will post, the booking reward included: what had expired before it was reopened',
+      ),
     bookedFromTitle: z.string().nullable(),
     bookings: z.array(bookingSchema).describe('The parties that were booked from this one, soonest first'),
   })

@@ -181,17 +181,22 @@ export function expiryToUndo(lots: Map<string, Lot>, origin: Origin, amount: num
 
 /**
  * Credit that had expired when it was taken back does not come alive when that step is undone. This is how much of
- * `given`, the ledger's last entry, expires at once: the expiry that was undone for its order, or for the party itself.
+ * `given`, the ledger's last entry or its next, expires at once: the expiry that was undone for its order, or for the
+ * party itself.
  */
-export function expiryToRedo(ledger: readonly LedgerEntry[], given: LedgerEntry, measure: keyof CreditUse): number {
-  let [justUndone, lapsed] = [0, 0];
-  for (const entry of ledger.filter(({ id }) => id !== given.id)) {
-    const amount = entry[measure];
-    if (originOf(entry) === originOf(given) && entry.orderId === given.orderId)
-      lapsed = amount < 0 ? lapsed + justUndone : Math.max(0, lapsed - amount);
-    justUndone = entry.kind === 'expiry' ? justUndone + Math.max(0, amount) : 0;
+export function expiryToRedo(ledger: readonly LedgerEntry[], given: LedgerEntry): CreditUse {
+  const older = ledger.filter(({ id }) => id !== given.id);
+  function lost(measure: keyof CreditUse): number {
+    let [justUndone, lapsed] = [0, 0];
+    for (const entry of older) {
+      const amount = entry[measure];
+      if (originOf(entry) === originOf(given) && entry.orderId === given.orderId)
+        lapsed = amount < 0 ? lapsed + justUndone : Math.max(0, lapsed - amount);
+      justUndone = entry.kind === 'expiry' ? justUndone + Math.max(0, amount) : 0;
+    }
+    return lapsed && Math.min(lapsed, traceCredit([...older, given], measure).get(given.id)?.left ?? 0);
   }
-  return lapsed && Math.min(lapsed, traceCredit(ledger, measure).get(given.id)?.left ?? 0);
+  return { amountCents: lost('amountCents'), halfPriceItems: lost('halfPriceItems') };
 }
 
 /** The older entries that have more left because of `given`, the ledger's last entry. */

@@ -147,3 +147,15 @@ test('a ledger does not call her money overdrawn when only a half-price item is'
   await renderScreen('CreditLedger', { params: { contactId: 'zoe' }, answers: { getCreditStatement } });
   expect(screen.getByText('to spend, but 1 half-price item overdrawn')).toBeTruthy();
 });
+
+test('completing a reopened party says what stays expired, before and after', async () => {
+  const staysExpired = [{ contactId: 'maya', name: 'Maya Chen', amountCents: 1105, halfPriceItems: 0 }];
+  const completeParty: Party = { ...party, status: 'completed' };
+  const answers = { getParty: { ...party, staysExpired }, getGuestList: guests, completeParty };
+  await renderScreen('PartyDetail', { params: { partyId: 'party' }, answers });
+  expect(screen.getByText('Host · $11.05 expired')).toBeTruthy();
+  await press('Complete party');
+  expect(screen.getByText('Of these rewards, that is $11.05 for Maya Chen.')).toBeTruthy();
+  await press('Complete and post credit');
+  expect(screen.getByText('Party completed. $11.05 stayed expired.')).toBeTruthy();
+});

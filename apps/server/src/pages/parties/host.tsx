@@ -34,7 +34,7 @@ function Sales({ party }: HostView): JSX.Element {
   );
 }
 
-function Rewards({ party, host, bookingsToCome }: HostView): JSX.Element {
+function Rewards({ party, host, expired, bookingsToCome }: HostView): JSX.Element {
   const { creditRule, hostIds } = party;
   const perBooking = bookingShares(creditRule, hostIds.length)[hostIds.indexOf(host.contactId)]?.amountCents ?? 0;
   return (
@@ -47,6 +47,7 @@ function Rewards({ party, host, bookingsToCome }: HostView): JSX.Element {
         {host.halfPriceItems > 0 && <Figure label="Half-price items" value={String(host.halfPriceItems)} />}
         {perBooking > 0 && <Figure label="From bookings" value={formatMoney(host.bookingCents)} />}
         {host.manualCents !== 0 && <Figure label="Extras and corrections" value={formatMoney(host.manualCents)} />}
+        {expired && <Figure label="Less what has expired" value={describeCredit(expired)} />}
       </table>
       {isOpen(party) && creditRule.auto && <p class="muted">Rewards from sales are yours once the party closes.</p>}
       {perBooking > 0 && (

@@ -1,10 +1,11 @@
 import { bookingShares, creditChange, creditStanding, describeCreditSum, formatMoney } from '@direct-sales/domain';
-import { NO_CREDIT, totalCredit, type CreditUse } from '@direct-sales/domain';
-import type { Transaction } from '../../db/books';
+import { expiryToRedo, groupBy, isNothing, NO_CREDIT, totalCredit, type CreditUse } from '@direct-sales/domain';
+import type { Books, Transaction } from '../../db/books';
 import type { CreditEntryRow } from '../../db/tables/parties';
+import { loadContact } from '../contacts/contacts';
 import { loadBookings, type PartyRecord } from '../parties/party-rows';
 import { planExpiry, undoExpiry } from './expiry';
-import { loadPartyEntries, postEntry } from './ledger';
+import { loadLedger, loadPartyEntries, postEntry, type NewEntry } from './ledger';
 
 /** One thing that a party's rule pays its hosts for: its sales, or a party booked from it. */
 interface Reward extends Pick<CreditEntryRow, 'kind' | 'sourceId' | 'orderId' | 'reason'> {
@@ -17,18 +18,22 @@ export function salesShares({ creditRule, salesCents, hostIds, cancelledAt }: Pa
   return cancelledAt === null ? creditStanding(creditRule, salesCents, hostIds.length).shares : [];
 }
 
-/** Brings what was posted for a reward up or down to its shares, by an entry for each difference. */
-async function settle(tx: Transaction, party: PartyRecord, entries: CreditEntryRow[], reward: Reward): Promise<void> {
+/** The entries that bring what was posted for a reward up or down to its shares. */
+function differences(party: PartyRecord, entries: CreditEntryRow[], reward: Reward): Required<NewEntry>[] {
   const { shares, ...about } = reward;
   const posted = entries.filter(({ kind, sourceId }) => kind === about.kind && sourceId === about.sourceId);
-  for (const contactId of new Set([...party.hostIds, ...posted.map((entry) => entry.contactId)])) {
+  return [...new Set([...party.hostIds, ...posted.map((entry) => entry.contactId)])].flatMap((contactId) => {
     const place = party.hostIds.indexOf(contactId);
     const hers = posted.filter((entry) => entry.contactId === contactId);
     const change = creditChange(shares[place] ?? NO_CREDIT, totalCredit(hers));
-    if (!change) continue;
     const reason = place < 0 ? 'No longer a host of this party' : about.reason;
-    const entry = { ...about, ...change, contactId, partyId: party.id, reason };
-    const amounts = [change.amountCents, change.halfPriceItems];
+    return change ? { ...about, ...change, contactId, partyId: party.id, reason } : [];
+  });
+}
+
+async function settle(tx: Transaction, party: PartyRecord, entries: CreditEntryRow[], reward: Reward): Promise<void> {
+  for (const entry of differences(party, entries, reward)) {
+    const amounts = [entry.amountCents, entry.halfPriceItems];
     if (amounts.some((amount) => amount < 0)) await undoExpiry(tx, entry);
     const row = await postEntry(tx, entry);
     if (amounts.some((amount) => amount > 0)) await planExpiry(tx, row);
@@ -70,4 +75,34 @@ export async function settleBookings(tx: Transaction, party: PartyRecord): Promi
 export async function settleRewards(tx: Transaction, party: PartyRecord, cause: string): Promise<void> {
   await settleCredit(tx, party, cause);
   await settleBookings(tx, party);
+}
+
+/** What each contact would lose at once if an open party were completed, having expired before it was reopened. */
+export async function foreseeExpiry(
+  books: Books,
+  party: PartyRecord,
+  bookedFrom: PartyRecord | null,
+): Promise<(CreditUse & { contactId: string; name: string })[]> {
+  const rewards: [PartyRecord, Omit<Reward, 'orderId' | 'reason'>][] = [
+    [party, { kind: 'auto', sourceId: null, shares: salesShares(party) }],
+  ];
+  if (bookedFrom) {
+    const shares = bookingShares(bookedFrom.creditRule, bookedFrom.hostIds.length);
+    rewards.push([bookedFrom, { kind: 'booking', sourceId: party.id, shares }]);
+  }
+  const lost: (CreditUse & { contactId: string })[] = [];
+  for (const [giver, reward] of rewards) {
+    const entries = await loadPartyEntries(books, giver.id);
+    if (!entries.some(({ kind }) => kind === 'expiry')) continue;
+    for (const entry of differences(giver, entries, { ...reward, orderId: null, reason: '' })) {
+      const expired = expiryToRedo(await loadLedger(books, entry.contactId), { ...entry, id: '' });
+      if (!isNothing(expired)) lost.push({ ...expired, contactId: entry.contactId });
+    }
+  }
+  return Promise.all(
+    [...groupBy(lost, ({ contactId }) => contactId)].map(async ([contactId, parts]) => {
+      const { name } = await loadContact(books, contactId, { evenIfGone: true });
+      return { contactId, name, ...totalCredit(parts) };
+    }),
+  );
 }

@@ -1,7 +1,7 @@
 import type { ExpiringCredit } from '@direct-sales/contract';
 import { dayStart, describeCredit, describeDay, expiryToSpend, expiryToUndo, type Lot } from '@direct-sales/domain';
 import { expiryToRedo, isNothing, shiftDay, totalCredit, traceCredit, groupBy } from '@direct-sales/domain';
-import { madeGoodBy, type CreditUse } from '@direct-sales/domain';
+import { creditChange, madeGoodBy, NO_CREDIT, type CreditUse } from '@direct-sales/domain';
 import type { App } from '../../app';
 import type { Books, Transaction } from '../../db/books';
 import type { CreditEntryRow } from '../../db/tables/parties';
@@ -109,9 +109,8 @@ export async function undoExpiry(tx: Transaction, taken: Required<NewEntry>): Pr
 /** Takes as much of the credit just given as had expired before it was taken back. */
 async function redoExpiry(tx: Transaction, ledger: CreditEntryRow[], given: CreditEntryRow): Promise<void> {
   const { id: sourceId, contactId, partyId } = given;
-  const lost = (measure: keyof CreditUse): number => 0 - expiryToRedo(ledger, given, measure);
-  const change = { amountCents: lost('amountCents'), halfPriceItems: lost('halfPriceItems') };
-  if (isNothing(change)) return;
+  const change = creditChange(NO_CREDIT, expiryToRedo(ledger, given));
+  if (!change) return;
   const reason = 'Had expired before it was taken back';
   await postEntry(tx, { kind: 'expiry', contactId, partyId, sourceId, reason, ...change });
 }

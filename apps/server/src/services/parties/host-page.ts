@@ -1,4 +1,5 @@
 import type { ExpiringCredit, PartyHost } from '@direct-sales/contract';
+import type { CreditUse } from '@direct-sales/domain';
 import type { App } from '../../app';
 import { found } from '../../errors';
 import { loadContact } from '../contacts/contacts';
@@ -11,6 +12,8 @@ import { openInvitation, type Invitation } from './rsvp-form';
 export interface HostView extends Invitation {
   host: PartyHost;
   expiring: ExpiringCredit[];
+  /** What completing a reopened party will not give back. */
+  expired?: CreditUse;
   /** The parties booked from hers that are still to be held. */
   bookingsToCome: number;
 }
@@ -22,8 +25,9 @@ export async function openHostPage(app: App, token: string, key: string, origin:
   const isHers = (contactId: string): boolean => hostKeyOf(party, contactId) === key;
   const givenTo = party.hostIds.find(isHers) ?? (await twins.execute()).map(({ id }) => id).find(isHers);
   const { id } = await loadContact(books, found(givenTo, 'page'), { evenIfGone: true });
-  const { hosts, bookings } = await describeParty(books, party);
+  const { hosts, bookings, staysExpired } = await describeParty(books, party);
   const host = hosts.find(({ contactId }) => contactId === id);
   const bookingsToCome = bookings.filter(({ status }) => status === 'upcoming' || status === 'active').length;
-  return { books, party, host: found(host, 'page'), expiring: await listExpiring(books, id), bookingsToCome };
+  const expired = staysExpired?.find(({ contactId }) => contactId === id);
+  return { books, party, host: found(host, 'page'), expired, expiring: await listExpiring(books, id), bookingsToCome };
 }

@@ -6,12 +6,12 @@ import { mapPage, readPage } from '../../db/paging';
 import { matches } from '../../db/search';
 import type { ContactRow } from '../../db/tables/contacts';
 import { iso } from '../../time';
-import { salesShares } from '../credits/automatic';
+import { foreseeExpiry, salesShares } from '../credits/automatic';
 import { loadPartyEntries } from '../credits/ledger';
 import { listGiveaways } from './giveaways';
 import { listOwedItems } from './owed-items';
 import { hostKeyOf, hostPagePath, IS_OPEN, loadBookings, loadParty, rsvpPath, startsToday } from './party-rows';
-import { statusOf, toPartyRecord, type PartyRecord } from './party-rows';
+import { isOpen, statusOf, toPartyRecord, type PartyRecord } from './party-rows';
 
 type Hosts = Map<string, Pick<ContactRow, 'name' | 'creditBalanceCents' | 'halfPriceItems'>>;
 
@@ -41,6 +41,7 @@ export async function describeParty(books: Books, party: PartyRecord): Promise<P
   const hosts = await findHosts(books, [party, ...booked]);
   const entries = await loadPartyEntries(books, party.id);
   const shares = salesShares(party);
+  const bookedFrom = party.bookedFromId ? await loadParty(books, party.bookedFromId, { evenIfDeleted: true }) : null;
   const toHost = (contactId: string, place: number): PartyHost => {
     const posted = (kind: string): CreditUse =>
       totalCredit(entries.filter((entry) => entry.kind === kind && entry.contactId === contactId));
@@ -62,7 +63,8 @@ export async function describeParty(books: Books, party: PartyRecord): Promise<P
     hosts: party.hostIds.map(toHost),
     owedItems: await listOwedItems(books, party.id),
     giveaways: await listGiveaways(books, party.id),
-    bookedFromTitle: party.bookedFromId && (await loadParty(books, party.bookedFromId, { evenIfDeleted: true })).title,
+    staysExpired: isOpen(party) ? await foreseeExpiry(books, party, bookedFrom) : [],
+    bookedFromTitle: bookedFrom?.title ?? null,
     bookings: booked.map((one) => {
       const { id, title, startsAt, status, hostIds, hostNames } = toSummary(books, one, hosts);
       return { id, title, startsAt, status, hostIds, hostNames };

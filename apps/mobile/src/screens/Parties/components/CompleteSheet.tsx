@@ -1,5 +1,5 @@
 import { countOf, creditStanding, describeCredit, describeCreditSum, formatMoney, sumOf } from '@direct-sales/domain';
-import { describeDay, shiftDay } from '@direct-sales/domain';
+import { describeDay, shiftDay, totalCredit } from '@direct-sales/domain';
 import { Button, Notice, Sheet, Text, useToast, ValueRow } from '@direct-sales/ui-kit';
 import { useEffect, type ReactElement } from 'react';
 import { useDates } from '../../../components';
@@ -21,7 +21,7 @@ export function CompleteSheet({ board, onClose }: { board: PartyBoard; onClose: 
   const offline = useIsOffline();
   const completeParty = useWrite('completeParty');
   const { party, unpaid, owedUnits } = board;
-  const { creditRule, salesCents, hosts } = party;
+  const { creditRule, salesCents, hosts, staysExpired = [] } = party;
   const { shares } = creditStanding(creditRule, salesCents, hosts.length);
   const request = { params: { id: party.id } };
   const { today } = useDates();
@@ -35,7 +35,9 @@ export function CompleteSheet({ board, onClose }: { board: PartyBoard; onClose: 
     completeParty.run(request, (completed) => {
       dispatch(putRead('getParty', request, completed));
       const posted = sumOf(completed.hosts, (host) => host.autoCents);
-      toast(posted > 0 ? `Party completed. ${formatMoney(posted)} of credit posted.` : 'Party completed.');
+      if (staysExpired.length > 0)
+        toast(`Party completed. ${describeCredit(totalCredit(staysExpired))} stayed expired.`);
+      else toast(posted > 0 ? `Party completed. ${formatMoney(posted)} of credit posted.` : 'Party completed.');
       onClose();
     });
   }
@@ -48,12 +50,23 @@ export function CompleteSheet({ board, onClose }: { board: PartyBoard; onClose: 
           <ValueRow key={index} label={hosts[index]?.name ?? ''} value={describeCredit(share)} />
         ))}
       {creditRule.auto && creditRule.lifeDays !== null && (
-        <Text tone="secondary">To be spent by {describeDay(shiftDay(today(), creditRule.lifeDays))}.</Text>
+        <Text tone="secondary">
+          {staysExpired.length > 0 ? 'If any is left, it is to' : 'To'} be spent by{' '}
+          {describeDay(shiftDay(today(), creditRule.lifeDays))}.
+        </Text>
       )}
       {earlier && earlier.creditRule.bookingCents > 0 && (
         <ValueRow
           label={`Booking reward for ${earlier.hostNames.join(', ')}`}
           value={formatMoney(earlier.creditRule.bookingCents)}
+        />
+      )}
+      {staysExpired.length > 0 && (
+        <Notice
+          tone="warning"
+          icon="timer-sand"
+          title="What had expired stays expired"
+          message={`Of these rewards, that is ${listSome(staysExpired.map((lost) => `${describeCredit(lost)} for ${lost.name}`))}`}
         />
       )}
       {board.sales.length > 0 && (

@@ -48,11 +48,13 @@ function CreditProgress({ party: { creditRule, salesCents, hosts, status } }: { 
   );
 }
 
-function extrasOf({ bookingCents, manualCents, halfPriceItems }: PartyHost): string {
+function extrasOf({ contactId, bookingCents, manualCents, halfPriceItems }: PartyHost, party: Party): string {
+  const expired = party.staysExpired?.find((lost) => lost.contactId === contactId);
   const extras = [
     bookingCents !== 0 && `${formatMoney(bookingCents)} for bookings`,
     manualCents !== 0 && `${formatMoney(manualCents)} by hand`,
     halfPriceItems !== 0 && describeCredit({ amountCents: 0, halfPriceItems }),
+    expired && `${describeCredit(expired)} expired`,
   ];
   return ['Host', ...extras].filter(Boolean).join(' · ');
 }
@@ -83,7 +85,7 @@ export function PartyHeader({ party }: { party: Party }): ReactElement {
             key={host.contactId}
             icon="gift"
             title={host.name}
-            subtitle={extrasOf(host)}
+            subtitle={extrasOf(host, party)}
             figure={formatMoney(host.autoCents + host.bookingCents + host.manualCents)}
             caption={isOpen(party) ? 'credit so far' : 'credited'}
             trailing={
