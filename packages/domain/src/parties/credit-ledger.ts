@@ -12,6 +12,11 @@ export function totalCredit(entries: readonly CreditUse[]): CreditUse {
   };
 }
 
+/** As much of a balance as is below zero. */
+export function overdraftOf({ amountCents, halfPriceItems }: CreditUse): CreditUse {
+  return { amountCents: Math.max(0, -amountCents), halfPriceItems: Math.max(0, -halfPriceItems) };
+}
+
 /** Null where nothing has changed. */
 export function creditChange(now: CreditUse, was: CreditUse): CreditUse | null {
   const change = {

@@ -6,6 +6,7 @@ import { CartFooter } from '../../components/cart';
 import { NotedPayments } from '../../components/sales/NotedPayments';
 import type { ScreenProps } from '../../navigation/types';
 import { useRead } from '../../store';
+import { OverdrawnHosts } from '../Parties/credit/OverdrawnHosts';
 import { ProfitCard } from '../Reports/components/ProfitCard';
 import { OrderSheetActions } from '../Wholesale/components/OrderSheetActions';
 import { LoadedOrder } from './components/LoadedOrder';
@@ -46,6 +47,7 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
       body="plain"
       actions={bar}
       menu={menu}
+      notice={<OverdrawnHosts order={order} />}
       footer={<CartFooter totals={order} extraRows={moneyRows(order)} action={main} />}
     >
       <List

@@ -1,5 +1,5 @@
 import { bookingShares, countOf, creditStanding, describeCredit, describeExpiring } from '@direct-sales/domain';
-import { describeNextTier, describeTier, formatMoney, isNothing } from '@direct-sales/domain';
+import { describeNextTier, describeTier, formatMoney, isNothing, overdraftOf } from '@direct-sales/domain';
 import type { JSX } from 'preact';
 import { openHostPage, type HostView } from '../../services/parties/host-page';
 import { hostPagePath, isOpen, rsvpPath } from '../../services/parties/party-rows';
@@ -62,10 +62,7 @@ function Rewards({ party, host, expired, bookingsToCome }: HostView): JSX.Elemen
 
 function ToSpend({ host, expiring }: HostView): JSX.Element {
   const left = { amountCents: Math.max(0, host.balanceCents), halfPriceItems: Math.max(0, host.balanceItems) };
-  const over = {
-    amountCents: left.amountCents - host.balanceCents,
-    halfPriceItems: left.halfPriceItems - host.balanceItems,
-  };
+  const over = overdraftOf({ amountCents: host.balanceCents, halfPriceItems: host.balanceItems });
   return (
     <div class="card success">
       <h2>{describeCredit(left)} to spend now</h2>
