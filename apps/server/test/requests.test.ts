@@ -40,7 +40,7 @@ describe('R10: a request', () => {
   });
 
   it('keeps its price when its coupon is switched off, and takes its use only when it is accepted', async () => {
-    const { shop, url, request, editLink } = await openStorefront(server);
+    const { shop, url, request, editLink, notices } = await openStorefront(server);
     const body = { code: 'ONCE', scope: 'cart', type: 'amount', value: 400, maxUses: 1 } as const;
     const coupon = await shop.call('createCoupon', { body });
     await editLink({ couponCodes: ['ONCE'] });
@@ -49,7 +49,12 @@ describe('R10: a request', () => {
     expect((await new Shopper(server).open(url)).html).not.toContain('$16.00');
     await shop.call('updateCoupon', { params: { id: coupon.id }, body: { active: false } });
     expect((await second.browser.open(second.page.url)).html).toContain('Pay $16.00 with Venmo');
+    const told = async () => (await notices()).filter(({ kind }) => kind === 'couponOverused');
+    expect(await told()).toEqual([]);
     expect(await shop.pay(await shop.reload(second.order))).toMatchObject({ status: 'paid', paidCents: 1600 });
+    expect(await told()).toMatchObject([
+      { refId: coupon.id, text: expect.stringContaining('ONCE was good for 1 order, and is now on 2.') },
+    ]);
   });
 
   it('keeps the last unit from other visitors for 24 hours, and never from her', async () => {

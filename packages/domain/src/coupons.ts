@@ -36,6 +36,8 @@ export function termsOf({ code, scope, productIds, type, value, owner, minSpendC
   return { code, scope, productIds, type, value, owner, minSpendCents };
 }
 
+export const isUsedUp = ({ uses, maxUses }: Coupon): boolean => maxUses !== null && uses >= maxUses;
+
 /** Why a coupon cannot be used on this kind of order today, or null if it can. */
 export function couponObstacle(coupon: Coupon, kind: 'customer' | 'wholesale', today: string): string | null {
   const { code, owner, startsAt, endsAt, maxUses } = coupon;
@@ -44,8 +46,7 @@ export function couponObstacle(coupon: Coupon, kind: 'customer' | 'wholesale', t
   if (!coupon.active) return `${code} is switched off.`;
   if (startsAt && today < startsAt) return `${code} starts on ${describeDay(startsAt)}.`;
   if (endsAt && today > endsAt) return `${code} ended on ${describeDay(endsAt)}.`;
-  if (maxUses !== null && coupon.uses >= maxUses)
-    return `${code} is used up: it was good for ${countOf(maxUses, 'order')}.`;
+  if (isUsedUp(coupon)) return `${code} is used up: it was good for ${countOf(maxUses ?? 0, 'order')}.`;
   return null;
 }
 

@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../navigation/hooks';
 import type { StackParams } from '../../navigation/types';
 
 interface Kind {
-  about: 'conversation' | 'invoice' | 'order' | 'party' | 'credit' | 'followUps';
+  about: 'conversation' | 'invoice' | 'order' | 'party' | 'credit' | 'coupon' | 'followUps';
   icon: IconName;
   tone: Tone;
 }
@@ -23,6 +23,7 @@ export const NOTIFICATION_KINDS: Record<Notification['kind'], Kind> = {
   stockShort: { about: 'order', icon: 'alert', tone: 'warning' },
   rsvp: { about: 'party', icon: 'party-popper', tone: 'info' },
   creditExpiring: { about: 'credit', icon: 'timer-sand', tone: 'warning' },
+  couponOverused: { about: 'coupon', icon: 'ticket-percent', tone: 'warning' },
 };
 
 const KINDS: Record<Notification['kind'] | Reminder['kind'], Pick<Kind, 'about'>> = {
@@ -45,6 +46,7 @@ export function useOpenSubject(): (subject: Subject) => void {
       else if (about === 'invoice') open('InvoiceDetail', { invoiceId: refId });
       else if (about === 'order') open('OrderDetail', { orderId: refId });
       else if (about === 'credit') open('CreditLedger', { contactId: refId });
+      else if (about === 'coupon') open('CouponEditor', { couponId: refId });
       else if (about === 'followUps') open('FollowUps', undefined);
       else open('PartyDetail', { partyId: refId });
     },

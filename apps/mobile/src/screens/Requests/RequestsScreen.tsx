@@ -7,6 +7,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { callRoute, useAppDispatch, usePages, useRead, useShowError } from '../../store';
 import { AnswerButtons } from './components/AnswerButtons';
 import { ReportedPaymentRow } from './components/ReportedPaymentRow';
+import { UsedUpCoupons } from './components/UsedUpCoupons';
 import { useAnswers } from './use-answers';
 
 const keyOf = ({ order }: OrderRequest): string => order.id;
@@ -51,6 +52,7 @@ export function RequestsScreen({ navigation }: ScreenProps<'Requests'>): ReactEl
         <Text variant="caption" tone="secondary">
           {[order.request?.email, order.request?.phone].filter(Boolean).join(' · ')}
         </Text>
+        <UsedUpCoupons order={order} />
       </ListRow>
     );
   }

@@ -1,7 +1,8 @@
-import { chooseCoupon, couponObstacle, couponsInUse, dayOf, termsOf } from '@direct-sales/domain';
-import type { Coupon, CouponEntry, CouponTerms, OrderKind } from '@direct-sales/domain';
-import type { Books } from '../../db/books';
+import { chooseCoupon, countOf, couponObstacle, couponsInUse, dayOf, isRequest, termsOf } from '@direct-sales/domain';
+import type { Coupon, CouponEntry, CouponTerms, Order, OrderKind } from '@direct-sales/domain';
+import type { Books, Transaction } from '../../db/books';
 import { Tally, type Audit } from '../check/audit';
+import { notify } from '../notifications/notifications';
 import type { LateSale, OrderFollower } from '../orders/follower';
 import { findCoupons } from './coupons';
 
@@ -40,6 +41,16 @@ export async function honorCoupons(
   });
 }
 
+/** A request is priced before it takes its use, which can then be one too many. */
+async function tellOfOveruse(tx: Transaction, { number, coupons, couponIds }: Order): Promise<void> {
+  const codes = coupons.map(({ code }) => code);
+  for (const { id, code, uses, maxUses } of await findCoupons(tx, codes)) {
+    if (!couponIds.includes(id) || maxUses === null || uses <= maxUses) continue;
+    const over = `${code} was good for ${countOf(maxUses, 'order')}, and is now on ${uses}.`;
+    await notify(tx, 'couponOverused', id, `${over} Order #${number} keeps its price.`);
+  }
+}
+
 /** Counts a coupon's uses. Pricing keeps a used-up coupon off an order, so this never refuses one. */
 export const followCoupons: OrderFollower = async (tx, before, after) => {
   const [was, now] = [couponsInUse(before), couponsInUse(after)];
@@ -49,6 +60,7 @@ export const followCoupons: OrderFollower = async (tx, before, after) => {
     const coupon = tx.update('coupons').where('id', '=', id);
     await coupon.set((eb) => ({ uses: eb('uses', '+', change) })).execute();
   }
+  if (before && isRequest(before) && now.length > 0) await tellOfOveruse(tx, after);
 };
 
 export const auditCoupons: Audit = (books, compare) => {

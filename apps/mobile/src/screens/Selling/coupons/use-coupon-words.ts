@@ -1,4 +1,4 @@
-import type { Coupon } from '@direct-sales/domain';
+import { isUsedUp, type Coupon } from '@direct-sales/domain';
 import type { BadgeProps } from '@direct-sales/ui-kit';
 import { useDates } from '../../../components';
 
@@ -12,10 +12,11 @@ export function useCouponWords(): CouponWords {
   const dates = useDates();
   const today = dates.today();
   return {
-    state({ active, startsAt, endsAt, uses, maxUses }) {
+    state(coupon) {
+      const { active, startsAt, endsAt } = coupon;
       if (!active) return { label: 'Off', tone: 'neutral' };
       if (endsAt && endsAt < today) return { label: 'Ended', tone: 'neutral' };
-      if (maxUses !== null && uses >= maxUses) return { label: 'Used up', tone: 'neutral' };
+      if (isUsedUp(coupon)) return { label: 'Used up', tone: 'neutral' };
       return startsAt && startsAt > today ? { label: 'Upcoming', tone: 'info' } : { label: 'Active', tone: 'success' };
     },
     nextDate({ startsAt, endsAt }) {
