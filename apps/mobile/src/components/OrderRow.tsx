@@ -1,4 +1,4 @@
-import { formatMoney, isRequest, type Order, type OrderStatus } from '@direct-sales/domain';
+import { formatMoney, isRequest, type Order, type OrderLine, type OrderStatus } from '@direct-sales/domain';
 import { ListRow, type BadgeProps, type Tone } from '@direct-sales/ui-kit';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/hooks';
@@ -37,14 +37,16 @@ interface Props {
   badges?: BadgeProps[];
   /** In place of what is due. */
   caption?: string;
+  /** In place of all that was ordered. */
+  unitsOf?: (line: OrderLine) => number;
 }
 
 /** An order in a list, which opens it. */
-export function OrderRow({ order, title, badges, caption }: Props): ReactElement {
+export function OrderRow({ order, title, badges, caption, unitsOf }: Props): ReactElement {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const { id, status, lines } = order;
-  const piles = unitsByProduct(lines, (line) => line.qty);
+  const piles = unitsByProduct(lines, unitsOf ?? ((line) => line.qty));
   const products = piles.slice(0, 2).map(({ units, name }) => `${units} × ${name}`);
   if (piles.length > 2) products.push(`${piles.length - 2} more`);
 

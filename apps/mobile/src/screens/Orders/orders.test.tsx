@@ -31,6 +31,12 @@ function paidOrder({ deliveredQty = 0, fulfillment = 'inventory' }: Partial<Orde
 const wait = { lineId: 'line-1', productId: 'product-1', name: 'Rose lip balm', qty: 1, dropship: false };
 const waitingFor = [{ ...wait, reason: 'onItsWay' as const }];
 
+test('the queue names only the units that are still to deliver', async () => {
+  const answers = { listFulfillmentQueue: onePage({ ...paidOrder({ deliveredQty: 1 }), waitingFor }) };
+  await renderScreen('Orders', { params: { view: 'queue' }, answers });
+  expect(screen.getByText('2 × Rose lip balm')).toBeTruthy();
+});
+
 test('the queue says what an order waits for, and delivery starts from the units that are here', async () => {
   const order = paidOrder({ fulfillment: 'openOrder' });
   const api = await renderScreen('Orders', {

@@ -31,7 +31,7 @@ export function FulfillmentQueue({ create }: { create: Action }): ReactElement {
       keyOf={(order) => order.id}
       sectionOf={(order) => GROUPS[order.priority] ?? 'With open-order items'}
       renderItem={(order) => (
-        <OrderRow order={order} badges={readinessOf(order)} caption={dates.date(order.createdAt)} />
+        <OrderRow order={order} unitsOf={dueQty} badges={readinessOf(order)} caption={dates.date(order.createdAt)} />
       )}
       empty={{
         icon: 'package-variant-closed-check',
