@@ -263,6 +263,14 @@ describe('P6: cancelling and voiding', () => {
     expect(await shop.item(productId)).toMatchObject({ qty: 5, held: 0 });
   });
 
+  test('the timeline does not call open-order goods handed over', async () => {
+    const { shop, productId } = await fiftyDollarOrder();
+    const lines = (['inventory', 'openOrder'] as const).map((fulfillment) => ({ productId, qty: 1, fulfillment }));
+    const order = await shop.pay(await shop.call('createOrder', { body: { lines } }), { deliver: true });
+    const { timeline } = await shop.call('getOrderProgress', { params: order });
+    expect(timeline.at(-1)?.text).toBe('Cash $100.00 paid; the goods from inventory handed over');
+  });
+
   test('a voided payment leaves a trace, and delivered units stay gone', async () => {
     const { shop, productId, order } = await fiftyDollarOrder();
     const done = await shop.pay(order, { deliver: true });

@@ -37,6 +37,7 @@ export function useAnswers(onAnswered?: () => void): Answers {
     onAnswered?.();
     const answered = `${countOf(asked - refused.length, 'request')} ${done}`;
     if (refused.length === 0) toast(answered);
+    else if (asked === 1) toast(`Not ${done}. ${describeRefused(refused)}`, { tone: 'danger' });
     else toast(`${answered}, ${refused.length} not.\n${describeRefused(refused)}`, { tone: 'danger' });
   }
 

@@ -33,9 +33,9 @@ export function describePayment(payment: Payment): string {
 /** Delivers what is due of an order's inventory lines, and says so in the event that goes with it. */
 export function withHandOver(order: Order, event: string, at: string): { order: Order; event: string } {
   const units = dueUnits(order, (line) => line.fulfillment === 'inventory');
-  return units.length > 0
-    ? { order: deliver(order, units, at), event: `${event}; goods handed over` }
-    : { order, event };
+  if (units.length === 0) return { order, event };
+  const goods = units.length < dueUnits(order).length ? 'the goods from inventory' : 'goods';
+  return { order: deliver(order, units, at), event: `${event}; ${goods} handed over` };
 }
 
 /** An order that an outside payment settles was paid on the day that the last of its money came. */

@@ -69,7 +69,7 @@ export function Received({ order, receipt, onUndone }: Props): ReactElement {
           ))}
         </Card>
       ) : (
-        good > 0 && <Text tone="secondary">No customer was waiting for these.</Text>
+        good > 0 && <Text tone="secondary">No customer’s order was short of these.</Text>
       )}
       <Button variant="text" icon="undo" label="Undo" loading={undo.busy} onPress={takeBack} />
     </Screen>
