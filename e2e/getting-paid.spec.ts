@@ -111,3 +111,24 @@ test('she accepts one request, declines the rest at once, and is paid by QR code
     .poll(async () => (await api.call('listOrders')).items[2]!.payments)
     .toMatchObject([{ label: 'Venmo', amountCents: 2000 }]);
 });
+
+test('she is told when two requests share a coupon’s last use', async ({ page, consultant, newCustomer, taps }) => {
+  const { api } = consultant;
+  await api.call('createCoupon', { body: { code: 'ONCE', scope: 'cart', type: 'amount', value: 400, maxUses: 1 } });
+  const cartLines = [{ productId: await stockProduct(api, 'Rose soap', { qty: 5 }), qty: 1 }];
+  const { url } = await api.call('createLink', { body: { cartLines, couponCodes: ['ONCE'] } });
+  for (const name of ['Maya Chen', 'Ann Lee']) {
+    const customer = await newCustomer();
+    await customer.goto(url);
+    await placeOrder(customer, name);
+  }
+
+  await consultant.open('requests');
+  await taps.on('Accept #1');
+  await expect(shown(page, 'ONCE has been used up since.')).toBeVisible();
+  await taps.on('Accept #2');
+  await expect(shown(page, 'No requests')).toBeVisible();
+  await consultant.open('notifications');
+  await taps.on(page.getByRole('button', { name: /ONCE was good for 1 order, and is now on 2/ }));
+  await expect(shown(page, 'Used 2 times so far.')).toBeVisible();
+});

@@ -326,3 +326,40 @@ test('R4: a reminder waits for her own app, and is sent only when she says so', 
   await taps.on(tab(page, /History/));
   await expect(shown(page, 'Sent by you')).toBeVisible();
 });
+
+test('a void that leaves the host overdrawn says so on the order', async ({ page, consultant, taps }) => {
+  const { api } = consultant;
+  const party = await planParty(consultant, ['Maya Chen']);
+  const lines = [{ productId: await stockUp(consultant, 'Gift set', 30_000), qty: 1 }];
+  const cash = (amountCents: number) => ({ lines, payments: [{ method: 'cash' as const, amountCents }] });
+  const { order } = await api.call('recordSale', { body: { ...cash(30_000), partyId: party.id } });
+  await api.call('completeParty', { params: party });
+  await api.call('recordSale', { body: { ...cash(28_800), contactId: party.hostIds[0], creditCents: 1200 } });
+
+  await consultant.open(`orders/${order.id}`);
+  await taps.on('Void Cash $300.00');
+  await taps.on(page.getByRole('dialog').getByRole('button', { name: /^Void/ }));
+  await expect(shown(page, 'Maya Chen’s host credit is overdrawn by $12.00.')).toBeVisible();
+  await taps.on('See why');
+  await expect(shown(page, 'Payment on order #1 voided')).toBeVisible();
+});
+
+test('one tap cannot spend credit that is known to have gone', async ({ page, consultant, taps }) => {
+  const party = await planParty(consultant, ['Maya Chen']);
+  await stockUp(consultant, 'Gift set', 5000);
+  const credit = (amountCents: number) =>
+    consultant.api.call('addHostCredit', { body: { contactId: party.hostIds[0]!, amountCents, reason: 'Gift' } });
+  await credit(1000);
+  await consultant.open(`parties/${party.id}`);
+  await taps.on(row(page, 'Maya Chen'));
+  await taps.on(row(page, 'Gift set'));
+  await taps.on('Review cart');
+  await taps.on('Apply');
+  await credit(-1000);
+  await taps.on(row(page, 'Take payment'));
+  await expect(shown(page, 'This uses more host credit than is left.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Cash, exactly $40.00' })).toBeDisabled();
+  await taps.on('Remove host credit');
+  await taps.on('Cash, exactly $50.00');
+  await expect.poll(() => ordersOf(consultant)).toMatchObject([{ creditCents: 0, paidCents: 5000 }]);
+});

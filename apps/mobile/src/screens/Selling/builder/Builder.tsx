@@ -59,7 +59,7 @@ export function Builder({ onNextSale, lastSale, ...props }: Props): ReactElement
   const [dating, setDating] = useState(false);
   const host = lessUnrecorded(withOwnRewards(sources.contact, sources.order), useAppSelector(selectUnrecordedSales));
   const [noting, setNoting] = useRoundState(false, draft.id);
-  const till = useTill(open, sources.order);
+  const till = useTill(open, sources.order, host);
   const tellSold = useSoldToast();
 
   function sell(handed: Handed[]): void {

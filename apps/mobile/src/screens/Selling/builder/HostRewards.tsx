@@ -36,6 +36,7 @@ export function RewardRows({ editor: { cart, edit, totals }, host }: Props): Rea
   const [typing, setTyping] = useState(false);
   const balanceCents = Math.max(0, host?.creditBalanceCents ?? cart.creditCents);
   const leftCents = balanceCents - totals.creditCents;
+  const tooLittle = balanceCents > 0 ? `Only ${formatMoney(balanceCents)} is left` : 'None is left';
   const items = halfPriceUnits(cart);
   const centsOf = (text: string): number => parseMoney(text) ?? 0;
 
@@ -61,9 +62,7 @@ export function RewardRows({ editor: { cart, edit, totals }, host }: Props): Rea
           icon="gift"
           iconTone={leftCents < 0 ? 'warning' : 'success'}
           title="Host credit"
-          subtitle={
-            leftCents < 0 ? `Only ${formatMoney(balanceCents)} is left` : `${formatMoney(leftCents)} left after this`
-          }
+          subtitle={leftCents < 0 ? tooLittle : `${formatMoney(leftCents)} left after this`}
           figure={formatMoney(-totals.creditCents)}
           trailing={<IconButton icon="close" label="Remove host credit" tone="neutral" onPress={() => setCredit(0)} />}
           onPress={() => setTyping(true)}

@@ -1,12 +1,22 @@
 import type { Contact } from '@direct-sales/contract';
 import { creditInUse, sumOf, type Order } from '@direct-sales/domain';
-import type { Cart } from '../../../components/cart';
+import type { Cart, CartEditor } from '../../../components/cart';
 import type { Sale } from '../../../store/till';
 
 type Rewards = Pick<Contact, 'creditBalanceCents' | 'halfPriceItems'>;
 
 export function halfPriceUnits({ lines }: Cart): number {
   return sumOf(lines, (line) => line.halfPriceQty);
+}
+
+/** Why a cart cannot have the rewards that it uses, which may have been spent since they were put on it. */
+export function rewardsObstacle({ cart, totals }: CartEditor, host: Contact | undefined): string | null {
+  if (!host) return null;
+  if (totals.creditCents > Math.max(0, host.creditBalanceCents))
+    return 'This uses more host credit than is left. Lower it or take it off.';
+  return halfPriceUnits(cart) > Math.max(0, host.halfPriceItems)
+    ? 'This uses more half-price items than are left. Take them off.'
+    : null;
 }
 
 /** A host with what this order has already spent of hers, which is still its own to use. */

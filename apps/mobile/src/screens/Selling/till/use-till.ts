@@ -1,4 +1,4 @@
-import type { User } from '@direct-sales/contract';
+import type { Contact, User } from '@direct-sales/contract';
 import { formatMoney, isBareCart, tenderObstacle, type Order } from '@direct-sales/domain';
 import { useToast } from '@direct-sales/ui-kit';
 import type { CartEditor } from '../../../components/cart';
@@ -6,6 +6,7 @@ import { changeOf } from '../../../components/sales/sale-words';
 import { randomId } from '../../../device/random-id';
 import { serverNow, useAppDispatch, useIsOffline, useOutbox, useUser } from '../../../store';
 import { makeSale, type Handed } from '../../../store/till';
+import { rewardsObstacle } from '../builder/rewards';
 import type { OpenDraft } from '../builder/use-draft';
 import { saleOf } from './sale-of';
 
@@ -27,7 +28,11 @@ export interface TillOfCart {
 }
 
 /** Sells a whole cart for outside tenders. `stored` is the order that its draft changes. */
-export function useTill(open: Pick<OpenDraft, 'draft' | 'editor'>, stored: Order | undefined): TillOfCart {
+export function useTill(
+  open: Pick<OpenDraft, 'draft' | 'editor'>,
+  stored: Order | undefined,
+  host?: Contact,
+): TillOfCart {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const offline = useIsOffline();
@@ -50,7 +55,7 @@ export function useTill(open: Pick<OpenDraft, 'draft' | 'editor'>, stored: Order
   const short = !offline && editor.shortOf.size > 0 ? 'Too few are in stock for one tap. Use Take payment.' : null;
   return {
     offered: !isBeingPaid && (stored ? isBareCart(stored) : !draft.order),
-    obstacle: editor.obstacle ?? outsideObstacle(editor, user) ?? short,
+    obstacle: editor.obstacle ?? outsideObstacle(editor, user) ?? rewardsObstacle(editor, host) ?? short,
     sell,
   };
 }
