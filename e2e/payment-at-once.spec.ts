@@ -183,3 +183,17 @@ test('an order that is stored while she chooses how to finish later goes on acco
   await expect(shown(page, '$20.00 is on account')).toBeVisible();
   expect(await ordersOf(consultant)).toMatchObject([{ status: 'awaitingPayment', lines: [{ delivered: true }] }]);
 });
+
+test('a total that she lowers herself is not blamed on a price', async ({ page, consultant, taps }) => {
+  await consultant.api.call('updateSettings', { body: { defaultOrderMode: 'dropship', minShippingCents: 700 } });
+  await stockUp(consultant, 'Gift set', 5000);
+  await consultant.open('sale');
+  await taps.on(row(page, 'Gift set'));
+  await taps.on('Review cart');
+  await taps.on(page.getByRole('radio', { name: 'Hand over' }));
+  await taps.on(row(page, 'Take payment'));
+  await expect(total(page)).toContainText('$57.00');
+  await taps.on(row(page, 'Make them open-order'));
+  await expect(total(page)).toContainText('$50.00');
+  await expect(shown(page, 'The total is now')).toBeHidden();
+});

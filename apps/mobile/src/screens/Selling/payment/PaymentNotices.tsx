@@ -24,7 +24,8 @@ export function PaymentNotices(props: Props): ReactElement {
   const isShort = failure?.code === 'outOfStock';
   const latest = order.payments.at(-1);
   const [cartCents] = useState(isUnstored(order) ? order.totalCents : undefined);
-  const isRepriced = cartCents !== undefined && cartCents !== order.totalCents && !order.splitWith;
+  // Only as it was first stored: a later change to the total is her own doing.
+  const isRepriced = cartCents !== undefined && cartCents !== order.totalCents && order.revision === 1;
 
   return (
     <>
