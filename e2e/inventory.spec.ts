@@ -233,3 +233,26 @@ test('count mode takes scanned items one after another, with one entry each', as
   await taps.on('Save all');
   await expect.poll(() => itemOf(consultant.api, productId)).toMatchObject({ qty: 6 });
 });
+
+test('a list may shrink while its rows wait to be measured', async ({ page, consultant }) => {
+  for (const name of ['Aloe gel', 'Bath salts', 'Clay mask', 'Rose balm']) await stockProduct(consultant.api, name);
+  await consultant.open('inventory');
+  await expect(row(page, /^Rose balm/)).toBeVisible();
+
+  // React Native for Web measures on a timer of 0 ms.
+  const held = await page.evaluateHandle(() => {
+    const [timers, { setTimeout }] = [[] as (() => void)[], window];
+    window.setTimeout = ((run: () => void, ms?: number) =>
+      ms === 0 ? timers.push(run) : setTimeout(run, ms)) as never;
+    return timers;
+  });
+  await page.setViewportSize({ width: 380, height: 844 });
+  await expect.poll(() => held.evaluate((timers) => timers.length)).toBeGreaterThan(0);
+  await held.evaluate((timers) => timers.splice(0).forEach((run) => run()));
+  await expect.poll(() => held.evaluate((timers) => timers.length)).toBeGreaterThanOrEqual(4);
+  await field(page, 'Search inventory').fill('rose');
+  await expect(row(page, /^Aloe gel/)).toBeHidden();
+
+  await held.evaluate((timers) => timers.splice(0).forEach((run) => run()));
+  await expect(row(page, /^Rose balm/)).toBeVisible();
+});

@@ -1,5 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { EmptyState, LoadingState, type EmptyStateProps } from '../page/states';
 import { toEntries, type Entry } from './entries';
@@ -29,6 +31,11 @@ const SCREENS_AHEAD = 2;
 /** Rows are drawn this far past each edge. It is the library's figure for a phone; in a browser it would draw twice as far. */
 const DRAW_DISTANCE = 250;
 
+/** A cell's size can be reported after it has been recycled, when its old index may be past the list's end. */
+function Cell({ onLayout, ...props }: ViewProps): ReactElement {
+  return <View {...props} onLayout={useLatestCallback((event: LayoutChangeEvent) => onLayout?.(event))} />;
+}
+
 /** A recycling list of any length, with its loading and empty states. It fills a `plain` page. */
 export function List<Item>(props: ListProps<Item>): ReactNode {
   const { items, keyOf, sectionOf, renderItem, empty, loading, round } = props;
@@ -47,6 +54,7 @@ export function List<Item>(props: ListProps<Item>): ReactNode {
       renderItem={({ item: entry }) =>
         entry.kind === 'row' ? renderItem(entry.item) : <SectionHeader title={entry.title} />
       }
+      CellRendererComponent={Cell}
       ListHeaderComponent={props.header}
       ListEmptyComponent={loading || !items ? <LoadingState /> : empty && <EmptyState {...empty} />}
       ListFooterComponent={props.loadingMore ? <LoadingState label="Loading more" /> : props.footer}
