@@ -1,5 +1,5 @@
 import type { GuestInput, GuestList, PartyCart, Rsvp, RsvpResponse } from '@direct-sales/contract';
-import { Conflict, isRequest, keptCents, sumOf, type Order } from '@direct-sales/domain';
+import { Conflict, isRequest, keptCents, refundsDueOf, sumOf, type Order } from '@direct-sales/domain';
 import type { Books, Transaction } from '../../db/books';
 import { countRows } from '../../db/count';
 import type { RsvpRow } from '../../db/tables/parties';
@@ -28,7 +28,7 @@ function toCart(order: Order, isReward: boolean): PartyCart {
     ...{ id, number, status, contactId, frozen, invoiceId, totalCents, balanceCents, refundedCents },
     contactName: order.contactName ?? order.request?.name ?? null,
     units: sumOf(order.lines, (line) => line.qty - line.returnedQty),
-    refundDueCents: sumOf(order.refunds, (refund) => (refund.status === 'due' ? refund.amountCents : 0)),
+    refundDueCents: refundsDueOf(order),
     keptCents: keptCents(order),
     writtenOffCents: order.writtenOffCents,
     isRequest: isRequest(order),

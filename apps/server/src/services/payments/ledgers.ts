@@ -1,4 +1,5 @@
 import { figuresChange, ledgerFigures, refundTender, type Order, type SaleFigures } from '@direct-sales/domain';
+import { latestReturn, undoesReturn } from '@direct-sales/domain';
 import type { Transaction } from '../../db/books';
 import type { PaymentRow } from '../../db/tables/orders';
 import { newId } from '../../ids';
@@ -72,7 +73,7 @@ export const followSales: OrderFollower = async (tx, before, after) => {
   }
   if (since !== null && bookedAt(after) !== null && countVoided(after) === countVoided(before)) {
     // A return that is undone never happened either, so it comes off its own day.
-    const undone = before?.returns?.[after.returns?.length ?? 0];
+    const undone = before && undoesReturn(before, after) && latestReturn(before);
     return book(undone ? Math.max(since, Date.parse(undone.at)) : null, figuresChange(ledgerFigures(before), figures));
   }
   // A voided payment or a write-off that is taken back never happened, and so neither did the sale that it made.

@@ -5,6 +5,7 @@ import { useToast } from '@direct-sales/ui-kit';
 import { useState } from 'react';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { messageOf, useOutbox, useWrite } from '../../../store';
+import { isLeftToOutbox } from '../../../store/use-show-error';
 
 /** One tender, and what follows from it if it is taken. */
 export interface Tendered {
@@ -56,7 +57,7 @@ export function usePayments(order: Order): Payments {
       },
       (error: unknown) => {
         const code = error instanceof ApiError ? error.code : 'unknown';
-        if (code === 'givenUp' || code === 'waiting') return;
+        if (code === 'givenUp' || isLeftToOutbox(error)) return;
         setFailure({ tendered, code, message: messageOf(error) });
         if (!navigation.isFocused()) toast(`Not recorded: ${title}. ${messageOf(error)}`, { tone: 'danger' });
       },
